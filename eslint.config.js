@@ -1,0 +1,62 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** From the top down. A layer may import only from its own and those below it. */
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['contexts'],
+  ['services/ads', 'services/backup', 'services/storage'],
+  ['theme', 'utils'],
+  ['services/domain'],
+];
+const TESTS = ['**/*.test.js', 'testing/**'];
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
+      ],
+    },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
+  },
+  {
+    files: LAYERS.flat().map((folder) => `${folder}/**`),
+    ignores: TESTS,
+    rules: {
+      'import/no-default-export': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.map((target, i) => ({
+            target,
+            from: ['testing', ...LAYERS.slice(0, i).flat()],
+            message: 'Imports run downwards only.',
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['services/domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./)', message: 'The domain imports nothing.' }] },
+      ],
+    },
+  },
+  { files: ['*.js', 'plugins/**', 'scripts/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

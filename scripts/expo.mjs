@@ -1,0 +1,5 @@
+// Runs Expo's command line so that it calls no outside host and does not announce itself on the local network.
+import { createRequire } from 'node:module';
+
+Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' });
+createRequire(import.meta.url)('expo/bin/cli');
