@@ -1,0 +1,18 @@
+import { Prompt } from '@/components/base/Prompt';
+import { UnitSwitch } from '@/components/economy/UnitSwitch';
+import { TrendPanels } from '@/components/trend/TrendPanels';
+import { useLogbook } from '@/contexts/LogbookContext';
+
+export function TrendTab() {
+  const { lifetime } = useLogbook().figures;
+  return (
+    <>
+      <UnitSwitch />
+      {lifetime && lifetime.tankCount >= 2 ? (
+        <TrendPanels lifetime={lifetime} />
+      ) : (
+        <Prompt icon="analytics-outline" title="No trend yet" text="Log at least three full fill-ups to see a trend" />
+      )}
+    </>
+  );
+}

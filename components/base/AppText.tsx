@@ -1,0 +1,34 @@
+import { Text, type TextProps } from 'react-native';
+
+import { color, systemTextScale, textScale, typeSize } from '@/theme';
+
+const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
+
+export interface AppTextProps extends TextProps {
+  size?: keyof typeof typeSize | number;
+  weight?: keyof typeof WEIGHTS;
+  tone?: keyof typeof color;
+  /** How far the user's text size setting may enlarge it. */
+  maxScale?: number;
+}
+
+/** The font size to give the platform, so that text ends up at `size` times the user's setting, up to `maxScale`. */
+export function scaledFontSize(size: number, maxScale = Infinity): number {
+  return (size * Math.min(textScale(), maxScale)) / Math.min(systemTextScale(), maxScale);
+}
+
+export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxScale, style, ...rest }: AppTextProps) {
+  const fontSize = scaledFontSize(typeof size === 'number' ? size : typeSize[size], maxScale);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[{ fontSize, fontWeight: WEIGHTS[weight], color: color[tone] }, style]}
+      {...rest}
+    />
+  );
+}
+
+/** The grey second line of a row, card or field. */
+export function Detail(props: AppTextProps) {
+  return <AppText size="sm" tone="detail" {...props} />;
+}

@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Question } from '@/contexts/OverlayContext';
+import { color, radius, space } from '@/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { layout } from './layout';
+import { ModalLayer } from './ModalLayer';
+
+export function Dialog({ question, settle }: { question: Question; settle(key: string | null): void }) {
+  const { title, paragraphs, answers, dismiss = 'Cancel' } = question;
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalLayer label={title} onDismiss={() => settle(null)}>
+      <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>
+        {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}
+        <ScrollView tabIndex={0} style={styles.dialog} contentContainerStyle={styles.content}>
+          <AppText role="heading" size="xl" weight="bold">
+            {title}
+          </AppText>
+          {paragraphs.map(({ heading, text }) => (
+            <View key={text} style={layout.lines}>
+              {heading && <AppText weight="semibold">{heading}</AppText>}
+              <AppText tone="detail">{text}</AppText>
+            </View>
+          ))}
+          <View style={styles.answers}>
+            {answers.map(({ key, label, look }) => (
+              <Button key={key} label={label} look={look} onPress={() => settle(key)} />
+            ))}
+            <Button label={dismiss} onPress={() => settle(null)} />
+          </View>
+        </ScrollView>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, backgroundColor: color.scrim },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.dialog,
+    backgroundColor: color.card,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  content: { padding: space.xl, gap: space.md },
+  answers: { gap: space.sm, marginTop: space.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { textScale } from '@/theme';
+
+import { AppText, Detail } from './AppText';
+import { IconCircle } from './Icon';
+import { layout } from './layout';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'label' | 'children'> {
+  title: string;
+  detail?: string;
+  icon: ReactNode;
+  isDangerous?: boolean;
+  trailing?: ReactNode;
+  /** The title, unless given. */
+  label?: string;
+}
+
+/** With very large text, a row needs the width more than it needs its picture. */
+export function hasRoomForIcon(): boolean {
+  return textScale() < 1.6;
+}
+
+export function MenuRow({ title, detail, icon, isDangerous, trailing, label, style, ...rest }: Props) {
+  return (
+    <Touchable
+      label={label ?? title}
+      accessibilityHint={label ? undefined : detail}
+      style={[style, layout.row]}
+      {...rest}
+    >
+      {hasRoomForIcon() && <IconCircle tone={isDangerous ? 'danger' : 'accent'}>{icon}</IconCircle>}
+      <View style={[layout.fill, layout.lines]}>
+        <AppText weight="semibold" tone={isDangerous ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {detail && <Detail>{detail}</Detail>}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+
+export type ModalLayerProps = PropsWithChildren<{ label: string; onDismiss(): void }>;
+
+/**
+ * Covers the app. It is a plain view because iOS refuses to present a `Modal` while
+ * another is still leaving, as the file picker is when a restore asks its question.
+ */
+export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
+  useEffect(() => {
+    // Android calls the newest listener first, so Back closes this and not the screen under it.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
+  return (
+    <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}

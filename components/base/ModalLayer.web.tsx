@@ -1,0 +1,12 @@
+import { Modal } from 'react-native';
+
+import type { ModalLayerProps } from './ModalLayer';
+
+/** react-native-web's `Modal` keeps the keyboard focus inside and closes on Escape. */
+export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+}

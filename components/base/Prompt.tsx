@@ -1,0 +1,37 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { space } from '@/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import type { TouchableProps } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text: string;
+  action?: Pick<TouchableProps, 'label' | 'onPress'>;
+}
+
+/** Fills a screen that is empty or has failed, and says what to do next. */
+export function Prompt({ icon, title, text, action }: Props) {
+  return (
+    <ScrollView contentContainerStyle={styles.content} tabIndex={action ? undefined : 0}>
+      <Icon name={icon} size={48} />
+      <AppText role="heading" size="xl" weight="bold" style={layout.centredText}>
+        {title}
+      </AppText>
+      <AppText tone="detail" style={layout.centredText}>
+        {text}
+      </AppText>
+      {action && <Button look="primary" style={styles.action} {...action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
+  action: { alignSelf: 'stretch', marginTop: space.sm },
+});

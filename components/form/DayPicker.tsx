@@ -1,0 +1,58 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { Icon } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
+import { Touchable } from '@/components/base/Touchable';
+import { useLocale } from '@/contexts/LocaleContext';
+import { dayOf, localNoon, type Day } from '@/services/domain/days';
+import { color, TARGET } from '@/theme';
+
+import { inputStyles } from './Field';
+
+/** Days are `YYYY-MM-DD`. In a browser, `value` is empty while a date is half typed. */
+export interface DayPickerProps {
+  label: string;
+  value: string;
+  max: string;
+  onChange(day: string): void;
+}
+
+export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
+  const locale = useLocale();
+  const picker = {
+    mode: 'date',
+    value: localNoon(value as Day),
+    maximumDate: localNoon(max as Day),
+    onValueChange: (_event: unknown, moment: Date) => onChange(dayOf(moment)),
+  } as const;
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...picker}
+        display="compact"
+        accessibilityLabel={label}
+        accentColor={color.accent}
+        themeVariant="light"
+        style={styles.compact}
+      />
+    );
+  }
+  const text = locale.date(value as Day);
+  function open() {
+    Keyboard.dismiss();
+    DateTimePickerAndroid.open(picker);
+  }
+  return (
+    <Touchable label={label} aria-valuetext={text} onPress={open} style={inputStyles.box}>
+      <AppText size="lg" style={layout.fill}>
+        {text}
+      </AppText>
+      <Icon name="calendar-outline" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ compact: { alignSelf: 'flex-start', minHeight: TARGET } });

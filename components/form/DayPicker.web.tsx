@@ -1,0 +1,29 @@
+import { scaledFontSize } from '@/components/base/AppText';
+import { color, radius, space, TARGET, typeSize } from '@/theme';
+
+import type { DayPickerProps } from './DayPicker';
+
+export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value}
+      max={max}
+      onChange={(event) => onChange(event.target.value)}
+      style={style}
+    />
+  );
+}
+
+const style = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minHeight: TARGET + 2,
+  padding: `0 ${space.md}px`,
+  border: `1px solid ${color.inputBorder}`,
+  borderRadius: radius.input,
+  background: color.card,
+  color: color.text,
+  font: `${scaledFontSize(typeSize.lg, 1.7)}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+} as const;

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+
+import { color, radius } from '@/theme';
+
+/** Drawn, because react-native-web's `Switch` would put a second control inside the row. */
+export function SwitchPicture({ isOn }: { isOn: boolean }) {
+  return (
+    <View style={[styles.track, isOn && styles.on]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: color.inputBorder },
+  on: { alignItems: 'flex-end', backgroundColor: color.accent },
+  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: color.card },
+});

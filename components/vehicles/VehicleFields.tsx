@@ -1,0 +1,50 @@
+import { useWatch } from 'react-hook-form';
+
+import { Panel } from '@/components/base/Panel';
+import { useUnitSegmentSize } from '@/components/economy/UnitSwitch';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { TextField } from '@/components/form/TextField';
+import { VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import type { VehicleValues } from '@/utils/forms/vehicleForm';
+import { TYPE_LABELS, UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+
+export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
+  const volumeUnit = useWatch<VehicleValues, 'volumeUnit'>({ name: 'volumeUnit' });
+  const size = useUnitSegmentSize();
+  const isCapacityInOldUnit = stored?.tankCapacity && stored.volumeUnit !== volumeUnit;
+  return (
+    <>
+      <Panel>
+        <TextField name="name" label="Name" autoFocus={!stored} />
+        <ChoiceField name="type" label="Type" options={VEHICLE_TYPES} labels={TYPE_LABELS} />
+      </Panel>
+      <Panel>
+        <ChoiceField name="distanceUnit" label="Distance unit" options={DISTANCE_UNITS} labels={UNIT_LABELS} />
+        <ChoiceField name="volumeUnit" label="Volume unit" options={VOLUME_UNITS} labels={UNIT_LABELS} />
+        <ChoiceField
+          name="economyUnit"
+          label="Economy unit"
+          options={ECONOMY_UNITS}
+          labels={UNIT_LABELS}
+          hints={UNIT_WORDS}
+          size={size}
+        />
+      </Panel>
+      <Panel>
+        <TextField name="currency" label="Currency symbol" autoCapitalize="none" next="tankCapacity" />
+        <TextField
+          name="tankCapacity"
+          label="Tank capacity"
+          inputMode="decimal"
+          unit={UNIT_LABELS[volumeUnit]}
+          helper={
+            isCapacityInOldUnit
+              ? 'Leave this as it is to have it converted when you save.'
+              : 'Optional. Warns you when a fill-up is too large.'
+          }
+        />
+      </Panel>
+    </>
+  );
+}
