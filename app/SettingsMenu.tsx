@@ -47,7 +47,7 @@ export function SettingsMenu() {
         {...row}
       />
       <Panel>
-        <AppText role="heading" weight="semibold">
+        <AppText role="heading" aria-level={2} weight="semibold">
           Privacy
         </AppText>
         <Detail>
@@ -57,7 +57,7 @@ export function SettingsMenu() {
         <Detail>On iOS, the phone’s own backup may include the app’s data.</Detail>
       </Panel>
       <Panel>
-        <AppText role="heading" weight="semibold">
+        <AppText role="heading" aria-level={2} weight="semibold">
           About
         </AppText>
         <Detail>Fuel Log {appConfig.expo.version}</Detail>

@@ -17,7 +17,7 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
       <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>
         {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}
         <ScrollView tabIndex={0} style={styles.dialog} contentContainerStyle={styles.content}>
-          <AppText role="heading" size="xl" weight="bold">
+          <AppText role="heading" aria-level={2} size="xl" weight="bold">
             {title}
           </AppText>
           {paragraphs.map(({ heading, text }) => (

@@ -20,7 +20,7 @@ export function Prompt({ icon, title, text, action }: Props) {
   return (
     <ScrollView contentContainerStyle={styles.content} tabIndex={action ? undefined : 0}>
       <Icon name={icon} size={48} />
-      <AppText role="heading" size="xl" weight="bold" style={layout.centredText}>
+      <AppText role="heading" aria-level={1} size="xl" weight="bold" style={layout.centredText}>
         {title}
       </AppText>
       <AppText tone="detail" style={layout.centredText}>

@@ -38,7 +38,7 @@ export function ScreenFrame({ title, action, body, footer, children }: Props) {
       <Panel style={styles.header}>
         {isPushed && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
         {isPushed ? (
-          <AppText role="heading" size="xxl" weight="bold" maxScale={1.1} style={layout.fill}>
+          <AppText role="heading" aria-level={1} size="xxl" weight="bold" maxScale={1.1} style={layout.fill}>
             {title}
           </AppText>
         ) : (

@@ -40,7 +40,14 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
         >
           <BottomSheetScrollView contentContainerStyle={[layout.body, { paddingBottom: insets.bottom + space.lg }]}>
             <View style={layout.row}>
-              <AppText role="heading" size="xl" weight="bold" maxScale={FIXED_TEXT_SCALE} style={layout.fill}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                size="xl"
+                weight="bold"
+                maxScale={FIXED_TEXT_SCALE}
+                style={layout.fill}
+              >
                 {title}
               </AppText>
               <IconButton label="Close" icon="close" tone="detail" onPress={onClose} />

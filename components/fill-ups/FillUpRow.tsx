@@ -10,8 +10,9 @@ import { Touchable } from '@/components/base/Touchable';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { exact } from '@/services/domain/decimal';
 import { newestOf, type Role, type Tank } from '@/services/domain/stops';
-import { color, radius, shadow, space, type Tone } from '@/theme';
+import { color, radius, shadow, space, textScale, type Tone } from '@/theme';
 import type { Formats } from '@/utils/formats';
+import { UNIT_LABELS } from '@/utils/labels';
 
 import { ROLE_TEXT, type LogRow } from './logRows';
 
@@ -26,9 +27,12 @@ const PICTURES: Record<Role, [IconName, Tone]> = {
 };
 
 function TankEconomy({ tank, formats }: { tank: Tank; formats: Formats }) {
+  const unit = useEconomyUnit();
   return (
-    <AppText weight="bold" tone="accent" style={layout.shrink}>
-      {formats.economy(tank, useEconomyUnit()).text}
+    // As wide in every unit, so that a switch rewraps no row and the list keeps its place.
+    <AppText weight="bold" tone="accent" style={[styles.economy, { minWidth: 100 * Math.min(textScale(), 2.4) }]}>
+      {formats.economy(tank, unit).value}
+      <AppText size="xs" weight="semibold" tone="accent">{` ${UNIT_LABELS[unit]}`}</AppText>
     </AppText>
   );
 }
@@ -106,5 +110,6 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   joined: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.hairline },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.sm },
+  economy: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   note: { fontStyle: 'italic' },
 });

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Button, IconButton } from '@/components/base/Button';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { FIXED_TEXT_SCALE } from '@/theme';
+
+import { InputsContext } from './InputsContext';
 
 interface Props<Values extends FieldValues, Result> {
   /** What is edited, such as "fill-up". */
@@ -20,6 +22,7 @@ export function EditorFrame<Values extends FieldValues, Result>({
   children,
 }: Props<Values, Result>) {
   const { form, save, remove } = editor;
+  const [inputs] = useState(() => new Map());
   return (
     <FormProvider {...form}>
       <ScreenFrame
@@ -33,7 +36,7 @@ export function EditorFrame<Values extends FieldValues, Result>({
           </>
         }
       >
-        {children}
+        <InputsContext value={inputs}>{children}</InputsContext>
       </ScreenFrame>
     </FormProvider>
   );

@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Detail, scaledFontSize } from '@/components/base/AppText';
+import { useProvided } from '@/contexts/provided';
 import { color, FIXED_TEXT_SCALE, space, TARGET, typeSize } from '@/theme';
 
 import { Field, inputStyles, type FieldProps } from './Field';
+import { InputsContext } from './InputsContext';
 
 interface Props
   extends FieldProps, Pick<TextInputProps, 'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize'> {
@@ -16,7 +18,7 @@ interface Props
 }
 
 export function TextField({ name, label, accessory, helper, unit, next, ...input }: Props) {
-  const { setFocus } = useFormContext();
+  const inputs = useProvided(InputsContext);
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -27,7 +29,10 @@ export function TextField({ name, label, accessory, helper, unit, next, ...input
     <Field label={label} accessory={accessory} helper={helper} error={error?.message}>
       <View style={[inputStyles.box, isFocused && inputStyles.focused, error && inputStyles.invalid]}>
         <TextInput
-          ref={ref}
+          ref={(element) => {
+            ref(element);
+            inputs.set(name, element);
+          }}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={unit}
@@ -37,7 +42,7 @@ export function TextField({ name, label, accessory, helper, unit, next, ...input
           onBlur={() => setFocused(false)}
           // iOS's number pads have no return key. Given a key type, React Native puts one on a bar above the pad.
           returnKeyType={input.multiline ? undefined : next ? 'next' : 'done'}
-          onSubmitEditing={next ? () => setFocus(next) : undefined}
+          onSubmitEditing={next ? () => inputs.get(next)?.focus() : undefined}
           // react-native-web reads only this prop, and React Native maps it to `submitBehavior`.
           blurOnSubmit={!next && !input.multiline}
           autoComplete="off"

@@ -60,7 +60,7 @@ export function VehiclePicker({ vehicle }: { vehicle: Pick<Vehicle, 'name' | 'ty
     </AppText>
   );
   return (
-    <View role="heading" style={styles.heading}>
+    <View role="heading" aria-level={1} style={styles.heading}>
       {vehicle ? (
         <Touchable
           label={`${name}, switch vehicle`}

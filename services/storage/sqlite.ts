@@ -89,7 +89,8 @@ export async function openSqliteRepository(db: Connection, migrations = MIGRATIO
     await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await migrate(db, migrations);
   } catch (error) {
-    await db.closeAsync();
+    // Why it would not open matters more than whether it closes.
+    await db.closeAsync().catch(() => undefined);
     throw error;
   }
   return createRepository({

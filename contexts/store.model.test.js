@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+
+import { readBackup, writeBackup } from '@/services/backup/format';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { DATABASES } from '@/testing/databases';
+import { GARAGE } from '@/testing/garage';
+import { AWKWARD_TEXTS, fillUp, reminder, vehicle } from '@/testing/records';
+
+import * as edits from './edits';
+import { Store } from './store';
+
+// Few ids, so that adds, edits and deletes often meet, and some name a vehicle that is gone.
+const vehicleId = fc.constantFrom('car', 'bike', 'van');
+const text = fc.constantFrom(...AWKWARD_TEXTS);
+const vehicles = fc
+  .record({
+    id: vehicleId,
+    name: text,
+    distanceUnit: fc.constantFrom(...DISTANCE_UNITS),
+    volumeUnit: fc.constantFrom(...VOLUME_UNITS),
+  })
+  .map(vehicle);
+const fillUps = fc
+  .tuple(
+    fc.nat(6),
+    fc.record({
+      id: fc.constantFrom('f1', 'f2', 'f3', 'f4', 'f5', 'f6'),
+      vehicleId,
+      note: text,
+      isPartial: fc.boolean(),
+      missedBefore: fc.boolean(),
+    }),
+  )
+  .map(([stop, fields]) => fillUp('2026-03-01', 10000 + stop * 250, 20.125, fields));
+const reminderId = fc.constantFrom('r1', 'r2', 'r3');
+
+const edit = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.tuple(vehicles, fc.constantFrom('convert', 'reinterpret')).map((args) => edits.saveVehicle(...args)),
+  },
+  { weight: 5, arbitrary: fillUps.map((row) => edits.saveFillUp(row)) },
+  { weight: 2, arbitrary: fillUps.map(edits.deleteFillUp) },
+  fc.record({ id: reminderId, vehicleId, title: text }).map((fields) => edits.saveReminder(reminder(fields))),
+  reminderId.map(edits.deleteReminder),
+  vehicleId.map(edits.deleteVehicle),
+  vehicleId.map(edits.chooseVehicle),
+  fc.tuple(vehicleId, fc.constantFrom(...ECONOMY_UNITS)).map((args) => edits.saveEconomyUnit(...args)),
+  fc.constantFrom(edits.replaceEverything(GARAGE), edits.replaceEverything(GARAGE), edits.deleteEverything),
+);
+
+const step = fc.record({
+  overlapping: fc.array(edit, { minLength: 1, maxLength: 3 }),
+  failsFirst: fc.constantFrom(false, false, false, true),
+  reopens: fc.constantFrom(false, false, true),
+});
+
+/** What the screens would hold after each step, and how each write ended. */
+async function play(kind, steps) {
+  const database = await DATABASES[kind]();
+  let repository = await database.open();
+  let store = await Store.open(async () => repository);
+  await store.commit(edits.replaceEverything(GARAGE));
+  const trace = [];
+  for (const { overlapping, failsFirst, reopens } of steps) {
+    if (failsFirst) database.failNextWrite();
+    const outcomes = await Promise.allSettled(overlapping.map((one) => store.commit(one)));
+    const { records } = store;
+    trace.push({ records, outcomes: outcomes.map(({ status }) => status) });
+    if (reopens) {
+      await repository.close();
+      repository = await database.open();
+    }
+    const reread = await Store.open(async () => repository);
+    expect(reread.records).toEqual(records);
+    if (reopens) store = reread;
+  }
+  return trace;
+}
+
+test('random use never tells the two repositories apart, and always leaves something that can be restored', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 5, maxLength: 20 }), async (steps) => {
+      const trace = await play('sqlite', steps);
+      expect(trace).toEqual(await play('memory', steps));
+      const { records } = trace.at(-1);
+      expect(await readBackup({ size: 0, bytes: async () => Buffer.from(writeBackup(records)) })).toEqual(records);
+    }),
+    { seed: 8, numRuns: 100 },
+  );
+});

@@ -1,0 +1,146 @@
+import fc from 'fast-check';
+
+import { NO_RECORDS } from '@/services/domain/records';
+import { MemoryDatabase } from '@/services/storage/memory';
+import { readRecords } from '@/services/storage/repository';
+import { openSqliteRepository } from '@/services/storage/sqlite';
+import { GARAGE } from '@/testing/garage';
+import { histories } from '@/testing/histories';
+import { fillUp, records, vehicle, weekly } from '@/testing/records';
+import { sqlJsDatabase } from '@/testing/sqlJs';
+
+import { derive } from './derive';
+import * as edits from './edits';
+import { Store } from './store';
+
+async function storeWith(stored) {
+  const database = new MemoryDatabase(stored);
+  return { database, store: await Store.open(database.open) };
+}
+
+describe('switching the economy unit', () => {
+  const shown = (store) => store.records.vehicles.map((row) => store.economyUnitOf(row));
+  const stored = (database) => database.records.vehicles.map((row) => row.economyUnit);
+
+  test('shows at once, is stored afterwards, and leaves other vehicles alone', async () => {
+    const { store, database } = await storeWith(GARAGE);
+    const saving = store.switchEconomyUnit('car', 'kmL');
+    expect([shown(store), stored(database)]).toEqual([
+      ['kmL', 'mpgUK'],
+      ['l100km', 'mpgUK'],
+    ]);
+    await saving;
+    expect(stored(database)).toEqual(['kmL', 'mpgUK']);
+  });
+
+  test('after rapid taps the last wins, and no earlier one flickers back', async () => {
+    const { store, database } = await storeWith(GARAGE);
+    const taps = [store.switchEconomyUnit('car', 'kmL')];
+    await Promise.resolve();
+    taps.push(store.switchEconomyUnit('car', 'mpgUK'), store.switchEconomyUnit('car', 'mpgUS'));
+    const seen = new Set();
+    store.subscribe(() => seen.add(shown(store)[0]));
+    await Promise.all(taps);
+    expect([[...seen], stored(database)[0]]).toEqual([['mpgUS'], 'mpgUS']);
+  });
+
+  test('returns to the stored unit if the write fails', async () => {
+    const { store, database } = await storeWith(GARAGE);
+    database.failNextWrite = true;
+    await expect(store.switchEconomyUnit('car', 'kmL')).rejects.toThrow();
+    expect([shown(store)[0], stored(database)[0]]).toEqual(['l100km', 'l100km']);
+  });
+});
+
+test.each([
+  ['a', 'a', 'b'],
+  ['c', 'c', 'a'],
+  ['a', 'b', 'a'],
+])('with %s active, deleting %s leaves %s active', async (activeVehicleId, deleted, next) => {
+  const [a, b, c] = ['a', 'b', 'c'].map((id) => vehicle({ id }));
+  const { store } = await storeWith(records({ vehicles: [b, a, c], activeVehicleId }));
+  await store.commit(edits.deleteVehicle(deleted));
+  expect(store.records.activeVehicleId).toBe(next);
+});
+
+test('a backup with no active vehicle starts on its oldest', async () => {
+  const { store } = await storeWith(NO_RECORDS);
+  await store.commit(edits.replaceEverything({ ...GARAGE, activeVehicleId: null }));
+  expect(store.records.activeVehicleId).toBe('car');
+});
+
+test('deleting a marked fill-up keeps the gap out of the figures', async () => {
+  const fillUps = weekly(40, 30, 30, 35).map((row, i) => ({ ...row, missedBefore: i === 1 }));
+  const { store } = await storeWith(records({ fillUps }));
+  await store.commit(edits.deleteFillUp(fillUps[1]));
+  expect(derive(store.records, 'car').history.tanks.map(({ volume }) => volume)).toEqual([35_000_000n]);
+});
+
+test('adding then deleting an unmarked fill-up restores every figure', async () => {
+  await fc.assert(
+    fc.asyncProperty(histories, fc.nat(40), fc.boolean(), async (fillUps, hundreds, isPartial) => {
+      const { store } = await storeWith(records({ fillUps }));
+      const before = derive(store.records, 'car');
+      const extra = fillUp('2026-03-01', hundreds * 100, 17, { isPartial });
+      await store.commit(edits.saveFillUp(extra));
+      expect(derive(store.records, 'car').figures.totals.fillUpCount).toBe(fillUps.length + 1);
+      await store.commit(edits.deleteFillUp(extra));
+      expect(derive(store.records, 'car')).toEqual(before);
+    }),
+    { seed: 7, numRuns: 200 },
+  );
+});
+
+const [car, bike] = GARAGE.vehicles;
+const inMiles = { ...car, distanceUnit: 'mi' };
+const another = records({ vehicles: [vehicle({ id: 'car', name: 'Other' })], fillUps: weekly(40, 30) });
+const withGap = { ...GARAGE.fillUps[2], missedBefore: true };
+
+test.each([
+  [
+    'deleting a vehicle',
+    edits.deleteVehicle('bike'),
+    { vehicles: [car], fillUps: GARAGE.fillUps.slice(0, 4), activeVehicleId: 'car' },
+  ],
+  [
+    'converting units',
+    edits.saveVehicle(inMiles, 'convert'),
+    {
+      vehicles: [inMiles, bike],
+      fillUps: ['6213.711922', '6338.296846', '6524.397518', '7207.90583', '6213.711922'].map((odometer) => ({
+        odometer,
+      })),
+      reminders: [{ intervalDistance: 6214 }, GARAGE.reminders[1]],
+    },
+  ],
+  [
+    'adding a vehicle',
+    edits.saveVehicle(vehicle({ id: 'van' }), 'reinterpret'),
+    { vehicles: [car, bike, { id: 'van' }], activeVehicleId: 'van' },
+  ],
+  [
+    'passing on a mark',
+    edits.deleteFillUp({ ...GARAGE.fillUps[1], missedBefore: true }),
+    { fillUps: [{ id: 'f1' }, withGap, {}, {}] },
+  ],
+  ['restoring', edits.replaceEverything(another), another],
+  ['deleting all data', edits.deleteEverything, NO_RECORDS],
+])('%s is wholly before or wholly after, whichever statement fails', async (_name, edit, after) => {
+  const database = await sqlJsDatabase();
+  const repository = await openSqliteRepository(database.connection);
+  const store = await Store.open(async () => repository);
+  await store.commit(edits.replaceEverything(GARAGE));
+
+  let failures = 0;
+  for (;;) {
+    const didFail = database.failAt(failures + 1);
+    const [{ status }] = await Promise.allSettled([store.commit(edit)]);
+    if (!didFail()) break;
+    failures++;
+    expect([status, store.records, await readRecords(repository)]).toEqual(['rejected', GARAGE, GARAGE]);
+  }
+  expect(failures).toBeGreaterThanOrEqual(4);
+  expect(store.records).toMatchObject(after);
+  await repository.close();
+  expect(await readRecords(await openSqliteRepository(database.connection))).toEqual(store.records);
+});

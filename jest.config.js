@@ -1,0 +1,43 @@
+// West of UTC and with clock changes, where mistakes about days show.
+process.env.TZ = 'America/Chicago';
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // These packages are published only as ES modules or as source.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency))',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.phone.test.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  // Metro takes the sheet from its source too. Its compiled form captures all of React Native in its worklets.
+  moduleNameMapper: { ...shared.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'core',
+      testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

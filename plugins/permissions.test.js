@@ -1,0 +1,72 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+// Generates the native projects from Expo's template, in a scratch folder. Nothing is built.
+
+const root = process.cwd();
+let project;
+const generated = (file) => readFileSync(path.join(project, file), 'utf8');
+const manifest = (variant) => generated(`android/app/src/${variant}/AndroidManifest.xml`);
+
+function expo(script, ...args) {
+  return execFileSync(process.execPath, [path.join(root, script), ...args], {
+    cwd: project,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+beforeAll(() => {
+  project = mkdtempSync(path.join(tmpdir(), 'fuel-log-'));
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(root, name), path.join(project, name), { recursive: true });
+  }
+  symlinkSync(path.join(root, 'node_modules'), path.join(project, 'node_modules'), 'junction');
+  expo('scripts/expo.mjs', 'prebuild', '--no-install', '--template', path.join(root, 'node_modules/expo/template.tgz'));
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+function permissions(xml, { removed = false } = {}) {
+  return [...xml.matchAll(/<uses-permission[^>]*>/g)]
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([tag]) => /android:name="([^"]+)"/.exec(tag)[1].replace('android.permission.', ''));
+}
+
+/** The manifests that installed libraries contribute to a release build. */
+function libraryManifests(folder = path.join(root, 'node_modules')) {
+  return readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {
+    const file = path.join(folder, entry.name);
+    if (entry.isDirectory()) return /^(debug.*|test|androidTest)$/.test(entry.name) ? [] : libraryManifests(file);
+    return /^AndroidManifest.*\.xml$/.test(entry.name) ? [readFileSync(file, 'utf8')] : [];
+  });
+}
+
+function remaining(variant, libraries) {
+  const own = manifest('main') + manifest(variant);
+  const removed = permissions(own, { removed: true });
+  return [...new Set(permissions(own + libraries.join('')))].filter((name) => !removed.includes(name));
+}
+
+test('an Android release may only see whether there is a network', () => {
+  const libraries = libraryManifests();
+  expect(permissions(libraries.join(''))).toContain('INTERNET');
+  expect(remaining('release', libraries)).toEqual(['ACCESS_NETWORK_STATE']);
+});
+
+test('an Android development build can reach Metro', () => {
+  expect(remaining('debug', [])).toContain('INTERNET');
+});
+
+test('Android’s own backup is off', () => {
+  expect(manifest('main')).toContain('android:allowBackup="false"');
+});
+
+test('iOS declares no usage permission, background mode or entitlement', () => {
+  const info = generated('ios/FuelLog/Info.plist');
+  expect(info).toContain('CFBundleIdentifier');
+  expect(info).not.toMatch(/UsageDescription|UIBackgroundModes|UIFileSharingEnabled/);
+  expect(generated('ios/FuelLog/FuelLog.entitlements')).not.toContain('<key>');
+});

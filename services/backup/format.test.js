@@ -1,0 +1,106 @@
+import { readFileSync } from 'node:fs';
+
+import { convertFillUp } from '@/services/domain/conversion';
+import { GARAGE } from '@/testing/garage';
+import { AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
+
+import { backupName, BackupError, readBackup, writeBackup } from './format';
+
+const VERSION_1 = readFileSync(require.resolve('./fixtures/version-1.json'), 'utf8');
+
+function read(contents) {
+  const bytes = Buffer.from(contents);
+  return readBackup({ size: bytes.length, bytes: async () => bytes });
+}
+
+function edited(change) {
+  const file = JSON.parse(VERSION_1);
+  change(file);
+  return JSON.stringify(file);
+}
+
+test.each([
+  ['as it was saved', VERSION_1],
+  ['with a byte-order mark', `\uFEFF${VERSION_1}`],
+  ['with Windows line ends', VERSION_1.replaceAll('\n', '\r\n')],
+  ['on one line', JSON.stringify(JSON.parse(VERSION_1))],
+  ['with tabs and blank lines', `\n\n${JSON.stringify(JSON.parse(VERSION_1), null, '\t')}\n\n`],
+  ['without a missed mark that is false', edited((file) => delete file.fillUps[0].missedBefore)],
+])('a version 1 backup restores whole %s', async (_how, text) => {
+  expect(await read(text)).toEqual(GARAGE);
+});
+
+test('a backup is dated and has the documented shape', () => {
+  expect(backupName('2026-03-01')).toBe('fuel-log-2026-03-01.json');
+  expect(JSON.parse(writeBackup(GARAGE))).toEqual({ app: 'fuel-log', formatVersion: 1, ...GARAGE });
+});
+
+test('text, and values beyond the editors’ limits, come back as stored', async () => {
+  const gallons = { distanceUnit: 'mi', volumeUnit: 'galUK' };
+  const litres = { distanceUnit: 'km', volumeUnit: 'L' };
+  const stored = records({
+    vehicles: [vehicle(), ...AWKWARD_TEXTS.map((name) => vehicle({ id: name, name }))],
+    fillUps: [
+      convertFillUp(fillUp('2999-01-01', 9999999, 1000, { totalCost: '0.001' }), gallons, litres),
+      convertFillUp(fillUp('1900-01-01', 0, 0.001, { pricePerUnit: '99999999' }), litres, gallons),
+      ...AWKWARD_TEXTS.map((note) => fillUp('2026-03-01', 1, 1, { note })),
+    ],
+    reminders: AWKWARD_TEXTS.map((title) => reminder({ title, intervalDistance: 16093438 })),
+  });
+  expect(await read(writeBackup(stored))).toEqual(stored);
+});
+
+test.each([
+  ['cut short', VERSION_1.slice(0, 900), /cut short/],
+  ['empty', '', /not a Fuel Log backup/],
+  ['a spreadsheet', 'date,odometer\n2026-03-01,100', /not a Fuel Log backup/],
+  ['other JSON', '[1, 2]', /not a Fuel Log backup/],
+  ['another app’s', edited((file) => (file.app = 'other')), /not a Fuel Log backup/],
+  ['in another encoding', Buffer.from(VERSION_1, 'latin1'), /isn’t UTF-8/],
+  ['newer', edited((file) => (file.formatVersion = 2)), /newer Fuel Log \(format 2\)/],
+  ['without a version', edited((file) => delete file.formatVersion), /formatVersion must be 1/],
+  ['without a list', edited((file) => delete file.fillUps), /^fillUps is missing/],
+  ['with a hole', edited((file) => (file.reminders[1] = null)), /^Reminder 2 must be a record/],
+  ['repeating an id', edited((file) => (file.fillUps[2].id = 'f1')), /^Fill-up 3 \(id "f1"\) repeats/],
+  [
+    'with an orphan',
+    edited((file) => (file.reminders[0].vehicleId = 'van')),
+    /^Reminder 1 .* vehicle "van", which is missing/,
+  ],
+  ['with no such active vehicle', edited((file) => (file.activeVehicleId = 'van')), /^activeVehicleId points at/],
+  [
+    'with no interval',
+    edited((file) => (file.reminders[1].intervalMonths = null)),
+    /^Reminder 2 .*intervalMonths must be set/,
+  ],
+])('a file that is %s is refused with the cause', async (_what, contents, cause) => {
+  const error = await read(contents).catch((thrown) => thrown);
+  expect(error).toBeInstanceOf(BackupError);
+  expect(error.message).toMatch(cause);
+});
+
+test.each([
+  ['fillUps', 'volume', 10.25, 'a number above 0 in quotes'],
+  ['fillUps', 'volume', '0.00', 'a number above 0'],
+  ['fillUps', 'volume', '10,25', 'a number above 0'],
+  ['fillUps', 'volume', '1.1234567', 'a number above 0'],
+  ['fillUps', 'totalCost', '-18.00', 'a number above 0'],
+  ['fillUps', 'odometer', '-1', 'a number of 0 or more'],
+  ['fillUps', 'date', '2026-02-30', 'a date'],
+  ['fillUps', 'isPartial', 'yes', 'true or false'],
+  ['fillUps', 'note', 7, 'text'],
+  ['vehicles', 'volumeUnit', 'gal', 'one of L, galUS, galUK'],
+  ['vehicles', 'createdAt', 'Tuesday', 'a date and time'],
+  ['reminders', 'intervalMonths', -6, 'a whole number above 0'],
+  ['reminders', 'intervalDistance', 1.5, 'a whole number above 0'],
+])('%s with %s %j is refused, naming the record', async (table, field, value, rule) => {
+  const { message } = await read(edited((file) => (file[table][1][field] = value))).catch((thrown) => thrown);
+  expect(message).toContain(` 2 (id "${GARAGE[table][1].id}"): ${field} must be ${rule}`);
+  expect(message).toContain(`It is ${JSON.stringify(value)}.`);
+});
+
+test('a file over 50 MB is refused before it is read', async () => {
+  const bytes = jest.fn();
+  await expect(readBackup({ size: 50_000_001, bytes })).rejects.toThrow('over 50 MB');
+  expect(bytes).not.toHaveBeenCalled();
+});

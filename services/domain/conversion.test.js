@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+
+import { histories } from '@/testing/histories';
+import { fillUp, reminder } from '@/testing/records';
+
+import { convertFillUp, convertReminder, convertVolume } from './conversion';
+import { exact } from './decimal';
+import { ratioOf, round } from './ratio';
+
+const METRIC = { distanceUnit: 'km', volumeUnit: 'L' };
+const US = { distanceUnit: 'mi', volumeUnit: 'galUS' };
+const UK = { distanceUnit: 'mi', volumeUnit: 'galUK' };
+
+test('converted amounts keep six decimals, and the total paid stays', () => {
+  expect(convertFillUp(fillUp('2026-03-01', 10000, 40), METRIC, US)).toMatchObject({
+    odometer: '6213.711922',
+    volume: '10.566882',
+    pricePerUnit: '6.813741',
+    totalCost: '72.00',
+  });
+});
+
+test('a reminder’s interval becomes the nearest whole number', () => {
+  expect(convertReminder(reminder(), METRIC, US)).toMatchObject({
+    intervalDistance: 6214,
+    lastDoneOdometer: '1242.742384',
+  });
+  expect(convertReminder(reminder({ intervalDistance: 1 }), METRIC, US).intervalDistance).toBe(1);
+  expect(
+    convertReminder(reminder({ intervalDistance: null, intervalMonths: 6 }), METRIC, US).intervalDistance,
+  ).toBeNull();
+});
+
+test('a volume never converts to zero', () => {
+  expect(convertVolume('0.000001', METRIC, UK)).toBe('0.000001');
+});
+
+test('after ten conversions there and back, everything reads as it was typed', () => {
+  const read = (row) => [
+    round(ratioOf(exact(row.odometer)), 2),
+    round(ratioOf(exact(row.volume)), 3),
+    row.priceEntry === 'unit' && round(ratioOf(exact(row.pricePerUnit)), 3),
+    row.totalCost,
+  ];
+  fc.assert(
+    fc.property(histories, fc.shuffledSubarray([METRIC, US, UK], { minLength: 2 }), (typed, [home, away]) => {
+      let rows = typed;
+      for (let i = 0; i < 10; i++) rows = rows.map((row) => convertFillUp(convertFillUp(row, home, away), away, home));
+      expect(rows.map(read)).toEqual(typed.map(read));
+    }),
+    { seed: 6, numRuns: 200 },
+  );
+});

@@ -1,0 +1,36 @@
+import { fillUp, records, reminder, vehicle } from './records';
+
+const at = (id: string, minute: number) => ({ id, createdAt: `2026-03-01T08:${10 + minute}:00.000Z` });
+
+/** Two vehicles that between them use every stored field. The version 1 fixtures hold exactly this. */
+export const GARAGE = records({
+  activeVehicleId: 'bike',
+  vehicles: [
+    vehicle({ ...at('car', 0), currency: '€', tankCapacity: '45.5' }),
+    vehicle({
+      ...at('bike', 1),
+      name: 'Roter Blitz 🏍️',
+      type: 'motorcycle',
+      distanceUnit: 'mi',
+      volumeUnit: 'galUK',
+      economyUnit: 'mpgUK',
+      currency: '£',
+    }),
+  ],
+  fillUps: [
+    fillUp('2026-03-01', 10000, 40, at('f1', 2)),
+    fillUp('2026-03-08', '10200.5', '10.25', {
+      ...at('f2', 3),
+      isPartial: true,
+      totalCost: '18.00',
+      note: 'It\'s "só" wet\ntoday',
+    }),
+    fillUp('2026-03-15', 10500, '19.75', { ...at('f3', 4), pricePerUnit: '1.509' }),
+    fillUp('2026-04-05', 11600, 38, { ...at('f4', 5), missedBefore: true }),
+    fillUp('2026-03-02', '6213.711922', '2.199692', { ...at('f5', 6), vehicleId: 'bike', pricePerUnit: '8.182962' }),
+  ],
+  reminders: [
+    reminder({ ...at('r1', 7), intervalMonths: 12 }),
+    reminder({ ...at('r2', 8), vehicleId: 'bike', title: 'Inspection', intervalDistance: null, intervalMonths: 24 }),
+  ],
+});

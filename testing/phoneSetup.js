@@ -1,0 +1,34 @@
+// Stand-ins for the native modules. Navigation, the bottom sheet and the forms are the real ones.
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+}
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-haptics');
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
+jest.mock('expo-localization', () => {
+  const locales = [require('./locales').deviceLocale('en-US')];
+  return { useLocales: () => locales };
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  // 21:00 on 1 May in Chicago, when it is already the 2nd in UTC.
+  jest.useFakeTimers({ now: new Date('2026-05-02T02:00:00Z') });
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
+  require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
+  require('./fakeFileSystem').disk.clear();
+});
+
+afterEach(() => {
+  expect([...console.error.mock.calls, ...console.warn.mock.calls]).toEqual([]);
+});

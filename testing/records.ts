@@ -1,0 +1,71 @@
+import type { Day } from '@/services/domain/days';
+import { exact, type Decimal, type Money } from '@/services/domain/decimal';
+import { pricesFor } from '@/services/domain/price';
+import type { FillUp, Records, Reminder, Vehicle } from '@/services/domain/records';
+
+/** A record's fields with plain strings for its days and amounts. */
+type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ? string | null : Row[Key] };
+
+let made = 0;
+
+/** Each record is a second younger than the one before. */
+function stamp(kind: string) {
+  made++;
+  return { id: `${kind}-${made}`, createdAt: new Date(Date.UTC(2026, 0, 1, 0, 0, made)).toISOString() };
+}
+
+export function vehicle(fields: Plain<Vehicle> = {}): Vehicle {
+  const usual = { name: 'Blue hatch', type: 'car', distanceUnit: 'km', volumeUnit: 'L', economyUnit: 'l100km' };
+  return { ...stamp('vehicle'), id: 'car', ...usual, currency: '$', tankCapacity: null, ...fields } as Vehicle;
+}
+
+/** Give `pricePerUnit` or `totalCost`, as in the editor. With neither, it is 1.80 per unit. */
+export function fillUp(
+  date: string,
+  odometer: number | string,
+  volume: number | string,
+  fields: Plain<FillUp> = {},
+): FillUp {
+  const price = exact((fields.totalCost ?? fields.pricePerUnit ?? '1.80') as Money);
+  return {
+    ...stamp('fill-up'),
+    vehicleId: 'car',
+    date,
+    odometer: String(odometer),
+    volume: String(volume),
+    ...pricesFor(fields.totalCost ? 'total' : 'unit', price, exact(String(volume) as Decimal)),
+    isPartial: false,
+    missedBefore: false,
+    note: null,
+    ...fields,
+  } as FillUp;
+}
+
+export function reminder(fields: Plain<Reminder> = {}): Reminder {
+  const usual = { title: 'Oil change', intervalDistance: 10000, intervalMonths: null, lastDoneDate: '2026-01-01' };
+  return { ...stamp('reminder'), vehicleId: 'car', ...usual, lastDoneOdometer: '2000', ...fields } as Reminder;
+}
+
+export function records(fields: Partial<Records> = {}): Records {
+  const vehicles = fields.vehicles ?? [vehicle()];
+  return { vehicles, fillUps: [], reminders: [], activeVehicleId: vehicles[0]?.id ?? null, ...fields };
+}
+
+/** Full fill-ups a week apart from 1 March 2026, 500 km apart from 10,000 km, with these volumes. */
+export function weekly(...volumes: number[]): FillUp[] {
+  return volumes.map((volume, i) =>
+    fillUp(new Date(Date.UTC(2026, 2, 1 + 7 * i)).toISOString().slice(0, 10), 10000 + 500 * i, volume),
+  );
+}
+
+/** Text that must come back as typed. */
+export const AWKWARD_TEXTS = [
+  'O\'Neil said "fill it"',
+  "'); DROP TABLE vehicles; --",
+  '<b>bold</b> &amp; <script>x</script>',
+  '⛽🚗 👨‍👩‍👧',
+  'سيارتي الزرقاء 12 שלום',
+  'back\\slash %s ${x} ? :id $1',
+  '{"json": [1, null]}',
+  '007',
+];
