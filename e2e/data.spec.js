@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs';
+
+import { chromium } from '@playwright/test';
+
+import { launchOptions } from '@/scripts/chromium';
+import { GARAGE } from '@/testing/garage';
+import { AWKWARD_TEXTS, records, reminder, weekly } from '@/testing/records';
+
+import { backupOf, Driver } from './driver';
+import { expect, failNextCommit, test } from './fixtures';
+
+const VERSION_1 = readFileSync('services/backup/fixtures/version-1.json', 'utf8');
+
+test('a version 1 backup, resaved on Windows, restores whole and saves again under a dated name', async ({
+  app,
+  page,
+}) => {
+  await app.press('Settings');
+  await app.chooseBackup(`\uFEFF${VERSION_1.replaceAll('\n', '\r\n')}`);
+  await expect(app.dialog).toContainText('It holds 2 vehicles, 5 fill-ups and 2 reminders');
+  await app.press('Replace my data');
+  await expect(app.text(/^Restored/)).toBeVisible();
+  await page.reload();
+  const download = page.waitForEvent('download');
+  expect(await app.stored()).toEqual(JSON.parse(VERSION_1));
+  expect((await download).suggestedFilename()).toMatch(/^fuel-log-\d{4}-\d\d-\d\d\.json$/);
+});
+
+test('a bad file, or a restore that fails, changes nothing', async ({ app, page }) => {
+  await app.load(GARAGE);
+  await app.press('Settings');
+  await app.chooseBackup(VERSION_1.replace('"10.25"', '"-10.25"'));
+  await expect(app.dialog).toContainText('Fill-up 2 (id "f2"): volume must be a number above 0');
+  await app.press('OK');
+  await app.chooseBackup(Buffer.alloc(50_000_001, ' '));
+  await expect(app.dialog).toContainText('over 50 MB');
+  await app.press('OK');
+  await failNextCommit(page);
+  await app.chooseBackup(backupOf(records()));
+  await app.press('Replace my data');
+  await expect(app.text("Couldn't save — try again")).toBeVisible();
+  await page.reload();
+  expect(await app.stored()).toMatchObject(GARAGE);
+});
+
+test('awkward text comes back as typed, from the database and from a backup', async ({ app, page }) => {
+  await app.addVehicle(AWKWARD_TEXTS[1]);
+  for (const [i, note] of AWKWARD_TEXTS.entries()) await app.addFillUp({ odometer: `${i}00`, volume: '5', note });
+  await page.reload();
+  const saved = await app.stored();
+  expect([saved.vehicles[0].name, saved.fillUps.map(({ note }) => note)]).toEqual([AWKWARD_TEXTS[1], AWKWARD_TEXTS]);
+  await app.load(saved);
+  await page.reload();
+  await expect(app.rows).toContainText([...AWKWARD_TEXTS].reverse());
+});
+
+test('a failed save keeps the form, and the second try stores it once', async ({ app, page }) => {
+  await app.load(records());
+  await app.enterFillUp({ odometer: '100', volume: '30', note: 'Keep me' });
+  await failNextCommit(page);
+  await app.press('Save');
+  await expect(page.getByRole('alert')).toContainText("Couldn't save — try again");
+  await expect(app.field('Note')).toHaveValue('Keep me');
+  await app.finish('Save');
+  await page.reload();
+  await expect(app.rows).toHaveCount(1);
+});
+
+test('a second tab is told why it cannot open, and Retry works once the first has closed', async ({
+  app,
+  page,
+  context,
+  url,
+}) => {
+  await app.load(records({ fillUps: weekly(40, 30) }));
+  const second = new Driver(await context.newPage());
+  await second.page.goto(url);
+  await expect(second.text(/one browser tab at a time/)).toBeVisible();
+  await page.close();
+  await expect(async () => {
+    if (await second.button('Retry').isVisible()) await second.press('Retry');
+    await expect(second.rows).toHaveCount(2, { timeout: 3000 });
+  }).toPass();
+});
+
+test('the browser is asked to keep the data', async ({ app, page }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAsked = true)));
+  await page.reload();
+  await app.button('Add vehicle').waitFor();
+  expect(await page.evaluate(() => window.wasAsked)).toBe(true);
+});
+
+test.describe('on disk', () => {
+  async function start(url) {
+    const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), launchOptions());
+    const app = new Driver(await context.newPage());
+    await app.page.goto(url);
+    return { app, context };
+  }
+
+  async function kill(context) {
+    const session = await context.browser().newBrowserCDPSession();
+    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+    const closed = context.waitForEvent('close');
+    for (const { id } of processInfo.filter(({ type }) => type === 'browser' || type === 'renderer').reverse())
+      process.kill(id, 'SIGKILL');
+    await closed;
+  }
+
+  test('a confirmed save survives the browser being killed', async ({ url }) => {
+    const first = await start(url);
+    await first.app.addVehicle('Survivor');
+    await first.app.addFillUp({ odometer: '4321', volume: '30' });
+    await kill(first.context);
+    const { app, context } = await start(url);
+    await expect(app.rows).toContainText(['4,321']);
+    await context.close();
+  });
+
+  test('"Delete all data" leaves nothing readable in SQLite’s files', async ({ url }) => {
+    const { app, context } = await start(url);
+    const words = ['Blue hatch', 'Secret note', 'Secret title'];
+    const readable = async () => {
+      const contents = await app.page.evaluate(async function read(entry) {
+        entry ??= await navigator.storage.getDirectory();
+        if (entry.kind === 'file') return (await entry.getFile()).text();
+        return (await Array.fromAsync(entry.values(), (child) => read(child))).join();
+      });
+      return words.filter((word) => contents.includes(word));
+    };
+    const fillUps = weekly(...Array(300).fill(30)).map((row) => ({ ...row, note: words[1] }));
+    await app.load(records({ fillUps, reminders: [reminder({ title: words[2] })] }));
+    expect(await readable()).toEqual(words);
+    await app.press('Settings', 'Delete all data', 'Delete', 'Delete everything');
+    await expect(app.text('All data deleted')).toBeVisible();
+    expect(await readable()).toEqual([]);
+    await context.close();
+  });
+});

@@ -1,0 +1,133 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { Records } from '@/services/domain/records';
+
+export interface Entry {
+  date?: string;
+  odometer: string;
+  volume: string;
+  pricePerUnit?: string;
+  totalCost?: string;
+  isPartial?: boolean;
+  missedBefore?: boolean;
+  note?: string;
+}
+
+export function backupOf(records: Records): string {
+  return JSON.stringify({ app: 'fuel-log', formatVersion: 1, ...records });
+}
+
+/** Uses the app as a driver would, by the names on the screen. */
+export class Driver {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string) {
+    return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+  }
+
+  /** Screens behind the one in front are still in the page. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  get rows() {
+    return this.page.getByTestId('fill-up-row');
+  }
+
+  get dialog() {
+    return this.page.getByRole('dialog');
+  }
+
+  stat(id: string) {
+    return this.page.getByTestId(`stat-${id}`);
+  }
+
+  radio(name: string) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  toggle(name: string) {
+    return this.page.getByRole('switch', { name, exact: true });
+  }
+
+  async press(...names: (string | RegExp)[]) {
+    for (const name of names) await this.button(name).click();
+  }
+
+  async choose(...names: string[]) {
+    for (const name of names) await this.radio(name).click();
+  }
+
+  async tab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Presses the buttons that end an editor, and waits until it has closed. */
+  async finish(...names: string[]) {
+    await this.press(...names);
+    await this.page.getByLabel('Save', { exact: true }).waitFor({ state: 'detached' });
+  }
+
+  async addVehicle(name: string, ...segments: string[]) {
+    await this.press('Add vehicle');
+    await this.field('Name').fill(name);
+    await this.choose(...segments);
+    await this.finish('Save');
+  }
+
+  /** Opens the editor and fills it in, without saving. */
+  async enterFillUp({ date, odometer, volume, pricePerUnit, totalCost, isPartial, missedBefore, note }: Entry) {
+    await this.press('Add fill-up');
+    if (date) await this.field('Date').fill(date);
+    await this.field('Odometer').fill(odometer);
+    await this.field('Volume').fill(volume);
+    await this.choose(totalCost ? 'Total' : 'Per unit');
+    await this.field('Price').fill(totalCost ?? pricePerUnit ?? '1.80');
+    if (isPartial) await this.toggle('Partial').click();
+    if (missedBefore) await this.toggle('Missed a fill-up').click();
+    if (note) await this.field('Note').fill(note);
+  }
+
+  async addFillUp(entry: Entry) {
+    await this.enterFillUp(entry);
+    await this.finish('Save');
+  }
+
+  async pickFromVehicleSheet(name: string) {
+    await this.press(/switch vehicle$/, name);
+  }
+
+  /** From Settings. */
+  async chooseBackup(contents: string | Buffer) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press('Restore backup');
+    await (
+      await chooser
+    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(contents) });
+  }
+
+  /** Puts records in place by restoring them, from a tab and back to it. */
+  async load(records: Records) {
+    await this.press('Settings');
+    await this.chooseBackup(backupOf(records));
+    await this.press('Replace my data');
+    await expect(this.text(/^Restored/)).toBeVisible({ timeout: 30_000 });
+    await this.press('Back');
+  }
+
+  /** What is stored, by way of a backup, from a tab and back to it. */
+  async stored(): Promise<Records> {
+    await this.press('Settings');
+    const download = this.page.waitForEvent('download');
+    await this.press('Save backup');
+    const text = await readFile(await (await download).path(), 'utf8');
+    await this.press('Back');
+    return JSON.parse(text) as Records;
+  }
+}

@@ -1,0 +1,172 @@
+import { fillUp, records, vehicle, weekly } from '@/testing/records';
+
+import { expect, test } from './fixtures';
+
+const USUAL = records({ vehicles: [vehicle({ tankCapacity: '40' })], fillUps: weekly(40, 30, 30, 30) });
+const liveLine = (app) => app.page.getByTestId('live-line');
+
+test('a usual fill-up is one tap, three numbers and Save', async ({ app, page }) => {
+  await app.load(USUAL);
+  await app.press('Add fill-up');
+  await expect(app.field('Odometer')).toBeFocused();
+  await expect(app.text('Previous: 11,500 km on Mar 22, 2026')).toBeVisible();
+  await page.keyboard.type('12000\n30\n1,80');
+  await expect(liveLine(app)).toHaveText('Closes a tank: 500 km on 30 L, 6.0 L/100km');
+  await expect(app.text('Total $54.00')).toBeVisible();
+  await app.button('Save').dblclick();
+  expect((await app.stored()).fillUps).toHaveLength(5);
+});
+
+for (const [heading, entry, detail] of [
+  ['Over tank capacity', { odometer: '12250', volume: '45' }, '45 L is more than the tank’s 40 L'],
+  ['Possible duplicate', { date: '2026-03-22', odometer: '11500', volume: '2' }, 'count as one stop'],
+  ['Odometer jump', { odometer: '120000', volume: '30', isPartial: true }, '108,500 km past'],
+  ['Unusual tank', { odometer: '11700', volume: '30' }, 'previous fill-up may have been partial'],
+  [
+    'Unusual price',
+    { odometer: '12000', volume: '30', pricePerUnit: '179.9' },
+    '$179.90 per L is far from your usual $1.80',
+  ],
+]) {
+  test(`warning: ${heading}`, async ({ app }) => {
+    await app.load(USUAL);
+    await app.enterFillUp(entry);
+    await app.press('Save');
+    await expect(app.dialog).toContainText(`Check this fill-up${heading}`);
+    await expect(app.dialog).toContainText(detail);
+    await expect(app.dialog.getByRole('button')).toHaveText(['Save anyway', 'Go back']);
+    await app.press('Go back');
+    await expect(app.field('Volume')).toHaveValue(entry.volume);
+    await app.finish('Save', 'Save anyway');
+    await expect(app.rows).toHaveCount(5);
+
+    await app.rows.first().click();
+    await app.field('Note').fill('No figure changes, so nothing warns');
+    await app.finish('Save');
+  });
+}
+
+for (const [answer, row] of [
+  ['Mark as partial', /Partial.*Counts toward the next full tank/],
+  ['Mark as missed', /Starting point after a missed fill-up/],
+]) {
+  test(`a tank that is too good offers "${answer}"`, async ({ app }) => {
+    await app.load(USUAL);
+    await app.enterFillUp({ odometer: '12500', volume: '30' });
+    await app.finish('Save', answer);
+    await expect(app.rows.first()).toContainText(row);
+  });
+}
+
+test('marking a tank does not wave another warning through', async ({ app }) => {
+  await app.load(USUAL);
+  await app.enterFillUp({ odometer: '12500', volume: '30', pricePerUnit: '54' });
+  await app.press('Save', 'Mark as partial');
+  await expect(app.dialog).toContainText('Check this fill-upUnusual price');
+  await app.press('Go back');
+  await expect(app.toggle('Partial')).toBeChecked();
+});
+
+test('turning a full into a partial and back', async ({ app }) => {
+  await app.load(records({ fillUps: weekly(40, 30, 40) }));
+  await app.rows.nth(1).click();
+  await app.toggle('Partial').click();
+  await expect(liveLine(app)).toContainText('No tank closes');
+  await app.finish('Save');
+  await expect(app.rows).toContainText([
+    '1,000 km on 70 L7.0 L/100km',
+    'Counts toward the next full tank',
+    'Starting point',
+  ]);
+  await app.rows.nth(1).click();
+  await app.toggle('Partial').press(' ');
+  await app.finish('Save');
+  await expect(app.rows).toContainText(['8.0 L/100km', '6.0 L/100km', 'Starting point']);
+});
+
+test('deleting the baseline makes the next full fill-up the baseline', async ({ app }) => {
+  await app.load(records({ fillUps: [...weekly(40, 30, 40), fillUp('2026-03-04', 10200, 9, { isPartial: true })] }));
+  await app.rows.last().click();
+  await app.finish('Delete', 'Delete');
+  await expect(app.rows).toContainText(['8.0 L/100km', 'Starting point', 'Not counted: before the first full tank']);
+});
+
+test('the Log says what waiting partials are waiting for', async ({ app }) => {
+  await app.load(records());
+  await app.addFillUp({ odometer: '100', volume: '5', isPartial: true });
+  await expect(app.text('1 partial waiting. The next full fill-up starts the count.')).toBeVisible();
+  await app.addFillUp({ odometer: '300', volume: '30' });
+  await app.addFillUp({ odometer: '450', volume: '8.5', isPartial: true });
+  await expect(app.text('150 km and 8.5 L so far')).toBeVisible();
+  await expect(app.text(/closes the tank/)).toBeVisible();
+  await app.addFillUp({ odometer: '1450', volume: '9', isPartial: true, missedBefore: true });
+  await expect(app.rows.nth(1)).toContainText('Not counted: missed fill-up');
+});
+
+test('a back-dated receipt follows its date, and offers to clear the missed mark', async ({ app }) => {
+  await app.load(records({ fillUps: [...weekly(40), fillUp('2026-03-15', 11000, 35, { missedBefore: true })] }));
+  await app.enterFillUp({ date: '2026-03-08', odometer: '10500', volume: '30' });
+  await expect(app.text('Previous: 10,000 km on Mar 1, 2026')).toBeVisible();
+  await app.finish('Save', 'Clear the mark');
+  await expect(app.rows).toContainText(['7.0 L/100km', '6.0 L/100km', 'Starting point']);
+});
+
+test('a total stays as entered through later edits, and the next fill-up starts on Total', async ({ app }) => {
+  await app.load(records());
+  await app.addFillUp({ odometer: '100', volume: '62.93', totalCost: '83.00' });
+  await app.rows.first().click();
+  await expect(app.text('$1.319 per L')).toBeVisible();
+  await app.field('Volume').fill('50');
+  await expect(app.text('$1.66 per L')).toBeVisible();
+  await app.finish('Save');
+  await expect(app.rows.first()).toContainText('$83.00');
+  await app.press('Add fill-up');
+  await expect(app.radio('Total')).toBeChecked();
+});
+
+test('leaving with changes asks first, in the app and in the browser', async ({ app, page }) => {
+  await app.load(records());
+  await app.press('Add fill-up', 'Back', 'Add fill-up');
+  await app.field('Odometer').fill('5');
+  await app.press('Back', 'Keep editing');
+  await expect(app.field('Odometer')).toHaveValue('5');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+});
+
+test.describe('in Germany', () => {
+  test.use({ locale: 'de-DE', timezoneId: 'Europe/Berlin' });
+
+  test('numbers are read and written the German way', async ({ app }) => {
+    await app.addVehicle('Golf');
+    await app.addFillUp({ date: '2026-03-01', odometer: '10.000', volume: '40', pricePerUnit: '1,799' });
+    await app.enterFillUp({ date: '2026-03-08', odometer: '10.250,4', volume: '15,65', pricePerUnit: '1.799' });
+    await expect(app.button('1799')).toBeVisible();
+    await app.press('Save', '1,799');
+    await app.finish('Save');
+    await expect(app.rows.first()).toContainText(
+      '8. März 202628,15 €10.250,4 km · 15,65 L250,4 km on 15,65 L6,3 L/100km',
+    );
+    await app.rows.first().click();
+    await expect(app.field('Price')).toHaveValue('1,799');
+  });
+});
+
+test.describe('on an evening in Chicago', () => {
+  test.use({ timezoneId: 'America/Chicago', now: '2026-05-02T02:00:00Z' });
+
+  test('today is still the local day', async ({ app }) => {
+    await app.load(records());
+    await app.enterFillUp({ odometer: '100', volume: '30' });
+    await expect(app.field('Date')).toHaveValue('2026-05-01');
+    await app.field('Date').fill('2026-05-02');
+    await app.press('Save');
+    await expect(app.text('Date can’t be in the future')).toBeVisible();
+    await app.field('Date').fill('2026-05-01');
+    await expect(app.text('Date can’t be in the future')).toBeHidden();
+    await app.finish('Save');
+    await expect(app.rows.first()).toContainText('May 1, 2026');
+  });
+});

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Europe/London',
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+  },
+});
