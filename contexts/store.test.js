@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NO_RECORDS } from '@/services/domain/records';
 import { MemoryDatabase } from '@/services/storage/memory';

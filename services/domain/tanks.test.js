@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { histories } from '@/testing/histories';
 import { fillUp } from '@/testing/records';
