@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { CrashBoundary } from '@/components/base/CrashBoundary';
 import { Prompt } from '@/components/base/Prompt';
 import { OverlayHost } from '@/components/shell/OverlayHost';
+import { EconomyUnitProvider } from '@/contexts/EconomyUnitContext';
 import { LocaleProvider } from '@/contexts/LocaleContext';
 import { LogbookProvider } from '@/contexts/LogbookContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
@@ -53,9 +54,11 @@ export function Launch({ openRepository, adBanner }: Services) {
           <LogbookProvider>
             <NoticeProvider>
               <OverlayProvider>
-                <OverlayHost>
-                  <Navigator adBanner={adBanner} />
-                </OverlayHost>
+                <EconomyUnitProvider isInSight>
+                  <OverlayHost>
+                    <Navigator adBanner={adBanner} />
+                  </OverlayHost>
+                </EconomyUnitProvider>
               </OverlayProvider>
             </NoticeProvider>
           </LogbookProvider>

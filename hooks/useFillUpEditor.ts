@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
+import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { deleteFillUp, saveFillUp, type Edit } from '@/contexts/edits';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useEconomyUnit, useStore } from '@/contexts/StoreContext';
+import { useStore } from '@/contexts/StoreContext';
 import { exact } from '@/services/domain/decimal';
 import { historyWithout, marksAfter } from '@/services/domain/placement';
 import type { FillUp } from '@/services/domain/records';

@@ -1,5 +1,7 @@
+import { useCallback } from 'react';
+
+import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import type { EconomyUnit } from '@/services/domain/units';
 
 import { useWrites } from './useWrites';
@@ -8,5 +10,9 @@ import { useWrites } from './useWrites';
 export function useUnitChoice(): [EconomyUnit, (unit: EconomyUnit) => void] {
   const { vehicle } = useLogbook();
   const { switchEconomyUnit } = useWrites();
-  return [useEconomyUnit(), (unit) => void switchEconomyUnit(vehicle.id, unit)];
+  const choose = useCallback(
+    (unit: EconomyUnit) => void switchEconomyUnit(vehicle.id, unit),
+    [switchEconomyUnit, vehicle.id],
+  );
+  return [useEconomyUnit(), choose];
 }

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, PropsWithChildren } from 'react';
+import { memo, type ComponentProps, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, radius, tint, type Tone } from '@/theme';
@@ -13,13 +13,13 @@ interface Props {
 }
 
 /** Decoration only: screen readers pass over it. Its box keeps the layout still while the font loads. */
-export function Icon({ name, size = 24, tone = 'accent' }: Props) {
+export const Icon = memo(function Icon({ name, size = 24, tone = 'accent' }: Props) {
   return (
     <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
       <Ionicons name={name} size={size} color={color[tone]} />
     </View>
   );
-}
+});
 
 export function IconCircle({ tone = 'accent', children }: PropsWithChildren<{ tone?: Tone }>) {
   return (

@@ -32,8 +32,8 @@ export function FillUpList() {
       renderItem={renderRow}
       ListHeaderComponent={WaitingBanner}
       // Every mounted row takes part in a unit switch, so few are kept beyond the screen.
-      initialNumToRender={8}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

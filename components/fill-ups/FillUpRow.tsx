@@ -7,7 +7,7 @@ import { Icon, IconCircle, type IconName } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { hasRoomForIcon } from '@/components/base/MenuRow';
 import { Touchable } from '@/components/base/Touchable';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { exact } from '@/services/domain/decimal';
 import { newestOf, type Role, type Tank } from '@/services/domain/stops';
 import { color, radius, shadow, space, textScale, type Tone } from '@/theme';

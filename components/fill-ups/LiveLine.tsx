@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
+import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import type { FillUpEditing } from '@/hooks/useFillUpEditor';
 import { previewStop } from '@/services/domain/placement';
 import type { Role } from '@/services/domain/stops';

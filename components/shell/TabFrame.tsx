@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { IconButton } from '@/components/base/Button';
@@ -6,7 +6,12 @@ import { CrashBoundary } from '@/components/base/CrashBoundary';
 import { Prompt } from '@/components/base/Prompt';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { VehiclePicker } from '@/components/vehicles/VehiclePicker';
+import { EconomyUnitProvider } from '@/contexts/EconomyUnitContext';
 import { useOptionalLogbook } from '@/contexts/LogbookContext';
+
+function TabBody({ children }: PropsWithChildren) {
+  return <EconomyUnitProvider isInSight={useIsFocused()}>{children}</EconomyUnitProvider>;
+}
 
 /** Around every tab. Its children are mounted only while there is a vehicle, and afresh for each one. */
 export function TabFrame({ children }: PropsWithChildren) {
@@ -19,7 +24,9 @@ export function TabFrame({ children }: PropsWithChildren) {
       body="fixed"
     >
       {vehicle ? (
-        <CrashBoundary key={vehicle.id}>{children}</CrashBoundary>
+        <CrashBoundary key={vehicle.id}>
+          <TabBody>{children}</TabBody>
+        </CrashBoundary>
       ) : (
         <Prompt
           icon="speedometer-outline"

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { widthOfFigure } from '@/components/base/FittedText';
 import { layout } from '@/components/base/layout';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import { MAX_WIDTH, space, textScale, typeSize } from '@/theme';
 
 import { STAT_PADDING, StatCard } from './StatCard';
@@ -20,7 +19,7 @@ const ROWS: StatId[][] = [
 ];
 
 export function StatGrid() {
-  const stats = describeStats(useLogbook(), useEconomyUnit());
+  const stats = describeStats(useLogbook());
   const [openId, setOpenId] = useState<StatId | null>(null);
   const open = openId && stats[openId];
 
@@ -29,7 +28,8 @@ export function StatGrid() {
   // Two cards share a row unless a figure, or enlarged text, needs the whole width.
   const fitsHalf = (id: StatId) => {
     const stat = stats[id];
-    const longest = 'value' in stat && stat.value.length > 8 ? stat.value : 'Lifetime';
+    const value = 'figure' in stat && typeof stat.figure !== 'function' ? stat.figure.value : '';
+    const longest = value.length > 8 ? value : 'Lifetime';
     return widthOfFigure(longest, typeSize.lg * textScale()) <= innerWidth(2);
   };
   const rows = ROWS.flatMap((row) => (row.every(fitsHalf) ? [row] : row.map((id) => [id])));
@@ -73,7 +73,7 @@ export function StatGrid() {
           </View>
           {open && 'working' in open && row.includes(openId) && (
             <View key={openId} onLayout={({ nativeEvent }) => reveal(nativeEvent.layout)}>
-              <WorkingPanel working={open.working()} />
+              <WorkingPanel stat={open} />
             </View>
           )}
         </Fragment>

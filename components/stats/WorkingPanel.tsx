@@ -8,13 +8,14 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
+import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { exact } from '@/services/domain/decimal';
 import type { Tank } from '@/services/domain/stops';
 import { stopsOfTank } from '@/services/domain/tanks';
 import { color, radius, space, tint } from '@/theme';
 
-import type { Working } from './statCards';
+import type { Stat } from './statCards';
 
 const ROWS_AT_A_TIME = 20;
 
@@ -60,7 +61,8 @@ const TankFillUps = memo(function TankFillUps({ tank }: { tank: Tank }) {
   );
 });
 
-export function WorkingPanel({ working: { summary, sum, notes, tank } }: { working: Working }) {
+export function WorkingPanel({ stat }: { stat: Stat }) {
+  const { summary, sum, notes, tank } = stat.working(useEconomyUnit());
   return (
     <Panel testID="working">
       <AppText weight="semibold">{summary}</AppText>

@@ -18,15 +18,21 @@ function logbookOf(fillUps, units = {}) {
   return { ...derive(records({ fillUps }), 'car'), vehicle: car, formats: createFormats(english, car) };
 }
 
-const statsOf = (fillUps, unit = 'l100km', units = {}) => describeStats(logbookOf(fillUps, units), unit);
+/** Each card as it reads in one unit. */
+function statsIn(logbook, unit) {
+  const read = (stat) => ({ ...stat, ...(typeof stat.figure === 'function' ? stat.figure(unit) : stat.figure) });
+  return Object.fromEntries(Object.entries(describeStats(logbook)).map(([id, stat]) => [id, read(stat)]));
+}
+
+const statsOf = (fillUps, unit = 'l100km', units = {}) => statsIn(logbookOf(fillUps, units), unit);
 const digits = (text) => text?.replace(/[$,]/g, '') ?? null;
 const byUnit = (valueIn) => Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit, digits(valueIn(unit))]));
 
 /** What Stats and the Log display, in the shape of a case's `expected`. */
 function displayed({ fillUps, distanceUnit, volumeUnit }) {
   const logbook = logbookOf(fillUps, { distanceUnit, volumeUnit });
-  const stats = describeStats(logbook, 'kmL');
-  const economy = (id) => (stats[id].lacks ? null : byUnit((unit) => describeStats(logbook, unit)[id].value));
+  const stats = statsIn(logbook, 'kmL');
+  const economy = (id) => (stats[id].lacks ? null : byUnit((unit) => statsIn(logbook, unit)[id].value));
   return {
     latest: economy('latest'),
     average: economy('average'),
@@ -87,7 +93,7 @@ test('every sum in a working gives its figure on a calculator', () => {
     fc.property(logs, fc.constantFrom(...ECONOMY_UNITS), ({ fillUps, ...units }, unit) => {
       for (const [id, stat] of Object.entries(statsOf(fillUps, unit, units))) {
         if (stat.lacks) continue;
-        const [sum, result] = digits(stat.working().sum).split(' = ');
+        const [sum, result] = digits(stat.working(unit).sum).split(' = ');
         const keyedIn = Function(`return ${sum.replaceAll('×', '*').replaceAll('÷', '/').replace('−', '-')}`)();
         const halfDigit = { spend: 0.005, yearly: 0.005, 'cost-per-distance': 0.0005 }[id] ?? 0.05;
         expect(result.split(' ')[0]).toBe(digits(stat.value));
@@ -106,7 +112,7 @@ test('the average names the fuel that it leaves out, and why', () => {
     fillUp('2026-03-04', 1700, 11, { isPartial: true }),
     fillUp('2026-03-05', 2600, 33, { missedBefore: true }),
     fillUp('2026-03-06', 2800, 7, { isPartial: true }),
-  ]).average.working();
+  ]).average.working('kmL');
   expect(summary).toBe('30 L over 500 km in 1 tank');
   expect(notes).toEqual([
     expect.stringMatching(/^Left out: 45 L up to and including the starting point/),

@@ -29,15 +29,20 @@ export interface Working {
   tank?: Tank;
 }
 
-/** A figure and its working, both written from the same result. */
-export interface Stat {
+export interface Figure {
   value: string;
   unit?: string;
   /** The value and unit, for a screen reader. */
   spoken?: string;
+}
+
+/** A figure and its working, both written from the same result. */
+export interface Stat {
+  /** An economy figure waits for the unit to write it in. */
+  figure: Figure | ((unit: EconomyUnit) => Figure);
   caption: string;
   verdict?: { text: string; trend: 'better' | 'worse' | 'same' };
-  working(): Working;
+  working(unit: EconomyUnit): Working;
 }
 
 /** Or what would supply the figure. */
@@ -67,14 +72,16 @@ function verdictOn(lifetime: Lifetime, formats: Formats): Stat['verdict'] {
   };
 }
 
-function tankStats({ vehicle, formats }: Logbook, lifetime: Lifetime, totals: Totals, unit: EconomyUnit) {
+function tankStats({ vehicle, formats }: Logbook, lifetime: Lifetime, totals: Totals) {
   const over = (run: Run) => `${formats.volume(run.volume)} over ${formats.distance(run.distance)}`;
   const inTanks = `in ${formats.count(lifetime.tankCount, 'tank')}`;
 
   function economyStat(run: Run, caption: string, rest: () => Omit<Working, 'sum'>): Stat {
-    const { value, spoken } = formats.economy(run, unit);
-    const working = () => ({ ...rest(), sum: economySum(run, vehicle, unit, formats) });
-    return { value, spoken, unit: UNIT_LABELS[unit], caption, working };
+    return {
+      figure: (unit) => ({ ...formats.economy(run, unit), unit: UNIT_LABELS[unit] }),
+      caption,
+      working: (unit) => ({ ...rest(), sum: economySum(run, vehicle, unit, formats) }),
+    };
   }
   const tankStat = (tank: Tank, note: string) =>
     economyStat(tank, formats.date(dateOf(tank)), () => ({ summary: over(tank), notes: [note], tank }));
@@ -93,7 +100,7 @@ function tankStats({ vehicle, formats }: Logbook, lifetime: Lifetime, totals: To
       notes: leftOutNotes(totals, ({ volume }) => formats.volume(volume)),
     })),
     'cost-per-distance': {
-      value: costPerDistance,
+      figure: { value: costPerDistance },
       caption: `per ${formats.distanceUnit}`,
       working: () => ({
         summary: `${formats.money(cost)} over ${formats.distance(distance)} ${inTanks}`,
@@ -120,7 +127,7 @@ function spendStat({ figures, formats }: Logbook, { spend, fillUpCount, leftOut 
       notes: parts.map(({ cost, where }) => `${formats.money(cost)} ${where}.`),
     };
   }
-  return { value, caption, working };
+  return { figure: { value }, caption, working };
 }
 
 function yearlyStat(formats: Formats, totals: Totals | null): StatOrLack {
@@ -140,7 +147,7 @@ function yearlyStat(formats: Formats, totals: Totals | null): StatOrLack {
       `Left out: ${formats.money(totals.firstStop.cost)} for the first fill-up, which paid for driving before then.`,
     ],
   });
-  return { value, caption: `from ${span}`, working };
+  return { figure: { value }, caption: `from ${span}`, working };
 }
 
 const NEXT_READING = 'One more fill-up, further on';
@@ -154,20 +161,19 @@ function distanceStat(formats: Formats, totals: Totals | null): StatOrLack {
     notes: ['Nothing is left out: partial and missed fill-ups make no difference here.'],
   });
   return {
-    value: formats.distanceValue(distance),
-    unit: formats.distanceUnit,
+    figure: { value: formats.distanceValue(distance), unit: formats.distanceUnit },
     caption: `since ${formats.date(firstDay)}`,
     working,
   };
 }
 
-export function describeStats(logbook: Logbook, unit: EconomyUnit): Record<StatId, StatOrLack> {
+export function describeStats(logbook: Logbook): Record<StatId, StatOrLack> {
   const { history, figures, formats } = logbook;
   const { lifetime, totals } = figures;
   const noTank = { lacks: history.hasBaseline ? 'One more full tank' : 'Two full tanks' };
   return {
     ...(lifetime && totals
-      ? tankStats(logbook, lifetime, totals, unit)
+      ? tankStats(logbook, lifetime, totals)
       : { latest: noTank, average: noTank, best: noTank, worst: noTank, 'cost-per-distance': noTank }),
     spend: totals ? spendStat(logbook, totals) : { lacks: 'Your first fill-up' },
     yearly: yearlyStat(formats, totals),

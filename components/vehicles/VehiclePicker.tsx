@@ -19,9 +19,10 @@ function VehicleChoices({ onManage }: { onManage(): void }) {
   const { vehicles, activeVehicleId } = useRecords((records) => records);
   const { closeSheet } = useOverlay();
   const { commit } = useWrites();
-  function choose(id: string) {
+  async function choose(id: string) {
+    // The sheet stays until the choice is stored, or a quick "+" would open the editor on the vehicle before.
+    await commit(chooseVehicle(id));
     closeSheet();
-    void commit(chooseVehicle(id));
   }
   function manage() {
     closeSheet();

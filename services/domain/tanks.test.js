@@ -90,3 +90,11 @@ test('the editor’s preview of a fill-up is what the Log then shows', () => {
     expect(essentials(preview)).toEqual(essentials(saved));
   });
 });
+
+test('best and worst tell apart tanks that a float could not', () => {
+  const far = 10n ** 20n;
+  const readings = [0n, far + 1n, 2n * far, 3n * far];
+  const { tanks } = buildHistory(readings.map((odometer) => fillUp('2026-03-01', odometer, 30)));
+  const { best, worst } = computeFigures({ stops: [], tanks }).lifetime;
+  expect([tanks.indexOf(best), tanks.indexOf(worst)]).toEqual([0, 1]);
+});

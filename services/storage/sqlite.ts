@@ -47,15 +47,18 @@ const COLUMNS: { [Name in TableName]: readonly (keyof Rows[Name] & string)[] } =
 const BOOLEANS = ['isPartial', 'missedBefore'];
 
 async function select<Name extends TableName>(db: Connection, table: Name, id?: string): Promise<Rows[Name][]> {
-  const fields = COLUMNS[table].map((column) =>
-    BOOLEANS.includes(column) ? `'${column}', json(iif(${column}, 'true', 'false'))` : `'${column}', ${column}`,
-  );
+  const columns = COLUMNS[table];
   const result = await db.getFirstAsync<{ json: string }>(
-    `SELECT json_group_array(json_object(${fields.join()})) AS json
+    `SELECT json_group_array(json_array(${columns.join()})) AS json
      FROM (SELECT * FROM ${table} ${id === undefined ? '' : 'WHERE id = ?'} ORDER BY rowid)`,
     id === undefined ? [] : [id],
   );
-  return JSON.parse(result!.json) as Rows[Name][];
+  const isBoolean = columns.map((column) => BOOLEANS.includes(column));
+  return (JSON.parse(result!.json) as unknown[][]).map((values) => {
+    const row: Partial<Record<keyof Rows[Name], unknown>> = {};
+    for (let i = 0; i < columns.length; i++) row[columns[i]!] = isBoolean[i] ? values[i] === 1 : values[i];
+    return row as Rows[Name];
+  });
 }
 
 function upsert(table: TableName): string {

@@ -1,0 +1,86 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, Detail } from '@/components/base/AppText';
+import { FittedText } from '@/components/base/FittedText';
+import { Touchable } from '@/components/base/Touchable';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useUnitChoice } from '@/hooks/useUnitChoice';
+import { ECONOMY_UNITS, type EconomyUnit } from '@/services/domain/units';
+import { color, MAX_WIDTH, radius, space, textScale, tint, typeSize } from '@/theme';
+import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+
+/** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
+const LINGER_MS = 150;
+
+interface TileProps {
+  unit: EconomyUnit;
+  isChosen: boolean;
+  width: number;
+  onPick(unit: EconomyUnit): void;
+}
+
+const Tile = memo(function Tile({ unit, isChosen, width, onPick }: TileProps) {
+  const { figures, formats } = useLogbook();
+  const average = figures.lifetime && formats.economy(figures.lifetime, unit);
+  const tone = isChosen ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      label={`${UNIT_LABELS[unit]}, ${average?.spoken ?? UNIT_WORDS[unit]}`}
+      aria-checked={isChosen}
+      onPress={() => onPick(unit)}
+      style={[styles.tile, { width }, isChosen && styles.chosen]}
+    >
+      <FittedText size={typeSize.xl} width={width - space.xs} tone={tone}>
+        {average?.value ?? '–'}
+      </FittedText>
+      <AppText size="xs" weight="medium" tone={tone}>
+        {UNIT_LABELS[unit]}
+      </AppText>
+    </Touchable>
+  );
+});
+
+/** The unit sheet: the lifetime average in all four units, side by side. */
+export function UnitChoices() {
+  const { lifetime } = useLogbook().figures;
+  const { closeSheet } = useOverlay();
+  const [current, choose] = useUnitChoice();
+  const columns = textScale() > 1.1 ? 2 : 4;
+  const fullWidth = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.lg;
+  const width = Math.floor((fullWidth + space.sm) / columns) - space.sm;
+
+  const pick = useCallback(
+    (unit: EconomyUnit) => {
+      choose(unit);
+      setTimeout(closeSheet, LINGER_MS);
+    },
+    [choose, closeSheet],
+  );
+  return (
+    <>
+      <Detail>
+        {lifetime ? 'Your lifetime average in each unit' : 'Your average appears after two full fill-ups'}
+      </Detail>
+      <View role="radiogroup" aria-label="Economy unit" style={styles.tiles}>
+        {ECONOMY_UNITS.map((unit) => (
+          <Tile key={unit} unit={unit} isChosen={unit === current} width={width} onPick={pick} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: tint.detail,
+  },
+  chosen: { backgroundColor: color.accent },
+});
