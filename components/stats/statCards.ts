@@ -72,6 +72,16 @@ function verdictOn(lifetime: Lifetime, formats: Formats): Stat['verdict'] {
   };
 }
 
+function comparisonSum(lifetime: Lifetime, formats: Formats): string {
+  const { isBetter, percent } = compareFuelUse(lifetime.latest, lifetime);
+  const [latest, average] = [lifetime.latest, lifetime].map(
+    (run) => `(${formats.operand(run.volume)} ÷ ${formats.operand(run.distance)})`,
+  );
+  const share = `${latest} ÷ ${average}`;
+  const one = formats.digits('1');
+  return `${isBetter ? `${one} − ${share}` : `${share} − ${one}`} = ${formats.percent(percent)}`;
+}
+
 function tankStats({ vehicle, formats }: Logbook, lifetime: Lifetime, totals: Totals) {
   const over = (run: Run) => `${formats.volume(run.volume)} over ${formats.distance(run.distance)}`;
   const inTanks = `in ${formats.count(lifetime.tankCount, 'tank')}`;
@@ -90,7 +100,7 @@ function tankStats({ vehicle, formats }: Logbook, lifetime: Lifetime, totals: To
   const costPerDistance = formats.costPerDistance(lifetime.costPerDistance);
   return {
     latest: {
-      ...tankStat(latest, `Your average is ${over(lifetime)}. The two are compared by fuel per distance.`),
+      ...tankStat(latest, `Against your average of ${over(lifetime)}: ${comparisonSum(lifetime, formats)}`),
       verdict: verdictOn(lifetime, formats),
     },
     best: tankStat(best, 'This tank used the least fuel per distance.'),

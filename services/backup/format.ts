@@ -38,6 +38,12 @@ function nameRecord(table: keyof typeof NOUNS, index: number, row: unknown): str
   return `${NOUNS[table]} ${index + 1}${id ? ` (id ${quoted(id)})` : ''}`;
 }
 
+function wrongValue(subject: string, rule: string, value: unknown): BackupError {
+  if (value === undefined) return new BackupError(`${subject} is missing.`);
+  const isShort = value === null || typeof value !== 'object';
+  return new BackupError(`${subject} must be ${rule}.${isShort ? ` It is ${quoted(value)}.` : ''}`);
+}
+
 function decode(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -67,7 +73,7 @@ function checkHeader(json: unknown): Record<string, unknown> {
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new BackupError(`This backup is from a newer Fuel Log (format ${version}). Update the app, then restore it.`);
   }
-  if (version !== FORMAT_VERSION) throw new BackupError(`formatVersion must be ${FORMAT_VERSION}.`);
+  if (version !== FORMAT_VERSION) throw wrongValue('formatVersion', `the number ${FORMAT_VERSION}`, version);
   return file;
 }
 
@@ -77,9 +83,7 @@ function checkValues(file: Record<string, unknown>): Records {
   const { path, message, input } = result.error.issues[0]!;
   const [key, index, field] = path as [keyof typeof NOUNS, number?, string?];
   const owner = index === undefined ? key : nameRecord(key, index, (file[key] as unknown[])[index]);
-  const subject = field ? `${owner}: ${field}` : owner;
-  if (input === undefined) throw new BackupError(`${subject} is missing.`);
-  throw new BackupError(`${subject} must be ${message}.${typeof input === 'object' ? '' : ` It is ${quoted(input)}.`}`);
+  throw wrongValue(field ? `${owner}: ${field}` : owner, message, input);
 }
 
 function checkIds(records: Records): void {

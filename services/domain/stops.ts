@@ -59,7 +59,7 @@ function stopOf(fillUp: FillUp): Stop {
 function inOrder(a: Stop, b: Stop): number {
   if (a.odometer !== b.odometer) return a.odometer < b.odometer ? -1 : 1;
   const [x, y] = [newestOf(a), newestOf(b)];
-  return ascending(x.date, y.date) || ascending(x.createdAt, y.createdAt) || ascending(x.id, y.id);
+  return ascending(x.date, y.date) || Date.parse(x.createdAt) - Date.parse(y.createdAt) || ascending(x.id, y.id);
 }
 
 /** Groups fill-ups, given in any order, into stops by rising odometer. Their roles are not yet assigned. */
