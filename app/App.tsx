@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/base/TapShield';
 import { noAds } from '@/services/ads/adBanner';
 import { openDeviceRepository } from '@/services/storage/deviceDatabase';
 import { color, MAX_WIDTH } from '@/theme';
@@ -20,6 +21,7 @@ export function App({ openRepository = openDeviceRepository, adBanner = noAds }:
           <View role="main" style={styles.column}>
             <Launch openRepository={openRepository} adBanner={adBanner} />
           </View>
+          <TapShield />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

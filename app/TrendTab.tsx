@@ -11,7 +11,11 @@ export function TrendTab() {
       {lifetime && lifetime.tankCount >= 2 ? (
         <TrendPanels lifetime={lifetime} />
       ) : (
-        <Prompt icon="analytics-outline" title="No trend yet" text="Log at least three full fill-ups to see a trend" />
+        <Prompt
+          icon="analytics-outline"
+          title="Log at least three full fill-ups to see a trend"
+          text={`It takes two closed tanks, and you have ${lifetime ? 'one' : 'none'}. A tank with a missed fill-up does not count.`}
+        />
       )}
     </>
   );

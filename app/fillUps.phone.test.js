@@ -99,6 +99,14 @@ test('a double tap on Save stores one fill-up', async () => {
   expect([database.records.fillUps.length, rows().length]).toEqual([1, 1]);
 });
 
+test('for a moment after a press, a shield lies over that spot', async () => {
+  await launch(records());
+  fireEvent.press(screen.getByRole('button', { name: 'Add fill-up' }), { nativeEvent: { pageX: 300, pageY: 700 } });
+  expect(screen.getByTestId('tap-shield')).toHaveStyle({ left: 278, top: 678, width: 44, height: 44 });
+  await settle();
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
+
 test('the back button asks before losing changes, and closes a dialog or sheet before the screen', async () => {
   const handlers = [];
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {

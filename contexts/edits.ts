@@ -51,9 +51,9 @@ export function saveEconomyUnit(vehicleId: string, economyUnit: EconomyUnit): Ed
   ];
 }
 
-/** `unmark` are the fill-ups whose missed mark this one makes untrue. */
-export function saveFillUp(fillUp: FillUp, unmark: readonly FillUp[] = []): Edit {
-  return () => [put('fillUps', [fillUp, ...unmark.map((other) => ({ ...other, missedBefore: false }))])];
+/** `remarked` are other fill-ups whose missed marks change because of this one. */
+export function saveFillUp(fillUp: FillUp, remarked: readonly FillUp[] = []): Edit {
+  return () => [put('fillUps', [fillUp, ...remarked])];
 }
 
 export function deleteFillUp(fillUp: FillUp): Edit {

@@ -107,8 +107,33 @@ test('a back-dated receipt follows its date, and offers to clear the missed mark
   await app.load(records({ fillUps: [...weekly(40), fillUp('2026-03-15', 11000, 35, { missedBefore: true })] }));
   await app.enterFillUp({ date: '2026-03-08', odometer: '10500', volume: '30' });
   await expect(app.text('Previous: 10,000 km on Mar 1, 2026')).toBeVisible();
-  await app.finish('Save', 'Clear the mark');
+  await app.press('Save');
+  await expect(app.dialog).toContainText('500 km on 35 L, 7.0 L/100km');
+  await app.finish('Clear the mark');
   await expect(app.rows).toContainText(['7.0 L/100km', '6.0 L/100km', 'Starting point']);
+});
+
+test('a marked fill-up that is moved past the next one leaves its gap marked', async ({ app }) => {
+  const later = [fillUp('2026-04-01', 11500, 30, { missedBefore: true }), fillUp('2026-04-08', 12000, 30)];
+  await app.load(records({ fillUps: [...weekly(40, 30), ...later] }));
+  await app.rows.nth(1).click();
+  await app.field('Date').fill('2026-04-15');
+  await app.field('Odometer').fill('12500');
+  await app.finish('Save');
+  await expect(app.rows.nth(1)).toContainText(/12,000 km.*Starting point after a missed fill-up/);
+});
+
+test('the price toggle carries a stored price across at the edited volume, and leaves a typed one', async ({ app }) => {
+  await app.load(records({ fillUps: weekly(30) }));
+  await app.rows.first().click();
+  await app.field('Volume').fill('40');
+  await app.choose('Total');
+  await expect(app.field('Price')).toHaveValue('72.00');
+  await app.choose('Per unit');
+  await expect(app.field('Price')).toHaveValue('1.80');
+  await app.field('Price').fill('70');
+  await app.choose('Total');
+  await expect(app.text('$1.75 per L')).toBeVisible();
 });
 
 test('a total stays as entered through later edits, and the next fill-up starts on Total', async ({ app }) => {
@@ -164,6 +189,7 @@ test.describe('on an evening in Chicago', () => {
     await app.field('Date').fill('2026-05-02');
     await app.press('Save');
     await expect(app.text('Date can’t be in the future')).toBeVisible();
+    await expect(app.field('Date')).toBeFocused();
     await app.field('Date').fill('2026-05-01');
     await expect(app.text('Date can’t be in the future')).toBeHidden();
     await app.finish('Save');

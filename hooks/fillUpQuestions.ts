@@ -1,7 +1,7 @@
 import type { Answer, Question } from '@/contexts/OverlayContext';
 import { exact } from '@/services/domain/decimal';
 import type { FillUp } from '@/services/domain/records';
-import type { EconomyUnit } from '@/services/domain/units';
+import type { EconomyUnit, Run } from '@/services/domain/units';
 import type { Warning } from '@/services/domain/warnings';
 import type { Formats } from '@/utils/formats';
 
@@ -39,35 +39,42 @@ function describe(warning: Warning, formats: Formats, unit: EconomyUnit): { head
   }
 }
 
-/** Each key is the switch that the answer turns on. */
-const MARKS: Answer<'isPartial' | 'missedBefore'>[] = [
-  { key: 'isPartial', label: 'Mark as partial' },
-  { key: 'missedBefore', label: 'Mark as missed' },
-];
+type WarningAnswer = 'save' | 'isPartial' | 'missedBefore';
 
+/** An answer other than `save` names the switch that it turns on. */
 export function warningsQuestion(
   warnings: readonly Warning[],
   formats: Formats,
   unit: EconomyUnit,
-): Question<'save' | 'isPartial' | 'missedBefore'> {
+): Question<WarningAnswer> {
+  const answers: Answer<WarningAnswer>[] = [];
+  const tooGood = warnings.find((warning) => warning.kind === 'tankTooGood');
+  if (tooGood?.couldBePartial) answers.push({ key: 'isPartial', label: 'Mark as partial' });
+  if (tooGood) answers.push({ key: 'missedBefore', label: 'Mark as missed' });
   return {
     title: 'Check this fill-up',
     paragraphs: warnings.map((warning) => describe(warning, formats, unit)),
-    answers: [
-      ...(warnings.some(({ kind }) => kind === 'tankTooGood') ? MARKS : []),
-      { key: 'save', label: 'Save anyway', look: 'primary' },
-    ],
+    answers: [...answers, { key: 'save', label: 'Save anyway' }],
     dismiss: 'Go back',
   };
 }
 
-export function clearMarkQuestion(marked: FillUp, formats: Formats): Question<'clear' | 'keep'> {
-  const which = `${formats.date(marked.date)}, at ${formats.distance(exact(marked.odometer))}`;
+function nameOf(fillUp: FillUp, formats: Formats): string {
+  return `${formats.date(fillUp.date)}, at ${formats.distance(exact(fillUp.odometer))}`;
+}
+
+export function clearMarkQuestion(
+  marked: FillUp,
+  tank: Run | null,
+  formats: Formats,
+  unit: EconomyUnit,
+): Question<'clear' | 'keep'> {
+  const outcome = tank ? ` Its tank then counts as ${formats.run(tank)}, ${formats.economy(tank, unit).text}.` : '';
   return {
     title: 'Is this the missed fill-up?',
     paragraphs: [
       {
-        text: `The next fill-up (${which}) is marked “Missed a fill-up”. If nothing else is missing, clear the mark and its tank counts again.`,
+        text: `The next fill-up (${nameOf(marked, formats)}) is marked “Missed a fill-up”. If nothing else is missing, clear the mark.${outcome}`,
       },
     ],
     answers: [
@@ -76,4 +83,11 @@ export function clearMarkQuestion(marked: FillUp, formats: Formats): Question<'c
     ],
     dismiss: 'Go back',
   };
+}
+
+export function deletionText(fillUp: FillUp, heirOfMark: FillUp | undefined, formats: Formats): string {
+  const mark = heirOfMark
+    ? ' Its missed mark passes to the next fill-up.'
+    : ' Turn on “Missed a fill-up” again when you log the next one.';
+  return `${nameOf(fillUp, formats)}. Your figures will be worked out again without it.${fillUp.missedBefore ? mark : ''}`;
 }

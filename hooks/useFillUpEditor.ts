@@ -6,13 +6,12 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { exact } from '@/services/domain/decimal';
-import { historyWithout, marksAfter } from '@/services/domain/placement';
+import { changesPlace, heirOfMark, historyWithout, marksAfter, tankOnceCleared } from '@/services/domain/placement';
 import type { FillUp } from '@/services/domain/records';
 import { findWarnings } from '@/services/domain/warnings';
 import { createFillUpForm } from '@/utils/forms/fillUpForm';
 
-import { clearMarkQuestion, warningsQuestion } from './fillUpQuestions';
+import { clearMarkQuestion, deletionText, warningsQuestion } from './fillUpQuestions';
 import { stampOf, useEditor } from './useEditor';
 import { today } from './useToday';
 
@@ -41,10 +40,16 @@ export function useFillUpEditor(id: string | undefined) {
         return planSave({ ...fillUp, [answer]: true });
       }
     }
-    const marked = stored ? [] : marksAfter(others, fillUp);
+    if (stored) {
+      const heir = fillUp.missedBefore && changesPlace(others, stored, fillUp) && heirOfMark(others, stored);
+      return saveFillUp(fillUp, heir ? [{ ...heir, missedBefore: true }] : []);
+    }
+    const marked = marksAfter(others, fillUp);
     if (!marked[0]) return saveFillUp(fillUp);
-    const answer = await ask(clearMarkQuestion(marked[0], formats));
-    return answer && saveFillUp(fillUp, answer === 'clear' ? marked : []);
+    const answer = await ask(clearMarkQuestion(marked[0], tankOnceCleared(others, fillUp, marked), formats, unit));
+    return (
+      answer && saveFillUp(fillUp, answer === 'clear' ? marked.map((row) => ({ ...row, missedBefore: false })) : [])
+    );
   }
 
   const editor = useEditor({
@@ -52,7 +57,7 @@ export function useFillUpEditor(id: string | undefined) {
     planSave,
     deletion: stored && {
       title: 'Delete this fill-up?',
-      text: `${formats.date(stored.date)}, at ${formats.distance(exact(stored.odometer))}. Your figures will be worked out again without it.`,
+      text: deletionText(stored, heirOfMark(others, stored), formats),
       edit: deleteFillUp(stored),
     },
   });

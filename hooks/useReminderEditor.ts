@@ -17,7 +17,7 @@ export function useReminderEditor(id: string | undefined) {
   const [{ stored, rules }] = useState(() => {
     const stored = store.records.reminders.find((reminder) => reminder.id === id);
     const identity = { ...stampOf(stored), vehicleId: vehicle.id };
-    const currentOdometer = figures.totals?.lastStop.odometer ?? 0n;
+    const currentOdometer = figures.totals?.lastStop.odometer;
     return { stored, rules: createReminderForm({ identity, stored, currentOdometer, locale, today }) };
   });
 

@@ -23,6 +23,7 @@ export interface Locale {
 }
 
 const NO_BREAK = '\u00A0';
+const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
 const DIGIT = /\p{Nd}/u;
 
 /**
@@ -45,6 +46,11 @@ function numberPattern(tag: string, device: DeviceLocale) {
     longestUngrouped: Array.from(intl.format(1234)).length > 4 ? 3 : 4,
     localDigit: digits[0] === '1' ? null : (digit: string) => digits[(Number(digit) + 9) % 10]!,
   };
+}
+
+/** Keeps Arabic or Hebrew digits, dates and symbols from reordering the English sentence or the sum around them. */
+function isolated(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069\u200E` : text;
 }
 
 function currencySample(tag: string, currency: string): string {
@@ -77,7 +83,7 @@ export function createLocale(device: DeviceLocale): Locale {
     const [integer = '', fraction] = plain.split('.');
     const grouped = integer.length > longestUngrouped ? integer.replace(groups, groupMark) : integer;
     const text = fraction ? grouped + decimalMark + fraction : grouped;
-    return localDigit ? text.replace(/\d/g, localDigit) : text;
+    return localDigit ? isolated(text.replace(/\d/g, localDigit)) : text;
   }
 
   return {
@@ -87,8 +93,10 @@ export function createLocale(device: DeviceLocale): Locale {
     typed: (value, places, minPlaces = 0) => toDecimal(round(value, places), minPlaces).replace('.', decimalMark),
     count: (count, noun) => `${digits(String(count))} ${noun}${count === 1 ? '' : 's'}`,
     withCurrency: (amount, symbol) =>
-      symbolFollows ? amount + symbolGap + symbol : symbol + (/\p{L}$/u.test(symbol) ? NO_BREAK : symbolGap) + amount,
-    date: (day) => dates.format(utcMidnight(day)),
+      symbolFollows
+        ? amount + symbolGap + isolated(symbol)
+        : isolated(symbol) + (/\p{L}$/u.test(symbol) ? NO_BREAK : symbolGap) + amount,
+    date: (day) => isolated(dates.format(utcMidnight(day))),
     newVehicle: () => ({ ...unitsOfRegion(device.regionCode), currency: currencySymbol(tag, device) }),
   };
 }

@@ -34,7 +34,7 @@ const WESTERN_OR_INDIAN_GROUPS = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$|^[1-9]\d?
 /** Reduces text to ASCII digits and marks, with a space for every character that can only group digits. */
 function simplify(text: string): string {
   return text
-    .replace(/[\u200E\u200F\u061C]/g, '')
+    .replace(/[\u200E\u200F\u061C\u2066-\u2069]/g, '')
     .trim()
     .replace(/[^ -~]/g, (character) => {
       const code = character.charCodeAt(0);

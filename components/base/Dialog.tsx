@@ -30,7 +30,11 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
             {answers.map(({ key, label, look }) => (
               <Button key={key} label={label} look={look} onPress={() => settle(key)} />
             ))}
-            <Button label={dismiss} onPress={() => settle(null)} />
+            <Button
+              label={dismiss}
+              look={answers.some(({ look }) => look) ? 'quiet' : 'primary'}
+              onPress={() => settle(null)}
+            />
           </View>
         </ScrollView>
       </View>

@@ -1,12 +1,24 @@
 import type { KeyboardEvent } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { TARGET } from '@/theme';
+
+import { shieldTap } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader calls it. */
   label: string;
   onPress(): void;
+  /** For a button that is meant to be pressed again and again, so that no second tap is held back. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,12 +34,18 @@ function spaceBarPresses(onPress: () => void) {
 }
 
 /** Everything that can be pressed: it has a role and a name, fits a thumb and dims under it. */
-export function Touchable({ label, role = 'button', onPress, style, ...rest }: TouchableProps) {
+export function Touchable({ label, role = 'button', onPress, repeats, style, ...rest }: TouchableProps) {
+  function press(event?: GestureResponderEvent) {
+    // A press from a keyboard has no position.
+    const { pageX, pageY = 0 } = event?.nativeEvent ?? {};
+    if (pageX && role === 'button' && !repeats) shieldTap({ pageX, pageY });
+    onPress();
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
       {...(Platform.OS === 'web' && role !== 'button' && spaceBarPresses(onPress))}
       {...rest}

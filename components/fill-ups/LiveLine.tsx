@@ -9,6 +9,7 @@ import type { FillUpEditing } from '@/hooks/useFillUpEditor';
 import { previewStop } from '@/services/domain/placement';
 import type { Role } from '@/services/domain/stops';
 import { FIXED_TEXT_SCALE } from '@/theme';
+import { ignoreErrors } from '@/utils/forms/fields';
 import type { FillUpValues } from '@/utils/forms/fillUpForm';
 
 const NO_TANK: Record<Exclude<Role, 'closesTank'>, string> = {
@@ -26,7 +27,7 @@ export function LiveLine({ rules, others }: Pick<FillUpEditing, 'rules' | 'other
   const unit = useEconomyUnit();
   const values = useWatch<FillUpValues>() as FillUpValues;
   // The price and note play no part in the tank, so the line need not wait for them.
-  const draft = rules.read({ ...values, priceEntry: 'total', price: '1', note: '' }, () => () => undefined);
+  const draft = rules.read({ ...values, priceEntry: 'total', price: '1', note: '' }, ignoreErrors);
   const stop = draft && previewStop(others, draft);
 
   let line =

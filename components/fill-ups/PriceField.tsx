@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import { exact } from '@/services/domain/decimal';
 import { unitPriceOf } from '@/services/domain/price';
 import { ratioOf } from '@/services/domain/ratio';
 import { PRICE_ENTRIES, type PriceEntry } from '@/services/domain/records';
+import { ignoreErrors } from '@/utils/forms/fields';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
 import { PRICE_ENTRY_LABELS } from '@/utils/labels';
 import { readTypedNumber } from '@/utils/typedNumber';
@@ -25,15 +27,19 @@ export function PriceField({ rules }: { rules: FillUpForm }) {
 
   const setPrice = (text: string) =>
     setValue('price', text, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+
+  // What the driver has typed stays when the toggle moves, since it was probably typed under the wrong
+  // heading. A price that the app put there gives way to its counterpart, so that the purchase stays the same.
+  const filledIn = useRef(rules.defaults.price);
   function toggle(to: PriceEntry) {
-    setPrice(rules.priceAfterToggle(getValues(), to));
+    if (price === filledIn.current) {
+      filledIn.current = rules.derivedPriceText(getValues()) ?? '';
+      setPrice(filledIn.current);
+    }
     entry.onChange(to);
   }
 
-  const purchase = rules.readPurchase(
-    { ...getValues(), volume, price, priceEntry: entry.value },
-    () => () => undefined,
-  );
+  const purchase = rules.readPurchase({ ...getValues(), volume, price, priceEntry: entry.value }, ignoreErrors);
   const derived =
     purchase &&
     (isTotal ? formats.unitPrice(unitPriceOf(purchase)) : `Total ${formats.money(exact(purchase.totalCost))}`);

@@ -17,6 +17,8 @@ export interface DayPickerProps {
   value: string;
   max: string;
   onChange(day: string): void;
+  /** Lets the form bring an invalid date into view. A phone's picker offers no invalid date. */
+  inputRef(input: unknown): void;
 }
 
 export function DayPicker({ label, value, max, onChange }: DayPickerProps) {

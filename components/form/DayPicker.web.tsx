@@ -3,9 +3,10 @@ import { color, radius, space, TARGET, typeSize } from '@/theme';
 
 import type { DayPickerProps } from './DayPicker';
 
-export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
+export function DayPicker({ label, value, max, onChange, inputRef }: DayPickerProps) {
   return (
     <input
+      ref={inputRef}
       type="date"
       aria-label={label}
       value={value}

@@ -40,7 +40,7 @@ export function ReminderFields() {
           label="Last done odometer"
           inputMode="decimal"
           unit={formats.distanceUnit}
-          helper={figures.totals ? undefined : 'With no fill-ups yet, enter the reading yourself.'}
+          helper={figures.totals ? undefined : 'No fill-ups yet, so a reminder by distance needs this reading.'}
         />
       </Panel>
     </>

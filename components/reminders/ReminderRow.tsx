@@ -6,7 +6,7 @@ import { Chip } from '@/components/base/Chip';
 import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
-import { ONE } from '@/services/domain/decimal';
+import { exact, ONE } from '@/services/domain/decimal';
 import type { Countdown } from '@/services/domain/reminders';
 import { color, radius, space, tint } from '@/theme';
 import type { Formats } from '@/utils/formats';
@@ -41,7 +41,7 @@ interface Props {
 }
 
 export function ReminderRow({ countdown, formats, onOpen, onDone }: Props) {
-  const { title, lastDoneDate } = countdown.reminder;
+  const { title, lastDoneDate, lastDoneOdometer, intervalDistance } = countdown.reminder;
   const chip = STATUS_CHIPS[countdown.status];
   const remaining = remainingText(countdown, formats);
   return (
@@ -61,6 +61,7 @@ export function ReminderRow({ countdown, formats, onOpen, onDone }: Props) {
       <View style={layout.ends}>
         <Detail tone="muted" style={layout.shrink}>
           Last done {formats.date(lastDoneDate)}
+          {intervalDistance !== null && `\nat ${formats.distance(exact(lastDoneOdometer))}`}
         </Detail>
         <Button label="Mark done" accessibilityHint={title} onPress={onDone} />
       </View>

@@ -34,6 +34,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
             label={name}
             aria-selected={isSelected}
             onPress={open}
+            repeats
             style={styles.tab}
           >
             <Icon name={ICONS[name]!} tone={tone} />

@@ -55,6 +55,7 @@ export function TrendPanels({ lifetime }: { lifetime: Lifetime }) {
       <Panel style={styles.selection}>
         <IconButton
           label="Previous tank"
+          repeats
           icon="chevron-back"
           disabled={selected === 0}
           onPress={() => select(selected - 1)}
@@ -77,6 +78,7 @@ export function TrendPanels({ lifetime }: { lifetime: Lifetime }) {
         </View>
         <IconButton
           label="Next tank"
+          repeats
           icon="chevron-forward"
           disabled={selected === last}
           onPress={() => select(selected + 1)}

@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { Panel } from '@/components/base/Panel';
 import { useUnitSegmentSize } from '@/components/economy/UnitSwitch';
@@ -11,8 +11,9 @@ import { TYPE_LABELS, UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
   const volumeUnit = useWatch<VehicleValues, 'volumeUnit'>({ name: 'volumeUnit' });
+  const { dirtyFields } = useFormState<VehicleValues>({ name: 'tankCapacity' });
   const size = useUnitSegmentSize();
-  const isCapacityInOldUnit = stored?.tankCapacity && stored.volumeUnit !== volumeUnit;
+  const isCapacityInOldUnit = stored?.tankCapacity && stored.volumeUnit !== volumeUnit && !dirtyFields.tankCapacity;
   return (
     <>
       <Panel>
@@ -37,10 +38,10 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
           name="tankCapacity"
           label="Tank capacity"
           inputMode="decimal"
-          unit={UNIT_LABELS[volumeUnit]}
+          unit={UNIT_LABELS[isCapacityInOldUnit ? stored.volumeUnit : volumeUnit]}
           helper={
             isCapacityInOldUnit
-              ? 'Leave this as it is to have it converted when you save.'
+              ? `Saving offers to convert this. Or type it in ${UNIT_LABELS[volumeUnit]}.`
               : 'Optional. Warns you when a fill-up is too large.'
           }
         />

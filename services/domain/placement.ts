@@ -2,7 +2,7 @@ import type { Day } from './days';
 import { exact, type Exact } from './decimal';
 import { ratioOf, round } from './ratio';
 import type { FillUp } from './records';
-import { countBelow, newestOf, type Stop } from './stops';
+import { countBelow, newestOf, type Stop, type Tank } from './stops';
 import { buildHistory, type History } from './tanks';
 
 // How one fill-up fits among a vehicle's others. `others` never holds the fill-up itself.
@@ -81,4 +81,18 @@ export function heirOfMark({ stops }: History, deleted: FillUp): FillUp | undefi
     .slice(at, at + 2)
     .flatMap((stop) => stop.fillUps)
     .find(({ id }) => id !== deleted.id);
+}
+
+/** Whether an edit takes a fill-up past another, away from the gap that its mark stood for. */
+export function changesPlace({ stops }: History, before: FillUp, after: FillUp): boolean {
+  return countBelow(stops, exact(before.odometer)) !== countBelow(stops, exact(after.odometer));
+}
+
+/** The tank that the marked fill-ups would count in, with a new one before them and their marks cleared. */
+export function tankOnceCleared({ stops }: History, added: FillUp, marked: readonly FillUp[]): Tank | null {
+  const fillUps = stops
+    .flatMap((stop) => stop.fillUps)
+    .map((row) => (marked.includes(row) ? { ...row, missedBefore: false } : row));
+  const cleared = buildHistory([...fillUps, added]).stops;
+  return cleared[countBelow(cleared, exact(added.odometer)) + 1]?.tank ?? null;
 }

@@ -3,6 +3,7 @@ import { ratio, ratioOf, round, times, type Ratio } from './ratio';
 import type { FillUp, PriceEntry } from './records';
 
 export type Prices = Pick<FillUp, 'priceEntry' | 'pricePerUnit' | 'totalCost'>;
+export type Purchase = Prices & Pick<FillUp, 'volume'>;
 
 /** Rounds a volume or price for storing. These must stay above zero, however small they become. */
 export function keepPositive(value: Ratio): Exact {
@@ -20,7 +21,7 @@ export function pricesFor(priceEntry: PriceEntry, price: Exact, volume: Exact): 
 }
 
 /** A derived price is divided out afresh, because rounding the stored one would round it twice. */
-export function unitPriceOf(fillUp: Prices & Pick<FillUp, 'volume'>): Ratio {
+export function unitPriceOf(fillUp: Purchase): Ratio {
   return fillUp.priceEntry === 'total'
     ? ratio(exact(fillUp.totalCost), exact(fillUp.volume))
     : ratioOf(exact(fillUp.pricePerUnit));

@@ -50,6 +50,19 @@ describe('an unusual tank', () => {
     expect(kinds(usual, next(12500, 10, { missedBefore: true }))).toEqual([]);
   });
 
+  test('can be the one that a back-dated partial joins', () => {
+    const four = weekly(40, 25, 25, 25, 25);
+    const partial = (volume) => kinds(four, next(11800, volume, { isPartial: true }));
+    expect([partial(300), partial(3)]).toEqual([['tankTooBad'], []]);
+  });
+
+  test('is not offered as partial when another fill-up keeps its stop full', () => {
+    const offered = (isPartial) =>
+      findWarnings(vehicle(), buildHistory([...usual, next(12500, 10, { isPartial })]), next(12500, 5))[1]
+        .couldBePartial;
+    expect([offered(true), offered(false)]).toEqual([true, false]);
+  });
+
   test('is judged against the previous ten alone', () => {
     const changed = weekly(40, ...Array(15).fill(60), ...Array(10).fill(25));
     expect([kinds(changed, next(23000, 25)), kinds(changed, next(23000, 60))]).toEqual([[], ['tankTooBad']]);

@@ -3,7 +3,7 @@ import { previewStop } from './placement';
 import { unitPriceOf } from './price';
 import { compare, dividedBy, median, ratio, type Ratio } from './ratio';
 import type { FillUp, Vehicle } from './records';
-import { countBelow, type Tank } from './stops';
+import { countBelow, type Stop } from './stops';
 import type { History } from './tanks';
 import { convert, type Run } from './units';
 
@@ -11,20 +11,27 @@ export type Warning =
   | { kind: 'overCapacity'; volume: Exact; capacity: Exact }
   | { kind: 'duplicate'; odometer: Exact }
   | { kind: 'jump'; distance: Exact }
-  | { kind: 'tankTooGood' | 'tankTooBad'; tank: Run; usual: Run }
+  | { kind: 'tankTooGood'; tank: Run; usual: Run; couldBePartial: boolean }
+  | { kind: 'tankTooBad'; tank: Run; usual: Run }
   | { kind: 'unusualPrice'; price: Ratio; usual: Ratio };
 
 const JUMP_KM = ratio(3000n, 1n);
 const RECENT = 10;
 const FEWEST_TANKS = 3;
 
-function unusualTank(others: History, tank: Tank): Warning | null {
+function unusualTank(others: History, fillUp: FillUp, stop: Stop): Warning | null {
+  const { tank } = stop;
+  if (!tank) return null;
   const earlier = others.tanks.filter(({ end }) => end.odometer < tank.end.odometer).slice(-RECENT);
   if (earlier.length < FEWEST_TANKS) return null;
   const middle = median(earlier.map(({ distance, volume }) => ratio(distance, volume)));
   const factor = dividedBy(ratio(tank.distance, tank.volume), middle);
   const usual = { distance: middle.over, volume: middle.under };
-  if (compare(factor, ratio(16n, 10n)) >= 0) return { kind: 'tankTooGood', tank, usual };
+  // A partial only adds fuel to its tank, so it can be to blame for a bad one but not for a good one.
+  if (tank.end === stop && compare(factor, ratio(16n, 10n)) >= 0) {
+    const couldBePartial = stop.fillUps.every((other) => other === fillUp || other.isPartial);
+    return { kind: 'tankTooGood', tank, usual, couldBePartial };
+  }
   if (compare(factor, ratio(6n, 10n)) <= 0) return { kind: 'tankTooBad', tank, usual };
   return null;
 }
@@ -71,7 +78,6 @@ export function findWarnings(
     if (compare(convert(distance, vehicle.distanceUnit, 'km'), JUMP_KM) > 0) warnings.push({ kind: 'jump', distance });
   }
 
-  if (stop.tank?.end === stop) warnings.push(unusualTank(others, stop.tank));
-  warnings.push(unusualPrice(others, fillUp));
+  warnings.push(unusualTank(others, fillUp, stop), unusualPrice(others, fillUp));
   return warnings.filter((warning) => warning !== null);
 }

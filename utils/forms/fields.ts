@@ -15,6 +15,9 @@ export type FormReader<Values, Result> = (
   refuser: (field: keyof Values & string) => Refuse,
 ) => Result | undefined;
 
+/** For reading a form as it is being typed, when only a complete result is of use. */
+export const ignoreErrors = (): Refuse => () => undefined;
+
 /** One step reads every field, so that all errors appear at once, those between fields included. */
 export function formSchema<Values, Result>(read: FormReader<Values, Result>): z.ZodType<Result, Values> {
   return z.custom<Values>().transform(

@@ -1,7 +1,7 @@
 import type { Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
 import { findClash, matchConvertedOdometer } from '@/services/domain/placement';
-import { pricesFor, unitPriceOf, type Prices } from '@/services/domain/price';
+import { pricesFor, unitPriceOf, type Prices, type Purchase } from '@/services/domain/price';
 import { ratioOf } from '@/services/domain/ratio';
 import type { FillUp, PriceEntry, Stamp } from '@/services/domain/records';
 import { newestOf } from '@/services/domain/stops';
@@ -9,7 +9,16 @@ import type { History } from '@/services/domain/tanks';
 import type { Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 
-import { readDay, readNumber, readText, shownAs, type FormReader, type Refuse, type Untouched } from './fields';
+import {
+  ignoreErrors,
+  readDay,
+  readNumber,
+  readText,
+  shownAs,
+  type FormReader,
+  type Refuse,
+  type Untouched,
+} from './fields';
 
 export interface FillUpValues {
   date: string;
@@ -34,11 +43,13 @@ interface Setting {
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
 export function createFillUpForm({ identity, stored, others, locale, formats, today }: Setting) {
+  const priceText = (purchase: Purchase, entry: PriceEntry) =>
+    locale.typed(entry === 'unit' ? unitPriceOf(purchase) : ratioOf(exact(purchase.totalCost)), 3, 2);
   const shown: Record<'odometer' | 'volume' | PriceEntry, Untouched> | undefined = stored && {
     odometer: shownAs(exact(stored.odometer), 'odometer', locale),
     volume: shownAs(exact(stored.volume), 'volume', locale),
-    unit: { value: exact(stored.pricePerUnit), text: locale.typed(unitPriceOf(stored), 3, 2) },
-    total: { value: exact(stored.totalCost), text: locale.typed(ratioOf(exact(stored.totalCost)), 3, 2) },
+    unit: { value: exact(stored.pricePerUnit), text: priceText(stored, 'unit') },
+    total: { value: exact(stored.totalCost), text: priceText(stored, 'total') },
   };
   const lastStop = others.stops[others.stops.length - 1];
   const priceEntry = (stored ?? (lastStop && newestOf(lastStop)))?.priceEntry ?? 'unit';
@@ -78,7 +89,7 @@ export function createFillUpForm({ identity, stored, others, locale, formats, to
   }
 
   /** The volume and both prices, which can be shown before the odometer is known. */
-  const readPurchase: FormReader<FillUpValues, Prices & Pick<FillUp, 'volume'>> = (values, refuser) => {
+  const readPurchase: FormReader<FillUpValues, Purchase> = (values, refuser) => {
     const volume = readNumber(values.volume, 'volume', locale, refuser('volume'), shown?.volume);
     const prices = readPrices(values, volume, refuser('price'));
     return prices && volume !== undefined ? { volume: toDecimal(volume), ...prices } : undefined;
@@ -102,12 +113,13 @@ export function createFillUpForm({ identity, stored, others, locale, formats, to
     };
   };
 
-  /** Typed text stays when the toggle moves. A stored price gives way to its counterpart, so that no figure changes. */
-  function priceAfterToggle(values: FillUpValues, to: PriceEntry): string {
-    return shown && values.price === shown[values.priceEntry].text ? shown[to].text : values.price;
+  /** The price that is being derived, as the field would show it if that one were entered. */
+  function derivedPriceText(values: FillUpValues): string | undefined {
+    const purchase = readPurchase(values, ignoreErrors);
+    return purchase && priceText(purchase, values.priceEntry === 'total' ? 'unit' : 'total');
   }
 
-  return { defaults, read, readPurchase, priceAfterToggle };
+  return { defaults, read, readPurchase, derivedPriceText };
 }
 
 export type FillUpForm = ReturnType<typeof createFillUpForm>;

@@ -85,10 +85,10 @@ describe('a fill-up', () => {
   test('moves no figure when only the price toggle moves', () => {
     const stored = fillUp('2026-03-01', 1, '962.93', { totalCost: '1270.00' });
     const form = formFor(stored);
-    const price = form.priceAfterToggle(form.defaults, 'unit');
+    const price = form.derivedPriceText(form.defaults);
     expect(price).toBe('1.319');
     expect(submit(form, { price, priceEntry: 'unit' })).toEqual({ ...stored, priceEntry: 'unit' });
-    expect(form.priceAfterToggle({ ...form.defaults, price: '77' }, 'unit')).toBe('77');
+    expect(form.derivedPriceText({ ...form.defaults, volume: '500' })).toBe('2.54');
   });
 });
 
@@ -126,6 +126,12 @@ describe('a reminder', () => {
       lastDoneDate: '2026-04-01',
       lastDoneOdometer: '6213.711922',
     });
+  });
+
+  test('with no fill-ups, needs a reading only to count distance from', () => {
+    const first = createReminderForm({ identity: identityOf(reminder()), locale: english, today });
+    expect(submit(first, { title: 'Oil', intervalDistance: '10000' })).toEqual({ lastDoneOdometer: 'Enter a number' });
+    expect(submit(first, { title: 'Oil', intervalMonths: '6' })).toMatchObject({ lastDoneOdometer: '0' });
   });
 
   test('needs a title and a whole interval of some kind', () => {
