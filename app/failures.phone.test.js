@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import * as statCards from '@/components/stats/statCards';
 import { writeBackup } from '@/services/backup/format';
@@ -67,6 +68,13 @@ test('a failed read does not look like an empty log', async () => {
   expect([shows("Couldn't open your log"), shows('No fill-ups yet')]).toEqual([true, false]);
   await press('Retry');
   expect(rows()).toHaveLength(4);
+});
+
+test('the app opens a connection of its own, and is blocked if the device refuses', async () => {
+  openDatabaseAsync.mockRejectedValue(new Error('unable to open database file'));
+  await launch(STORED, { openRepository: undefined });
+  expect(openDatabaseAsync.mock.calls).toEqual([['fuel-log.db', { useNewConnection: true }]]);
+  expect(shows("Couldn't open your log")).toBe(true);
 });
 
 test('a newer release’s database asks for an update', async () => {

@@ -48,6 +48,7 @@ test('the editor opens on the odometer, with number pads whose Next key leaves t
   const props = (label) => screen.getByLabelText(label).props;
   expect(props('Odometer')).toMatchObject({
     autoFocus: true,
+    inputAccessoryViewButtonLabel: 'Next',
     inputMode: 'decimal',
     returnKeyType: 'next',
     blurOnSubmit: false,

@@ -21,7 +21,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
   }, [label]);
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -49,6 +49,8 @@ export function ScreenFrame({ title, action, body, footer, children }: Props) {
       <NoticeBar />
       {body === 'scroll' ? (
         <KeyboardAwareScrollView
+          // The default mode only adds an inset, and Android will not drag content that fitted before it.
+          mode="layout"
           bottomOffset={footerHeight + ROOM_UNDER_CARET}
           extraKeyboardSpace={-bottom}
           keyboardShouldPersistTaps="handled"

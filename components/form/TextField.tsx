@@ -40,8 +40,9 @@ export function TextField({ name, label, accessory, helper, unit, next, ...input
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          // iOS's number pads have no return key. Given a key type, React Native puts one on a bar above the pad.
           returnKeyType={input.multiline ? undefined : next ? 'next' : 'done'}
+          // iOS's number pads have no return key, so React Native puts this one on a bar above them.
+          inputAccessoryViewButtonLabel={next ? 'Next' : 'Done'}
           onSubmitEditing={next ? () => inputs.get(next)?.focus() : undefined}
           // react-native-web reads only this prop, and React Native maps it to `submitBehavior`.
           blurOnSubmit={!next && !input.multiline}

@@ -36,3 +36,11 @@ test.each(['2026-02-29', '2026-04-31', '2026-13-01', '2026-1-1', '12026-01-01', 
     expect(isDay(text)).toBe(false);
   },
 );
+
+test('a 13th month is no day on an engine that rolls it over', () => {
+  const rolled = new Date('2027-01-01T00:00:00Z');
+  const parse = jest.spyOn(globalThis, 'Date').mockImplementation(() => rolled);
+  const isAccepted = isDay('2026-13-01');
+  parse.mockRestore();
+  expect(isAccepted).toBe(false);
+});

@@ -26,8 +26,10 @@ export function localNoon(day: Day): Date {
 }
 
 export function isDay(text: string): text is Day {
-  // A date such as 30 February either fails to parse or rolls over to another day of the month.
-  return /^\d{4}-\d\d-\d\d$/.test(text) && utcMidnight(text as Day).getUTCDate() === Number(text.slice(8));
+  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+  // An impossible date either fails to parse or rolls over. Hermes rolls over even a 13th month.
+  const date = utcMidnight(text as Day);
+  return date.getUTCMonth() + 1 === Number(text.slice(5, 7)) && date.getUTCDate() === Number(text.slice(8));
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -6,5 +6,7 @@ import { openSqliteRepository } from './sqlite';
 
 export async function openDeviceRepository(): Promise<Repository> {
   await prepareToOpen();
-  return openSqliteRepository(await openDatabaseAsync('fuel-log.db'));
+  // Android remounts the app when, say, the text size changes. expo-sqlite would then hand out
+  // the earlier connection again, and close it once the earlier handle is garbage-collected.
+  return openSqliteRepository(await openDatabaseAsync('fuel-log.db', { useNewConnection: true }));
 }
