@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -10,6 +10,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { exact } from '@/services/domain/decimal';
 import { newestOf, type Role, type Tank } from '@/services/domain/stops';
+import type { EconomyUnit } from '@/services/domain/units';
 import { color, radius, shadow, space, textScale, type Tone } from '@/theme';
 import type { Formats } from '@/utils/formats';
 import { UNIT_LABELS } from '@/utils/labels';
@@ -90,8 +91,7 @@ interface Props {
   onOpen(id: string): void;
 }
 
-export const FillUpRow = memo(function FillUpRow({ row, formats, onOpen }: Props) {
-  const unit = useEconomyUnit();
+const SpokenRow = memo(function SpokenRow({ row, formats, onOpen, unit }: Props & { unit: EconomyUnit }) {
   const { tank, content, spoken } = useMemo(() => buildRow(row, formats), [row, formats]);
   return (
     <Touchable
@@ -103,6 +103,11 @@ export const FillUpRow = memo(function FillUpRow({ row, formats, onOpen }: Props
       {content}
     </Touchable>
   );
+});
+
+/** A switch renders only the visible figure at once. The row's name for screen readers follows after that frame. */
+export const FillUpRow = memo(function FillUpRow(props: Props) {
+  return <SpokenRow {...props} unit={useDeferredValue(useEconomyUnit())} />;
 });
 
 const styles = StyleSheet.create({
