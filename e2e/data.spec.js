@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
@@ -32,7 +32,9 @@ test('a bad file, or a restore that fails, changes nothing', async ({ app, page 
   await app.chooseBackup(VERSION_1.replace('"10.25"', '"-10.25"'));
   await expect(app.dialog).toContainText('Fill-up 2 (id "f2"): volume must be a number above 0');
   await app.press('OK');
-  await app.chooseBackup(Buffer.alloc(50_000_001, ' '));
+  const path = test.info().outputPath('large.json');
+  writeFileSync(path, Buffer.alloc(50_000_001, ' '));
+  await app.chooseBackup({ path });
   await expect(app.dialog).toContainText('over 50 MB');
   await app.press('OK');
   await failNextCommit(page);

@@ -103,13 +103,17 @@ export class Driver {
     await this.press(/switch vehicle$/, name);
   }
 
-  /** From Settings. */
-  async chooseBackup(contents: string | Buffer) {
+  /** From Settings, with the file's text or a file on disk. */
+  async chooseBackup(file: string | { path: string }) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.press('Restore backup');
     await (
       await chooser
-    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(contents) });
+    ).setFiles(
+      typeof file === 'string'
+        ? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) }
+        : file.path,
+    );
   }
 
   /** Puts records in place by restoring them, from a tab and back to it. */
