@@ -1,14 +1,15 @@
 import { memo, useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { FittedText } from '@/components/base/FittedText';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useUnitChoice } from '@/hooks/useUnitChoice';
 import { ECONOMY_UNITS, type EconomyUnit } from '@/services/domain/units';
-import { color, MAX_WIDTH, radius, space, textScale, tint, typeSize } from '@/theme';
+import { color, radius, space, textScale, tint, typeSize } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 /** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
@@ -49,7 +50,7 @@ export function UnitChoices() {
   const { closeSheet } = useOverlay();
   const [current, choose] = useUnitChoice();
   const columns = textScale() > 1.1 ? 2 : 4;
-  const fullWidth = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.lg;
+  const fullWidth = useBodyWidth();
   const width = Math.floor((fullWidth + space.sm) / columns) - space.sm;
 
   const pick = useCallback(

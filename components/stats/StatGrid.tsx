@@ -1,10 +1,11 @@
 import { Fragment, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { widthOfFigure } from '@/components/base/FittedText';
 import { layout } from '@/components/base/layout';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { MAX_WIDTH, space, textScale, typeSize } from '@/theme';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { space, textScale, typeSize } from '@/theme';
 
 import { STAT_PADDING, StatCard } from './StatCard';
 import { describeStats, type StatId } from './statCards';
@@ -23,7 +24,7 @@ export function StatGrid() {
   const [openId, setOpenId] = useState<StatId | null>(null);
   const open = openId && stats[openId];
 
-  const fullWidth = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.lg;
+  const fullWidth = useBodyWidth();
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
   // Two cards share a row unless a figure, or enlarged text, needs the whole width.
   const fitsHalf = (id: StatId) => {

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText, Detail } from '@/components/base/AppText';
 import { IconButton } from '@/components/base/Button';
 import { layout } from '@/components/base/layout';
-import { Panel, panelInnerWidth } from '@/components/base/Panel';
+import { Panel, panelStyles } from '@/components/base/Panel';
 import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
 import type { Lifetime } from '@/services/domain/figures';
 import { dateOf } from '@/services/domain/stops';
 import { ECONOMY_PARTS } from '@/services/domain/units';
@@ -21,6 +22,7 @@ export function TrendPanels({ lifetime }: { lifetime: Lifetime }) {
   const { history, formats } = useLogbook();
   const unit = useEconomyUnit();
   const window = useWindowDimensions();
+  const bodyWidth = useBodyWidth();
   const series = useMemo(() => seriesOf(history.tanks), [history]);
   const last = series.tanks.length - 1;
 
@@ -42,7 +44,7 @@ export function TrendPanels({ lifetime }: { lifetime: Lifetime }) {
           series={series}
           lifetime={lifetime}
           unit={unit}
-          width={panelInnerWidth(window.width)}
+          width={bodyWidth - 2 * panelStyles.panel.padding}
           height={Math.max(Math.min(window.height - 440, 320), 140)}
           selected={selected}
           onSelect={select}

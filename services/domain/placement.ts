@@ -2,13 +2,13 @@ import type { Day } from './days';
 import { exact, type Exact } from './decimal';
 import { ratioOf, round } from './ratio';
 import type { FillUp } from './records';
-import { countBelow, newestOf, type Stop, type Tank } from './stops';
+import { countBelow, fillUpsOf, newestOf, type Stop, type Tank } from './stops';
 import { buildHistory, type History } from './tanks';
 
 // How one fill-up fits among a vehicle's others. `others` never holds the fill-up itself.
 
 export function historyWithout(history: History, fillUp: FillUp): History {
-  return buildHistory(history.stops.flatMap((stop) => stop.fillUps).filter(({ id }) => id !== fillUp.id));
+  return buildHistory(fillUpsOf(history.stops).filter(({ id }) => id !== fillUp.id));
 }
 
 /** The stop that saving this fill-up would make or join, with its role and tank. */
@@ -20,7 +20,7 @@ export function previewStop({ stops }: History, fillUp: FillUp): Stop {
   while (from > 0 && !stops[from]!.isFull) from--;
   let to = at;
   while (to < stops.length && !stops[to]!.isFull) to++;
-  const nearby = buildHistory([...stops.slice(from, to + 1).flatMap((stop) => stop.fillUps), fillUp]).stops;
+  const nearby = buildHistory([...fillUpsOf(stops.slice(from, to + 1)), fillUp]).stops;
   return nearby[countBelow(nearby, odometer)]!;
 }
 
@@ -77,10 +77,7 @@ export function marksAfter({ stops }: History, fillUp: FillUp): FillUp[] {
 export function heirOfMark({ stops }: History, deleted: FillUp): FillUp | undefined {
   if (!deleted.missedBefore) return undefined;
   const at = countBelow(stops, exact(deleted.odometer));
-  return stops
-    .slice(at, at + 2)
-    .flatMap((stop) => stop.fillUps)
-    .find(({ id }) => id !== deleted.id);
+  return fillUpsOf(stops.slice(at, at + 2)).find(({ id }) => id !== deleted.id);
 }
 
 /** Whether an edit takes a fill-up past another, away from the gap that its mark stood for. */
@@ -90,9 +87,7 @@ export function changesPlace({ stops }: History, before: FillUp, after: FillUp):
 
 /** The tank that the marked fill-ups would count in, with a new one before them and their marks cleared. */
 export function tankOnceCleared({ stops }: History, added: FillUp, marked: readonly FillUp[]): Tank | null {
-  const fillUps = stops
-    .flatMap((stop) => stop.fillUps)
-    .map((row) => (marked.includes(row) ? { ...row, missedBefore: false } : row));
+  const fillUps = fillUpsOf(stops).map((row) => (marked.includes(row) ? { ...row, missedBefore: false } : row));
   const cleared = buildHistory([...fillUps, added]).stops;
   return cleared[countBelow(cleared, exact(added.odometer)) + 1]?.tank ?? null;
 }

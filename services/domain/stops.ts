@@ -39,6 +39,10 @@ export function newestOf(stop: Stop): FillUp {
   return stop.fillUps[stop.fillUps.length - 1]!;
 }
 
+export function fillUpsOf(stops: readonly Stop[]): FillUp[] {
+  return stops.flatMap((stop) => stop.fillUps);
+}
+
 export function dateOf(tank: Tank): Day {
   return newestOf(tank.end).date;
 }

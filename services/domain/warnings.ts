@@ -3,7 +3,7 @@ import { previewStop } from './placement';
 import { unitPriceOf } from './price';
 import { compare, dividedBy, median, ratio, type Ratio } from './ratio';
 import type { FillUp, Vehicle } from './records';
-import { countBelow, type Stop } from './stops';
+import { countBelow, fillUpsOf, type Stop } from './stops';
 import type { History } from './tanks';
 import { convert, type Run } from './units';
 
@@ -38,7 +38,7 @@ function unusualTank(others: History, fillUp: FillUp, stop: Stop): Warning | nul
 
 function unusualPrice({ stops }: History, fillUp: FillUp): Warning | null {
   const upTo = countBelow(stops, exact(fillUp.odometer) + 1n);
-  const earlier = stops.slice(Math.max(upTo - RECENT, 0), upTo).flatMap((stop) => stop.fillUps);
+  const earlier = fillUpsOf(stops.slice(Math.max(upTo - RECENT, 0), upTo));
   if (earlier.length === 0) return null;
   const price = unitPriceOf(fillUp);
   const usual = median(earlier.slice(-RECENT).map(unitPriceOf));
