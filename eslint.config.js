@@ -8,11 +8,12 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['contexts'],
-  ['services/ads', 'services/backup', 'services/storage'],
+  ['services/store', 'services/transfer'],
+  ['services/ads', 'services/storage'],
   ['theme', 'utils'],
   ['services/domain'],
 ];
-const TESTS = ['**/*.test.js', 'testing/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'testing/**'];
 
 module.exports = defineConfig([
   expo,
@@ -57,6 +58,23 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['services/store/**', 'services/transfer/**', 'services/storage/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { name: 'react', message: 'Services hold no React.' }] },
+  },
+  {
+    files: LAYERS.flat().map((folder) => `${folder}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': ['error', { selector: 'CatchClause[param=null]', message: 'An error keeps its cause.' }],
+    },
+  },
   { files: ['*.js', 'plugins/**', 'scripts/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Jest's mock factories cannot use imports.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

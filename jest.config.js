@@ -5,7 +5,7 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // These packages are published only as ES modules or as source.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency|@exodus|@shopify))',
   ],
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
 };
@@ -14,18 +14,21 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.phone.test.js'],
+  testMatch: ['**/*.phone.test.ts?(x)'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        presets: ['expo/internal/babel-preset'],
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+      },
     ],
   },
   // Metro takes the sheet from its source too. Its compiled form captures all of React Native in its worklets.
   moduleNameMapper: { ...shared.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.ts'],
 });
 
 module.exports = {
@@ -34,7 +37,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'core',
-      testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
     },
     phone('ios'),

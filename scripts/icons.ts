@@ -1,9 +1,11 @@
 // Draws the app icon and splash picture into assets/: a drop of fuel with a gauge in it.
 import { chromium } from '@playwright/test';
 
+import { THEMES } from '@/theme/palettes';
+
 import { launchOptions } from './chromium';
 
-const BLUE = '#0055CC';
+const BLUE = THEMES.light.color.accent;
 
 function drop(fill: string, scale: number): string {
   return `<mask id="gauge">
@@ -26,6 +28,7 @@ const PICTURES = [
   // Android shows only the middle two thirds of these two.
   { name: 'adaptive-icon', size: 1024, shapes: drop('white', 0.66) },
   { name: 'splash-icon', size: 1024, shapes: drop(BLUE, 0.85) },
+  { name: 'splash-icon-dark', size: 1024, shapes: drop(THEMES.dark.color.accent, 0.85) },
   { name: 'favicon', size: 96, shapes: ground(22) + drop('white', 1.15) },
 ];
 

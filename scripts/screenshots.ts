@@ -32,9 +32,9 @@ async function main() {
   }));
   const odometer = Math.round(Number(fillUps[35]!.odometer));
   const reminders = [
-    reminder({ lastDoneOdometer: String(odometer - 9200), intervalMonths: 12 }),
-    reminder({ title: 'Inspection', intervalDistance: null, intervalMonths: 12, lastDoneDate: '2025-06-12' }),
-    reminder({ title: 'Tires', intervalDistance: 40000, lastDoneOdometer: '21000', lastDoneDate: '2025-10-20' }),
+    reminder({ lastDone: { odometer: String(odometer - 9200) }, intervalMonths: 12 }),
+    reminder({ title: 'Inspection', intervalDistance: null, intervalMonths: 12, lastDone: { date: '2025-06-12' } }),
+    reminder({ title: 'Tires', intervalDistance: 40000, lastDone: { odometer: '21000', date: '2025-10-20' } }),
   ];
   await app.load(records({ vehicles: [vehicle({ currency: '€' })], fillUps, reminders }));
   await take('log');

@@ -70,3 +70,18 @@ test('iOS declares no usage permission, background mode or entitlement', () => {
   expect(info).not.toMatch(/UsageDescription|UIBackgroundModes|UIFileSharingEnabled/);
   expect(generated('ios/FuelLog/FuelLog.entitlements')).not.toContain('<key>');
 });
+
+test('iOS has the scene life cycle that Xcode 27 requires', () => {
+  expect(generated('ios/FuelLog/Info.plist')).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+});
+
+test('both follow the system into the dark, from the splash screen on', () => {
+  expect(generated('ios/FuelLog/Info.plist')).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
+  expect(generated('android/app/src/main/res/values-night/colors.xml')).toMatch(/splashscreen_background">#0F0F16/i);
+  expect(generated('android/app/src/main/res/values/styles.xml')).toContain('DayNight');
+});
+
+test('Reanimated is past the version that could revert a finished animation', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+});
