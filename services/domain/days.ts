@@ -1,17 +1,20 @@
 declare const dayBrand: unique symbol;
 
-/** A calendar day, `YYYY-MM-DD`. Days sort as strings and belong to no time zone. */
+/** A day of the Gregorian calendar, `YYYY-MM-DD`. Days sort as strings and belong to no time zone. */
 export type Day = string & { readonly [dayBrand]: true };
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
+
+const IN_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+const AT_A_MONTHS_END = /^\d{4}-(?:0[1-9]|1[0-2])-(?:29|3[01])$/;
 
 function pad(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }
 
-/** The day that the device's calendar shows at this moment. */
-export function dayOf(moment: Date): Day {
-  return `${pad(moment.getFullYear(), 4)}-${pad(moment.getMonth() + 1, 2)}-${pad(moment.getDate(), 2)}` as Day;
+/** Months count from 1. The result is a day only if `isDay` says so. */
+export function writeDay(year: number, month: number, date: number): string {
+  return `${pad(year, 4)}-${pad(month, 2)}-${pad(date, 2)}`;
 }
 
 /** UTC has no clock changes, so every day there is 24 hours long. */
@@ -19,32 +22,53 @@ export function utcMidnight(day: Day): Date {
   return new Date(`${day}T00:00:00Z`);
 }
 
-/** Noon, because some zones skip midnight when their clocks change. */
-export function localNoon(day: Day): Date {
-  const utc = utcMidnight(day);
-  return new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 12);
+export function isDay(text: string): text is Day {
+  if (IN_EVERY_MONTH.test(text)) return true;
+  // A date past its month's end either fails to parse or rolls over.
+  return AT_A_MONTHS_END.test(text) && utcMidnight(text as Day).getUTCDate() === Number(text.slice(8));
 }
 
-export function isDay(text: string): text is Day {
-  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
-  // An impossible date either fails to parse or rolls over. Hermes rolls over even a 13th month.
-  const date = utcMidnight(text as Day);
-  return date.getUTCMonth() + 1 === Number(text.slice(5, 7)) && date.getUTCDate() === Number(text.slice(8));
+/** Days since 1970. */
+export function dayNumber(day: Day): number {
+  return utcMidnight(day).getTime() / DAY_MS;
+}
+
+export function dayFromNumber(days: number): Day {
+  const moment = new Date(days * DAY_MS);
+  return writeDay(moment.getUTCFullYear(), moment.getUTCMonth() + 1, moment.getUTCDate()) as Day;
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return (utcMidnight(to).getTime() - utcMidnight(from).getTime()) / DAY_MS;
+  return dayNumber(to) - dayNumber(from);
 }
 
-/** Days from `day` to the same day of a later month, or to that month's last day if it is shorter. */
-export function daysInMonthsAfter(day: Day, months: number): number {
-  const start = utcMidnight(day);
+const LAST_DAY = '9999-12-31' as Day;
+
+/** The same day of another month, or that month's last day if it is shorter. */
+export function addMonths(day: Day, months: number): Day {
   const end = utcMidnight(day);
-  end.setUTCMonth(start.getUTCMonth() + months + 1, 0);
-  end.setUTCDate(Math.min(start.getUTCDate(), end.getUTCDate()));
-  return (end.getTime() - start.getTime()) / DAY_MS;
+  const date = end.getUTCDate();
+  end.setUTCMonth(end.getUTCMonth() + months + 1, 0);
+  end.setUTCDate(Math.min(date, end.getUTCDate()));
+  return end.getUTCFullYear() > 9999 ? LAST_DAY : dayFromNumber(end.getTime() / DAY_MS);
 }
 
-export function msUntilTomorrow(now: Date): number {
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime() - now.getTime();
+export function wholeMonthsBetween(from: Day, to: Day): number {
+  const [start, end] = [utcMidnight(from), utcMidnight(to)];
+  const months = (end.getUTCFullYear() - start.getUTCFullYear()) * 12 + end.getUTCMonth() - start.getUTCMonth();
+  return addMonths(from, months) > to ? months - 1 : months;
+}
+
+/** "2026-03" */
+export function monthOf(day: Day): string {
+  return day.slice(0, 7);
+}
+
+/** "2026" */
+export function yearOf(dayOrMonth: string): string {
+  return dayOrMonth.slice(0, 4);
+}
+
+export function firstOf(month: string): Day {
+  return `${month}-01` as Day;
 }

@@ -7,42 +7,85 @@ export type Decimal = string & { readonly [decimalBrand]: true };
 /** A stored price or total, written with at least two decimals. */
 export type Money = Decimal & { readonly [moneyBrand]: true };
 
-/** An amount to calculate with: a whole number of millionths. */
-export type Exact = bigint;
+/**
+ * An amount to calculate with: a whole number of millionths. It is a Number wherever a Number holds it exactly,
+ * because BigInt is several times slower on the phone's engine, and a BigInt beyond that. So each amount has one
+ * form, and `===`, `<` and `>` all work.
+ */
+export type Exact = number | bigint;
 
 export const PLACES = 6;
-export const ONE: Exact = 1_000_000n;
+export const ONE = 1_000_000;
 
-const POINT = 46;
-const ZERO = 48;
-const TO_MILLIONTHS = [1e6, 1e5, 1e4, 1e3, 100, 10, 1];
+const LARGEST = Number.MAX_SAFE_INTEGER;
+const DECIMAL = /^\d+(?:\.\d{1,6})?$/;
 
-export function exact(text: Decimal): Exact {
-  // Runs three times per fill-up. Whole numbers below 2^53 are exact in a Number, and
-  // BigInt is made from a Number several times faster than from a string.
-  let digits = 0;
-  let places = 0;
-  for (let i = 0; i < text.length; i++) {
-    const code = text.charCodeAt(i);
-    if (code === POINT) places = text.length - i - 1;
-    else digits = digits * 10 + (code - ZERO);
+export function fromBigInt(millionths: bigint): Exact {
+  return millionths <= LARGEST && millionths >= -LARGEST ? Number(millionths) : millionths;
+}
+
+export function add(a: Exact, b: Exact): Exact {
+  if (typeof a === 'number' && typeof b === 'number') {
+    const sum = a + b;
+    if (sum <= LARGEST && sum >= -LARGEST) return sum;
   }
-  const millionths = digits * TO_MILLIONTHS[places]!;
-  if (millionths <= Number.MAX_SAFE_INTEGER) return BigInt(millionths);
-  return BigInt(text.replace('.', '') + '0'.repeat(PLACES - places));
+  return fromBigInt(BigInt(a) + BigInt(b));
+}
+
+export function subtract(a: Exact, b: Exact): Exact {
+  if (typeof a === 'number' && typeof b === 'number') {
+    const difference = a - b;
+    if (difference <= LARGEST && difference >= -LARGEST) return difference;
+  }
+  return fromBigInt(BigInt(a) - BigInt(b));
+}
+
+export function sum(amounts: readonly Exact[]): Exact {
+  return amounts.reduce(add, 0);
 }
 
 export function whole(count: number): Exact {
-  return BigInt(count) * ONE;
+  return fromBigInt(BigInt(count) * BigInt(ONE));
+}
+
+export function isDecimal(text: string): text is Decimal {
+  return DECIMAL.test(text);
+}
+
+/** Below this many millionths, parsing as a float and scaling err by less than a quarter, so rounding is exact. */
+export const QUICK_LIMIT = 1e15;
+
+/** The millionths of a decimal that has been checked. It is exact if it comes to less than `QUICK_LIMIT`. */
+export function quickMillionths(text: Decimal): number {
+  // From 2^52 up a Number holds no fraction, so this rounds to a whole number, and without a call.
+  return parseFloat(text) * 1e6 + 2 ** 52 - 2 ** 52;
+}
+
+/** As `quickMillionths`, for any size. */
+export function bigMillionths(text: Decimal): bigint {
+  const [integer, fraction = ''] = text.split('.');
+  return BigInt(integer + fraction.padEnd(PLACES, '0'));
+}
+
+/** As `exact`, for loops over a whole log. Every record was checked on its way into the store. */
+export function exactOfStored(text: Decimal): Exact {
+  const millionths = quickMillionths(text);
+  return millionths < QUICK_LIMIT ? millionths : fromBigInt(bigMillionths(text));
+}
+
+/** Reads a decimal, and throws for any other text. */
+export function exact(text: string): Exact {
+  if (!isDecimal(text)) throw new RangeError(`Not a decimal: ${text}`);
+  return exactOfStored(text);
 }
 
 /** Writes a non-negative amount without trailing zeros beyond `minPlaces`. */
 export function toDecimal(amount: Exact, minPlaces = 0): Decimal {
-  const fraction = String(amount % ONE)
-    .padStart(PLACES, '0')
-    .replace(/0+$/, '')
-    .padEnd(minPlaces, '0');
-  return `${amount / ONE}${fraction && `.${fraction}`}` as Decimal;
+  const digits = String(amount).padStart(PLACES + 1, '0');
+  const point = digits.length - PLACES;
+  let end = digits.length;
+  while (end > point + minPlaces && digits[end - 1] === '0') end--;
+  return (end === point ? digits.slice(0, point) : `${digits.slice(0, point)}.${digits.slice(point, end)}`) as Decimal;
 }
 
 export function toMoney(amount: Exact): Money {

@@ -1,16 +1,19 @@
 import { exact, PLACES, toMoney, type Exact } from './decimal';
-import { ratio, ratioOf, round, times, type Ratio } from './ratio';
+import { compare, difference, dividedBy, ratio, ratioOf, round, times, type Ratio } from './ratio';
 import type { FillUp, PriceEntry } from './records';
+import { METRIC_SIZE, type VolumeUnit } from './units';
 
 export type Prices = Pick<FillUp, 'priceEntry' | 'pricePerUnit' | 'totalCost'>;
 export type Purchase = Prices & Pick<FillUp, 'volume'>;
 
+export const NO_PRICE: Prices = { priceEntry: 'total', pricePerUnit: null, totalCost: null };
+
 /** Rounds a volume or price for storing. These must stay above zero, however small they become. */
 export function keepPositive(value: Ratio): Exact {
-  return round(value, PLACES) || 1n;
+  return round(value, PLACES) || 1;
 }
 
-/** Keeps the entered price and derives the other. A derived total can come to zero, which the editor refuses. */
+/** Keeps the entered price and derives the other. A derived total can come to zero, which cannot be stored. */
 export function pricesFor(priceEntry: PriceEntry, price: Exact, volume: Exact): Prices {
   const isTotal = priceEntry === 'total';
   return {
@@ -20,9 +23,60 @@ export function pricesFor(priceEntry: PriceEntry, price: Exact, volume: Exact): 
   };
 }
 
+export function totalOf({ totalCost }: Prices): Exact | null {
+  return totalCost === null ? null : exact(totalCost);
+}
+
+export function enteredPriceOf({ priceEntry, pricePerUnit, totalCost }: Prices): Exact | null {
+  const entered = priceEntry === 'total' ? totalCost : pricePerUnit;
+  return entered === null ? null : exact(entered);
+}
+
 /** A derived price is divided out afresh, because rounding the stored one would round it twice. */
-export function unitPriceOf(fillUp: Purchase): Ratio {
-  return fillUp.priceEntry === 'total'
-    ? ratio(exact(fillUp.totalCost), exact(fillUp.volume))
-    : ratioOf(exact(fillUp.pricePerUnit));
+export function unitPriceOf(purchase: Purchase): Ratio | null {
+  const entered = enteredPriceOf(purchase);
+  if (entered === null) return null;
+  return purchase.priceEntry === 'total' ? ratio(entered, exact(purchase.volume)) : ratioOf(entered);
+}
+
+/** As `unitPriceOf`, as a float, for a purchase that has a price. */
+export function roughUnitPrice({ priceEntry, pricePerUnit, totalCost, volume }: Purchase): number {
+  return priceEntry === 'total' ? parseFloat(totalCost!) / parseFloat(volume) : parseFloat(pricePerUnit!);
+}
+
+export interface DeviceCurrency {
+  /** Null if the device does not say. */
+  readonly code: string | null;
+  readonly symbol: string;
+}
+
+const KNOWN_SYMBOLS = new Map([
+  ['£', 'GBP'],
+  ['€', 'EUR'],
+]);
+
+/** Which currency a vehicle's symbol stands for, where that can be known. */
+export function currencyCodeOf(symbol: string, device: DeviceCurrency): string | null {
+  return (symbol === device.symbol ? device.code : null) ?? KNOWN_SYMBOLS.get(symbol) ?? null;
+}
+
+/** In these, no litre of fuel costs more than 5. */
+const STRONG_CURRENCIES = ['GBP', 'EUR', 'CHF', 'USD', 'CAD', 'AUD', 'NZD'];
+
+/** The highest possible price per unit, where there is one. */
+export function priceCeiling(currencyCode: string | null, unit: VolumeUnit): Ratio | null {
+  return STRONG_CURRENCIES.includes(currencyCode ?? '') ? times(ratio(5, 1), METRIC_SIZE[unit]) : null;
+}
+
+export function isImpossiblePrice(unitPrice: Ratio, ceiling: Ratio | null): boolean {
+  return ceiling !== null && compare(unitPrice, ceiling) > 0;
+}
+
+/** A price that was given in pence or cents. */
+export function fromHundredths(price: Exact): Exact {
+  return keepPositive(dividedBy(ratioOf(price), ratio(100, 1)));
+}
+
+export function isWithinAQuarter(price: Exact, previous: Ratio): boolean {
+  return compare(difference(ratioOf(price), previous).percent, ratio(25, 1)) <= 0;
 }

@@ -1,13 +1,14 @@
-import { ONE, PLACES, type Exact } from './decimal';
+import { fromBigInt, ONE, PLACES, type Exact } from './decimal';
+import { ascending } from './order';
 
-/** An unrounded result. `under` is always positive. */
+/** An unrounded result. Its denominator is always positive. */
 export interface Ratio {
-  readonly over: bigint;
-  readonly under: bigint;
+  readonly numerator: bigint;
+  readonly denominator: bigint;
 }
 
-export function ratio(over: bigint, under: bigint): Ratio {
-  return { over, under };
+export function ratio(numerator: Exact, denominator: Exact): Ratio {
+  return { numerator: BigInt(numerator), denominator: BigInt(denominator) };
 }
 
 export function ratioOf(amount: Exact): Ratio {
@@ -15,25 +16,30 @@ export function ratioOf(amount: Exact): Ratio {
 }
 
 export function times(a: Ratio, b: Ratio): Ratio {
-  return ratio(a.over * b.over, a.under * b.under);
+  return { numerator: a.numerator * b.numerator, denominator: a.denominator * b.denominator };
 }
 
 export function dividedBy(a: Ratio, b: Ratio): Ratio {
-  return ratio(a.over * b.under, a.under * b.over);
-}
-
-export function ascending<T extends bigint | string | number>(a: T, b: T): number {
-  return a < b ? -1 : a > b ? 1 : 0;
+  return { numerator: a.numerator * b.denominator, denominator: a.denominator * b.numerator };
 }
 
 export function compare(a: Ratio, b: Ratio): number {
-  return ascending(a.over * b.under, b.over * a.under);
+  return ascending(a.numerator * b.denominator, b.numerator * a.denominator);
 }
 
+/** How far a value lies from a reference, in percent of the reference, and on which side. */
+export function difference(value: Ratio, reference: Ratio): { isLower: boolean; percent: Ratio } {
+  const { numerator, denominator } = dividedBy(value, reference);
+  const isLower = numerator < denominator;
+  return { isLower, percent: ratio(100n * (isLower ? denominator - numerator : numerator - denominator), denominator) };
+}
+
+const POWERS_OF_TEN = [1n, 10n, 100n, 1000n, 10_000n, 100_000n, 1_000_000n];
+
 /** Rounds a non-negative result half up. This is the only rounding in the app. */
-export function round({ over, under }: Ratio, places: number): Exact {
-  const step = 10n ** BigInt(PLACES - places);
-  return ((2n * over * ONE + under * step) / (2n * under * step)) * step;
+export function round({ numerator, denominator }: Ratio, places: number): Exact {
+  const steps = (2n * numerator * POWERS_OF_TEN[places]! + denominator) / (2n * denominator);
+  return fromBigInt(steps * POWERS_OF_TEN[PLACES - places]!);
 }
 
 /** The middle of a non-empty list, or the mean of its two middle values. */
@@ -41,10 +47,16 @@ export function median(values: readonly Ratio[]): Ratio {
   const sorted = [...values].sort(compare);
   const low = sorted[(sorted.length - 1) >> 1]!;
   const high = sorted[sorted.length >> 1]!;
-  return ratio(low.over * high.under + high.over * low.under, 2n * low.under * high.under);
+  return ratio(
+    low.numerator * high.denominator + high.numerator * low.denominator,
+    2n * low.denominator * high.denominator,
+  );
 }
 
-/** For placing things on a chart. It must never decide a digit. */
-export function approximate({ over, under }: Ratio): number {
-  return Number(over) / Number(under);
+/** For placing things on a chart, or passing over what is nowhere near a limit. It must never decide a digit. */
+export function approximate({ numerator, denominator }: Ratio): number {
+  return Number(numerator) / Number(denominator);
 }
+
+/** Two approximations that differ by more than this factor are in the same order as their exact values. */
+export const FLOAT_MARGIN = 1 + 1e-9;

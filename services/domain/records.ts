@@ -1,6 +1,7 @@
 import type { Day } from './days';
 import type { Decimal, Money } from './decimal';
-import type { EconomyUnit, Units } from './units';
+import { ascending } from './order';
+import type { EconomyUnit, Units, VolumeUnit } from './units';
 
 export const VEHICLE_TYPES = ['car', 'motorcycle', 'scooter', 'other'] as const;
 export const PRICE_ENTRIES = ['unit', 'total'] as const;
@@ -8,13 +9,13 @@ export const PRICE_ENTRIES = ['unit', 'total'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
 export type PriceEntry = (typeof PRICE_ENTRIES)[number];
 
-export interface Stamp {
+export interface Identity {
   readonly id: string;
   /** An ISO date and time. */
   readonly createdAt: string;
 }
 
-export interface Vehicle extends Stamp, Units {
+export interface Vehicle extends Identity, Units {
   readonly name: string;
   readonly type: VehicleType;
   readonly economyUnit: EconomyUnit;
@@ -22,45 +23,95 @@ export interface Vehicle extends Stamp, Units {
   readonly tankCapacity: Decimal | null;
 }
 
+/** A vehicle as its editor gives it. */
+export interface VehicleDraft extends Vehicle {
+  /** The unit that stood beside the tank capacity when the driver typed it. Null if it was left as stored. */
+  readonly capacityTypedIn: VolumeUnit | null;
+}
+
 /** Distances and volumes are in the vehicle's units. */
-export interface FillUp extends Stamp {
+export interface FillUp extends Identity {
   readonly vehicleId: string;
   readonly date: Day;
   readonly odometer: Decimal;
   readonly volume: Decimal;
-  readonly pricePerUnit: Money;
-  readonly totalCost: Money;
+  /** Both prices are null for a fill-up that was imported without one. */
+  readonly pricePerUnit: Money | null;
+  readonly totalCost: Money | null;
   /** Which of the two prices was entered. The other is derived from it. */
   readonly priceEntry: PriceEntry;
   readonly isPartial: boolean;
   /** One or more fill-ups before this one were not logged. */
   readonly missedBefore: boolean;
+  /** The driver has said that its numbers are right, however odd. */
+  readonly isConfirmed: boolean;
   readonly note: string | null;
 }
 
-export interface Reminder extends Stamp {
+export interface Reminder extends Identity {
   readonly vehicleId: string;
   readonly title: string;
   readonly intervalDistance: number | null;
   readonly intervalMonths: number | null;
-  readonly lastDoneDate: Day;
-  readonly lastDoneOdometer: Decimal;
 }
 
-/** Everything that the driver has stored. */
-export interface Records {
-  readonly vehicles: readonly Vehicle[];
-  readonly fillUps: readonly FillUp[];
-  readonly reminders: readonly Reminder[];
+/** One time that a reminder's work was done. The newest is the one that it counts from. */
+export interface Service extends Identity {
+  readonly reminderId: string;
+  readonly date: Day;
+  /** Null unless the driver entered it. */
+  readonly odometer: Decimal | null;
+  /** With no reading of its own, it takes the vehicle's at that time, and so follows any correction. */
+  readonly borrowsOdometer: boolean;
+  readonly isConfirmed: boolean;
+  readonly note: string | null;
+}
+
+export interface Rows {
+  vehicles: Vehicle;
+  fillUps: FillUp;
+  reminders: Reminder;
+  services: Service;
+}
+
+export type TableName = keyof Rows;
+export type Tables = { readonly [Name in TableName]: readonly Rows[Name][] };
+
+export interface Settings {
   readonly activeVehicleId: string | null;
+  /** When a backup last left this device. It is not itself backed up. */
+  readonly lastBackupDate: Day | null;
 }
 
-export const NO_RECORDS: Records = { vehicles: [], fillUps: [], reminders: [], activeVehicleId: null };
+/** Everything that the driver has stored. The order of a table's rows means nothing. */
+export interface Records extends Tables, Settings {}
 
-export function ofVehicle<Row extends FillUp | Reminder>(rows: readonly Row[], vehicleId: string): Row[] {
+export const NO_RECORDS: Records = {
+  vehicles: [],
+  fillUps: [],
+  reminders: [],
+  services: [],
+  activeVehicleId: null,
+  lastBackupDate: null,
+};
+
+export function byId<Row extends Identity>(rows: readonly Row[], id: string | null | undefined): Row | undefined {
+  return rows.find((row) => row.id === id);
+}
+
+export function ofVehicle<Row extends { vehicleId: string }>(rows: readonly Row[], vehicleId: string): Row[] {
   return rows.filter((row) => row.vehicleId === vehicleId);
 }
 
-export function oldestFirst<Row extends Stamp>(rows: readonly Row[]): Row[] {
-  return [...rows].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+export function servicesOf(services: readonly Service[], reminders: readonly Identity[]): Service[] {
+  const ids = new Set(reminders.map(({ id }) => id));
+  return services.filter(({ reminderId }) => ids.has(reminderId));
+}
+
+export function byAge(a: Identity, b: Identity): number {
+  return Date.parse(a.createdAt) - Date.parse(b.createdAt) || ascending(a.id, b.id);
+}
+
+export function oldestFirst<Row extends Identity>(rows: readonly Row[]): Row[] {
+  return [...rows].sort(byAge);
 }

@@ -1,6 +1,6 @@
 import type { Day } from './days';
-import { exact, type Exact } from './decimal';
-import { ascending } from './ratio';
+import type { Exact } from './decimal';
+import type { Fuel } from './ledger';
 import type { FillUp } from './records';
 import type { Run } from './units';
 
@@ -17,82 +17,26 @@ export type Role =
 /** All the fill-ups at one odometer reading. */
 export interface Stop {
   /** Oldest first, and never empty. */
-  fillUps: FillUp[];
-  odometer: Exact;
-  volume: Exact;
-  cost: Exact;
-  isFull: boolean;
-  missedBefore: boolean;
-  role: Role;
-  /** The closed tank that this stop's fuel counts in. */
-  tank: Tank | null;
+  readonly fillUps: readonly FillUp[];
+  /** The last payment, whose row stands for the stop. */
+  readonly newest: FillUp;
+  /** Where its fill-ups lie in the ledger: from the first up to, but not including, the second. */
+  readonly from: number;
+  readonly to: number;
+  readonly odometer: Exact;
+  readonly isFull: boolean;
+  readonly missedBefore: boolean;
+  readonly role: Role;
 }
 
 /** From one full stop to the next. It holds the fuel of every stop after `start`, up to and including `end`. */
-export interface Tank extends Run {
+export interface Tank extends Run, Fuel {
   readonly start: Stop;
   readonly end: Stop;
-  readonly cost: Exact;
-}
-
-export function newestOf(stop: Stop): FillUp {
-  return stop.fillUps[stop.fillUps.length - 1]!;
-}
-
-export function fillUpsOf(stops: readonly Stop[]): FillUp[] {
-  return stops.flatMap((stop) => stop.fillUps);
+  /** Volume over distance, as a float. */
+  readonly roughThirst: number;
 }
 
 export function dateOf(tank: Tank): Day {
-  return newestOf(tank.end).date;
-}
-
-function stopOf(fillUp: FillUp): Stop {
-  return {
-    fillUps: [fillUp],
-    odometer: exact(fillUp.odometer),
-    volume: exact(fillUp.volume),
-    cost: exact(fillUp.totalCost),
-    isFull: !fillUp.isPartial,
-    missedBefore: fillUp.missedBefore,
-    role: 'beforeBaseline',
-    tank: null,
-  };
-}
-
-function inOrder(a: Stop, b: Stop): number {
-  if (a.odometer !== b.odometer) return a.odometer < b.odometer ? -1 : 1;
-  const [x, y] = [newestOf(a), newestOf(b)];
-  return ascending(x.date, y.date) || Date.parse(x.createdAt) - Date.parse(y.createdAt) || ascending(x.id, y.id);
-}
-
-/** Groups fill-ups, given in any order, into stops by rising odometer. Their roles are not yet assigned. */
-export function groupStops(fillUps: readonly FillUp[]): Stop[] {
-  const stops: Stop[] = [];
-  let last: Stop | undefined;
-  for (const stop of fillUps.map(stopOf).sort(inOrder)) {
-    if (last?.odometer === stop.odometer) {
-      last.fillUps.push(newestOf(stop));
-      last.volume += stop.volume;
-      last.cost += stop.cost;
-      last.isFull ||= stop.isFull;
-      last.missedBefore ||= stop.missedBefore;
-    } else {
-      stops.push(stop);
-      last = stop;
-    }
-  }
-  return stops;
-}
-
-/** How many of these stops lie below a reading: also the index of the first one at or above it. */
-export function countBelow(stops: readonly Stop[], odometer: Exact): number {
-  let low = 0;
-  let high = stops.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (stops[middle]!.odometer < odometer) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return tank.end.newest.date;
 }

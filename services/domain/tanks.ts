@@ -1,75 +1,71 @@
-import type { FillUp } from './records';
-import { countBelow, groupStops, type Stop, type Tank } from './stops';
-import type { Run } from './units';
+import type { Ledger } from './ledger';
+import type { Role } from './stops';
 
-/** Partial stops after the last full one. */
-export interface Waiting extends Run {
-  readonly fillUpCount: number;
+export type UncountedRole = Exclude<Role, 'closesTank' | 'inClosedTank'>;
+
+/** Fill-ups whose fuel is in no closed tank: from one ledger index up to, but not including, another. */
+export interface Uncounted {
+  readonly from: number;
+  readonly to: number;
+  readonly role: UncountedRole;
 }
 
-/** One vehicle's fill-ups as stops and closed tanks, both by rising odometer. */
-export interface History {
-  readonly stops: readonly Stop[];
-  readonly tanks: readonly Tank[];
-  readonly waiting: Waiting | null;
+/** How a ledger falls into tanks. */
+export interface Division {
+  /** For each tank, the ledger index just past its last fill-up. It begins where the tank or the uncounted before it end. */
+  readonly ends: readonly number[];
+  /** Each tank's volume over its distance, as a float. */
+  readonly roughThirsts: readonly number[];
+  /** In the ledger's order. */
+  readonly uncounted: readonly Uncounted[];
+  /** Where the partials after the last full stop, or after a missed fill-up since, begin. */
+  readonly firstWaiting: number;
   /** Whether the next full fill-up closes a tank. If not, it starts the count. */
   readonly hasBaseline: boolean;
 }
 
-function closeTank(start: Stop, partials: readonly Stop[], end: Stop): Tank {
-  let { volume, cost } = end;
-  for (const partial of partials) {
-    volume += partial.volume;
-    cost += partial.cost;
-  }
-  const tank = { start, end, distance: end.odometer - start.odometer, volume, cost };
-  for (const partial of partials) {
-    partial.role = 'inClosedTank';
-    partial.tank = tank;
-  }
-  end.role = 'closesTank';
-  end.tank = tank;
-  return tank;
-}
-
-function waitingOf(partials: readonly Stop[], baseline: Stop | null): Waiting | null {
-  const last = partials[partials.length - 1];
-  if (!last) return null;
-  return {
-    distance: last.odometer - (baseline ?? partials[0]!).odometer,
-    volume: partials.reduce((sum, stop) => sum + stop.volume, 0n),
-    fillUpCount: partials.reduce((count, stop) => count + stop.fillUps.length, 0),
-  };
-}
-
-export function buildHistory(fillUps: readonly FillUp[]): History {
-  const stops = groupStops(fillUps);
-  const tanks: Tank[] = [];
-  let baseline: Stop | null = null;
+/** The full-to-full rule. */
+export function divideIntoTanks({ fillUps, odometers, volumeBefore }: Ledger): Division {
+  const ends: number[] = [];
+  const roughThirsts: number[] = [];
+  const uncounted: Uncounted[] = [];
   let hasStarted = false;
-  let partials: Stop[] = [];
+  let hasBaseline = false;
+  let firstWaiting = 0;
+  let isFull = false;
+  let isMissed = false;
+  const count = fillUps.length;
 
-  for (const stop of stops) {
-    if (stop.missedBefore && baseline) {
-      for (const partial of partials) partial.role = 'inDroppedTank';
-      partials = [];
-      baseline = null;
+  for (let from = 0, to = 1; to <= count; to++) {
+    // One odometer, one stop: it is full, or missed, if any of its fill-ups is.
+    const fillUp = fillUps[to - 1]!;
+    const odometer = odometers[to - 1]!;
+    if (!fillUp.isPartial) isFull = true;
+    if (fillUp.missedBefore) isMissed = true;
+    if (odometers[to] === odometer) continue;
+
+    if (isMissed && hasBaseline) {
+      if (firstWaiting < from) uncounted.push({ from: firstWaiting, to: from, role: 'inDroppedTank' });
+      firstWaiting = from;
+      hasBaseline = false;
     }
-    if (stop.isFull) {
-      if (baseline) tanks.push(closeTank(baseline, partials, stop));
-      else stop.role = hasStarted ? 'baselineAfterMissed' : 'baseline';
-      baseline = stop;
-      hasStarted = true;
-      if (partials.length > 0) partials = [];
-    } else {
-      stop.role = baseline ? 'inOpenTank' : hasStarted ? 'inDroppedTank' : 'beforeBaseline';
-      partials.push(stop);
+    if (isFull && hasBaseline) {
+      ends.push(to);
+      const volume = volumeBefore[to]! - volumeBefore[firstWaiting]!;
+      const distance = odometer - odometers[firstWaiting - 1]!;
+      roughThirsts.push(typeof volume === 'number' ? volume / distance : Number(volume) / Number(distance));
+    } else if (isFull) {
+      const role = hasStarted ? 'inDroppedTank' : 'beforeBaseline';
+      if (firstWaiting < from) uncounted.push({ from: firstWaiting, to: from, role });
+      uncounted.push({ from, to, role: hasStarted ? 'baselineAfterMissed' : 'baseline' });
+      hasStarted = hasBaseline = true;
     }
+    if (isFull) firstWaiting = to;
+    from = to;
+    isFull = isMissed = false;
   }
-  return { stops, tanks, waiting: waitingOf(partials, baseline), hasBaseline: baseline !== null };
-}
 
-/** The stops behind a tank's figure: the one it starts from, then those whose fuel it holds. */
-export function stopsOfTank({ stops }: History, tank: Tank): Stop[] {
-  return stops.slice(countBelow(stops, tank.start.odometer), countBelow(stops, tank.end.odometer) + 1);
+  const role = hasBaseline ? 'inOpenTank' : hasStarted ? 'inDroppedTank' : 'beforeBaseline';
+  if (firstWaiting < count) uncounted.push({ from: firstWaiting, to: count, role });
+  return { ends, roughThirsts, uncounted, firstWaiting, hasBaseline };
 }

@@ -1,5 +1,5 @@
 import type { Exact } from './decimal';
-import { dividedBy, ratio, ratioOf, times, type Ratio } from './ratio';
+import { compare, difference, dividedBy, ratio, ratioOf, times, type Ratio } from './ratio';
 
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'galUS', 'galUK'] as const;
@@ -52,10 +52,27 @@ export function economy(run: Run, units: Units, unit: EconomyUnit): Ratio {
   const parts = ECONOMY_PARTS[unit];
   const distance = convert(run.distance, units.distanceUnit, parts.distanceUnit);
   const volume = convert(run.volume, units.volumeUnit, parts.volumeUnit);
-  return parts.lowerIsBetter ? times(ratio(100n, 1n), dividedBy(volume, distance)) : dividedBy(distance, volume);
+  return parts.lowerIsBetter ? times(ratio(100, 1), dividedBy(volume, distance)) : dividedBy(distance, volume);
 }
 
-/** Whether `a` used more fuel per distance than `b`, which holds in every unit or in none. */
+/** Fuel per distance. Its order, unlike that of an economy figure, is the same in every unit. */
+export function thirstOf({ volume, distance }: Run): Ratio {
+  return ratio(volume, distance);
+}
+
 export function isThirstier(a: Run, b: Run): boolean {
-  return a.volume * b.distance > b.volume * a.distance;
+  return compare(thirstOf(a), thirstOf(b)) > 0;
+}
+
+export interface Comparison {
+  readonly verdict: 'better' | 'worse' | 'similar';
+  /** How much less or more fuel per distance. */
+  readonly percent: Ratio;
+}
+
+const SIMILAR_PERCENT = ratio(3, 1);
+
+export function compareFuelUse(run: Run, reference: Run): Comparison {
+  const { isLower, percent } = difference(thirstOf(run), thirstOf(reference));
+  return { verdict: compare(percent, SIMILAR_PERCENT) <= 0 ? 'similar' : isLower ? 'better' : 'worse', percent };
 }

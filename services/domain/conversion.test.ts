@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { histories } from '@/testing/histories';
-import { fillUp, reminder } from '@/testing/records';
+import { fillUp, reminder, service } from '@/testing/records';
 
-import { convertFillUp, convertReminder, convertVolume } from './conversion';
+import { convertFillUp, convertReminder, convertService, convertVolume } from './conversion';
 import { exact } from './decimal';
 import { ratioOf, round } from './ratio';
 
@@ -21,10 +21,11 @@ test('converted amounts keep six decimals, and the total paid stays', () => {
 });
 
 test('a reminder’s interval becomes the nearest whole number', () => {
-  expect(convertReminder(reminder(), METRIC, US)).toMatchObject({
-    intervalDistance: 6214,
-    lastDoneOdometer: '1242.742384',
-  });
+  expect(convertReminder(reminder(), METRIC, US).intervalDistance).toBe(6214);
+  expect([service(), service({ odometer: null })].map((row) => convertService(row, METRIC, US).odometer)).toEqual([
+    '1242.742384',
+    null,
+  ]);
   expect(convertReminder(reminder({ intervalDistance: 1 }), METRIC, US).intervalDistance).toBe(1);
   expect(
     convertReminder(reminder({ intervalDistance: null, intervalMonths: 6 }), METRIC, US).intervalDistance,
@@ -32,7 +33,7 @@ test('a reminder’s interval becomes the nearest whole number', () => {
 });
 
 test('a volume never converts to zero', () => {
-  expect(convertVolume('0.000001', METRIC, UK)).toBe('0.000001');
+  expect(convertVolume('0.000001', 'L', 'galUK')).toBe('0.000001');
 });
 
 test('after ten conversions there and back, everything reads as it was typed', () => {

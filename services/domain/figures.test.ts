@@ -1,0 +1,127 @@
+import * as fc from 'fast-check';
+
+import { histories, hugeHistories, partialHistories } from '@/testing/histories';
+import { logsNamedBy } from '@/testing/logFiles';
+import { fillUp, weekly } from '@/testing/records';
+import { referenceEstimate, referenceFigures, referencePeriod } from '@/testing/reference';
+
+import { sum, toDecimal, whole } from './decimal';
+import { computeFigures } from './figures';
+import { buildHistory } from './history';
+import { monthsOf, spendOf, yearFigures, yearsOf } from './periods';
+import { ratioOf, round } from './ratio';
+import { DISTANCE_UNITS, economy, ECONOMY_UNITS, VOLUME_UNITS } from './units';
+
+const figuresOf = (fillUps) => computeFigures(buildHistory(fillUps));
+const show = (value, places) => (value ? toDecimal(round(value, places), places) : null);
+const inAllUnits = (run, units) =>
+  run ? Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit, show(economy(run, units, unit), 1)])) : null;
+const logs = fc.record({
+  fillUps: fc.oneof(histories, hugeHistories, partialHistories),
+  distanceUnit: fc.constantFrom(...DISTANCE_UNITS),
+  volumeUnit: fc.constantFrom(...VOLUME_UNITS),
+});
+const check = (test) => fc.assert(fc.property(logs, test), { seed: 10, numRuns: 900 });
+
+function periodOf(period, units) {
+  const spend = spendOf(period);
+  return {
+    spend: spend && show(ratioOf(spend), 3),
+    distance: show(ratioOf(period.distance), 2),
+    average: inAllUnits(period.average, units),
+    costPerDistance: show(period.average?.priced?.costPerDistance, 3),
+  };
+}
+
+test('the lifetime figures equal the reference', () => {
+  check((log) => {
+    const { lifetime, totals } = figuresOf(log.fillUps);
+    expect(referenceFigures(log)).toMatchObject({
+      average: inAllUnits(lifetime, log),
+      latest: inAllUnits(lifetime?.latest, log),
+      best: inAllUnits(lifetime?.best, log),
+      worst: inAllUnits(lifetime?.worst, log),
+      costPerDistance: show(lifetime?.priced?.costPerDistance, 3),
+      yearly: show(totals?.yearly, 2),
+    });
+  });
+});
+
+test('the estimate equals the reference', () => {
+  let estimates = 0;
+  check((log) => {
+    const { estimate } = figuresOf(log.fillUps);
+    if (estimate) estimates++;
+    const shown = estimate && {
+      average: inAllUnits(estimate, log),
+      costPerDistance: show(estimate.costPerDistance, 3),
+    };
+    expect(shown).toEqual(referenceEstimate(log));
+  });
+  expect(estimates).toBeGreaterThan(30);
+});
+
+test('years and months equal the reference, and add up to years and to the lifetime', () => {
+  check((log) => {
+    const history = buildHistory(log.fillUps);
+    const months = monthsOf(history);
+    const years = yearsOf(months).map((name) => yearFigures(history, months, name));
+    const addedUp = (periods) => ['spend', 'distance'].map((key) => sum(periods.map((period) => period[key])));
+    for (const year of years) {
+      expect(periodOf(year, log)).toEqual(referencePeriod(log, year.name));
+      expect(addedUp(year.months.filter(Boolean))).toEqual([year.spend, year.distance]);
+    }
+    for (const month of months.values()) {
+      const { spend, distance } = periodOf(month, log);
+      expect(referencePeriod(log, month.name)).toMatchObject({ spend, distance });
+    }
+    const { totals } = computeFigures(history);
+    expect(addedUp(years)).toEqual([totals?.spend ?? 0, totals?.distance ?? 0]);
+  });
+});
+
+describe('a restored log with its dates out of order', () => {
+  const rows = [
+    ['2026-03-10', 100],
+    ['2026-02-01', 600],
+    ['2026-04-30', 1100],
+    ['2026-03-20', 1600],
+  ];
+  const history = buildHistory(rows.map(([date, odometer]) => fillUp(date, odometer, 10)));
+
+  test('spans its earliest and latest day', () => {
+    expect(computeFigures(history).totals).toMatchObject({ firstDay: '2026-02-01', lastDay: '2026-04-30', days: 88 });
+  });
+
+  test('has months that still add up', () => {
+    expect([...monthsOf(history).values()]).toMatchObject([
+      { name: '2026-02', spend: whole(18), distance: whole(500) },
+      { name: '2026-03', spend: whole(36), distance: whole(1000) },
+      { name: '2026-04', spend: whole(18), distance: 0 },
+    ]);
+  });
+});
+
+test('best and worst tell apart tanks that a float could not, and of equals take the latest', () => {
+  const numbersOf = (fillUps) => {
+    const history = buildHistory(fillUps);
+    const { best, worst } = computeFigures(history).lifetime;
+    return [best, worst].map((tank) => history.tanks().indexOf(tank));
+  };
+  const far = 10n ** 20n;
+  expect(numbersOf([0n, far + 1n, 2n * far, 3n * far].map((odometer) => fillUp('2026-03-01', odometer, 30)))).toEqual([
+    0, 1,
+  ]);
+  expect(numbersOf(weekly(40, 20, 30, 20, 30, 25))).toEqual([2, 3]);
+});
+
+for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
+  test(`the years of ${log.name} equal the reference`, () => {
+    const fillUps = log.fillUps.map(({ date, odometer, volume, ...rest }) => fillUp(date, odometer, volume, rest));
+    const history = buildHistory(fillUps);
+    const months = monthsOf(history);
+    for (const year of yearsOf(months)) {
+      expect(periodOf(yearFigures(history, months, year), log)).toEqual(referencePeriod({ ...log, fillUps }, year));
+    }
+  });
+}

@@ -1,0 +1,52 @@
+import { exact, type Exact } from './decimal';
+import { jumpBetween, readingAt } from './doubts';
+import type { History } from './history';
+import { ascending } from './order';
+import { highest } from './placement';
+import { byAge, type Service } from './records';
+import type { DistanceUnit } from './units';
+import type { Reading } from './validation';
+
+/** Where a vehicle's odometer readings come from: its fill-ups, and the services of all its reminders. */
+export interface Readings {
+  readonly history: History;
+  readonly services: readonly Service[];
+}
+
+export function newestFirst(services: readonly Service[]): Service[] {
+  return [...services].sort((a, b) => ascending(b.date, a.date) || byAge(b, a));
+}
+
+function enteredIn(services: readonly Service[]): Reading[] {
+  return services.flatMap(({ date, odometer }) => (odometer === null ? [] : [{ date, odometer: exact(odometer) }]));
+}
+
+function highestOf(readings: readonly Reading[]): Reading | undefined {
+  return [...readings].sort((a, b) => ascending(b.odometer, a.odometer))[0];
+}
+
+/** The highest reading logged for the vehicle, in a fill-up or a service. */
+export function currentOdometer({ history, services }: Readings): Exact | null {
+  const { lastStop } = history;
+  return highestOf([...(lastStop ? [readingAt(lastStop)] : []), ...enteredIn(services)])?.odometer ?? null;
+}
+
+/**
+ * A service's reading: the one entered, or else the vehicle's highest at the time, as the log now has it. Before
+ * any fill-up nothing says how far the vehicle has gone, so the first one stands in. Null while there is none.
+ */
+export function odometerAt(service: Service, { history, services }: Readings): Exact | null {
+  if (service.odometer !== null) return exact(service.odometer);
+  if (!service.borrowsOdometer) return null;
+  const cameBefore = (other: Pick<Service, 'date' | 'createdAt'>) =>
+    other.date < service.date || Date.parse(other.createdAt) <= Date.parse(service.createdAt);
+  const newest = highest(history, cameBefore);
+  if (!newest) return history.stopAt(0)?.odometer ?? null;
+  return highestOf([readingAt(history.stopOf(newest)!), ...enteredIn(services.filter(cameBefore))])!.odometer;
+}
+
+/** How far a service's entered reading lies past the vehicle's last fill-up, if that is an odometer jump. */
+export function jumpTo(service: Service, { lastStop }: History, unit: DistanceUnit): Exact | null {
+  const [reading] = enteredIn([service]);
+  return (reading && lastStop && jumpBetween(readingAt(lastStop), reading, unit)?.distance) ?? null;
+}
