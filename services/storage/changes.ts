@@ -1,17 +1,18 @@
-import { NO_RECORDS, type FillUp, type Records, type Reminder, type Vehicle } from '@/services/domain/records';
+import {
+  NO_RECORDS,
+  type Identity,
+  type Records,
+  type Rows,
+  type Settings,
+  type TableName,
+} from '@/services/domain/records';
 
-export interface Rows {
-  vehicles: Vehicle;
-  fillUps: FillUp;
-  reminders: Reminder;
-}
-
-export type TableName = keyof Rows;
+import { looseTable, TABLE_NAMES } from './tables';
 
 export type Change =
   | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][] }
-  | { kind: 'delete'; table: TableName; id: string }
-  | { kind: 'activate'; vehicleId: string | null }
+  | { kind: 'delete'; table: TableName; ids: readonly string[] }
+  | { kind: 'settings'; settings: Partial<Settings> }
   | { kind: 'erase' };
 
 /** Adds rows, or updates in place those whose ids exist. */
@@ -19,43 +20,60 @@ export function put<Name extends TableName>(table: Name, rows: readonly Rows[Nam
   return { kind: 'put', table, rows };
 }
 
-/** Deleting a vehicle also deletes its fill-ups and reminders, and it stops being active. */
-export function remove(table: TableName, id: string): Change {
-  return { kind: 'delete', table, id };
+/** Also deletes the rows that belong to these. A deleted vehicle stops being active. */
+export function remove(table: TableName, ...ids: string[]): Change {
+  return { kind: 'delete', table, ids };
 }
 
-export function activate(vehicleId: string | null): Change {
-  return { kind: 'activate', vehicleId };
+export function changeSettings(settings: Partial<Settings>): Change {
+  return { kind: 'settings', settings };
+}
+
+export function activate(activeVehicleId: string | null): Change {
+  return changeSettings({ activeVehicleId });
 }
 
 /** Deletes everything, leaving no trace of it in the database file. */
 export const ERASE: Change = { kind: 'erase' };
 
+export function isEmpty(change: Change): boolean {
+  return change.kind === 'put' ? change.rows.length === 0 : change.kind === 'delete' && change.ids.length === 0;
+}
+
+function withRows(records: Records, table: TableName, rows: readonly Identity[]): Records {
+  const incoming = new Map(rows.map((row) => [row.id, row]));
+  const updated: Identity[] = records[table].slice();
+  for (let i = updated.length - 1; i >= 0 && incoming.size > 0; i--) {
+    const replacement = incoming.get(updated[i]!.id);
+    if (!replacement) continue;
+    updated[i] = replacement;
+    incoming.delete(replacement.id);
+  }
+  return { ...records, [table]: updated.concat([...incoming.values()]) };
+}
+
+function withoutRows(records: Records, table: TableName, field: string, values: ReadonlySet<unknown>): Records {
+  const gone = new Set<string>();
+  const kept = records[table].filter((row) => !values.has(row[field as keyof typeof row]) || !gone.add(row.id));
+  if (gone.size === 0) return records;
+  let remaining: Records = { ...records, [table]: kept };
+  for (const child of TABLE_NAMES) {
+    const { parent } = looseTable(child);
+    if (parent?.table === table) remaining = withoutRows(remaining, child, parent.field, gone);
+  }
+  const losesActive = table === 'vehicles' && gone.has(records.activeVehicleId ?? '');
+  return losesActive ? { ...remaining, activeVehicleId: null } : remaining;
+}
+
 function applyChange(records: Records, change: Change): Records {
+  if (isEmpty(change)) return records;
   switch (change.kind) {
-    case 'put': {
-      if (change.rows.length === 0) return records;
-      const incoming = new Map(change.rows.map((row) => [row.id, row]));
-      const updated = records[change.table].map((row) => {
-        const replacement = incoming.get(row.id);
-        if (replacement) incoming.delete(row.id);
-        return replacement ?? row;
-      });
-      return { ...records, [change.table]: updated.concat([...incoming.values()]) };
-    }
-    case 'delete': {
-      const { table, id } = change;
-      const remaining = { ...records, [table]: records[table].filter((row) => row.id !== id) };
-      if (table !== 'vehicles') return remaining;
-      return {
-        ...remaining,
-        fillUps: records.fillUps.filter((row) => row.vehicleId !== id),
-        reminders: records.reminders.filter((row) => row.vehicleId !== id),
-        activeVehicleId: records.activeVehicleId === id ? null : records.activeVehicleId,
-      };
-    }
-    case 'activate':
-      return { ...records, activeVehicleId: change.vehicleId };
+    case 'put':
+      return withRows(records, change.table, change.rows);
+    case 'delete':
+      return withoutRows(records, change.table, 'id', new Set(change.ids));
+    case 'settings':
+      return { ...records, ...change.settings };
     case 'erase':
       return NO_RECORDS;
   }
@@ -64,4 +82,26 @@ function applyChange(records: Records, change: Change): Records {
 /** What the database holds after these changes. A table that they do not touch stays the same array. */
 export function applyChanges(records: Records, changes: readonly Change[]): Records {
   return changes.reduce(applyChange, records);
+}
+
+/**
+ * The changes that turn one set of records into another. Given an edit's result and its starting
+ * point, they are its inverse, with all that its cascades took.
+ */
+export function changesBetween(from: Records, to: Records): Change[] {
+  const puts: Change[] = [];
+  const deletions: Change[] = [];
+  for (const table of TABLE_NAMES) {
+    if (from[table] === to[table]) continue;
+    const surplus = new Map<string, Identity>(from[table].map((row) => [row.id, row]));
+    const rows = to[table].filter((row) => {
+      const isUnchanged = surplus.get(row.id) === row;
+      surplus.delete(row.id);
+      return !isUnchanged;
+    });
+    puts.push(put(table, rows));
+    deletions.push({ kind: 'delete', table, ids: [...surplus.keys()] });
+  }
+  const { activeVehicleId, lastBackupDate } = to;
+  return [...puts, ...deletions.reverse(), changeSettings({ activeVehicleId, lastBackupDate })];
 }

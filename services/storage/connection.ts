@@ -2,7 +2,8 @@
 export interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: (string | number | null)[]): Promise<unknown>;
-  getFirstAsync<Row>(sql: string, params: string[]): Promise<Row | null>;
+  getFirstAsync<Row>(sql: string, params: (string | number)[]): Promise<Row | null>;
+  getAllAsync<Row>(sql: string, params: (string | number)[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }
 

@@ -1,7 +1,8 @@
-import type { Records } from '@/services/domain/records';
+import type { Records, Rows, Settings, TableName, Tables } from '@/services/domain/records';
 
-import { activate, put, remove, type Change, type Rows, type TableName } from './changes';
+import { changeSettings, put, remove, type Change } from './changes';
 import { createQueue } from './queue';
+import { TABLE_NAMES } from './tables';
 
 export interface Table<Row> {
   /** In the order in which they were first stored. */
@@ -11,25 +12,26 @@ export interface Table<Row> {
   delete(id: string): Promise<void>;
 }
 
-export interface Settings {
-  readonly activeVehicleId: string | null;
+export interface StoredSettings extends Settings {
   readonly schemaVersion: number;
 }
 
-export type Repository = { readonly [Name in TableName]: Table<Rows[Name]> } & {
+type TableAccess = { readonly [Name in TableName]: Table<Rows[Name]> };
+
+export interface Repository extends TableAccess {
   readonly settings: {
-    get(): Promise<Settings>;
-    put(settings: Pick<Settings, 'activeVehicleId'>): Promise<void>;
+    get(): Promise<StoredSettings>;
+    put(settings: Partial<Settings>): Promise<void>;
   };
   /** Applies all of the changes, or rejects and applies none. */
   apply(changes: readonly Change[]): Promise<void>;
   close(): Promise<void>;
-};
+}
 
 /** What a kind of storage provides. It is never called again before its last call has settled. */
 export interface Backend {
   select<Name extends TableName>(table: Name, id?: string): Promise<readonly Rows[Name][]>;
-  settings(): Promise<Settings>;
+  settings(): Promise<StoredSettings>;
   apply(changes: readonly Change[]): Promise<void>;
   close(): Promise<void>;
 }
@@ -45,24 +47,21 @@ export function createRepository(backend: Backend): Repository {
     delete: (id) => apply([remove(name, id)]),
   });
   return {
-    vehicles: table('vehicles'),
-    fillUps: table('fillUps'),
-    reminders: table('reminders'),
+    ...(Object.fromEntries(TABLE_NAMES.map((name) => [name, table(name)])) as unknown as TableAccess),
     settings: {
       get: () => inTurn(() => backend.settings()),
-      put: ({ activeVehicleId }) => apply([activate(activeVehicleId)]),
+      put: (settings) => apply([changeSettings(settings)]),
     },
     apply,
     close: () => inTurn(() => backend.close()),
   };
 }
 
+/** As the database has them. Damage can put any value in any field, so the store checks them before use. */
 export async function readRecords(repository: Repository): Promise<Records> {
-  const [vehicles, fillUps, reminders, { activeVehicleId }] = await Promise.all([
-    repository.vehicles.list(),
-    repository.fillUps.list(),
-    repository.reminders.list(),
+  const [{ activeVehicleId, lastBackupDate }, ...tables] = await Promise.all([
     repository.settings.get(),
+    ...TABLE_NAMES.map(async (name) => [name, await repository[name].list()] as const),
   ]);
-  return { vehicles, fillUps, reminders, activeVehicleId };
+  return { ...(Object.fromEntries(tables) as Tables), activeVehicleId, lastBackupDate };
 }

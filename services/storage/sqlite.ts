@@ -1,96 +1,67 @@
-import type { Change, Rows, TableName } from './changes';
+import type { Rows, TableName } from '@/services/domain/records';
+
+import { isEmpty, type Change } from './changes';
 import { inTransaction, type Connection } from './connection';
-import { migrate, MIGRATIONS, rebuild, type Migrations } from './migrations';
-import { createRepository, type Repository, type Settings } from './repository';
+import { migrate, rebuild } from './migrate';
+import { createRepository, type Repository, type StoredSettings } from './repository';
+import { SCHEMA_STEPS, type SchemaSteps } from './schemaSteps';
+import { fieldNamesOf, TABLES, type Field } from './tables';
 
 // Rows cross to and from SQLite as one JSON text per statement. Handing over each value
 // by itself is what takes the time in a long log.
 
-const COLUMNS: { [Name in TableName]: readonly (keyof Rows[Name] & string)[] } = {
-  vehicles: [
-    'id',
-    'name',
-    'type',
-    'distanceUnit',
-    'volumeUnit',
-    'economyUnit',
-    'currency',
-    'tankCapacity',
-    'createdAt',
-  ],
-  fillUps: [
-    'id',
-    'vehicleId',
-    'date',
-    'odometer',
-    'volume',
-    'pricePerUnit',
-    'totalCost',
-    'priceEntry',
-    'isPartial',
-    'missedBefore',
-    'note',
-    'createdAt',
-  ],
-  reminders: [
-    'id',
-    'vehicleId',
-    'title',
-    'intervalDistance',
-    'intervalMonths',
-    'lastDoneDate',
-    'lastDoneOdometer',
-    'createdAt',
-  ],
-};
-
-const BOOLEANS = ['isPartial', 'missedBefore'];
+/** Anything but 0 and 1 is passed on as it is, to be reported. */
+export function flagFrom(value: unknown): unknown {
+  return value === 1 ? true : value === 0 ? false : value;
+}
 
 async function select<Name extends TableName>(db: Connection, table: Name, id?: string): Promise<Rows[Name][]> {
-  const columns = COLUMNS[table];
+  const columns = fieldNamesOf(table);
   const result = await db.getFirstAsync<{ json: string }>(
     `SELECT json_group_array(json_array(${columns.join()})) AS json
      FROM (SELECT * FROM ${table} ${id === undefined ? '' : 'WHERE id = ?'} ORDER BY rowid)`,
     id === undefined ? [] : [id],
   );
-  const isBoolean = columns.map((column) => BOOLEANS.includes(column));
+  const isFlag = Object.values<Field>(TABLES[table].fields).map((field) => field.isFlag);
   return (JSON.parse(result!.json) as unknown[][]).map((values) => {
-    const row: Partial<Record<keyof Rows[Name], unknown>> = {};
-    for (let i = 0; i < columns.length; i++) row[columns[i]!] = isBoolean[i] ? values[i] === 1 : values[i];
-    return row as Rows[Name];
+    const row: Record<string, unknown> = {};
+    for (let i = 0; i < columns.length; i++) row[columns[i]!] = isFlag[i] ? flagFrom(values[i]) : values[i];
+    return row as unknown as Rows[Name];
   });
 }
 
 function upsert(table: TableName): string {
-  const columns = COLUMNS[table];
+  const columns = fieldNamesOf(table);
+  const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
   // Not INSERT OR REPLACE: replacing a vehicle would delete its fill-ups through the cascade.
   return `INSERT INTO ${table} (${columns.join()})
     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${columns
-      .slice(1)
-      .map((column) => `${column} = excluded.${column}`)
-      .join()}`;
+    ON CONFLICT (id) DO UPDATE SET ${updates.join()}`;
 }
 
-function execute(db: Connection, change: Change, migrations: Migrations): Promise<unknown> {
+function execute(db: Connection, change: Change, versions: SchemaSteps): Promise<unknown> {
   switch (change.kind) {
     case 'put':
       return db.runAsync(upsert(change.table), [JSON.stringify(change.rows)]);
     case 'delete':
-      return db.runAsync(`DELETE FROM ${change.table} WHERE id = ?`, [change.id]);
-    case 'activate':
-      return db.runAsync('UPDATE settings SET activeVehicleId = ?', [change.vehicleId]);
+      return db.runAsync(`DELETE FROM ${change.table} WHERE id IN (SELECT value FROM json_each(?))`, [
+        JSON.stringify(change.ids),
+      ]);
+    case 'settings': {
+      const updates = Object.keys(change.settings).map((column) => `${column} = ?`);
+      return db.runAsync(`UPDATE settings SET ${updates.join()}`, Object.values(change.settings));
+    }
     case 'erase':
-      return rebuild(db, migrations);
+      return rebuild(db, versions);
   }
 }
 
 /** Takes over the connection: it is closed if opening fails, and otherwise when the repository is. */
-export async function openSqliteRepository(db: Connection, migrations = MIGRATIONS): Promise<Repository> {
+export async function openSqliteRepository(db: Connection, versions = SCHEMA_STEPS): Promise<Repository> {
   try {
-    // Both last for this connection only and write nothing, so a newer release's file stays untouched.
-    await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-    await migrate(db, migrations);
+    // It lasts for this connection only and writes nothing, so a newer release's file stays untouched.
+    await db.execAsync('PRAGMA secure_delete = ON');
+    await migrate(db, versions);
   } catch (error) {
     // Why it would not open matters more than whether it closes.
     await db.closeAsync().catch(() => undefined);
@@ -99,10 +70,13 @@ export async function openSqliteRepository(db: Connection, migrations = MIGRATIO
   return createRepository({
     select: (table, id) => select(db, table, id),
     settings: async () =>
-      (await db.getFirstAsync<Settings>('SELECT activeVehicleId, schemaVersion FROM settings', []))!,
+      (await db.getFirstAsync<StoredSettings>(
+        'SELECT activeVehicleId, lastBackupDate, schemaVersion FROM settings',
+        [],
+      ))!,
     apply: (changes) =>
       inTransaction(db, async () => {
-        for (const change of changes) await execute(db, change, migrations);
+        for (const change of changes) if (!isEmpty(change)) await execute(db, change, versions);
       }),
     close: () => db.closeAsync(),
   });

@@ -1,10 +1,11 @@
 import { NO_RECORDS } from '@/services/domain/records';
 import { DATABASES } from '@/testing/databases';
-import { GARAGE } from '@/testing/garage';
+import { GARAGE_2 as GARAGE } from '@/testing/garage';
 import { AWKWARD_TEXTS, fillUp, reminder, vehicle } from '@/testing/records';
 
 import { activate, ERASE, put, remove } from './changes';
 import { readRecords } from './repository';
+import { TABLE_NAMES } from './tables';
 
 describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
   let database;
@@ -14,10 +15,7 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     database = await DATABASES[kind]();
     repository = await database.open();
     expect(await readRecords(repository)).toEqual(NO_RECORDS);
-    await repository.apply([
-      ...['vehicles', 'fillUps', 'reminders'].map((table) => put(table, GARAGE[table])),
-      activate('bike'),
-    ]);
+    await repository.apply([...TABLE_NAMES.map((table) => put(table, GARAGE[table])), activate('bike')]);
   });
 
   async function reopened() {
@@ -29,10 +27,14 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
   test('gives back what was stored, after reopening too', async () => {
     expect(await readRecords(repository)).toEqual(GARAGE);
     expect(await reopened()).toEqual(GARAGE);
-    expect(await repository.settings.get()).toEqual({ activeVehicleId: 'bike', schemaVersion: 1 });
+    expect(await repository.settings.get()).toEqual({
+      activeVehicleId: 'bike',
+      lastBackupDate: null,
+      schemaVersion: 2,
+    });
   });
 
-  test.each(['vehicles', 'fillUps', 'reminders'])('gets, puts and deletes in %s', async (name) => {
+  test.each(TABLE_NAMES)('gets, puts and deletes in %s', async (name) => {
     const table = repository[name];
     const [first, ...rest] = GARAGE[name];
     const changed = { ...first, createdAt: '2030-01-01T00:00:00.000Z' };
@@ -53,7 +55,9 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     await repository.vehicles.delete('bike');
     expect(await reopened()).toEqual({
       vehicles: GARAGE.vehicles.slice(0, 1),
-      fillUps: GARAGE.fillUps.slice(0, 4),
+      fillUps: GARAGE.fillUps.filter(({ id }) => id !== 'f5'),
+      services: GARAGE.services.filter(({ id }) => id !== 'r2'),
+      lastBackupDate: null,
       reminders: GARAGE.reminders.slice(0, 1),
       activeVehicleId: null,
     });
@@ -95,6 +99,6 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
       reminders: texts.map((title) => reminder({ vehicleId: title, title })),
     };
     await repository.apply([ERASE, ...Object.entries(rows).map(([table, list]) => put(table, list))]);
-    expect(await reopened()).toEqual({ ...rows, activeVehicleId: null });
+    expect(await reopened()).toEqual({ ...NO_RECORDS, ...rows });
   });
 });

@@ -1,0 +1,20 @@
+export class NewerDatabaseError extends Error {}
+export class DamagedDatabaseError extends Error {}
+/** In a browser, another tab has the database. */
+export class DatabaseInUseError extends Error {}
+
+export type FailureCause = 'newer' | 'damaged' | 'inUse' | 'full' | 'unknown';
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** expo-sqlite passes on SQLite's own wording, and no code that all platforms share. */
+export function causeOf(error: unknown): FailureCause {
+  if (error instanceof NewerDatabaseError) return 'newer';
+  if (error instanceof DatabaseInUseError) return 'inUse';
+  const message = messageOf(error);
+  const isDamaged = /malformed|not a database|unsupported file format|no such table|JSON cannot hold BLOB/i;
+  if (error instanceof DamagedDatabaseError || isDamaged.test(message)) return 'damaged';
+  return /disk is full|no space left|quota/i.test(message) ? 'full' : 'unknown';
+}
