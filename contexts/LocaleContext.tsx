@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { createContext, useMemo, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren } from 'react';
 
 import { createLocale, type Locale } from '@/utils/locale';
 
@@ -9,7 +9,7 @@ const LocaleContext = createContext<Locale | null>(null);
 
 export function LocaleProvider({ children }: PropsWithChildren) {
   const [device] = useLocales();
-  const locale = useMemo(() => createLocale(device), [device]);
+  const locale = createLocale(device);
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }
 

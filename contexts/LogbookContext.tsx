@@ -1,41 +1,28 @@
-import { createContext, useContext, useMemo, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 
-import type { Vehicle } from '@/services/domain/records';
-import { createFormats, type Formats } from '@/utils/formats';
+import { logbookOf, type Logbook } from '@/services/store/derive';
 
-import { derive, type Derived } from './derive';
 import { useLocale } from './LocaleContext';
 import { useProvided } from './provided';
-import { activeVehicleOf } from './store';
-import { useRecords } from './StoreContext';
-
-/** The active vehicle and all that is derived for it. The economy unit is left out, so a switch changes none of it. */
-export interface Logbook extends Derived {
-  readonly vehicle: Omit<Vehicle, 'economyUnit'>;
-  readonly formats: Formats;
-}
+import { useFromStore } from './StoreContext';
 
 const LogbookContext = createContext<Logbook | null>(null);
 
-export function LogbookProvider({ children }: PropsWithChildren) {
+/** Null until a vehicle exists. */
+export function useActiveLogbook(): Logbook | null {
   const locale = useLocale();
-  // As text, the vehicle compares by value.
-  const vehicleText = useRecords((records) => {
-    const vehicle = activeVehicleOf(records);
-    return vehicle && JSON.stringify({ ...vehicle, economyUnit: undefined });
-  });
-  const derived = useRecords((records) => records.activeVehicleId && derive(records, records.activeVehicleId));
-  const logbook = useMemo(() => {
-    if (!vehicleText || !derived) return null;
-    const vehicle = JSON.parse(vehicleText) as Logbook['vehicle'];
-    return { ...derived, vehicle, formats: createFormats(locale, vehicle) };
-  }, [vehicleText, derived, locale]);
-  return <LogbookContext value={logbook}>{children}</LogbookContext>;
+  return useFromStore(({ records }) => logbookOf(records, records.activeVehicleId, locale));
 }
 
-/** Null until a vehicle exists. */
-export function useOptionalLogbook(): Logbook | null {
-  return useContext(LogbookContext);
+/** Around a screen or sheet about the active vehicle, which is mounted afresh for each vehicle. */
+export function LogbookProvider({ children, fallback }: PropsWithChildren<{ fallback?: ReactNode }>) {
+  const logbook = useActiveLogbook();
+  if (!logbook) return fallback;
+  return (
+    <LogbookContext key={logbook.vehicle.id} value={logbook}>
+      {children}
+    </LogbookContext>
+  );
 }
 
 export function useLogbook(): Logbook {

@@ -1,13 +1,20 @@
 import * as fc from 'fast-check';
 
-import { readBackup, writeBackup } from '@/services/backup/format';
 import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { readRecords } from '@/services/storage/repository';
+import { readBackup } from '@/services/transfer/backup/read';
+import { writeBackup } from '@/services/transfer/backup/write';
 import { DATABASES } from '@/testing/databases';
-import { GARAGE } from '@/testing/garage';
-import { AWKWARD_TEXTS, fillUp, reminder, vehicle } from '@/testing/records';
+import { GARAGE_2 as GARAGE } from '@/testing/garage';
+import { AWKWARD_TEXTS, fillUp, inIdOrder, reminder, service, vehicle } from '@/testing/records';
 
-import * as edits from './edits';
+import * as everything from './edits/everything';
+import * as fillUpEdits from './edits/fillUps';
+import * as reminderEdits from './edits/reminders';
+import * as vehicleEdits from './edits/vehicles';
 import { Store } from './store';
+
+const edits = { ...everything, ...fillUpEdits, ...reminderEdits, ...vehicleEdits };
 
 // Few ids, so that adds, edits and deletes often meet, and some name a vehicle that is gone.
 const vehicleId = fc.constantFrom('car', 'bike', 'van');
@@ -29,6 +36,7 @@ const fillUps = fc
       note: text,
       isPartial: fc.boolean(),
       missedBefore: fc.boolean(),
+      isConfirmed: fc.boolean(),
     }),
   )
   .map(([stop, fields]) => fillUp('2026-03-01', 10000 + stop * 250, 20.125, fields));
@@ -40,8 +48,23 @@ const edit = fc.oneof(
     arbitrary: fc.tuple(vehicles, fc.constantFrom('convert', 'reinterpret')).map((args) => edits.saveVehicle(...args)),
   },
   { weight: 5, arbitrary: fillUps.map((row) => edits.saveFillUp(row)) },
-  { weight: 2, arbitrary: fillUps.map(edits.deleteFillUp) },
-  fc.record({ id: reminderId, vehicleId, title: text }).map((fields) => edits.saveReminder(reminder(fields))),
+  {
+    weight: 2,
+    arbitrary: fc.tuple(fillUps, fc.boolean()).map(([{ id }, leavesGap]) => edits.deleteFillUp(id, { leavesGap })),
+  },
+  fc
+    .record({ id: reminderId, vehicleId, title: text })
+    .map((fields) => edits.saveReminder(reminder(fields), service({ reminderId: fields.id }))),
+  reminderId.map((id) => edits.saveService(service({ reminderId: id }))),
+  fc.constantFrom(...GARAGE.services).map(edits.deleteService),
+  fc.array(fillUps).map((rows) =>
+    edits.addImported(
+      [],
+      rows.map((row) => ({ ...row, id: `imported ${row.createdAt}` })),
+    ),
+  ),
+  fillUps.map((row) => edits.confirmFillUps([row])),
+  fc.constant(edits.noteBackup('2026-05-01')),
   reminderId.map(edits.deleteReminder),
   vehicleId.map(edits.deleteVehicle),
   vehicleId.map(edits.chooseVehicle),
@@ -84,8 +107,33 @@ test('random use never tells the two repositories apart, and always leaves somet
       const trace = await play('sqlite', steps);
       expect(trace).toEqual(await play('memory', steps));
       const { records } = trace.at(-1);
-      expect(await readBackup({ size: 0, bytes: async () => Buffer.from(writeBackup(records)) })).toEqual(records);
+      expect(await readBackup({ size: 0, bytes: async () => Buffer.from(writeBackup(records)) })).toEqual({
+        ...records,
+        lastBackupDate: null,
+      });
     }),
     { seed: 8, numRuns: 100 },
   );
+});
+
+test.each(Object.keys(DATABASES))('in %s, any edit followed by its undo restores the records', async (kind) => {
+  let undone = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.array(edit, { minLength: 8, maxLength: 15 }), async (all) => {
+      const repository = await (await DATABASES[kind]()).open();
+      const store = await Store.open(async () => repository);
+      await store.commit(edits.replaceEverything(GARAGE));
+      for (const one of all) {
+        const before = inIdOrder(store.records);
+        const undo = await store.commit(one).catch(() => null);
+        if (!undo) continue;
+        const redo = await store.commit(undo);
+        expect([inIdOrder(store.records), inIdOrder(await readRecords(repository))]).toEqual([before, before]);
+        await store.commit(redo);
+        undone++;
+      }
+    }),
+    { seed: 9, numRuns: 100 },
+  );
+  expect(undone).toBeGreaterThan(500);
 });

@@ -1,17 +1,22 @@
 import * as fc from 'fast-check';
 
 import { NO_RECORDS } from '@/services/domain/records';
-import { MemoryDatabase } from '@/services/storage/memory';
 import { readRecords } from '@/services/storage/repository';
 import { openSqliteRepository } from '@/services/storage/sqlite';
 import { GARAGE } from '@/testing/garage';
 import { histories } from '@/testing/histories';
+import { MemoryDatabase } from '@/testing/memoryDatabase';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
 
-import { derive } from './derive';
-import * as edits from './edits';
+import { figuresOf, historyOf } from './derive';
+import * as everything from './edits/everything';
+import * as fillUpEdits from './edits/fillUps';
+import * as reminderEdits from './edits/reminders';
+import * as vehicleEdits from './edits/vehicles';
 import { Store } from './store';
+
+const edits = { ...everything, ...fillUpEdits, ...reminderEdits, ...vehicleEdits };
 
 async function storeWith(stored) {
   const database = new MemoryDatabase(stored);
@@ -19,36 +24,33 @@ async function storeWith(stored) {
 }
 
 describe('switching the economy unit', () => {
-  const shown = (store) => store.records.vehicles.map((row) => store.economyUnitOf(row));
+  const onCar = { ...GARAGE, activeVehicleId: 'car' };
   const stored = (database) => database.records.vehicles.map((row) => row.economyUnit);
 
   test('shows at once, is stored afterwards, and leaves other vehicles alone', async () => {
-    const { store, database } = await storeWith(GARAGE);
+    const { store, database } = await storeWith(onCar);
     const saving = store.switchEconomyUnit('car', 'kmL');
-    expect([shown(store), stored(database)]).toEqual([
-      ['kmL', 'mpgUK'],
-      ['l100km', 'mpgUK'],
-    ]);
+    expect([store.economyUnit(), stored(database)]).toEqual(['kmL', ['l100km', 'mpgUK']]);
     await saving;
     expect(stored(database)).toEqual(['kmL', 'mpgUK']);
   });
 
   test('after rapid taps the last wins, and no earlier one flickers back', async () => {
-    const { store, database } = await storeWith(GARAGE);
+    const { store, database } = await storeWith(onCar);
     const taps = [store.switchEconomyUnit('car', 'kmL')];
     await Promise.resolve();
     taps.push(store.switchEconomyUnit('car', 'mpgUK'), store.switchEconomyUnit('car', 'mpgUS'));
     const seen = new Set();
-    store.subscribe(() => seen.add(shown(store)[0]));
+    store.subscribe(() => seen.add(store.economyUnit()));
     await Promise.all(taps);
     expect([[...seen], stored(database)[0]]).toEqual([['mpgUS'], 'mpgUS']);
   });
 
   test('returns to the stored unit if the write fails', async () => {
-    const { store, database } = await storeWith(GARAGE);
+    const { store, database } = await storeWith(onCar);
     database.failNextWrite = true;
     await expect(store.switchEconomyUnit('car', 'kmL')).rejects.toThrow();
-    expect([shown(store)[0], stored(database)[0]]).toEqual(['l100km', 'l100km']);
+    expect([store.economyUnit(), stored(database)[0]]).toEqual(['l100km', 'l100km']);
   });
 });
 
@@ -72,20 +74,24 @@ test('a backup with no active vehicle starts on its oldest', async () => {
 test('deleting a marked fill-up keeps the gap out of the figures', async () => {
   const fillUps = weekly(40, 30, 30, 35).map((row, i) => ({ ...row, missedBefore: i === 1 }));
   const { store } = await storeWith(records({ fillUps }));
-  await store.commit(edits.deleteFillUp(fillUps[1]));
-  expect(derive(store.records, 'car').history.tanks.map(({ volume }) => volume)).toEqual([35_000_000n]);
+  await store.commit(edits.deleteFillUp(fillUps[1].id));
+  expect(
+    historyOf(store.records, 'car')
+      .tanks()
+      .map(({ volume }) => volume),
+  ).toEqual([35_000_000]);
 });
 
 test('adding then deleting an unmarked fill-up restores every figure', async () => {
   await fc.assert(
     fc.asyncProperty(histories, fc.nat(40), fc.boolean(), async (fillUps, hundreds, isPartial) => {
       const { store } = await storeWith(records({ fillUps }));
-      const before = derive(store.records, 'car');
+      const before = figuresOf(historyOf(store.records, 'car'));
       const extra = fillUp('2026-03-01', hundreds * 100, 17, { isPartial });
       await store.commit(edits.saveFillUp(extra));
-      expect(derive(store.records, 'car').figures.totals.fillUpCount).toBe(fillUps.length + 1);
-      await store.commit(edits.deleteFillUp(extra));
-      expect(derive(store.records, 'car')).toEqual(before);
+      expect(figuresOf(historyOf(store.records, 'car')).totals.fillUpCount).toBe(fillUps.length + 1);
+      await store.commit(edits.deleteFillUp(extra.id));
+      expect(figuresOf(historyOf(store.records, 'car'))).toEqual(before);
     }),
     { seed: 7, numRuns: 200 },
   );
@@ -118,10 +124,11 @@ test.each([
     edits.saveVehicle(vehicle({ id: 'van' }), 'reinterpret'),
     { vehicles: [car, bike, { id: 'van' }], activeVehicleId: 'van' },
   ],
+  ['passing on a mark', edits.deleteFillUp('f2', { leavesGap: true }), { fillUps: [{ id: 'f1' }, withGap, {}, {}] }],
   [
-    'passing on a mark',
-    edits.deleteFillUp({ ...GARAGE.fillUps[1], missedBefore: true }),
-    { fillUps: [{ id: 'f1' }, withGap, {}, {}] },
+    'importing',
+    edits.addImported([vehicle({ id: 'van' })], [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })]),
+    { activeVehicleId: 'van' },
   ],
   ['restoring', edits.replaceEverything(another), another],
   ['deleting all data', edits.deleteEverything, NO_RECORDS],
@@ -143,4 +150,52 @@ test.each([
   expect(store.records).toMatchObject(after);
   await repository.close();
   expect(await readRecords(await openSqliteRepository(database.connection))).toEqual(store.records);
+});
+
+describe('undo', () => {
+  test('refuses once anything else has been stored, and so does a second undo', async () => {
+    const { store } = await storeWith(GARAGE);
+    const undoDeletion = await store.commit(edits.deleteFillUp('f1'));
+    const undoConversion = await store.commit(edits.saveVehicle(inMiles, 'convert'));
+    const converted = store.records;
+    await expect(store.commit(undoDeletion)).rejects.toThrow('can no longer be undone');
+    expect(store.records).toBe(converted);
+    await store.commit(undoConversion);
+    await expect(store.commit(undoConversion)).rejects.toThrow('can no longer be undone');
+  });
+
+  test('is not kept for deleting or replacing everything', async () => {
+    const { store } = await storeWith(GARAGE);
+    expect([await store.commit(edits.replaceEverything(another)), await store.commit(edits.deleteEverything)]).toEqual([
+      null,
+      null,
+    ]);
+  });
+});
+
+describe('what could not be restored is not stored', () => {
+  test('such as an amount that a conversion takes past 40 digits', async () => {
+    const stored = records({ vehicles: [inMiles], fillUps: [fillUp('2026-03-01', '9'.repeat(40), 1)] });
+    const { store, database } = await storeWith(stored);
+    await expect(store.commit(edits.saveVehicle(car, 'convert'))).rejects.toThrow(
+      'odometer must be a number of 0 or more',
+    );
+    expect(database.records).toBe(stored);
+  });
+
+  test('such as a field that has no column', async () => {
+    const { store } = await storeWith(GARAGE);
+    await expect(store.commit(edits.saveVehicle({ ...car, plate: 'AB 12' }, 'convert'))).rejects.toThrow(
+      'no column plate',
+    );
+  });
+
+  test('such as more than a backup can hold, though what is there can still be deleted', async () => {
+    const noted = (count) => weekly(...Array(count).fill(30)).map((row) => ({ ...row, note: '⛽'.repeat(10_000_000) }));
+    const { store } = await storeWith(records());
+    await expect(store.commit(edits.addImported([], noted(4)))).rejects.toThrow('past 100 MB');
+    const full = (await storeWith(records({ fillUps: noted(5) }))).store;
+    await full.commit(edits.deleteFillUp(full.records.fillUps[0].id));
+    expect(full.records.fillUps).toHaveLength(4);
+  });
 });

@@ -1,0 +1,69 @@
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { Keyboard } from 'react-native';
+
+import { createSharedState } from './sharedState';
+
+export interface Answer<Key extends string> {
+  readonly key: Key;
+  readonly label: string;
+  readonly look?: 'primary' | 'danger';
+}
+
+export interface Paragraph {
+  readonly heading?: string;
+  readonly text: string;
+}
+
+export interface Question<Key extends string = string> {
+  readonly title: string;
+  readonly paragraphs: readonly Paragraph[];
+  readonly answers: readonly Answer<Key>[];
+  /** The label of the button that changes nothing. It comes last, and is "Cancel" unless given. */
+  readonly dismiss?: string;
+  /** Puts that button first, where the question before had its answer, so that a second tap there does no harm. */
+  readonly isDismissFirst?: boolean;
+}
+
+export type Overlay =
+  | { kind: 'dialog'; question: Question; settle(key: string | null): void }
+  | { kind: 'sheet'; title: string; content: ReactNode };
+
+interface OverlayActions {
+  /** Resolves to the chosen answer's key, or to null if the dialog is dismissed. */
+  ask<Key extends string>(question: Question<Key>): Promise<Key | null>;
+  /** Asks before something is destroyed. */
+  confirm(title: string, text: string, label: string): Promise<boolean>;
+  /** Says why something could not be done. */
+  tell(title: string, ...texts: string[]): Promise<unknown>;
+  openSheet(title: string, content: ReactNode): void;
+  closeSheet(): void;
+}
+
+/** Holds the one dialog or sheet that is open. */
+const [OverlayProvider, useShownOverlay, useSetShown] = createSharedState<Overlay>();
+export { OverlayProvider, useShownOverlay };
+
+function createActions(setShown: Dispatch<SetStateAction<Overlay | null>>): OverlayActions {
+  const ask = <Key extends string>(question: Question<Key>) =>
+    new Promise<Key | null>((resolve) => {
+      Keyboard.dismiss();
+      const settle = (key: Key | null) => {
+        setShown(null);
+        resolve(key);
+      };
+      setShown({ kind: 'dialog', question, settle });
+    });
+  return {
+    ask,
+    confirm: async (title, text, label) =>
+      (await ask({ title, paragraphs: [{ text }], answers: [{ key: 'yes', label, look: 'danger' }] })) !== null,
+    tell: (title, ...texts) => ask({ title, paragraphs: texts.map((text) => ({ text })), answers: [], dismiss: 'OK' }),
+    openSheet: (title, content) => setShown({ kind: 'sheet', title, content }),
+    closeSheet: () => setShown((current) => (current?.kind === 'sheet' ? null : current)),
+  };
+}
+
+export function useOverlay(): OverlayActions {
+  const setShown = useSetShown();
+  return createActions(setShown);
+}

@@ -1,0 +1,98 @@
+import type { Day } from '@/services/domain/days';
+import { findDoubts, type Doubt } from '@/services/domain/doubts';
+import { computeFigures, type Figures } from '@/services/domain/figures';
+import { buildHistory, type History } from '@/services/domain/history';
+import { openDoubts, type OpenDoubts } from '@/services/domain/openDoubts';
+import { monthsOf, type Months } from '@/services/domain/periods';
+import { currencyCodeOf } from '@/services/domain/price';
+import { byId, ofVehicle, servicesOf, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
+import { countdowns, type Countdown, type CountdownContext, type ReminderStatus } from '@/services/domain/reminders';
+import { createFormats, type Formats } from '@/utils/formats';
+import type { Locale } from '@/utils/locale';
+import { remembered } from '@/utils/remembered';
+
+// Whatever is derived is remembered only for as long as the records that it came from.
+
+const historiesIn = remembered((_fillUps: readonly FillUp[]) => new Map<string, History>());
+const lastBuiltUpTo = remembered((_last: FillUp): { rows?: FillUp[]; history?: History } => ({}));
+
+/** One save is previewed, planned and stored as three tables of the same rows, which share one history. */
+function sharedHistory(rows: FillUp[]): History {
+  const built = rows.length > 0 ? lastBuiltUpTo(rows[rows.length - 1]!) : {};
+  const isSame = built.rows?.length === rows.length && built.rows.every((row, i) => row === rows[i]);
+  if (!isSame) Object.assign(built, { rows, history: buildHistory(rows) });
+  return built.history!;
+}
+
+/** A vehicle's stops and tanks, worked out once per change to its fill-ups. */
+export function historyOf({ fillUps }: Records, vehicleId: string): History {
+  const histories = historiesIn(fillUps);
+  if (!histories.has(vehicleId)) histories.set(vehicleId, sharedHistory(ofVehicle(fillUps, vehicleId)));
+  return histories.get(vehicleId)!;
+}
+
+export const figuresOf = remembered(computeFigures);
+
+/** A vehicle and all that is derived for it. The economy unit is left out, so that a switch changes none of it. */
+export interface Logbook {
+  readonly vehicle: Omit<Vehicle, 'economyUnit'>;
+  readonly locale: Locale;
+  readonly formats: Formats;
+  readonly currencyCode: string | null;
+  readonly history: History;
+  readonly figures: Figures;
+  readonly months: Months;
+  /** Confirmed or not. */
+  readonly allDoubts: readonly Doubt[];
+  readonly doubts: OpenDoubts;
+}
+
+const logbooks = new WeakMap<History, Logbook>();
+
+export function logbookOf(records: Records, vehicleId: string | null, locale: Locale): Logbook | null {
+  const stored = byId(records.vehicles, vehicleId);
+  if (!stored) return null;
+  const history = historyOf(records, stored.id);
+  const last = logbooks.get(history);
+  const { economyUnit: _, ...vehicle } = stored;
+  const keys = Object.keys(vehicle) as (keyof typeof vehicle)[];
+  if (last?.locale === locale && keys.every((key) => last.vehicle[key] === vehicle[key])) return last;
+
+  const currencyCode = currencyCodeOf(vehicle.currency, locale.currency);
+  const allDoubts = findDoubts(history, { ...vehicle, currencyCode });
+  const logbook = {
+    vehicle,
+    locale,
+    formats: createFormats(locale, vehicle),
+    currencyCode,
+    history,
+    figures: figuresOf(history),
+    months: monthsOf(history),
+    allDoubts,
+    doubts: openDoubts(history, allDoubts),
+  };
+  logbooks.set(history, logbook);
+  return logbook;
+}
+
+type ReminderTables = Pick<Records, 'reminders' | 'services'>;
+type VehicleUnits = Pick<Vehicle, 'id' | 'distanceUnit'>;
+
+function contextOf(tables: ReminderTables, vehicle: VehicleUnits, history: History, today: Day): CountdownContext {
+  const services = servicesOf(tables.services, ofVehicle(tables.reminders, vehicle.id));
+  return { history, services, totals: figuresOf(history).totals, distanceUnit: vehicle.distanceUnit, today };
+}
+
+export function countdownContextOf(records: Records, vehicle: VehicleUnits, today: Day): CountdownContext {
+  return contextOf(records, vehicle, historyOf(records, vehicle.id), today);
+}
+
+export function countdownsOf(tables: ReminderTables, vehicle: VehicleUnits, history: History, today: Day): Countdown[] {
+  return countdowns(ofVehicle(tables.reminders, vehicle.id), contextOf(tables, vehicle, history, today));
+}
+
+/** The status of a vehicle's most urgent reminder. */
+export function urgencyOf(records: Records, vehicle: VehicleUnits, today: Day): ReminderStatus {
+  if (!records.reminders.some(({ vehicleId }) => vehicleId === vehicle.id)) return 'ok';
+  return countdownsOf(records, vehicle, historyOf(records, vehicle.id), today)[0]!.status;
+}

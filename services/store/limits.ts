@@ -1,0 +1,59 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
+import type { Records } from '@/services/domain/records';
+import type { Change } from '@/services/storage/changes';
+import { checkerOf, fieldNamesOf, TABLES, type LooseRow } from '@/services/storage/tables';
+import { MAX_BACKUP_MB, writeBackup } from '@/services/transfer/backup/write';
+import { remembered } from '@/utils/remembered';
+
+import { EditRefusedError } from './edit';
+
+// Whatever the app stores it can back up and restore, because every write passes the checks that a backup must.
+
+function checkRows(changes: readonly Change[]): void {
+  for (const change of changes) {
+    if (change.kind !== 'put') continue;
+    const { table } = change;
+    const [faultIn, names] = [checkerOf(table), fieldNamesOf(table)];
+    for (const row of change.rows as readonly unknown[] as LooseRow[]) {
+      const fault = faultIn(row);
+      if (fault) throw new EditRefusedError(`${TABLES[table].noun}: ${fault.field} must be ${fault.rule}.`);
+      if (Object.keys(row).length > names.length) {
+        throw new Error(`${table} has no column ${Object.keys(row).find((name) => !names.includes(name))}`);
+      }
+    }
+  }
+}
+
+/** More than a record takes in a backup, apart from its free text. */
+const BYTES_PER_RECORD = 500;
+/** As an escape such as \u0001. */
+const BYTES_PER_CHARACTER = 6;
+
+const freeTextIn = remembered((fillUps: Records['fillUps']) => {
+  let characters = 0;
+  for (let i = 0; i < fillUps.length; i++) {
+    const { id, vehicleId, createdAt, note } = fillUps[i]!;
+    characters += id.length + vehicleId.length + createdAt.length + (note === null ? 0 : note.length);
+  }
+  return characters;
+});
+
+/** An upper bound that costs little, so that only a huge log has to be written out to be measured. */
+function mostBytesIn({ fillUps, ...rest }: Records): number {
+  const characters = freeTextIn(fillUps) + JSON.stringify(rest).length;
+  return (fillUps.length + 1) * BYTES_PER_RECORD + characters * BYTES_PER_CHARACTER;
+}
+
+const bytesIn = (records: Records) => utf8fromStringLoose(writeBackup(records)).length;
+
+/** Throws unless these changes, which make `after` from `before`, may be stored. */
+export function checkLimits(changes: readonly Change[], before: Records, after: Records): void {
+  checkRows(changes);
+  const limit = MAX_BACKUP_MB * 1_000_000;
+  if (mostBytesIn(after) <= limit) return;
+  const bytes = bytesIn(after);
+  if (bytes > limit && bytes > bytesIn(before)) {
+    throw new EditRefusedError(`That would take your log past ${MAX_BACKUP_MB} MB, the most that a backup can hold.`);
+  }
+}

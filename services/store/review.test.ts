@@ -1,0 +1,205 @@
+import * as fc from 'fast-check';
+
+import { exact } from '@/services/domain/decimal';
+import { findClash } from '@/services/domain/placement';
+import { english } from '@/testing/locales';
+import { fillUp, records, vehicle, weekly } from '@/testing/records';
+
+import { followedBy } from './edit';
+import { addImported } from './edits/everything';
+import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from './edits/fillUps';
+import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf } from './review';
+
+const stateWith = (fillUps, car = {}) => stateOf(records({ vehicles: [vehicle(car)], fillUps }), 'car', english);
+const steady = (count) => weekly(...Array(count).fill(30));
+const economies = ({ logbook: { history, formats } }) =>
+  history.tanks().map((tank) => formats.economy(tank, 'l100km').value);
+const marks = ({ records: { fillUps } }) => fillUps.flatMap((row) => (row.missedBefore ? [row.odometer] : []));
+
+/** What the dialog would list before this is saved, and the fixes that it would offer. */
+function asked(fillUps, row, car) {
+  const before = stateWith(fillUps, car);
+  const after = stateAfter(before, saveFillUp(row));
+  const { warnings, doubts } = reviewSave(before, after, row);
+  return [[...warnings, ...doubts].map(({ kind }) => kind), fixesThatFit(after, doubts, row).map(({ kind }) => kind)];
+}
+const next = (...args) => fillUp('2026-03-29', ...args);
+
+describe('before a save', () => {
+  test('over capacity is more than 10% over', () => {
+    const kinds = (volume, tankCapacity) => asked([], next(0, volume), { tankCapacity })[0];
+    expect([kinds(55, '50'), kinds(55.001, '50'), kinds(999, null)]).toEqual([[], ['overCapacity'], []]);
+  });
+
+  test('a shared odometer is a possible duplicate', () => {
+    expect(asked(weekly(40), fillUp('2026-03-01', '10000.0', 5))[0]).toEqual(['duplicate']);
+  });
+
+  test('all come together, but not for an edit that changes no figure', () => {
+    const odd = next(99000, 90, { pricePerUnit: '180' });
+    const car = { tankCapacity: '50' };
+    expect(asked(steady(4), odd, car)[0]).toEqual(['overCapacity', 'jump', 'impossibleTank', 'impossiblePrice']);
+    expect(asked([...steady(4), odd], { ...odd, note: 'Checked', date: '2026-03-28' }, car)[0]).toEqual([]);
+  });
+
+  test.each([
+    [
+      '1150 for 11500 on one day',
+      [10000, 10500, 11000].map((odometer) => next(odometer, 30)),
+      next(1150, 30),
+      ['jump', 'impossibleTank'],
+      [],
+    ],
+    [
+      '4970 back-dated before 50,000',
+      [next(50000, 30)],
+      fillUp('2026-03-22', 4970, 30),
+      ['jump', 'impossibleTank'],
+      [],
+    ],
+    ['11900 after today’s 12000', [...steady(4), next(12000, 30)], next(11900, 30), ['unusualTank'], []],
+    ['a third tank of half the fuel', steady(3), next(11500, 15), ['unusualTank'], ['partial', 'missed']],
+    ['50,000.04 after 50,000', [next(50000, 30)], next('50000.04', 10), ['impossibleTank'], ['previousPartial']],
+    ['120000 for 12000 a week later', steady(4), next(120000, 30), ['jump', 'impossibleTank'], []],
+    ['120000, marked missed', steady(4), next(120000, 30, { missedBefore: true }), ['jump'], []],
+    ['a long gap in the log', steady(4), fillUp('2026-09-01', 19000, 30), ['jump', 'impossibleTank'], ['missed']],
+    ['a total of 1.80', steady(4), next(12000, 30, { totalCost: '1.80' }), ['unusualPrice'], ['perUnit']],
+  ])('%s is questioned', (_name, fillUps, row, kinds, fixes) => {
+    expect(asked(fillUps, row)).toEqual([kinds, fixes]);
+  });
+
+  test('partial is not offered when another fill-up keeps its stop full', () => {
+    const offered = (isPartial) => asked([...steady(4), next(12000, 6, { isPartial })], next(12000, 6))[1];
+    expect([offered(true), offered(false)]).toEqual([['partial', 'missed'], ['missed']]);
+  });
+});
+
+test.each([
+  ['a full', steady(7), 5],
+  [
+    'a partial',
+    [...steady(5), fillUp('2026-04-02', 12300, 18, { isPartial: true }), fillUp('2026-04-05', 12500, 12)],
+    5,
+  ],
+])('deleting %s from the middle is in doubt, unless it is marked as missed', (_name, fillUps, index) => {
+  const before = stateWith(fillUps);
+  expect(doubtsCreated(before, stateAfter(before, deleteFillUp(fillUps[index].id)))).toMatchObject([
+    { kind: 'unusualTank' },
+  ]);
+  const marked = stateAfter(before, deleteFillUp(fillUps[index].id, { leavesGap: true }));
+  expect([economies(marked), marked.logbook.doubts.all]).toEqual([Array(4).fill('6.0'), []]);
+});
+
+test('a marked fill-up that is moved past another leaves one mark, at its gap', () => {
+  const fillUps = steady(8).flatMap((row, i) => (i === 4 ? [] : { ...row, missedBefore: i === 5 }));
+  const moved = (odometer, date) =>
+    marks(stateAfter(stateWith(fillUps), saveFillUp({ ...fillUps[4], odometer, date })));
+  expect([moved('14000', '2026-05-01'), moved('12600', '2026-04-05')]).toEqual([['13000'], ['12600']]);
+});
+
+test('changing the date of one payment moves the whole stop', () => {
+  const payments = [next(12000, 20), next(12000, 10)];
+  const { records: after } = stateAfter(
+    stateWith([...steady(4), ...payments]),
+    saveFillUp({ ...payments[0], date: '2026-03-28' }),
+  );
+  expect(after.fillUps.slice(3).map(({ date }) => date)).toEqual(['2026-03-22', '2026-03-28', '2026-03-28']);
+});
+
+describe('a confirmation', () => {
+  const rows = weekly(40, 30, 30, 30, 30, 15, 30);
+  const odd = { ...rows[5], isConfirmed: true };
+  const confirmed = stateAfter(stateWith(rows), confirmFillUps([odd]));
+  const inDoubt = (edit) => stateAfter(confirmed, edit).logbook.doubts.byFillUp.has(odd.id);
+
+  test('outlasts a new note or date, and changes elsewhere', () => {
+    const edits = [
+      saveFillUp({ ...odd, note: 'Downhill', date: '2026-04-04' }),
+      deleteFillUp(rows[0].id),
+      saveFillUp({ ...rows[4], volume: '31' }),
+    ];
+    expect(edits.map(inDoubt)).toEqual([false, false, false]);
+  });
+
+  test('ends when its own numbers change, or its tank’s', () => {
+    const edits = [
+      saveFillUp({ ...odd, volume: '14' }),
+      deleteFillUp(rows[4].id),
+      mendFillUp(rows[4], { odometer: '11900' }),
+      addImported([], [fillUp('2026-04-01', 12100, 1, { isPartial: true })]),
+    ];
+    expect(edits.map(inDoubt)).toEqual([true, true, true, true]);
+  });
+
+  test('is given with the save that it is for', () => {
+    const again = { ...odd, volume: '14' };
+    expect(inDoubt(followedBy(saveFillUp(again), confirmFillUps([again])))).toBe(false);
+  });
+});
+
+test('one slip in a steady log, anywhere, by any route and in any order, is refused or in doubt', () => {
+  const steadyLogs = fc
+    .tuple(
+      fc.integer({ min: 10_000, max: 400_000 }),
+      fc.array(fc.tuple(fc.integer({ min: 450, max: 550 }), fc.integer({ min: 57, max: 63 })), {
+        minLength: 5,
+        maxLength: 16,
+      }),
+      fc.constantFrom(0, 7),
+    )
+    .map(([start, tanks, daysApart]) => {
+      let odometer = start;
+      return tanks.map(([distance, thirst], i) =>
+        fillUp(
+          new Date(Date.UTC(2026, 0, 1 + daysApart * i)).toISOString().slice(0, 10),
+          (odometer += distance),
+          ((distance * thirst) / 1000).toFixed(2),
+        ),
+      );
+    });
+  const SLIPS = {
+    digitAdded: (row, at, digit) => ({
+      ...row,
+      odometer: row.odometer.slice(0, 1 + (at % 5)) + digit + row.odometer.slice(1 + (at % 5)),
+    }),
+    digitDropped: (row, at) => ({ ...row, odometer: row.odometer.slice(0, at % 5) + row.odometer.slice(1 + (at % 5)) }),
+    priceTimes100: (row) => fillUp(row.date, row.odometer, row.volume, { id: row.id, pricePerUnit: '180' }),
+    deleted: () => null,
+  };
+  const cases = steadyLogs.chain((log) =>
+    fc.record({
+      entered: fc.shuffledSubarray(log, { minLength: log.length }),
+      log: fc.constant(log),
+      index: fc.nat(log.length - 1),
+      slip: fc.constantFrom(...Object.keys(SLIPS)),
+      where: fc.tuple(fc.nat(4), fc.nat(9)),
+      route: fc.constantFrom('add', 'edit', 'import'),
+      currency: fc.constantFrom('$', 'kr'),
+    }),
+  );
+  fc.assert(
+    fc.property(cases, ({ log, entered, index, slip, where, route, currency }) => {
+      const victim = log[slip === 'deleted' ? 1 + (index % (log.length - 2)) : index];
+      const wrong = SLIPS[slip](victim, ...where);
+      const withSlip = entered.flatMap((row) => (row === victim ? (wrong ?? []) : row));
+      const save = (row) => ({ row, edit: saveFillUp(row) });
+      const steps = {
+        add: withSlip.map(save),
+        edit: [...entered.map(save), wrong ? save(wrong) : { edit: deleteFillUp(victim.id) }],
+        import: [{ edit: addImported([], withSlip) }],
+      }[route];
+
+      let state = stateWith([], { currency });
+      for (const { row, edit } of steps) {
+        const stored = state.records.fillUps.find(({ id }) => id === row?.id);
+        const clash =
+          row && findClash(state.logbook.history, { date: row.date, odometer: exact(row.odometer) }, stored);
+        if (clash) return expect([row, clash]).toContain(wrong);
+        state = stateAfter(state, edit);
+      }
+      expect(state.logbook.doubts.all).not.toEqual([]);
+      expect(stateWith(log, { currency }).logbook.doubts.all).toEqual([]);
+    }),
+    { seed: 12, numRuns: 3000 },
+  );
+});

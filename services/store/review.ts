@@ -1,0 +1,101 @@
+import { hasSameNumbers } from '@/services/domain/confirmation';
+import { exact, type Exact } from '@/services/domain/decimal';
+import { isAboutPrice, newDoubts, type Doubt } from '@/services/domain/doubts';
+import { othersAt } from '@/services/domain/placement';
+import { enteredPriceOf, fromHundredths, pricesFor } from '@/services/domain/price';
+import { byId, type FillUp, type Records } from '@/services/domain/records';
+import type { Locale } from '@/utils/locale';
+
+import { logbookOf, type Logbook } from './derive';
+import { preview, type Edit } from './edit';
+import { mendFillUp } from './edits/fillUps';
+
+// What an edit would do to a vehicle's doubts, found by making it on a copy of the records.
+
+export interface LogState {
+  readonly records: Records;
+  readonly logbook: Logbook;
+}
+
+export function stateOf(records: Records, vehicleId: string, locale: Locale): LogState {
+  return { records, logbook: logbookOf(records, vehicleId, locale)! };
+}
+
+export function stateAfter({ records, logbook }: LogState, edit: Edit): LogState {
+  return stateOf(preview(records, edit), logbook.vehicle.id, logbook.locale);
+}
+
+export function doubtsCreated(before: LogState, after: LogState): Doubt[] {
+  return newDoubts(before.logbook.doubts.all, after.logbook.doubts.all);
+}
+
+/** Raised only while saving: afterwards, nothing about the figures is in question. */
+export type Warning =
+  | { readonly kind: 'overCapacity'; readonly volume: Exact; readonly capacity: Exact }
+  | { readonly kind: 'duplicate'; readonly odometer: Exact };
+
+function warningsFor(fillUp: FillUp, { vehicle, history }: Logbook): Warning[] {
+  const warnings: Warning[] = [];
+  const volume = exact(fillUp.volume);
+  const capacity = vehicle.tankCapacity && exact(vehicle.tankCapacity);
+  if (capacity && BigInt(volume) * 10n > BigInt(capacity) * 11n) {
+    warnings.push({ kind: 'overCapacity', volume, capacity });
+  }
+  if (othersAt(history, fillUp).length > 0) {
+    warnings.push({ kind: 'duplicate', odometer: exact(fillUp.odometer) });
+  }
+  return warnings;
+}
+
+/** What to ask about before a fill-up is saved. Its own doubts come first, less any that its price field has settled. */
+export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, isPriceMeant = false) {
+  const stored = byId(before.records.fillUps, fillUp.id);
+  const isOwn = (doubt: Doubt) => Number(doubt.fillUp.id === fillUp.id);
+  if (stored && hasSameNumbers(stored, fillUp)) return { warnings: [], doubts: [] };
+  const doubts = doubtsCreated(before, after).filter((doubt) => !(isPriceMeant && isOwn(doubt) && isAboutPrice(doubt)));
+  return { warnings: warningsFor(fillUp, after.logbook), doubts: doubts.sort((a, b) => isOwn(b) - isOwn(a)) };
+}
+
+export interface Fix {
+  readonly kind: 'partial' | 'missed' | 'previousPartial' | 'hundredths' | 'total' | 'perUnit';
+  /** The fill-up that it changes, and how. */
+  readonly fillUp: FillUp;
+  readonly fields: Partial<FillUp>;
+}
+
+function likelyFixes(doubt: Doubt): Fix[] {
+  const { fillUp } = doubt;
+  const missed: Fix = { kind: 'missed', fillUp, fields: { missedBefore: true } };
+  if (doubt.kind === 'jump') return doubt.isTypo ? [] : [missed];
+  if ('tank' in doubt) {
+    if (doubt.isTooGood) return [{ kind: 'partial', fillUp, fields: { isPartial: true } }, missed];
+    return [{ kind: 'previousPartial', fillUp: doubt.tank.start.newest, fields: { isPartial: true } }];
+  }
+  const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
+  const fixes: Fix[] =
+    fillUp.priceEntry === 'total'
+      ? [{ kind: 'perUnit', fillUp, fields: pricesFor('unit', price, volume) }]
+      : [
+          { kind: 'hundredths', fillUp, fields: pricesFor('unit', fromHundredths(price), volume) },
+          { kind: 'total', fillUp, fields: pricesFor('total', price, volume) },
+        ];
+  return fixes.filter(({ fields }) => exact(fields.totalCost!) > 0);
+}
+
+/**
+ * The fixes for the fill-up in hand. Each would settle a doubt, with every other of its sort on that fill-up, and
+ * create none. Where the fill-up has doubts of its own, those that it casts on others are no reason to change them.
+ */
+export function fixesThatFit(state: LogState, doubts: readonly Doubt[], inHand: FillUp): Fix[] {
+  const fixes = new Map<Fix['kind'], Fix>();
+  const own = doubts.filter(({ fillUp }) => fillUp.id === inHand.id);
+  for (const doubt of own.length > 0 ? own : doubts.filter((other) => !isAboutPrice(other))) {
+    for (const fix of likelyFixes(doubt).filter(({ kind }) => !fixes.has(kind))) {
+      const mended = stateAfter(state, mendFillUp(fix.fillUp, fix.fields));
+      const remaining = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
+      const settles = remaining.every((other) => isAboutPrice(other) !== isAboutPrice(doubt));
+      if (settles && doubtsCreated(state, mended).length === 0) fixes.set(fix.kind, fix);
+    }
+  }
+  return [...fixes.values()];
+}

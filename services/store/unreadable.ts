@@ -1,0 +1,133 @@
+import { exact } from '@/services/domain/decimal';
+import { ascending } from '@/services/domain/order';
+import {
+  byId,
+  oldestFirst,
+  ofVehicle,
+  type FillUp,
+  type Records,
+  type Rows,
+  type TableName,
+} from '@/services/domain/records';
+import { put, remove } from '@/services/storage/changes';
+import { checkerOf, DAY, fieldNamesOf, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
+
+import type { Edit } from './edit';
+
+/** A stored row with a value that cannot be read. It stays in the database until the driver settles it. */
+export interface Unreadable {
+  readonly table: TableName;
+  /** Its fields that can be read. */
+  readonly readable: LooseRow;
+  readonly field: string;
+  readonly value: unknown;
+  /** Whether it is in the records, with a stand-in for the value. Otherwise it is left out, with all that belongs to it. */
+  readonly isShown: boolean;
+}
+
+export interface Checked {
+  readonly records: Records;
+  readonly unreadable: readonly Unreadable[];
+}
+
+/** The fill-ups that may follow a lost one directly: by its odometer, or else by its date. */
+function followersOf({ vehicleId, odometer, date }: Partial<FillUp>, fillUps: readonly FillUp[]): FillUp[] {
+  const rows = ofVehicle(fillUps, vehicleId ?? '').sort((a, b) => ascending(exact(a.odometer), exact(b.odometer)));
+  if (odometer) return rows.filter((row) => exact(row.odometer) >= exact(odometer)).slice(0, 1);
+  return date ? [...rows.filter((row) => row.date === date), ...rows.filter((row) => row.date > date).slice(0, 1)] : [];
+}
+
+/** A fill-up that is left out is a missed one, so that the tank around it gives no figure. */
+function withGapsMarked(fillUps: readonly FillUp[], unreadable: readonly Unreadable[]): readonly FillUp[] {
+  const lost = unreadable.filter(({ table, isShown }) => table === 'fillUps' && !isShown);
+  if (lost.length === 0) return fillUps;
+  const followers = new Set(lost.flatMap(({ readable }) => followersOf(readable, fillUps)));
+  return fillUps.map((row) => (followers.has(row) ? { ...row, missedBefore: true } : row));
+}
+
+function withStandIns(table: TableName, row: LooseRow): { readable: LooseRow; patched: LooseRow } {
+  const fields = Object.entries(looseTable(table).fields);
+  const readable = Object.fromEntries(
+    fields.filter(([name, field]) => field.isValid(row[name])).map(([name]) => [name, row[name]]),
+  );
+  return {
+    readable,
+    patched: { ...Object.fromEntries(fields.map(([name, field]) => [name, field.standIn])), ...readable },
+  };
+}
+
+/** Separates what was read from a database into sound records and the rows that are not. */
+export function checkStored(stored: Records): Checked {
+  const unreadable: Unreadable[] = [];
+  const sound: Partial<Record<TableName, readonly LooseRow[]>> = {};
+  const rowsOf = (table: TableName) => stored[table] as readonly unknown[] as readonly LooseRow[];
+  const idsIn = (rows: readonly LooseRow[]) => new Set(rows.map(({ id }) => id));
+
+  for (const table of TABLE_NAMES) {
+    const { parent } = looseTable(table);
+    const [owners, soundOwners] = parent ? [idsIn(rowsOf(parent.table)), idsIn(sound[parent.table]!)] : [];
+    const faultIn = checkerOf(table);
+    const rows: LooseRow[] = [];
+    for (const row of rowsOf(table)) {
+      const isOrphan = parent && !soundOwners!.has(row[parent.field]);
+      // It comes back when its owner, which is reported, has been mended.
+      if (isOrphan && owners!.has(row[parent.field])) continue;
+      const field = isOrphan ? parent.field : faultIn(row)?.field;
+      if (!field) {
+        rows.push(row);
+        continue;
+      }
+      const { readable, patched } = withStandIns(table, row);
+      const worst = isOrphan ? field : faultIn(patched)?.field;
+      if (!worst) rows.push(patched);
+      unreadable.push({ table, readable, field: worst ?? field, value: row[worst ?? field], isShown: !worst });
+    }
+    sound[table] = rows;
+  }
+
+  const records = { ...stored, ...sound } as Records;
+  const active = byId(records.vehicles, stored.activeVehicleId) ?? oldestFirst(records.vehicles)[0];
+  return {
+    records: {
+      ...records,
+      fillUps: withGapsMarked(records.fillUps, unreadable),
+      activeVehicleId: active?.id ?? null,
+      lastBackupDate: DAY.isValid(stored.lastBackupDate) ? stored.lastBackupDate : null,
+    },
+    unreadable,
+  };
+}
+
+/** The sound records among rows that were rescued from a damaged file, without the file's own columns. */
+export function checkRescued(rescued: Records): Records {
+  const { records } = checkStored(rescued);
+  const trimmed = TABLE_NAMES.map((table) => [
+    table,
+    records[table].map((row) => Object.fromEntries(fieldNamesOf(table).map((name) => [name, row[name as 'id']]))),
+  ]);
+  return { ...records, ...(Object.fromEntries(trimmed) as Partial<Records>) };
+}
+
+/** What can be read of a row that is left out, to start its editor with. */
+export function remainsOf<Name extends TableName>(
+  unreadable: readonly Unreadable[],
+  table: Name,
+  id: string | undefined,
+) {
+  const found = id && unreadable.find((row) => row.table === table && !row.isShown && row.readable.id === id);
+  return found ? (found.readable as Partial<Rows[Name]>) : undefined;
+}
+
+/** Stores a row with its stand-ins, or deletes one that is left out and marks the gap for good. */
+export function settleUnreadable({ table, readable, isShown }: Unreadable): Edit {
+  const id = String(readable.id ?? '');
+  return (records) =>
+    isShown
+      ? [
+          put(
+            table,
+            records[table].filter((row) => row.id === id),
+          ),
+        ]
+      : [remove(table, id), put('fillUps', table === 'fillUps' ? followersOf(readable, records.fillUps) : [])];
+}
