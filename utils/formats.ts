@@ -1,10 +1,12 @@
-import type { Exact } from '@/services/domain/decimal';
-import { ratioOf, type Ratio } from '@/services/domain/ratio';
+import { addMonths, wholeMonthsBetween, daysBetween, type Day } from '@/services/domain/days';
+import { ONE, type Exact } from '@/services/domain/decimal';
+import { ratioOf, round, type Ratio } from '@/services/domain/ratio';
 import type { Vehicle } from '@/services/domain/records';
 import { economy, type EconomyUnit, type Run, type Units } from '@/services/domain/units';
 
 import { UNIT_LABELS, UNIT_WORDS } from './labels';
 import type { Locale } from './locale';
+import { clip } from './text';
 
 export interface EconomyText {
   /** "6.0" */
@@ -15,25 +17,52 @@ export interface EconomyText {
   spoken: string;
 }
 
+/** Longer spans are written in months, and then in years. */
+const MOST_DAYS = 99;
+const MOST_MONTHS = 23;
+
+/** "12 days", "5 months", "2 years 3 months". Whole months are counted, so that time left is never overstated. */
+function spanText(from: Day, to: Day, { count }: Locale): string {
+  const days = daysBetween(from, to);
+  if (days <= MOST_DAYS) return count(days, 'day');
+  const months = wholeMonthsBetween(from, to);
+  if (months <= MOST_MONTHS) return count(months, 'month');
+  const years = Math.floor(months / 12);
+  const rest = wholeMonthsBetween(addMonths(from, years * 12), to);
+  return rest > 0 ? `${count(years, 'year')} ${count(rest, 'month')}` : count(years, 'year');
+}
+
 /** Writes one vehicle's amounts. The number of decimals for each kind of amount is decided here. */
 export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
   const distanceUnit = UNIT_LABELS[vehicle.distanceUnit];
   const volumeUnit = UNIT_LABELS[vehicle.volumeUnit];
+  const currency = clip(vehicle.currency, 6);
+  const moneyPlaces = vehicle.currency === locale.currency.symbol && locale.currency.places === 0 ? 0 : 2;
   const price = (value: Ratio, places: number, minPlaces: number) =>
-    locale.withCurrency(locale.number(value, places, minPlaces), vehicle.currency);
-  const distanceValue = (amount: Exact) => locale.number(ratioOf(amount), 1);
+    locale.withCurrency(locale.number(value, places, minPlaces), currency);
+  // A distance that would read as 0 gets the odometer's second decimal.
+  const distanceValue = (amount: Exact) => locale.number(ratioOf(amount), amount < ONE / 20 ? 2 : 1);
   const distance = (amount: Exact) => `${distanceValue(amount)} ${distanceUnit}`;
   const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit}`;
+  const priceValue = (value: Ratio) => price(value, 3, 2);
 
   return {
     distanceUnit,
     volumeUnit,
+    currency,
     distanceValue,
     distance,
     volume,
     run: (run: Run) => `${distance(run.distance)} on ${volume(run.volume)}`,
-    money: (amount: Exact | Ratio) => price(typeof amount === 'bigint' ? ratioOf(amount) : amount, 2, 2),
-    unitPrice: (value: Ratio) => `${price(value, 3, 2)} per ${volumeUnit}`,
+    /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
+    money(amount: Exact): string {
+      const value = ratioOf(amount);
+      const places = round(value, 3) === round(value, 2) ? moneyPlaces : 3;
+      return price(value, places, places);
+    },
+    projectedMoney: (value: Ratio) => price(value, moneyPlaces, moneyPlaces),
+    priceValue,
+    unitPrice: (value: Ratio) => `${priceValue(value)} per ${volumeUnit}`,
     costPerDistance: (value: Ratio) => price(value, 3, 3),
     percent: (value: Ratio) => `${locale.number(value, 1)}%`,
     /** Unrounded, for a sum that the driver may check on a calculator. */
@@ -42,6 +71,7 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
       const value = locale.number(economy(run, vehicle, unit), 1, 1);
       return { value, text: `${value} ${UNIT_LABELS[unit]}`, spoken: `${value} ${UNIT_WORDS[unit]}` };
     },
+    span: (from: Day, to: Day) => spanText(from, to, locale),
     digits: locale.digits,
     date: locale.date,
     count: locale.count,

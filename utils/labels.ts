@@ -1,5 +1,9 @@
-import type { PriceEntry, VehicleType } from '@/services/domain/records';
-import type { EconomyUnit, Unit } from '@/services/domain/units';
+import { oldestFirst, type PriceEntry, type Vehicle, type VehicleType } from '@/services/domain/records';
+import type { ReminderStatus } from '@/services/domain/reminders';
+import type { EconomyUnit, Unit, VolumeUnit } from '@/services/domain/units';
+
+import { remembered } from './remembered';
+import { shortName } from './text';
 
 export const UNIT_LABELS: Record<Unit | EconomyUnit, string> = {
   km: 'km',
@@ -29,3 +33,30 @@ export const TYPE_LABELS: Record<VehicleType, string> = {
 };
 
 export const PRICE_ENTRY_LABELS: Record<PriceEntry, string> = { unit: 'Per unit', total: 'Total' };
+
+/** As in "142.9p a litre". */
+export const VOLUME_NOUNS: Record<VolumeUnit, string> = { L: 'litre', galUS: 'gallon', galUK: 'gallon' };
+
+export function hundredthsSign(currencyCode: string | null): string {
+  return currencyCode === 'GBP' ? 'p' : currencyCode === 'USD' || currencyCode === 'CAD' ? '¢' : 'c';
+}
+
+/** Each vehicle's name by its id. Of several with one name, all but the oldest are numbered. */
+export function vehicleNames(vehicles: readonly Vehicle[]): Map<string, string> {
+  const taken = new Set<string>();
+  return new Map(
+    oldestFirst(vehicles).map(({ id, name }) => {
+      let label = name;
+      for (let number = 2; taken.has(label.toLowerCase()); number++) label = `${name} (${number})`;
+      taken.add(label.toLowerCase());
+      return [id, label];
+    }),
+  );
+}
+
+/** As `vehicleNames`, shortened to fit a title. */
+export const shownVehicleNames = remembered((vehicles: readonly Vehicle[]) =>
+  vehicleNames(vehicles.map((vehicle) => ({ ...vehicle, name: shortName(vehicle.name) }))),
+);
+
+export const STATUS_LABELS: Record<ReminderStatus, string> = { overdue: 'Overdue', dueSoon: 'Due soon', ok: 'OK' };

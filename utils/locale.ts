@@ -1,14 +1,19 @@
 import countryToCurrency from 'country-to-currency';
 import type { Locale as DeviceLocale } from 'expo-localization';
 
-import { utcMidnight, type Day } from '@/services/domain/days';
+import { firstOf, utcMidnight, type Day } from '@/services/domain/days';
 import { toDecimal } from '@/services/domain/decimal';
+import type { DeviceCurrency } from '@/services/domain/price';
 import { round, type Ratio } from '@/services/domain/ratio';
 import type { Vehicle } from '@/services/domain/records';
 
 /** How this device writes things. */
 export interface Locale {
   readonly decimalMark: string;
+  /** `places` is 0 for yen, 2 for dollars and 3 for dinars. */
+  readonly currency: DeviceCurrency & { readonly places: number };
+  /** For a native date picker. */
+  readonly language: string;
   /** Rewrites plain digits, such as "1234.5", with the local marks. */
   digits(plain: string): string;
   /** Rounds once, half up, and drops trailing zeros down to `minPlaces`. */
@@ -18,9 +23,19 @@ export interface Locale {
   /** "1 tank", "1,200 tanks". */
   count(count: number, noun: string): string;
   withCurrency(amount: string, symbol: string): string;
+  /** Dates are in the Gregorian calendar, as the periods and Android's date picker are. */
   date(day: Day): string;
+  /** Of "2026-03": "March 2026", "Mar" or "M". */
+  month(month: string, length: keyof typeof MONTH_FORMATS): string;
+  year(year: string): string;
   newVehicle(): Pick<Vehicle, 'distanceUnit' | 'volumeUnit' | 'economyUnit' | 'currency'>;
 }
+
+const MONTH_FORMATS = {
+  long: { month: 'long', year: 'numeric' },
+  short: { month: 'short' },
+  narrow: { month: 'narrow' },
+} as const;
 
 const NO_BREAK = '\u00A0';
 const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
@@ -57,17 +72,34 @@ function currencySample(tag: string, currency: string): string {
   return new Intl.NumberFormat(tag, { style: 'currency', currency }).format(1).replace(/\p{Cf}/gu, '');
 }
 
-function currencySymbol(tag: string, device: DeviceLocale): string {
+function currencyOf(tag: string, device: DeviceLocale): Locale['currency'] {
   const byRegion: Partial<Record<string, string>> = countryToCurrency;
-  const code = device.currencyCode ?? byRegion[device.regionCode ?? ''] ?? 'USD';
-  const symbol = device.currencySymbol ?? currencySample(tag, code).replace(/\p{Nd}(.\p{Nd}+)?|\s/gu, '');
-  return symbol.length <= 3 ? symbol : code;
+  const code = device.currencyCode ?? byRegion[device.regionCode ?? ''] ?? null;
+  const sample = currencySample(tag, code ?? 'USD');
+  const symbol = device.currencySymbol ?? sample.replace(/\p{Nd}(.\p{Nd}+)?|\s/gu, '');
+  const places = sample.match(/\p{Nd}/gu)!.length - 1;
+  return { code, symbol: symbol.length <= 3 ? symbol : (code ?? 'USD'), places };
 }
+
+const KM_PER_LITRE_REGIONS = ['JP', 'IN', 'ID', 'BR'];
 
 function unitsOfRegion(region: string | null) {
   if (region === 'US') return { distanceUnit: 'mi', volumeUnit: 'galUS', economyUnit: 'mpgUS' } as const;
   if (region === 'GB') return { distanceUnit: 'mi', volumeUnit: 'L', economyUnit: 'mpgUK' } as const;
-  return { distanceUnit: 'km', volumeUnit: 'L', economyUnit: 'l100km' } as const;
+  const economyUnit = KM_PER_LITRE_REGIONS.includes(region ?? '') ? 'kmL' : 'l100km';
+  return { distanceUnit: 'km', volumeUnit: 'L', economyUnit } as const;
+}
+
+/** Writes days, making the formatter only once it is needed. */
+function dayWriter(tag: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const [language, keys] = tag.split('-u-');
+  const numbering = /(?:^|-)(nu-\w+)/.exec(keys ?? '')?.[1];
+  const gregorian = `${language}-u-ca-gregory${numbering ? `-${numbering}` : ''}`;
+  let format: Intl.DateTimeFormat | undefined;
+  return (day) => {
+    format ??= new Intl.DateTimeFormat(gregorian, { ...options, timeZone: 'UTC' });
+    return isolated(format.format(utcMidnight(day)));
+  };
 }
 
 export function createLocale(device: DeviceLocale): Locale {
@@ -77,17 +109,24 @@ export function createLocale(device: DeviceLocale): Locale {
   const money = currencySample(tag, 'EUR');
   const symbolFollows = /^\p{Nd}/u.test(money);
   const symbolGap = /\s/.test(money) ? NO_BREAK : '';
-  const dates = new Intl.DateTimeFormat(tag, { year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' });
+  const currency = currencyOf(tag, device);
+  const months = {
+    long: dayWriter(tag, MONTH_FORMATS.long),
+    short: dayWriter(tag, MONTH_FORMATS.short),
+    narrow: dayWriter(tag, MONTH_FORMATS.narrow),
+  };
+  const inLocalDigits = (text: string) => (localDigit ? isolated(text.replace(/\d/g, localDigit)) : text);
 
   function digits(plain: string): string {
     const [integer = '', fraction] = plain.split('.');
     const grouped = integer.length > longestUngrouped ? integer.replace(groups, groupMark) : integer;
-    const text = fraction ? grouped + decimalMark + fraction : grouped;
-    return localDigit ? isolated(text.replace(/\d/g, localDigit)) : text;
+    return inLocalDigits(fraction ? grouped + decimalMark + fraction : grouped);
   }
 
   return {
     decimalMark,
+    currency,
+    language: tag.split('-u-')[0]!,
     digits,
     number: (value, places, minPlaces = 0) => digits(toDecimal(round(value, places), minPlaces)),
     typed: (value, places, minPlaces = 0) => toDecimal(round(value, places), minPlaces).replace('.', decimalMark),
@@ -96,7 +135,9 @@ export function createLocale(device: DeviceLocale): Locale {
       symbolFollows
         ? amount + symbolGap + isolated(symbol)
         : isolated(symbol) + (/\p{L}$/u.test(symbol) ? NO_BREAK : symbolGap) + amount,
-    date: (day) => isolated(dates.format(utcMidnight(day))),
-    newVehicle: () => ({ ...unitsOfRegion(device.regionCode), currency: currencySymbol(tag, device) }),
+    date: dayWriter(tag, { year: 'numeric', month: 'short', day: 'numeric' }),
+    month: (month, length) => months[length](firstOf(month)),
+    year: inLocalDigits,
+    newVehicle: () => ({ ...unitsOfRegion(device.regionCode), currency: currency.symbol }),
   };
 }

@@ -1,20 +1,33 @@
-/** The stack's screens and their parameters. An editor without an id adds a new record. */
-export type Routes = {
-  Tabs: undefined;
-  FillUp: { id?: string };
-  Reminder: { id?: string };
-  Vehicle: { id?: string };
-  Vehicles: undefined;
-  Settings: undefined;
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Log: undefined;
+  Stats: undefined;
+  Trend: undefined;
+  Reminders: undefined;
 };
 
-export interface EditorProps {
-  route: { params: { id?: string } };
+/** The stack's screens and their parameters. An editor without an id adds a new record. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  FillUp: { id?: string };
+  Reminder: { id?: string };
+  Service: { id: string };
+  Vehicle: { id?: string };
+  Vehicles: undefined;
+  Doubts: undefined;
+  Settings: undefined;
+  Import: { name: string; text: string };
+  Export: undefined;
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
 }
 
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation is typed by merging into this
     interface RootParamList extends Routes {}
   }
 }

@@ -3,20 +3,21 @@ import { z } from 'zod';
 import { isDay, type Day } from '@/services/domain/days';
 import type { Exact } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
+import { dayProblem, LIMITS, wellFormed, type AmountKind } from '@/services/domain/validation';
 import type { Locale } from '@/utils/locale';
-import { NUMBER_RULES, readTypedNumber, type NumberKind, type TypedNumber } from '@/utils/typedNumber';
+import { readTypedNumber, TYPING_RULES, type TypedNumber } from '@/utils/typedNumber';
 
 /** Reports a field's error. It returns nothing, so that a reader can return it in place of a value. */
-export type Refuse = (message: string) => undefined;
+export type ReportError = (message: string) => undefined;
 
-/** Reads a form's values as a record, or refuses at least one field and returns nothing. */
+/** Reads a form's values as a record, or reports an error on at least one field and returns nothing. */
 export type FormReader<Values, Result> = (
   values: Values,
-  refuser: (field: keyof Values & string) => Refuse,
+  errorOn: (field: keyof Values & string) => ReportError,
 ) => Result | undefined;
 
 /** For reading a form as it is being typed, when only a complete result is of use. */
-export const ignoreErrors = (): Refuse => () => undefined;
+export const ignoreErrors = (): ReportError => () => undefined;
 
 /** One step reads every field, so that all errors appear at once, those between fields included. */
 export function formSchema<Values, Result>(read: FormReader<Values, Result>): z.ZodType<Result, Values> {
@@ -29,9 +30,12 @@ export function formSchema<Values, Result>(read: FormReader<Values, Result>): z.
   );
 }
 
-function numberProblem(typed: Exclude<TypedNumber, { value: Exact }>, kind: NumberKind, locale: Locale): string {
-  if ('ask' in typed) return 'Choose which of these you mean';
-  const { min, max, places } = NUMBER_RULES[kind];
+export const CHOOSE_ONE = 'Choose which of these you mean';
+
+export function numberProblem(typed: Exclude<TypedNumber, { value: Exact }>, kind: AmountKind, locale: Locale): string {
+  if ('ask' in typed) return CHOOSE_ONE;
+  const { min, max } = LIMITS[kind];
+  const { places } = TYPING_RULES[kind];
   switch (typed.error) {
     case 'required':
       return 'Enter a number';
@@ -40,11 +44,13 @@ function numberProblem(typed: Exclude<TypedNumber, { value: Exact }>, kind: Numb
         ? `Not a number: remove “${typed.stray}”`
         : 'Not a number: check its spaces, commas and points';
     case 'too small':
-      return min === 0n ? 'Can’t be negative' : 'Must be more than 0';
+      return min === 0 ? 'Can’t be negative' : 'Must be more than 0';
     case 'too large':
       return `Can’t be more than ${locale.number(ratioOf(max), 0)}`;
     case 'too many decimals':
       return places === 0 ? 'Use a whole number' : `Use at most ${places} decimals`;
+    case 'hundredths in a total':
+      return 'Pence and cents are for a price per unit. Choose “Per unit”, or enter the total.';
   }
 }
 
@@ -57,14 +63,14 @@ export interface Untouched {
 /** A field left as it was shown gives the stored value, which may have more decimals and pass the limits. */
 export function readNumber(
   text: string,
-  kind: NumberKind,
+  kind: AmountKind,
   locale: Locale,
-  refuse: Refuse,
+  report: ReportError,
   untouched?: Untouched,
 ): Exact | undefined {
   if (untouched?.text === text) return untouched.value;
   const typed = readTypedNumber(text, kind, locale.decimalMark);
-  return 'value' in typed ? typed.value : refuse(numberProblem(typed, kind, locale));
+  return 'value' in typed ? typed.value : report(numberProblem(typed, kind, locale));
 }
 
 /** As `readNumber`, but a blank field is null. */
@@ -72,27 +78,29 @@ export function readOptionalNumber(...args: Parameters<typeof readNumber>): Exac
   return args[0].trim() === '' ? null : readNumber(...args);
 }
 
-export function shownAs(value: Exact, kind: NumberKind, locale: Locale): Untouched {
-  return { value, text: locale.typed(ratioOf(value), NUMBER_RULES[kind].places) };
+export function shownAs(value: Exact, kind: AmountKind, locale: Locale): Untouched {
+  return { value, text: locale.typed(ratioOf(value), TYPING_RULES[kind].places) };
 }
 
 /** `whenBlank` is the message for a required field. `stored` is kept as it is, whatever its length. */
 export function readText(
   text: string,
   { max, whenBlank, stored }: { max: number; whenBlank?: string; stored?: string | null },
-  refuse: Refuse,
+  report: ReportError,
 ): string | undefined {
   if (text === stored) return text;
-  const trimmed = text.trim();
-  if (trimmed === '' && whenBlank) return refuse(whenBlank);
+  const trimmed = wellFormed(text.trim());
+  if (trimmed === '' && whenBlank) return report(whenBlank);
   const { length } = Array.from(trimmed);
-  return length > max ? refuse(`Use at most ${max} characters. This has ${length}.`) : trimmed;
+  return length > max ? report(`Use at most ${max} characters. This has ${length}.`) : trimmed;
 }
 
+const DAY_PROBLEMS = { 'in the future': 'Date can’t be in the future', 'too early': 'Check the year' };
+
 /** A stored date is kept even if it is still tomorrow here, as after travelling west. */
-export function readDay(text: string, today: Day, refuse: Refuse, stored?: Day): Day | undefined {
+export function readDay(text: string, today: Day, report: ReportError, stored?: Day): Day | undefined {
   if (text === stored) return stored;
-  if (!isDay(text)) return refuse('Enter a whole date');
-  if (text > today) return refuse('Date can’t be in the future');
-  return text < '1900' ? refuse('Check the year') : text;
+  if (!isDay(text)) return report('Enter a whole date');
+  const problem = dayProblem(text, today);
+  return problem ? report(DAY_PROBLEMS[problem]) : text;
 }

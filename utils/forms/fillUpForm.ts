@@ -1,125 +1,171 @@
-import type { Day } from '@/services/domain/days';
+import { isDay, type Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
-import { findClash, matchConvertedOdometer } from '@/services/domain/placement';
-import { pricesFor, unitPriceOf, type Prices, type Purchase } from '@/services/domain/price';
-import { ratioOf } from '@/services/domain/ratio';
-import type { FillUp, PriceEntry, Stamp } from '@/services/domain/records';
-import { newestOf } from '@/services/domain/stops';
-import type { History } from '@/services/domain/tanks';
+import type { History } from '@/services/domain/history';
+import {
+  findClash,
+  matchConvertedOdometer,
+  odometerAfterTrip,
+  previousFillUp,
+  previousPriced,
+  usuallyFillsPartly,
+} from '@/services/domain/placement';
+import { NO_PRICE, priceCeiling, unitPriceOf, type Purchase } from '@/services/domain/price';
+import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
+import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Formats } from '@/utils/formats';
+import { hundredthsSign, VOLUME_NOUNS } from '@/utils/labels';
 import type { Locale } from '@/utils/locale';
 
-import {
-  ignoreErrors,
-  readDay,
-  readNumber,
-  readText,
-  shownAs,
-  type FormReader,
-  type Refuse,
-  type Untouched,
-} from './fields';
+import { ignoreErrors, readDay, readNumber, readText, shownAs, type FormReader, type ReportError } from './fields';
+import { createPriceRules, type PriceValues } from './priceRules';
 
-export interface FillUpValues {
+export interface FillUpValues extends PriceValues {
   date: string;
   odometer: string;
   volume: string;
-  price: string;
-  priceEntry: PriceEntry;
   isPartial: boolean;
   missedBefore: boolean;
   note: string;
 }
 
-interface Setting {
-  identity: Stamp & Pick<FillUp, 'vehicleId'>;
+export interface FillUpDraft {
+  readonly fillUp: FillUp;
+  /** Its price per unit is impossible, and the driver has said in the field that it is meant. */
+  readonly isPriceMeant: boolean;
+}
+
+interface Options {
+  identity: Identity;
   stored: FillUp | undefined;
-  /** The vehicle's history without this fill-up. */
-  others: History;
-  locale: Locale;
-  formats: Formats;
+  /** What can be read of a damaged fill-up that is being entered again. */
+  remains?: Partial<FillUp>;
+  logbook: {
+    vehicle: Pick<Vehicle, 'id' | 'currency' | 'volumeUnit'>;
+    currencyCode: string | null;
+    history: History;
+    locale: Locale;
+    formats: Formats;
+  };
   today: () => Day;
 }
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
-export function createFillUpForm({ identity, stored, others, locale, formats, today }: Setting) {
-  const priceText = (purchase: Purchase, entry: PriceEntry) =>
-    locale.typed(entry === 'unit' ? unitPriceOf(purchase) : ratioOf(exact(purchase.totalCost)), 3, 2);
-  const shown: Record<'odometer' | 'volume' | PriceEntry, Untouched> | undefined = stored && {
-    odometer: shownAs(exact(stored.odometer), 'odometer', locale),
-    volume: shownAs(exact(stored.volume), 'volume', locale),
-    unit: { value: exact(stored.pricePerUnit), text: priceText(stored, 'unit') },
-    total: { value: exact(stored.totalCost), text: priceText(stored, 'total') },
+export function createFillUpForm({ identity, stored, remains, logbook, today }: Options) {
+  const { vehicle, currencyCode, history, locale, formats } = logbook;
+  const start = stored ?? remains;
+  const shown = {
+    odometer: start?.odometer && shownAs(exact(start.odometer), 'odometer', locale),
+    volume: start?.volume && shownAs(exact(start.volume), 'volume', locale),
   };
-  const lastStop = others.stops[others.stops.length - 1];
-  const priceEntry = (stored ?? (lastStop && newestOf(lastStop)))?.priceEntry ?? 'unit';
+  const lastPriced = previousPriced(history, start?.date ?? today(), identity.id);
+  const price = createPriceRules({
+    stored: start,
+    previous: lastPriced ? unitPriceOf(lastPriced) : null,
+    ceiling: priceCeiling(currencyCode, vehicle.volumeUnit),
+    symbol: vehicle.currency,
+    hundredthsSign: hundredthsSign(currencyCode),
+    volumeNoun: VOLUME_NOUNS[vehicle.volumeUnit],
+    locale,
+    formats,
+  });
 
+  const startsPartial = !start && usuallyFillsPartly(history);
   const defaults: FillUpValues = {
-    date: stored?.date ?? today(),
-    odometer: shown?.odometer.text ?? '',
-    volume: shown?.volume.text ?? '',
-    price: shown?.[priceEntry].text ?? '',
-    priceEntry,
-    isPartial: stored?.isPartial ?? false,
-    missedBefore: stored?.missedBefore ?? false,
-    note: stored?.note ?? '',
+    date: start?.date ?? today(),
+    odometer: shown.odometer?.text ?? '',
+    volume: shown.volume?.text ?? '',
+    price: price.storedText,
+    priceEntry: (start ?? lastPriced)?.priceEntry ?? 'unit',
+    priceAsTyped: '',
+    isPartial: start?.isPartial ?? startsPartial,
+    missedBefore: start?.missedBefore ?? false,
+    note: start?.note ?? '',
   };
 
-  function readOdometer(text: string, date: Day | undefined, refuse: Refuse): Exact | undefined {
-    const typed = readNumber(text, 'odometer', locale, refuse, shown?.odometer);
-    if (typed === undefined) return undefined;
-    const isUntouched = text === shown?.odometer.text;
-    if (isUntouched && date === stored?.date) return typed;
-    const odometer = isUntouched ? typed : matchConvertedOdometer(others, typed);
-    const clash = date && findClash(others, date, odometer);
-    if (!clash) return odometer;
-    const reading = formats.distance(exact(clash.odometer));
-    return refuse(`Odometer must increase with date\nThe fill-up on ${formats.date(clash.date)} is at ${reading}.`);
+  function readOdometer(text: string, report: ReportError): Exact | undefined {
+    const typed = readNumber(text, 'odometer', locale, report, shown.odometer);
+    return typed === undefined || text === shown.odometer?.text ? typed : matchConvertedOdometer(history, typed);
   }
 
-  function readPrices(values: FillUpValues, volume: Exact | undefined, refuse: Refuse): Prices | undefined {
-    const untouched = shown?.[values.priceEntry];
-    const price = readNumber(values.price, 'price', locale, refuse, untouched);
-    if (price === undefined || volume === undefined) return undefined;
-    if (stored && price === untouched?.value && volume === shown?.volume.value) {
-      return { priceEntry: values.priceEntry, pricePerUnit: stored.pricePerUnit, totalCost: stored.totalCost };
-    }
-    const prices = pricesFor(values.priceEntry, price, volume);
-    return exact(prices.totalCost) > 0n ? prices : refuse(`Too small: the total comes to ${formats.money(0n)}`);
+  /** A fill-up that stays where and when it was is not checked, since a restored log need not be in order. */
+  function clashAt(date: string | undefined, odometer: Exact | undefined): FillUp | undefined {
+    if (odometer === undefined || !date || !isDay(date)) return undefined;
+    const isUnmoved = stored && date === stored.date && odometer === exact(stored.odometer);
+    return isUnmoved ? undefined : findClash(history, { date, odometer }, stored);
   }
+
+  const readVolume = (text: string, report: ReportError) => readNumber(text, 'volume', locale, report, shown.volume);
 
   /** The volume and both prices, which can be shown before the odometer is known. */
-  const readPurchase: FormReader<FillUpValues, Purchase> = (values, refuser) => {
-    const volume = readNumber(values.volume, 'volume', locale, refuser('volume'), shown?.volume);
-    const prices = readPrices(values, volume, refuser('price'));
+  const readPurchase: FormReader<PriceValues & Pick<FillUpValues, 'volume'>, Purchase> = (values, errorOn) => {
+    const volume = readVolume(values.volume, errorOn('volume'));
+    const prices = price.read(values, volume, errorOn('price'));
     return prices && volume !== undefined ? { volume: toDecimal(volume), ...prices } : undefined;
   };
 
-  const read: FormReader<FillUpValues, FillUp> = (values, refuser) => {
-    const date = readDay(values.date, today(), refuser('date'), stored?.date);
-    const odometer = readOdometer(values.odometer, date, refuser('odometer'));
-    const purchase = readPurchase(values, refuser);
-    const note = readText(values.note, { max: 200, stored: stored?.note }, refuser('note'));
-    if (!date || odometer === undefined || !purchase || note === undefined) return undefined;
-    const { isPartial, missedBefore } = values;
+  /** All that decides its tank, which is everything but the price and the note. */
+  const readUnpriced: FormReader<FillUpValues, FillUp> = (values, errorOn) => {
+    const date = readDay(values.date, today(), errorOn('date'), start?.date);
+    const odometer = readOdometer(values.odometer, errorOn('odometer'));
+    const volume = readVolume(values.volume, errorOn('volume'));
+    const clash = clashAt(date, odometer);
+    if (clash) {
+      const other = `The fill-up on ${formats.date(clash.date)} is at ${formats.distance(exact(clash.odometer))}.`;
+      return errorOn('odometer')(`Odometer must increase with date\n${other}`);
+    }
+    if (!date || odometer === undefined || volume === undefined) return undefined;
     return {
       ...identity,
+      vehicleId: vehicle.id,
       date,
       odometer: toDecimal(odometer),
-      ...purchase,
-      isPartial,
-      missedBefore,
-      note: note || null,
+      volume: toDecimal(volume),
+      ...NO_PRICE,
+      isPartial: values.isPartial,
+      missedBefore: values.missedBefore,
+      isConfirmed: stored?.isConfirmed ?? false,
+      note: null,
     };
   };
 
-  /** The price that is being derived, as the field would show it if that one were entered. */
-  function derivedPriceText(values: FillUpValues): string | undefined {
-    const purchase = readPurchase(values, ignoreErrors);
-    return purchase && priceText(purchase, values.priceEntry === 'total' ? 'unit' : 'total');
+  const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
+    const unpriced = readUnpriced(values, errorOn);
+    const prices = price.read(values, readVolume(values.volume, ignoreErrors()), errorOn('price'));
+    // An imported note may be longer, and can still be corrected.
+    const max = Math.max(TEXT_LIMITS.note, start?.note?.length ?? 0);
+    const note = readText(values.note, { max, stored: start?.note }, errorOn('note'));
+    if (!unpriced || !prices || note === undefined) return undefined;
+    return { fillUp: { ...unpriced, ...prices, note: note || null }, isPriceMeant: price.isMeant(values) };
+  };
+
+  const previousOn = (date: string) => (isDay(date) ? previousFillUp(history, date, stored) : undefined);
+
+  /** Ways out of an odometer reading that does not fit: the trip that it may be, and the fill-up that it clashes with. */
+  function odometerHelp({ date, odometer: text }: Pick<FillUpValues, 'date' | 'odometer'>) {
+    const odometer = readOdometer(text, ignoreErrors());
+    const afterTrip =
+      odometer !== undefined && text !== defaults.odometer && odometerAfterTrip(odometer, previousOn(date));
+    return {
+      clash: clashAt(date, odometer),
+      trip: afterTrip && {
+        label: `Trip of ${formats.distance(odometer)}: ${formats.distanceValue(afterTrip)}`,
+        odometer: shownAs(afterTrip, 'odometer', locale).text,
+      },
+    };
   }
 
-  return { defaults, read, readPurchase, derivedPriceText };
+  return {
+    defaults,
+    isNew: !start,
+    startsPartial,
+    read,
+    readUnpriced,
+    readPurchase,
+    readVolume,
+    price,
+    previousOn,
+    odometerHelp,
+  };
 }
 
 export type FillUpForm = ReturnType<typeof createFillUpForm>;

@@ -1,64 +1,56 @@
-import type { Day } from '@/services/domain/days';
-import { exact, ONE, toDecimal, whole, type Exact } from '@/services/domain/decimal';
-import type { Reminder, Stamp } from '@/services/domain/records';
-import type { Locale } from '@/utils/locale';
+import { ONE, whole, type Exact } from '@/services/domain/decimal';
+import type { Identity, Reminder, Service } from '@/services/domain/records';
+import { TEXT_LIMITS } from '@/services/domain/validation';
 
-import { readDay, readNumber, readOptionalNumber, readText, shownAs, type FormReader } from './fields';
+import { readOptionalNumber, readText, shownAs, type FormReader } from './fields';
+import { createServiceForm, type ServiceOptions, type ServiceValues } from './serviceForm';
 
-export type ReminderValues = Record<Exclude<keyof Reminder, keyof Stamp | 'vehicleId'>, string>;
-
-interface Setting {
-  identity: Stamp & Pick<Reminder, 'vehicleId'>;
-  stored: Reminder | undefined;
-  /** Unknown until there is a fill-up. */
-  currentOdometer: Exact | undefined;
-  locale: Locale;
-  today: () => Day;
+/** With the date and odometer of its last service. */
+export interface ReminderValues extends ServiceValues {
+  title: string;
+  intervalDistance: string;
+  intervalMonths: string;
 }
 
+export interface ReminderDraft {
+  readonly reminder: Reminder;
+  readonly service: Service;
+}
+
+interface Options extends ServiceOptions {
+  identity: Identity & Pick<Reminder, 'vehicleId'>;
+  stored: Reminder | undefined;
+}
+
+const countOf = (amount: Exact | null) => (amount === null ? null : Number(BigInt(amount) / BigInt(ONE)));
+
 /** The Reminder editor's rules: what its fields start as, and how they are read. */
-export function createReminderForm({ identity, stored, currentOdometer, locale, today }: Setting) {
+export function createReminderForm({ identity, stored, ...serviceOptions }: Options) {
+  const { locale } = serviceOptions;
+  const lastService = createServiceForm(serviceOptions);
   const shownWhole = (count?: number | null) => (count ? shownAs(whole(count), 'interval', locale) : undefined);
-  const startingOdometer = stored ? exact(stored.lastDoneOdometer) : currentOdometer;
-  const shown = {
-    distance: shownWhole(stored?.intervalDistance),
-    months: shownWhole(stored?.intervalMonths),
-    odometer: startingOdometer === undefined ? undefined : shownAs(startingOdometer, 'odometer', locale),
-  };
+  const shown = { distance: shownWhole(stored?.intervalDistance), months: shownWhole(stored?.intervalMonths) };
   const defaults: ReminderValues = {
     title: stored?.title ?? '',
     intervalDistance: shown.distance?.text ?? '',
     intervalMonths: shown.months?.text ?? '',
-    lastDoneDate: stored?.lastDoneDate ?? today(),
-    lastDoneOdometer: shown.odometer?.text ?? '',
+    ...lastService.defaults,
   };
 
-  const read: FormReader<ReminderValues, Reminder> = (values, refuser) => {
-    const title = readText(
-      values.title,
-      { max: 40, whenBlank: 'Enter a title', stored: stored?.title },
-      refuser('title'),
-    );
-    const refuseDistance = refuser('intervalDistance');
-    const distance = readOptionalNumber(values.intervalDistance, 'interval', locale, refuseDistance, shown.distance);
-    const months = readOptionalNumber(values.intervalMonths, 'months', locale, refuser('intervalMonths'), shown.months);
-    const date = readDay(values.lastDoneDate, today(), refuser('lastDoneDate'), stored?.lastDoneDate);
-    // A reminder by time alone has no use for a reading. By distance, one taken as 0 would be overdue at once.
-    const reading = values.lastDoneOdometer.trim() === '' && distance === null ? '0' : values.lastDoneOdometer;
-    const odometer = readNumber(reading, 'odometer', locale, refuser('lastDoneOdometer'), shown.odometer);
-    if (distance === null && months === null) return refuseDistance('Enter a distance, a number of months, or both');
-    if (title === undefined || distance === undefined || months === undefined || !date || odometer === undefined) {
-      return undefined;
-    }
-    return {
-      ...identity,
-      title,
-      intervalDistance: distance === null ? null : Number(distance / ONE),
-      intervalMonths: months === null ? null : Number(months / ONE),
-      lastDoneDate: date,
-      lastDoneOdometer: toDecimal(odometer),
-    };
+  const read: FormReader<ReminderValues, ReminderDraft> = (values, errorOn) => {
+    const titleRules = { max: TEXT_LIMITS.name, whenBlank: 'Enter a title', stored: stored?.title };
+    const title = readText(values.title, titleRules, errorOn('title'));
+    const onDistance = errorOn('intervalDistance');
+    const distance = readOptionalNumber(values.intervalDistance, 'interval', locale, onDistance, shown.distance);
+    const months = readOptionalNumber(values.intervalMonths, 'months', locale, errorOn('intervalMonths'), shown.months);
+    const service = lastService.reader(distance !== null)(values, errorOn);
+    if (distance === null && months === null) return onDistance('Enter a distance, a number of months, or both');
+    if (title === undefined || distance === undefined || months === undefined || !service) return undefined;
+    const reminder = { ...identity, title, intervalDistance: countOf(distance), intervalMonths: countOf(months) };
+    return { reminder, service };
   };
 
   return { defaults, read };
 }
+
+export type ReminderForm = ReturnType<typeof createReminderForm>;

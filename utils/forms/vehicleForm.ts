@@ -1,29 +1,38 @@
 import { exact, toDecimal } from '@/services/domain/decimal';
-import type { Stamp, Vehicle } from '@/services/domain/records';
+import type { Identity, Vehicle, VehicleDraft } from '@/services/domain/records';
+import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Locale } from '@/utils/locale';
 
-import { readOptionalNumber, readText, shownAs, type FormReader } from './fields';
+import { readOptionalNumber, readText, shownAs, type FormReader, type ReportError } from './fields';
 
-export type VehicleValues = Omit<Vehicle, keyof Stamp | 'tankCapacity'> & { tankCapacity: string };
+export type VehicleValues = Omit<VehicleDraft, keyof Identity | 'tankCapacity'> & { tankCapacity: string };
+
+export function readVehicleName(text: string, report: ReportError, stored?: string): string | undefined {
+  return readText(text, { max: TEXT_LIMITS.name, whenBlank: 'Enter a name', stored }, report);
+}
 
 /** The Vehicle editor's rules: what its fields start as, and how they are read. */
-export function createVehicleForm(stamp: Stamp, stored: Vehicle | undefined, locale: Locale) {
+export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> | undefined, locale: Locale) {
   const capacity = stored?.tankCapacity ? shownAs(exact(stored.tankCapacity), 'volume', locale) : undefined;
   const defaults: VehicleValues = {
-    ...(stored ?? { name: '', type: 'car', ...locale.newVehicle() }),
+    name: '',
+    type: 'car',
+    ...locale.newVehicle(),
+    ...stored,
     tankCapacity: capacity?.text ?? '',
+    capacityTypedIn: null,
   };
 
-  const read: FormReader<VehicleValues, Vehicle> = (values, refuser) => {
-    const name = readText(values.name, { max: 40, whenBlank: 'Enter a name', stored: stored?.name }, refuser('name'));
+  const read: FormReader<VehicleValues, VehicleDraft> = (values, errorOn) => {
+    const name = readVehicleName(values.name, errorOn('name'), stored?.name);
     const currency = readText(
       values.currency,
-      { max: 3, whenBlank: 'Enter a symbol, such as $ or EUR', stored: stored?.currency },
-      refuser('currency'),
+      { max: TEXT_LIMITS.currency, whenBlank: 'Enter a symbol, such as $ or EUR', stored: stored?.currency },
+      errorOn('currency'),
     );
-    const amount = readOptionalNumber(values.tankCapacity, 'volume', locale, refuser('tankCapacity'), capacity);
+    const amount = readOptionalNumber(values.tankCapacity, 'volume', locale, errorOn('tankCapacity'), capacity);
     if (name === undefined || currency === undefined || amount === undefined) return undefined;
-    return { ...values, ...stamp, name, currency, tankCapacity: amount === null ? null : toDecimal(amount) };
+    return { ...values, ...identity, name, currency, tankCapacity: amount === null ? null : toDecimal(amount) };
   };
 
   return { defaults, read };

@@ -1,7 +1,7 @@
 import { toDecimal } from '@/services/domain/decimal';
 import cases from '@/testing/cases/typed-numbers.json';
 
-import { readTypedNumber } from './typedNumber';
+import { readTypedNumber, readTypedPrice } from './typedNumber';
 
 const more = (field, deviceDecimalMark, rows) =>
   rows.map(([text, expected]) => ({ field, deviceDecimalMark, text, ...expected }));
@@ -13,6 +13,8 @@ test.each([
     ['12,34,567.5', { value: '1234567.5' }],
     ['123’456.70', { value: '123456.7' }],
     ['۱۲۳٬۴۵۶', { value: '123456' }],
+    ['๑๒๓๔๕', { value: '12345' }],
+    ['၁၂၃၄၅.၅', { value: '12345.5' }],
     ['9999999.01', { error: 'too large' }],
     ['1234.567', { error: 'too many decimals' }],
     ['1,234.567.890', { error: 'not a number' }],
@@ -50,4 +52,19 @@ test.each([
     ask: ask?.map((amount) => toDecimal(amount)),
     error,
   }).toEqual(expected);
+});
+
+test.each([
+  ['£1.429', '£', true, { value: 1_429_000 }],
+  ['57.33 £', '£', false, { value: 57_330_000 }],
+  ['chf 1.85', 'CHF', true, { value: 1_850_000 }],
+  ['Rs. 104.5', 'Rs.', true, { value: 104_500_000 }],
+  ['142.9p', '£', true, { value: 1_429_000 }],
+  ['349.9 ¢', '$', true, { value: 3_499_000 }],
+  ['179,9c', '€', true, { value: 1_799_000 }],
+  ['25P', 'P', true, { value: 25_000_000 }],
+  ['5733p', '£', false, { error: 'hundredths in a total' }],
+  ['€1.80', '£', true, { error: 'not a number', stray: '€' }],
+])('the price %s where the symbol is %s', (text, symbol, isPerUnit, expected) => {
+  expect(readTypedPrice(text, { symbol, isPerUnit, decimalMark: '.' })).toEqual(expected);
 });

@@ -19,6 +19,8 @@ const TAGS = [
   'bn-BD',
   'ja-JP',
   'sv-SE',
+  'my-MM',
+  'th-TH-u-nu-thai',
 ];
 
 test.each(TAGS)('%s numbers are written as Intl writes them, and read back', (tag) => {
@@ -28,7 +30,7 @@ test.each(TAGS)('%s numbers are written as Intl writes them, and read back', (ta
     const value = ratio(BigInt(cents), 100n);
     expect(locale.number(value, 2, 2).replace(/\p{Cf}/gu, '')).toBe(intl.format(cents / 100));
     for (const text of [locale.number(value, 2, 2), locale.typed(value, 2)]) {
-      expect(readTypedNumber(text, 'price', locale.decimalMark)).toEqual({ value: BigInt(cents) * 10_000n });
+      expect(readTypedNumber(text, 'price', locale.decimalMark)).toEqual({ value: cents * 10_000 });
     }
   }
 });
@@ -72,10 +74,23 @@ test.each([
   ['en-US', {}, ['mi', 'galUS', 'mpgUS', '$']],
   ['en-GB', {}, ['mi', 'L', 'mpgUK', '£']],
   ['de-DE', {}, ['km', 'L', 'l100km', '€']],
-  ['id-ID', {}, ['km', 'L', 'l100km', 'Rp']],
+  ['id-ID', {}, ['km', 'L', 'kmL', 'Rp']],
+  ['ja-JP', {}, ['km', 'L', 'kmL', '￥']],
+  ['en-IN', {}, ['km', 'L', 'kmL', '₹']],
+  ['pt-BR', {}, ['km', 'L', 'kmL', 'R$']],
   ['en', {}, ['km', 'L', 'l100km', '$']],
   ['en-US', { regionCode: 'CH', currencyCode: 'CHF', currencySymbol: 'CHF' }, ['km', 'L', 'l100km', 'CHF']],
   ['ar-AE', { currencyCode: 'AED', currencySymbol: 'د.إ.' }, ['km', 'L', 'l100km', 'AED']],
 ])('a new vehicle in %s %j', (tag, fields, expected) => {
   expect(Object.values(localeOf(tag, fields).newVehicle())).toEqual(expected);
+});
+
+test.each([
+  ['fa-IR', '۲۰۲۶'],
+  ['th-TH', '2026'],
+  ['ar-SA-u-ca-islamic-umalqura-nu-latn', '2026'],
+])('%s shows the Gregorian year that Android’s date picker does', (tag, year) => {
+  const locale = localeOf(tag);
+  for (const text of [locale.date('2026-03-01'), locale.month('2026-03', 'long'), locale.year('2026')])
+    expect(text).toContain(year);
 });

@@ -1,23 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { ChosenFile } from './format';
+import type { ChosenFile, OutgoingFile } from './chosenFile';
 
-export async function handOutFile(name: string, text: string): Promise<void> {
+export const NEEDS_FOLDER_CHOICE = false;
+
+/** A download. */
+export async function shareFile({ name, contents, mimeType }: OutgoingFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  link.href = URL.createObjectURL(new Blob([contents as BlobPart], { type: mimeType }));
   link.download = name;
   link.click();
   // The download starts after this returns, so the address has to outlive it.
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
+export async function saveToFolder(file: OutgoingFile): Promise<boolean> {
+  await shareFile(file);
+  return true;
+}
+
 /** A download leaves no copy with the app. */
-export function removeHandedOutFiles(): void {}
+export async function removeSharedCopies(): Promise<void> {}
 
 export async function withChosenFile<Result>(read: (file: ChosenFile) => Promise<Result>): Promise<Result | null> {
   const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
   if (!asset?.file) return null;
   const { file, uri } = asset;
   URL.revokeObjectURL(uri);
-  return read({ size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
+  return read({ name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) });
 }

@@ -1,0 +1,104 @@
+import * as fc from 'fast-check';
+
+import { convertFillUp } from '@/services/domain/conversion';
+import { exact } from '@/services/domain/decimal';
+import { computeFigures } from '@/services/domain/figures';
+import { buildHistory } from '@/services/domain/history';
+import { ofVehicle } from '@/services/domain/records';
+import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { GARAGE } from '@/testing/garage';
+import { histories } from '@/testing/histories';
+import { previewOf } from '@/testing/imports';
+import { deviceLocale } from '@/testing/locales';
+import { AWKWARD_TEXTS, fillUp, records, vehicle } from '@/testing/records';
+import { createLocale } from '@/utils/locale';
+
+import { writeExport } from './exportFile';
+
+const ALL = { vehicleId: null, year: null };
+
+test('an export is one table with a byte-order mark, units in its headers, and each tank’s distance and economy', () => {
+  expect(writeExport(GARAGE, { vehicleId: 'car', year: '2026' }, ',').split('\r\n')).toEqual([
+    '\uFEFFVehicle;Date;Odometer (km);Volume (L);Price per L;Total;Currency;Partial;Missed a fill-up;Tank distance (km);Tank L/100km;Note;Price entered as;Confirmed;Vehicle type',
+    'Blue hatch;2026-03-01;10000;40;1,80;72,00;€;No;No;;;;Per unit;No;Car',
+    'Blue hatch;2026-03-08;10200,5;10,25;1,756098;18,00;€;Yes;No;;;"It\'s ""só"" wet\ntoday";Total;No;Car',
+    'Blue hatch;2026-03-15;10500;19,75;1,5090;29,80;€;No;No;500;6,0;;Per unit;No;Car',
+    'Blue hatch;2026-04-05;11600;38;1,80;68,40;€;No;Yes;;;;Per unit;No;Car',
+    '',
+  ]);
+});
+
+test('a year has its own fill-ups, and its first tank still has its figures', () => {
+  const stored = records({ fillUps: [fillUp('2025-12-28', 1000, 40), fillUp('2026-01-04', 1500, 30)] });
+  expect(
+    writeExport(stored, { ...ALL, year: '2026' }, '.')
+      .split('\r\n')
+      .slice(1),
+  ).toEqual([expect.stringContaining('2026-01-04,1500,30,1.80,54.00,$,No,No,500,6.0'), '']);
+});
+
+test('text that starts like a formula stays text', () => {
+  const stored = records({
+    vehicles: [vehicle({ name: '@car' })],
+    fillUps: [fillUp('2026-01-04', 1, 1, { note: '=1+1\n2' })],
+  });
+  expect(writeExport(stored, ALL, '.')).toMatch(/"'@car",.*"'=1\+1\n2"/);
+});
+
+test('importing an export gives the same fill-ups and figures, between any two locales, and only once', async () => {
+  const texts = fc.constantFrom(...AWKWARD_TEXTS, '=SUM(A1)', "'=x", "'tis", '-5; a, b\n"c"', 'ÀÉÎÕÜ');
+  const METRIC = { distanceUnit: 'km', volumeUnit: 'L' };
+  const vehicleWith = (id) =>
+    fc
+      .record({
+        fields: fc.record({
+          name: texts,
+          currency: fc.constantFrom('€', 'KD', '$'),
+          distanceUnit: fc.constantFrom(...DISTANCE_UNITS),
+          volumeUnit: fc.constantFrom(...VOLUME_UNITS),
+        }),
+        log: histories.filter((all) => all.length > 0),
+        note: fc.option(texts),
+        isConverted: fc.boolean(),
+      })
+      .map(({ fields, log, note, isConverted }) => ({
+        vehicle: vehicle({ ...fields, id }),
+        fillUps: log.map((row, i) => ({
+          ...(isConverted ? convertFillUp(row, METRIC, fields) : row),
+          vehicleId: id,
+          note: i % 2 ? note : null,
+          isConfirmed: i % 3 === 0,
+        })),
+      }));
+  const locales = fc
+    .constantFrom('en-US', 'de-DE', 'fr-FR', 'ar-EG', 'en-KW', 'ja-JP')
+    .map((tag) => createLocale(deviceLocale(tag)));
+  const essence = (fillUps) => {
+    const history = buildHistory(fillUps);
+    const { lifetime, totals } = computeFigures(history);
+    const rows = history.ledger.fillUps.map((row) => [
+      ...[row.odometer, row.volume, row.pricePerUnit, row.totalCost].map((amount) => amount && exact(amount)),
+      ...[row.date, row.priceEntry, row.isPartial, row.missedBefore, row.isConfirmed, row.note],
+    ]);
+    return [rows, lifetime?.distance, lifetime?.volume, lifetime?.priced, totals.spend, totals.yearly];
+  };
+
+  await fc.assert(
+    fc.asyncProperty(vehicleWith('a'), vehicleWith('b'), locales, locales, async (a, b, from, locale) => {
+      const file = writeExport(
+        records({ vehicles: [a.vehicle, b.vehicle], fillUps: [...a.fillUps, ...b.fillUps] }),
+        ALL,
+        from.decimalMark,
+      );
+      const { additions, leftOut } = await previewOf(file, {}, { locale });
+      expect(leftOut).toEqual([]);
+      for (const [i, { vehicle: was, fillUps }] of [a, b].entries()) {
+        const { distanceUnit, volumeUnit, currency } = was;
+        expect(additions.vehicles[i]).toMatchObject({ distanceUnit, volumeUnit, currency });
+        expect(essence(ofVehicle(additions.fillUps, additions.vehicles[i].id))).toEqual(essence(fillUps));
+      }
+      expect((await previewOf(file, {}, { locale, records: records(additions) })).additions.fillUps).toEqual([]);
+    }),
+    { seed: 14, numRuns: 300 },
+  );
+});

@@ -1,0 +1,80 @@
+import type { DistanceUnit, VolumeUnit } from '@/services/domain/units';
+import { simplify, splitDigits, type Digits } from '@/utils/digits';
+
+import { withoutAccents } from './dates';
+
+const PLAIN = /^[\d.,]+$/;
+/** A currency or a unit may stand before or after the digits. */
+const LABELLED = /^(?:[^\d\s#.,(\u2212-]{1,4}\.? ?)?([\d.,][\d., ]*?) ?(?:[^\d\s.,][^\d]{0,11})?$/;
+
+/** Null for anything that is no amount, such as a blank, NULL, #N/A or a negative number. */
+export function parseAmount(cell: string): Digits | null {
+  if (cell === '' || cell.length > 60) return null;
+  if (PLAIN.test(cell)) return splitDigits(cell);
+  const digits = LABELLED.exec(simplify(cell))?.[1];
+  return digits ? splitDigits(digits) : null;
+}
+
+/** As in "142.9p". */
+export function isInHundredths(cell: string): boolean {
+  return /\d ?[pc¢](\/\w+)?$/.test(cell);
+}
+
+const NO = /^(0([.,]0+)?|n|no|non|nein|nee|nej|nei|nao|nie|ne|нет|f|false|falsch|faux|falso|onwaar|null|off|-|#n\/a)?$/;
+const YES = /^(1([.,]0+)?|y|yes|x|j|ja|o|oui|s|si|sim|tak|да|t|true|wahr|vrai|vero|verdadero|waar|on|✓|✔)$/;
+const PARTIAL = /^(part|teil|parcial|parzial)/;
+const FULL = /^(full|voll?$|volltank|plein|lleno|pieno|cheio|complet)/;
+
+/** Lower case, without accents. */
+export function plain(text: string): string {
+  return (/[^ -~]/.test(text) ? withoutAccents(text) : text).toLowerCase();
+}
+
+/** A flag is set by anything but a blank or a word for no. */
+export function isSet(cell: string): boolean {
+  return !NO.test(plain(cell));
+}
+
+/** "Full" or "Partial" says what it means, whatever the header. */
+export function saysPartial(cell: string): boolean | undefined {
+  const word = plain(cell);
+  return PARTIAL.test(word) ? true : FULL.test(word) ? false : undefined;
+}
+
+export function isFlag(cell: string): boolean {
+  return !isSet(cell) || YES.test(plain(cell)) || saysPartial(cell) !== undefined || /^(missed|reset)/i.test(cell);
+}
+
+/** A header as lower-case words: "carODO" is "car odo", and "Fuel_(L)" is "fuel l". */
+export function wordsOf(header: string): string {
+  return plain(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'))
+    .replace(/[_().,:[\]-]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function distanceUnitIn(header: string): DistanceUnit | undefined {
+  const words = wordsOf(header);
+  return /\b(mi|miles?|meilen)\b/.test(words) ? 'mi' : /\bkms?\b|kilomet/.test(words) ? 'km' : undefined;
+}
+
+/** The volume units that a header or a cell leaves possible. Undefined if it names none. */
+export function volumeUnitsIn(text: string): VolumeUnit[] | undefined {
+  const words = wordsOf(text);
+  if (/\bgal/.test(words)) {
+    return /\bus\b/.test(words) ? ['galUS'] : /\b(uk|imp)/.test(words) ? ['galUK'] : ['galUS', 'galUK'];
+  }
+  return /\b(l|lt|ltrs?|lit(er|re|ro|ri)s?)\b/.test(words) ? ['L'] : undefined;
+}
+
+/** A unit of fuel that is not a volume. */
+export function otherUnitIn(text: string): string | undefined {
+  return /\bkg\b/i.test(text) ? 'kg' : /kwh/i.test(text) ? 'kWh' : /\bm[3³]/i.test(text) ? 'm³' : undefined;
+}
+
+/** What text in another encoding turns into: a replacement mark, a control, UTF-8's pairs, or a run of accents. */
+const GARBLED = /[\uFFFD\0-\x08\x0E-\x1F\x80-\x9F]|[ÂÃ][\xA0-\xBF]|â€|[À-ÿ]{4}/;
+
+export function isGarbled(text: string): boolean {
+  return GARBLED.test(text);
+}

@@ -1,0 +1,139 @@
+import { convertFillUp, haveSameUnits } from '@/services/domain/conversion';
+import type { Day } from '@/services/domain/days';
+import { exactOfStored, subtract, type Exact } from '@/services/domain/decimal';
+import { compare, ratio } from '@/services/domain/ratio';
+import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
+import type { Units } from '@/services/domain/units';
+import type { Reading } from '@/services/domain/validation';
+
+import { clashFinder, longestRise } from './ordering';
+import { eachWithProgress, type Progress } from './progress';
+import type { ReadEntry } from './readEntries';
+import type { Sheet } from './sheet';
+import { problemWith, problemWithNote, toFillUp } from './toFillUp';
+
+export interface LeftOut {
+  readonly line: number;
+  readonly reason: string;
+}
+
+export interface VehiclePlan {
+  readonly fillUps: FillUp[];
+  readonly repeats: number;
+  readonly leftOut: LeftOut[];
+}
+
+interface Options {
+  sheet: Sheet;
+  /** Of the rows that do not name their own. */
+  fileUnits: Units;
+  vehicle: Vehicle;
+  /** What the vehicle already holds, which always stays. */
+  held: readonly FillUp[];
+  nextIdentity(): Identity;
+  today: Day;
+}
+
+interface Candidate extends Reading {
+  readonly row: ReadEntry;
+  readonly fillUp: FillUp;
+}
+
+/** What becomes of a row. `gap` is a fill-up that happened and cannot be stored, and `skipped` is as if it were not there. */
+type Outcome = Candidate | { readonly kind: 'gap' | 'skipped' } | { readonly kind: 'held'; readonly odometer: Exact };
+
+const LONGEST_STEP_PER_TRIP = ratio(3, 2);
+
+/** As they are shown, so that a fill-up still counts as the same after a conversion there and back. */
+function sameness({ date, odometer, volume }: FillUp): string {
+  return `${date} ${Math.round(+odometer * 100)} ${Math.round(+volume * 1000)}`;
+}
+
+const readingOf = ({ date, odometer }: FillUp): Reading => ({ date, odometer: exactOfStored(odometer) });
+
+/** Marks the fill-up after each gap, so that no false tank appears. */
+function withMarks(outcomes: readonly Outcome[], { sheet, held }: Options): FillUp[] {
+  const fillUps: FillUp[] = [];
+  let followsGap = false;
+  let previous: Exact | null = null;
+  for (const outcome of outcomes) {
+    if ('kind' in outcome) {
+      if (outcome.kind !== 'skipped') followsGap = outcome.kind === 'gap';
+      if (outcome.kind === 'held') previous = outcome.odometer;
+      continue;
+    }
+    const { row, fillUp } = outcome;
+    const step = previous === null ? 0 : subtract(row.odometer!, previous);
+    const outrunsTrip = sheet.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
+    // Nothing can be missing before the start of a log.
+    const startsLog =
+      held.length === 0 && fillUps.length === 0 && !row.entry.exported && outcome === lowestOf(outcomes);
+    const missedBefore = !startsLog && (fillUp.missedBefore || followsGap || !!outrunsTrip);
+    fillUps.push(missedBefore === fillUp.missedBefore ? fillUp : { ...fillUp, missedBefore });
+    [followsGap, previous] = [false, row.odometer];
+  }
+  return fillUps;
+}
+
+function lowestOf(outcomes: readonly Outcome[]): Candidate {
+  const candidates = outcomes.filter((outcome) => 'fillUp' in outcome);
+  return candidates.reduce((lowest, candidate) => (candidate.odometer < lowest.odometer ? candidate : lowest));
+}
+
+/** Decides which of one vehicle's rows, given oldest first, are added to it. */
+export async function planVehicle(
+  rows: readonly ReadEntry[],
+  options: Options,
+  progress: Progress,
+): Promise<VehiclePlan> {
+  const { sheet, fileUnits, vehicle, held, nextIdentity, today } = options;
+  const leftOut: LeftOut[] = [];
+  const leaveOut = ({ line }: ReadEntry, reason: string, kind: 'gap' | 'skipped'): Outcome => {
+    leftOut.push({ line, reason });
+    return { kind };
+  };
+  const unmatched = new Map<string, number>();
+  for (const key of held.map(sameness)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+  const clashesWithHeld = clashFinder(held.map(readingOf));
+  const seen = new Set<string>();
+  let repeats = 0;
+
+  function outcomeOf(row: ReadEntry): Outcome {
+    const { entry } = row;
+    if (entry.notFuel) return leaveOut(row, entry.notFuel, 'skipped');
+    const problem = problemWith(row, sheet.countsBack ?? false, today);
+    if (problem) return leaveOut(row, problem, 'gap');
+
+    const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = entry;
+    const units = { distanceUnit, volumeUnit };
+    const read = toFillUp(row, nextIdentity(), vehicle.id);
+    const fillUp = haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
+    const key = sameness(fillUp);
+    const heldTwins = unmatched.get(key) ?? 0;
+    // Our own export repeats a row only where the driver paid the same twice.
+    const isRepeat = heldTwins > 0 || (seen.has(key) && !entry.exported);
+    seen.add(key);
+    if (isRepeat) {
+      repeats++;
+      unmatched.set(key, heldTwins - 1);
+      return heldTwins > 0 ? { kind: 'held', odometer: row.odometer! } : { kind: 'skipped' };
+    }
+    const { date, odometer } = readingOf(fillUp);
+    if (clashesWithHeld({ date, odometer })) {
+      return leaveOut(row, 'Its date and odometer contradict a fill-up that the vehicle already has', 'gap');
+    }
+    return { row, fillUp, date, odometer };
+  }
+
+  const outcomes: Outcome[] = [];
+  await eachWithProgress(rows, progress, (row) => outcomes.push(outcomeOf(row)));
+  const rising = longestRise(outcomes.filter((outcome) => 'fillUp' in outcome));
+  const settled = outcomes.map((outcome) => {
+    if ('kind' in outcome) return outcome;
+    if (!rising.has(outcome)) return leaveOut(outcome.row, 'Odometer must increase with date', 'gap');
+    const reason = problemWithNote(outcome.row);
+    if (reason) leftOut.push({ line: outcome.row.line, reason });
+    return outcome;
+  });
+  return { fillUps: withMarks(settled, options), repeats, leftOut };
+}

@@ -1,0 +1,110 @@
+import type { PriceEntry, VehicleType } from '@/services/domain/records';
+import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/services/domain/units';
+
+import { FileRefusedError } from '../chosenFile';
+
+import { otherUnitIn } from './cells';
+import type { Row } from './csv';
+import type { DateOrder } from './dates';
+
+/** A fill-up as a file has it. Dates and amounts are still text, since they are settled over whole columns. */
+export interface Entry {
+  readonly date: string;
+  readonly odometer?: string;
+  readonly trip?: string;
+  readonly volume: string;
+  readonly total?: string;
+  readonly unitPrice?: string;
+  readonly isPartial?: boolean;
+  readonly missedBefore?: boolean;
+  readonly note?: string;
+  readonly vehicle?: string;
+  readonly currency?: string;
+  readonly distanceUnit?: DistanceUnit;
+  readonly volumeUnit?: VolumeUnit;
+  /** Why it is not this vehicle's fuel. It is left out, and leaves no gap. */
+  readonly notFuel?: string;
+  /** What only our own export has. */
+  readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type: VehicleType | undefined };
+}
+
+/** A file's fill-ups, and what it says about all of them. Whatever is absent is left open. */
+export interface Sheet {
+  readonly rows: readonly Row[];
+  entriesOf(cells: readonly string[]): Entry[];
+  readonly vehicle?: string;
+  readonly distanceUnit?: DistanceUnit;
+  readonly volumeUnits?: readonly VolumeUnit[];
+  readonly economyUnit?: EconomyUnit;
+  readonly dateOrder?: DateOrder;
+  /** It has trips and no odometer. */
+  readonly countsBack?: boolean;
+  /** A step of the odometer that is far longer than the row's trip means a missed fill-up. */
+  readonly checksTrips?: boolean;
+  readonly pricesInHundredths?: boolean;
+  /** It has service or expense records too. */
+  readonly hasOtherRecords?: boolean;
+}
+
+/** Another app's export. */
+export interface Source {
+  readonly name: string;
+  recognise(head: readonly Row[]): boolean;
+  /** Mends what is not CSV in its files. */
+  prepare?(text: string): string;
+  describe(rows: readonly Row[]): Sheet;
+}
+
+export interface Table {
+  readonly header: readonly string[];
+  readonly rows: readonly Row[];
+}
+
+const NO_TABLE: Table = { header: [], rows: [] };
+
+/** The table whose header is the first row that has all of these cells. */
+export function tableWith(rows: readonly Row[], ...names: RegExp[]): Table {
+  const at = rows.findIndex(({ cells }) => names.every((name) => cells.some((cell) => name.test(cell))));
+  return at < 0 ? NO_TABLE : { header: rows[at]!.cells, rows: rows.slice(at + 1) };
+}
+
+export function hasHeader(rows: readonly Row[], ...names: RegExp[]): boolean {
+  return tableWith(rows, ...names) !== NO_TABLE;
+}
+
+/** The table under a one-cell title, up to the next such title. */
+export function section(rows: readonly Row[], title: RegExp, anyTitle: RegExp): Table {
+  const isTitle = ({ cells }: Row, text: RegExp) => text.test(cells[0]!) && cells.slice(1).every((cell) => cell === '');
+  const at = rows.findIndex((row) => isTitle(row, title));
+  const rest = at < 0 ? [] : rows.slice(at + 1);
+  const end = rest.findIndex((row) => isTitle(row, anyTitle));
+  const [header, ...body] = end < 0 ? rest : rest.slice(0, end);
+  return header ? { header: header.cells, rows: body } : NO_TABLE;
+}
+
+export type Column = (cells?: readonly string[]) => string;
+
+/** Gives readers for a table's columns, found by header or by position. One that is not there reads as blank. */
+export function columnsOf<Name extends string>(
+  { header }: Pick<Table, 'header'>,
+  wanted: Record<Name, RegExp | number>,
+): Record<Name, Column> {
+  const readers = Object.entries<RegExp | number>(wanted).map(([name, where]) => {
+    const index = typeof where === 'number' ? where : header.findIndex((cell) => where.test(cell));
+    return [name, (cells?: readonly string[]) => cells?.[index] ?? ''];
+  });
+  return Object.fromEntries(readers) as Record<Name, Column>;
+}
+
+/** Throws if the text names a unit of fuel that is not a volume. */
+export function requireVolume(unitText: string): void {
+  const unit = otherUnitIn(unitText);
+  if (!unit) return;
+  throw new FileRefusedError(`This vehicle’s fuel is measured in ${unit}. Fuel Log works in litres and gallons only.`);
+}
+
+export const NOT_FUEL = { adBlue: 'AdBlue', electricity: 'Electricity', otherUnit: 'A second fuel in another unit' };
+
+export function joinNotes(...notes: (string | false)[]): string {
+  return notes.filter(Boolean).join('. ');
+}

@@ -1,0 +1,62 @@
+import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
+import { parseDate } from '../dates';
+import { hasHeader, joinNotes, NOT_FUEL, requireVolume, section, type Entry, type Source } from '../sheet';
+
+// Headers and values are translated, so everything is read by position.
+
+const TITLE = /^#/;
+/** Each of a row's three fuels has: its name, price per unit, total, volume and "filled completely". */
+const FUELS = [2, 7, 12];
+const COLUMNS_WITH_NOTES = 21;
+
+const isWebExport = (head: Parameters<Source['recognise']>[0]) =>
+  /^#\p{L}+$/u.test(head[0]?.cells.join('') ?? '') &&
+  (head[2]?.cells.length ?? 0) > 17 &&
+  !!parseDate(head[2]!.cells[2]!);
+
+export const drivvo: Source = {
+  name: 'Drivvo',
+  recognise: (head) => hasHeader(head, /^##refuelling$/i) || isWebExport(head),
+  prepare: (text) => text.replace(/" (\d)(?=[,;\t]")/g, ' $1"'),
+  describe(rows) {
+    // The web export has the vehicle's name first.
+    const skip = isWebExport(rows) ? 1 : 0;
+    const table = section(rows, skip ? TITLE : /^##refuelling$/i, TITLE);
+    const [odometerHeader = '', , , priceHeader = ''] = table.header.slice(skip);
+    requireVolume(priceHeader);
+    return {
+      rows: table.rows,
+      distanceUnit: distanceUnitIn(odometerHeader),
+      volumeUnits: volumeUnitsIn(priceHeader),
+      hasOtherRecords: rows.length > table.rows.length + 2,
+      entriesOf(row) {
+        const cells = row.slice(skip);
+        const [odometer = '', date = ''] = cells;
+        // An unused slot holds the language's word for "no".
+        const wordForNo = cells[FUELS[2]!] === '' ? cells[FUELS[2]! + 4] : undefined;
+        const note = cells.length >= COLUMNS_WITH_NOTES ? cells[cells.length - 1]! : '';
+        return FUELS.flatMap((at, slot): Entry[] => {
+          const [fuel = '', unitPrice, total, volume = '', full = ''] = cells.slice(at);
+          if (slot > 0 && !isSet(volume)) return [];
+          return [
+            {
+              vehicle: skip ? row[0] : undefined,
+              date,
+              odometer: isSet(odometer) ? odometer : '',
+              volume,
+              total,
+              unitPrice,
+              isPartial: slot > 0 || full === wordForNo || !isSet(full),
+              note: slot > 0 ? joinNotes('Second tank', fuel) : note,
+              notFuel: /adblue|arla/i.test(fuel)
+                ? NOT_FUEL.adBlue
+                : /^el[eé][ck]?tr/i.test(fuel)
+                  ? NOT_FUEL.electricity
+                  : undefined,
+            },
+          ];
+        });
+      },
+    };
+  },
+};

@@ -1,0 +1,54 @@
+import { distanceUnitIn, isSet, otherUnitIn, volumeUnitsIn } from '../cells';
+import { columnsOf, NOT_FUEL, requireVolume, section, type Source } from '../sheet';
+
+const TITLE = /^[a-z ]+$/i;
+
+export const roadTrip: Source = {
+  name: 'Road Trip',
+  recognise: (head) => head.some(({ cells }) => /^road trip csv/i.test(cells[0]!)),
+  describe(rows) {
+    const table = section(rows, /^fuel records$/i, TITLE);
+    const vehicle = section(rows, /^vehicle$/i, TITLE);
+    const column = columnsOf(table, {
+      odometer: /^odometer/i,
+      date: /^date$/i,
+      volume: /^fill amount$/i,
+      unit: /^fill units$/i,
+      unitPrice: /^price per unit$/i,
+      total: /^total price$/i,
+      partial: /^partial fill$/i,
+      note: /^note$/i,
+      reset: /^reset$/i,
+      currency: /^currency code$/i,
+    });
+    const about = columnsOf(vehicle, { name: /^name$/i, currency: /^home currency$/i });
+    const facts = vehicle.rows[0]?.cells;
+    const units = [...new Set(table.rows.map(({ cells }) => column.unit(cells)))];
+    if (units.every(otherUnitIn)) requireVolume(units.join(' '));
+    return {
+      rows: table.rows,
+      vehicle: about.name(facts),
+      distanceUnit: distanceUnitIn(column.odometer(table.header)),
+      volumeUnits: volumeUnitsIn(units.join(' ')),
+      hasOtherRecords: section(rows, /^maintenance records$/i, TITLE).rows.length > 0,
+      entriesOf(cells) {
+        const unit = column.unit(cells);
+        return [
+          {
+            date: column.date(cells),
+            odometer: column.odometer(cells),
+            volume: column.volume(cells),
+            volumeUnit: /^l/i.test(unit) ? 'L' : undefined,
+            total: column.total(cells),
+            unitPrice: column.unitPrice(cells),
+            currency: column.currency(cells) || about.currency(facts),
+            isPartial: isSet(column.partial(cells)),
+            missedBefore: isSet(column.reset(cells)),
+            note: column.note(cells),
+            notFuel: otherUnitIn(unit) && NOT_FUEL.otherUnit,
+          },
+        ];
+      },
+    };
+  },
+};

@@ -1,0 +1,53 @@
+import { columnsOf, NOT_FUEL, tableWith, type Source } from '../sheet';
+
+/** A driver's own sheet can begin with the same three headers, so the currency's is looked for too. */
+const HEADER = [/^(datum|date)$/i, /^(km-stand|odometer)$/i, /^(teil-km|trip)$/i, /^(w.+hrung|currency)$/i];
+const FEWEST_COLUMNS = 12;
+const PARTIAL = '2';
+/** An invalid fill-up, and a first one. */
+const FRESH_STARTS = ['0', '3'];
+const OTHER_FUELS = new Map([
+  ['21', NOT_FUEL.adBlue],
+  ['19', NOT_FUEL.electricity],
+  ['24', NOT_FUEL.electricity],
+]);
+
+export const spritmonitor: Source = {
+  name: 'Spritmonitor',
+  recognise: (head) => tableWith(head, ...HEADER).header.length >= FEWEST_COLUMNS,
+  prepare: (text) => text.replace(/\\(["\\])/g, (_, escaped: string) => (escaped === '"' ? '""' : escaped)),
+  describe(rows) {
+    const table = tableWith(rows, ...HEADER);
+    const first = table.header.findIndex((cell) => HEADER[0]!.test(cell));
+    const column = columnsOf(table, {
+      date: first,
+      odometer: first + 1,
+      trip: first + 2,
+      volume: first + 3,
+      total: first + 4,
+      currency: first + 5,
+      kind: first + 6,
+      fuel: first + 10,
+      note: first + 11,
+    });
+    return {
+      rows: table.rows,
+      dateOrder: 'dayFirst',
+      checksTrips: true,
+      entriesOf: (cells) => [
+        {
+          date: column.date(cells),
+          odometer: column.odometer(cells),
+          trip: column.trip(cells),
+          volume: column.volume(cells),
+          total: column.total(cells),
+          currency: column.currency(cells),
+          isPartial: column.kind(cells) === PARTIAL,
+          missedBefore: FRESH_STARTS.includes(column.kind(cells)),
+          note: column.note(cells),
+          notFuel: OTHER_FUELS.get(column.fuel(cells)),
+        },
+      ],
+    };
+  },
+};

@@ -1,0 +1,96 @@
+import { distanceUnitIn, isSet, parseAmount, saysPartial, volumeUnitsIn } from './cells';
+import type { Row } from './csv';
+import { parseDate } from './dates';
+import { columnsOf, requireVolume, type Sheet, type Table } from './sheet';
+
+export const MEANINGS = [
+  'date',
+  'odometer',
+  'trip',
+  'volume',
+  'total',
+  'unitPrice',
+  'hundredthsPrice',
+  'full',
+  'partial',
+  'missed',
+  'vehicle',
+  'note',
+] as const;
+
+export type Meaning = (typeof MEANINGS)[number];
+
+/** Which column holds what. */
+export type Columns = { readonly [Name in Meaning]?: number };
+
+/** Meanings of which a table can use only one. */
+const RIVALS: readonly (readonly Meaning[])[] = [
+  ['odometer', 'trip'],
+  ['unitPrice', 'hundredthsPrice'],
+  ['full', 'partial'],
+];
+
+/** Gives a column a meaning, or none, and takes that meaning from any other column. */
+export function withMeaning(columns: Columns, index: number, meaning: Meaning | null): Columns {
+  const displaced = RIVALS.find((rivals) => meaning && rivals.includes(meaning)) ?? [meaning];
+  const kept = Object.entries(columns).filter(([name, at]) => at !== index && !displaced.includes(name as Meaning));
+  return Object.fromEntries(meaning ? [...kept, [meaning, index]] : kept);
+}
+
+/** What a table must be told before it can be read. */
+export function missingMeanings(columns: Columns): Meaning[] {
+  const distance = columns.trip === undefined ? (['odometer'] as const) : [];
+  return (['date', ...distance, 'volume'] as const).filter((meaning) => columns[meaning] === undefined);
+}
+
+/** A number with little else, unlike a header such as "L/100km" or "Fuel 95". */
+const isNumber = (cell: string) => /^\D{0,3}\d[\d.,' ]*\D{0,3}$/.test(cell) && parseAmount(cell) !== null;
+
+/** Finds the table under any titles. Its header is the last row of words before the numbers, if there is one. */
+export function findTable(rows: readonly Row[]): Table {
+  const count = ({ cells }: Row, test: (cell: string) => unknown) => cells.filter(test).length;
+  const isFillUp = (row: Row) => count(row, isNumber) >= 2 && count(row, parseDate) > 0;
+  const dated = rows.findIndex(isFillUp);
+  const first = dated >= 0 ? dated : rows.findIndex((row) => count(row, isNumber) >= 3);
+  if (first < 0) return { header: [], rows: [] };
+  const above = rows.slice(0, first).filter((row) => count(row, Boolean) >= 2 && count(row, isNumber) <= 1);
+  // Of a header and a line of units or a subtitle under it, the header is the fuller.
+  const header = above.slice(-2).sort((a, b) => count(b, Boolean) - count(a, Boolean))[0];
+  const body = rows.slice(header ? rows.indexOf(header) + 1 : first);
+  const width = Math.max(header?.cells.length ?? 0, rows[first]!.cells.length);
+  return { header: Array.from({ length: width }, (_, i) => header?.cells[i] ?? ''), rows: body };
+}
+
+/** Any table that no app's description fits, read by the meanings that its columns have been given. */
+export function describeSpreadsheet(table: Table, columns: Columns): Sheet {
+  const column = columnsOf(
+    table,
+    Object.fromEntries(MEANINGS.map((meaning) => [meaning, columns[meaning] ?? -1])) as Record<Meaning, number>,
+  );
+  const { header } = table;
+  requireVolume(column.volume(header));
+  const byHeader = (cells: readonly string[]) =>
+    columns.full === undefined ? isSet(column.partial(cells)) : !isSet(column.full(cells));
+  return {
+    rows: table.rows,
+    distanceUnit: distanceUnitIn(column.odometer(header) + column.trip(header)),
+    volumeUnits: volumeUnitsIn(column.volume(header)),
+    countsBack: columns.odometer === undefined,
+    pricesInHundredths: columns.hundredthsPrice !== undefined,
+    entriesOf: (cells) => [
+      {
+        vehicle: column.vehicle(cells),
+        date: column.date(cells),
+        odometer: column.odometer(cells),
+        trip: column.trip(cells),
+        volume: column.volume(cells),
+        total: column.total(cells),
+        unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
+        currency: /[£€]/.exec(column.total(cells) + column.unitPrice(cells) + column.total(header))?.[0],
+        isPartial: saysPartial(column.full(cells) + column.partial(cells)) ?? byHeader(cells),
+        missedBefore: isSet(column.missed(cells)),
+        note: column.note(cells),
+      },
+    ],
+  };
+}

@@ -1,0 +1,315 @@
+import * as fc from 'fast-check';
+
+import { previewOf, rowsOf } from '@/testing/imports';
+import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
+import { fillUp, records, vehicle, weekly } from '@/testing/records';
+
+import { FileRefusedError } from '../chosenFile';
+
+const lines = (...all) => `${all.join('\n')}\n`;
+const HEADER = 'Date,Odometer,Litres,Cost';
+const leftOutOf = async (...args) => (await previewOf(...args)).leftOut.map(({ line, reason }) => `${line}: ${reason}`);
+
+describe('shapes that break other importers', () => {
+  test('a price of 28.82 beside 11.308 gallons is a total', async () => {
+    const file = lines('date,price,gallons,trip_miles,odometer', '2026-03-14,28.82,11.308,301.5,84210');
+    expect(await rowsOf(file)).toEqual(['2026-03-14 84210 11.308 28.82']);
+    expect((await previewOf(file)).units).toMatchObject({ volumeUnits: ['galUS', 'galUK'] });
+  });
+
+  test('9.135 among decimal commas is thousands', async () => {
+    expect(await rowsOf(lines('Date;Liters;Price;Odometer', '09.09.2011;30,50;39,25;9.135'))).toEqual([
+      '2011-09-09 9135 30.5 39.25',
+    ]);
+  });
+
+  test('dates that fit two orders are asked about', async () => {
+    const file = lines(HEADER, '03/04/2026,1000,30,54', '05/04/2026,1500,30,54');
+    expect(await previewOf(file)).toMatchObject({
+      additions: null,
+      open: { date: { cell: '03/04/2026', days: [{ day: '2026-04-03' }, { day: '2026-03-04' }] } },
+    });
+    expect(await rowsOf(file, { dateOrder: 'monthFirst' })).toEqual([
+      '2026-03-04 1000 30 54.00',
+      '2026-05-04 1500 30 54.00',
+    ]);
+  });
+
+  test('a first row with volume 0 is left out, and spoils nothing', async () => {
+    const file = lines(HEADER, '2026-03-01,1000,0,0', '2026-03-08,1500,30,54', '2026-03-15,2000,31,55');
+    expect([await leftOutOf(file), await rowsOf(file)]).toEqual([
+      ['2: “0” is no usable volume'],
+      ['2026-03-08 1500 30 54.00', '2026-03-15 2000 31 55.00'],
+    ]);
+  });
+
+  test('totals that could be thousands are asked about when nothing else has a mark', async () => {
+    const file = lines(HEADER, '2026-03-01,1000,3,45.500');
+    expect((await previewOf(file)).additions).toBeNull();
+    expect(await Promise.all([',', '.'].map((decimalMark) => rowsOf(file, { decimalMark })))).toEqual([
+      ['2026-03-01 1000 3 45500.00'],
+      ['2026-03-01 1000 3 45.50'],
+    ]);
+  });
+});
+
+describe('a file as people save it', () => {
+  const TABLE = [
+    ['Date', 'Odometer', 'Litres', 'Cost', 'Full', 'Notes'],
+    ['2026-03-01', '10000', '40.5', '72.90', 'yes', 'Café'],
+    ['2026-03-13', '10200.5', '10.25', '18.45', 'no', ''],
+    ['2026-03-25', '10500', '19.75', '1035.55', 'yes', '£'],
+  ];
+  const EXPECTED = [
+    '2026-03-01 10000 40.5 72.90',
+    '2026-03-13 10200.5 10.25 18.45 partial',
+    '2026-03-25 10500 19.75 1035.55',
+  ];
+  const saved = ({ separator = ',', end = '\n', cell = (text) => text, above = [], below = [] } = {}) =>
+    [
+      ...above,
+      ...TABLE.map((row) =>
+        row
+          .map(cell)
+          .map((text) => (text.includes(separator) ? `"${text}"` : text))
+          .join(separator),
+      ),
+      ...below,
+    ].join(end) + end;
+  const dates = (write) => saved({ cell: (text) => text.replace(/^2026-03-(\d\d)$/, (_, day) => write(day)) });
+  const commas = (text) => text.replace(/(\d)\.(\d)/, '$1,$2');
+
+  test.each([
+    ['clean', saved()],
+    ['with no last line end', saved().trimEnd()],
+    ['with tabs and CRLF', saved({ separator: '\t', end: '\r\n' })],
+    ['with CR', saved({ end: '\r' })],
+    ['with semicolons and decimal commas', saved({ separator: ';', cell: commas })],
+    ['with quoted decimal commas', saved({ cell: commas })],
+    [
+      'with a title, totals and empty rows',
+      saved({ separator: ';', cell: commas, above: ['Fuel, 2026', ';;', ''], below: ['', 'Total;;70,5;1126,90;;'] }),
+    ],
+    ['in capitals', saved({ cell: (text, i) => (i < 5 ? text.toUpperCase() : text) })],
+    [
+      'with symbols, units and groups',
+      saved({
+        cell: (text, i) =>
+          /^\d+\.?\d*$/.test(text)
+            ? [0, `${Number(text).toLocaleString('en')} km`, `${text} L`, `£${Number(text).toLocaleString('en')}`][i]
+            : text,
+      }),
+    ],
+    ['newest first', [0, 3, 2, 1].map((i) => `${TABLE[i].join()}\n`).join('')],
+    ['with day-first dates', dates((day) => `${day}/03/26`)],
+    ['with month-first dates and times', dates((day) => `3/${Number(day)}/2026 6:05 PM`)],
+    ['with month names', dates((day) => `${Number(day)}-Mar-26`)],
+    ['with long English dates', dates((day) => `Sunday, March ${Number(day)}th, 2026`)],
+    ['with German month names', dates((day) => `${Number(day)}. März 2026`)],
+    ['with Excel’s day numbers', dates((day) => String(46081 + Number(day)))],
+    ['with a byte-order mark', `\uFEFF${saved()}`],
+    ['in Windows-1252', Buffer.from(saved(), 'latin1')],
+    ['in UTF-16', Buffer.from(`\uFEFF${saved({ separator: '\t' })}`, 'utf16le')],
+    ['in big-endian UTF-16', Buffer.from(`\uFEFF${saved()}`, 'utf16le').swap16()],
+  ])('reads the same %s', async (_name, file) => {
+    const { additions, leftOut } = await previewOf(file);
+    expect([await rowsOf(file), additions.fillUps.map(({ note }) => note), leftOut]).toEqual([
+      EXPECTED,
+      ['Café', null, '£'],
+      [],
+    ]);
+  });
+
+  test('in another code page keeps its fill-ups, and stores no garbled text', async () => {
+    const file = Buffer.from(saved().replace('Café', '\xC7\xE0\xEF\xF0\xE0\xE2\xEA\xE0'), 'latin1');
+    expect([await rowsOf(file), (await previewOf(file)).additions.fillUps[0].note]).toEqual([EXPECTED, null]);
+    expect(await leftOutOf(file)).toEqual([expect.stringMatching(/^2: Only its note, which is garbled/)]);
+  });
+
+  test('cut off in its last row leaves that row out', async () => {
+    expect(await leftOutOf(saved().slice(0, -20))).toEqual(['4: The file stops in the middle of this row']);
+  });
+
+  test('with a quote that is never closed is refused, naming the line', async () => {
+    await expect(previewOf(saved().replace('Café', '"Café'))).rejects.toThrow('Line 2 opens a quote');
+  });
+});
+
+describe('columns are proposed from their values, whatever their headers', () => {
+  const LOG = madeUpLog(30, 8).map((row, i, all) => ({
+    ...row,
+    trip: i === 0 ? '480' : (row.odometer - all[i - 1].odometer).toFixed(1),
+  }));
+  const CELLS = {
+    date: (row) => row.date,
+    odometer: (row) => row.odometer,
+    trip: (row) => row.trip,
+    volume: (row) => row.volume,
+    total: (row) => row.totalCost,
+    unitPrice: (row) => Number(row.pricePerUnit).toFixed(3),
+    hundredthsPrice: (row) => (row.pricePerUnit * 100).toFixed(1),
+    full: (row) => (row.isPartial ? '' : 'x'),
+    partial: (row) => (row.isPartial ? 'Partial' : 'Full'),
+    _steps: (row) => row.trip,
+    _economy: (row) => (row.trip / row.volume).toFixed(2),
+    _number: (_row, i) => String(i + 1),
+    _spent: (_row, i) =>
+      LOG.slice(0, i + 1)
+        .reduce((sum, row) => sum + Number(row.totalCost), 0)
+        .toFixed(2),
+    _station: (_row, i) => ['Shell', 'Esso'][i % 2],
+  };
+
+  test.each([
+    ['Date,Mileage,Fuel,Price', 'date odometer volume total'],
+    ['Date,Mileage,Fuel,Price', 'date trip volume unitPrice'],
+    ['#,When,Reading,Mileage,Amount,Paid,Spent so far', '_number date odometer _economy volume total _spent'],
+    [',a,b,c,d,e', 'date total _steps unitPrice odometer volume'],
+    ['', 'date odometer volume total'],
+    ['Datum,Tankstelle,km,gefahren,Liter,€/l,Betrag,voll', 'date _station odometer _steps volume unitPrice total full'],
+    ['Jour,Kilométrage,Qté,Prix/L,Type', 'date odometer volume unitPrice partial'],
+    ['Day,Miles,Ltrs,Pence,MPG', 'date odometer volume hundredthsPrice _economy'],
+    ['Fecha,Km recorridos,Litros,Importe', 'date trip volume total'],
+  ])('%s holding %s', async (header, meanings) => {
+    const names = meanings.split(' ');
+    const file = lines(header, ...LOG.map((row, i) => names.map((name) => CELLS[name](row, i)).join()));
+    const expected = Object.fromEntries(names.flatMap((name, i) => (name.startsWith('_') ? [] : [[name, i]])));
+    expect((await previewOf(file)).columns).toEqual(expected);
+  });
+
+  test('several vehicles are told apart under any header', async () => {
+    const rows = LOG.flatMap((row) => [
+      `Golf,${row.date},${row.odometer},${row.volume}`,
+      `Van,${row.date},${Number(row.odometer) + 90000},${row.volume}`,
+    ]);
+    const { vehicles } = await previewOf(lines('Which,Date,km,L', ...rows));
+    expect(vehicles.map(({ vehicle, result }) => [vehicle.name, result.fillUps.length])).toEqual([
+      ['Golf', 30],
+      ['Van', 30],
+    ]);
+  });
+});
+
+describe('rows', () => {
+  test('that break the odometer’s rise are the fewest, and the fill-up after each is marked missed', async () => {
+    const odometers = [1000, 1500, 20000, 2500, 3000, 350, 4000];
+    const file = lines(HEADER, ...odometers.map((odometer, i) => `2026-03-${13 + i},${odometer},30,54`));
+    expect(await leftOutOf(file)).toEqual([
+      '4: Odometer must increase with date',
+      '7: Odometer must increase with date',
+    ]);
+    expect((await rowsOf(file)).map((row) => row.split(' ')[1] + (row.endsWith('missed') ? '!' : ''))).toEqual([
+      '1000',
+      '1500',
+      '2500!',
+      '3000',
+      '4000!',
+    ]);
+  });
+
+  test('are left out by line and reason, counting the lines within a note', async () => {
+    const file = lines(
+      `${HEADER},Note`,
+      '2026-03-01,1000,30,54,"two\nlines"',
+      'soon,1500,30,54,',
+      '2026-03-15,,30,54,',
+      '2031-03-22,2500,30,54,',
+      '2026-03-29,3000,3000,54,',
+      '2026-04-05,3500,30,NULL,',
+    );
+    expect(await leftOutOf(file)).toEqual([
+      '4: “soon” is no usable date',
+      '5: No odometer',
+      '6: The date is in the future',
+      '7: “3000” is no usable volume',
+    ]);
+    expect(await rowsOf(file)).toEqual(['2026-03-01 1000 30 54.00', '2026-04-05 3500 30 missed']);
+  });
+
+  test('go into an existing vehicle in its units, where what it holds always stays', async () => {
+    const stored = records({ fillUps: weekly(40, 30) });
+    const file = lines(
+      'Date,Miles,US gallons,Cost',
+      '2026-03-01,6213.711922,10.566882,72',
+      '2026-03-04,7000,5,20',
+      '2026-03-22,7000,10,40',
+    );
+    const { vehicles, leftOut, additions } = await previewOf(
+      file,
+      { vehicles: new Map([['', { vehicleId: 'car' }]]) },
+      { records: stored },
+    );
+    expect([vehicles[0].result.repeats, leftOut.map(({ line }) => line), additions.vehicles]).toEqual([1, [3], []]);
+    expect(additions.fillUps).toMatchObject([
+      { odometer: '11265.408', volume: '37.854118', totalCost: '40.00', missedBefore: true },
+    ]);
+  });
+
+  test('of a newer export add only what is new, to the vehicle that has the rest', async () => {
+    const log = madeUpLog(20, 2);
+    const first = (await previewOf(spreadsheetOf(log.slice(0, 15)))).additions;
+    const stored = records({
+      vehicles: [vehicle(), { ...first.vehicles[0], name: 'Renamed' }],
+      fillUps: [fillUp('2026-01-01', 1, 1), ...first.fillUps],
+    });
+    const { additions } = await previewOf(spreadsheetOf(log), {}, { records: stored });
+    expect([additions.vehicles, additions.fillUps.map(({ vehicleId }) => vehicleId)]).toEqual([
+      [],
+      Array(5).fill(first.vehicles[0].id),
+    ]);
+  });
+
+  test('of trips are counted back from the last reading', async () => {
+    const file = lines(
+      'Date,Trip,Litres',
+      '2026-03-15,400.5,28',
+      '2026-03-08,500,30',
+      '2026-03-08,500,30',
+      '2026-03-01,,40',
+    );
+    expect((await previewOf(file)).additions).toBeNull();
+    expect(await rowsOf(file, { vehicles: new Map([['', { lastOdometer: '20,000' }]]) })).toEqual([
+      '2026-03-01 19099.5 40',
+      '2026-03-08 19599.5 30',
+      '2026-03-15 20000 28',
+    ]);
+  });
+});
+
+describe('limits', () => {
+  test('over 20 MB or 100,000 rows is refused, naming the limit', async () => {
+    await expect(previewOf(Buffer.alloc(20_000_001))).rejects.toThrow('over 20 MB');
+    for (const rows of [100_001, 500_000]) {
+      await expect(previewOf(`${HEADER}\n${'2026-03-01,1,1,1\n'.repeat(rows)}`)).rejects.toThrow('over 100,000 rows');
+    }
+  });
+
+  test('long work reports its progress, and reads every row', async () => {
+    const progress = jest.fn(async () => undefined);
+    const { additions } = await previewOf(spreadsheetOf(madeUpLog(8000, 1)), {}, { progress });
+    expect([additions.fillUps.length, progress.mock.calls.length > 6]).toEqual([8000, true]);
+  });
+
+  test('random and cut-off bytes give a preview or a refusal, and never a crash', async () => {
+    const sound = Buffer.from(spreadsheetOf(madeUpLog(12, 3)));
+    const spoilt = fc.array(fc.tuple(fc.nat(sound.length - 1), fc.nat(255))).map((changes) => {
+      const bytes = Buffer.from(sound);
+      for (const [at, byte] of changes) bytes[at] = byte;
+      return bytes;
+    });
+    const files = fc.oneof(
+      fc.uint8Array({ maxLength: 300 }),
+      fc.nat(sound.length).map((end) => sound.subarray(0, end)),
+      spoilt,
+    );
+    await fc.assert(
+      fc.asyncProperty(files, (bytes) =>
+        previewOf(bytes).then(
+          () => true,
+          (error) => expect(error).toBeInstanceOf(FileRefusedError),
+        ),
+      ),
+      { seed: 13, numRuns: 1500 },
+    );
+  });
+});

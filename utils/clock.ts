@@ -1,0 +1,45 @@
+import { getCalendars } from 'expo-localization';
+
+import { DAY_MS, utcMidnight, writeDay, type Day } from '@/services/domain/days';
+
+// Hermes keeps the time zone that it started in, so Date's local methods are a day off after travel.
+// The zone is asked of the device each time instead.
+
+let clock: { zone: string | null; format: Intl.DateTimeFormat } | undefined;
+
+function wallClockAt(moment: Date): { day: Day; msIntoDay: number } {
+  const zone = getCalendars()[0].timeZone;
+  if (clock?.zone !== zone) {
+    const date = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+    const time = { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' } as const;
+    clock = { zone, format: new Intl.DateTimeFormat('en-US', { ...date, ...time, timeZone: zone ?? undefined }) };
+  }
+  const [month = 1, date = 1, year = 0, hours = 0, minutes = 0, seconds = 0] = clock.format
+    .format(moment)
+    .match(/\d+/g)!
+    .map(Number);
+  const msIntoDay = ((hours * 60 + minutes) * 60 + seconds) * 1000 + moment.getUTCMilliseconds();
+  return { day: writeDay(year, month, date) as Day, msIntoDay };
+}
+
+/** The day that the device's calendar shows at this moment. */
+export function dayOf(moment: Date): Day {
+  return wallClockAt(moment).day;
+}
+
+export function today(): Day {
+  return dayOf(new Date());
+}
+
+/** A moment within a day in the device's zone, for a native date picker. Zones lie from 12 hours west to 14 east. */
+export function momentOn(day: Day): Date {
+  const utcNoon = new Date(utcMidnight(day).getTime() + DAY_MS / 2);
+  return dayOf(utcNoon) === day ? utcNoon : utcMidnight(day);
+}
+
+const HOUR_MS = 3_600_000;
+
+/** Until midnight, or an hour if that is sooner, since the clocks may change in between. */
+export function msUntilNextLook(now: Date): number {
+  return Math.min(DAY_MS - wallClockAt(now).msIntoDay, HOUR_MS);
+}

@@ -1,0 +1,65 @@
+import { exact, type Exact } from '@/services/domain/decimal';
+import { ratio, round } from '@/services/domain/ratio';
+
+/** A number as people write one, in an editor or in a spreadsheet. */
+export interface Digits {
+  readonly integer: string;
+  readonly fraction: string;
+  /** Its decimal mark or, if it has only grouping marks, the other one. Null if it has no point or comma. */
+  readonly mark: '.' | ',' | null;
+  /** Shaped like "1,234" or "1.234", so that the mark may group digits instead. */
+  readonly mayBeThousands: boolean;
+}
+
+const DIGIT = /\p{Nd}/u;
+const THOUSAND_SHAPE = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const WESTERN_OR_INDIAN_GROUPS = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$|^[1-9]\d?([., ])(\d\d\3)+\d{3}$/;
+
+/** Unicode lays out each script's digits in a run from 0 to 9, and some runs follow one another. */
+function digitValue(digit: string): string {
+  const code = digit.codePointAt(0)!;
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(code - before - 1))) before++;
+  return String(before % 10);
+}
+
+/** Reduces text to ASCII digits and marks, with a space for every character that can only group digits. */
+export function simplify(text: string): string {
+  if (!/[^!-&(-~]/.test(text)) return text;
+  return text
+    .replace(/[\u200E\u200F\u061C\u2066-\u2069]/g, '')
+    .trim()
+    .replace(/\p{Nd}/gu, digitValue)
+    .replace(/[\u066B\uFF0E]/g, '.')
+    .replace(/\uFF0C/g, ',')
+    .replace(/[\s'\u2019\u066C]/g, ' ');
+}
+
+const ONE_MARK = /^(\d*)(?:([.,])(\d*))?$/;
+
+/** Takes simplified text apart. The last mark is the decimal mark, unless it is repeated. Null if it is no number. */
+export function splitDigits(text: string): Digits | null {
+  const simple = ONE_MARK.exec(text);
+  if (simple) {
+    const [integer, mark, fraction] = [simple[1]!, simple[2] as Digits['mark'] | undefined, simple[3] ?? ''];
+    const mayBeThousands = fraction.length === 3 && THOUSAND_SHAPE.test(text);
+    return integer || fraction ? { integer, fraction, mark: mark ?? null, mayBeThousands } : null;
+  }
+  const at = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const last = text[at] as Digits['mark'] | undefined;
+  const isDecimal = last && text.indexOf(last) === at;
+  const [grouped, fraction] = isDecimal ? [text.slice(0, at), text.slice(at + 1)] : [text, ''];
+  if (!WESTERN_OR_INDIAN_GROUPS.test(grouped) || /\D/.test(fraction)) return null;
+  const mark = isDecimal ? last : last ? (last === '.' ? ',' : '.') : null;
+  return { integer: grouped.replace(/\D/g, ''), fraction, mark, mayBeThousands: false };
+}
+
+export function asThousands({ integer, fraction }: Digits): Exact {
+  return exact(integer + fraction);
+}
+
+/** Rounded half up to `places` decimals. */
+export function asDecimal({ integer, fraction }: Digits, places: number): Exact {
+  if (fraction.length <= places) return exact(`${integer || '0'}.${fraction || '0'}`);
+  return round(ratio(BigInt(integer + fraction), 10n ** BigInt(fraction.length)), places);
+}

@@ -1,0 +1,20 @@
+/** Shortens text to `most` characters, ending it with an ellipsis. */
+export function clip(text: string, most: number): string {
+  const characters = Array.from(text.slice(0, 2 * most + 2));
+  return characters.length > most ? `${characters.slice(0, most).join('')}…` : text;
+}
+
+/** A name or title on one line and of a length that fits. A restored one can be any text. */
+export function shortName(name: string): string {
+  return clip(name, 60).replace(/\s+/g, ' ');
+}
+
+/** "a", "a and b", "a, b and c" */
+export function listed(items: readonly string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}` : (items[0] ?? '');
+}
+
+/** Joins the parts that are there with dots. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
