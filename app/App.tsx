@@ -1,25 +1,29 @@
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/base/TapShield';
+import { LastTapProvider } from '@/contexts/LastTapContext';
+import { LocaleProvider } from '@/contexts/LocaleContext';
+import { OverlayProvider } from '@/contexts/OverlayContext';
+import { themedStyles, ThemeProvider } from '@/contexts/ThemeContext';
 import { noAds } from '@/services/ads/adBanner';
 import { openDeviceRepository } from '@/services/storage/deviceDatabase';
-import { color, MAX_WIDTH } from '@/theme';
+import { MAX_WIDTH } from '@/theme';
 
-import { Launch, type Services } from './Launch';
+import { Launch, type Dependencies } from './Launch';
 
-/** Tests pass their own services. */
-export function App({ openRepository = openDeviceRepository, adBanner = noAds }: Partial<Services>) {
+function Window(dependencies: Dependencies) {
+  const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <StatusBar style="dark" />
+          <StatusBar style="auto" />
           <View role="main" style={styles.column}>
-            <Launch openRepository={openRepository} adBanner={adBanner} />
+            <Launch {...dependencies} />
           </View>
           <TapShield />
         </KeyboardProvider>
@@ -28,7 +32,22 @@ export function App({ openRepository = openDeviceRepository, adBanner = noAds }:
   );
 }
 
-const styles = StyleSheet.create({
+/** Tests pass their own dependencies. */
+export function App({ openRepository = openDeviceRepository, adBanner = noAds }: Partial<Dependencies>) {
+  return (
+    <ThemeProvider>
+      <LocaleProvider>
+        <LastTapProvider>
+          <OverlayProvider>
+            <Window openRepository={openRepository} adBanner={adBanner} />
+          </OverlayProvider>
+        </LastTapProvider>
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = themedStyles(({ color }) => ({
   window: { flex: 1, backgroundColor: color.page },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH },
-});
+}));

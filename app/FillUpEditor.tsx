@@ -2,14 +2,15 @@ import { FillUpFields } from '@/components/fill-ups/FillUpFields';
 import { LiveLine } from '@/components/fill-ups/LiveLine';
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { useFillUpEditor } from '@/hooks/useFillUpEditor';
-import type { EditorProps } from '@/utils/routes';
+import { useVehicleName } from '@/hooks/useVehicleName';
+import type { ScreenProps } from '@/utils/routes';
 
-export function FillUpEditor({ route }: EditorProps) {
-  const editor = useFillUpEditor(route.params.id);
-  const { stored, others, rules } = editor;
+export function FillUpEditor({ route }: ScreenProps<'FillUp'>) {
+  const { editor, rules } = useFillUpEditor(route.params.id);
+  const title = rules.isNew ? 'New fill-up' : 'Edit fill-up';
   return (
-    <EditorFrame noun="fill-up" editor={editor} aboveSave={<LiveLine rules={rules} others={others} />}>
-      <FillUpFields stored={stored} others={others} rules={rules} />
+    <EditorFrame title={title} subtitle={useVehicleName()} editor={editor} aboveSave={<LiveLine rules={rules} />}>
+      <FillUpFields rules={rules} />
     </EditorFrame>
   );
 }

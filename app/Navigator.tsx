@@ -1,64 +1,69 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 
-import { AdSlot } from '@/components/shell/AdSlot';
-import { TabFrame } from '@/components/shell/TabFrame';
-import { TabStrip } from '@/components/shell/TabStrip';
-import { useNotify } from '@/contexts/NoticeContext';
+import { OverlayHost } from '@/components/shell/OverlayHost';
+import { LogbookProvider } from '@/contexts/LogbookContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { Routes } from '@/utils/routes';
 
+import { DoubtsReview } from './DoubtsReview';
 import { FillUpEditor } from './FillUpEditor';
-import { LogTab } from './LogTab';
 import { ReminderEditor } from './ReminderEditor';
-import { RemindersTab } from './RemindersTab';
+import { ServiceEditor } from './ServiceEditor';
 import { SettingsMenu } from './SettingsMenu';
-import { StatsTab } from './StatsTab';
-import { TrendTab } from './TrendTab';
+import { Tabs } from './Tabs';
 import { VehicleEditor } from './VehicleEditor';
 import { VehicleList } from './VehicleList';
 
-// Already so on a phone. In a browser, the tabs behind would otherwise stay within reach of the keyboard.
-if (Platform.OS === 'web') enableScreens();
+// A browser would take a covered screen out of the layout, and the Log's list would then measure every row as
+// nothing and lose its place. So it stays laid out, and `ScreenFrame` hides it.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 const Stack = createNativeStackNavigator<Routes>();
-const Tab = createBottomTabNavigator();
 
-function Tabs({ adBanner }: { adBanner: AdBanner }) {
-  return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
-      tabBar={(props) => (
-        <>
-          <AdSlot banner={adBanner} />
-          <TabStrip {...props} />
-        </>
-      )}
-    >
-      <Tab.Screen name="Log" component={LogTab} />
-      <Tab.Screen name="Stats" component={StatsTab} />
-      <Tab.Screen name="Trend" component={TrendTab} />
-      <Tab.Screen name="Reminders" component={RemindersTab} />
-    </Tab.Navigator>
-  );
-}
+/* eslint-disable @typescript-eslint/no-require-imports -- these two, and their CSV libraries, load only when opened */
+const loadImport = () => (require('./ImportPreview') as typeof import('./ImportPreview')).ImportPreview;
+const loadExport = () => (require('./ExportChoices') as typeof import('./ExportChoices')).ExportChoices;
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+const withLogbook = ({ children }: { children: ReactElement }) => <LogbookProvider>{children}</LogbookProvider>;
 
 export function Navigator({ adBanner }: { adBanner: AdBanner }) {
-  const notify = useNotify();
+  const { color, scheme } = useTheme();
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: color.accent,
+    background: color.page,
+    card: color.card,
+    border: color.hairline,
+  };
   return (
-    <NavigationContainer documentTitle={{ enabled: false }} onStateChange={() => notify(null)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
-        <Stack.Screen name="FillUp" component={FillUpEditor} />
-        <Stack.Screen name="Reminder" component={ReminderEditor} />
-        <Stack.Screen name="Vehicle" component={VehicleEditor} />
-        <Stack.Screen name="Vehicles" component={VehicleList} />
-        <Stack.Screen name="Settings" component={SettingsMenu} />
-      </Stack.Navigator>
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <OverlayHost>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
+          <Stack.Group screenLayout={withLogbook}>
+            <Stack.Screen name="FillUp" component={FillUpEditor} />
+            <Stack.Screen name="Reminder" component={ReminderEditor} />
+            <Stack.Screen name="Service" component={ServiceEditor} />
+            <Stack.Screen name="Doubts" component={DoubtsReview} />
+          </Stack.Group>
+          <Stack.Screen name="Vehicle" component={VehicleEditor} />
+          <Stack.Screen name="Vehicles" component={VehicleList} />
+          <Stack.Screen name="Settings" component={SettingsMenu} />
+          <Stack.Screen name="Import" getComponent={loadImport} />
+          <Stack.Screen name="Export" getComponent={loadExport} />
+        </Stack.Navigator>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

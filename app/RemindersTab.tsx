@@ -2,28 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 
 import { FLOATING_CLEARANCE, FloatingAddButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
-import { Prompt } from '@/components/base/Prompt';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
-import { saveReminder } from '@/contexts/edits';
-import { useLogbook } from '@/contexts/LogbookContext';
-import { useRecords } from '@/contexts/StoreContext';
-import { today, useToday } from '@/hooks/useToday';
-import { useWrites } from '@/hooks/useWrites';
-import { ofVehicle } from '@/services/domain/records';
-import { countdowns, markedDone } from '@/services/domain/reminders';
+import { useCountdowns } from '@/hooks/useCountdowns';
+import { useMarkDone } from '@/hooks/useMarkDone';
+import { useToday } from '@/hooks/useToday';
 
 export function RemindersTab() {
   const navigation = useNavigation();
-  const { commit } = useWrites();
-  const { vehicle, figures, formats } = useLogbook();
-  const reminders = useRecords((records) => records.reminders);
-  const rows = countdowns(ofVehicle(reminders, vehicle.id), figures.totals, vehicle.distanceUnit, useToday());
+  const today = useToday();
+  const { rows, onDone, justDoneId } = useMarkDone(useCountdowns());
   const add = { label: 'Add reminder', onPress: () => navigation.navigate('Reminder', {}) };
 
   if (rows.length === 0) {
     return (
-      <Prompt
+      <EmptyState
         icon="build-outline"
         title="No reminders yet"
         text="Count down to an oil change, an inspection or anything else, by distance or by time."
@@ -40,9 +34,9 @@ export function RemindersTab() {
         renderItem={({ item }) => (
           <ReminderRow
             countdown={item}
-            formats={formats}
-            onOpen={() => navigation.navigate('Reminder', { id: item.reminder.id })}
-            onDone={() => commit(saveReminder(markedDone(item.reminder, figures.totals, today())))}
+            today={today}
+            isJustDone={item.reminder.id === justDoneId}
+            onDone={() => onDone(item.reminder)}
           />
         )}
       />

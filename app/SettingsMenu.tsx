@@ -1,70 +1,91 @@
-import { ActivityIndicator } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
 import appConfig from '@/app.json';
-import { Announced } from '@/components/base/Announced';
-import { AppText, Detail } from '@/components/base/AppText';
+import { Detail, Heading } from '@/components/base/AppText';
+import { BackTitle } from '@/components/base/BackTitle';
+import { Busy } from '@/components/base/Busy';
 import { Icon } from '@/components/base/Icon';
-import { layout } from '@/components/base/layout';
 import { MenuRow } from '@/components/base/MenuRow';
-import { Panel, panelStyles } from '@/components/base/Panel';
+import { Panel, usePanelStyles } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useRecords } from '@/contexts/StoreContext';
 import { useDataActions } from '@/hooks/useDataActions';
-import { color } from '@/theme';
 
 export function SettingsMenu() {
-  const { busyWith, saveBackup, restoreBackup, deleteAll } = useDataActions();
-  const row = { disabled: busyWith !== null, style: panelStyles.panel };
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const { vehicles, fillUps, lastBackupDate } = useRecords();
+  const { busyWith, saveBackup, restoreBackup, importFile, deleteAll } = useDataActions();
+  const isBusy = busyWith !== null;
+  const row = { disabled: isBusy, style: usePanelStyles().listRow };
+  const lastBackup = lastBackupDate ? `Last saved ${locale.date(lastBackupDate)}` : 'None saved from this device yet';
   return (
-    <ScreenFrame title="Settings" body="scroll">
-      {busyWith && (
-        <Announced message={busyWith} style={layout.row}>
-          <ActivityIndicator aria-hidden color={color.accent} />
-          <AppText weight="semibold" style={layout.fill}>
-            {busyWith}
-          </AppText>
-        </Announced>
-      )}
-      <MenuRow
-        title="Save backup"
-        detail="Everything, in one file to keep or move to a new phone"
-        icon={<Icon name="share-outline" />}
-        onPress={saveBackup}
-        {...row}
-      />
-      <MenuRow
-        title="Restore backup"
-        detail="Replaces what is here with a saved file"
-        icon={<Icon name="download-outline" />}
-        onPress={restoreBackup}
-        {...row}
-      />
-      <MenuRow
-        title="Delete all data"
-        detail="Every vehicle, fill-up and reminder"
-        icon={<Icon name="trash-outline" tone="danger" />}
-        isDangerous
-        onPress={deleteAll}
-        {...row}
-      />
+    <ScreenFrame header={<BackTitle title="Settings" />} body="scroll" footer={busyWith && <Busy text={busyWith} />}>
+      <Heading>Backup</Heading>
+      <PanelList>
+        <MenuRow
+          {...row}
+          title="Save backup"
+          detail={vehicles.length > 0 ? lastBackup : 'Nothing to save yet'}
+          icon={<Icon name="share-outline" />}
+          disabled={isBusy || vehicles.length === 0}
+          onPress={saveBackup}
+        />
+        <MenuRow
+          {...row}
+          title="Restore backup"
+          detail="Replaces what is here with a saved file"
+          icon={<Icon name="download-outline" />}
+          onPress={restoreBackup}
+        />
+      </PanelList>
+      <Heading>Other apps and spreadsheets</Heading>
+      <PanelList>
+        <MenuRow
+          {...row}
+          title="Import a file"
+          detail="Adds fill-ups from a CSV file"
+          icon={<Icon name="enter-outline" />}
+          onPress={importFile}
+        />
+        <MenuRow
+          {...row}
+          title="Export spreadsheet"
+          detail="A vehicle or a year, as a CSV file"
+          icon={<Icon name="grid-outline" />}
+          disabled={isBusy || fillUps.length === 0}
+          onPress={() => navigation.navigate('Export')}
+        />
+      </PanelList>
+      <Heading>Privacy</Heading>
       <Panel>
-        <AppText role="heading" aria-level={2} weight="semibold">
-          Privacy
-        </AppText>
         <Detail>
           Your log is stored on this device. Fuel Log sends nothing anywhere, has no account and never uses your
-          location. A backup file goes only where you send it, and is not encrypted.
+          location. A backup or export goes only where you send it, and is not encrypted.
         </Detail>
-        <Detail>On iOS, the phone’s own backup may include the app’s data.</Detail>
+        <Detail>
+          On iOS, the phone’s own backup may include the app’s data. On Android, a direct transfer to a new phone does.
+        </Detail>
       </Panel>
+      <Heading>About</Heading>
       <Panel>
-        <AppText role="heading" aria-level={2} weight="semibold">
-          About
-        </AppText>
         <Detail>Fuel Log {appConfig.expo.version}</Detail>
         <Detail>
-          Economy is measured from one full tank to the next. Press any card on Stats to see how it is worked out.
+          Economy is measured from one full tank to the next. Press any figure on Stats to see how it is worked out.
         </Detail>
       </Panel>
+      <PanelList>
+        <MenuRow
+          {...row}
+          title="Delete all data"
+          detail="Every vehicle, fill-up and reminder"
+          icon={<Icon name="trash-outline" tone="danger" />}
+          isDangerous
+          onPress={deleteAll}
+        />
+      </PanelList>
     </ScreenFrame>
   );
 }

@@ -1,13 +1,13 @@
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { VehicleFields } from '@/components/vehicles/VehicleFields';
 import { useVehicleEditor } from '@/hooks/useVehicleEditor';
-import type { EditorProps } from '@/utils/routes';
+import type { ScreenProps } from '@/utils/routes';
 
-export function VehicleEditor({ route }: EditorProps) {
-  const editor = useVehicleEditor(route.params.id);
+export function VehicleEditor({ route }: ScreenProps<'Vehicle'>) {
+  const { editor, stored } = useVehicleEditor(route.params.id);
   return (
-    <EditorFrame noun="vehicle" editor={editor}>
-      <VehicleFields stored={editor.stored} />
+    <EditorFrame title={route.params.id ? 'Edit vehicle' : 'New vehicle'} editor={editor}>
+      <VehicleFields stored={stored} />
     </EditorFrame>
   );
 }

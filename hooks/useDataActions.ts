@@ -1,86 +1,79 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-import { deleteEverything, replaceEverything } from '@/contexts/edits';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useNotify } from '@/contexts/NoticeContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { handOutFile, removeHandedOutFiles, withChosenFile } from '@/services/backup/files';
-import { BackupError, backupName, readBackup, writeBackup } from '@/services/backup/format';
-import type { Records } from '@/services/domain/records';
+import { removeDatabasesSetAside } from '@/services/storage/databaseFile';
+import { deleteEverything, noteBackup, replaceEverything } from '@/services/store/edits/everything';
+import { readBackup } from '@/services/transfer/backup/read';
+import { backupFile } from '@/services/transfer/backup/write';
+import type { ChosenFile } from '@/services/transfer/chosenFile';
+import { removeSharedCopies } from '@/services/transfer/files';
+import { today } from '@/utils/clock';
 
-import { today } from './useToday';
-import { useWrites } from './useWrites';
+import { contentsOf, LAST_CHANCE, restoreQuestion } from './questions/backups';
+import { useFiles } from './useFiles';
+import { useOneAtATime } from './useOneAtATime';
+import { explainFailure, UNCHANGED, useWrites } from './useWrites';
 
-/** Settings' actions on everything at once. `busyWith` says what is being waited for. */
+async function readForImport(file: ChosenFile) {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- its decoders load only when a file is chosen
+  const reader: typeof import('@/services/transfer/import/readText') = require('@/services/transfer/import/readText');
+  return { name: file.name, text: await reader.readImportText(file) };
+}
+
+/** The actions on everything at once. `busyWith` says what is being waited for. */
 export function useDataActions() {
   const store = useStore();
   const locale = useLocale();
+  const navigation = useNavigation();
   const notify = useNotify();
+  const files = useFiles();
   const { ask, confirm } = useOverlay();
   const { commit } = useWrites();
-  const [busyWith, setBusyWith] = useState<string | null>(null);
-  const isRunning = useRef(false);
-
-  const contents = ({ vehicles, fillUps, reminders }: Records) =>
-    `${locale.count(vehicles.length, 'vehicle')}, ${locale.count(fillUps.length, 'fill-up')} and ${locale.count(reminders.length, 'reminder')}`;
-
-  function whileBusy<Result>(label: string, work: Promise<Result>): Promise<Result> {
-    setBusyWith(label);
-    return work.finally(() => setBusyWith(null));
-  }
-
-  /** A second tap would open a second share sheet or picker, which the phone refuses with an error. */
-  async function once(action: () => Promise<void>): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    notify(null);
-    await action().finally(() => (isRunning.current = false));
-  }
+  const { busyWith, run, whileBusy } = useOneAtATime();
+  const report = (text: string) => (error: unknown) => notify({ tone: 'danger', text, detail: explainFailure(error) });
 
   async function saveBackup(): Promise<void> {
-    try {
-      await handOutFile(backupName(today()), writeBackup(store.records));
-    } catch {
-      notify({ tone: 'danger', text: "Couldn't save the backup — try again" });
-    }
-  }
-
-  async function chooseBackup(): Promise<Records | null> {
-    try {
-      return await withChosenFile((file) => whileBusy('Checking the backup…', readBackup(file)));
-    } catch (error) {
-      const text = error instanceof BackupError ? error.message : 'The file couldn’t be read.';
-      const paragraphs = [{ text }, { text: 'Nothing has changed.' }];
-      await ask({ title: 'Can’t restore this file', paragraphs, answers: [], dismiss: 'OK' });
-      return null;
-    }
+    notify(null);
+    const { records, unreadable } = store;
+    const isSaved = await files
+      .save(backupFile(records, today()))
+      .catch(report("Couldn't save the backup — try again"));
+    if (!isSaved || !(await commit(noteBackup(today()), 'The backup itself was made.'))) return;
+    const lost = unreadable.filter(({ isShown }) => !isShown).length;
+    if (lost > 0) notify({ tone: 'danger', text: `The backup leaves out ${locale.count(lost, 'unreadable record')}` });
   }
 
   async function restoreBackup(): Promise<void> {
-    const backup = await chooseBackup();
-    if (!backup) return;
-    const text = `It holds ${contents(backup)}. It will replace the ${contents(store.records)} on this device.`;
-    if (!(await confirm('Restore this backup?', text, 'Replace my data'))) return;
-    if (await whileBusy('Restoring…', commit(replaceEverything(backup)))) {
-      notify({ tone: 'good', text: `Restored ${contents(backup)}` });
+    const backup = await files.open('restore', (file) => whileBusy('Checking the backup…', readBackup(file)));
+    if (!backup || !(await ask(restoreQuestion(backup, store.records, locale)))) return;
+    if (await whileBusy('Restoring…', commit(replaceEverything(backup), UNCHANGED))) {
+      notify({ tone: 'good', text: `Restored ${contentsOf(backup, locale)}` });
     }
   }
 
+  async function importFile(): Promise<void> {
+    const file = await files.open('import', (chosen) => whileBusy('Reading the file…', readForImport(chosen)));
+    if (file) navigation.navigate('Import', file);
+  }
+
   async function deleteAll(): Promise<void> {
-    const isSure =
-      (await confirm('Delete all data?', `This deletes ${contents(store.records)}.`, 'Delete')) &&
-      (await confirm('Are you sure?', 'Without a backup, nothing can be brought back.', 'Delete everything'));
-    if (isSure && (await whileBusy('Deleting…', commit(deleteEverything)))) {
-      removeHandedOutFiles();
-      notify({ tone: 'good', text: 'All data deleted' });
-    }
+    const text = `This deletes ${contentsOf(store.records, locale)}.`;
+    const isSure = (await confirm('Delete all data?', text, 'Delete')) && (await ask(LAST_CHANCE));
+    if (!isSure || !(await whileBusy('Deleting…', commit(deleteEverything, UNCHANGED)))) return;
+    await Promise.all([removeSharedCopies(), removeDatabasesSetAside()]).then(
+      () => notify({ tone: 'good', text: 'All data deleted' }),
+      report('Your log is deleted, but a copy of it could not be — try again'),
+    );
   }
 
   return {
     busyWith,
-    saveBackup: () => once(saveBackup),
-    restoreBackup: () => once(restoreBackup),
-    deleteAll: () => once(deleteAll),
+    saveBackup: () => run(saveBackup),
+    restoreBackup: () => run(restoreBackup),
+    importFile: () => run(importFile),
+    deleteAll: () => run(deleteAll),
   };
 }

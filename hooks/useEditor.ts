@@ -1,45 +1,60 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useForm, useFormState, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import type { Edit } from '@/contexts/edits';
 import { useOverlay } from '@/contexts/OverlayContext';
-import type { Stamp } from '@/services/domain/records';
+import type { Identity } from '@/services/domain/records';
+import type { Edit } from '@/services/store/edit';
 import { formSchema, type FormReader } from '@/utils/forms/fields';
 
 import { useUnloadGuard } from './useUnloadGuard';
-import { useWrites } from './useWrites';
+import { UNCHANGED, useWrites } from './useWrites';
 
 /** A new record gets its id when the editor opens, so saving it twice could only store it once. */
-export function stampOf(stored: Stamp | undefined): Stamp {
+export function identityOf(stored?: Partial<Identity>): Identity {
   return { id: stored?.id ?? randomUUID(), createdAt: stored?.createdAt ?? new Date().toISOString() };
 }
 
-interface Options<Values, Result> {
+/** How an editor ends. */
+export interface Plan {
+  readonly edit: Edit;
+  /** What to say afterwards, with an Undo. */
+  readonly notice?: string;
+  onStored?(): void;
+}
+
+/** Each asks whatever needs asking. Null means that the driver went back. */
+interface Options<Values extends FieldValues, Result> {
   rules: { defaults: Values; read: FormReader<Values, Result> };
-  /** Asks whatever needs asking about a valid record. Null means that the driver went back. */
-  planSave(result: Result): Promise<Edit | null>;
+  planSave(result: Result, form: UseFormReturn<Values, unknown, Result>): Promise<Plan | null>;
   /** Absent for a new record. */
-  deletion?: { title: string; text: string; edit: Edit };
+  planDelete?: (() => Promise<Plan | null>) | undefined;
 }
 
 /** What all editors share: validation, one action at a time, and a question before changes are lost. */
-export function useEditor<Values extends FieldValues, Result>({ rules, planSave, deletion }: Options<Values, Result>) {
+export function useEditor<Values extends FieldValues, Result>({
+  rules,
+  planSave,
+  planDelete,
+}: Options<Values, Result>) {
   const navigation = useNavigation();
-  const { ask, confirm } = useOverlay();
-  const { commit } = useWrites();
-  const [resolver] = useState(() => zodResolver(formSchema(rules.read)));
-  const form = useForm<Values, unknown, Result>({ defaultValues: rules.defaults as DefaultValues<Values>, resolver });
-  const { isDirty, isSubmitted } = form.formState;
+  const { ask } = useOverlay();
+  const { commit, offerUndo } = useWrites();
+  const form = useForm<Values, unknown, Result>({
+    defaultValues: rules.defaults as DefaultValues<Values>,
+    resolver: zodResolver(formSchema(rules.read)),
+  });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const phase = useRef<'editing' | 'busy' | 'done'>('editing');
 
   useEffect(() => {
-    if (!isSubmitted) return;
-    // One field can mend another's error, as a date does an odometer's.
+    if (!isSubmitted || phase.current === 'done') return;
+    // One field can mend another's error, as a date does an odometer's. So can an edit of another record.
+    void form.trigger();
     return form.subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && form.trigger() });
-  }, [form, isSubmitted]);
+  }, [form, isSubmitted, rules]);
 
   useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
@@ -55,24 +70,26 @@ export function useEditor<Values extends FieldValues, Result>({ rules, planSave,
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  async function finish(plan: () => Promise<Edit | null>): Promise<void> {
+  async function carryOut(plan: Plan | null | undefined, reassurance: string | undefined): Promise<void> {
+    const stored = plan && (await commit(plan.edit, reassurance));
+    if (!stored) return;
+    phase.current = 'done';
+    if (navigation.isFocused()) navigation.goBack();
+    if (plan.notice) offerUndo(plan.notice, stored);
+    plan.onStored?.();
+  }
+
+  function finish(makePlan: () => Promise<Plan | null | undefined>, reassurance?: string): void {
     if (phase.current !== 'editing') return;
     phase.current = 'busy';
-    let isStored = false;
-    try {
-      const edit = await plan();
-      isStored = edit !== null && (await commit(edit));
-    } finally {
-      phase.current = isStored ? 'done' : 'editing';
-    }
-    if (isStored && navigation.isFocused()) navigation.goBack();
+    void makePlan()
+      .then((plan) => carryOut(plan, reassurance))
+      .finally(() => phase.current === 'busy' && (phase.current = 'editing'));
   }
 
   return {
     form,
-    save: () => finish(async () => (await form.handleSubmit(planSave)()) ?? null),
-    remove:
-      deletion &&
-      (() => finish(async () => ((await confirm(deletion.title, deletion.text, 'Delete')) ? deletion.edit : null))),
+    save: () => finish(form.handleSubmit((result) => planSave(result, form))),
+    remove: planDelete && (() => finish(planDelete, UNCHANGED)),
   };
 }

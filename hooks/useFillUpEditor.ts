@@ -1,67 +1,92 @@
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
-import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
-import { deleteFillUp, saveFillUp, type Edit } from '@/contexts/edits';
-import { useLocale } from '@/contexts/LocaleContext';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useStore } from '@/contexts/StoreContext';
-import { changesPlace, heirOfMark, historyWithout, marksAfter, tankOnceCleared } from '@/services/domain/placement';
-import type { FillUp } from '@/services/domain/records';
-import { findWarnings } from '@/services/domain/warnings';
-import { createFillUpForm } from '@/utils/forms/fillUpForm';
+import { deletionLeavesGap, marksToClear, successorOf, tankOnceCleared } from '@/services/domain/marks';
+import { byId, type FillUp } from '@/services/domain/records';
+import { followedBy, type Edit } from '@/services/store/edit';
+import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from '@/services/store/edits/fillUps';
+import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf } from '@/services/store/review';
+import { remainsOf } from '@/services/store/unreadable';
+import { today } from '@/utils/clock';
+import { createFillUpForm, type FillUpDraft, type FillUpValues } from '@/utils/forms/fillUpForm';
 
-import { clearMarkQuestion, deletionText, warningsQuestion } from './fillUpQuestions';
-import { stampOf, useEditor } from './useEditor';
-import { today } from './useToday';
+import { clearMarkQuestion, deleteQuestion, saveQuestion } from './questions/fillUps';
+import { identityOf, useEditor, type Plan } from './useEditor';
+
+type Form = Pick<UseFormReturn<FillUpValues>, 'setValue'>;
+
+const SWITCHES = ['isPartial', 'missedBefore'] as const;
 
 export function useFillUpEditor(id: string | undefined) {
   const store = useStore();
-  const locale = useLocale();
-  const unit = useEconomyUnit();
+  const logbook = useLogbook();
+  const setSavedId = useSetSavedFillUpId();
   const { ask } = useOverlay();
-  const { vehicle, history, formats } = useLogbook();
 
-  // Taken once, so that the editor does not meet its own fill-up while it slides away after Save.
-  const [{ stored, others, rules }] = useState(() => {
-    const stored = store.records.fillUps.find((fillUp) => fillUp.id === id);
-    const others = stored ? historyWithout(history, stored) : history;
-    const identity = { ...stampOf(stored), vehicleId: vehicle.id };
-    return { stored, others, rules: createFillUpForm({ identity, stored, others, locale, formats, today }) };
+  // Taken once, so that the editor stays as it is while it slides away after Save or Delete.
+  const [{ stored, remains, identity }] = useState(() => {
+    const stored = byId(store.records.fillUps, id);
+    const remains = remainsOf(store.unreadable, 'fillUps', id);
+    return { stored, remains, identity: identityOf(stored ?? remains) };
   });
+  const rules = createFillUpForm({ identity, stored, remains, logbook, today });
+  const stateNow = () => stateOf(store.records, logbook.vehicle.id, logbook.locale);
+  const subjectOf = (fillUp: FillUp) => ({ fillUp, formats: logbook.formats, unit: store.economyUnit() });
 
-  async function planSave(fillUp: FillUp): Promise<Edit | null> {
-    const warnings = findWarnings(vehicle, others, fillUp, stored);
-    if (warnings.length > 0) {
-      const answer = await ask(warningsQuestion(warnings, formats, unit));
-      if (answer === null) return null;
-      if (answer !== 'save') {
-        editor.form.setValue(answer, true, { shouldDirty: true });
-        return planSave({ ...fillUp, [answer]: true });
-      }
-    }
-    if (stored) {
-      const heir = fillUp.missedBefore && changesPlace(others, stored, fillUp) && heirOfMark(others, stored);
-      return saveFillUp(fillUp, heir ? [{ ...heir, missedBefore: true }] : []);
-    }
-    const marked = marksAfter(others, fillUp);
-    if (!marked[0]) return saveFillUp(fillUp);
-    const answer = await ask(clearMarkQuestion(marked[0], tankOnceCleared(others, fillUp, marked), formats, unit));
-    return (
-      answer && saveFillUp(fillUp, answer === 'clear' ? marked.map((row) => ({ ...row, missedBefore: false })) : [])
-    );
+  /** Asks about the doubts that the edit would create, and again after each fix, until none is left or all are meant. */
+  async function settleDoubts(edit: Edit, draft: FillUpDraft, form: Form): Promise<Edit | null> {
+    const { fillUp, isPriceMeant } = draft;
+    const before = stateNow();
+    const after = stateAfter(before, edit);
+    const { warnings, doubts } = reviewSave(before, after, fillUp, isPriceMeant);
+    const confirmed = [...doubts.map((doubt) => doubt.fillUp), ...(isPriceMeant ? [fillUp] : [])];
+    const asItIs = followedBy(edit, confirmFillUps(confirmed));
+    if (warnings.length + doubts.length === 0) return asItIs;
+
+    const fixes = fixesThatFit(after, doubts, fillUp);
+    const answer = await ask(saveQuestion({ warnings, doubts, fixes }, subjectOf(fillUp)));
+    const fix = fixes.find(({ kind }) => kind === answer);
+    if (!fix) return answer && asItIs;
+    // The form shows the switch too, in case the driver goes back from the next question.
+    const toggle = SWITCHES.find((name) => fix.fillUp.id === fillUp.id && fix.fields[name]);
+    if (toggle) form.setValue(toggle, true, { shouldDirty: true });
+    return settleDoubts(followedBy(edit, mendFillUp(fix.fillUp, fix.fields)), draft, form);
   }
 
-  const editor = useEditor({
-    rules,
-    planSave,
-    deletion: stored && {
-      title: 'Delete this fill-up?',
-      text: deletionText(stored, heirOfMark(others, stored), formats),
-      edit: deleteFillUp(stored),
-    },
-  });
-  return { ...editor, stored, others, rules };
-}
+  async function planSave(draft: FillUpDraft, form: Form): Promise<Plan | null> {
+    const { fillUp } = draft;
+    const { history } = stateNow().logbook;
+    // The gap that an unreadable fill-up left closes by itself.
+    const marked = remains ? [] : marksToClear(history, fillUp, stored);
+    const answer =
+      marked[0] &&
+      (await ask(clearMarkQuestion(marked[0], tankOnceCleared(history, fillUp, marked), subjectOf(fillUp))));
+    if (answer === null) return null;
+    const edit = await settleDoubts(saveFillUp(fillUp, { clearsMark: answer === 'clear' }), draft, form);
+    return edit && { edit, onStored: () => setSavedId(fillUp.id) };
+  }
 
-export type FillUpEditing = ReturnType<typeof useFillUpEditor>;
+  async function planDelete(): Promise<Plan | null> {
+    const before = stateNow();
+    const { history } = before.logbook;
+    const fillUp = byId(before.records.fillUps, identity.id);
+    if (!fillUp) return { edit: deleteFillUp(identity.id) };
+    const after = stateAfter(before, deleteFillUp(fillUp.id));
+    const successor = successorOf(history, fillUp);
+    const deletion = {
+      leavesGap: deletionLeavesGap(history, fillUp),
+      hasSuccessor: successor !== undefined,
+      remaining: successor ? after.logbook.history.tankHolding(successor) : null,
+      doubts: doubtsCreated(before, after),
+    };
+    const answer = await ask(deleteQuestion(deletion, subjectOf(fillUp)));
+    return answer && { edit: deleteFillUp(fillUp.id, { leavesGap: answer === 'leaveGap' }), notice: 'Fill-up deleted' };
+  }
+
+  const editor = useEditor({ rules, planSave, planDelete: stored && planDelete });
+  return { editor, rules };
+}

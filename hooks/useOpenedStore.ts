@@ -1,19 +1,24 @@
 import { useEffect, useState } from 'react';
 
-import { Store } from '@/contexts/store';
+import type { OpenStore } from '@/contexts/StoreContext';
 import type { Repository } from '@/services/storage/repository';
+import { Store } from '@/services/store/store';
 
-type Opening = { store: Store } | { error: unknown; retry(): void } | null;
+export interface FailedOpening {
+  readonly error: unknown;
+  retry(): void;
+}
 
 /** Null while the database is being opened and read. */
-export function useOpenedStore(openRepository: () => Promise<Repository>): Opening {
-  const [opening, setOpening] = useState<Opening>(null);
+export function useOpenedStore(openRepository: () => Promise<Repository>): OpenStore | FailedOpening | null {
+  const [opening, setOpening] = useState<OpenStore | FailedOpening | null>(null);
   useEffect(() => {
+    const fail = (error: unknown) => setOpening({ error, retry });
     function open() {
-      Store.open(openRepository).then(
-        (store) => setOpening({ store }),
-        (error: unknown) => setOpening({ error, retry }),
-      );
+      Store.open(openRepository).then((store) => {
+        const abandon = (error: unknown) => void store.close().then(() => fail(error), fail);
+        setOpening({ store, abandon });
+      }, fail);
     }
     function retry() {
       setOpening(null);

@@ -1,30 +1,55 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { deleteReminder, saveReminder } from '@/contexts/edits';
-import { useLocale } from '@/contexts/LocaleContext';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useStore } from '@/contexts/StoreContext';
-import { createReminderForm } from '@/utils/forms/reminderForm';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useRecords } from '@/contexts/StoreContext';
+import { byId, servicesOf, type Reminder } from '@/services/domain/records';
+import { newestFirst } from '@/services/domain/services';
+import { countdownContextOf } from '@/services/store/derive';
+import { deleteReminder, saveReminder, firstService } from '@/services/store/edits/reminders';
+import { today } from '@/utils/clock';
+import { createReminderForm, type ReminderDraft } from '@/utils/forms/reminderForm';
+import { shortName } from '@/utils/text';
 
-import { stampOf, useEditor } from './useEditor';
-import { today } from './useToday';
+import { checkedService } from './questions/services';
+import { identityOf, useEditor, type Plan } from './useEditor';
 
 export function useReminderEditor(id: string | undefined) {
-  const store = useStore();
-  const locale = useLocale();
-  const { vehicle, figures } = useLogbook();
+  const records = useRecords();
+  const logbook = useLogbook();
+  const { ask, confirm } = useOverlay();
+  const context = countdownContextOf(records, logbook.vehicle, today());
 
-  const [{ stored, rules }] = useState(() => {
-    const stored = store.records.reminders.find((reminder) => reminder.id === id);
-    const identity = { ...stampOf(stored), vehicleId: vehicle.id };
-    const currentOdometer = figures.totals?.lastStop.odometer;
-    return { stored, rules: createReminderForm({ identity, stored, currentOdometer, locale, today }) };
+  const [{ stored, identity, first }] = useState(() => {
+    const stored = byId(records.reminders, id);
+    const identity = { ...identityOf(stored), vehicleId: logbook.vehicle.id };
+    return { stored, identity, first: firstService(identityOf(), identity.id, context) };
   });
+  const services = stored ? newestFirst(servicesOf(records.services, [stored])) : [];
+  const service = services[0] ?? first;
+  const rules = createReminderForm({ identity, stored, service, readings: context, locale: logbook.locale, today });
 
-  const deletion = stored && {
-    title: `Delete “${stored.title}”?`,
-    text: 'This reminder will be removed.',
-    edit: deleteReminder(stored.id),
-  };
-  return useEditor({ rules, planSave: async (reminder) => saveReminder(reminder), deletion });
+  async function planSave(draft: ReminderDraft): Promise<Plan | null> {
+    const checked = await checkedService(draft.service, logbook, ask);
+    return checked && { edit: saveReminder(draft.reminder, checked) };
+  }
+
+  async function planDelete(reminder: Reminder): Promise<Plan | null> {
+    const title = `“${shortName(reminder.title)}”`;
+    const isSure = await confirm(`Delete ${title}?`, 'This reminder and its services will be removed.', 'Delete');
+    return isSure ? { edit: deleteReminder(reminder.id), notice: `${title} deleted` } : null;
+  }
+
+  const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });
+
+  // The last service can be corrected or deleted in its own editor, on top of this one.
+  const { resetField, setValue } = editor.form;
+  const { date, odometer, note } = rules.defaults;
+  useEffect(() => {
+    resetField('date', { defaultValue: date });
+    resetField('odometer', { defaultValue: odometer });
+    setValue('note', note);
+  }, [resetField, setValue, date, odometer, note]);
+
+  return { editor, rules, context, services };
 }

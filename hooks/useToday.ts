@@ -2,11 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { dayOf, msUntilTomorrow, type Day } from '@/services/domain/days';
-
-export function today(): Day {
-  return dayOf(new Date());
-}
+import type { Day } from '@/services/domain/days';
+import { msUntilNextLook, today } from '@/utils/clock';
 
 /** Today, refreshed when the screen gains focus, when the app returns to the foreground, and at midnight. */
 export function useToday(): Day {
@@ -17,7 +14,7 @@ export function useToday(): Day {
       function refresh() {
         setDay(today());
         clearTimeout(timer);
-        timer = setTimeout(refresh, msUntilTomorrow(new Date()));
+        timer = setTimeout(refresh, msUntilNextLook(new Date()));
       }
       refresh();
       const subscription = AppState.addEventListener('change', refresh);

@@ -1,57 +1,45 @@
 import { useState } from 'react';
 
-import { derive } from '@/contexts/derive';
-import { deleteVehicle, saveVehicle, type Edit } from '@/contexts/edits';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { convertVolume } from '@/services/domain/conversion';
-import { ofVehicle, type Vehicle } from '@/services/domain/records';
-import { newestOf } from '@/services/domain/stops';
+import { byId, ofVehicle, type Vehicle, type VehicleDraft } from '@/services/domain/records';
+import { deleteVehicle, saveVehicle } from '@/services/store/edits/vehicles';
+import { remainsOf } from '@/services/store/unreadable';
 import { createVehicleForm } from '@/utils/forms/vehicleForm';
+import { shortName } from '@/utils/text';
 
-import { unitChangeQuestion } from './unitChangeQuestion';
-import { stampOf, useEditor } from './useEditor';
+import { unitChangeQuestion } from './questions/unitChange';
+import { identityOf, useEditor, type Plan } from './useEditor';
+
+const UNIT_NOTICES = { convert: 'Units converted', reinterpret: 'Units changed' };
 
 export function useVehicleEditor(id: string | undefined) {
   const store = useStore();
   const locale = useLocale();
-  const { ask } = useOverlay();
+  const { ask, confirm } = useOverlay();
 
-  const [{ stored, rules, totals, reminders }] = useState(() => {
-    const { records } = store;
-    const stored = records.vehicles.find((vehicle) => vehicle.id === id);
-    const stamp = stampOf(stored);
-    return {
-      stored,
-      rules: createVehicleForm(stamp, stored, locale),
-      totals: derive(records, stamp.id).figures.totals,
-      reminders: ofVehicle(records.reminders, stamp.id),
-    };
+  const [{ stored, rules }] = useState(() => {
+    const stored = byId(store.records.vehicles, id);
+    const start = stored ?? remainsOf(store.unreadable, 'vehicles', id);
+    return { stored, rules: createVehicleForm(identityOf(start), start, locale) };
   });
 
-  async function planSave(vehicle: Vehicle): Promise<Edit | null> {
-    // A capacity that was retyped is already in the new unit.
-    const oldCapacity = (vehicle.tankCapacity === stored?.tankCapacity && vehicle.tankCapacity) || undefined;
-    const latest = totals ? newestOf(totals.lastStop) : undefined;
-    const samples = {
-      odometer: latest?.odometer ?? reminders[0]?.lastDoneOdometer,
-      volume: latest?.volume ?? oldCapacity,
-    };
-    const question = stored && unitChangeQuestion(stored, vehicle, samples, locale);
-    if (!question) return saveVehicle(vehicle, 'reinterpret');
-
+  async function planSave(draft: VehicleDraft): Promise<Plan | null> {
+    const question = stored && unitChangeQuestion(store.records, stored, draft, locale);
+    if (!question) return { edit: saveVehicle(draft, 'reinterpret') };
     const answer = await ask(question);
-    const tankCapacity =
-      answer === 'convert' && oldCapacity ? convertVolume(oldCapacity, stored, vehicle) : vehicle.tankCapacity;
-    return answer && saveVehicle({ ...vehicle, tankCapacity }, answer);
+    return answer && { edit: saveVehicle(draft, answer), notice: UNIT_NOTICES[answer] };
   }
 
-  const contents = `${locale.count(totals?.fillUpCount ?? 0, 'fill-up')} and ${locale.count(reminders.length, 'reminder')}`;
-  const deletion = stored && {
-    title: `Delete “${stored.name}”?`,
-    text: `Its ${contents} will also be deleted. This can’t be undone.`,
-    edit: deleteVehicle(stored.id),
-  };
-  return { ...useEditor({ rules, planSave, deletion }), stored };
+  async function planDelete(vehicle: Vehicle): Promise<Plan | null> {
+    const { fillUps, reminders } = store.records;
+    const name = `“${shortName(vehicle.name)}”`;
+    const contents = `${locale.count(ofVehicle(fillUps, vehicle.id).length, 'fill-up')} and ${locale.count(ofVehicle(reminders, vehicle.id).length, 'reminder')}`;
+    const isSure = await confirm(`Delete ${name}?`, `Its ${contents} will also be deleted.`, 'Delete');
+    return isSure ? { edit: deleteVehicle(vehicle.id), notice: `${name} deleted` } : null;
+  }
+
+  const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });
+  return { editor, stored };
 }

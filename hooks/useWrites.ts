@@ -1,28 +1,63 @@
-import { useMemo } from 'react';
-
-import type { Edit } from '@/contexts/edits';
-import { useNotify } from '@/contexts/NoticeContext';
-import { useStore } from '@/contexts/StoreContext';
+import { useNotify, type Notice, type NoticeAction } from '@/contexts/NoticeContext';
+import { useProvided } from '@/contexts/provided';
+import { StoreContext } from '@/contexts/StoreContext';
 import type { EconomyUnit } from '@/services/domain/units';
+import { causeOf, messageOf } from '@/services/storage/failures';
+import { EditRefusedError, type Edit } from '@/services/store/edit';
+import { clip } from '@/utils/text';
 
-/** The screens' only way to write, so that every failure is shown. Each call resolves to whether it was stored. */
-export function useWrites() {
-  const store = useStore();
-  const notify = useNotify();
-  return useMemo(() => {
-    async function report(write: Promise<void>): Promise<boolean> {
-      notify(null);
-      try {
-        await write;
-        return true;
-      } catch {
-        notify({ tone: 'danger', text: "Couldn't save — try again" });
-        return false;
-      }
-    }
-    return {
-      commit: (edit: Edit) => report(store.commit(edit)),
-      switchEconomyUnit: (vehicleId: string, unit: EconomyUnit) => report(store.switchEconomyUnit(vehicleId, unit)),
-    };
-  }, [store, notify]);
+export interface Stored {
+  readonly undo: Edit | null;
 }
+
+const SAVE_FAILED = "Couldn't save — try again";
+
+/** Why something failed, for a driver where the cause is known, and otherwise as it was reported. */
+export function explainFailure(error: unknown): string {
+  const cause = causeOf(error);
+  if (cause === 'damaged') return 'The log’s file is damaged.';
+  return cause === 'full' ? 'The device is out of space.' : `Cause: ${clip(messageOf(error), 120)}`;
+}
+
+/** The screens' only way to write, so that every failure is shown. */
+export function useWrites() {
+  const { store, abandon } = useProvided(StoreContext);
+  const notify = useNotify();
+
+  function noticeOf(error: unknown, reassurance: string | undefined): Notice {
+    if (error instanceof EditRefusedError) return { tone: 'danger', text: error.message, detail: reassurance };
+    const actions = causeOf(error) === 'damaged' ? [{ label: 'Repair', onPress: () => abandon(error) }] : [];
+    return {
+      tone: 'danger',
+      text: SAVE_FAILED,
+      detail: [reassurance, explainFailure(error)].join(' ').trim(),
+      actions,
+    };
+  }
+
+  /** Resolves to null if nothing was stored. `reassurance` is said if it fails. */
+  function commit(edit: Edit, reassurance?: string): Promise<Stored | null> {
+    notify(null);
+    return store.commit(edit).then(
+      (undo) => ({ undo }),
+      (error: unknown) => (notify(noticeOf(error, reassurance)), null),
+    );
+  }
+
+  /** Says what was done, and offers to take it back. */
+  function offerUndo(text: string, { undo }: Stored, ...more: NoticeAction[]): void {
+    const actions = undo ? [{ label: 'Undo', onPress: () => void commit(undo) }, ...more] : more;
+    notify({ tone: 'good', text, actions });
+  }
+
+  function switchEconomyUnit(unit: EconomyUnit): void {
+    notify(null);
+    store
+      .switchEconomyUnit(store.records.activeVehicleId!, unit)
+      .catch((error: unknown) => notify(noticeOf(error, undefined)));
+  }
+
+  return { commit, offerUndo, switchEconomyUnit };
+}
+
+export const UNCHANGED = 'Your data is unchanged.';

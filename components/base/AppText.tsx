@@ -1,13 +1,14 @@
 import { Text, type TextProps } from 'react-native';
 
-import { color, systemTextScale, textScale, typeSize } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { systemTextScale, textScale, typeSize, type ColorName } from '@/theme';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
 export interface AppTextProps extends TextProps {
   size?: keyof typeof typeSize | number;
   weight?: keyof typeof WEIGHTS;
-  tone?: keyof typeof color;
+  tone?: ColorName;
   /** How far the user's text size setting may enlarge it. */
   maxScale?: number;
 }
@@ -18,6 +19,7 @@ export function scaledFontSize(size: number, maxScale = Infinity): number {
 }
 
 export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxScale, style, ...rest }: AppTextProps) {
+  const { color } = useTheme();
   const fontSize = scaledFontSize(typeof size === 'number' ? size : typeSize[size], maxScale);
   return (
     <Text
@@ -31,4 +33,9 @@ export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxSca
 /** The grey second line of a row, card or field. */
 export function Detail(props: AppTextProps) {
   return <AppText size="sm" tone="detail" {...props} />;
+}
+
+/** Names a group of cards or rows. */
+export function Heading(props: AppTextProps) {
+  return <AppText role="heading" aria-level={2} weight="semibold" {...props} />;
 }

@@ -1,27 +1,23 @@
-import { StyleSheet } from 'react-native';
-
-import { color, radius, shadow, space, tint } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius, space, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const LOOKS = {
-  primary: { fill: color.accent, tone: 'onAccent' },
-  danger: { fill: color.danger, tone: 'onAccent' },
-  quiet: { fill: tint.accent, tone: 'accent' },
-} as const;
+const TONES = { primary: 'onAccent', danger: 'onAccent', quiet: 'accent', plain: 'accent' } as const;
 
 interface ButtonProps extends TouchableProps {
-  look?: keyof typeof LOOKS;
+  look?: keyof typeof TONES;
+  size?: 'sm' | 'md';
   maxScale?: number;
 }
 
-export function Button({ look = 'quiet', maxScale, style, ...rest }: ButtonProps) {
-  const { fill, tone } = LOOKS[look];
+export function Button({ look = 'quiet', size, maxScale, style, ...rest }: ButtonProps) {
+  const styles = useStyles();
   return (
-    <Touchable style={[styles.centred, styles.button, { backgroundColor: fill }, style]} {...rest}>
-      <AppText weight="semibold" tone={tone} maxScale={maxScale} style={styles.label}>
+    <Touchable style={[styles.centred, styles.button, styles[look], style]} {...rest}>
+      <AppText size={size} weight="semibold" tone={TONES[look]} maxScale={maxScale} style={styles.label}>
         {rest.label}
       </AppText>
     </Touchable>
@@ -30,10 +26,11 @@ export function Button({ look = 'quiet', maxScale, style, ...rest }: ButtonProps
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;
-  tone?: keyof typeof color;
+  tone?: ColorName;
 }
 
 export function IconButton({ icon, tone, style, ...rest }: IconButtonProps) {
+  const styles = useStyles();
   return (
     <Touchable style={[styles.centred, style]} {...rest}>
       <Icon name={icon} tone={tone} />
@@ -47,6 +44,7 @@ const FLOATING_SIZE = 56;
 export const FLOATING_CLEARANCE = FLOATING_SIZE + 2 * space.lg;
 
 export function FloatingAddButton(props: Pick<TouchableProps, 'label' | 'onPress'>) {
+  const styles = useStyles();
   return (
     <Touchable style={[styles.centred, styles.floating]} {...props}>
       <Icon name="add" size={30} tone="onAccent" />
@@ -54,9 +52,13 @@ export function FloatingAddButton(props: Pick<TouchableProps, 'label' | 'onPress
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color, shadow, tint }) => ({
   centred: { alignItems: 'center', justifyContent: 'center' },
   button: { borderRadius: radius.card, paddingHorizontal: space.lg, paddingVertical: space.md },
+  primary: { backgroundColor: color.accent },
+  danger: { backgroundColor: color.danger },
+  quiet: { backgroundColor: tint.accent },
+  plain: { paddingHorizontal: space.sm },
   label: { textAlign: 'center', maxWidth: '100%' },
   floating: {
     position: 'absolute',
@@ -68,4 +70,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.accent,
     ...shadow.floating,
   },
-});
+}));

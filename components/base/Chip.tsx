@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tint, type Tone } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius, space, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 export function Chip({ text, tone, icon }: { text: string; tone: Tone; icon?: IconName }) {
+  const { tint } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: tint[tone] }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}

@@ -1,23 +1,25 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { Prompt } from './Prompt';
+import { explainFailure } from '@/hooks/useWrites';
+
+import { EmptyState } from './EmptyState';
 
 /** Shows a way back when rendering fails. Trying again mounts its children afresh. */
-export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
-  override state = { hasCrashed: false };
+export class CrashBoundary extends Component<PropsWithChildren, { cause: string | null }> {
+  override state: { cause: string | null } = { cause: null };
 
-  static getDerivedStateFromError() {
-    return { hasCrashed: true };
+  static getDerivedStateFromError(error: unknown) {
+    return { cause: explainFailure(error) };
   }
 
   override render() {
-    if (!this.state.hasCrashed) return this.props.children;
+    if (this.state.cause === null) return this.props.children;
     return (
-      <Prompt
+      <EmptyState
         icon="alert-circle-outline"
         title="Something went wrong"
-        text="Everything you saved is safe."
-        action={{ label: 'Try again', onPress: () => this.setState({ hasCrashed: false }) }}
+        text={`Everything you saved is safe. ${this.state.cause}`}
+        action={{ label: 'Try again', onPress: () => this.setState({ cause: null }) }}
       />
     );
   }

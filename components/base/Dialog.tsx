@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/contexts/OverlayContext';
-import { color, radius, space } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -10,8 +11,11 @@ import { layout } from './layout';
 import { ModalLayer } from './ModalLayer';
 
 export function Dialog({ question, settle }: { question: Question; settle(key: string | null): void }) {
-  const { title, paragraphs, answers, dismiss = 'Cancel' } = question;
+  const { title, paragraphs, answers, dismiss = 'Cancel', isDismissFirst } = question;
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const look = answers.some((answer) => answer.look) ? 'quiet' : 'primary';
+  const dismissal = <Button label={dismiss} look={look} onPress={() => settle(null)} />;
   return (
     <ModalLayer label={title} onDismiss={() => settle(null)}>
       <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>
@@ -20,21 +24,18 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
           <AppText role="heading" aria-level={2} size="xl" weight="bold">
             {title}
           </AppText>
-          {paragraphs.map(({ heading, text }) => (
-            <View key={text} style={layout.lines}>
+          {paragraphs.map(({ heading, text }, i) => (
+            <View key={i} style={layout.lines}>
               {heading && <AppText weight="semibold">{heading}</AppText>}
               <AppText tone="detail">{text}</AppText>
             </View>
           ))}
           <View style={styles.answers}>
-            {answers.map(({ key, label, look }) => (
-              <Button key={key} label={label} look={look} onPress={() => settle(key)} />
+            {isDismissFirst && dismissal}
+            {answers.map(({ key, ...button }) => (
+              <Button key={key} {...button} onPress={() => settle(key)} />
             ))}
-            <Button
-              label={dismiss}
-              look={answers.some(({ look }) => look) ? 'quiet' : 'primary'}
-              onPress={() => settle(null)}
-            />
+            {!isDismissFirst && dismissal}
           </View>
         </ScrollView>
       </View>
@@ -42,7 +43,7 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, backgroundColor: color.scrim },
   dialog: {
     flexGrow: 0,
@@ -55,4 +56,4 @@ const styles = StyleSheet.create({
   },
   content: { padding: space.xl, gap: space.md },
   answers: { gap: space.sm, marginTop: space.xs },
-});
+}));

@@ -11,13 +11,14 @@ interface Props extends Omit<AppTextProps, 'size' | 'maxScale' | 'children'> {
   children: string;
   size: number;
   width: number;
+  mostScale?: number;
 }
 
 /** A figure that stays on one line: it shrinks, or stops growing with the user's text size, to fit `width`. */
-export function FittedText({ children, size, width, ...rest }: Props) {
+export function FittedText({ children, size, width, mostScale = Infinity, ...rest }: Props) {
   const room = width / widthOfFigure(children, size);
   return (
-    <AppText weight="bold" size={size * Math.min(room, 1)} maxScale={Math.max(room, 1)} {...rest}>
+    <AppText weight="bold" size={size * Math.min(room, 1)} maxScale={Math.min(Math.max(room, 1), mostScale)} {...rest}>
       {children}
     </AppText>
   );

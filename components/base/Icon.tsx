@@ -1,27 +1,30 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ComponentProps, type PropsWithChildren } from 'react';
+import { type ComponentProps, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, radius, tint, type Tone } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius, type ColorName, type Tone } from '@/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 interface Props {
   name: IconName;
   size?: number;
-  tone?: keyof typeof color;
+  tone?: ColorName;
 }
 
 /** Decoration only: screen readers pass over it. Its box keeps the layout still while the font loads. */
-export const Icon = memo(function Icon({ name, size = 24, tone = 'accent' }: Props) {
+export function Icon({ name, size = 24, tone = 'accent' }: Props) {
+  const { color } = useTheme();
   return (
     <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
       <Ionicons name={name} size={size} color={color[tone]} />
     </View>
   );
-});
+}
 
 export function IconCircle({ tone = 'accent', children }: PropsWithChildren<{ tone?: Tone }>) {
+  const { tint } = useTheme();
   return (
     <View aria-hidden style={[styles.centred, styles.circle, { backgroundColor: tint[tone] }]}>
       {children}

@@ -25,12 +25,7 @@ export function hasRoomForIcon(): boolean {
 
 export function MenuRow({ title, detail, icon, isDangerous, trailing, label, style, ...rest }: Props) {
   return (
-    <Touchable
-      label={label ?? title}
-      accessibilityHint={label ? undefined : detail}
-      style={[style, layout.row]}
-      {...rest}
-    >
+    <Touchable label={label ?? title} accessibilityHint={detail} style={[style, layout.row]} {...rest}>
       {hasRoomForIcon() && <IconCircle tone={isDangerous ? 'danger' : 'accent'}>{icon}</IconCircle>}
       <View style={[layout.fill, layout.lines]}>
         <AppText weight="semibold" tone={isDangerous ? 'danger' : 'text'}>

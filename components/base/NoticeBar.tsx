@@ -1,29 +1,59 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useNotice, useNotify } from '@/contexts/NoticeContext';
-import { FIXED_TEXT_SCALE, radius, space, tint } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
 
 import { Announced } from './Announced';
-import { AppText } from './AppText';
-import { IconButton } from './Button';
-import { layout } from './layout';
+import { AppText, Detail } from './AppText';
+import { Button, IconButton } from './Button';
 
+/** Sits under a screen's content, so that nothing moves under the finger when it appears. */
 export function NoticeBar() {
-  const notice = useNotice();
+  const latest = useNotice();
   const notify = useNotify();
-  const isInFront = useIsFocused();
-  if (!notice || !isInFront) return null;
+  const { tint } = useTheme();
+  const notice = useIsFocused() ? latest : null;
+  useEffect(() => {
+    // It ends with the screen that showed it.
+    if (notice) return () => notify((current) => (current === notice ? null : current));
+  }, [notice, notify]);
+  if (!notice) return null;
+
+  const { tone, text, detail, actions = [] } = notice;
   return (
-    <Announced message={notice.text} style={[layout.row, styles.bar, { backgroundColor: tint[notice.tone] }]}>
-      <AppText size="sm" weight="semibold" tone={notice.tone} maxScale={FIXED_TEXT_SCALE} style={layout.fill}>
-        {notice.text}
-      </AppText>
-      <IconButton label="Dismiss" icon="close" tone={notice.tone} onPress={() => notify(null)} />
+    <Announced message={text} style={[styles.bar, { backgroundColor: tint[tone] }]}>
+      <View style={styles.texts}>
+        <AppText size="sm" weight="semibold" tone={tone} maxScale={FIXED_TEXT_SCALE}>
+          {text}
+        </AppText>
+        {detail && (
+          <Detail size="xs" maxScale={FIXED_TEXT_SCALE}>
+            {detail}
+          </Detail>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} look="plain" size="sm" maxScale={FIXED_TEXT_SCALE} {...action} />
+        ))}
+        <IconButton label="Dismiss" icon="close" tone={tone} onPress={() => notify(null)} />
+      </View>
     </Announced>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: space.lg, marginVertical: space.xs, paddingLeft: space.lg, borderRadius: radius.card },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.lg,
+    marginVertical: space.xs,
+    paddingLeft: space.md,
+    borderRadius: radius.card,
+  },
+  texts: { flex: 1, paddingVertical: space.sm },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

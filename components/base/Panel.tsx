@@ -1,12 +1,23 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { color, radius, shadow, space } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius, space } from '@/theme';
 
-/** The white card that everything sits on. */
+export const PANEL_PADDING = space.lg;
+
+/** The card that everything sits on. */
 export function Panel({ style, ...rest }: ViewProps) {
-  return <View style={[panelStyles.panel, style]} {...rest} />;
+  const { panel } = usePanelStyles();
+  return <View style={[panel, style]} {...rest} />;
 }
 
-export const panelStyles = StyleSheet.create({
-  panel: { backgroundColor: color.card, borderRadius: radius.card, padding: space.lg, gap: space.md, ...shadow.card },
+/** `list` is a card of rows, and `listRow` each of them. `divided` is for all but the first. */
+export const usePanelStyles = themedStyles(({ color, shadow }) => {
+  const card = { backgroundColor: color.card, borderRadius: radius.card, ...shadow.card };
+  return {
+    panel: { ...card, padding: PANEL_PADDING, gap: space.md },
+    list: card,
+    listRow: { paddingHorizontal: PANEL_PADDING, paddingVertical: space.md },
+    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.hairline },
+  };
 });

@@ -1,54 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, View, type ScrollView, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, space } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { space } from '@/theme';
 
-import { AppText } from './AppText';
-import { IconButton } from './Button';
 import { layout } from './layout';
 import { NoticeBar } from './NoticeBar';
 import { Panel } from './Panel';
 
-interface Props {
-  /** Text makes a pushed screen, with a back chevron. An element makes a tab, whose bar handles the bottom inset. */
-  title: ReactNode;
+export interface ScreenFrameProps {
+  /** What the header card holds, such as a `BackTitle`. */
+  header: ReactNode;
+  /** At the header's end. */
   action?: ReactNode;
   /** `fixed` is for a body that scrolls by itself. */
   body: 'scroll' | 'fixed';
   /** Stays above the keyboard. */
   footer?: ReactNode;
+  /** A tab bar keeps clear of the home bar by itself. */
+  isAboveTabBar?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** Keeps a field's helper or error in sight along with the field. */
 const ROOM_UNDER_CARET = 56;
 
-export function ScreenFrame({ title, action, body, footer, children }: Props) {
-  const navigation = useNavigation();
+/** In a browser, a covered screen would stay within reach of the keyboard. A phone's navigator deals with it. */
+const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+export function ScreenFrame({ header, action, body, footer, isAboveTabBar, scrollRef, children }: ScreenFrameProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isPushed = typeof title === 'string';
-  const bottom = isPushed ? insets.bottom : 0;
+  const isFocused = useIsFocused();
+  const bottom = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }, !isFocused && OUT_OF_SIGHT]}>
       <Panel style={styles.header}>
-        {isPushed && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
-        {isPushed ? (
-          <AppText role="heading" aria-level={1} size="xxl" weight="bold" maxScale={1.1} style={layout.fill}>
-            {title}
-          </AppText>
-        ) : (
-          title
-        )}
+        {header}
         {action}
       </Panel>
-      <NoticeBar />
       {body === 'scroll' ? (
         <KeyboardAwareScrollView
+          ref={scrollRef as Ref<never>}
           // The default mode only adds an inset, and Android will not drag content that fitted before it.
           mode="layout"
           bottomOffset={footerHeight + ROOM_UNDER_CARET}
@@ -61,20 +60,23 @@ export function ScreenFrame({ title, action, body, footer, children }: Props) {
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
-      {footer && (
+      {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottom }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={styles.footer}
+          style={styles.sticky}
         >
-          {footer}
+          <NoticeBar />
+          <View style={styles.footer}>{footer}</View>
         </KeyboardStickyView>
+      ) : (
+        <NoticeBar />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   screen: { flex: 1, backgroundColor: color.page },
   header: {
     flexDirection: 'row',
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.xs,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: color.page },
-});
+  sticky: { backgroundColor: color.page },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+}));

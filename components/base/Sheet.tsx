@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, FIXED_TEXT_SCALE, MAX_WIDTH, radius, space } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { FIXED_TEXT_SCALE, MAX_WIDTH, radius, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -12,15 +13,18 @@ import { ModalLayer } from './ModalLayer';
 
 // The library's own background and handle present themselves to screen readers as sliders.
 function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
 
 function Handle() {
+  const styles = useStyles();
   return <View style={styles.handle} />;
 }
 
 export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose(): void }>) {
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
   return (
     <ModalLayer label={title} onDismiss={onClose}>
       {/* Takes a browser's first focus. On a button that is still sliding in, that would scroll the sheet out of place. */}
@@ -60,7 +64,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: color.scrim, outlineStyle: 'solid', outlineWidth: 0 },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH },
   background: { backgroundColor: color.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
@@ -72,4 +76,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: color.hairline,
   },
-});
+}));

@@ -9,9 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useSetLastTap } from '@/contexts/LastTapContext';
 import { TARGET } from '@/theme';
-
-import { shieldTap } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader calls it. */
@@ -35,10 +34,11 @@ function spaceBarPresses(onPress: () => void) {
 
 /** Everything that can be pressed: it has a role and a name, fits a thumb and dims under it. */
 export function Touchable({ label, role = 'button', onPress, repeats, style, ...rest }: TouchableProps) {
+  const setLastTap = useSetLastTap();
   function press(event?: GestureResponderEvent) {
     // A press from a keyboard has no position.
     const { pageX, pageY = 0 } = event?.nativeEvent ?? {};
-    if (pageX && role === 'button' && !repeats) shieldTap({ pageX, pageY });
+    if (pageX && role === 'button' && !repeats) setLastTap({ pageX, pageY });
     onPress();
   }
   return (

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
-import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { color, FIXED_TEXT_SCALE, radius, space } from '@/theme';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 import { UnitChoices } from './UnitChoices';
@@ -14,6 +15,7 @@ import { UnitChoices } from './UnitChoices';
 export function UnitChip() {
   const unit = useEconomyUnit();
   const { openSheet } = useOverlay();
+  const styles = useStyles();
   return (
     <Touchable
       label={`Economy unit: ${UNIT_WORDS[unit]}`}
@@ -30,7 +32,7 @@ export function UnitChip() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   target: { justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
@@ -43,4 +45,4 @@ const styles = StyleSheet.create({
     borderColor: color.hairline,
     backgroundColor: color.card,
   },
-});
+}));

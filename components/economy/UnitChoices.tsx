@@ -1,15 +1,16 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { FittedText } from '@/components/base/FittedText';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { themedStyles } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { useUnitChoice } from '@/hooks/useUnitChoice';
+import { useWrites } from '@/hooks/useWrites';
 import { ECONOMY_UNITS, type EconomyUnit } from '@/services/domain/units';
-import { color, radius, space, textScale, tint, typeSize } from '@/theme';
+import { radius, space, textScale, typeSize } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 /** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
@@ -22,7 +23,8 @@ interface TileProps {
   onPick(unit: EconomyUnit): void;
 }
 
-const Tile = memo(function Tile({ unit, isChosen, width, onPick }: TileProps) {
+function Tile({ unit, isChosen, width, onPick }: TileProps) {
+  const styles = useStyles();
   const { figures, formats } = useLogbook();
   const average = figures.lifetime && formats.economy(figures.lifetime, unit);
   const tone = isChosen ? 'onAccent' : 'text';
@@ -42,24 +44,23 @@ const Tile = memo(function Tile({ unit, isChosen, width, onPick }: TileProps) {
       </AppText>
     </Touchable>
   );
-});
+}
 
 /** The unit sheet: the lifetime average in all four units, side by side. */
 export function UnitChoices() {
+  const styles = useStyles();
   const { lifetime } = useLogbook().figures;
   const { closeSheet } = useOverlay();
-  const [current, choose] = useUnitChoice();
+  const current = useEconomyUnit();
+  const { switchEconomyUnit } = useWrites();
   const columns = textScale() > 1.1 ? 2 : 4;
   const fullWidth = useBodyWidth();
   const width = Math.floor((fullWidth + space.sm) / columns) - space.sm;
 
-  const pick = useCallback(
-    (unit: EconomyUnit) => {
-      choose(unit);
-      setTimeout(closeSheet, LINGER_MS);
-    },
-    [choose, closeSheet],
-  );
+  function pick(unit: EconomyUnit) {
+    switchEconomyUnit(unit);
+    setTimeout(closeSheet, LINGER_MS);
+  }
   return (
     <>
       <Detail>
@@ -74,7 +75,7 @@ export function UnitChoices() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color, tint }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     alignItems: 'center',
@@ -84,4 +85,4 @@ const styles = StyleSheet.create({
     backgroundColor: tint.detail,
   },
   chosen: { backgroundColor: color.accent },
-});
+}));

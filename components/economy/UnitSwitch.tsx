@@ -1,9 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Segments } from '@/components/base/Segments';
-import { useUnitChoice } from '@/hooks/useUnitChoice';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { useWrites } from '@/hooks/useWrites';
 import { ECONOMY_UNITS } from '@/services/domain/units';
-import { color, radius, shadow, space } from '@/theme';
+import { radius, space } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 /** The text size at which the four economy units share one line. */
@@ -13,7 +16,11 @@ export function useUnitSegmentSize(): 'xs' | 'sm' {
 
 /** Stays above the scrolling content on Stats and Trend. */
 export function UnitSwitch() {
-  const [unit, choose] = useUnitChoice();
+  const styles = useStyles();
+  const unit = useEconomyUnit();
+  const { switchEconomyUnit } = useWrites();
+  const size = useUnitSegmentSize();
+  const width = useBodyWidth();
   return (
     <Segments
       label="Economy unit"
@@ -21,15 +28,16 @@ export function UnitSwitch() {
       labels={UNIT_LABELS}
       hints={UNIT_WORDS}
       value={unit}
-      onChange={choose}
-      size={useUnitSegmentSize()}
+      onChange={switchEconomyUnit}
+      width={width}
+      size={size}
       maxScale={1.15}
       style={styles.control}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color, shadow }) => ({
   control: {
     marginHorizontal: space.lg,
     marginVertical: space.xs,
@@ -38,4 +46,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.card,
     ...shadow.card,
   },
-});
+}));

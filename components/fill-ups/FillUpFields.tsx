@@ -1,43 +1,37 @@
-import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Panel } from '@/components/base/Panel';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { FillUpEditing } from '@/hooks/useFillUpEditor';
-import { isDay } from '@/services/domain/days';
-import { exact } from '@/services/domain/decimal';
-import { previousFillUp } from '@/services/domain/placement';
-import type { FillUpValues } from '@/utils/forms/fillUpForm';
+import { space } from '@/theme';
+import type { FillUpForm } from '@/utils/forms/fillUpForm';
 
+import { OdometerField } from './OdometerField';
 import { PriceField } from './PriceField';
 
-export function FillUpFields({ stored, others, rules }: Pick<FillUpEditing, 'stored' | 'others' | 'rules'>) {
+/** The first card holds all that a usual fill-up needs, and fits above a keypad. */
+export function FillUpFields({ rules }: { rules: FillUpForm }) {
   const { formats } = useLogbook();
-  const date = useWatch<FillUpValues, 'date'>({ name: 'date' });
-  const previous = isDay(date) && previousFillUp(others, date, stored && exact(stored.odometer));
+  const partialHelper = rules.startsPartial ? 'Starts on, like your last three' : 'Not filled to the top';
   return (
     <>
-      <Panel>
+      <Panel style={styles.numbers}>
+        <OdometerField rules={rules} />
         <TextField
-          name="odometer"
-          label="Odometer"
+          name="volume"
+          label="Volume"
+          isInline
+          isLarge
           inputMode="decimal"
-          unit={formats.distanceUnit}
-          autoFocus={!stored}
-          next="volume"
-          helper={
-            previous
-              ? `Previous: ${formats.distance(exact(previous.odometer))} on ${formats.date(previous.date)}`
-              : 'No earlier fill-up'
-          }
+          unit={formats.volumeUnit}
+          next="price"
         />
-        <TextField name="volume" label="Volume" inputMode="decimal" unit={formats.volumeUnit} next="price" />
         <PriceField rules={rules} />
+        <SwitchField name="isPartial" label="Partial" helper={partialHelper} />
       </Panel>
       <Panel>
-        <SwitchField name="isPartial" label="Partial" helper="Not filled to the top" />
         <SwitchField name="missedBefore" label="Missed a fill-up" helper="One before this was not logged" />
         <DateField name="date" label="Date" />
         <TextField name="note" label="Note" placeholder="Optional" multiline />
@@ -45,3 +39,5 @@ export function FillUpFields({ stored, others, rules }: Pick<FillUpEditing, 'sto
     </>
   );
 }
+
+const styles = StyleSheet.create({ numbers: { gap: space.sm, paddingVertical: space.md } });

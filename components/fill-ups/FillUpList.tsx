@@ -1,44 +1,95 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FLOATING_CLEARANCE } from '@/components/base/Button';
+import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useSavedFillUpId, useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
+import { yearsOf } from '@/services/domain/periods';
 import { space } from '@/theme';
 
 import { FillUpRow } from './FillUpRow';
-import { logRows, type LogRow } from './logRows';
-import { WaitingBanner } from './WaitingBanner';
+import { logItemsOf, type LogItem } from './logItems';
+import { LogLines } from './LogLines';
+import { MonthHeader } from './MonthHeader';
+import { restoreReadingOrder } from './readingOrder';
 
-const keyOf = (row: LogRow) => row.fillUp.id;
+const HIGHLIGHT_MS = 2000;
+const NEAR_THE_TOP = 3;
+/** Otherwise a new first row would be added above what is in sight. */
+const FOLLOWS_NO_ROW = { disabled: true };
+
+const keyOf = (item: LogItem) => item.id;
+const isRow = (item: LogItem | undefined) => item !== undefined && !('month' in item);
+const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
+
+function reveal(list: FlashListRef<LogItem>, index: number): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index <= NEAR_THE_TOP) list.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  else if (index < startIndex || index >= endIndex) void list.scrollToIndex({ index, viewPosition: 0.4 });
+}
 
 export function FillUpList() {
-  const navigation = useNavigation();
-  const { history, formats } = useLogbook();
-  const list = useRef<FlatList<LogRow>>(null);
-  useScrollToTop(list);
+  const { history, months, locale } = useLogbook();
+  const { openSheet, closeSheet } = useOverlay();
+  const list = useRef<FlashListRef<LogItem>>(null);
+  useScrollToTop(list as never);
+  const items = logItemsOf(history, months);
 
-  const rows = useMemo(() => logRows(history.stops), [history]);
-  const open = useCallback((id: string) => navigation.navigate('FillUp', { id }), [navigation]);
-  const renderRow = useCallback<ListRenderItem<LogRow>>(
-    ({ item }) => <FillUpRow row={item} formats={formats} onOpen={open} />,
-    [formats, open],
-  );
+  const savedId = useSavedFillUpId();
+  const setSavedId = useSetSavedFillUpId();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!savedId || !isFocused) return;
+    const index = items.findIndex(({ id }) => id === savedId);
+    if (list.current && index >= 0) reveal(list.current, index);
+    const timer = setTimeout(setSavedId, HIGHLIGHT_MS, null);
+    return () => clearTimeout(timer);
+  }, [savedId, setSavedId, items, isFocused]);
+
+  const years = yearsOf(months).reverse();
+  function goTo(year: string) {
+    closeSheet();
+    void list.current?.scrollToIndex({
+      index: items.findIndex((item) => 'month' in item && item.month.startsWith(year)),
+    });
+  }
+  function chooseYear() {
+    const choices = years.map((year) => ({ label: locale.year(year), onPress: () => goTo(year) }));
+    openSheet('Go to a year', <ChoiceChips choices={choices} />);
+  }
+
   return (
-    <FlatList
+    <FlashList
       ref={list}
-      data={rows}
+      data={items}
       keyExtractor={keyOf}
-      renderItem={renderRow}
-      ListHeaderComponent={WaitingBanner}
+      getItemType={typeOf}
+      renderItem={({ item, index }) =>
+        'month' in item ? (
+          <MonthHeader month={item.month} onPress={years.length > 1 ? chooseYear : undefined} />
+        ) : (
+          <FillUpRow
+            fillUp={item}
+            history={history}
+            opensCard={!isRow(items[index - 1])}
+            closesCard={!isRow(items[index + 1])}
+            isHighlighted={item.id === savedId}
+          />
+        )
+      }
+      ListHeaderComponent={LogLines}
       // Every mounted row takes part in a unit switch, so few are kept beyond the screen.
-      initialNumToRender={7}
-      windowSize={3}
+      drawDistance={120}
+      maxItemsInRecyclePool={4}
+      maintainVisibleContentPosition={FOLLOWS_NO_ROW}
+      onCommitLayoutEffect={() => restoreReadingOrder(list.current)}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: FLOATING_CLEARANCE },
-});
+const styles = StyleSheet.create({ content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE } });

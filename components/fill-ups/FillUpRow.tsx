@@ -1,120 +1,160 @@
-import { memo, useDeferredValue, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { Chip } from '@/components/base/Chip';
-import { Icon, IconCircle, type IconName } from '@/components/base/Icon';
+import { FittedText } from '@/components/base/FittedText';
+import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
-import { hasRoomForIcon } from '@/components/base/MenuRow';
 import { Touchable } from '@/components/base/Touchable';
-import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
+import { DoubtChip, doubtLabel } from '@/components/doubts/DoubtChip';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { themedStyles } from '@/contexts/ThemeContext';
 import { exact } from '@/services/domain/decimal';
-import { newestOf, type Role, type Tank } from '@/services/domain/stops';
-import type { EconomyUnit } from '@/services/domain/units';
-import { color, radius, shadow, space, textScale, type Tone } from '@/theme';
-import type { Formats } from '@/utils/formats';
+import type { History } from '@/services/domain/history';
+import { totalOf, unitPriceOf } from '@/services/domain/price';
+import type { FillUp } from '@/services/domain/records';
+import type { Tank } from '@/services/domain/stops';
+import { radius, space, textScale, typeSize } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
+import { clip, dotted } from '@/utils/text';
 
-import { ROLE_TEXT, type LogRow } from './logRows';
+import { reasonOf } from './logItems';
 
-const PICTURES: Record<Role, [IconName, Tone]> = {
-  closesTank: ['water', 'accent'],
-  baseline: ['flag', 'good'],
-  baselineAfterMissed: ['flag', 'good'],
-  beforeBaseline: ['remove', 'detail'],
-  inDroppedTank: ['remove', 'detail'],
-  inClosedTank: ['arrow-up', 'accent'],
-  inOpenTank: ['hourglass-outline', 'caution'],
-};
+/** As wide in every unit, so that a switch rewraps no row and the list keeps its place. */
+const leadWidth = () => 60 * Math.min(textScale(), 2.4);
 
-function TankEconomy({ tank, formats }: { tank: Tank; formats: Formats }) {
+function TankEconomy({ tank, isInDoubt }: { tank: Tank; isInDoubt: boolean }) {
+  const { formats } = useLogbook();
   const unit = useEconomyUnit();
+  const tone = isInDoubt ? 'caution' : 'accent';
   return (
-    // As wide in every unit, so that a switch rewraps no row and the list keeps its place.
-    <AppText weight="bold" tone="accent" style={[styles.economy, { minWidth: 100 * Math.min(textScale(), 2.4) }]}>
-      {formats.economy(tank, unit).value}
-      <AppText size="xs" weight="semibold" tone="accent">{` ${UNIT_LABELS[unit]}`}</AppText>
-    </AppText>
+    <>
+      <FittedText size={typeSize.xl} width={leadWidth()} tone={tone}>
+        {formats.economy(tank, unit).value}
+      </FittedText>
+      <AppText size={11} weight="semibold" tone={tone}>{` ${UNIT_LABELS[unit]} `}</AppText>
+    </>
   );
 }
 
-/** Everything about a row that a unit switch leaves as it is. */
-function buildRow({ fillUp, stop }: LogRow, formats: Formats) {
-  const isNewest = newestOf(stop) === fillUp;
-  const tank = isNewest && stop.role === 'closesTank' ? stop.tank : null;
-  const reason = isNewest && stop.role !== 'closesTank' ? ROLE_TEXT[stop.role] : 'Same stop as the row above';
-  const status = tank ? formats.run(tank) : reason;
-  const [icon, tone] = isNewest ? PICTURES[stop.role] : PICTURES.inClosedTank;
-  const date = formats.date(fillUp.date);
-  const cost = formats.money(exact(fillUp.totalCost));
-  const amounts = [formats.distance(stop.odometer), formats.volume(exact(fillUp.volume))];
-  const marks = [fillUp.isPartial && 'Partial', fillUp.missedBefore && 'Missed a fill-up'].filter(
-    (mark) => mark !== false,
-  );
+interface ButtonProps {
+  id: string;
+  tank: Tank | null;
+  spoken: string;
+  style: StyleProp<ViewStyle>;
+}
 
-  const content = (
-    <>
-      {hasRoomForIcon() && (
-        <IconCircle tone={tone}>
-          <Icon name={icon} size={20} tone={tone} />
-        </IconCircle>
-      )}
-      <View style={[layout.fill, layout.lines]}>
+function RowButton({ id, tank, spoken, style, children }: PropsWithChildren<ButtonProps>) {
+  const navigation = useNavigation();
+  const { formats } = useLogbook();
+  // A switch draws the figure at once. The row's name for screen readers follows after that frame.
+  const unit = useDeferredValue(useEconomyUnit());
+  const label = tank ? `${spoken}, ${formats.economy(tank, unit).spoken}` : spoken;
+  return (
+    <Touchable testID="fill-up-row" label={label} onPress={() => navigation.navigate('FillUp', { id })} style={style}>
+      {children}
+    </Touchable>
+  );
+}
+
+interface Props {
+  fillUp: FillUp;
+  /** The one that the fill-up is from. The list can draw a row once more after the log has changed. */
+  history: History;
+  /** A month's fill-ups share a card. These mark its first and last row. */
+  opensCard: boolean;
+  closesCard: boolean;
+  isHighlighted: boolean;
+}
+
+export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighted }: Props) {
+  const styles = useStyles();
+  const { formats, doubts } = useLogbook();
+  const stop = history.stopOf(fillUp)!;
+  const tank = history.tankClosedBy(fillUp);
+  const [doubt] = doubts.byFillUp.get(fillUp.id) ?? [];
+  const tankDoubt = tank ? doubts.tanks.get(tank) : undefined;
+  const total = totalOf(fillUp);
+  const volume = exact(fillUp.volume);
+
+  const date = formats.date(fillUp.date);
+  const cost = total === null ? 'No price' : formats.money(total);
+  const amounts = dotted(formats.distance(stop.odometer), formats.volume(volume));
+  const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
+  // A tank of one fill-up would only repeat the row's volume.
+  const remark = tank ? tank.volume !== volume && `This tank: ${formats.run(tank)}` : reasonOf(history, fillUp);
+  const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
+  const marks = [fillUp.isPartial && 'Partial', showsMissed && 'Missed a fill-up', doubt && doubtLabel(doubt)];
+  const spoken = [date, amounts, cost, ...marks, clip(fillUp.note ?? '', 200), remark].filter(Boolean).join(', ');
+  const isStacked = textScale() > 1.3;
+
+  return (
+    <RowButton
+      id={fillUp.id}
+      tank={tank}
+      spoken={spoken}
+      style={[
+        styles.row,
+        !isStacked && layout.row,
+        opensCard ? styles.first : styles.joined,
+        closesCard && styles.last,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      <View style={[styles.lead, { width: leadWidth() }]}>
+        {tank && <TankEconomy tank={tank} isInDoubt={!!tankDoubt} />}
+        {!tank && !fillUp.isPartial && (
+          <Icon name={stop.role === 'closesTank' ? 'link-outline' : 'flag'} size={20} tone="muted" />
+        )}
+        {fillUp.isPartial && <Chip text="Partial" tone="detail" />}
+      </View>
+      <View style={[!isStacked && layout.fill, styles.lines]}>
         <View style={layout.ends}>
-          <AppText weight="semibold">{date}</AppText>
-          <AppText weight="semibold" style={layout.shrink}>
+          <View style={styles.title}>
+            <AppText weight="semibold" style={layout.shrink}>
+              {date}
+            </AppText>
+            {fillUp.note ? <Icon name="document-text-outline" size={14} tone="muted" /> : null}
+          </View>
+          <AppText
+            weight={total === null ? 'regular' : 'semibold'}
+            tone={total === null ? 'muted' : 'text'}
+            style={layout.shrink}
+          >
             {cost}
           </AppText>
         </View>
         <View style={layout.ends}>
-          <Detail style={layout.shrink}>{amounts.join(' · ')}</Detail>
-          {marks.map((mark) => (
-            <Chip key={mark} text={mark} tone="caution" />
-          ))}
+          <Detail style={layout.shrink}>{amounts}</Detail>
+          {unitPrice && (
+            <Detail tone="muted" style={layout.shrink}>
+              {unitPrice}
+            </Detail>
+          )}
         </View>
-        <View style={layout.ends}>
-          <Detail tone="muted" style={layout.shrink}>
-            {status}
-          </Detail>
-          {tank && <TankEconomy tank={tank} formats={formats} />}
-        </View>
-        {fillUp.note ? <Detail style={styles.note}>{fillUp.note}</Detail> : null}
+        {remark && <Detail tone="muted">{remark}</Detail>}
+        {(showsMissed || doubt) && (
+          <View style={styles.chips}>
+            {showsMissed && <Chip text="Missed a fill-up" tone="detail" />}
+            {doubt && <DoubtChip doubt={doubt} />}
+          </View>
+        )}
       </View>
-    </>
+    </RowButton>
   );
-  return { tank, content, spoken: [date, ...amounts, cost, ...marks, fillUp.note, status].filter(Boolean).join(', ') };
 }
 
-interface Props {
-  row: LogRow;
-  formats: Formats;
-  onOpen(id: string): void;
-}
-
-const SpokenRow = memo(function SpokenRow({ row, formats, onOpen, unit }: Props & { unit: EconomyUnit }) {
-  const { tank, content, spoken } = useMemo(() => buildRow(row, formats), [row, formats]);
-  return (
-    <Touchable
-      testID="fill-up-row"
-      label={tank ? `${spoken}, ${formats.economy(tank, unit).spoken}` : spoken}
-      onPress={() => onOpen(row.fillUp.id)}
-      style={[layout.row, styles.row, row.opensCard ? styles.first : styles.joined, row.closesCard && styles.last]}
-    >
-      {content}
-    </Touchable>
-  );
-});
-
-/** A switch renders only the visible figure at once. The row's name for screen readers follows after that frame. */
-export const FillUpRow = memo(function FillUpRow(props: Props) {
-  return <SpokenRow {...props} unit={useDeferredValue(useEconomyUnit())} />;
-});
-
-const styles = StyleSheet.create({
-  row: { padding: space.md, backgroundColor: color.card, ...shadow.card },
+const useStyles = themedStyles(({ color, tint }) => ({
+  row: { padding: space.md, backgroundColor: color.card },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   joined: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.hairline },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.sm },
-  economy: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-  note: { fontStyle: 'italic' },
-});
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  highlighted: { backgroundColor: tint.accent },
+  lead: { alignItems: 'center' },
+  lines: { gap: 2 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+}));

@@ -1,57 +1,44 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Detail } from '@/components/base/AppText';
-import { layout } from '@/components/base/layout';
-import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
+import { PreviewLine } from '@/components/form/PreviewLine';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { FillUpEditing } from '@/hooks/useFillUpEditor';
-import { previewStop } from '@/services/domain/placement';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { previewPlace } from '@/services/domain/placement';
 import type { Role } from '@/services/domain/stops';
-import { FIXED_TEXT_SCALE } from '@/theme';
 import { ignoreErrors } from '@/utils/forms/fields';
-import type { FillUpValues } from '@/utils/forms/fillUpForm';
+import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
 
 const NO_TANK: Record<Exclude<Role, 'closesTank'>, string> = {
-  baseline: 'Starting point: the next full fill-up closes a tank',
-  baselineAfterMissed: 'Starting point after a missed fill-up: no tank closes',
-  beforeBaseline: 'No tank closes: the count starts at a full fill-up',
-  inDroppedTank: 'No tank closes: after a missed fill-up, the count starts again at a full one',
-  inClosedTank: 'No tank closes: a partial counts toward the next full tank',
-  inOpenTank: 'No tank closes: a partial counts toward the next full tank',
+  baseline: 'Starting point: economy shows at the next full tank',
+  baselineAfterMissed: 'Starting point after a missed fill-up',
+  beforeBaseline: 'Economy is measured from your first full tank',
+  inDroppedTank: 'Economy starts again at the next full tank',
+  inClosedTank: 'A partial counts toward the next full tank',
+  inOpenTank: 'A partial counts toward the next full tank',
 };
 
 /** Says what saving will do, as the driver types. */
-export function LiveLine({ rules, others }: Pick<FillUpEditing, 'rules' | 'others'>) {
-  const { formats } = useLogbook();
+export function LiveLine({ rules }: { rules: FillUpForm }) {
+  const { history, formats } = useLogbook();
   const unit = useEconomyUnit();
   const values = useWatch<FillUpValues>() as FillUpValues;
-  // The price and note play no part in the tank, so the line need not wait for them.
-  const draft = rules.read({ ...values, priceEntry: 'total', price: '1', note: '' }, ignoreErrors);
-  const stop = draft && previewStop(others, draft);
+  const draft = rules.readUnpriced(values, ignoreErrors);
+  const place = draft && previewPlace(history, draft);
 
-  let line =
-    values.odometer && values.volume
-      ? 'No tank yet: check the odometer, volume and date'
-      : 'Enter the odometer and volume to see this tank';
-  let spoken: string | undefined;
-  if (stop?.role === 'closesTank') {
-    const closes = `Closes a tank: ${formats.run(stop.tank!)}`;
-    const economy = formats.economy(stop.tank!, unit);
-    [line, spoken] = [`${closes}, ${economy.text}`, `${closes}, ${economy.spoken}`];
-  } else if (stop) {
-    line = NO_TANK[stop.role];
+  if (!place) {
+    const isTyped = values.odometer && values.volume;
+    const text = isTyped ? 'Check the odometer, volume and date' : 'Enter the odometer and volume to see this tank';
+    return <PreviewLine testID="live-line" text={text} />;
   }
+  if (place.role !== 'closesTank') return <PreviewLine testID="live-line" text={NO_TANK[place.role]} />;
+  const { text, spoken } = formats.economy(place.tank!, unit);
+  const run = formats.run(place.tank!);
   return (
-    <View accessible role="note" aria-label={spoken ?? line} testID="live-line">
-      <Detail
-        weight={spoken ? 'semibold' : 'regular'}
-        tone={spoken ? 'accent' : 'detail'}
-        maxScale={FIXED_TEXT_SCALE}
-        style={layout.centredText}
-      >
-        {line}
-      </Detail>
-    </View>
+    <PreviewLine
+      testID="live-line"
+      isResult
+      text={`This tank: ${text} · ${run}`}
+      spoken={`This tank: ${spoken}, ${run}`}
+    />
   );
 }

@@ -1,29 +1,35 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
-import { layout } from '@/components/base/layout';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { radius, space, tint } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius, space } from '@/theme';
 
 /** Heads the Log while partial fill-ups wait for a full one. */
 export function WaitingBanner() {
+  const styles = useStyles();
   const { history, formats } = useLogbook();
   if (!history.waiting) return null;
   const { distance, volume, fillUpCount } = history.waiting;
-  const soFar = [distance > 0n && formats.distance(distance), formats.volume(volume)].filter(Boolean).join(' and ');
+  const soFar = [distance > 0 && formats.distance(distance), formats.volume(volume)].filter(Boolean).join(' and ');
   return (
-    <View style={[layout.lines, styles.banner]}>
-      <AppText weight="semibold" tone="caution">
+    <View style={styles.banner}>
+      <AppText size="sm" weight="semibold" tone="accent">
         {soFar} so far
       </AppText>
       <Detail>
-        {formats.count(fillUpCount, 'partial')} waiting. The next full fill-up{' '}
-        {history.hasBaseline ? 'closes the tank' : 'starts the count'}.
+        {formats.count(fillUpCount, 'partial')} waiting. Economy {history.division.hasBaseline ? 'shows' : 'starts'} at
+        the next full tank.
       </Detail>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { padding: space.md, marginBottom: space.sm, borderRadius: radius.card, backgroundColor: tint.caution },
-});
+const useStyles = themedStyles(({ tint }) => ({
+  banner: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: tint.accent,
+  },
+}));

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { today } from '@/hooks/useToday';
+import { today } from '@/utils/clock';
 
 import { DayPicker } from './DayPicker';
 import { Field } from './Field';
@@ -15,7 +15,7 @@ export function DateField({ name, label }: { name: string; label: string }) {
   const initial = formState.defaultValues?.[name] ?? '';
   const max = initial > today() ? initial : today();
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field name={name} label={label} error={fieldState.error?.message}>
       <DayPicker label={label} value={value} max={max} onChange={onChange} inputRef={ref} />
     </Field>
   );

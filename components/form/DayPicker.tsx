@@ -6,10 +6,12 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { useLocale } from '@/contexts/LocaleContext';
-import { dayOf, localNoon, type Day } from '@/services/domain/days';
-import { color, TARGET } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Day } from '@/services/domain/days';
+import { TARGET } from '@/theme';
+import { dayOf, momentOn } from '@/utils/clock';
 
-import { inputStyles } from './Field';
+import { useInputStyles } from './Field';
 
 /** Days are `YYYY-MM-DD`. In a browser, `value` is empty while a date is half typed. */
 export interface DayPickerProps {
@@ -23,10 +25,12 @@ export interface DayPickerProps {
 
 export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
   const locale = useLocale();
+  const { color, scheme } = useTheme();
+  const inputStyles = useInputStyles();
   const picker = {
     mode: 'date',
-    value: localNoon(value as Day),
-    maximumDate: localNoon(max as Day),
+    value: momentOn(value as Day),
+    maximumDate: momentOn(max as Day),
     onValueChange: (_event: unknown, moment: Date) => onChange(dayOf(moment)),
   } as const;
 
@@ -37,7 +41,8 @@ export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
         display="compact"
         accessibilityLabel={label}
         accentColor={color.accent}
-        themeVariant="light"
+        themeVariant={scheme}
+        locale={`${locale.language}@calendar=gregorian`}
         style={styles.compact}
       />
     );

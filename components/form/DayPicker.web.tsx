@@ -1,9 +1,11 @@
 import { scaledFontSize } from '@/components/base/AppText';
-import { color, radius, space, TARGET, typeSize } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius, space, TARGET, typeSize } from '@/theme';
 
 import type { DayPickerProps } from './DayPicker';
 
 export function DayPicker({ label, value, max, onChange, inputRef }: DayPickerProps) {
+  const { color, scheme } = useTheme();
   return (
     <input
       ref={inputRef}
@@ -12,7 +14,7 @@ export function DayPicker({ label, value, max, onChange, inputRef }: DayPickerPr
       value={value}
       max={max}
       onChange={(event) => onChange(event.target.value)}
-      style={style}
+      style={{ ...style, borderColor: color.inputBorder, color: color.text, colorScheme: scheme }}
     />
   );
 }
@@ -22,9 +24,8 @@ const style = {
   width: '100%',
   minHeight: TARGET + 2,
   padding: `0 ${space.md}px`,
-  border: `1px solid ${color.inputBorder}`,
+  border: '1px solid',
   borderRadius: radius.input,
-  background: color.card,
-  color: color.text,
+  background: 'none',
   font: `${scaledFontSize(typeSize.lg, 1.7)}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 } as const;

@@ -1,34 +1,51 @@
-import { useState, type ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { BackTitle } from '@/components/base/BackTitle';
 import { Button, IconButton } from '@/components/base/Button';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
-import { FIXED_TEXT_SCALE } from '@/theme';
+import { FIXED_TEXT_SCALE, space } from '@/theme';
 
-import { InputsContext } from './InputsContext';
+import { FormViewsContext, type FormViews } from './FormViewsContext';
 
 interface Props<Values extends FieldValues, Result> {
-  /** What is edited, such as "fill-up". */
-  noun: string;
-  editor: { form: UseFormReturn<Values, unknown, Result>; save(): void; remove?(): void };
+  title: string;
+  /** What it belongs to, such as the vehicle's name. */
+  subtitle?: string;
+  editor: { form: UseFormReturn<Values, unknown, Result>; save(): void; remove?: (() => void) | undefined };
   aboveSave?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorFrame<Values extends FieldValues, Result>({
-  noun,
-  editor,
-  aboveSave,
-  children,
-}: Props<Values, Result>) {
+function topOf(field: View, content: View): Promise<number> {
+  return new Promise((resolve) => field.measureLayout(content, (_left, top) => resolve(top)));
+}
+
+export function EditorFrame<Values extends FieldValues, Result>(props: Props<Values, Result>) {
+  const { title, subtitle, editor, aboveSave, children } = props;
   const { form, save, remove } = editor;
-  const [inputs] = useState(() => new Map());
+  const [views] = useState<FormViews>(() => ({ inputs: new Map(), fields: new Map() }));
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  // After each Save, the first field with an error goes to the top, which leaves the most room for its message.
+  const { submitCount } = useFormState({ control: form.control });
+  useEffect(() => {
+    const invalid = [...views.fields].filter(([name, view]) => view && form.getFieldState(name as never).invalid);
+    if (invalid.length === 0) return;
+    void Promise.all(invalid.map(([, view]) => topOf(view!, content.current!))).then((tops) =>
+      scroll.current?.scrollTo({ y: Math.min(...tops) - space.sm, animated: false }),
+    );
+  }, [submitCount, views, form]);
+
   return (
     <FormProvider {...form}>
       <ScreenFrame
-        title={`${remove ? 'Edit' : 'New'} ${noun}`}
+        header={<BackTitle title={title} subtitle={subtitle} />}
         action={remove && <IconButton label="Delete" icon="trash-outline" tone="danger" onPress={remove} />}
         body="scroll"
+        scrollRef={scroll}
         footer={
           <>
             {aboveSave}
@@ -36,8 +53,12 @@ export function EditorFrame<Values extends FieldValues, Result>({
           </>
         }
       >
-        <InputsContext value={inputs}>{children}</InputsContext>
+        <View ref={content} collapsable={false} style={styles.content}>
+          <FormViewsContext value={views}>{children}</FormViewsContext>
+        </View>
       </ScreenFrame>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: space.md } });

@@ -1,34 +1,46 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/base/Announced';
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
-import { color, radius, space, TARGET, tint } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius, space, TARGET, textScale } from '@/theme';
+
+import { FormViewsContext } from './FormViewsContext';
 
 export interface FieldProps {
+  name?: string;
   label: string;
-  /** Shown at the end of the label's line. */
-  accessory?: ReactNode;
+  /** What is written beside the control, if not the label. */
+  caption?: string;
+  /** Puts the label beside the control, where the text is small enough. */
+  isInline?: boolean;
   /** Shown while there is no error. */
-  helper?: ReactNode;
+  helper?: string;
+  error?: string;
 }
 
-/** The label above a control, and the helper or error below it. */
+/** The label above or beside a control, and the helper or error below it. */
 export function Field({
+  name,
   label,
-  accessory,
+  caption,
+  isInline,
   helper,
   error,
   children,
-}: FieldProps & { error?: string; children: ReactNode }) {
+}: FieldProps & { children: ReactNode }) {
+  const views = useContext(FormViewsContext);
+  const isBeside = isInline && textScale() <= 1.15;
   return (
-    <View style={layout.lines}>
-      <View style={layout.ends}>
-        <Detail weight="medium">{label}</Detail>
-        {accessory}
+    <View ref={(view) => void (name && views?.fields.set(name, view))} style={layout.lines}>
+      <View style={isBeside ? styles.beside : layout.lines}>
+        <Detail weight="medium" style={isBeside && styles.label}>
+          {caption ?? label}
+        </Detail>
+        <View style={isBeside && layout.fill}>{children}</View>
       </View>
-      {children}
       {error ? (
         <Announced message={`${label}: ${error}`}>
           {error.split('\n').map((line) => (
@@ -37,16 +49,24 @@ export function Field({
             </Detail>
           ))}
         </Announced>
-      ) : typeof helper === 'string' ? (
-        <Detail tone="muted">{helper}</Detail>
       ) : (
-        helper
+        helper && (
+          <Detail tone="muted" style={isBeside && styles.atEnd}>
+            {helper}
+          </Detail>
+        )
       )}
     </View>
   );
 }
 
-export const inputStyles = StyleSheet.create({
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  label: { width: 80 },
+  atEnd: { textAlign: 'right' },
+});
+
+export const useInputStyles = themedStyles(({ color, tint }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,4 +78,4 @@ export const inputStyles = StyleSheet.create({
   },
   focused: { borderColor: color.accent, boxShadow: `0 0 0 3px ${tint.accent}` },
   invalid: { borderColor: color.danger },
-});
+}));

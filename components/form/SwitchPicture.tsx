@@ -1,7 +1,8 @@
 import { Switch } from 'react-native';
 
-import { color } from '@/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 export function SwitchPicture({ isOn }: { isOn: boolean }) {
-  return <Switch value={isOn} trackColor={{ true: color.accent, false: color.inputBorder }} thumbColor={color.card} />;
+  const { color } = useTheme();
+  return <Switch value={isOn} trackColor={{ true: color.accent, false: color.inputBorder }} thumbColor="white" />;
 }

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { color, radius } from '@/theme';
+import { themedStyles } from '@/contexts/ThemeContext';
+import { radius } from '@/theme';
 
 /** Drawn, because react-native-web's `Switch` would put a second control inside the row. */
 export function SwitchPicture({ isOn }: { isOn: boolean }) {
+  const styles = useStyles();
   return (
     <View style={[styles.track, isOn && styles.on]}>
       <View style={styles.thumb} />
@@ -11,8 +13,8 @@ export function SwitchPicture({ isOn }: { isOn: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ color }) => ({
   track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: color.inputBorder },
   on: { alignItems: 'flex-end', backgroundColor: color.accent },
-  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: color.card },
-});
+  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: 'white' },
+}));

@@ -1,77 +1,40 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Detail, scaledFontSize } from '@/components/base/AppText';
 import { useProvided } from '@/contexts/provided';
-import { color, FIXED_TEXT_SCALE, space, TARGET, typeSize } from '@/theme';
 
-import { Field, inputStyles, type FieldProps } from './Field';
-import { InputsContext } from './InputsContext';
+import { FormViewsContext } from './FormViewsContext';
+import { TextBox, type TextBoxProps } from './TextBox';
 
-interface Props
-  extends FieldProps, Pick<TextInputProps, 'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize'> {
+interface Props extends Omit<TextBoxProps, 'error' | 'onNext' | 'inputRef' | 'onChangeText'> {
   name: string;
-  unit?: string;
   /** The field that the keypad's Next key moves to. */
   next?: string;
+  /** Called just before the form gets what was typed. */
+  onType?(): void;
 }
 
-export function TextField({ name, label, accessory, helper, unit, next, ...input }: Props) {
-  const inputs = useProvided(InputsContext);
+/** A text input bound to a form's field. `value` shows something else in the field's place until it is typed in. */
+export function TextField({ name, next, value, onType, ...box }: Props) {
+  const { inputs } = useProvided(FormViewsContext);
   const {
-    field: { ref, value, onChange },
+    field: { ref: register, value: entered, onChange },
     fieldState: { error },
   } = useController<Record<string, string>>({ name });
-  const [isFocused, setFocused] = useState(false);
-
   return (
-    <Field label={label} accessory={accessory} helper={helper} error={error?.message}>
-      <View style={[inputStyles.box, isFocused && inputStyles.focused, error && inputStyles.invalid]}>
-        <TextInput
-          ref={(element) => {
-            ref(element);
-            inputs.set(name, element);
-          }}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={unit}
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          returnKeyType={input.multiline ? undefined : next ? 'next' : 'done'}
-          // iOS's number pads have no return key, so React Native puts this one on a bar above them.
-          inputAccessoryViewButtonLabel={next ? 'Next' : 'Done'}
-          onSubmitEditing={next ? () => inputs.get(next)?.focus() : undefined}
-          // react-native-web reads only this prop, and React Native maps it to `submitBehavior`.
-          blurOnSubmit={!next && !input.multiline}
-          autoComplete="off"
-          placeholderTextColor={color.muted}
-          style={[styles.input, input.multiline && styles.multiline, { fontSize: scaledFontSize(typeSize.lg) }]}
-          {...input}
-        />
-        {unit && (
-          <Detail tone="muted" maxScale={FIXED_TEXT_SCALE}>
-            {unit}
-          </Detail>
-        )}
-      </View>
-    </Field>
+    <TextBox
+      name={name}
+      inputRef={(element) => {
+        register(element);
+        inputs.set(name, element);
+      }}
+      value={value ?? entered}
+      onChangeText={(text) => {
+        onType?.();
+        onChange(text);
+      }}
+      onNext={next ? () => inputs.get(next)?.focus() : undefined}
+      error={error?.message}
+      {...box}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    paddingHorizontal: 0,
-    paddingVertical: space.sm,
-    color: color.text,
-    // The box around it shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 64, textAlignVertical: 'top' },
-});

@@ -1,27 +1,43 @@
 import { useController } from 'react-hook-form';
 
+import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
 import { DateField } from '@/components/form/DateField';
-import { Suggestions } from '@/components/form/Suggestions';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
 import type { ReminderValues } from '@/utils/forms/reminderForm';
 
 const TITLES = ['Oil change', 'Tires', 'Brakes', 'Inspection'];
 
-export function ReminderFields() {
+function TitleSuggestions() {
+  const { vehicle } = useLogbook();
+  const { field } = useController<ReminderValues>({ name: 'title' });
+  const titles = vehicle.type === 'motorcycle' ? [...TITLES, 'Chain'] : TITLES;
+  return (
+    <ChoiceChips
+      choices={titles.map((label) => ({
+        label,
+        isChosen: label === field.value,
+        onPress: () => field.onChange(label),
+      }))}
+    />
+  );
+}
+
+export function ReminderFields({ isNew }: { isNew: boolean }) {
   const { figures, formats } = useLogbook();
-  const { field: title } = useController<ReminderValues>({ name: 'title' });
   return (
     <>
       <Panel>
         <TextField name="title" label="Title" next="intervalDistance" />
-        <Suggestions options={TITLES} value={title.value} onPick={title.onChange} />
+        {isNew && <TitleSuggestions />}
       </Panel>
       <Panel>
         <TextField
           name="intervalDistance"
           label="Interval distance"
+          caption="Every"
+          isInline
           inputMode="numeric"
           unit={formats.distanceUnit}
           next="intervalMonths"
@@ -29,18 +45,22 @@ export function ReminderFields() {
         <TextField
           name="intervalMonths"
           label="Interval months"
+          caption="or every"
+          isInline
           inputMode="numeric"
-          helper="Give one or both. Whichever comes first counts."
+          unit="months"
         />
       </Panel>
       <Panel>
-        <DateField name="lastDoneDate" label="Last done date" />
+        <DateField name="date" label="Last done date" />
         <TextField
-          name="lastDoneOdometer"
+          name="odometer"
           label="Last done odometer"
           inputMode="decimal"
           unit={formats.distanceUnit}
-          helper={figures.totals ? undefined : 'No fill-ups yet, so a reminder by distance needs this reading.'}
+          helper={
+            isNew && !figures.totals ? 'No fill-ups yet, so a reminder by distance needs this reading.' : undefined
+          }
         />
       </Panel>
     </>

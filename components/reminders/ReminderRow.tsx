@@ -1,76 +1,107 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
+import { AlertLine } from '@/components/base/AlertLine';
 import { AppText, Detail } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
 import { Chip } from '@/components/base/Chip';
 import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
-import { exact, ONE } from '@/services/domain/decimal';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { themedStyles, useTheme } from '@/contexts/ThemeContext';
+import type { Day } from '@/services/domain/days';
 import type { Countdown } from '@/services/domain/reminders';
-import { color, radius, space, tint } from '@/theme';
-import type { Formats } from '@/utils/formats';
+import { radius, space } from '@/theme';
+import { STATUS_LABELS } from '@/utils/labels';
+import { dotted, shortName } from '@/utils/text';
 
-const STATUS_CHIPS = {
-  overdue: { text: 'Overdue', tone: 'danger', icon: 'alert-circle' },
-  dueSoon: { text: 'Due soon', tone: 'caution', icon: 'time' },
-  ok: { text: 'OK', tone: 'good', icon: 'checkmark-circle' },
-} as const;
-
-/** The smallest distance that can be shown, so that nothing reads "over by 0 km". */
-const TENTH = ONE / 10n;
-
-function remainingText({ distanceLeft, daysLeft }: Countdown, formats: Formats): string {
-  const parts: string[] = [];
-  if (distanceLeft !== null) {
-    const over = -distanceLeft > TENTH ? -distanceLeft : TENTH;
-    parts.push(distanceLeft < 0n ? `over by ${formats.distance(over)}` : `${formats.distance(distanceLeft)} left`);
-  }
-  if (daysLeft !== null) {
-    const days = formats.count(Math.abs(daysLeft), 'day');
-    parts.push(daysLeft < 0 ? `over by ${days}` : `${days} left`);
-  }
-  return parts.join(' · ');
-}
+import { intervalLines, remainingParts } from './countdownText';
+import { STATUS_LOOKS } from './statusLooks';
 
 interface Props {
   countdown: Countdown;
-  formats: Formats;
-  onOpen(): void;
+  today: Day;
+  isJustDone: boolean;
   onDone(): void;
 }
 
-export function ReminderRow({ countdown, formats, onOpen, onDone }: Props) {
-  const { title, lastDoneDate, lastDoneOdometer, intervalDistance } = countdown.reminder;
-  const chip = STATUS_CHIPS[countdown.status];
-  const remaining = remainingText(countdown, formats);
+export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { color } = useTheme();
+  const { formats } = useLogbook();
+  const { reminder, status, used, doubt, lastService } = countdown;
+  const title = shortName(reminder.title);
+  const look = STATUS_LOOKS[status];
+  const remaining = remainingParts(countdown, formats, today);
+  const intervals = intervalLines(countdown, formats);
   return (
-    <Panel testID="reminder-row">
-      <Touchable label={`${title}, ${chip.text}, ${remaining}`} onPress={onOpen} style={styles.summary}>
+    <Panel testID="reminder-row" style={styles.card}>
+      <Touchable
+        label={[title, STATUS_LABELS[status], dotted(...remaining.map(({ text }) => text)), ...intervals].join(', ')}
+        onPress={() => navigation.navigate('Reminder', { id: reminder.id })}
+        style={styles.summary}
+      >
         <View style={layout.ends}>
           <AppText weight="semibold" style={layout.shrink}>
             {title}
           </AppText>
-          <Chip {...chip} />
+          <Chip text={STATUS_LABELS[status]} {...look} />
         </View>
-        <Detail>{remaining}</Detail>
+        {remaining.length > 0 && (
+          <AppText tone="detail">
+            {remaining.map((part, i) => (
+              <AppText key={i} tone="detail">
+                {i > 0 && ' · '}
+                <AppText
+                  weight={part.status === 'ok' ? 'regular' : 'bold'}
+                  tone={part.status === 'ok' ? 'detail' : STATUS_LOOKS[part.status].tone}
+                >
+                  {part.text}
+                </AppText>
+              </AppText>
+            ))}
+          </AppText>
+        )}
         <View style={styles.track}>
-          <View style={[styles.bar, { width: `${countdown.used * 100}%`, backgroundColor: color[chip.tone] }]} />
+          <View
+            testID="reminder-progress"
+            style={[styles.bar, { width: `${used * 100}%`, backgroundColor: color[look.tone] }]}
+          />
         </View>
+        <Detail tone="muted">{intervals.join('\n')}</Detail>
       </Touchable>
-      <View style={layout.ends}>
+      {doubt && (
+        <AlertLine
+          tone="caution"
+          icon="help-circle"
+          label={`Check: a service is ${formats.distance(doubt.distance)} past your last fill-up`}
+          onPress={() => navigation.navigate('Service', { id: doubt.service.id })}
+        />
+      )}
+      {/* On the left, where the floating button never covers it. */}
+      <View style={styles.foot}>
+        <Button
+          label="Mark done"
+          look={status === 'ok' ? 'quiet' : 'primary'}
+          size="sm"
+          accessibilityHint={title}
+          disabled={isJustDone}
+          onPress={onDone}
+        />
         <Detail tone="muted" style={layout.shrink}>
-          Last done {formats.date(lastDoneDate)}
-          {intervalDistance !== null && `\nat ${formats.distance(exact(lastDoneOdometer))}`}
+          {lastService && `Last done ${formats.date(lastService.date)}`}
         </Detail>
-        <Button label="Mark done" accessibilityHint={title} onPress={onDone} />
       </View>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ tint }) => ({
+  card: { gap: space.sm, paddingBottom: space.md },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
   summary: { gap: space.sm },
   track: { height: 8, borderRadius: radius.round, backgroundColor: tint.detail },
   bar: { height: 8, borderRadius: radius.round },
-});
+}));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Dialog } from '@/components/base/Dialog';
 import { layout } from '@/components/base/layout';
 import { Sheet } from '@/components/base/Sheet';
+import { LogbookProvider } from '@/contexts/LogbookContext';
 import { useOverlay, useShownOverlay } from '@/contexts/OverlayContext';
 
 /** Draws the open dialog or sheet over the app, and hides the app from screen readers meanwhile. */
@@ -21,7 +22,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
       )}
       {shown?.kind === 'sheet' && (
         <Sheet title={shown.title} onClose={closeSheet}>
-          {shown.content}
+          <LogbookProvider fallback={shown.content}>{shown.content}</LogbookProvider>
         </Sheet>
       )}
     </>

@@ -1,84 +1,91 @@
-import { Fragment, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, useState } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Heading } from '@/components/base/AppText';
 import { widthOfFigure } from '@/components/base/FittedText';
 import { layout } from '@/components/base/layout';
+import { usePanelStyles } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
+import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { space, textScale, typeSize } from '@/theme';
 
+import { CostRow } from './CostRow';
+import type { StatId } from './stat';
 import { STAT_PADDING, StatCard } from './StatCard';
-import { describeStats, type StatId } from './statCards';
+import { describeStats } from './statCards';
+import { useReveal } from './useReveal';
 import { WorkingPanel } from './WorkingPanel';
+import { YearCard } from './YearCard';
 
-const ROWS: StatId[][] = [
-  ['latest'],
-  ['average', 'distance'],
-  ['best', 'worst'],
-  ['spend', 'cost-per-distance'],
-  ['yearly'],
-];
+const ECONOMY_ROWS: StatId[][] = [['estimate'], ['latest'], ['average', 'distance'], ['best', 'worst']];
+const COSTS = [
+  ['spend', 'wallet-outline'],
+  ['cost-per-distance', 'speedometer-outline'],
+  ['yearly', 'calendar-outline'],
+] as const;
 
 export function StatGrid() {
-  const stats = describeStats(useLogbook());
+  const logbook = useLogbook();
+  const stats = describeStats(logbook);
+  const { panel, listRow } = usePanelStyles();
+  const { scrollRef, contentRef, openedRef, onOpenedLayout, willOpen, onScroll, onLayout } = useReveal();
   const [openId, setOpenId] = useState<StatId | null>(null);
-  const open = openId && stats[openId];
+  function toggle(id: StatId) {
+    willOpen();
+    setOpenId((last) => (id === last ? null : id));
+  }
 
   const fullWidth = useBodyWidth();
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
-  // Two cards share a row unless a figure, or enlarged text, needs the whole width.
-  const fitsHalf = (id: StatId) => {
-    const stat = stats[id];
-    const value = 'figure' in stat && typeof stat.figure !== 'function' ? stat.figure.value : '';
-    const longest = value.length > 8 ? value : 'Lifetime';
-    return widthOfFigure(longest, typeSize.lg * textScale()) <= innerWidth(2);
-  };
-  const rows = ROWS.flatMap((row) => (row.every(fitsHalf) ? [row] : row.map((id) => [id])));
+  // Two cards share a row unless enlarged text needs the whole width.
+  const fitsTwo = widthOfFigure('Lifetime', typeSize.lg * textScale()) <= innerWidth(2);
+  const rows = (fitsTwo ? ECONOMY_ROWS : ECONOMY_ROWS.flat().map((id) => [id])).filter(([id]) => stats[id!]);
 
-  // A working that opens below the edge of the screen is brought into view, along with its card.
-  const scroll = useRef<ScrollView>(null);
-  const viewport = useRef({ top: 0, height: 0, isOpening: false });
-  function toggle(id: StatId) {
-    viewport.current.isOpening = true;
-    setOpenId(id === openId ? null : id);
-  }
-  function reveal({ y, height }: { y: number; height: number }) {
-    const view = viewport.current;
-    const top = Math.min(y + height + space.lg - view.height, y - view.height / 3);
-    if (view.isOpening && top > view.top) scroll.current?.scrollTo({ y: top });
-    view.isOpening = false;
-  }
+  const open = openId && stats[openId];
+  const workingUnder = (ids: readonly StatId[], style: ViewStyle) =>
+    open &&
+    !('lacks' in open) &&
+    ids.includes(openId) && (
+      <View key={openId} ref={openedRef} onLayout={onOpenedLayout}>
+        <WorkingPanel stat={open} style={style} />
+      </View>
+    );
 
   return (
-    <ScrollView
-      ref={scroll}
-      tabIndex={0}
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
-      contentContainerStyle={layout.body}
-    >
-      {rows.map((row) => (
-        <Fragment key={row[0]}>
-          <View style={styles.row}>
-            {row.map((id) => (
-              <StatCard
-                key={id}
-                id={id}
-                stat={stats[id]}
-                width={innerWidth(row.length)}
-                isOpen={id === openId}
-                onPress={() => toggle(id)}
-              />
-            ))}
-          </View>
-          {open && 'working' in open && row.includes(openId) && (
-            <View key={openId} onLayout={({ nativeEvent }) => reveal(nativeEvent.layout)}>
-              <WorkingPanel stat={open} />
+    <ScrollView ref={scrollRef} tabIndex={0} scrollEventThrottle={50} onScroll={onScroll} onLayout={onLayout}>
+      <View ref={contentRef} collapsable={false} style={layout.body}>
+        <DoubtsLine testID="stats-doubts" />
+        <Heading>Economy</Heading>
+        {rows.map((row) => (
+          <Fragment key={row[0]}>
+            <View style={styles.row}>
+              {row.map((id) => (
+                <StatCard
+                  key={id}
+                  id={id}
+                  stat={stats[id]!}
+                  width={innerWidth(row.length)}
+                  isOpen={id === openId}
+                  onToggle={toggle}
+                />
+              ))}
             </View>
-          )}
-        </Fragment>
-      ))}
+            {workingUnder(row, panel)}
+          </Fragment>
+        ))}
+        <Heading>Costs</Heading>
+        <PanelList>
+          {COSTS.map(([id, icon]) => (
+            <Fragment key={id}>
+              <CostRow id={id} icon={icon} stat={stats[id]} isOpen={id === openId} onToggle={toggle} />
+              {workingUnder([id], listRow)}
+            </Fragment>
+          ))}
+        </PanelList>
+        {logbook.months.size > 0 && <YearCard />}
+      </View>
     </ScrollView>
   );
 }

@@ -1,114 +1,115 @@
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { useEffect } from 'react';
+import { Circle, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/base/AppText';
-import { widthOfFigure } from '@/components/base/FittedText';
-import { layout } from '@/components/base/layout';
-import { useLocale } from '@/contexts/LocaleContext';
+import { timeTicks, valueTicks } from '@/components/charts/axes';
+import { ChartFrame, Layer, ValueLabels } from '@/components/charts/ChartFrame';
+import { gridPath, type Frame } from '@/components/charts/frame';
+import { dotsPath, pointText } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { Lifetime } from '@/services/domain/figures';
-import { ratio } from '@/services/domain/ratio';
-import { dateOf } from '@/services/domain/stops';
-import type { EconomyUnit, Run } from '@/services/domain/units';
-import { color, FIXED_TEXT_SCALE, space, textScale, tint, typeSize } from '@/theme';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import { UNIT_WORDS } from '@/utils/labels';
 
-import { axisTicks, nearest, pathsThrough, plotter, type Series } from './chartGeometry';
+import type { Landmarks } from './landmarks';
+import { plotOf, scaleOf, type Plot } from './plot';
+import { nearestInTime, type Point } from './series';
 
-/** Room around the plot for the selected point's ring. */
-const INSET = 10;
-const LABEL_HEIGHT = 20;
+const WIDTH_PER_TICK = 52;
 
-interface Props {
-  series: Series;
-  lifetime: Lifetime;
-  unit: EconomyUnit;
-  width: number;
-  height: number;
-  selected: number;
-  onSelect(index: number): void;
-}
-
-/** Tanks are spaced evenly, so that those of one day each have a point of their own. */
-export function TrendChart({ series: { tanks, drawn }, lifetime, unit, width, height, selected, onSelect }: Props) {
-  const locale = useLocale();
-  const { vehicle, formats } = useLogbook();
-  const valueOf = plotter(vehicle, unit);
-  const extremes = [valueOf(lifetime.best), valueOf(lifetime.worst)];
-  const ticks = axisTicks(Math.min(...extremes), Math.max(...extremes));
-  const places = ticks.every((tick) => tick % 10 === 0) ? 0 : 1;
-  const labels = ticks.map((tick) => locale.number(ratio(BigInt(tick), 10n), places, places));
-
-  const labelSize = typeSize.xs * Math.min(textScale(), FIXED_TEXT_SCALE);
-  const gutter = Math.min(widthOfFigure(labels[labels.length - 1]!, labelSize), width / 2);
-  const [left, right, floor] = [gutter + INSET, width - INSET, height - INSET];
-  const [low, high] = [ticks[0]!, ticks[ticks.length - 1]!];
-  const yOfTenths = (tenths: number) => floor - ((tenths - low) / (high - low)) * (floor - INSET);
-  const yOf = (run: Run) => yOfTenths(valueOf(run) * 10);
-  const pointOf = (index: number) => ({
-    x: left + (index / (tanks.length - 1)) * (right - left),
-    y: yOf(tanks[index]!),
-  });
-
-  const points = drawn.map(pointOf);
-  const { line, fill, dots } = pathsThrough(points, floor);
-  const across = (y: number) => `M${left} ${y}H${right}`;
-  const mark = pointOf(selected);
-  const isCrowded = tanks.length > 60;
-  const pick = ({ nativeEvent }: GestureResponderEvent) =>
-    onSelect(drawn[nearest(points, { x: nativeEvent.locationX, y: nativeEvent.locationY })]!);
-
-  const [best, worst] = [lifetime.best, lifetime.worst].map((tank) => formats.economy(tank, unit).value);
+/** Everything that follows from the plot alone. */
+function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmarks: Landmarks | null }) {
+  const { color } = useTheme();
+  const { isCrowded } = plot;
+  const dot = (point: Point) => dotsPath([pointText(plot.xOf(point), plot.yOf(point.value))]);
   return (
-    <View
-      testID="trend-chart"
-      accessible
-      role="img"
-      aria-label={`Chart of ${formats.count(tanks.length, 'tank')} in ${UNIT_WORDS[unit]}. Best ${best}, worst ${worst}.`}
-    >
-      <Svg width={width} height={height}>
-        <Path d={fill} fill={tint.accent} />
-        <Path d={ticks.map((tick) => across(yOfTenths(tick))).join('')} stroke={color.hairline} strokeDasharray="4 4" />
-        <Path d={line} fill="none" stroke={color.accent} strokeWidth={isCrowded ? 1 : 2} strokeLinejoin="round" />
-        <Path
-          testID="trend-dots"
-          d={dots}
-          stroke={color.accent}
-          strokeWidth={isCrowded ? 3 : 7}
-          strokeLinecap="round"
-        />
-        <Path d={across(yOf(lifetime))} stroke={color.caution} strokeWidth={2} />
-        <Circle cx={mark.x} cy={mark.y} r={7} fill={color.card} stroke={color.accent} strokeWidth={3} />
-      </Svg>
-      {ticks.map((tick, i) => (
-        <AppText
-          key={i}
-          size="xs"
-          tone="muted"
-          maxScale={FIXED_TEXT_SCALE}
-          style={[styles.tick, { width: gutter, top: yOfTenths(tick) - LABEL_HEIGHT / 2 }]}
-        >
-          {labels[i]}
-        </AppText>
-      ))}
-      <View style={[layout.ends, { marginLeft: gutter }]}>
-        {[tanks[0]!, tanks[tanks.length - 1]!].map((tank, i) => (
-          <AppText key={i} size="xs" tone="muted" maxScale={FIXED_TEXT_SCALE}>
-            {formats.date(dateOf(tank))}
-          </AppText>
-        ))}
-      </View>
-      <View
-        testID="trend-touch"
-        style={styles.touch}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={pick}
+    <Layer frame={frame}>
+      <Path d={plot.fill} fill={color.accent} fillOpacity={0.1} />
+      <Path
+        testID="trend-dots"
+        d={plot.dots}
+        stroke={isCrowded ? color.faint : color.accent}
+        strokeWidth={isCrowded ? 4 : 7}
+        strokeLinecap="round"
       />
-    </View>
+      {landmarks && (
+        <Path d={`M${frame.left} ${plot.yOf(landmarks.roughAverage)}H${frame.right}`} stroke={color.detail} />
+      )}
+      <Path
+        testID="trend-line"
+        d={plot.line}
+        fill="none"
+        stroke={color.accent}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {landmarks && <Path d={dot(landmarks.worst)} stroke={color.danger} strokeWidth={9} strokeLinecap="square" />}
+      {landmarks && <Path d={dot(landmarks.best)} stroke={color.good} strokeWidth={11} strokeLinecap="round" />}
+      <Path testID="trend-doubts" d={plot.doubts} stroke={color.caution} strokeWidth={12} strokeLinecap="round" />
+      <Path d={plot.doubts} stroke={color.card} strokeWidth={6} strokeLinecap="round" />
+    </Layer>
   );
 }
 
-const styles = StyleSheet.create({
-  tick: { position: 'absolute', left: 0, height: LABEL_HEIGHT, paddingTop: space.xs / 2, textAlign: 'right' },
-  touch: { position: 'absolute', inset: 0 },
-});
+function ValueAxis({ frame, plot, factor, places }: { frame: Frame; plot: Plot; factor: number; places: number }) {
+  const { color } = useTheme();
+  const { locale } = useLogbook();
+  const ticks = valueTicks(plot.low * factor, plot.high * factor, places, locale);
+  return (
+    <>
+      <Layer frame={frame}>
+        <Path d={gridPath(frame, ticks)} stroke={color.hairline} strokeDasharray="4 4" />
+      </Layer>
+      <ValueLabels frame={frame} ticks={ticks} />
+    </>
+  );
+}
+
+function Marker({ frame, x, y }: { frame: Frame; x: number; y: number }) {
+  const { color } = useTheme();
+  return (
+    <Layer frame={frame}>
+      <Path d={`M${x} 0V${frame.bottom}`} stroke={color.inputBorder} />
+      <Circle cx={x} cy={y} r={8} fill="none" stroke={color.text} strokeWidth={2} />
+    </Layer>
+  );
+}
+
+interface Props {
+  points: readonly Point[];
+  /** Null for prices. */
+  landmarks: Landmarks | null;
+  frame: Frame;
+  selected: Point;
+  onSelect(index: number): void;
+}
+
+export function TrendChart({ points, landmarks, frame, selected, onSelect }: Props) {
+  const { vehicle, locale, formats } = useLogbook();
+  const unit = useEconomyUnit();
+  const { isInverse, factor } = landmarks ? scaleOf(vehicle, unit) : { isInverse: false, factor: 1 };
+  const plot = plotOf(points, frame, isInverse);
+  useEffect(() => {
+    // The other shape is made ready once this one is on screen, so that no switch has to wait for it.
+    const timer = landmarks && setTimeout(() => [true, false].map((inverse) => plotOf(points, frame, inverse)), 50);
+    return () => clearTimeout(timer ?? undefined);
+  }, [points, frame, landmarks]);
+
+  const mostTicks = Math.floor((frame.right - frame.left) / WIDTH_PER_TICK) + 1;
+  const ticks = timeTicks(points[0]!.time, points[points.length - 1]!.time, mostTicks, locale);
+  const label = landmarks
+    ? `Chart of ${formats.count(points.length, 'tank')} in ${UNIT_WORDS[unit]}`
+    : `Chart of ${formats.count(points.length, 'price')}`;
+  return (
+    <ChartFrame
+      testID="trend"
+      frame={frame}
+      label={label}
+      timeTicks={ticks}
+      onPoint={(share) => onSelect(nearestInTime(points, share))}
+    >
+      <ValueAxis frame={frame} plot={plot} factor={factor} places={landmarks ? 1 : 3} />
+      <Shapes frame={frame} plot={plot} landmarks={landmarks} />
+      <Marker frame={frame} x={plot.xOf(selected)} y={plot.yOf(selected.value)} />
+    </ChartFrame>
+  );
+}

@@ -1,103 +1,108 @@
-import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppText, Detail } from '@/components/base/AppText';
-import { IconButton } from '@/components/base/Button';
+import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
-import { Panel, panelStyles } from '@/components/base/Panel';
-import { useEconomyUnit } from '@/contexts/EconomyUnitContext';
+import { Panel } from '@/components/base/Panel';
+import { Segments } from '@/components/base/Segments';
+import { Stepper } from '@/components/base/Stepper';
+import { frameOf } from '@/components/charts/ChartFrame';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useEconomyUnit } from '@/contexts/StoreContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
-import type { Lifetime } from '@/services/domain/figures';
-import { dateOf } from '@/services/domain/stops';
+import { rangesOf, startOfRange, type Range } from '@/services/domain/trend';
 import { ECONOMY_PARTS } from '@/services/domain/units';
-import { color, space } from '@/theme';
+import { space } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
 
-import { seriesOf, type Series } from './chartGeometry';
+import { ChangeSentence } from './ChangeSentence';
+import { landmarksOf } from './landmarks';
+import { Legend } from './Legend';
+import { Readout } from './Readout';
+import { pointsOf, tanksByDate, type Measure, type Point } from './series';
 import { TrendChart } from './TrendChart';
 
-/** The chart, and under it the selected tank. Needs two closed tanks. */
-export function TrendPanels({ lifetime }: { lifetime: Lifetime }) {
-  const { history, formats } = useLogbook();
-  const unit = useEconomyUnit();
-  const window = useWindowDimensions();
-  const bodyWidth = useBodyWidth();
-  const series = useMemo(() => seriesOf(history.tanks), [history]);
-  const last = series.tanks.length - 1;
+const RANGE_LABELS: Record<Range, string> = { sixMonths: '6 months', year: '1 year', all: 'All' };
+const MEASURES = ['economy', 'price'] as const;
+const MEASURE_LABELS: Record<Measure, string> = { economy: 'Economy', price: 'Price' };
+const PADDING = space.md;
 
-  // A choice holds until the fill-ups change, and then the latest tank is selected again.
-  const [choice, setChoice] = useState<{ of: Series; index: number }>();
-  const selected = choice?.of === series ? choice.index : last;
-  const select = (index: number) => setChoice({ of: series, index });
-  const tank = series.tanks[selected]!;
-  const economy = formats.economy(tank, unit);
-  const date = formats.date(dateOf(tank));
+function EconomyAxisName() {
+  const unit = useEconomyUnit();
+  return (
+    <Detail size="xs">{`${UNIT_LABELS[unit]}, ${ECONOMY_PARTS[unit].lowerIsBetter ? 'lower' : 'higher'} is better`}</Detail>
+  );
+}
+
+/** The readout, and under it the chart that it follows. Needs at least one point. */
+function ScrubbedChart({ points, measure }: { points: readonly Point[]; measure: Measure }) {
+  const { formats } = useLogbook();
+  const width = useBodyWidth() - 2 * PADDING;
+  const height = Math.max(Math.min(useWindowDimensions().height - 600, 300), 160);
+  // A choice holds until the points change, and then the latest is chosen again.
+  const [choice, setChoice] = useState<{ of: readonly Point[]; index: number }>();
+  const index = choice?.of === points ? choice.index : points.length - 1;
+  const select = (chosen: number) =>
+    setChoice((last) => (last?.of === points && last.index === chosen ? last : { of: points, index: chosen }));
+
+  const landmarks = measure === 'economy' ? landmarksOf(points) : null;
+  const frame = frameOf(width, height, landmarks ? '00.0' : `${Math.round(points[points.length - 1]!.value)}.000`);
+  return (
+    <>
+      <Stepper noun={landmarks ? 'tank' : 'price'} index={index} count={points.length} onChange={select}>
+        <Readout point={points[index]!} />
+      </Stepper>
+      {landmarks ? <EconomyAxisName /> : <Detail size="xs">{`${formats.currency} per ${formats.volumeUnit}`}</Detail>}
+      <TrendChart points={points} landmarks={landmarks} frame={frame} selected={points[index]!} onSelect={select} />
+      {landmarks && <Legend landmarks={landmarks} />}
+    </>
+  );
+}
+
+/** Needs two tanks. */
+export function TrendPanels() {
+  const logbook = useLogbook();
+  const [wanted, setRange] = useState<Range>('all');
+  const [measure, setMeasure] = useState<Measure>('economy');
+  const tanks = tanksByDate(logbook);
+  const ranges = rangesOf(tanks);
+  const range = ranges.includes(wanted) ? wanted : 'all';
+  const hasPrices = logbook.figures.totals!.spend !== null;
+  const shown = hasPrices ? measure : 'economy';
+  const points = pointsOf(logbook, shown, startOfRange(tanks, range));
 
   return (
     <ScrollView contentContainerStyle={layout.body}>
+      <ChangeSentence />
       <Panel style={styles.chart}>
-        <Detail weight="medium">
-          {UNIT_LABELS[unit]}, {ECONOMY_PARTS[unit].lowerIsBetter ? 'lower' : 'higher'} is better
-        </Detail>
-        <TrendChart
-          series={series}
-          lifetime={lifetime}
-          unit={unit}
-          width={bodyWidth - 2 * panelStyles.panel.padding}
-          height={Math.max(Math.min(window.height - 440, 320), 140)}
-          selected={selected}
-          onSelect={select}
-        />
-        <View style={layout.row}>
-          <View style={styles.averageKey} />
-          <Detail style={layout.fill}>Lifetime average {formats.economy(lifetime, unit).value}</Detail>
-        </View>
+        {points.length > 0 ? (
+          <ScrubbedChart points={points} measure={shown} />
+        ) : (
+          <Detail>No fill-up in this range has a price.</Detail>
+        )}
+        {ranges.length > 1 && (
+          <Segments
+            label="Range"
+            look="quiet"
+            options={ranges}
+            labels={RANGE_LABELS}
+            value={range}
+            onChange={setRange}
+          />
+        )}
       </Panel>
-      <Panel style={styles.selection}>
-        <IconButton
-          label="Previous tank"
-          repeats
-          icon="chevron-back"
-          disabled={selected === 0}
-          onPress={() => select(selected - 1)}
+      {hasPrices && (
+        <Segments
+          label="Chart of"
+          look="quiet"
+          options={MEASURES}
+          labels={MEASURE_LABELS}
+          value={shown}
+          onChange={setMeasure}
         />
-        <View
-          accessible
-          role="status"
-          aria-live="polite"
-          aria-label={`${date}, ${economy.spoken}`}
-          testID="trend-selection"
-          style={layout.fill}
-        >
-          <AppText size="xl" weight="bold" style={layout.centredText}>
-            {economy.text}
-          </AppText>
-          <Detail style={layout.centredText}>{date}</Detail>
-          <Detail tone="muted" style={layout.centredText}>
-            {formats.run(tank)}
-          </Detail>
-        </View>
-        <IconButton
-          label="Next tank"
-          repeats
-          icon="chevron-forward"
-          disabled={selected === last}
-          onPress={() => select(selected + 1)}
-        />
-      </Panel>
+      )}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { gap: space.sm },
-  averageKey: { width: 20, height: 2, backgroundColor: color.caution },
-  selection: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: space.md,
-    paddingHorizontal: space.xs,
-  },
-});
+const styles = StyleSheet.create({ chart: { gap: space.xs, padding: PADDING } });

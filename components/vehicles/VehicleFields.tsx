@@ -1,4 +1,4 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { Panel } from '@/components/base/Panel';
 import { useUnitSegmentSize } from '@/components/economy/UnitSwitch';
@@ -9,11 +9,31 @@ import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/u
 import type { VehicleValues } from '@/utils/forms/vehicleForm';
 import { TYPE_LABELS, UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
+/** The number keeps the unit that it was typed or stored in, until it is typed again. */
+function CapacityField({ stored }: { stored: Vehicle | undefined }) {
+  const [volumeUnit, text] = useWatch<VehicleValues, ['volumeUnit', 'tankCapacity']>({
+    name: ['volumeUnit', 'tankCapacity'],
+  });
+  const { field: typedIn } = useController<VehicleValues, 'capacityTypedIn'>({ name: 'capacityTypedIn' });
+  const unit = text === '' ? volumeUnit : (typedIn.value ?? stored?.volumeUnit ?? volumeUnit);
+  return (
+    <TextField
+      name="tankCapacity"
+      label="Tank capacity"
+      inputMode="decimal"
+      unit={UNIT_LABELS[unit]}
+      onType={() => typedIn.onChange(volumeUnit)}
+      helper={
+        unit === volumeUnit
+          ? 'Optional. Warns you when a fill-up is too large.'
+          : `Saving ${typedIn.value ? 'converts' : 'offers to convert'} this. Or type it in ${UNIT_LABELS[volumeUnit]}.`
+      }
+    />
+  );
+}
+
 export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
-  const volumeUnit = useWatch<VehicleValues, 'volumeUnit'>({ name: 'volumeUnit' });
-  const { dirtyFields } = useFormState<VehicleValues>({ name: 'tankCapacity' });
   const size = useUnitSegmentSize();
-  const isCapacityInOldUnit = stored?.tankCapacity && stored.volumeUnit !== volumeUnit && !dirtyFields.tankCapacity;
   return (
     <>
       <Panel>
@@ -34,17 +54,7 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
       </Panel>
       <Panel>
         <TextField name="currency" label="Currency symbol" autoCapitalize="none" next="tankCapacity" />
-        <TextField
-          name="tankCapacity"
-          label="Tank capacity"
-          inputMode="decimal"
-          unit={UNIT_LABELS[isCapacityInOldUnit ? stored.volumeUnit : volumeUnit]}
-          helper={
-            isCapacityInOldUnit
-              ? `Saving offers to convert this. Or type it in ${UNIT_LABELS[volumeUnit]}.`
-              : 'Optional. Warns you when a fill-up is too large.'
-          }
-        />
+        <CapacityField stored={stored} />
       </Panel>
     </>
   );

@@ -1,55 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
-import { MenuRow } from '@/components/base/MenuRow';
 import { Touchable } from '@/components/base/Touchable';
-import { chooseVehicle } from '@/contexts/edits';
+import { DueDot } from '@/components/reminders/DueDot';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useRecords } from '@/contexts/StoreContext';
-import { useWrites } from '@/hooks/useWrites';
-import { oldestFirst, type Vehicle } from '@/services/domain/records';
+import { useFromStore } from '@/contexts/StoreContext';
+import { useToday } from '@/hooks/useToday';
+import { useVehicleName } from '@/hooks/useVehicleName';
+import { byId } from '@/services/domain/records';
+import { mostUrgent } from '@/services/domain/reminders';
+import { urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
 
+import { VehicleChoices } from './VehicleChoices';
 import { VehicleIcon } from './VehicleIcon';
 
-function VehicleChoices({ onManage }: { onManage(): void }) {
-  const { vehicles, activeVehicleId } = useRecords((records) => records);
-  const { closeSheet } = useOverlay();
-  const { commit } = useWrites();
-  async function choose(id: string) {
-    // The sheet stays until the choice is stored, or a quick "+" would open the editor on the vehicle before.
-    await commit(chooseVehicle(id));
-    closeSheet();
-  }
-  function manage() {
-    closeSheet();
-    onManage();
-  }
-  return (
-    <>
-      {oldestFirst(vehicles).map(({ id, name, type }) => (
-        <MenuRow
-          key={id}
-          title={name}
-          label={id === activeVehicleId ? `${name}, selected` : name}
-          icon={<VehicleIcon type={type} />}
-          trailing={id === activeVehicleId && <Icon name="checkmark" />}
-          onPress={() => choose(id)}
-        />
-      ))}
-      <MenuRow title="Manage vehicles" icon={<Icon name="options-outline" />} onPress={manage} />
-    </>
-  );
+/** Says that another vehicle has a reminder due. The active one's show on the tab bar. */
+function OthersDue() {
+  const today = useToday();
+  const status = useFromStore(({ records }) => {
+    const others = records.vehicles.filter(({ id }) => id !== records.activeVehicleId);
+    return mostUrgent(others.map((vehicle) => urgencyOf(records, vehicle, today)));
+  });
+  return <DueDot status={status} />;
 }
 
 /** A tab's title: the active vehicle's name, which opens the list of the others. */
-export function VehiclePicker({ vehicle }: { vehicle: Pick<Vehicle, 'name' | 'type'> | undefined }) {
-  const navigation = useNavigation();
+export function VehiclePicker() {
   const { openSheet } = useOverlay();
-  const name = vehicle?.name ?? 'Fuel Log';
+  const type = useFromStore(({ records }) => byId(records.vehicles, records.activeVehicleId)?.type);
+  const name = useVehicleName() ?? 'Fuel Log';
   const title = (
     <AppText
       size={name.length > 20 ? 'md' : name.length > 12 ? 'xl' : 'xxl'}
@@ -62,15 +44,16 @@ export function VehiclePicker({ vehicle }: { vehicle: Pick<Vehicle, 'name' | 'ty
   );
   return (
     <View role="heading" aria-level={1} style={styles.heading}>
-      {vehicle ? (
+      {type ? (
         <Touchable
           label={`${name}, switch vehicle`}
-          onPress={() => openSheet('Vehicles', <VehicleChoices onManage={() => navigation.navigate('Vehicles')} />)}
+          onPress={() => openSheet('Vehicles', <VehicleChoices />)}
           style={styles.picker}
         >
-          <VehicleIcon type={vehicle.type} />
+          <VehicleIcon type={type} />
           {title}
           <Icon name="chevron-down" size={18} />
+          <OthersDue />
         </Touchable>
       ) : (
         title

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Detail } from '@/components/base/AppText';
+import { BackTitle } from '@/components/base/BackTitle';
+import { EmptyState } from '@/components/base/EmptyState';
+import { layout } from '@/components/base/layout';
+import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { Stepper } from '@/components/base/Stepper';
+import { DoubtCard } from '@/components/doubts/DoubtCard';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useVehicleName } from '@/hooks/useVehicleName';
+
+/** Leads through the fill-ups in doubt, oldest first. */
+export function DoubtsReview() {
+  const navigation = useNavigation();
+  const { doubts, formats } = useLogbook();
+  const [wanted, setIndex] = useState(0);
+  const all = [...doubts.byFillUp.values()];
+  const index = Math.min(wanted, all.length - 1);
+  const header = <BackTitle title="Fill-ups to check" subtitle={useVehicleName()} />;
+
+  if (all.length === 0) {
+    return (
+      <ScreenFrame header={header} body="fixed">
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="Nothing left to check"
+          text="No figure rests on a doubt."
+          action={{ label: 'Done', onPress: () => navigation.goBack() }}
+        />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame header={header} body="scroll">
+      {all.length > 1 && (
+        <Stepper noun="fill-up" index={index} count={all.length} onChange={setIndex}>
+          <Detail weight="semibold" style={layout.centredText}>
+            {formats.digits(String(index + 1))} of {formats.digits(String(all.length))}
+          </Detail>
+        </Stepper>
+      )}
+      <DoubtCard doubts={all[index]!} />
+    </ScreenFrame>
+  );
+}

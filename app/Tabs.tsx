@@ -1,0 +1,82 @@
+import { BottomTabBar, createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/base/AppText';
+import { Icon, type IconName } from '@/components/base/Icon';
+import { STATUS_LOOKS } from '@/components/reminders/statusLooks';
+import { AdSlot } from '@/components/shell/AdSlot';
+import { TabButton } from '@/components/shell/TabButton';
+import { TabFrame } from '@/components/shell/TabFrame';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useCountdowns } from '@/hooks/useCountdowns';
+import type { AdBanner } from '@/services/ads/adBanner';
+import type { ReminderStatus } from '@/services/domain/reminders';
+import type { TabRoutes } from '@/utils/routes';
+
+import { LogTab } from './LogTab';
+import { RemindersTab } from './RemindersTab';
+import { StatsTab } from './StatsTab';
+import { TrendTab } from './TrendTab';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const BAR_HEIGHT = 58;
+
+function optionsFor(name: string, icon: IconName, hint?: string): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: name,
+    tabBarButton: (stock) => <TabButton {...stock} hint={hint} />,
+    tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'muted'} />,
+    tabBarLabel: ({ focused }) => (
+      <AppText size="xs" weight={focused ? 'bold' : 'medium'} tone={focused ? 'accent' : 'muted'} maxScale={1.2}>
+        {name}
+      </AppText>
+    ),
+  };
+}
+
+function TabNavigator({
+  adBanner,
+  dueCount,
+  urgency,
+}: {
+  adBanner: AdBanner;
+  dueCount: number;
+  urgency: ReminderStatus;
+}) {
+  const { color } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      tabBar={(props) => (
+        <>
+          <AdSlot banner={adBanner} />
+          <BottomTabBar {...props} />
+        </>
+      )}
+    >
+      <Tab.Screen name="Log" component={LogTab} options={optionsFor('Log', 'list')} />
+      <Tab.Screen name="Stats" component={StatsTab} options={optionsFor('Stats', 'stats-chart')} />
+      <Tab.Screen name="Trend" component={TrendTab} options={optionsFor('Trend', 'analytics')} />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersTab}
+        options={{
+          ...optionsFor('Reminders', 'build', dueCount > 0 ? `${dueCount} due` : undefined),
+          tabBarBadge: dueCount || undefined,
+          tabBarBadgeStyle: { backgroundColor: color[STATUS_LOOKS[urgency].tone], color: color.onAccent },
+        }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+export function Tabs({ adBanner }: { adBanner: AdBanner }) {
+  const due = useCountdowns().filter(({ status }) => status !== 'ok');
+  return <TabNavigator adBanner={adBanner} dueCount={due.length} urgency={due[0]?.status ?? 'ok'} />;
+}

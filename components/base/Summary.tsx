@@ -1,0 +1,42 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space, textScale } from '@/theme';
+
+import { AppText, Detail } from './AppText';
+
+/** Small labels above bold values, two to a row where they fit. */
+export function Summaries({ children }: PropsWithChildren) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+export function Summary({
+  label,
+  value,
+  unit,
+  testID,
+}: {
+  label: string;
+  value: string;
+  unit?: string;
+  testID?: string;
+}) {
+  return (
+    <View accessible style={[styles.cell, { minWidth: textScale() > 1.3 ? '100%' : '45%' }]}>
+      <Detail>{label}</Detail>
+      <View style={styles.figure}>
+        <AppText testID={testID} size="lg" weight="bold" maxScale={1.6} style={styles.value}>
+          {value}
+        </AppText>
+        {unit && <Detail weight="medium">{unit}</Detail>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, flexBasis: '45%' },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  value: { maxWidth: '100%' },
+});

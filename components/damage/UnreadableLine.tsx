@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AlertLine } from '@/components/base/AlertLine';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useFromStore } from '@/contexts/StoreContext';
+import { unreadableQuestion } from '@/hooks/questions/unreadable';
+import { useWrites } from '@/hooks/useWrites';
+import { chooseVehicle } from '@/services/store/edits/vehicles';
+import { settleUnreadable, type Unreadable } from '@/services/store/unreadable';
+
+/** Reports stored records that are damaged, and offers to settle the first. */
+export function UnreadableLine() {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const unreadable = useFromStore((store) => store.unreadable);
+  const { ask } = useOverlay();
+  const { commit } = useWrites();
+
+  async function settle(row: Unreadable) {
+    const answer = await ask(unreadableQuestion(row, locale));
+    const id = String(row.readable.id);
+    if (answer === 'settle') await commit(settleUnreadable(row));
+    if (answer !== 'enter') return;
+    if (row.table === 'vehicles') navigation.navigate('Vehicle', { id });
+    else if (await commit(chooseVehicle(String(row.readable.vehicleId)))) navigation.navigate('FillUp', { id });
+  }
+
+  const [first] = unreadable;
+  if (!first) return null;
+  const label = `${locale.count(unreadable.length, 'record')} can’t be read`;
+  return <AlertLine testID="unreadable" tone="danger" icon="warning" label={label} onPress={() => settle(first)} />;
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Detail, Heading } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
+import { layout } from '@/components/base/layout';
+import { Panel } from '@/components/base/Panel';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useEconomyUnit, useRecords } from '@/contexts/StoreContext';
+import { labelFix } from '@/hooks/questions/fillUps';
+import { useWrites } from '@/hooks/useWrites';
+import { exact } from '@/services/domain/decimal';
+import { otherEndOf, type Doubt } from '@/services/domain/doubts';
+import type { Edit } from '@/services/store/edit';
+import { confirmFillUps, mendFillUp } from '@/services/store/edits/fillUps';
+import { fixesThatFit, stateOf } from '@/services/store/review';
+import { space } from '@/theme';
+import { DOUBT_TITLES, explainDoubt, nameFillUp, pricesText } from '@/utils/doubtText';
+import { dotted } from '@/utils/text';
+
+/** One fill-up's doubts, with the ways to settle them. */
+export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
+  const navigation = useNavigation();
+  const records = useRecords();
+  const unit = useEconomyUnit();
+  const { vehicle, locale, formats } = useLogbook();
+  const { commit, offerUndo } = useWrites();
+  const { fillUp } = doubts[0]!;
+  const fixes = fixesThatFit(stateOf(records, vehicle.id, locale), doubts, fillUp);
+  const [earlier] = doubts.flatMap((doubt) => otherEndOf(doubt) ?? []);
+
+  async function settle(edit: Edit, outcome: string) {
+    const stored = await commit(edit);
+    if (stored) offerUndo(`Fill-up of ${formats.date(fillUp.date)} ${outcome}`, stored);
+  }
+  const open = (id: string) => () => navigation.navigate('FillUp', { id });
+
+  return (
+    <Panel testID="doubt">
+      <View style={layout.lines}>
+        <Heading size="lg">{nameFillUp(fillUp, formats)}</Heading>
+        <Detail>{dotted(formats.volume(exact(fillUp.volume)), pricesText(fillUp, formats), fillUp.note)}</Detail>
+      </View>
+      {doubts.map((doubt) => (
+        <View key={doubt.kind} style={layout.lines}>
+          <AppText weight="semibold" tone="caution">
+            {DOUBT_TITLES[doubt.kind]}
+          </AppText>
+          <AppText tone="detail">{explainDoubt(doubt, formats, unit)}</AppText>
+        </View>
+      ))}
+      <View style={styles.buttons}>
+        {fixes.map((fix) => (
+          <Button
+            key={fix.kind}
+            label={labelFix(fix, formats)}
+            onPress={() => settle(mendFillUp(fix.fillUp, fix.fields), 'mended')}
+          />
+        ))}
+        <Button label="Edit this fill-up" onPress={open(fillUp.id)} />
+        {earlier && (
+          <Button label={`Edit the one at ${formats.distance(earlier.odometer)}`} onPress={open(earlier.newest.id)} />
+        )}
+        <Button label="It's right" onPress={() => settle(confirmFillUps([fillUp]), 'confirmed')} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: space.sm } });

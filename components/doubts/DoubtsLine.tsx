@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AlertLine } from '@/components/base/AlertLine';
+import { useLogbook } from '@/contexts/LogbookContext';
+
+/** Counts the fill-ups in doubt and leads through them. With none, it is not there. */
+export function DoubtsLine({ testID = 'doubts' }: { testID?: string }) {
+  const navigation = useNavigation();
+  const { doubts, formats } = useLogbook();
+  if (doubts.byFillUp.size === 0) return null;
+  const label = `${formats.count(doubts.byFillUp.size, 'fill-up')} to check`;
+  return (
+    <AlertLine
+      testID={testID}
+      tone="caution"
+      icon="help-circle"
+      label={label}
+      onPress={() => navigation.navigate('Doubts')}
+    />
+  );
+}

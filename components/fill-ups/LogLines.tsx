@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { UnreadableLine } from '@/components/damage/UnreadableLine';
+import { DoubtsLine } from '@/components/doubts/DoubtsLine';
+import { DueLine } from '@/components/reminders/DueLine';
+import { space } from '@/theme';
+
+import { WaitingBanner } from './WaitingBanner';
+
+/** Above the Log's rows, whatever needs the driver. Usually nothing does. */
+export function LogLines() {
+  return (
+    <View style={styles.lines}>
+      <UnreadableLine />
+      <DoubtsLine />
+      <DueLine />
+      <WaitingBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: space.sm } });

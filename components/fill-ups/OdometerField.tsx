@@ -1,0 +1,51 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { ChoiceChips, type Choice } from '@/components/base/ChoiceChips';
+import { TextField } from '@/components/form/TextField';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { exact } from '@/services/domain/decimal';
+import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
+
+/** The odometer, with the previous reading and the ways out of one that does not fit. */
+export function OdometerField({ rules }: { rules: FillUpForm }) {
+  const navigation = useNavigation();
+  const { formats } = useLogbook();
+  const date = useWatch<FillUpValues, 'date'>({ name: 'date' });
+  const { field, fieldState } = useController<FillUpValues, 'odometer'>({ name: 'odometer' });
+  const [isTyping, setTyping] = useState(false);
+  const previous = rules.previousOn(date);
+
+  // Every reading begins like a trip, so nothing is offered while it is being typed.
+  const { trip, clash } = fieldState.invalid || !isTyping ? rules.odometerHelp({ date, odometer: field.value }) : {};
+  const choices: Choice[] = [];
+  if (trip) choices.push({ label: trip.label, onPress: () => field.onChange(trip.odometer) });
+  if (clash && fieldState.invalid) {
+    // Pushed, so that this form waits underneath.
+    const onPress = () => navigation.dispatch(StackActions.push('FillUp', { id: clash.id }));
+    choices.push({ label: 'Edit that fill-up', onPress });
+  }
+
+  return (
+    <>
+      <TextField
+        name="odometer"
+        label="Odometer"
+        isInline
+        isLarge
+        inputMode="decimal"
+        unit={formats.distanceUnit}
+        autoFocus={rules.isNew}
+        next="volume"
+        onFocusChange={setTyping}
+        helper={
+          previous
+            ? `Previous: ${formats.distance(exact(previous.odometer))} on ${formats.date(previous.date)}`
+            : 'No earlier fill-up'
+        }
+      />
+      {choices.length > 0 && <ChoiceChips choices={choices} />}
+    </>
+  );
+}

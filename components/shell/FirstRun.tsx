@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Busy } from '@/components/base/Busy';
+import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { UnreadableLine } from '@/components/damage/UnreadableLine';
+import { useDataActions } from '@/hooks/useDataActions';
+
+/** Every tab, until there is a vehicle. */
+export function FirstRun() {
+  const navigation = useNavigation();
+  const { busyWith, importFile, restoreBackup } = useDataActions();
+  return (
+    <EmptyState
+      icon="speedometer-outline"
+      title="Start with your vehicle"
+      text="Log each fill-up and see your true fuel economy, costs and service reminders. It all stays on this device."
+      action={{ label: 'Add vehicle', onPress: () => navigation.navigate('Vehicle', {}) }}
+    >
+      <Button label="Import a file" look="plain" onPress={importFile} />
+      <Button label="Restore backup" look="plain" onPress={restoreBackup} />
+      <Busy text={busyWith} />
+      <UnreadableLine />
+    </EmptyState>
+  );
+}

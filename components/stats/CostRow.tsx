@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Detail } from '@/components/base/AppText';
+import { FittedText } from '@/components/base/FittedText';
+import { Icon, IconCircle, type IconName } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
+import { hasRoomForIcon } from '@/components/base/MenuRow';
+import { PANEL_PADDING, usePanelStyles } from '@/components/base/Panel';
+import { DoubtChip } from '@/components/doubts/DoubtChip';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { typeSize } from '@/theme';
+
+import type { AmountStat, Lack } from './stat';
+import { StatButton, type StatProps } from './StatButton';
+import { NeedsMore } from './StatCard';
+import { titleOf } from './statCards';
+
+const ICON_ROOM = 52;
+
+/** One of the rows under Costs. */
+export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | Lack> & { icon: IconName }) {
+  const { listRow } = usePanelStyles();
+  const { formats } = useLogbook();
+  const width = useBodyWidth() - 2 * PANEL_PADDING - (hasRoomForIcon() ? ICON_ROOM : 0);
+  const { id } = button;
+  const picture = hasRoomForIcon() && (
+    <IconCircle tone="detail">
+      <Icon name={icon} size={20} tone="detail" />
+    </IconCircle>
+  );
+  if ('lacks' in stat) {
+    return (
+      <View accessible style={[layout.row, listRow]}>
+        {picture}
+        <View style={layout.fill}>
+          <NeedsMore id={id} lack={stat} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <StatButton {...button} stat={stat} style={[layout.row, listRow]}>
+      {picture}
+      <View style={[layout.fill, styles.lines]}>
+        <View style={layout.ends}>
+          <AppText size="sm" weight="semibold" style={layout.shrink}>
+            {titleOf(id, formats)}
+          </AppText>
+          <FittedText testID={`stat-${id}`} size={typeSize.lg} width={width} tone={stat.doubt ? 'caution' : 'text'}>
+            {stat.value}
+          </FittedText>
+        </View>
+        <Detail tone="muted">{stat.caption}</Detail>
+        {stat.doubt && <DoubtChip doubt={stat.doubt} />}
+      </View>
+    </StatButton>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: 2 } });

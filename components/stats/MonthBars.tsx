@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Path } from 'react-native-svg';
+
+import { Detail } from '@/components/base/AppText';
+import { layout } from '@/components/base/layout';
+import { PANEL_PADDING } from '@/components/base/Panel';
+import { valueTicks } from '@/components/charts/axes';
+import { ChartFrame, frameOf, Layer, ValueLabels } from '@/components/charts/ChartFrame';
+import { gridPath, xAt, yAt } from '@/components/charts/frame';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { ONE } from '@/services/domain/decimal';
+import { monthNamesOf, spendOf, type Year } from '@/services/domain/periods';
+
+const HEIGHT = 130;
+const MONTHS = 12;
+/** Of the room that each month has. */
+const BAR_SHARE = 0.66;
+
+/** A year's spend by month. Pressing a bar gives its figure, which starts as the last month's. */
+export function MonthBars({ year }: { year: Year }) {
+  const { color } = useTheme();
+  const { locale, formats } = useLogbook();
+  const width = useBodyWidth() - 2 * PANEL_PADDING;
+  const [choice, setChoice] = useState<{ of: string; index: number }>();
+  const chosen = choice?.of === year.name ? choice.index : year.months.map(Boolean).lastIndexOf(true);
+
+  const names = monthNamesOf(year.name);
+  const heights = year.months.map((month) => Number(month?.spend ?? 0) / ONE);
+  const top = Math.max(...heights, 1);
+  const ticks = valueTicks(0, top, 0, locale);
+  const frame = frameOf(width, HEIGHT, ticks[ticks.length - 1]!.label);
+  const bar = (i: number) => {
+    const [left, right] = [-1, 1].map((side) => xAt(frame, (i + 0.5 + (side * BAR_SHARE) / 2) / MONTHS));
+    return `M${left} ${frame.bottom}V${yAt(frame, heights[i]! / top)}H${right}V${frame.bottom}Z`;
+  };
+  function figureOf(i: number): string {
+    const month = year.months[i];
+    const spend = month && spendOf(month);
+    return spend ? formats.money(spend) : month ? 'no price' : 'no fill-ups';
+  }
+
+  return (
+    <>
+      <Detail testID="month-spend" weight="semibold" tone="accent" aria-live="polite" style={layout.centredText}>
+        {`${locale.month(names[chosen]!, 'long')}: ${figureOf(chosen)}`}
+      </Detail>
+      <ChartFrame
+        testID="months"
+        frame={frame}
+        label={`Spend by month. ${names.map((name, i) => `${locale.month(name, 'short')}: ${figureOf(i)}`).join(', ')}`}
+        timeTicks={names.map((name, i) => ({
+          share: (i + 0.5) / MONTHS,
+          label: locale.month(name, 'narrow').replace(/(\d)\D+$/, '$1'),
+        }))}
+        onPoint={(share) =>
+          setChoice({ of: year.name, index: Math.max(0, Math.min(Math.floor(share * MONTHS), MONTHS - 1)) })
+        }
+      >
+        <Layer frame={frame}>
+          <Path d={gridPath(frame, ticks)} stroke={color.hairline} strokeDasharray="4 4" />
+          <Path d={names.map((_, i) => bar(i)).join('')} fill={color.faint} />
+          <Path d={bar(chosen)} fill={color.accent} />
+        </Layer>
+        <ValueLabels frame={frame} ticks={ticks} />
+      </ChartFrame>
+    </>
+  );
+}

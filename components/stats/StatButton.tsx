@@ -1,0 +1,47 @@
+import { useDeferredValue, type PropsWithChildren } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Touchable } from '@/components/base/Touchable';
+import { doubtLabel } from '@/components/doubts/DoubtChip';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useFromStore } from '@/contexts/StoreContext';
+
+import type { Stat, StatId } from './stat';
+import { titleOf } from './statCards';
+
+export interface StatProps<Shown = Stat> {
+  id: StatId;
+  stat: Shown;
+  isOpen: boolean;
+  onToggle(id: StatId): void;
+}
+
+/** Makes a card or a row open its working. */
+export function StatButton({
+  id,
+  stat,
+  isOpen,
+  onToggle,
+  style,
+  children,
+}: PropsWithChildren<StatProps & { style: StyleProp<ViewStyle> }>) {
+  const { formats } = useLogbook();
+  // A switch draws the figure at once. The card's name for screen readers follows after that frame.
+  const unit = useDeferredValue(useFromStore((store) => ('run' in stat ? store.economyUnit() : null)));
+  const figure =
+    'run' in stat ? unit && formats.economy(stat.run, unit).spoken : [stat.value, stat.unit].join(' ').trim();
+  const verdict = 'run' in stat && stat.verdict?.text;
+  return (
+    <Touchable
+      label={[titleOf(id, formats), figure, stat.caption, verdict, stat.doubt && doubtLabel(stat.doubt)]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint="Shows how this is worked out"
+      aria-expanded={isOpen}
+      onPress={() => onToggle(id)}
+      style={style}
+    >
+      {children}
+    </Touchable>
+  );
+}

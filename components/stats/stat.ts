@@ -1,0 +1,63 @@
+import type { Doubt } from '@/services/domain/doubts';
+import type { Totals } from '@/services/domain/figures';
+import type { Fuel } from '@/services/domain/ledger';
+import type { Tank } from '@/services/domain/stops';
+import type { Comparison, Run } from '@/services/domain/units';
+
+export const STAT_TITLES = {
+  latest: 'Latest tank',
+  average: 'Lifetime average',
+  best: 'Best tank',
+  worst: 'Worst tank',
+  distance: 'Distance tracked',
+  estimate: 'Estimated economy',
+  spend: 'Total spend',
+  'cost-per-distance': 'Cost per distance',
+  yearly: 'Projected yearly cost',
+} as const;
+
+export type StatId = keyof typeof STAT_TITLES;
+
+interface Explained {
+  caption: string;
+  /** A doubt that the figure rests on. */
+  doubt: Doubt | undefined;
+  summary: string;
+  notes: string[];
+}
+
+/** Written in whichever economy unit is chosen. */
+export interface EconomyStat extends Explained {
+  run: Run;
+  /** Its fill-ups are listed. */
+  tank?: Tank;
+  verdict?: { kind: Comparison['verdict']; text: string };
+}
+
+export interface AmountStat extends Explained {
+  value: string;
+  unit?: string;
+  /** To key into a calculator. Null where there is nothing to work out. */
+  sum: string | null;
+}
+
+/** What would supply a figure that cannot be shown yet. */
+export interface Lack {
+  lacks: string;
+}
+
+export type Stat = EconomyStat | AmountStat;
+
+const LEFT_OUT = {
+  baseline: 'up to and including the starting point, which paid for driving before the log began',
+  missed: 'in tanks with a missed fill-up, whose true amount of fuel is unknown',
+  open: 'since the last full tank, which counts at the next one',
+} as const;
+
+export function leftOutNotes({ leftOut }: Totals, of: keyof Fuel, write: (part: Fuel) => string): string[] {
+  return (['baseline', 'missed', 'open'] as const)
+    .filter((kind) => leftOut[kind][of] > 0)
+    .map((kind) => `Left out: ${write(leftOut[kind])} ${LEFT_OUT[kind]}.`);
+}
+
+export const NEXT_READING = 'One more fill-up, further on';

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Detail, Heading } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
+import { ChoiceChips } from '@/components/base/ChoiceChips';
+import { Icon } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
+import { usePanelStyles } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
+import { Touchable } from '@/components/base/Touchable';
+import { useOverlay } from '@/contexts/OverlayContext';
+import type { Table } from '@/services/transfer/import/sheet';
+import {
+  MEANINGS,
+  missingMeanings,
+  withMeaning,
+  type Columns,
+  type Meaning,
+} from '@/services/transfer/import/spreadsheet';
+import { clip, listed } from '@/utils/text';
+
+const MEANING_LABELS: Record<Meaning, string> = {
+  date: 'Date',
+  odometer: 'Odometer',
+  trip: 'Trip distance',
+  volume: 'Volume',
+  total: 'Total cost',
+  unitPrice: 'Price per unit',
+  hundredthsPrice: 'Pence or cents per unit',
+  full: 'Filled to the top',
+  partial: 'Partial',
+  missed: 'Missed a fill-up',
+  vehicle: 'Vehicle',
+  note: 'Note',
+};
+const UNUSED = 'Not used';
+const MOST_COLUMNS = 100;
+
+interface Props {
+  table: Table;
+  columns: Columns;
+  onChange(columns: Columns): void;
+}
+
+/** A spreadsheet's columns, each with sample cells and what it is taken to hold. */
+export function ColumnChoices({ table, columns, onChange }: Props) {
+  const { listRow } = usePanelStyles();
+  const { openSheet, closeSheet } = useOverlay();
+  const missing = missingMeanings(columns);
+  const [showsAll, setShowsAll] = useState(missing.length > 0);
+  const sample = table.rows.slice(0, 50);
+  const all = table.header.slice(0, MOST_COLUMNS).map((header, index) => ({
+    index,
+    name: clip(header, 40) || `Column ${index + 1}`,
+    samples: sample.flatMap(({ cells }) => clip(cells[index] ?? '', 20) || []).slice(0, 3),
+    meaning: MEANINGS.find((meaning) => columns[meaning] === index) ?? null,
+  }));
+  const shown = all.filter(({ meaning }) => showsAll || meaning);
+
+  function choose({ index, name, meaning }: (typeof all)[number]) {
+    const choices = [...MEANINGS, null].map((option) => ({
+      label: option ? MEANING_LABELS[option] : UNUSED,
+      isChosen: option === meaning,
+      onPress() {
+        closeSheet();
+        setShowsAll(true);
+        onChange(withMeaning(columns, index, option));
+      },
+    }));
+    openSheet(`What is in “${name}”?`, <ChoiceChips label="Column" choices={choices} />);
+  }
+
+  return (
+    <>
+      <Heading>Columns</Heading>
+      {missing.length > 0 && (
+        <AppText tone="caution" weight="semibold">
+          Choose a column for the{' '}
+          {listed(missing.map((meaning) => (meaning === 'odometer' ? 'odometer or trip' : meaning)))}.
+        </AppText>
+      )}
+      <PanelList>
+        {shown.map((column) => {
+          const meaning = column.meaning ? MEANING_LABELS[column.meaning] : UNUSED;
+          return (
+            <Touchable
+              key={column.index}
+              testID="import-column"
+              label={`${column.name}: ${meaning}`}
+              onPress={() => choose(column)}
+              style={[layout.row, listRow]}
+            >
+              <View style={layout.fill}>
+                <View style={layout.ends}>
+                  <AppText size="sm" weight="semibold" style={layout.shrink}>
+                    {column.name}
+                  </AppText>
+                  <Detail weight="semibold" tone={column.meaning ? 'accent' : 'muted'} style={layout.shrink}>
+                    {meaning}
+                  </Detail>
+                </View>
+                <Detail tone="muted">{column.samples.join(' · ') || 'Empty'}</Detail>
+              </View>
+              <Icon name="chevron-down" size={16} tone="muted" />
+            </Touchable>
+          );
+        })}
+        {shown.length < all.length && (
+          <Button
+            look="plain"
+            size="sm"
+            label={`Show ${all.length - shown.length} not used`}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </PanelList>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { ChoiceChips } from '@/components/base/ChoiceChips';
+import { Panel } from '@/components/base/Panel';
+import { Segments } from '@/components/base/Segments';
+import { Field } from '@/components/form/Field';
+import { useLocale } from '@/contexts/LocaleContext';
+import { PLACES } from '@/services/domain/decimal';
+import { ratioOf } from '@/services/domain/ratio';
+import type { Answers, Preview } from '@/services/transfer/import/preview';
+import { UNIT_LABELS } from '@/utils/labels';
+
+const ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
+
+interface Props {
+  preview: Preview;
+  answers: Answers;
+  onAnswer(answers: Answers): void;
+}
+
+/** What the file leaves open, and nothing else. */
+export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: Props) {
+  const locale = useLocale();
+  const { date, decimalMark } = open;
+  const asksDistance = units && units.distanceUnits.length > 1;
+  const asksVolume = units && units.volumeUnits.length > 1;
+  if (!date && !decimalMark && !asksDistance && !asksVolume) return null;
+  return (
+    <Panel>
+      {date && (
+        <Field label={`Which day is ${date.cell}?`}>
+          <ChoiceChips
+            label="Date order"
+            choices={date.days.map(({ order, day }) => ({
+              label: `${ORDER_LABELS[order]}: ${locale.date(day)}`,
+              isChosen: order === answers.dateOrder,
+              onPress: () => onAnswer({ dateOrder: order }),
+            }))}
+          />
+        </Field>
+      )}
+      {decimalMark && (
+        <Field label={`How much is ${decimalMark.cell}?`}>
+          <ChoiceChips
+            label="Decimal mark"
+            choices={decimalMark.amounts.map(({ mark, amount }) => ({
+              label: locale.typed(ratioOf(amount), PLACES),
+              isChosen: mark === answers.decimalMark,
+              onPress: () => onAnswer({ decimalMark: mark }),
+            }))}
+          />
+        </Field>
+      )}
+      {asksDistance && (
+        <Field label="The file’s distances are in">
+          <Segments
+            label="Distance unit"
+            options={units.distanceUnits}
+            labels={UNIT_LABELS}
+            value={units.distanceUnit}
+            onChange={(distanceUnit) => onAnswer({ distanceUnit })}
+          />
+        </Field>
+      )}
+      {asksVolume && (
+        <Field label="The file’s volumes are in">
+          <Segments
+            label="Volume unit"
+            options={units.volumeUnits}
+            labels={UNIT_LABELS}
+            value={units.volumeUnit}
+            onChange={(volumeUnit) => onAnswer({ volumeUnit })}
+          />
+        </Field>
+      )}
+    </Panel>
+  );
+}

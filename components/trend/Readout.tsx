@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Detail } from '@/components/base/AppText';
+import { layout } from '@/components/base/layout';
+import { Touchable } from '@/components/base/Touchable';
+import { TankFillUps } from '@/components/fill-ups/TankFillUps';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { exact } from '@/services/domain/decimal';
+import { unitPriceOf } from '@/services/domain/price';
+import { dotted } from '@/utils/text';
+
+import type { Point } from './series';
+
+/** The chosen point, which opens its fill-ups. */
+export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }) {
+  const navigation = useNavigation();
+  const { formats } = useLogbook();
+  const { openSheet } = useOverlay();
+  const unit = useEconomyUnit();
+  const date = formats.date(fillUp.date);
+  const price = tank ? '' : formats.unitPrice(unitPriceOf(fillUp)!);
+  const { text, spoken } = tank ? formats.economy(tank, unit) : { text: price, spoken: price };
+  const detail = dotted(date, isInDoubt && 'to check');
+  function open() {
+    if (tank) openSheet(`Tank of ${date}`, <TankFillUps tank={tank} />);
+    else navigation.navigate('FillUp', { id: fillUp.id });
+  }
+  return (
+    <Touchable
+      testID="trend-selection"
+      label={`${detail}, ${spoken}`}
+      accessibilityHint={tank ? 'Shows its fill-ups' : 'Opens this fill-up'}
+      aria-live="polite"
+      onPress={open}
+      style={styles.readout}
+    >
+      <AppText size="xl" weight="bold" tone={isInDoubt ? 'caution' : 'accent'} style={layout.centredText}>
+        {text}
+      </AppText>
+      <Detail style={layout.centredText}>{detail}</Detail>
+      <Detail tone="muted" style={layout.centredText}>
+        {tank ? formats.run(tank) : formats.volume(exact(fillUp.volume))}
+      </Detail>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ readout: { justifyContent: 'center' } });

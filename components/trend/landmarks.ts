@@ -1,0 +1,33 @@
+import { bestAndWorst, sumOfTanks } from '@/services/domain/figures';
+import { approximate } from '@/services/domain/ratio';
+import { thirstOf, type Run } from '@/services/domain/units';
+import { remembered } from '@/utils/remembered';
+
+import type { Point } from './series';
+
+/** What a chart of tanks points out. */
+export interface Landmarks {
+  readonly best: Point;
+  readonly worst: Point;
+  readonly average: Run;
+  readonly roughAverage: number;
+  readonly hasDoubts: boolean;
+}
+
+/** For tanks, of which there must be one. One in doubt has its own mark, and is never shown as the best or worst. */
+export const landmarksOf = remembered((points: readonly Point[]): Landmarks => {
+  const sound = points.filter(({ isInDoubt }) => !isInDoubt);
+  const rivals = sound.length > 0 ? sound : points;
+  const { best, worst } = bestAndWorst(
+    rivals.map(({ value }) => value),
+    (i) => rivals[i]!.tank!,
+  );
+  const average = sumOfTanks(points.map(({ tank }) => tank!))!;
+  return {
+    best: points.find(({ tank }) => tank === best)!,
+    worst: points.find(({ tank }) => tank === worst)!,
+    average,
+    roughAverage: approximate(thirstOf(average)),
+    hasDoubts: sound.length < points.length,
+  };
+});

@@ -1,0 +1,62 @@
+import type { Question } from '@/contexts/OverlayContext';
+import { convertOdometer, convertVolume } from '@/services/domain/conversion';
+import { exact, toDecimal, whole, type Decimal } from '@/services/domain/decimal';
+import { ofVehicle, servicesOf, type Records, type Vehicle, type VehicleDraft } from '@/services/domain/records';
+import { historyOf } from '@/services/store/derive';
+import { createFormats } from '@/utils/formats';
+import type { Locale } from '@/utils/locale';
+
+/** Stored amounts to show the effect on. Each is absent if the vehicle has no amount of that kind. */
+function samplesOf(records: Records, before: Vehicle, after: VehicleDraft) {
+  const latest = historyOf(records, before.id).lastStop?.newest;
+  const reminders = ofVehicle(records.reminders, before.id);
+  const [reading] = servicesOf(records.services, reminders).flatMap(({ odometer }) => odometer ?? []);
+  const [interval] = reminders.flatMap(({ intervalDistance }) => intervalDistance ?? []);
+  return {
+    odometer: latest?.odometer ?? reading ?? (interval ? toDecimal(whole(interval)) : null),
+    volume: latest?.volume ?? (after.capacityTypedIn ? null : after.tankCapacity),
+  };
+}
+
+/** Null when no stored amount is in a unit that changed. */
+export function unitChangeQuestion(
+  records: Records,
+  before: Vehicle,
+  after: VehicleDraft,
+  locale: Locale,
+): Question<'convert' | 'reinterpret'> | null {
+  const { odometer, volume } = samplesOf(records, before, after);
+  const [from, to] = [createFormats(locale, before), createFormats(locale, after)];
+  const effects: { was: string; converted: string; reread: string }[] = [];
+  const addEffect = (kind: 'distance' | 'volume', amount: Decimal, converted: Decimal) =>
+    effects.push({
+      was: from[kind](exact(amount)),
+      converted: to[kind](exact(converted)),
+      reread: to[kind](exact(amount)),
+    });
+
+  if (odometer && before.distanceUnit !== after.distanceUnit) {
+    addEffect('distance', odometer, convertOdometer(odometer, before, after));
+  }
+  if (volume && before.volumeUnit !== after.volumeUnit) {
+    addEffect('volume', volume, convertVolume(volume, before.volumeUnit, after.volumeUnit));
+  }
+  if (effects.length === 0) return null;
+
+  const outcome = (key: 'converted' | 'reread') =>
+    effects.map((effect) => `${effect.was} becomes ${effect[key]}`).join(', and ');
+  return {
+    title: 'Convert what you have logged?',
+    paragraphs: [
+      {
+        heading: 'Convert the numbers',
+        text: `${outcome('converted')}. Your economy and what you paid stay the same.`,
+      },
+      { heading: 'Reinterpret them', text: `${outcome('reread')}. Choose this if the unit was wrong all along.` },
+    ],
+    answers: [
+      { key: 'convert', label: 'Convert', look: 'primary' },
+      { key: 'reinterpret', label: 'Reinterpret' },
+    ],
+  };
+}

@@ -1,0 +1,15 @@
+import { useActiveLogbook } from '@/contexts/LogbookContext';
+import { useFromStore } from '@/contexts/StoreContext';
+import type { Countdown } from '@/services/domain/reminders';
+import { countdownsOf } from '@/services/store/derive';
+
+import { useToday } from './useToday';
+
+/** The active vehicle's reminders, most urgent first. */
+export function useCountdowns(): Countdown[] {
+  const logbook = useActiveLogbook();
+  const reminders = useFromStore(({ records }) => records.reminders);
+  const services = useFromStore(({ records }) => records.services);
+  const today = useToday();
+  return logbook ? countdownsOf({ reminders, services }, logbook.vehicle, logbook.history, today) : [];
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { useLocale } from '@/contexts/LocaleContext';
+import { useNotify } from '@/contexts/NoticeContext';
+import { useRecords } from '@/contexts/StoreContext';
+import { yearOf } from '@/services/domain/days';
+import { ofVehicle } from '@/services/domain/records';
+import { exportFile, linesToExport, type ExportScope } from '@/services/transfer/export/exportFile';
+import { today } from '@/utils/clock';
+import { shownVehicleNames } from '@/utils/labels';
+
+import { useFiles } from './useFiles';
+import { useOneAtATime } from './useOneAtATime';
+import { explainFailure } from './useWrites';
+
+/** What can be exported, as choices, and the export itself. */
+export function useExport() {
+  const records = useRecords();
+  const locale = useLocale();
+  const notify = useNotify();
+  const files = useFiles();
+  const { run } = useOneAtATime();
+  const [scope, setScope] = useState<ExportScope>({ vehicleId: null, year: null });
+
+  const named = [...shownVehicleNames(records.vehicles)].filter(([id]) => ofVehicle(records.fillUps, id).length > 0);
+  const logged = linesToExport(records, { ...scope, year: null }).map(({ fillUp }) => yearOf(fillUp.date));
+  const years = [...new Set(logged)].sort().reverse();
+
+  async function save(): Promise<void> {
+    notify(null);
+    await files
+      .save(exportFile(records, scope, locale.decimalMark, today()))
+      .catch((error: unknown) =>
+        notify({ tone: 'danger', text: "Couldn't save the spreadsheet — try again", detail: explainFailure(error) }),
+      );
+  }
+
+  return {
+    vehicles: [[null, 'All vehicles'] as const, ...named].map(([vehicleId, label]) => ({
+      label,
+      isChosen: vehicleId === scope.vehicleId,
+      onPress: () => setScope({ vehicleId, year: null }),
+    })),
+    years: [null, ...years].map((year) => ({
+      label: year === null ? 'All years' : locale.year(year),
+      isChosen: year === scope.year,
+      onPress: () => setScope({ ...scope, year }),
+    })),
+    summary: `${locale.count(logged.filter((year) => scope.year === null || year === scope.year).length, 'fill-up')}, as a CSV file`,
+    save: () => run(save),
+  };
+}

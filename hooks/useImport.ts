@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { useLocale } from '@/contexts/LocaleContext';
+import { useStore } from '@/contexts/StoreContext';
+import { addImported } from '@/services/store/edits/everything';
+import { FileRefusedError } from '@/services/transfer/chosenFile';
+import { openFile, type OpenedFile } from '@/services/transfer/import/openFile';
+import { previewImport, type Answers, type Preview } from '@/services/transfer/import/preview';
+import type { Progress } from '@/services/transfer/import/progress';
+import { today } from '@/utils/clock';
+
+import { identityOf } from './useEditor';
+import { useOneAtATime } from './useOneAtATime';
+import { explainFailure, UNCHANGED, useWrites } from './useWrites';
+
+interface Outcome<Result> {
+  /** The last result, which stays while the next is worked out. */
+  readonly result?: Result;
+  readonly refusal?: string;
+  /** Set while work that is long enough to report is under way. */
+  readonly share?: number;
+  readonly of?: unknown;
+}
+
+/** Runs long work in slices, and drops it if other work takes its place. */
+function useWork<Result>(work: ((progress: Progress) => Promise<Result>) | undefined) {
+  const [outcome, setOutcome] = useState<Outcome<Result>>({});
+  useEffect(() => {
+    let isWanted = true;
+    async function progress(share: number) {
+      if (!isWanted) throw new Error('No longer wanted');
+      setOutcome((last) => ({ ...last, share }));
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    work?.(progress).then(
+      (result) => isWanted && setOutcome({ result, of: work }),
+      (error: unknown) => {
+        const refusal = error instanceof FileRefusedError ? error.message : explainFailure(error);
+        if (isWanted) setOutcome((last) => ({ result: last.result, refusal }));
+      },
+    );
+    return () => void (isWanted = false);
+  }, [work]);
+  return { ...outcome, isCurrent: work !== undefined && outcome.of === work };
+}
+
+/** Reads a file, and previews its import afresh with each answer. Nothing is stored until `carryOut`. */
+export function useImport(name: string, text: string) {
+  const store = useStore();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const { commit, offerUndo } = useWrites();
+  const { busyWith, run, whileBusy } = useOneAtATime();
+  const [answers, setAnswers] = useState<Answers>({});
+  const [identity] = useState(identityOf);
+
+  const opening = useWork<OpenedFile>(useCallback((progress) => openFile(name, text, progress), [name, text]));
+  const file = opening.result;
+  const work = useMemo(
+    () =>
+      file &&
+      ((progress: Progress) =>
+        previewImport(file, answers, { records: store.records, locale, today: today(), identity }, progress)),
+    [file, answers, store, locale, identity],
+  );
+  const previewing = useWork<Preview>(work);
+  const additions = previewing.isCurrent ? previewing.result?.additions : null;
+
+  async function carryOut(): Promise<void> {
+    if (!additions) return;
+    const { vehicles, fillUps } = additions;
+    const stored = await whileBusy('Importing…', commit(addImported(vehicles, fillUps), UNCHANGED));
+    if (!stored) return;
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
+    offerUndo(`Imported ${locale.count(fillUps.length, 'fill-up')}`, stored);
+  }
+
+  const share = file ? previewing.share : opening.share;
+  return {
+    file,
+    preview: previewing.result,
+    refusal: opening.refusal ?? previewing.refusal,
+    busyWith:
+      busyWith ?? (share === undefined ? null : `${file ? 'Checking' : 'Reading'} rows: ${Math.round(share * 100)}%`),
+    answers,
+    answer: (more: Answers) => setAnswers((given) => ({ ...given, ...more })),
+    canImport: !!additions && additions.fillUps.length > 0,
+    carryOut: () => run(carryOut),
+  };
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useStore } from '@/contexts/StoreContext';
+import { byId, type Reminder } from '@/services/domain/records';
+import type { Countdown } from '@/services/domain/reminders';
+import { odometerAt } from '@/services/domain/services';
+import { countdownContextOf } from '@/services/store/derive';
+import { markDone } from '@/services/store/edits/reminders';
+import { today } from '@/utils/clock';
+import { shortName } from '@/utils/text';
+
+import { identityOf } from './useEditor';
+import { useWrites } from './useWrites';
+
+/** After Mark done the rows keep their places for this long, so that a second tap cannot reach another reminder. */
+const HOLD_MS = 2000;
+
+export function useMarkDone(countdowns: readonly Countdown[]) {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { vehicle, formats } = useLogbook();
+  const { commit, offerUndo } = useWrites();
+  const [held, setHeld] = useState<{ order: string[]; doneId: string } | null>(null);
+  useEffect(() => {
+    const timer = held && setTimeout(setHeld, HOLD_MS, null);
+    return () => clearTimeout(timer ?? undefined);
+  }, [held]);
+
+  const placeOf = ({ reminder }: Countdown) => held?.order.indexOf(reminder.id) ?? 0;
+  const rows = [...countdowns].sort((a, b) => placeOf(a) - placeOf(b));
+
+  async function onDone({ id: reminderId, title }: Reminder): Promise<void> {
+    setHeld({ order: rows.map(({ reminder }) => reminder.id), doneId: reminderId });
+    const identity = identityOf();
+    const stored = await commit(markDone(identity, reminderId, today()));
+    if (!stored) return setHeld(null);
+    const { records } = store;
+    const reading = odometerAt(byId(records.services, identity.id)!, countdownContextOf(records, vehicle, today()));
+    const where = reading === null ? ', with no reading yet' : ` at ${formats.distance(reading)}`;
+    const edit = { label: 'Edit', onPress: () => navigation.navigate('Service', { id: identity.id }) };
+    offerUndo(`${shortName(title)} done today${where}`, stored, edit);
+  }
+
+  return { rows, onDone, justDoneId: held?.doneId };
+}
