@@ -16,7 +16,7 @@ export interface Entry {
 }
 
 export function backupOf(records: Records): string {
-  return JSON.stringify({ app: 'fuel-log', formatVersion: 1, ...records });
+  return JSON.stringify({ app: 'fuel-log', formatVersion: 2, ...records });
 }
 
 /** Uses the app as a driver would, by the names on the screen. */
@@ -103,17 +103,24 @@ export class Driver {
     await this.press(/switch vehicle$/, name);
   }
 
-  /** From Settings, with the file's text or a file on disk. */
-  async chooseBackup(file: string | { path: string }) {
+  /** Presses a button that opens the file picker, and gives it the file's text or a file on disk. */
+  async chooseFile(button: string, file: string | { path: string }, name = 'log.csv') {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press('Restore backup');
-    await (
-      await chooser
-    ).setFiles(
-      typeof file === 'string'
-        ? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) }
-        : file.path,
-    );
+    await this.press(button);
+    const picked = typeof file === 'string' ? { name, mimeType: 'text/plain', buffer: Buffer.from(file) } : file.path;
+    await (await chooser).setFiles(picked);
+  }
+
+  chooseBackup(file: string | { path: string }) {
+    return this.chooseFile('Restore backup', file, 'backup.json');
+  }
+
+  /** Presses a button that saves a file, and gives the file's name and contents. */
+  async download(button: string) {
+    const started = this.page.waitForEvent('download');
+    await this.press(button);
+    const download = await started;
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
   }
 
   /** Puts records in place by restoring them, from a tab and back to it. */
@@ -128,10 +135,8 @@ export class Driver {
   /** What is stored, by way of a backup, from a tab and back to it. */
   async stored(): Promise<Records> {
     await this.press('Settings');
-    const download = this.page.waitForEvent('download');
-    await this.press('Save backup');
-    const text = await readFile(await (await download).path(), 'utf8');
+    const { bytes } = await this.download('Save backup');
     await this.press('Back');
-    return JSON.parse(text) as Records;
+    return { lastBackupDate: null, ...(JSON.parse(bytes.toString()) as Omit<Records, 'lastBackupDate'>) };
   }
 }

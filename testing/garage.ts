@@ -1,8 +1,10 @@
-import { fillUp, records, reminder, vehicle } from './records';
+import { NO_PRICE } from '@/services/domain/price';
+
+import { fillUp, records, reminder, service, vehicle } from './records';
 
 const at = (id: string, minute: number) => ({ id, createdAt: `2026-03-01T08:${10 + minute}:00.000Z` });
 
-/** Two vehicles that between them use every stored field. The version 1 fixtures hold exactly this. */
+/** Two vehicles that between them use every field of version 1. Its fixtures open as exactly this. */
 export const GARAGE = records({
   activeVehicleId: 'bike',
   vehicles: [
@@ -34,3 +36,25 @@ export const GARAGE = records({
     reminder({ ...at('r2', 8), vehicleId: 'bike', title: 'Inspection', intervalDistance: null, intervalMonths: 24 }),
   ],
 });
+
+/** With every field that version 2 adds. Its fixtures hold exactly this. */
+export const GARAGE_2 = {
+  ...GARAGE,
+  fillUps: [
+    ...GARAGE.fillUps,
+    fillUp('2026-04-12', 12100, 31, { ...at('f6', 9), ...NO_PRICE }),
+    fillUp('2026-04-19', 12600, 12, { ...at('f7', 10), isConfirmed: true }),
+  ],
+  services: [
+    ...GARAGE.services,
+    service({
+      ...at('s1', 11),
+      reminderId: 'r1',
+      date: '2026-03-10',
+      odometer: '10300',
+      note: '5W-30',
+      isConfirmed: true,
+    }),
+    service({ ...at('s2', 12), reminderId: 'r1', date: '2026-04-20', odometer: null, borrowsOdometer: true }),
+  ],
+};

@@ -34,3 +34,18 @@ export function madeUpLog(count: number, seed: number, lastDay = '2026-06-14', v
     });
   });
 }
+
+/** A log as a driver's own spreadsheet would have it. */
+export function spreadsheetOf(fillUps: readonly FillUp[]): string {
+  const lines = fillUps.map(({ date, odometer, volume, totalCost, isPartial, missedBefore }) =>
+    [
+      date.split('-').reverse().join('/'),
+      odometer,
+      volume,
+      totalCost,
+      isPartial ? 'N' : 'Y',
+      Number(missedBefore),
+    ].join(),
+  );
+  return ['Date,Mileage (km),Litres,Cost,Full,Missed', ...lines, ''].join('\r\n');
+}

@@ -1,7 +1,7 @@
 import type { Day } from '@/services/domain/days';
 import { exact, type Decimal, type Money } from '@/services/domain/decimal';
 import { pricesFor } from '@/services/domain/price';
-import type { FillUp, Records, Reminder, Vehicle } from '@/services/domain/records';
+import type { FillUp, Identity, Records, Reminder, Service, Vehicle } from '@/services/domain/records';
 
 /** A record's fields with plain strings for its days and amounts. */
 type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ? string | null : Row[Key] };
@@ -9,14 +9,14 @@ type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ?
 let made = 0;
 
 /** Each record is a second younger than the one before. */
-function stamp(kind: string) {
+function identity(kind: string) {
   made++;
   return { id: `${kind}-${made}`, createdAt: new Date(Date.UTC(2026, 0, 1, 0, 0, made)).toISOString() };
 }
 
 export function vehicle(fields: Plain<Vehicle> = {}): Vehicle {
   const usual = { name: 'Blue hatch', type: 'car', distanceUnit: 'km', volumeUnit: 'L', economyUnit: 'l100km' };
-  return { ...stamp('vehicle'), id: 'car', ...usual, currency: '$', tankCapacity: null, ...fields } as Vehicle;
+  return { ...identity('vehicle'), id: 'car', ...usual, currency: '$', tankCapacity: null, ...fields } as Vehicle;
 }
 
 /** Give `pricePerUnit` or `totalCost`, as in the editor. With neither, it is 1.80 per unit. */
@@ -28,7 +28,7 @@ export function fillUp(
 ): FillUp {
   const price = exact((fields.totalCost ?? fields.pricePerUnit ?? '1.80') as Money);
   return {
-    ...stamp('fill-up'),
+    ...identity('fill-up'),
     vehicleId: 'car',
     date,
     odometer: String(odometer),
@@ -36,19 +36,36 @@ export function fillUp(
     ...pricesFor(fields.totalCost ? 'total' : 'unit', price, exact(String(volume) as Decimal)),
     isPartial: false,
     missedBefore: false,
+    isConfirmed: false,
     note: null,
     ...fields,
   } as FillUp;
 }
 
-export function reminder(fields: Plain<Reminder> = {}): Reminder {
-  const usual = { title: 'Oil change', intervalDistance: 10000, intervalMonths: null, lastDoneDate: '2026-01-01' };
-  return { ...stamp('reminder'), vehicleId: 'car', ...usual, lastDoneOdometer: '2000', ...fields } as Reminder;
+export function service(fields: Plain<Service> = {}): Service {
+  const usual = { date: '2026-01-01', odometer: '2000', borrowsOdometer: false, isConfirmed: false, note: null };
+  return { ...identity('service'), ...usual, ...fields } as Service;
 }
 
-export function records(fields: Partial<Records> = {}): Records {
-  const vehicles = fields.vehicles ?? [vehicle()];
-  return { vehicles, fillUps: [], reminders: [], activeVehicleId: vehicles[0]?.id ?? null, ...fields };
+/** `records` turns `lastDone` into the reminder's one service, under the reminder's id. */
+type ReminderDone = Reminder & { lastDone?: Plain<Service> };
+
+export function reminder(fields: Plain<Reminder> & Pick<ReminderDone, 'lastDone'> = {}): ReminderDone {
+  const usual = { title: 'Oil change', intervalDistance: 10000, intervalMonths: null };
+  return { ...identity('reminder'), vehicleId: 'car', ...usual, ...fields } as ReminderDone;
+}
+
+export function records(fields: Partial<Omit<Records, 'reminders'> & { reminders: ReminderDone[] }> = {}): Records {
+  const { vehicles = [vehicle()], reminders = [] } = fields;
+  return {
+    fillUps: [],
+    services: reminders.map(({ id, createdAt, lastDone }) => service({ id, createdAt, reminderId: id, ...lastDone })),
+    activeVehicleId: vehicles[0]?.id ?? null,
+    lastBackupDate: null,
+    ...fields,
+    vehicles,
+    reminders: reminders.map(({ lastDone: _, ...row }) => row),
+  };
 }
 
 /** Full fill-ups a week apart from 1 March 2026, 500 km apart from 10,000 km, with these volumes. */
@@ -69,3 +86,12 @@ export const AWKWARD_TEXTS = [
   '{"json": [1, null]}',
   '007',
 ];
+
+/** A table's rows have no order, so records are compared with theirs sorted. */
+export function inIdOrder(all: Records): Records {
+  const tables = Object.entries(all).map(([name, rows]) => [
+    name,
+    Array.isArray(rows) ? [...(rows as Identity[])].sort((a, b) => (a.id < b.id ? -1 : 1)) : rows,
+  ]);
+  return Object.fromEntries(tables) as Records;
+}

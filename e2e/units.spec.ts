@@ -15,7 +15,8 @@ test('after rapid taps the last wins and survives a restart, and what is in sigh
   await app.press(/^Latest tank/);
   // Notes every state that the page passes through, then taps faster than a hand could, across the tabs.
   const states = await page.evaluate(async () => {
-    const inSight = (selector) => [...document.querySelectorAll(selector)].find((element) => element.checkVisibility());
+    const inSight = (selector) =>
+      [...document.querySelectorAll(selector)].find((element) => element.checkVisibility({ visibilityProperty: true }));
     const read = (selector) =>
       /\d+\.\d ?(MPG \(U.\)|L\/100km|km\/L)/.exec(inSight(selector)?.textContent)?.[0].replace(/(\d) /, '$1');
     const seen = new Set();
@@ -66,7 +67,7 @@ test('each vehicle has its own unit, which the editor’s live line follows', as
   await app.dialog.getByRole('radio', { name: 'km/L' }).click();
   await app.pickFromVehicleSheet('Mini');
   await app.enterFillUp({ odometer: '400', volume: '40' });
-  await expect(page.getByTestId('live-line')).toHaveText('Closes a tank: 400 mi on 40 L, 45.5 MPG (UK)');
+  await expect(page.getByTestId('live-line')).toHaveText('This tank: 45.5 MPG (UK) · 400 mi on 40 L');
   await app.finish('Save');
   await app.pickFromVehicleSheet('Blue hatch');
   await expect(app.rows.first()).toContainText('13.3 km/L');
@@ -111,7 +112,13 @@ test('the chart has a point for each tank of one day, and each can be reached', 
 
   const selection = page.getByTestId('trend-selection');
   await expect(selection).toContainText('9.0 L/100kmMar 1, 2026');
-  await page.getByTestId('trend-chart').click({ position: { x: dots[0][0] + 15, y: dots[0][1] - 15 } });
+  const chart = await page.getByTestId('trend-chart').boundingBox();
+  await page.mouse.move(chart.x + dots[2][0], chart.y + 50);
+  await page.mouse.down();
+  await page.mouse.move(chart.x + dots[1][0] + 20, chart.y + 50, { steps: 4 });
+  await expect(selection).toContainText('6.0 L/100km');
+  await page.mouse.move(chart.x + dots[0][0] + 15, chart.y + 90, { steps: 4 });
+  await page.mouse.up();
   await expect(app.button('Previous tank')).toBeDisabled();
   await app.choose('km/L');
   await expect(selection).toContainText('16.7 km/L');

@@ -1,7 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform, StyleSheet } from 'react-native';
 
 import { App } from '@/app/App';
-import { MemoryDatabase } from '@/services/storage/memory';
+import { MemoryDatabase } from '@/testing/memoryDatabase';
+
+import { disk } from './fakeFileSystem';
 
 /** Lets promises, effects and animations run their course. */
 export const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -27,6 +31,21 @@ export async function type(fields) {
   await settle();
 }
 
+/** What the system's file picker will hand over, each time that it is opened. */
+export function willPick(contents, name = 'picked') {
+  const uri = `file:///${name}`;
+  getDocumentAsync.mockImplementation(async () => {
+    disk.set(uri, contents);
+    return { canceled: false, assets: [{ uri, name, size: contents.length }] };
+  });
+  return uri;
+}
+
+/** Presses a button that saves a file, and on Android chooses to share it. */
+export function share(button) {
+  return press(button, ...(Platform.OS === 'android' ? ['Send with another app'] : []));
+}
+
 export async function addFillUp(Odometer, Volume, ...switches) {
   await press('Add fill-up');
   await type({ Odometer, Volume, Price: '1.80' });
@@ -34,5 +53,11 @@ export async function addFillUp(Odometer, Volume, ...switches) {
 }
 
 export const stat = (id) => screen.getByTestId(`stat-${id}`);
-export const rows = () => screen.queryAllByTestId('fill-up-row');
+
+function topOf(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
+}
+
+/** From the top down. The list reuses its cells in any order. */
+export const rows = () => screen.queryAllByTestId('fill-up-row').sort((a, b) => topOf(a) - topOf(b));
 export const shows = (text) => screen.queryByText(text) !== null;

@@ -1,4 +1,4 @@
-// As much of expo-file-system as the app uses, over a map from address to text.
+// As much of expo-file-system as the app uses, over a map from address to contents.
 
 export const disk = new Map();
 export const Paths = { cache: 'file:///cache' };
@@ -19,6 +19,12 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static pickDirectoryAsync = jest.fn();
+
+  createFile(name) {
+    return new File(this, name);
+  }
+
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('It already exists');
     disk.set(this.uri, null);
@@ -29,6 +35,12 @@ export class File extends Entry {
   write(text) {
     if (!disk.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
     disk.set(this.uri, text);
+  }
+
+  async move(destination) {
+    if (destination.exists) throw new Error('It already exists');
+    destination.write(disk.get(this.uri));
+    disk.delete(this.uri);
   }
 
   async bytes() {

@@ -9,15 +9,23 @@ for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-haptics');
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
+require('@shopify/flash-list/jestSetup');
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), defaultDatabaseDirectory: '/documents/SQLite' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
 jest.mock('expo-localization', () => {
   const locales = [require('./locales').deviceLocale('en-US')];
-  return { useLocales: () => locales };
+  return { useLocales: () => locales, getCalendars: jest.fn() };
 });
+
+// A phone has no Buffer. Seeing Node's, the decoders would take Expo's UTF-8-only TextDecoder for a full one.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/utf8.js');
+globalThis.Buffer = Buffer;
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -26,6 +34,7 @@ beforeEach(() => {
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
+  require('expo-localization').getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
   require('./fakeFileSystem').disk.clear();
 });
 

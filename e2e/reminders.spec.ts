@@ -5,7 +5,7 @@ import { expect, test } from './fixtures';
 test.use({ now: '2026-06-15T22:50:00Z' });
 
 test('reminders are ordered by status and nearness, and move on at midnight', async ({ app, page }) => {
-  const byDate = (title, lastDoneDate) => reminder({ title, lastDoneDate, intervalDistance: null, intervalMonths: 1 });
+  const byDate = (title, date) => reminder({ title, lastDone: { date }, intervalDistance: null, intervalMonths: 1 });
   const reminders = [
     byDate('Far', '2026-06-10'),
     reminder({ title: 'Near' }),
@@ -17,7 +17,7 @@ test('reminders are ordered by status and nearness, and move on at midnight', as
   const rows = page.getByTestId('reminder-row');
   await expect(rows).toContainText([
     /Late.*Overdue/,
-    /Today.*Due soon0 days left/,
+    /Today.*Due soondue today/,
     /Near.*Due soon100 km left/,
     /Far.*OK25 days left/,
   ]);

@@ -1,5 +1,5 @@
-import { MemoryDatabase } from '@/services/storage/memory';
 import { openSqliteRepository } from '@/services/storage/sqlite';
+import { MemoryDatabase } from '@/testing/memoryDatabase';
 
 import { sqlJsDatabase } from './sqlJs';
 
@@ -14,12 +14,11 @@ export const DATABASES = {
     };
   },
   async sqlite() {
-    const { connection, failAt } = await sqlJsDatabase();
-    // The third statement of a write is its COMMIT or comes after something has been changed.
+    const { connection, failAt, failNextCommit } = await sqlJsDatabase();
     return {
       open: () => openSqliteRepository(connection),
       failNextOpen: () => failAt(2),
-      failNextWrite: () => failAt(3),
+      failNextWrite: failNextCommit,
     };
   },
 };

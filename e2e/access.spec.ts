@@ -15,7 +15,8 @@ async function violations(page) {
 function layoutFaults() {
   const root = document.querySelector('[role="dialog"]') ?? document.body;
   const faults = [];
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const isShown = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]');
 
   for (const control of root.querySelectorAll(
     'button, input, textarea, [role="radio"], [role="switch"], [role="tab"]',
@@ -59,17 +60,34 @@ function layoutFaults() {
   return faults;
 }
 
-test('a full tour has no axe violation, logs nothing and requests nothing from another origin', async ({
-  app,
-  page,
-  context,
-  url,
-}) => {
-  await tour(app, async (name) => expect.soft(await violations(page), name).toEqual([]));
-  const second = new Driver(await context.newPage());
-  await second.page.goto(url);
-  await second.button('Retry').waitFor();
-  expect(await violations(second.page)).toEqual([]);
+for (const colorScheme of ['light', 'dark']) {
+  test(`a full ${colorScheme} tour has no axe violation, logs nothing and requests nothing from another origin`, async ({
+    app,
+    page,
+    context,
+    url,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await tour(app, async (name) => {
+      await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+      expect.soft(await violations(page), name).toEqual([]);
+    });
+    const second = new Driver(await context.newPage());
+    await second.page.emulateMedia({ colorScheme });
+    await second.page.goto(url);
+    await second.button('Retry').waitFor();
+    expect(await violations(second.page)).toEqual([]);
+  });
+}
+
+test('the palette follows the system live, and the page is dark before the app has loaded', async ({ app, page }) => {
+  const title = app.text('Start with your vehicle');
+  await expect(title).toHaveCSS('color', 'rgb(26, 26, 46)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(title).toHaveCSS('color', 'rgb(242, 242, 247)');
+  await page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+  await page.reload();
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 15, 22)');
 });
 
 test.describe('at 320x568', () => {

@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+
+import { GARAGE } from '@/testing/garage';
+import { madeUpLog } from '@/testing/madeUpLog';
+import { records } from '@/testing/records';
+
+import { expect, test } from './fixtures';
+
+/** Leaves the app, replaces its database file with what `change` makes of it, and comes back. */
+async function changeFile({ page }, url, change) {
+  await page.goto(`${url}metadata.json`);
+  const file = await page.evaluateHandle(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      if ((await (await handle.getFile()).slice(0, 99).text()).includes('fuel-log.db\0')) return handle;
+    }
+  });
+  const stored = await file.evaluate(async (handle) => [
+    ...new Uint8Array(await (await handle.getFile()).arrayBuffer()),
+  ]);
+  const changed = change(Buffer.from(stored.slice(4096)));
+  const write = async (handle, bytes) => {
+    const writable = await handle.createWritable();
+    await writable.write(new Uint8Array(bytes));
+    await writable.close();
+  };
+  // The app's worker lets go of the file a moment after its page has gone.
+  await expect(() => file.evaluate(write, [...stored.slice(0, 4096), ...changed])).toPass();
+  await page.goto(url);
+  return changed;
+}
+
+const filesSetAside = ({ page }) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('damaged', { create: true });
+    return (await Array.fromAsync(folder.keys())).length;
+  });
+
+test('a version 1 database is upgraded whole by the real SQLite', async ({ app, url }) => {
+  await changeFile(app, url, () => readFileSync('services/storage/fixtures/version-1.db'));
+  expect(await app.stored()).toMatchObject(GARAGE);
+});
+
+test('a zeroed page is named as damage, saved as it is, rescued, and set aside until all data is deleted', async ({
+  app,
+  url,
+}) => {
+  await app.load(records({ fillUps: madeUpLog(200, 1) }));
+  const damaged = await changeFile(app, url, (bytes) => {
+    const page = bytes.indexOf('car-120-') >> 12;
+    return bytes.fill(0, page << 12, (page + 1) << 12).fill(0, bytes.length - 4096);
+  });
+  await expect(app.text(/file is damaged/)).toBeVisible();
+  await app.press('Retry');
+  expect((await app.download('Save a copy of the file')).bytes.equals(damaged)).toBe(true);
+  await app.press('Rescue what can be read');
+  await expect(app.dialog).toContainText(/1 vehicle, 1[4-9]\d fill-ups/);
+  await app.press('Keep these');
+  await expect(app.rows.first()).toBeVisible();
+  expect(await filesSetAside(app)).toBe(1);
+  await app.press('Settings', 'Delete all data', 'Delete', 'Delete everything');
+  await expect(app.text('All data deleted')).toBeVisible();
+  expect(await filesSetAside(app)).toBe(0);
+});
+
+test('a file that is no database can be started afresh', async ({ app, url }) => {
+  await changeFile(app, url, (bytes) => bytes.fill(7));
+  await app.press('Start afresh');
+  await app.dialog.getByRole('button', { name: 'Start afresh' }).click();
+  await app.addVehicle('Fresh');
+  await app.page.reload();
+  await expect(app.button('Fresh, switch vehicle')).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import { madeUpLog } from '@/testing/madeUpLog';
+import { records } from '@/testing/records';
+
+import { expect, test } from './fixtures';
+
+const A_SCREENFUL = 25;
+const LOG = madeUpLog(5000, 6);
+
+test.beforeEach(({ app }) => app.load(records({ fillUps: LOG })));
+
+async function goToYear(app, year) {
+  await app.page.getByTestId('month-header').nth(1).click();
+  await app.dialog.getByRole('button', { name: year }).click();
+  await expect(app.text(`December ${year}`)).toBeInViewport();
+}
+
+test('any year is a moment away, and a save from there shows the new row with a screenful mounted', async ({ app }) => {
+  await goToYear(app, '1990');
+  expect(await app.rows.count()).toBeLessThan(A_SCREENFUL);
+  await app.addFillUp({
+    odometer: String(Math.round(LOG.at(-1).odometer) + 500),
+    volume: '31',
+    totalCost: '54.32',
+    isPartial: true,
+  });
+  await expect(app.rows.first()).toContainText('$54.32');
+  await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
+  await expect(app.rows.first()).toHaveCSS('background-color', 'rgb(230, 240, 255)');
+  expect(await app.rows.count()).toBeLessThan(A_SCREENFUL);
+  await expect(app.rows.first()).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
+test('fast scrolling meets no false end, and leaves the rows in reading order', async ({ app, page }) => {
+  await app.rows.first().hover();
+  for (let i = 0; i < 10; i++) await page.mouse.wheel(0, 5000);
+  await expect(app.rows.first()).toContainText(/, 202[0-2]/);
+  await page.mouse.wheel(0, -300);
+  await page.waitForTimeout(300);
+  const tops = await app.rows.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  expect(tops.length).toBeLessThan(A_SCREENFUL);
+});

@@ -1,0 +1,50 @@
+import { NO_RECORDS, type Records } from '@/services/domain/records';
+import { applyChanges, type Change } from '@/services/storage/changes';
+import { createRepository, type Repository } from '@/services/storage/repository';
+import { SCHEMA_STEPS } from '@/services/storage/schemaSteps';
+import { looseTable } from '@/services/storage/tables';
+
+/** The rows that a change points at, as a table and ids. */
+function referencesOf(change: Change) {
+  if (change.kind === 'settings') return { table: 'vehicles', ids: [change.settings.activeVehicleId] };
+  const parent = change.kind === 'put' && looseTable(change.table).parent;
+  return parent ? { table: parent.table, ids: change.rows.map((row) => row[parent.field]) } : { ids: [] };
+}
+
+function applyChecked(records: Records, change: Change): Records {
+  const { table, ids } = referencesOf(change);
+  for (const id of new Set(ids)) {
+    if (id && !records[table].some((row) => row.id === id)) throw new Error('FOREIGN KEY constraint failed');
+  }
+  return applyChanges(records, [change]);
+}
+
+/** The twin of the SQLite database. Its records outlive the repositories opened on it. */
+export class MemoryDatabase {
+  failNextOpen: boolean | Error = false;
+  failNextWrite: boolean | Error = false;
+
+  constructor(public records: Records = NO_RECORDS) {}
+
+  readonly open = async (): Promise<Repository> => {
+    this.failIfAsked('failNextOpen');
+    return createRepository({
+      select: async (table, id) => this.records[table].filter((row) => id === undefined || row.id === id),
+      settings: async () => {
+        const { activeVehicleId, lastBackupDate } = this.records;
+        return { activeVehicleId, lastBackupDate, schemaVersion: SCHEMA_STEPS.length };
+      },
+      apply: async (changes) => {
+        this.failIfAsked('failNextWrite');
+        this.records = changes.reduce(applyChecked, this.records);
+      },
+      close: async () => undefined,
+    });
+  };
+
+  private failIfAsked(flag: 'failNextOpen' | 'failNextWrite'): void {
+    const failure = this[flag];
+    this[flag] = false;
+    if (failure) throw failure === true ? new Error('disk I/O error') : failure;
+  }
+}
