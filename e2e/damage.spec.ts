@@ -6,6 +6,8 @@ import { records } from '@/testing/records';
 
 import { expect, test } from './fixtures';
 
+const LOG = madeUpLog(200, 1);
+
 /** Leaves the app, replaces its database file with what `change` makes of it, and comes back. */
 async function changeFile({ page }, url, change) {
   await page.goto(`${url}metadata.json`);
@@ -45,9 +47,9 @@ test('a zeroed page is named as damage, saved as it is, rescued, and set aside u
   app,
   url,
 }) => {
-  await app.load(records({ fillUps: madeUpLog(200, 1) }));
+  await app.load(records({ fillUps: LOG }));
   const damaged = await changeFile(app, url, (bytes) => {
-    const page = bytes.indexOf('car-120-') >> 12;
+    const page = bytes.indexOf(LOG[120].id + LOG[120].vehicleId) >> 12;
     return bytes.fill(0, page << 12, (page + 1) << 12).fill(0, bytes.length - 4096);
   });
   await expect(app.text(/file is damaged/)).toBeVisible();

@@ -17,11 +17,11 @@ test('a usual fill-up is one tap, three numbers and Save', async ({ app, page })
   expect((await app.stored()).fillUps).toHaveLength(5);
 });
 
-for (const [heading, entry, detail] of [
+for (const [heading, entry, detail, ...fixes] of [
   ['Over tank capacity', { odometer: '12250', volume: '45' }, '45 L is more than the tank’s 40 L'],
   ['Possible duplicate', { date: '2026-03-22', odometer: '11500', volume: '2' }, 'count as one'],
-  ['Odometer jump', { odometer: '120000', volume: '30', isPartial: true }, '108,500 km past'],
-  ['Unusual tank', { odometer: '11700', volume: '30' }, 'previous fill-up may have been partial'],
+  ['Odometer jump', { odometer: '120000', volume: '30', isPartial: true }, '108,500 km past', 'Mark as missed'],
+  ['Unusual tank', { odometer: '11700', volume: '30' }, 'previous fill-up may have been partial', 'Mark the one before as partial'],
   [
     'Unusual price',
     { odometer: '12000', volume: '30', pricePerUnit: '0.18' },
@@ -34,7 +34,7 @@ for (const [heading, entry, detail] of [
     await app.press('Save');
     await expect(app.dialog).toContainText(`Check this fill-up${heading}`);
     await expect(app.dialog).toContainText(detail);
-    await expect(app.dialog.getByRole('button')).toHaveText(['Save anyway', 'Go back']);
+    await expect(app.dialog.getByRole('button')).toHaveText([...fixes, 'Save anyway', 'Go back']);
     await app.press('Go back');
     await expect(app.field('Volume')).toHaveValue(entry.volume);
     await app.finish('Save', 'Save anyway');

@@ -29,7 +29,7 @@ const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
 function reveal(list: FlashListRef<LogItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index <= NEAR_THE_TOP) list.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  else if (index < startIndex || index >= endIndex) void list.scrollToIndex({ index, viewPosition: 0.4 });
+  else if (index < startIndex || index >= endIndex) void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
 }
 
 export function FillUpList() {
@@ -53,9 +53,8 @@ export function FillUpList() {
   const years = yearsOf(months).reverse();
   function goTo(year: string) {
     closeSheet();
-    void list.current?.scrollToIndex({
-      index: items.findIndex((item) => 'month' in item && item.month.startsWith(year)),
-    });
+    const index = items.findIndex((item) => 'month' in item && item.month.startsWith(year));
+    void list.current?.scrollToIndex({ index, animated: false });
   }
   function chooseYear() {
     const choices = years.map((year) => ({ label: locale.year(year), onPress: () => goTo(year) }));
