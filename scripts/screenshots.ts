@@ -42,6 +42,7 @@ async function main() {
   await take('fill-up');
   await app.press('Back', 'Discard');
   for (const tab of ['Stats', 'Trend', 'Reminders']) {
+    await page.emulateMedia({ colorScheme: tab === 'Trend' ? 'dark' : 'light' });
     await app.tab(tab);
     await take(tab.toLowerCase());
   }

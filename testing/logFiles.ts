@@ -6,3 +6,10 @@ export function logsNamedBy(variable) {
   const files = (process.env[variable] ?? '').split(path.delimiter).filter(Boolean);
   return files.map((file) => JSON.parse(readFileSync(file, 'utf8')));
 }
+
+/** What each file in the folder that FUEL_LOG_IMPORTS names must give, by that folder's expected.json. */
+export function importFiles() {
+  const folder = process.env.FUEL_LOG_IMPORTS;
+  const files = folder ? JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8')) : [];
+  return files.map((expected) => ({ ...expected, path: path.join(folder, expected.file) }));
+}

@@ -1,15 +1,13 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { toDecimal } from '@/services/domain/decimal';
 import { ratioOf, round } from '@/services/domain/ratio';
 import { economy, ECONOMY_UNITS } from '@/services/domain/units';
 import { previewOf } from '@/testing/imports';
+import { importFiles } from '@/testing/logFiles';
 import { records } from '@/testing/records';
 
-// FUEL_LOG_IMPORTS names a folder of other apps' files, with an expected.json that says what each must give.
-const folder = process.env.FUEL_LOG_IMPORTS;
-const files = folder ? JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8')) : [];
+const files = importFiles();
 
 function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
   const { lifetime, totals } = figures;
@@ -34,9 +32,9 @@ function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
 
 if (files.length === 0) test.skip('other apps’ real files', () => undefined);
 
-for (const { file, refused, distanceUnit, volumeUnit, odometerAtLastFillUp, vehicles } of files) {
+for (const { file, path, refused, distanceUnit, volumeUnit, odometerAtLastFillUp, vehicles } of files) {
   test(`${file} gives what is expected, and nothing more the second time`, async () => {
-    const bytes = readFileSync(path.join(folder, file));
+    const bytes = readFileSync(path);
     if (refused) return expect(previewOf(bytes)).rejects.toThrow(refused);
     const labels = (await previewOf(bytes)).vehicles.map(({ label }) => label);
     const answers = {
