@@ -30,7 +30,11 @@ function Outcome({
   return (
     <>
       <Heading testID="import-count" size="lg">
-        {fillUps.length > 0 ? formats.count(fillUps.length, 'fill-up') : 'Nothing new'}
+        {fillUps.length > 0
+          ? formats.count(fillUps.length, 'fill-up')
+          : repeats > 0
+            ? 'Nothing new'
+            : 'No row can be imported'}
       </Heading>
       <Detail>
         {[

@@ -7,12 +7,24 @@ const PLAIN = /^[\d.,]+$/;
 /** A currency or a unit may stand before or after the digits. */
 const LABELLED = /^(?:[^\d\s#.,(\u2212-]{1,4}\.? ?)?([\d.,][\d., ]*?) ?(?:[^\d\s.,][^\d]{0,11})?$/;
 
-/** Null for anything that is no amount, such as a blank, NULL, #N/A or a negative number. */
+const SIGN_AS_MARK = /^(\d+)€(\d\d)$/;
+
+/** Null for anything that is no amount, such as a blank, NULL, #N/A, a negative number or a rough "45.2k". */
 export function parseAmount(cell: string): Digits | null {
   if (cell === '' || cell.length > 60) return null;
   if (PLAIN.test(cell)) return splitDigits(cell);
-  const digits = LABELLED.exec(simplify(cell))?.[1];
+  const digits = !/\dk$/i.test(cell) && LABELLED.exec(simplify(cell).replace(SIGN_AS_MARK, '$1,$2'))?.[1];
   return digits ? splitDigits(digits) : null;
+}
+
+/** A ledger writes what was spent with a minus. */
+export function parseMoney(cell: string): Digits | null {
+  return parseAmount(cell.replace(/^(\D{0,3})[-\u2212]/, '$1'));
+}
+
+/** The unit or currency beside an amount. */
+export function labelIn(cell: string): string {
+  return PLAIN.test(cell) || !parseMoney(cell) ? '' : cell.replace(/[\d.,'\s-]+/g, ' ').trim();
 }
 
 /** As in "142.9p". */
@@ -22,7 +34,7 @@ export function isInHundredths(cell: string): boolean {
 
 const NO = /^(0([.,]0+)?|n|no|non|nein|nee|nej|nei|nao|nie|ne|нет|f|false|falsch|faux|falso|onwaar|null|off|-|#n\/a)?$/;
 const YES = /^(1([.,]0+)?|y|yes|x|j|ja|o|oui|s|si|sim|tak|да|t|true|wahr|vrai|vero|verdadero|waar|on|✓|✔)$/;
-const PARTIAL = /^(part|teil|parcial|parzial)/;
+const PARTIAL = /^(p$|part|teil|parcial|parzial|hal[fb])/;
 const FULL = /^(full|voll?$|volltank|plein|lleno|pieno|cheio|complet)/;
 
 /** Lower case, without accents. */
@@ -64,7 +76,7 @@ export function volumeUnitsIn(text: string): VolumeUnit[] | undefined {
   if (/\bgal/.test(words)) {
     return /\bus\b/.test(words) ? ['galUS'] : /\b(uk|imp)/.test(words) ? ['galUK'] : ['galUS', 'galUK'];
   }
-  return /\b(l|lt|ltrs?|lit(er|re|ro|ri)s?)\b/.test(words) ? ['L'] : undefined;
+  return /\b(l|lt|ltrs?|lit(er|re?|ro|ri|ry)s?)\b/.test(words) ? ['L'] : undefined;
 }
 
 /** A unit of fuel that is not a volume. */

@@ -1,9 +1,9 @@
 import type { Day } from '@/services/domain/days';
 import { ascending } from '@/services/domain/order';
 
-import { parseAmount, wordsOf } from './cells';
+import { labelIn, parseAmount, parseMoney, wordsOf } from './cells';
 import { fittingOrders, type DateCell } from './dates';
-import { SUGGESTS } from './headerWords';
+import { SUGGESTS, withoutCounting } from './headerWords';
 import type { Table } from './sheet';
 
 // Floats serve here, since all that they decide is a proposal that the driver sees and can change.
@@ -24,16 +24,26 @@ export interface Profile {
   suggests(meaning: keyof typeof SUGGESTS): boolean;
 }
 
-export function profilesOf({ header, rows }: Table): Profile[] {
-  const sample = rows.slice(0, SAMPLE_ROWS);
-  return header.slice(0, MOST_COLUMNS).map((title, index) => {
-    const cells = sample.map((row) => row.cells[index] ?? '');
+export function sampleOf({ rows }: Table, index: number): string[] {
+  return rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? '');
+}
+
+/** A column's header with the units that its cells carry, since a driver may write them in either place. */
+export function headingOf(table: Table, index = -1): string {
+  const labels = new Set(sampleOf(table, index).map(labelIn));
+  return [table.header[index] ?? '', ...labels].join(' ').trim();
+}
+
+export function profilesOf(table: Table): Profile[] {
+  return table.header.slice(0, MOST_COLUMNS).map((_, index) => {
+    const cells = sampleOf(table, index);
+    const words = withoutCounting(wordsOf(headingOf(table, index)));
+    const suggests: Profile['suggests'] = (meaning) => SUGGESTS[meaning].test(words);
     const filled = cells.filter((cell) => cell !== '' && !/^(#|null$|n\/?a$|-$)/i.test(cell));
-    const digits = cells.map(parseAmount);
+    const digits = cells.map(suggests('money') || suggests('total') ? parseMoney : parseAmount);
     const amounts = digits.map((cell) => (cell && Number(`${cell.integer}.${cell.fraction}`)) || NaN);
     // "E10" and "Pump 4" are labels.
     const numbers = digits.filter((cell, i) => cell && !/^[a-z]+\d+$/i.test(cells[i]!));
-    const words = wordsOf(title);
     return {
       index,
       cells,
@@ -42,7 +52,7 @@ export function profilesOf({ header, rows }: Table): Profile[] {
       amounts,
       readings: amounts.map((amount, i) => (digits[i]?.mayBeThousands ? amount * 1000 : amount)),
       isNumeric: amounts.some(Boolean) && numbers.length >= 0.6 * filled.length,
-      suggests: (meaning) => SUGGESTS[meaning].test(words),
+      suggests,
     };
   });
 }

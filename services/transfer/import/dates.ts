@@ -8,20 +8,20 @@ export type DateCell = { readonly [Order in DateOrder]?: Day };
 
 const ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-/** How each month's name begins in English, German, French, Spanish, Italian, Portuguese, Dutch and the Nordic languages. */
+/** How each month's name begins in English, German, French, Spanish, Italian, Portuguese, Dutch, Polish and the Nordic languages. */
 const MONTH_NAMES = [
-  /^(jan|ene|gen)/,
-  /^(feb|fev)/,
+  /^(jan|ene|gen|sty)/,
+  /^(feb|fev|lut)/,
   /^(mar|mrz|maa|mrt)/,
-  /^(apr|avr|abr)/,
+  /^(apr|avr|abr|kwi)/,
   /^(ma[iyjg]|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|aou|ago)/,
-  /^se[pt]/,
-  /^(o[ckt]t|out)/,
-  /^nov/,
-  /^(de[czs]|dic)/,
+  /^(jun|juin|giu|cze)/,
+  /^(jul|juil|lug|lip)/,
+  /^(aug|aou|ago|sie)/,
+  /^(se[pt]|wrz)/,
+  /^(o[ckt]t|out|paz)/,
+  /^(nov|lis)/,
+  /^(de[czs]|dic|gru)/,
 ];
 
 const TIME =
@@ -84,6 +84,11 @@ export function parseKnownDate(cell: string): DateCell | null {
   if (/^\d{8}$/.test(cell)) return certain(dayFrom(cell.slice(0, 4), Number(cell.slice(4, 6)), cell.slice(6)));
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(cell)) return certain(dayFromNumber(parseInt(cell, 10) + EXCEL_EPOCH));
   return parseDate(cell);
+}
+
+/** As a spreadsheet shows "14-Jan", and then saves it. */
+export function lacksYear(cell: string): boolean {
+  return /^\d{1,2}[-/.]\d{1,2}\.?$/.test(cell) || withMonthName(`${cell} 2000`) !== null;
 }
 
 /** The orders that fit the most cells of a column and differ in what they make of them. More than one is a question. */

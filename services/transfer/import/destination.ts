@@ -1,5 +1,6 @@
-import { exactOfStored } from '@/services/domain/decimal';
-import { byId, ofVehicle, type Records, type Vehicle } from '@/services/domain/records';
+import { approximate } from '@/services/domain/ratio';
+import { byId, ofVehicle, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
+import { convert, VOLUME_UNITS } from '@/services/domain/units';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import { vehicleNames } from '@/utils/labels';
 
@@ -31,10 +32,14 @@ export function proposedName(label: string, fileName: string): string {
  * else an active one that is still empty.
  */
 export function likelyVehicle(rows: readonly ReadEntry[], name: string | null, isAlone: boolean, records: Records) {
-  const inFile = new Set(rows.map(({ date, volume }) => `${date} ${volume}`));
+  const volumesOn = new Map(rows.map(({ date, volume }) => [date, volume]));
   const sharesRows = (vehicle: Vehicle) => {
     const held = ofVehicle(records.fillUps, vehicle.id);
-    const shared = held.filter(({ date, volume }) => inFile.has(`${date} ${exactOfStored(volume)}`)).length;
+    // The file's unit is not settled yet, and an earlier import of it may have been converted.
+    const factors = VOLUME_UNITS.map((unit) => approximate(convert(1, unit, vehicle.volumeUnit)));
+    const isInFile = ({ date, volume }: FillUp) =>
+      factors.some((factor) => Math.abs(Number(volumesOn.get(date)) * factor - Number(volume)) < 0.001);
+    const shared = held.filter(isInFile).length;
     return shared > 0 && shared >= Math.min(held.length, rows.length, 6) / 2;
   };
   const names = vehicleNames(records.vehicles);

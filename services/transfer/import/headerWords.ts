@@ -6,22 +6,36 @@ export const SUGGESTS = {
   trip: /trip|driven|travel|since|delta|diff|strecke|gefahren|teil|parcour|trajet|recorrid|percors|\bdist/,
   distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen/,
   volume:
-    /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|filled|pumped/,
+    /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|paliw|filled|pumped/,
   economy:
     /mpg|kpl|kmpl|km ?\/ ?l|l ?\/? ?100|100 ?km|econom|efficien|verbrauch|verbruik|\bconso|average|\bavg|mo?yenne|schnitt|(per|\/|pro) ?(km|mi)|\bcp[mk]\b|\bppm\b/,
   money:
-    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|eur|usd|gbp|chf|[$£€]|\bpp[lg]\b|pence|cents/,
-  total: /cost|paid|spen[dt]|total|amount|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa/,
+    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£€¥₹]|\bpp[lg]\b|pence|cents/,
+  total: /cost|paid|spen[dt]|total|amount|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
+  paid: /paid|bezahlt|\bpaye|pagad|pagat|betaald/,
   perUnit:
-    /(\bper|\bpro|\bpar|\bpor|\bau|\bal|\/) ?(l\b|lit|gal|unit|g\b)|\bunit|\bpp[lg]\b|\bcp[lg]\b|\brate\b|liter ?pre?ij?s|gas price|fuel price/,
-  hundredths: /\bppl\b|pence|cents?\b|\b(p|c|ct) ?\/ ?l|¢/,
+    /(\bper|\bpro|\bpar|\bpor|\bau|\bal|\bza|\/) ?(l\b|lit|gal|unit|g\b)|\bunit ?(price|cost)|unitai?r|\bpp[lg]\b|\bcp[lg]\b|\brate\b|liter ?pre?ij?s|gas price|fuel price/,
+  hundredths: /\bppl\b|pence|cents?\b|\b(p|c|ct) ?\/ ?l|\bp$|¢/,
   runningTotal: /cumul|running|to date|kumul|ytd/,
   other:
     /\b(id|no|nr|num|year|month|week|days?|zip|lat|lon|octane|capacity|speed|temp|percent|grade|rating)\b|%|#|latitude|longitude/,
-  full: /full|filled|complet|\bvoll?\b|vollge|volltank|plein|lleno|pieno|cheio|\btop|brim/,
-  partial: /partial|\bpart\b|teil|partiel|parcial|parzial|not full/,
-  missed: /miss(ed|ing)|skip|reset|forgot|vergessen|verpasst|oubli|manqu/,
+  full: /full|\bfill|complet|\bvoll?\b|voll?ge|volltank|plein|lleno|pieno|cheio|pełn|topped|the top|brim/,
+  partial:
+    /partial|\bpart\b|teil|partiel|parcial|parzial|\btop ?up|\b(not?|non|nicht|niet|pas) (full|vol|plein|lleno|pieno)/,
+  missed: /miss(ed|ing)|skip|^reset|forgot|vergessen|verpasst|oubli|manqu/,
   vehicle: /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen)\b/,
   model: /\b(model|modell|name)\b/,
   note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description/,
+} as const;
+
+/** Without the words that only count or add up the unit after them: "Total litres" is no money, and "No. of" no serial. */
+export function withoutCounting(words: string): string {
+  const isMeasured = /\b(l|lit[erio]\w*|gal\w*|mi|miles?|mileage|kms?|kilomet\w*|distance)\b/.test(words);
+  return isMeasured ? words.replace(/\btotale?s?\b|(\bno|\bnum|#) of\b/g, '') : words;
+}
+
+/** In a column that says what each row is. */
+export const ROW_KINDS = {
+  fuel: /^(fuel|gas(oline)?|petrol|diesel|fill.?up|refuel\w*|tanken|benzin|carburant|essence)$/,
+  other: /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien/,
 } as const;

@@ -23,7 +23,7 @@ import { partOf, type Progress } from './progress';
 import { proposeColumns } from './proposeColumns';
 import { readEntries, type DecimalMark, type OpenReadings, type ReadEntry } from './readEntries';
 import type { Sheet } from './sheet';
-import { describeSpreadsheet, missingMeanings, type Columns } from './spreadsheet';
+import { describeSpreadsheet, missingMeanings, remarksOnUnused, type Columns } from './spreadsheet';
 
 /** What the driver has said about one of a file's vehicles. */
 export interface VehicleAnswers {
@@ -176,6 +176,7 @@ export async function previewImport(
   const vehicles: VehiclePreview[] = [];
   let [fillUps, leftOut]: [FillUp[], LeftOut[]] = [[], []];
   const remarks = sheet.hasOtherRecords ? ['Service and expense records are not imported.'] : [];
+  if (file.source === null) remarks.push(...remarksOnUnused(file.table, columns!));
 
   for (const [i, { label, rows, said, name: typedName, existing }] of destinations.entries()) {
     let nameError: string | undefined;

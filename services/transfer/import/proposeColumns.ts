@@ -27,7 +27,8 @@ function dateColumn(columns: readonly Profile[]): Profile | undefined {
   return bestOf(columns, (column) => {
     const parse = column.suggests('date') ? parseKnownDate : parseDate;
     const dates = column.filled.filter(parse).length;
-    if (dates === 0 || dates < column.filled.length / 2) return 0;
+    // A column that is only named so is still the one to blame, row by row.
+    if (dates === 0 || dates < column.filled.length / 2) return column.suggests('date') ? 0.1 : 0;
     return (
       1 +
       dates / column.cells.length +
@@ -61,7 +62,9 @@ function vehicleColumn(columns: readonly Profile[], riseWithin: (vehicle?: Profi
     const repeats = distinct <= Math.max(cells.length / 2, 1);
     if (!isNumeric && column.suggests('vehicle') && distinct <= 4 * MOST_VEHICLES) return 3;
     if (distinct > MOST_VEHICLES || !repeats) return 0;
-    if (isNumeric) return column.suggests('vehicle') && distinct > 1 ? 2 : 0;
+    if (isNumeric && column.suggests('vehicle') && distinct > 1) return 2;
+    const isAmount = (['money', 'volume'] as const).some(column.suggests) || !column.amounts.every(Number.isInteger);
+    if (isNumeric && isAmount) return 0;
     if (column.suggests('model') && distinct === 1) return 1;
     const grouped = riseWithin(column);
     return distinct > 1 && grouped > 0.95 && grouped > ungrouped + 0.1 ? 1.5 + grouped / 10 : 0;
@@ -96,7 +99,7 @@ export function proposeColumns(
   }
 
   const dates = take('date', dateColumn(free))?.cells.map(parseKnownDate) ?? [];
-  const flags = free.filter(({ filled }) => filled.every(isFlag));
+  const flags = free.filter(({ filled, isNumeric }) => shareOf(filled.map(isFlag)) >= (isNumeric ? 1 : 0.6));
   const flag = (meaning: 'missed' | 'partial' | 'full') =>
     flags.find((column) => free.includes(column) && column.suggests(meaning));
   take('missed', flag('missed'));

@@ -79,7 +79,13 @@ function isPerUnit(money: Profile, volume: Profile): boolean {
 /** Finds the volume and the money among a table's other numbers. */
 export function proposePurchase(numbers: readonly Profile[], hasPriceCeiling: boolean): Purchase {
   const product = byProduct(numbers.slice(0, MOST_CANDIDATES));
-  if (product) return product;
+  if (product) {
+    // After a discount, what was paid is a little less than the product.
+    const isNearTotal = ({ amounts }: Profile) =>
+      Math.abs(typical(amounts) / typical(product.total!.amounts) - 1) < 0.2;
+    const paid = numbers.find((column) => column.suggests('paid') && isNearTotal(column));
+    return paid && !Object.values(product).includes(paid) ? { ...product, total: paid } : product;
+  }
 
   const volume = bestOf(numbers.filter(isVolumeLike), (column) => {
     const amount = typical(column.amounts);

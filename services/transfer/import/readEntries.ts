@@ -3,7 +3,7 @@ import { PLACES, type Exact } from '@/services/domain/decimal';
 import { fromHundredths } from '@/services/domain/price';
 import { asDecimal, asThousands, type Digits } from '@/utils/digits';
 
-import { isInHundredths, parseAmount } from './cells';
+import { isInHundredths, parseAmount, parseMoney } from './cells';
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from './dates';
 import { eachWithProgress, partOf, type Progress } from './progress';
 import type { Entry, Sheet } from './sheet';
@@ -51,7 +51,7 @@ async function parseEntries({ rows, entriesOf }: Sheet, progress: Progress): Pro
         odometer: parseAmount(entry.odometer ?? ''),
         trip: parseAmount(entry.trip ?? ''),
         volume: parseAmount(entry.volume),
-        total: parseAmount(entry.total ?? ''),
+        total: parseMoney(entry.total ?? ''),
         unitPrice: parseAmount(entry.unitPrice ?? ''),
       };
       // A repeated header, a remark or a row of totals was never a fill-up.

@@ -103,7 +103,12 @@ export function requireVolume(unitText: string): void {
   throw new FileRefusedError(`This vehicle’s fuel is measured in ${unit}. Fuel Log works in litres and gallons only.`);
 }
 
-export const NOT_FUEL = { adBlue: 'AdBlue', electricity: 'Electricity', otherUnit: 'A second fuel in another unit' };
+export const NOT_FUEL = {
+  expense: 'A service or expense',
+  adBlue: 'AdBlue',
+  electricity: 'Electricity',
+  otherUnit: 'A second fuel in another unit',
+};
 
 export function joinNotes(...notes: (string | false)[]): string {
   return notes.filter(Boolean).join('. ');

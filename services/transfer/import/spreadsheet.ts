@@ -1,7 +1,9 @@
-import { distanceUnitIn, isSet, parseAmount, saysPartial, volumeUnitsIn } from './cells';
+import { distanceUnitIn, isFlag, isSet, labelIn, parseAmount, plain, saysPartial, volumeUnitsIn } from './cells';
+import { headingOf, sampleOf, shareOf } from './columnProfile';
 import type { Row } from './csv';
 import { parseDate } from './dates';
-import { columnsOf, requireVolume, type Sheet, type Table } from './sheet';
+import { ROW_KINDS } from './headerWords';
+import { columnsOf, NOT_FUEL, requireVolume, type Sheet, type Table } from './sheet';
 
 export const MEANINGS = [
   'date',
@@ -58,7 +60,33 @@ export function findTable(rows: readonly Row[]): Table {
   const header = above.slice(-2).sort((a, b) => count(b, Boolean) - count(a, Boolean))[0];
   const body = rows.slice(header ? rows.indexOf(header) + 1 : first);
   const width = Math.max(header?.cells.length ?? 0, rows[first]!.cells.length);
-  return { header: Array.from({ length: width }, (_, i) => header?.cells[i] ?? ''), rows: body };
+  const units = body[0] !== rows[first] && count(body[0]!, isNumber) === 0 && count(body[0]!, Boolean) > 1 && body[0];
+  const titleAt = (i: number) => `${header?.cells[i] ?? ''} ${(units && units.cells[i]) || ''}`.trim();
+  return { header: Array.from({ length: width }, (_, i) => titleAt(i)), rows: units ? body.slice(1) : body };
+}
+
+const unusedIn = ({ header }: Table, columns: Columns) =>
+  [...header.keys()].filter((index) => !Object.values(columns).includes(index));
+
+/** Columns that are not used, where leaving them out could give wrong figures. */
+export function remarksOnUnused(table: Table, columns: Columns): string[] {
+  const { header } = table;
+  const unused = unusedIn(table, columns);
+  const isYesOrNo = (cells: string[]) => cells.every(isFlag) && cells.some(isSet) && !cells.every(isSet);
+  const hasFlag = columns.full !== undefined || columns.partial !== undefined;
+  const flag = hasFlag ? undefined : unused.find((index) => isYesOrNo(sampleOf(table, index)));
+  const hasTwin = unused.some((index) => header[index] && header[index] === header[columns.volume!]);
+  return [
+    flag !== undefined &&
+      `Every fill-up is taken as full. If column ${flag + 1} (“${header[flag]}”) marks full or partial ones, give it that meaning.`,
+    hasTwin && 'A second table lies beside this one. To bring it too, import the file again and choose its columns.',
+  ].filter((remark) => remark !== false);
+}
+
+/** The column that says of most rows that they are fuel, in a sheet that keeps other expenses too. */
+function kindColumn(table: Table, columns: Columns): number {
+  const saysFuel = (index: number) => shareOf(sampleOf(table, index).map((cell) => ROW_KINDS.fuel.test(plain(cell))));
+  return unusedIn(table, columns).find((index) => saysFuel(index) >= 0.4) ?? -1;
 }
 
 /** Any table that no app's description fits, read by the meanings that its columns have been given. */
@@ -68,13 +96,23 @@ export function describeSpreadsheet(table: Table, columns: Columns): Sheet {
     Object.fromEntries(MEANINGS.map((meaning) => [meaning, columns[meaning] ?? -1])) as Record<Meaning, number>,
   );
   const { header } = table;
-  requireVolume(column.volume(header));
+  const { kind } = columnsOf(table, { kind: kindColumn(table, columns) });
+  const volumeHeading = headingOf(table, columns.volume);
+  requireVolume(volumeHeading);
+  // Where litres and gallons share a column, the driver is asked which gallon, and the litres stay litres.
+  const [headerUnit] = volumeUnitsIn(column.volume(header)) ?? [];
+  function volumeUnitOf(cell: string) {
+    const label = labelIn(cell);
+    return ((label && volumeUnitsIn(label)?.[0]) || headerUnit) === 'L' ? 'L' : undefined;
+  }
+  // Beside "P", an "F" is full and not false.
+  const hasLetters = sampleOf(table, columns.full ?? -1).some((cell) => /^p$/i.test(cell));
   const byHeader = (cells: readonly string[]) =>
-    columns.full === undefined ? isSet(column.partial(cells)) : !isSet(column.full(cells));
+    columns.full === undefined ? isSet(column.partial(cells)) : !hasLetters && !isSet(column.full(cells));
   return {
     rows: table.rows,
-    distanceUnit: distanceUnitIn(column.odometer(header) + column.trip(header)),
-    volumeUnits: volumeUnitsIn(column.volume(header)),
+    distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
+    volumeUnits: volumeUnitsIn(volumeHeading),
     countsBack: columns.odometer === undefined,
     pricesInHundredths: columns.hundredthsPrice !== undefined,
     entriesOf: (cells) => [
@@ -84,12 +122,14 @@ export function describeSpreadsheet(table: Table, columns: Columns): Sheet {
         odometer: column.odometer(cells),
         trip: column.trip(cells),
         volume: column.volume(cells),
+        volumeUnit: volumeUnitOf(column.volume(cells)),
         total: column.total(cells),
         unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
         currency: /[£€]/.exec(column.total(cells) + column.unitPrice(cells) + column.total(header))?.[0],
         isPartial: saysPartial(column.full(cells) + column.partial(cells)) ?? byHeader(cells),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
+        notFuel: ROW_KINDS.other.test(plain(kind(cells))) ? NOT_FUEL.expense : undefined,
       },
     ],
   };

@@ -313,3 +313,74 @@ describe('limits', () => {
     );
   });
 });
+
+describe('a driver’s own ways of keeping a sheet', () => {
+  const DAYS = ['2025-01-14,45210', '2025-01-28,45790', '2025-02-14,46390'];
+  /** Three fill-ups, with these cells after their date and odometer. */
+  const sheet = (header, ...cells) => lines(`Date,Odometer,${header}`, ...cells.map((rest, i) => `${DAYS[i]},${rest}`));
+  const endsOf = async (...args) => (await rowsOf(...args)).map((row) => row.split(' ').slice(2).join(' '));
+
+  test.each([
+    ['Gas,Gallons', '$33.10,10.5'],
+    ['Amount,Gallons', '-33.10,10.5'],
+    ['Total cost,Total gallons', '33.10,10.5'],
+    ['Cost,# of gallons', '33.10,10.5'],
+    ['Montant,No. of litres', '33€10,10.5'],
+    ['Koszt,Ilość paliwa,Cena za litr', '33.10 zł,10.5,3.152 zł'],
+    ['Subtotal,Litres,Price/L,Total paid', '35.00,10.5,3.333,33.10'],
+    ['Price (p),Litres', '315.2,10.5'],
+  ])('under %s, %s is 10.5 for 33.10', async (header, cells) => {
+    expect(await endsOf(sheet(header, cells))).toEqual(['10.5 33.10']);
+  });
+
+  test.each([
+    ['Volgetankt', 'ja', 'nee', 'ja'],
+    ['Did you fill the tank?', 'Yes', 'No', 'Yes'],
+    ['Voll', 'voll', 'halb', 'voll'],
+    ['Full/Partial', 'F', 'P', 'F'],
+    ['Full', 'T', 'F', 'T'],
+    ['Full', 'yes', 'no', 'yes?'],
+    ['nicht voll', '', 'x', ''],
+    ['Top-up only', '', 'x', ''],
+  ])('under %s, only the second of %s, %s and %s is partial', async (header, ...flags) => {
+    const file = sheet(`Litres,${header}`, ...flags.map((flag) => `40,${flag}`));
+    expect(await endsOf(file)).toEqual(['40', '40 partial', '40']);
+  });
+
+  test('a column of yes and no that is not understood is pointed out, and a trip reset is no missed fill-up', async () => {
+    const file = sheet('Litres,Täysi,Trip reset', '40,1,Y', '41,0,Y', '42,1,Y');
+    expect(await endsOf(file)).toEqual(['40', '41', '42']);
+    expect((await previewOf(file)).remarks).toEqual([expect.stringContaining('column 4 (“Täysi”)')]);
+  });
+
+  test('units in the cells count as they would in the header', async () => {
+    const metric = lines('Date,Reading,Fuel', '2025-01-14,45210 km,38.5 l');
+    expect((await previewOf(metric)).units).toMatchObject({ distanceUnits: ['km'], volumeUnits: ['L'] });
+    const mixed = sheet('Volume', '10 gal', '37.85411784 L');
+    expect(await endsOf(mixed, { volumeUnit: 'galUS' })).toEqual(['10', '10']);
+    await expect(previewOf(sheet('Amount,Cost', '38.5 kWh,12.60'))).rejects.toThrow('kWh');
+    await expect(previewOf(lines(HEADER.replace('Litres', 'Fuel'), ',km,kg,EUR', `${DAYS[0]},18,22`))).rejects.toThrow(
+      'kg',
+    );
+  });
+
+  test('an oil change among the fill-ups is no fuel, and leaves no gap', async () => {
+    const file = sheet('Type,Quantity', 'Fuel,38', 'Oil change,4.5', 'Fuel,41');
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense']]);
+  });
+
+  test('a date with no year, or a rough odometer, is left out by name', async () => {
+    expect(await leftOutOf(lines(HEADER, '14-Jan,45210,38.5,66.60'))).toEqual([expect.stringContaining('has no year')]);
+    expect(
+      await leftOutOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
+    ).toEqual(['2: “45.2k” is no usable odometer']);
+  });
+
+  test('a file that was converted on its way in is known again', async () => {
+    const file = sheet('Litres', '38', '41', '40');
+    const truck = vehicle({ distanceUnit: 'mi', volumeUnit: 'galUS' });
+    const { fillUps } = (await previewOf(file, {}, { records: records({ vehicles: [truck] }) })).additions;
+    const again = await previewOf(file, {}, { records: records({ vehicles: [truck], fillUps }) });
+    expect([fillUps.length, again.additions]).toEqual([3, { vehicles: [], fillUps: [] }]);
+  });
+});

@@ -6,6 +6,7 @@ import { amountProblem, dayProblem, TEXT_LIMITS } from '@/services/domain/valida
 import { clip } from '@/utils/text';
 
 import { isGarbled } from './cells';
+import { lacksYear } from './dates';
 import type { ReadEntry } from './readEntries';
 
 function unusable(what: string, cell: string | undefined): string {
@@ -16,6 +17,7 @@ function unusable(what: string, cell: string | undefined): string {
 export function problemWith(row: ReadEntry, countsBack: boolean, today: Day): string | undefined {
   const { entry, date, odometer, volume } = row;
   if (row.isCutOff) return 'The file stops in the middle of this row';
+  if (!date && lacksYear(entry.date)) return `“${entry.date}” has no year. Show years in the sheet, and save it again`;
   if (!date) return unusable('date', entry.date);
   const dateProblem = dayProblem(date, today);
   if (dateProblem) return `The date is ${dateProblem}`;
