@@ -1,26 +1,10 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, Platform } from 'react-native';
 
-import { addFillUp, launch, press, rows, settle, shows, stat, type } from '@/testing/phone';
+import { addFillUp, launch, pickDate, press, rows, settle, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
-
-/** Chooses a day in the platform's own picker, and returns what the picker was given. */
-async function pickDate(moment) {
-  let picker;
-  if (Platform.OS === 'android') {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
-    await press('Date');
-    picker = open.mock.lastCall[0];
-  } else {
-    picker = screen.UNSAFE_getByProps({ display: 'compact' }).props;
-  }
-  await act(async () => picker.onValueChange({}, moment));
-  await settle();
-  return picker;
-}
 
 test('fulls and a partial give tanks, and editing or deleting one works them out again', async () => {
   const database = await launch(records());

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { addFillUp, launch, press, settle, shows, type } from '@/testing/phone';
+import { addFillUp, launch, pickDate, press, settle, shows, type } from '@/testing/phone';
 import { fillUp, records, reminder, vehicle } from '@/testing/records';
 
 const row = () => screen.getByTestId('reminder-row');
@@ -142,4 +142,29 @@ test('what is due shows on the tab, on the Log and in the vehicle picker, until 
   expect(screen.getAllByTestId('due-dot')).toHaveLength(1);
   await press('Add reminder', 'Chain');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Chain');
+});
+
+test('a back-dated service does not silently keep today’s reading', async () => {
+  const fillUps = [fillUp('2026-03-01', 10000, 30), fillUp('2026-04-01', 12500, 30)];
+  await launch(records({ fillUps, reminders: [reminder()] }));
+  await press('Reminders', 'Mark done', 'Edit');
+  await pickDate(new Date(2026, 2, 2, 12));
+  await press('Save');
+  expect(shows(/^Your log has 12,500 km on Apr 1, 2026/)).toBe(true);
+  await press('Go back');
+  await type({ Odometer: '10050' });
+  await press('Save');
+  expect(row()).toHaveTextContent(/7,550 km left/);
+});
+
+test('a reading below the service before is questioned, and Mark done twice in a day is one service', async () => {
+  const reminders = [reminder({ lastDone: { odometer: '140000' } })];
+  const database = await launch(records({ fillUps: [fillUp('2026-04-01', 154500, 30)], reminders }));
+  await press('Reminders', 'Mark done');
+  await settle(3000);
+  await press('Mark done', 'Edit');
+  expect(database.records.services).toHaveLength(2);
+  await type({ Odometer: '15520' });
+  await press('Save');
+  expect(shows(/^Your log has 140,000 km on Jan 1, 2026/)).toBe(true);
 });

@@ -115,3 +115,50 @@ test('doubts stay in sight until they are settled, and each fix has Undo', async
   await press('Done');
   expect([screen.queryByTestId('doubts'), shows(/^Check:/)]).toEqual([null, false]);
 });
+
+test('before there is a volume, looking at the total leaves a price per unit as it is', async () => {
+  const database = await launch(records());
+  await press('Add fill-up');
+  await type({ Odometer: '100', Price: '1.80' });
+  await press('Total');
+  await type({ Volume: '35' });
+  await press('Save');
+  expect(database.records.fillUps[0]).toMatchObject({ totalCost: '63.00', priceEntry: 'unit' });
+});
+
+test('saving a sound price leaves the doubt that it casts on an earlier one open', async () => {
+  const database = await launch(records({ fillUps: [fillUp('2026-03-01', 100, 35, { totalCost: '1.80' })] }));
+  await press('Add fill-up', 'Per unit');
+  await type({ Odometer: '600', Volume: '30', Price: '1.80' });
+  await press('Save', 'Save anyway', '1 fill-up to check', 'It was $1.80 per L');
+  expect(database.records.fillUps.map(({ totalCost }) => totalCost)).toEqual(['63.00', '54.00']);
+});
+
+test('a total in pence is offered in pounds', async () => {
+  const database = await launch(
+    records({ vehicles: IN_POUNDS, fillUps: [fillUp('2026-03-01', 100, 35, { totalCost: '5071' })] }),
+  );
+  await press('1 fill-up to check', 'It was £50.71 in total');
+  expect(database.records.fillUps[0].totalCost).toBe('50.71');
+});
+
+test('a driver who never fills to the top is not given an estimate that a deletion has spoilt', async () => {
+  await launch(records({ fillUps: steady(8).map((row) => ({ ...row, isPartial: true })) }));
+  expect([shows('Estimate: about 6.0'), shows('3,500 km and 210 L so far')]).toEqual([true, true]);
+  await press(/12,000 km/, 'Delete', 'Delete and mark as missed');
+  expect(shows(/Estimate/)).toBe(false);
+});
+
+test('the live line shows the tank that a marked fill-up closes once it has left its mark behind', async () => {
+  const [first, marked, last] = steady(3);
+  await launch(records({ fillUps: [first, { ...marked, date: last.date, missedBefore: true }, last] }));
+  await press(/10,500 km/);
+  await type({ Odometer: '11600' });
+  expect(shows('This tank: 5.0 L/100km · 600 km on 30 L')).toBe(true);
+});
+
+test('the latest tank gets no verdict from an average that is in doubt', async () => {
+  await launch(records({ fillUps: steady(9).filter((_, i) => i !== 5) }));
+  await press('Stats');
+  expect(shows(/than average|About average/)).toBe(false);
+});

@@ -21,7 +21,12 @@ for (const [heading, entry, detail, ...fixes] of [
   ['Over tank capacity', { odometer: '12250', volume: '45' }, '45 L is more than the tank’s 40 L'],
   ['Possible duplicate', { date: '2026-03-22', odometer: '11500', volume: '2' }, 'count as one'],
   ['Odometer jump', { odometer: '120000', volume: '30', isPartial: true }, '108,500 km past', 'Mark as missed'],
-  ['Unusual tank', { odometer: '11700', volume: '30' }, 'previous fill-up may have been partial', 'Mark the one before as partial'],
+  [
+    'Unusual tank',
+    { odometer: '11700', volume: '30' },
+    'previous fill-up may have been partial',
+    'Mark the one before as partial',
+  ],
   [
     'Unusual price',
     { odometer: '12000', volume: '30', pricePerUnit: '0.18' },

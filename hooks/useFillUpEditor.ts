@@ -9,7 +9,7 @@ import { deletionLeavesGap, marksToClear, successorOf, tankOnceCleared } from '@
 import { byId, type FillUp } from '@/services/domain/records';
 import { followedBy, type Edit } from '@/services/store/edit';
 import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from '@/services/store/edits/fillUps';
-import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf } from '@/services/store/review';
+import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf, vouchedFor } from '@/services/store/review';
 import { remainsOf } from '@/services/store/unreadable';
 import { today } from '@/utils/clock';
 import { createFillUpForm, type FillUpDraft, type FillUpValues } from '@/utils/forms/fillUpForm';
@@ -43,7 +43,7 @@ export function useFillUpEditor(id: string | undefined) {
     const before = stateNow();
     const after = stateAfter(before, edit);
     const { warnings, doubts } = reviewSave(before, after, fillUp, isPriceMeant);
-    const confirmed = [...doubts.map((doubt) => doubt.fillUp), ...(isPriceMeant ? [fillUp] : [])];
+    const confirmed = [...vouchedFor(doubts, fillUp), ...(isPriceMeant ? [fillUp] : [])];
     const asItIs = followedBy(edit, confirmFillUps(confirmed));
     if (warnings.length + doubts.length === 0) return asItIs;
 

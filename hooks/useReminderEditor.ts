@@ -30,7 +30,7 @@ export function useReminderEditor(id: string | undefined) {
   const rules = createReminderForm({ identity, stored, service, readings: context, locale: logbook.locale, today });
 
   async function planSave(draft: ReminderDraft): Promise<Plan | null> {
-    const checked = await checkedService(draft.service, logbook, ask);
+    const checked = await checkedService(draft.service, context, logbook.formats, ask);
     return checked && { edit: saveReminder(draft.reminder, checked) };
   }
 

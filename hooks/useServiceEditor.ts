@@ -17,18 +17,18 @@ export function useServiceEditor(id: string) {
   const logbook = useLogbook();
   const { ask, confirm } = useOverlay();
 
-  const [{ service, reminder, rules, isOnly }] = useState(() => {
+  const [{ service, reminder, readings, rules, isOnly }] = useState(() => {
     const { records } = store;
     const service = byId(records.services, id)!;
     const reminder = byId(records.reminders, service.reminderId)!;
     const readings = countdownContextOf(records, logbook.vehicle, today());
     const { defaults, reader } = createServiceForm({ service, readings, locale: logbook.locale, today });
     const rules = { defaults, read: reader(reminder.intervalDistance !== null) };
-    return { service, reminder, rules, isOnly: servicesOf(records.services, [reminder]).length === 1 };
+    return { service, reminder, readings, rules, isOnly: servicesOf(records.services, [reminder]).length === 1 };
   });
 
   async function planSave(edited: Service): Promise<Plan | null> {
-    const checked = await checkedService(edited, logbook, ask);
+    const checked = await checkedService(edited, readings, logbook.formats, ask);
     return checked && { edit: saveService(checked) };
   }
 

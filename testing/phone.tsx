@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform, StyleSheet } from 'react-native';
@@ -61,3 +62,18 @@ function topOf(element) {
 /** From the top down. The list reuses its cells in any order. */
 export const rows = () => screen.queryAllByTestId('fill-up-row').sort((a, b) => topOf(a) - topOf(b));
 export const shows = (text) => screen.queryByText(text) !== null;
+
+/** Chooses a day in the platform's own picker, and returns what the picker was given. */
+export async function pickDate(moment) {
+  let picker;
+  if (Platform.OS === 'android') {
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+    await press('Date');
+    picker = open.mock.lastCall[0];
+  } else {
+    picker = screen.UNSAFE_getByProps({ display: 'compact' }).props;
+  }
+  await act(async () => picker.onValueChange({}, moment));
+  await settle();
+  return picker;
+}

@@ -68,6 +68,7 @@ function TimeLabels({ frame, ticks }: { frame: Frame; ticks: readonly Tick[] }) 
         size="xs"
         tone="muted"
         maxScale={1.15}
+        numberOfLines={1}
         style={[styles.time, { left: left + overhang, width: width - 2 * overhang, top: frame.height, textAlign }]}
       >
         {label}

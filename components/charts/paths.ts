@@ -12,3 +12,9 @@ export function dotsPath(points: readonly string[]): string {
 export function linePath(points: readonly string[]): string {
   return `M${points.join('L')}`;
 }
+
+/** A triangle that points up or down, with its middle at a point. */
+export function arrowPath(x: number, y: number, isUp: boolean): string {
+  const rise = isUp ? 9 : -9;
+  return `${linePath([pointText(x - 9, y + rise * 0.7), pointText(x, y - rise), pointText(x + 9, y + rise * 0.7)])}Z`;
+}

@@ -29,7 +29,8 @@ const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
 function reveal(list: FlashListRef<LogItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index <= NEAR_THE_TOP) list.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  else if (index < startIndex || index >= endIndex) void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+  else if (index < startIndex || index >= endIndex)
+    void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
 }
 
 export function FillUpList() {

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
+import { leavingMarkBehind } from '@/services/domain/marks';
 import { previewPlace } from '@/services/domain/placement';
 import type { Role } from '@/services/domain/stops';
 import { ignoreErrors } from '@/utils/forms/fields';
@@ -23,7 +24,7 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
   const unit = useEconomyUnit();
   const values = useWatch<FillUpValues>() as FillUpValues;
   const draft = rules.readUnpriced(values, ignoreErrors);
-  const place = draft && previewPlace(history, draft);
+  const place = draft && previewPlace(history, ...leavingMarkBehind(history, draft, rules.stored));
 
   if (!place) {
     const isTyped = values.odometer && values.volume;

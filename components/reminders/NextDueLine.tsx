@@ -14,7 +14,11 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
   const values = useWatch<ReminderValues>() as ReminderValues;
   // The title plays no part, so the line need not wait for it.
   const draft = rules.read({ ...values, title: '-' }, ignoreErrors);
-  if (!draft) return <PreviewLine testID="next-due" text="Give a distance, months or both" />;
+  if (!draft) {
+    const isTyped = values.intervalDistance || values.intervalMonths;
+    const text = isTyped ? 'Check the interval, and when it was last done' : 'Give a distance, months or both';
+    return <PreviewLine testID="next-due" text={text} />;
+  }
   const services = [...context.services.filter(({ id }) => id !== draft.service.id), draft.service];
   return (
     <PreviewLine

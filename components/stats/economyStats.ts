@@ -11,9 +11,9 @@ import { leftOutNotes, NEXT_READING, type AmountStat, type EconomyStat, type Lac
 const fuelOverDistance = (run: Run, formats: Formats) =>
   `${formats.volume(run.volume)} over ${formats.distance(run.distance)}`;
 
-/** None with one tank, which is the average. A tank in doubt is never praised, or blamed. */
+/** None with one tank, which is the average. None either while any tank, and so the average, is in doubt. */
 function verdictOn(lifetime: Lifetime, { doubts, formats }: Logbook): EconomyStat['verdict'] {
-  if (lifetime.tankCount < 2 || doubts.tanks.has(lifetime.latest)) return undefined;
+  if (lifetime.tankCount < 2 || doubts.tanks.size > 0) return undefined;
   const { verdict: kind, percent } = compareFuelUse(lifetime.latest, lifetime);
   if (kind === 'similar') return { kind, text: 'About average' };
   const [word, amount] = kind === 'better' ? ['Better', 'less'] : ['Worse', 'more'];

@@ -31,7 +31,7 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeWidth={isCrowded ? 4 : 7}
         strokeLinecap="round"
       />
-      {landmarks && (
+      {landmarks && plot.isOnScale(landmarks.roughAverage) && (
         <Path d={`M${frame.left} ${plot.yOf(landmarks.roughAverage)}H${frame.right}`} stroke={color.detail} />
       )}
       <Path
@@ -42,6 +42,7 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeWidth={2}
         strokeLinejoin="round"
       />
+      <Path testID="trend-arrows" d={plot.arrows} fill={color.detail} />
       {landmarks && <Path d={dot(landmarks.worst)} stroke={color.danger} strokeWidth={9} strokeLinecap="square" />}
       {landmarks && <Path d={dot(landmarks.best)} stroke={color.good} strokeWidth={11} strokeLinecap="round" />}
       <Path testID="trend-doubts" d={plot.doubts} stroke={color.caution} strokeWidth={12} strokeLinecap="round" />

@@ -67,3 +67,9 @@ test('one wild tank lies on the edge, flattens nothing and is not called the bes
   expect(plot.yOf(points[1].value) - plot.yOf(points[0].value)).toBeGreaterThan(150);
   expect([count(plot.doubts), landmarksOf(points).best, landmarksOf(points).worst]).toEqual([1, points[0], points[1]]);
 });
+
+test('a point that is off the scale says so, and an average that is off it is not drawn', () => {
+  const points = tanksOf(weekly(30, 30, 30, 30, 30, 15));
+  const plot = plotOf(points, FRAME, false);
+  expect([count(plot.arrows), plot.isOnScale(0.06), plot.isOnScale(135 / 2500)]).toEqual([1, true, false]);
+});

@@ -1,5 +1,5 @@
 import { xAt, yAt, type Frame } from '@/components/charts/frame';
-import { dotsPath, linePath, pointText } from '@/components/charts/paths';
+import { arrowPath, dotsPath, linePath, pointText } from '@/components/charts/paths';
 import { approximate } from '@/services/domain/ratio';
 import { economy, ECONOMY_PARTS, type EconomyUnit, type Units } from '@/services/domain/units';
 import { remembered } from '@/utils/remembered';
@@ -18,11 +18,14 @@ export interface Plot {
   readonly isCrowded: boolean;
   readonly dots: string;
   readonly doubts: string;
+  /** An arrowhead beside each point that is off the scale. */
+  readonly arrows: string;
   readonly line: string;
   readonly fill: string;
   xOf(point: Point): number;
   /** A value beyond the axis lies on its edge. */
   yOf(value: number): number;
+  isOnScale(value: number): boolean;
 }
 
 const MOST_UNCROWDED = 40;
@@ -71,10 +74,11 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
   const span = points[points.length - 1]!.time - start;
   const xOf = ({ time }: Point) => xAt(frame, span > 0 ? (time - start) / span : 0.5);
   const yOf = (value: number) => yAt(frame, Math.max(0, Math.min((shape(value) - low) / (high - low), 1)));
+  const isOnScale = (value: number) => shape(value) >= low && shape(value) <= high;
   const isCrowded = points.length > MOST_UNCROWDED;
   const along = isCrowded ? runningAverage(points) : points.map(({ value }) => value);
 
-  const [dots, doubts]: [string[], string[]] = [[], []];
+  const [dots, doubts, arrows]: [string[], string[], string[]] = [[], [], []];
   const stretches: { from: number; to: number; corners: string[] }[] = [];
   // Points that fall on the same spot are one dot, and the line needs no more than one corner to a column.
   const taken = new Set<number>();
@@ -85,6 +89,7 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
     if (!taken.has(spot)) dots.push(pointText(x, y));
     taken.add(spot);
     if (point.isInDoubt) doubts.push(pointText(x, y));
+    if (!isOnScale(point.value)) arrows.push(arrowPath(x, y, shape(point.value) > high));
 
     const stretch = stretches[stretches.length - 1];
     if (!stretch || point.followsLongGap || point.followsDroppedTank) {
@@ -102,10 +107,12 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
     isCrowded,
     dots: dotsPath(dots),
     doubts: dotsPath([...new Set(doubts)]),
+    arrows: [...new Set(arrows)].join(''),
     line: lines.map(({ corners }) => linePath(corners)).join(''),
     fill: isCrowded ? '' : lines.map(({ from, corners }) => `${linePath(corners)}V${frame.bottom}H${from}Z`).join(''),
     xOf,
     yOf,
+    isOnScale,
   };
 }
 

@@ -124,8 +124,11 @@ export class History {
     const { firstWaiting: from, hasBaseline } = this.division;
     const to = this.fillUpCount;
     if (from === to) return null;
-    const distance = this.distanceOver(hasBaseline ? from : from + 1, to);
-    return { distance, volume: fuelBetween(this.ledger, from, to).volume, fillUpCount: to - from };
+    // With no full tank to start from, the first stop's fuel paid for driving before it.
+    const afterFirst = this.stopAt(from)!.to;
+    const start = hasBaseline || afterFirst === to ? from : afterFirst;
+    const distance = this.distanceOver(hasBaseline ? from : afterFirst, to);
+    return { distance, volume: fuelBetween(this.ledger, start, to).volume, fillUpCount: to - from };
   }
 
   /** How many more full fill-ups it takes to have this many tanks. */

@@ -19,6 +19,13 @@ export function changesPlace({ ledger }: History, stored: FillUp, edited: FillUp
   return ledger.fillUps.slice(low, high).some(({ id }) => id !== stored.id);
 }
 
+/** An edited fill-up as it will be stored, followed by the one that its mark passes to if it moves away from its gap. */
+export function leavingMarkBehind(history: History, edited: FillUp, stored?: FillUp): [FillUp, ...FillUp[]] {
+  if (!stored?.missedBefore || !edited.missedBefore || !changesPlace(history, stored, edited)) return [edited];
+  const successor = successorOf(history, stored);
+  return [{ ...edited, missedBefore: false }, ...(successor ? [{ ...successor, missedBefore: true }] : [])];
+}
+
 /** The marked fill-ups whose gap a fill-up may fill: those of the nearest marked stop in the tank that it falls in. */
 function marksAround(history: History, fillUp: FillUp): FillUp[] {
   const nearby = buildHistory(neighboursOf(history, fillUp));
@@ -48,9 +55,10 @@ export function tankOnceCleared(history: History, fillUp: FillUp, marked: readon
 
 /**
  * Whether deleting a fill-up could mean two things: that it never happened, or that it is no longer logged.
- * It could if its fuel would otherwise count in a tank, now or once that tank closes.
+ * It could if its fuel would otherwise count in a tank, now or once that tank closes, or in the estimate.
  */
 export function deletionLeavesGap(history: History, stored: FillUp): boolean {
-  const counts = history.tankHolding(stored) !== null || history.stopOf(stored)!.role === 'inOpenTank';
+  const isWaiting = history.stopOf(stored)!.from >= Math.max(history.division.firstWaiting, 1);
+  const counts = history.tankHolding(stored) !== null || isWaiting;
   return counts && successorOf(history, stored) !== undefined;
 }

@@ -3,7 +3,7 @@ import { add, exact, whole, type Exact } from './decimal';
 import { buildHistory, type History } from './history';
 import { countBelow, countUpTo } from './ledger';
 import { ratioOf, round } from './ratio';
-import type { FillUp } from './records';
+import { byId, type FillUp } from './records';
 import type { Role, Tank } from './stops';
 import { contradicts, type Reading } from './validation';
 
@@ -26,9 +26,14 @@ export function neighboursOf(history: History, fillUp: FillUp): FillUp[] {
   return fillUps.slice(history.stopAt(below)?.from, history.stopAt(above)?.to).filter(({ id }) => id !== fillUp.id);
 }
 
-/** What saving this fill-up would do: its stop's role, and the tank that it would count in. */
-export function previewPlace(history: History, fillUp: FillUp): { role: Role; tank: Tank | null } {
-  const nearby = buildHistory([...neighboursOf(history, fillUp), fillUp]);
+/** What saving this fill-up, and any that change with it, would do: its stop's role, and the tank that it would count in. */
+export function previewPlace(
+  history: History,
+  fillUp: FillUp,
+  ...changed: FillUp[]
+): { role: Role; tank: Tank | null } {
+  const others = neighboursOf(history, fillUp).map((row) => byId(changed, row.id) ?? row);
+  const nearby = buildHistory([...others, fillUp]);
   return { role: nearby.stopOf(fillUp)!.role, tank: nearby.tankHolding(fillUp) };
 }
 

@@ -50,3 +50,16 @@ export function jumpTo(service: Service, { lastStop }: History, unit: DistanceUn
   const [reading] = enteredIn([service]);
   return (reading && lastStop && jumpBetween(readingAt(lastStop), reading, unit)?.distance) ?? null;
 }
+
+/**
+ * What a service's entered reading contradicts: a later fill-up that is no higher, or its reminder's earlier service that is
+ * higher. One below an earlier fill-up passes, since drivers give last spring's reading and leave the date at today.
+ */
+export function clashWith(service: Service, { history, services }: Readings): Reading | undefined {
+  const [reading] = enteredIn([service]);
+  if (!reading) return undefined;
+  const later = highest(history, ({ date }, odometer) => date > reading.date && odometer <= reading.odometer);
+  if (later) return readingAt(history.stopOf(later)!);
+  const earlier = services.filter(({ id, reminderId }) => reminderId === service.reminderId && id !== service.id);
+  return enteredIn(earlier).find(({ date, odometer }) => date < reading.date && odometer > reading.odometer);
+}

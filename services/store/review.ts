@@ -56,6 +56,11 @@ export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, is
   return { warnings: warningsFor(fillUp, after.logbook), doubts: doubts.sort((a, b) => isOwn(b) - isOwn(a)) };
 }
 
+/** Whom "Save anyway" confirms. Neighbours share a tank or a jump, but saving one vouches for no other's price. */
+export function vouchedFor(doubts: readonly Doubt[], saved: FillUp): FillUp[] {
+  return doubts.filter((doubt) => doubt.fillUp.id === saved.id || !isAboutPrice(doubt)).map(({ fillUp }) => fillUp);
+}
+
 export interface Fix {
   readonly kind: 'partial' | 'missed' | 'previousPartial' | 'hundredths' | 'total' | 'perUnit';
   /** The fill-up that it changes, and how. */
@@ -74,7 +79,10 @@ function likelyFixes(doubt: Doubt): Fix[] {
   const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
   const fixes: Fix[] =
     fillUp.priceEntry === 'total'
-      ? [{ kind: 'perUnit', fillUp, fields: pricesFor('unit', price, volume) }]
+      ? [
+          { kind: 'perUnit', fillUp, fields: pricesFor('unit', price, volume) },
+          { kind: 'total', fillUp, fields: pricesFor('total', fromHundredths(price), volume) },
+        ]
       : [
           { kind: 'hundredths', fillUp, fields: pricesFor('unit', fromHundredths(price), volume) },
           { kind: 'total', fillUp, fields: pricesFor('total', price, volume) },

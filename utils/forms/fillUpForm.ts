@@ -156,6 +156,7 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
 
   return {
     defaults,
+    stored,
     isNew: !start,
     startsPartial,
     read,

@@ -97,7 +97,8 @@ describe('a fill-up', () => {
   test.each([
     ['1.80', 35_000_000, false],
     ['63.00', 35_000_000, true],
-    ['1.80', undefined, true],
+    ['1.80', undefined, false],
+    ['63.00', undefined, true],
     ['', 35_000_000, true],
   ])('%s typed per unit with a volume of %s moves with the toggle: %s', (price, volume, moves) => {
     const form = formFor();

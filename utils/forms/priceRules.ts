@@ -123,15 +123,18 @@ export function createPriceRules({ stored, previous, ceiling, symbol, locale, fo
 
   /**
    * Whether moving the toggle takes the number with it. It does if the number has just been typed and makes no sense
-   * where it is, or there is no volume yet to work the other price out from. Otherwise the toggle only looks.
+   * where it is. Otherwise the toggle only looks.
    */
   function belongsUnderOther(values: PriceValues, volume: Exact | undefined): boolean {
     if (values.price.trim() === '') return true;
     if (isUntouched(values)) return false;
     const { amount } = understand(values);
-    if (!amount || volume === undefined) return true;
-    const perUnit = values.priceEntry === 'unit' ? ratioOf(amount) : ratio(amount, volume);
-    return isImpossiblePrice(perUnit, ceiling) || (previous !== null && isFarFromPrice(perUnit, previous));
+    if (!amount) return true;
+    const isOdd = (perUnit: Ratio) =>
+      isImpossiblePrice(perUnit, ceiling) || (previous !== null && isFarFromPrice(perUnit, previous));
+    if (values.priceEntry === 'unit') return isOdd(ratioOf(amount));
+    // With no volume to divide it by, a total is out of place only if it looks like the last price per unit.
+    return volume === undefined ? previous !== null && !isOdd(ratioOf(amount)) : isOdd(ratio(amount, volume));
   }
 
   const isMeant = (values: PriceValues) =>

@@ -38,12 +38,13 @@ export function createServiceForm({ service, readings, locale, today }: ServiceO
         return errorOn('odometer')('Enter the reading when this was done');
       }
       if (!date || typed === undefined || note === undefined) return undefined;
-      const entered = {
-        odometer: typed === null ? null : toDecimal(typed),
-        borrowsOdometer: false,
-        isConfirmed: false,
-      };
-      return { ...service, date, note: note || null, ...(!isUntouched && entered) };
+      // A borrowed reading says nothing of a day before the last fill-up. What the field shows then counts as entered.
+      const isBackDated = date < service.date && date < readings.history.ledger.lastDay;
+      const isOutdated = isUntouched && service.borrowsOdometer && isBackDated;
+      const odometer = typed === null || (isOutdated && !needsReading) ? null : toDecimal(typed);
+      const entered = (!isUntouched || isOutdated) && { odometer, borrowsOdometer: false };
+      const isConfirmed = service.isConfirmed && isUntouched && date === service.date;
+      return { ...service, date, note: note || null, isConfirmed, ...entered };
     };
 
   return { defaults, reader };

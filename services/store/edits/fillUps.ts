@@ -1,6 +1,6 @@
 import { staysConfirmed } from '@/services/domain/confirmation';
 import { exact } from '@/services/domain/decimal';
-import { changesPlace, marksToClear, successorOf } from '@/services/domain/marks';
+import { leavingMarkBehind, marksToClear, successorOf } from '@/services/domain/marks';
 import { paymentsMovedWith } from '@/services/domain/placement';
 import { byId, type FillUp } from '@/services/domain/records';
 import { applyChanges, put, remove } from '@/services/storage/changes';
@@ -46,10 +46,8 @@ export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
       }
     }
     if (clearsMark) for (const marked of marksToClear(history, fillUp, stored)) change(marked, { missedBefore: false });
-    if (stored?.missedBefore && fillUp.missedBefore && changesPlace(history, stored, fillUp)) {
-      const successor = successorOf(history, stored);
-      if (successor) change(successor, { missedBefore: true });
-      change(fillUp, { missedBefore: false });
+    for (const row of leavingMarkBehind(history, fillUp, stored)) {
+      if (row !== fillUp) change(row, { missedBefore: row.missedBefore });
     }
     return [put('fillUps', [...rows.values()])];
   });

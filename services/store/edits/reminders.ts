@@ -37,8 +37,14 @@ export function firstService(identity: Identity, reminderId: string, context: Co
   return { ...service, odometer: reading === null ? null : toDecimal(reading), borrowsOdometer: false };
 }
 
+/** It takes the place of an earlier Mark done of the same day that has not been added to. */
 export function markDone(identity: Identity, reminderId: string, today: Day): Edit {
-  return saveService(serviceToday(identity, reminderId, today));
+  const isRepeat = (other: Service) =>
+    other.reminderId === reminderId && other.date === today && other.borrowsOdometer && other.note === null;
+  return ({ services }) => [
+    ...services.filter(isRepeat).map(({ id }) => remove('services', id)),
+    put('services', [serviceToday(identity, reminderId, today)]),
+  ];
 }
 
 export function saveService(service: Service): Edit {
