@@ -36,7 +36,7 @@ export function Summary({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { maxWidth: '100%' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   value: { maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection } from './connection';
 import { DatabaseInUseError, messageOf } from './failures';
+import { keepingCauses } from './keepingCauses';
 
 const NAME = 'fuel-log.db';
 const ASIDE = 'damaged';
@@ -43,7 +44,7 @@ export async function connect(): Promise<Connection> {
   try {
     const db = await openDatabaseAsync(NAME);
     sessionStorage.removeItem(RELOADS);
-    return db;
+    return keepingCauses(db);
   } catch (cause) {
     isWorkerSpent = true;
     if (!/access ?handle/i.test(messageOf(cause))) throw cause;
