@@ -63,11 +63,13 @@ function tally(fillUps: readonly FillUp[], read: (text: Decimal) => Tallied, isS
   let previous = -1;
   let firstDay = fillUps[0]?.date ?? ('' as Day);
   let lastDay = firstDay;
-  const odometers: Tallied[] = [];
-  const volumeBefore = [volume];
-  const costBefore = [cost];
+  const count = fillUps.length;
+  const odometers = new Array<Tallied>(count);
+  const volumeBefore = new Array<Tallied>(count + 1);
+  const costBefore = new Array<Tallied>(count + 1);
+  volumeBefore[0] = costBefore[0] = cost;
   const unpriced: number[] = [];
-  for (let i = 0, count = fillUps.length; i < count; i++) {
+  for (let i = 0; i < count; i++) {
     const fillUp = fillUps[i]!;
     const { date, totalCost } = fillUp;
     const odometer = read(fillUp.odometer);
@@ -79,9 +81,9 @@ function tally(fillUps: readonly FillUp[], read: (text: Decimal) => Tallied, isS
     else cost += read(totalCost);
     if (date >= lastDay) lastDay = date;
     else if (date < firstDay) firstDay = date;
-    odometers.push(odometer);
-    volumeBefore.push(volume);
-    costBefore.push(cost);
+    odometers[i] = odometer;
+    volumeBefore[i + 1] = volume;
+    costBefore[i + 1] = cost;
   }
   return { fillUps, odometers, volumeBefore, costBefore, unpriced, firstDay, lastDay };
 }
