@@ -60,7 +60,8 @@ export function findTable(rows: readonly Row[]): Table {
   const header = above.slice(-2).sort((a, b) => count(b, Boolean) - count(a, Boolean))[0];
   const body = rows.slice(header ? rows.indexOf(header) + 1 : first);
   const width = Math.max(header?.cells.length ?? 0, rows[first]!.cells.length);
-  const units = body[0] !== rows[first] && count(body[0]!, isNumber) === 0 && count(body[0]!, Boolean) > 1 && body[0];
+  const isUnitsLine = (row: Row) => count(row, Boolean) > 1 && count(row, isNumber) + count(row, parseDate) === 0;
+  const units = isUnitsLine(body[0]!) && body[0];
   const titleAt = (i: number) => `${header?.cells[i] ?? ''} ${(units && units.cells[i]) || ''}`.trim();
   return { header: Array.from({ length: width }, (_, i) => titleAt(i)), rows: units ? body.slice(1) : body };
 }

@@ -364,6 +364,11 @@ describe('a driver’s own ways of keeping a sheet', () => {
     );
   });
 
+  test('a dated remark under the header is no line of units', async () => {
+    const file = lines(`${HEADER},Where`, '2025-01-01,,,,Bought the car', `${DAYS[0]},38,66,Depot`);
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38 66.00'], ['2: No odometer']]);
+  });
+
   test('an oil change among the fill-ups is no fuel, and leaves no gap', async () => {
     const file = sheet('Type,Quantity', 'Fuel,38', 'Oil change,4.5', 'Fuel,41');
     expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense']]);
