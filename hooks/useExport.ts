@@ -5,7 +5,7 @@ import { useNotify } from '@/contexts/NoticeContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { yearOf } from '@/services/domain/days';
 import { ofVehicle } from '@/services/domain/records';
-import { exportFile, linesToExport, type ExportScope } from '@/services/transfer/export/exportFile';
+import { exportFile, type ExportScope } from '@/services/transfer/export/exportFile';
 import { today } from '@/utils/clock';
 import { shownVehicleNames } from '@/utils/labels';
 
@@ -23,7 +23,8 @@ export function useExport() {
   const [scope, setScope] = useState<ExportScope>({ vehicleId: null, year: null });
 
   const named = [...shownVehicleNames(records.vehicles)].filter(([id]) => ofVehicle(records.fillUps, id).length > 0);
-  const logged = linesToExport(records, { ...scope, year: null }).map(({ fillUp }) => yearOf(fillUp.date));
+  const fillUps = scope.vehicleId === null ? records.fillUps : ofVehicle(records.fillUps, scope.vehicleId);
+  const logged = fillUps.map(({ date }) => yearOf(date));
   const years = [...new Set(logged)].sort().reverse();
 
   async function save(): Promise<void> {

@@ -27,7 +27,7 @@ interface Line {
   readonly tank: Tank | null;
 }
 
-export function linesToExport(records: Records, { vehicleId, year }: ExportScope): Line[] {
+function linesToExport(records: Records, { vehicleId, year }: ExportScope): Line[] {
   return oldestFirst(records.vehicles)
     .filter(({ id }) => vehicleId === null || id === vehicleId)
     .flatMap((vehicle) => {
