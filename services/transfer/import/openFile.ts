@@ -1,6 +1,7 @@
 import { FileRefusedError } from '../chosenFile';
 
 import { MAX_ROWS, parseHead, parseRows, tooManyRows, withUnixLineEnds } from './csv';
+import { findTable } from './findTable';
 import type { Progress } from './progress';
 import type { Sheet, Table } from './sheet';
 import { drivvo } from './sources/drivvo';
@@ -10,7 +11,6 @@ import { fuelly } from './sources/fuelly';
 import { lubeLogger } from './sources/lubeLogger';
 import { roadTrip } from './sources/roadTrip';
 import { spritmonitor } from './sources/spritmonitor';
-import { findTable } from './spreadsheet';
 
 const SOURCES = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLogger];
 

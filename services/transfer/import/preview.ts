@@ -11,8 +11,6 @@ import { readVehicleName } from '@/utils/forms/vehicleForm';
 import type { Locale } from '@/utils/locale';
 import { listed } from '@/utils/text';
 
-import { FileRefusedError } from '../chosenFile';
-
 import type { DateOrder } from './dates';
 import { groupByVehicle, likelyVehicle, proposedName } from './destination';
 import { currenciesIn, newVehicleFor, symbolFor } from './newVehicle';
@@ -22,7 +20,7 @@ import { planVehicle, type LeftOut } from './planVehicle';
 import { partOf, type Progress } from './progress';
 import { proposeColumns } from './proposeColumns';
 import { readEntries, type DecimalMark, type OpenReadings, type ReadEntry } from './readEntries';
-import type { Sheet } from './sheet';
+import { NOT_FUEL, requireVolume, type Sheet } from './sheet';
 import { describeSpreadsheet, missingMeanings, remarksOnUnused, type Columns } from './spreadsheet';
 
 /** What the driver has said about one of a file's vehicles. */
@@ -148,9 +146,7 @@ export async function previewImport(
     partOf(progress, 0, 0.5),
   );
   if (!entries) return { ...UNREAD, columns, open };
-  if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === 'Electricity')) {
-    throw new FileRefusedError('This vehicle’s fuel is measured in kWh. Fuel Log works in litres and gallons only.');
-  }
+  if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === NOT_FUEL.electricity)) requireVolume('kWh');
 
   const groups = groupByVehicle(entries);
   if (groups.length > MOST_VEHICLES) {
