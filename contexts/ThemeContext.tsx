@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, type PropsWithChildren } from 're
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEMES, type Theme } from '@/theme';
-import { remembered } from '@/utils/remembered';
+import { memoize } from '@/utils/memoize';
 
 const ThemeContext = createContext(THEMES.light);
 
@@ -23,7 +23,7 @@ export function useTheme(): Theme {
 
 /** Gives a hook for styles that depend on the palette. They are made once for each. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(describe: (theme: Theme) => Styles) {
-  const stylesFor = remembered((theme: Theme) => StyleSheet.create(describe(theme)));
+  const stylesFor = memoize((theme: Theme) => StyleSheet.create(describe(theme)));
   return function useStyles(): Styles {
     return stylesFor(useTheme());
   };

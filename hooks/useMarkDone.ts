@@ -5,7 +5,7 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useStore } from '@/contexts/StoreContext';
 import { byId, type Reminder } from '@/services/domain/records';
 import type { Countdown } from '@/services/domain/reminders';
-import { odometerAt } from '@/services/domain/services';
+import { odometerAt } from '@/services/domain/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
 import { markDone } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';

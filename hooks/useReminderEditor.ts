@@ -4,14 +4,14 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { byId, servicesOf, type Reminder } from '@/services/domain/records';
-import { newestFirst } from '@/services/domain/services';
+import { newestFirst } from '@/services/domain/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
 import { deleteReminder, saveReminder, firstService } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
 import { createReminderForm, type ReminderDraft } from '@/utils/forms/reminderForm';
 import { shortName } from '@/utils/text';
 
-import { checkedService } from './questions/services';
+import { checkedService } from './questions/serviceReading';
 import { identityOf, useEditor, type Plan } from './useEditor';
 
 export function useReminderEditor(id: string | undefined) {

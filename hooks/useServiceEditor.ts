@@ -9,7 +9,7 @@ import { deleteService, saveService } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
 import { createServiceForm } from '@/utils/forms/serviceForm';
 
-import { checkedService } from './questions/services';
+import { checkedService } from './questions/serviceReading';
 import { useEditor, type Plan } from './useEditor';
 
 export function useServiceEditor(id: string) {

@@ -40,11 +40,11 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit):
       return `It is ${formats.distance(doubt.distance)} past the fill-up at ${formats.distance(doubt.from.odometer)}. ${cause}`;
     }
     case 'impossibleTank':
-      return `${formats.run(doubt.tank)} is ${formats.economy(doubt.tank, unit).text}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
+      return `${formats.fuelUse(doubt.tank)} is ${formats.economy(doubt.tank, unit).text}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
     case 'unusualTank': {
-      const [tank, usual] = [doubt.tank, doubt.usual].map((run) => formats.economy(run, unit).text);
+      const [tank, usual] = [doubt.tank, doubt.usual].map((fuelUse) => formats.economy(fuelUse, unit).text);
       const verdict = doubt.isTooGood ? 'better' : 'worse';
-      return `${formats.run(doubt.tank)} is ${tank}, far ${verdict} than your usual ${usual}. ${doubt.isTooGood ? TOO_GOOD : TOO_BAD}`;
+      return `${formats.fuelUse(doubt.tank)} is ${tank}, far ${verdict} than your usual ${usual}. ${doubt.isTooGood ? TOO_GOOD : TOO_BAD}`;
     }
     case 'impossiblePrice':
       return `No fuel costs ${formats.unitPrice(doubt.price)}. ${PRICE_CAUSES}`;

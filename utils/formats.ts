@@ -2,7 +2,7 @@ import { addMonths, wholeMonthsBetween, daysBetween, type Day } from '@/services
 import { ONE, type Exact } from '@/services/domain/decimal';
 import { ratioOf, round, type Ratio } from '@/services/domain/ratio';
 import type { Vehicle } from '@/services/domain/records';
-import { economy, type EconomyUnit, type Run, type Units } from '@/services/domain/units';
+import { economy, type EconomyUnit, type FuelUse, type Units } from '@/services/domain/units';
 
 import { UNIT_LABELS, UNIT_WORDS } from './labels';
 import type { Locale } from './locale';
@@ -53,7 +53,7 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
     distanceValue,
     distance,
     volume,
-    run: (run: Run) => `${distance(run.distance)} on ${volume(run.volume)}`,
+    fuelUse: (fuelUse: FuelUse) => `${distance(fuelUse.distance)} on ${volume(fuelUse.volume)}`,
     /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
     money(amount: Exact): string {
       const value = ratioOf(amount);
@@ -67,8 +67,8 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
     percent: (value: Ratio) => `${locale.number(value, 1)}%`,
     /** Unrounded, for a sum that the driver may check on a calculator. */
     operand: (amount: Exact, minPlaces = 0) => locale.number(ratioOf(amount), 6, minPlaces),
-    economy(run: Run, unit: EconomyUnit): EconomyText {
-      const value = locale.number(economy(run, vehicle, unit), 1, 1);
+    economy(fuelUse: FuelUse, unit: EconomyUnit): EconomyText {
+      const value = locale.number(economy(fuelUse, vehicle, unit), 1, 1);
       return { value, text: `${value} ${UNIT_LABELS[unit]}`, spoken: `${value} ${UNIT_WORDS[unit]}` };
     },
     span: (from: Day, to: Day) => spanText(from, to, locale),

@@ -2,7 +2,7 @@ import { oldestFirst, type PriceEntry, type Vehicle, type VehicleType } from '@/
 import type { ReminderStatus } from '@/services/domain/reminders';
 import type { EconomyUnit, Unit, VolumeUnit } from '@/services/domain/units';
 
-import { remembered } from './remembered';
+import { memoize } from './memoize';
 import { shortName } from './text';
 
 export const UNIT_LABELS: Record<Unit | EconomyUnit, string> = {
@@ -55,7 +55,7 @@ export function vehicleNames(vehicles: readonly Vehicle[]): Map<string, string> 
 }
 
 /** As `vehicleNames`, shortened to fit a title. */
-export const shownVehicleNames = remembered((vehicles: readonly Vehicle[]) =>
+export const shownVehicleNames = memoize((vehicles: readonly Vehicle[]) =>
   vehicleNames(vehicles.map((vehicle) => ({ ...vehicle, name: shortName(vehicle.name) }))),
 );
 

@@ -85,7 +85,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   const amounts = dotted(formats.distance(stop.odometer), formats.volume(volume));
   const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
   // A tank of one fill-up would only repeat the row's volume.
-  const remark = tank ? tank.volume !== volume && `This tank: ${formats.run(tank)}` : reasonOf(history, fillUp);
+  const remark = tank ? tank.volume !== volume && `This tank: ${formats.fuelUse(tank)}` : reasonOf(history, fillUp);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
   const marks = [fillUp.isPartial && 'Partial', showsMissed && 'Missed a fill-up', doubt && doubtLabel(doubt)];
   const spoken = [date, amounts, cost, ...marks, clip(fillUp.note ?? '', 200), remark].filter(Boolean).join(', ');

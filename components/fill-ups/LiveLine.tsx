@@ -33,13 +33,13 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
   }
   if (place.role !== 'closesTank') return <PreviewLine testID="live-line" text={NO_TANK[place.role]} />;
   const { text, spoken } = formats.economy(place.tank!, unit);
-  const run = formats.run(place.tank!);
+  const fuelUse = formats.fuelUse(place.tank!);
   return (
     <PreviewLine
       testID="live-line"
       isResult
-      text={`This tank: ${text} · ${run}`}
-      spoken={`This tank: ${spoken}, ${run}`}
+      text={`This tank: ${text} · ${fuelUse}`}
+      spoken={`This tank: ${spoken}, ${fuelUse}`}
     />
   );
 }

@@ -7,7 +7,7 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { useLogbook } from '@/contexts/LogbookContext';
 import type { Service } from '@/services/domain/records';
-import { odometerAt, type Readings } from '@/services/domain/services';
+import { odometerAt, type Readings } from '@/services/domain/serviceReadings';
 import { clip, dotted } from '@/utils/text';
 
 /** A reminder's services, newest first. Each opens to be corrected or deleted. */

@@ -11,7 +11,7 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { typeSize } from '@/theme';
 
-import type { AmountStat, Lack } from './stat';
+import type { AmountStat, MissingFigure } from './stat';
 import { StatButton, type StatProps } from './StatButton';
 import { NeedsMore } from './StatCard';
 import { titleOf } from './statCards';
@@ -19,7 +19,7 @@ import { titleOf } from './statCards';
 const ICON_ROOM = 52;
 
 /** One of the rows under Costs. */
-export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | Lack> & { icon: IconName }) {
+export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | MissingFigure> & { icon: IconName }) {
   const { listRow } = usePanelStyles();
   const { formats } = useLogbook();
   const width = useBodyWidth() - 2 * PANEL_PADDING - (hasRoomForIcon() ? ICON_ROOM : 0);
@@ -29,12 +29,12 @@ export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | Lack> 
       <Icon name={icon} size={20} tone="detail" />
     </IconCircle>
   );
-  if ('lacks' in stat) {
+  if ('needs' in stat) {
     return (
       <View accessible style={[layout.row, listRow]}>
         {picture}
         <View style={layout.fill}>
-          <NeedsMore id={id} lack={stat} />
+          <NeedsMore id={id} missing={stat} />
         </View>
       </View>
     );

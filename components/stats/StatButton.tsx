@@ -27,10 +27,10 @@ export function StatButton({
 }: PropsWithChildren<StatProps & { style: StyleProp<ViewStyle> }>) {
   const { formats } = useLogbook();
   // A switch draws the figure at once. The card's name for screen readers follows after that frame.
-  const unit = useDeferredValue(useFromStore((store) => ('run' in stat ? store.economyUnit() : null)));
+  const unit = useDeferredValue(useFromStore((store) => ('fuelUse' in stat ? store.economyUnit() : null)));
   const figure =
-    'run' in stat ? unit && formats.economy(stat.run, unit).spoken : [stat.value, stat.unit].join(' ').trim();
-  const verdict = 'run' in stat && stat.verdict?.text;
+    'fuelUse' in stat ? unit && formats.economy(stat.fuelUse, unit).spoken : [stat.value, stat.unit].join(' ').trim();
+  const verdict = 'fuelUse' in stat && stat.verdict?.text;
   return (
     <Touchable
       label={[titleOf(id, formats), figure, stat.caption, verdict, stat.doubt && doubtLabel(stat.doubt)]

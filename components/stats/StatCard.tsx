@@ -9,12 +9,12 @@ import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { Run } from '@/services/domain/units';
+import type { FuelUse } from '@/services/domain/units';
 import { space, typeSize } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
 
 import { Sparkline } from './Sparkline';
-import type { Lack, Stat, StatId } from './stat';
+import type { MissingFigure, Stat, StatId } from './stat';
 import { StatButton, type StatProps } from './StatButton';
 import { titleOf } from './statCards';
 import { VERDICT_LOOKS } from './verdictLooks';
@@ -47,13 +47,13 @@ function Figure({ id, width, isInDoubt, value, unit }: FigureProps & { value: st
   );
 }
 
-function EconomyFigure({ run, ...figure }: FigureProps & { run: Run }) {
+function EconomyFigure({ fuelUse, ...figure }: FigureProps & { fuelUse: FuelUse }) {
   const { formats } = useLogbook();
   const unit = useEconomyUnit();
-  return <Figure {...figure} value={formats.economy(run, unit).value} unit={UNIT_LABELS[unit]} />;
+  return <Figure {...figure} value={formats.economy(fuelUse, unit).value} unit={UNIT_LABELS[unit]} />;
 }
 
-export function NeedsMore({ id, lack }: { id: StatId; lack: Lack }) {
+export function NeedsMore({ id, missing }: { id: StatId; missing: MissingFigure }) {
   const { formats } = useLogbook();
   return (
     <>
@@ -61,26 +61,26 @@ export function NeedsMore({ id, lack }: { id: StatId; lack: Lack }) {
       <AppText testID={`stat-${id}`} weight="semibold" tone="muted">
         Needs more fill-ups
       </AppText>
-      <Detail tone="muted">{lack.lacks}</Detail>
+      <Detail tone="muted">{missing.needs}</Detail>
     </>
   );
 }
 
 /** One of the cards under Economy. */
-export function StatCard({ stat, width, ...button }: StatProps<Stat | Lack> & { width: number }) {
+export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFigure> & { width: number }) {
   const styles = useStyles();
   const { panel } = usePanelStyles();
   const { formats } = useLogbook();
   const { id, isOpen } = button;
-  if ('lacks' in stat) {
+  if ('needs' in stat) {
     return (
       <View accessible style={[panel, styles.card]}>
-        <NeedsMore id={id} lack={stat} />
+        <NeedsMore id={id} missing={stat} />
       </View>
     );
   }
   const figure = { id, width, isInDoubt: stat.doubt !== undefined };
-  const verdict = 'run' in stat && stat.verdict;
+  const verdict = 'fuelUse' in stat && stat.verdict;
   return (
     <StatButton {...button} stat={stat} style={[panel, styles.card, isOpen && styles.open]}>
       <View style={styles.iconLine}>
@@ -92,8 +92,8 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | Lack> & { 
       <View style={layout.ends}>
         <View style={styles.figure}>
           {id === 'estimate' && <Detail size="md">about</Detail>}
-          {'run' in stat ? (
-            <EconomyFigure {...figure} run={stat.run} />
+          {'fuelUse' in stat ? (
+            <EconomyFigure {...figure} fuelUse={stat.fuelUse} />
           ) : (
             <Figure {...figure} value={stat.value} unit={stat.unit} />
           )}

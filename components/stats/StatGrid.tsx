@@ -46,7 +46,7 @@ export function StatGrid() {
   const open = openId && stats[openId];
   const workingUnder = (ids: readonly StatId[], style: ViewStyle) =>
     open &&
-    !('lacks' in open) &&
+    !('needs' in open) &&
     ids.includes(openId) && (
       <View key={openId} ref={openedRef} onLayout={onOpenedLayout}>
         <WorkingPanel stat={open} style={style} />

@@ -15,7 +15,7 @@ export function WorkingPanel({ stat, style, ...view }: ViewProps & { stat: Stat 
   const styles = useStyles();
   const { vehicle, formats } = useLogbook();
   const unit = useEconomyUnit();
-  const sum = 'run' in stat ? economySum(stat.run, vehicle, unit, formats) : stat.sum;
+  const sum = 'fuelUse' in stat ? economySum(stat.fuelUse, vehicle, unit, formats) : stat.sum;
   return (
     <View testID="working" style={[styles.working, style]} {...view}>
       <AppText weight="semibold">{stat.summary}</AppText>

@@ -41,7 +41,7 @@ export function YearCard() {
           value={formats.distanceValue(year.distance)}
           unit={formats.distanceUnit}
         />
-        <EconomySummary testID="stat-year-average" run={year.average} />
+        <EconomySummary testID="stat-year-average" fuelUse={year.average} />
         <Summary
           testID="stat-year-cost-per-distance"
           label={`Cost per ${formats.distanceUnit}`}

@@ -3,7 +3,7 @@ import { DAYS_IN_YEAR, DAYS_TO_PROJECT, type Totals } from '@/services/domain/fi
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 
-import { leftOutNotes, NEXT_READING, type AmountStat, type Lack } from './stat';
+import { leftOutNotes, NEXT_READING, type AmountStat, type MissingFigure } from './stat';
 
 const NEEDS_PRICE = 'A fill-up with a price';
 
@@ -11,8 +11,8 @@ function withoutPrice({ unpriced }: Totals, formats: Formats): string {
   return unpriced > 0 ? `, leaving out ${formats.count(unpriced, 'fill-up')} with no price` : '';
 }
 
-export function spendStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | Lack {
-  if (!totals?.spend) return { lacks: totals ? NEEDS_PRICE : 'Your first fill-up' };
+export function spendStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  if (!totals?.spend) return { needs: totals ? NEEDS_PRICE : 'Your first fill-up' };
   const { spend, costOfTanks, leftOut, fillUpCount, unpriced } = totals;
   const value = formats.money(spend);
   const counted = formats.count(fillUpCount - unpriced, 'fill-up');
@@ -33,10 +33,10 @@ export function spendStat({ figures: { totals }, doubts, formats }: Logbook): Am
   };
 }
 
-export function costPerDistanceStat({ history, figures, doubts, formats }: Logbook): AmountStat | Lack {
+export function costPerDistanceStat({ history, figures, doubts, formats }: Logbook): AmountStat | MissingFigure {
   const { lifetime, totals } = figures;
-  if (!lifetime || !totals) return { lacks: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
-  if (!lifetime.priced) return { lacks: 'A full tank with a price' };
+  if (!lifetime || !totals) return { needs: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
+  if (!lifetime.priced) return { needs: 'A full tank with a price' };
   const { cost, distance, tankCount, costPerDistance } = lifetime.priced;
   const value = formats.costPerDistance(costPerDistance);
   const unpriced = lifetime.tankCount - tankCount;
@@ -53,11 +53,11 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
   };
 }
 
-export function yearlyStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | Lack {
-  if (!totals) return { lacks: `Two fill-ups at least ${DAYS_TO_PROJECT} days apart` };
+export function yearlyStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  if (!totals) return { needs: `Two fill-ups at least ${DAYS_TO_PROJECT} days apart` };
   const { yearly, days, spendAfterFirst, firstStop, firstStopCost, firstDay, lastDay, distance } = totals;
-  if (days < DAYS_TO_PROJECT) return { lacks: `${formats.count(DAYS_TO_PROJECT - days, 'more day')} of history` };
-  if (!yearly) return { lacks: distance > 0 ? NEEDS_PRICE : NEXT_READING };
+  if (days < DAYS_TO_PROJECT) return { needs: `${formats.count(DAYS_TO_PROJECT - days, 'more day')} of history` };
+  if (!yearly) return { needs: distance > 0 ? NEEDS_PRICE : NEXT_READING };
   const value = formats.projectedMoney(yearly);
   const span = formats.count(days, 'day');
   const first = `Left out: ${formats.money(firstStopCost)} for the first fill-up, which paid for driving before then.`;

@@ -1,15 +1,15 @@
 import { exact, type Exact } from '@/services/domain/decimal';
 import type { Lifetime } from '@/services/domain/figures';
 import { dateOf, type Tank } from '@/services/domain/stops';
-import { compareFuelUse, type Run } from '@/services/domain/units';
+import { compareFuelUse, type FuelUse } from '@/services/domain/units';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 
-import { leftOutNotes, NEXT_READING, type AmountStat, type EconomyStat, type Lack } from './stat';
+import { leftOutNotes, NEXT_READING, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
 
-const fuelOverDistance = (run: Run, formats: Formats) =>
-  `${formats.volume(run.volume)} over ${formats.distance(run.distance)}`;
+const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
+  `${formats.volume(fuelUse.volume)} over ${formats.distance(fuelUse.distance)}`;
 
 /** None with one tank, which is the average. None either while any tank, and so the average, is in doubt. */
 function verdictOn(lifetime: Lifetime, { doubts, formats }: Logbook): EconomyStat['verdict'] {
@@ -20,15 +20,17 @@ function verdictOn(lifetime: Lifetime, { doubts, formats }: Logbook): EconomySta
   return { kind, text: `${word} than average: ${formats.percent(percent)} ${amount} fuel per ${formats.distanceUnit}` };
 }
 
-export function tankStats(logbook: Logbook): Record<'latest' | 'average' | 'best' | 'worst', EconomyStat | Lack> {
+export function tankStats(
+  logbook: Logbook,
+): Record<'latest' | 'average' | 'best' | 'worst', EconomyStat | MissingFigure> {
   const { history, figures, doubts, formats } = logbook;
   const { lifetime, totals } = figures;
   if (!lifetime || !totals) {
-    const lack = { lacks: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
-    return { latest: lack, average: lack, best: lack, worst: lack };
+    const missing = { needs: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
+    return { latest: missing, average: missing, best: missing, worst: missing };
   }
   const ofTank = (tank: Tank, ...notes: string[]): EconomyStat => ({
-    run: tank,
+    fuelUse: tank,
     tank,
     caption: formats.date(dateOf(tank)),
     doubt: doubts.tanks.get(tank),
@@ -41,7 +43,7 @@ export function tankStats(logbook: Logbook): Record<'latest' | 'average' | 'best
     best: ofTank(lifetime.best, 'This tank used the least fuel per distance.'),
     worst: ofTank(lifetime.worst, 'This tank used the most fuel per distance.'),
     average: {
-      run: lifetime,
+      fuelUse: lifetime,
       caption: tanks,
       doubt: [...doubts.tanks.values()][0],
       summary: `${fuelOverDistance(lifetime, formats)} in ${tanks}`,
@@ -55,7 +57,7 @@ export function estimateStat({ figures: { estimate }, doubts, formats }: Logbook
   const { from, stopCount, costPerDistance } = estimate;
   const cost = costPerDistance && `About ${formats.costPerDistance(costPerDistance)} per ${formats.distanceUnit}`;
   return {
-    run: estimate,
+    fuelUse: estimate,
     caption: dotted(cost, `An estimate from ${formats.count(stopCount, 'partial')}`),
     doubt: doubts.all.find(({ fillUp }) => exact(fillUp.odometer) > from.odometer),
     summary: `${fuelOverDistance(estimate, formats)} since ${formats.date(from.newest.date)}`,
@@ -65,8 +67,8 @@ export function estimateStat({ figures: { estimate }, doubts, formats }: Logbook
   };
 }
 
-export function distanceStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | Lack {
-  if (!totals?.distance) return { lacks: totals ? NEXT_READING : 'Two fill-ups' };
+export function distanceStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  if (!totals?.distance) return { needs: totals ? NEXT_READING : 'Two fill-ups' };
   const { distance, firstStop, lastStop, firstDay } = totals;
   const isAtAnEnd = (odometer: Exact) => odometer === firstStop.odometer || odometer === lastStop.odometer;
   return {

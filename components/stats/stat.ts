@@ -2,7 +2,7 @@ import type { Doubt } from '@/services/domain/doubts';
 import type { Totals } from '@/services/domain/figures';
 import type { Fuel } from '@/services/domain/ledger';
 import type { Tank } from '@/services/domain/stops';
-import type { Comparison, Run } from '@/services/domain/units';
+import type { Comparison, FuelUse } from '@/services/domain/units';
 
 export const STAT_TITLES = {
   latest: 'Latest tank',
@@ -28,7 +28,7 @@ interface Explained {
 
 /** Written in whichever economy unit is chosen. */
 export interface EconomyStat extends Explained {
-  run: Run;
+  fuelUse: FuelUse;
   /** Its fill-ups are listed. */
   tank?: Tank;
   verdict?: { kind: Comparison['verdict']; text: string };
@@ -42,8 +42,8 @@ export interface AmountStat extends Explained {
 }
 
 /** What would supply a figure that cannot be shown yet. */
-export interface Lack {
-  lacks: string;
+export interface MissingFigure {
+  needs: string;
 }
 
 export type Stat = EconomyStat | AmountStat;

@@ -17,8 +17,8 @@ import { describeStats } from './statCards';
 function statsIn(logbook, unit) {
   const { vehicle, formats } = logbook;
   const read = (stat) =>
-    stat.run
-      ? { ...stat, ...formats.economy(stat.run, unit), sum: economySum(stat.run, vehicle, unit, formats) }
+    stat.fuelUse
+      ? { ...stat, ...formats.economy(stat.fuelUse, unit), sum: economySum(stat.fuelUse, vehicle, unit, formats) }
       : stat;
   return Object.fromEntries(
     Object.entries(describeStats(logbook)).flatMap(([id, stat]) => (stat ? [[id, read(stat)]] : [])),
@@ -33,7 +33,7 @@ const byUnit = (valueIn) => Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit
 function displayed({ fillUps, distanceUnit, volumeUnit }) {
   const logbook = logbookWith(fillUps, { distanceUnit, volumeUnit });
   const stats = statsIn(logbook, 'kmL');
-  const economy = (id) => (stats[id].lacks ? null : byUnit((unit) => statsIn(logbook, unit)[id].value));
+  const economy = (id) => (stats[id].needs ? null : byUnit((unit) => statsIn(logbook, unit)[id].value));
   return {
     latest: economy('latest'),
     average: economy('average'),
@@ -136,13 +136,13 @@ test.each(ECONOMY_UNITS)('the verdict and the best and worst tanks are the same 
 
 test('a card without enough data says what would supply it', () => {
   const partial = (date, odometer) => fillUp(date, odometer, 10, { isPartial: true });
-  expect(statsOf([])).toMatchObject({ latest: { lacks: 'Two full tanks' }, spend: { lacks: 'Your first fill-up' } });
+  expect(statsOf([])).toMatchObject({ latest: { needs: 'Two full tanks' }, spend: { needs: 'Your first fill-up' } });
   expect(statsOf([fillUp('2026-03-01', 0, 40), partial('2026-03-06', 100)])).toMatchObject({
-    average: { lacks: 'One more full tank' },
-    yearly: { lacks: '9 more days of history' },
+    average: { needs: 'One more full tank' },
+    yearly: { needs: '9 more days of history' },
   });
   expect(statsOf([partial('2026-03-01', 0), partial('2026-03-15', 300)])).toMatchObject({
-    best: { lacks: 'Two full tanks' },
+    best: { needs: 'Two full tanks' },
     spend: { value: '$36.00' },
     distance: { value: '300' },
     yearly: { value: '$469.29' },
@@ -179,7 +179,7 @@ test('a fill-up with no price counts for economy, and the costs say that they le
     'cost-per-distance': { value: '$0.144', caption: '1 tank' },
     yearly: { value: '$1,877.14', caption: 'from 14 days, leaving out 1 fill-up with no price' },
   });
-  expect(statsOf([{ ...first, ...NO_PRICE }]).spend).toEqual({ lacks: 'A fill-up with a price' });
+  expect(statsOf([{ ...first, ...NO_PRICE }]).spend).toEqual({ needs: 'A fill-up with a price' });
 });
 
 test('a spend of one part shows no sum', () => {

@@ -10,7 +10,7 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { Touchable } from '@/components/base/Touchable';
 import { useOverlay } from '@/contexts/OverlayContext';
-import type { Table } from '@/services/transfer/import/sheet';
+import type { Table } from '@/services/transfer/import/logFile';
 import {
   MEANINGS,
   missingMeanings,

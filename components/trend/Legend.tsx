@@ -4,15 +4,15 @@ import { Detail } from '@/components/base/AppText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { Run } from '@/services/domain/units';
+import type { FuelUse } from '@/services/domain/units';
 import { radius, space } from '@/theme';
 
 import type { Landmarks } from './landmarks';
 
-function Figure({ name, run }: { name: string; run: Run }) {
+function Figure({ name, fuelUse }: { name: string; fuelUse: FuelUse }) {
   const { formats } = useLogbook();
   const unit = useEconomyUnit();
-  return <Detail size="xs">{`${name} ${formats.economy(run, unit).value}`}</Detail>;
+  return <Detail size="xs">{`${name} ${formats.economy(fuelUse, unit).value}`}</Detail>;
 }
 
 /** What the chart's marks mean. Each has a shape as well as a colour. */
@@ -22,17 +22,17 @@ export function Legend({ landmarks: { best, worst, average, hasDoubts } }: { lan
     <View testID="trend-legend" style={styles.legend}>
       <View style={styles.entry}>
         <View style={styles.average} />
-        <Figure name="Average" run={average} />
+        <Figure name="Average" fuelUse={average} />
       </View>
       {!best.isInDoubt && (
         <>
           <View style={styles.entry}>
             <View style={styles.best} />
-            <Figure name="Best" run={best.tank!} />
+            <Figure name="Best" fuelUse={best.tank!} />
           </View>
           <View style={styles.entry}>
             <View style={styles.worst} />
-            <Figure name="Worst" run={worst.tank!} />
+            <Figure name="Worst" fuelUse={worst.tank!} />
           </View>
         </>
       )}

@@ -42,7 +42,7 @@ export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }
       </AppText>
       <Detail style={layout.centredText}>{detail}</Detail>
       <Detail tone="muted" style={layout.centredText}>
-        {tank ? formats.run(tank) : formats.volume(exact(fillUp.volume))}
+        {tank ? formats.fuelUse(tank) : formats.volume(exact(fillUp.volume))}
       </Detail>
     </Touchable>
   );

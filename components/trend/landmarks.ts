@@ -1,7 +1,7 @@
 import { bestAndWorst, sumOfTanks } from '@/services/domain/figures';
 import { approximate } from '@/services/domain/ratio';
-import { thirstOf, type Run } from '@/services/domain/units';
-import { remembered } from '@/utils/remembered';
+import { fuelPerDistance, type FuelUse } from '@/services/domain/units';
+import { memoize } from '@/utils/memoize';
 
 import type { Point } from './series';
 
@@ -9,13 +9,13 @@ import type { Point } from './series';
 export interface Landmarks {
   readonly best: Point;
   readonly worst: Point;
-  readonly average: Run;
+  readonly average: FuelUse;
   readonly roughAverage: number;
   readonly hasDoubts: boolean;
 }
 
 /** For tanks, of which there must be one. One in doubt has its own mark, and is never shown as the best or worst. */
-export const landmarksOf = remembered((points: readonly Point[]): Landmarks => {
+export const landmarksOf = memoize((points: readonly Point[]): Landmarks => {
   const sound = points.filter(({ isInDoubt }) => !isInDoubt);
   const rivals = sound.length > 0 ? sound : points;
   const { best, worst } = bestAndWorst(
@@ -27,7 +27,7 @@ export const landmarksOf = remembered((points: readonly Point[]): Landmarks => {
     best: points.find(({ tank }) => tank === best)!,
     worst: points.find(({ tank }) => tank === worst)!,
     average,
-    roughAverage: approximate(thirstOf(average)),
+    roughAverage: approximate(fuelPerDistance(average)),
     hasDoubts: sound.length < points.length,
   };
 });

@@ -2,7 +2,7 @@ import { xAt, yAt, type Frame } from '@/components/charts/frame';
 import { arrowPath, dotsPath, linePath, pointText } from '@/components/charts/paths';
 import { approximate } from '@/services/domain/ratio';
 import { economy, ECONOMY_PARTS, type EconomyUnit, type Units } from '@/services/domain/units';
-import { remembered } from '@/utils/remembered';
+import { memoize } from '@/utils/memoize';
 
 import type { Point } from './series';
 
@@ -116,7 +116,7 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
   };
 }
 
-const plotsOf = remembered((_points: readonly Point[]) => new Map<string, Plot>());
+const plotsOf = memoize((_points: readonly Point[]) => new Map<string, Plot>());
 
 /** Needs at least one point. */
 export function plotOf(points: readonly Point[], frame: Frame, isInverse: boolean): Plot {

@@ -6,7 +6,7 @@ import type { FillUp } from '@/services/domain/records';
 import { type Tank } from '@/services/domain/stops';
 import { inDateOrder } from '@/services/domain/trend';
 import type { Logbook } from '@/services/store/derive';
-import { remembered } from '@/utils/remembered';
+import { memoize } from '@/utils/memoize';
 
 export type Measure = 'economy' | 'price';
 
@@ -49,9 +49,9 @@ function wildIds({ allDoubts }: Logbook, measure: Measure): Set<string> {
   return new Set(relevant.map(({ fillUp }) => fillUp.id));
 }
 
-export const tanksByDate = remembered(({ history }: Logbook) => inDateOrder(history.tanks()));
+export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks()));
 
-const economySeries = remembered((logbook: Logbook): Point[] => {
+const economySeries = memoize((logbook: Logbook): Point[] => {
   const wild = wildIds(logbook, 'economy');
   return placed(
     tanksByDate(logbook).map((tank, i, tanks) => ({
@@ -66,7 +66,7 @@ const economySeries = remembered((logbook: Logbook): Point[] => {
   );
 });
 
-const priceSeries = remembered((logbook: Logbook): Point[] => {
+const priceSeries = memoize((logbook: Logbook): Point[] => {
   const wild = wildIds(logbook, 'price');
   const priced = logbook.history.ledger.fillUps.filter(({ totalCost }) => totalCost !== null);
   return placed(
@@ -82,7 +82,7 @@ const priceSeries = remembered((logbook: Logbook): Point[] => {
   );
 });
 
-const slicesOf = remembered((_series: Point[]) => new Map<Day | null, Point[]>());
+const slicesOf = memoize((_series: Point[]) => new Map<Day | null, Point[]>());
 
 /** The points after a day, or all of them, in date order. The same question gives the same array. */
 export function pointsOf(logbook: Logbook, measure: Measure, after: Day | null): Point[] {

@@ -2,7 +2,7 @@ import type { Answer, Paragraph, Question } from '@/contexts/OverlayContext';
 import type { Doubt } from '@/services/domain/doubts';
 import { totalOf, unitPriceOf } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
-import type { EconomyUnit, Run } from '@/services/domain/units';
+import type { EconomyUnit, FuelUse } from '@/services/domain/units';
 import type { Fix, Warning } from '@/services/store/review';
 import { DOUBT_TITLES, explainDoubt, nameFillUp } from '@/utils/doubtText';
 import type { Formats } from '@/utils/formats';
@@ -67,10 +67,10 @@ export function saveQuestion(
   };
 }
 
-const describeTank = (tank: Run, { formats, unit }: Subject) =>
-  `${formats.run(tank)}, ${formats.economy(tank, unit).text}`;
+const describeTank = (tank: FuelUse, { formats, unit }: Subject) =>
+  `${formats.fuelUse(tank)}, ${formats.economy(tank, unit).text}`;
 
-export function clearMarkQuestion(marked: FillUp, tank: Run | null, subject: Subject): Question<'clear' | 'keep'> {
+export function clearMarkQuestion(marked: FillUp, tank: FuelUse | null, subject: Subject): Question<'clear' | 'keep'> {
   const outcome = tank ? ` Its tank then counts as ${describeTank(tank, subject)}.` : '';
   return {
     title: 'Is this the missed fill-up?',
@@ -91,7 +91,7 @@ interface Deletion {
   readonly leavesGap: boolean;
   readonly hasSuccessor: boolean;
   /** What its tank becomes if it is simply deleted, and the doubts that this creates. */
-  readonly remaining: Run | null;
+  readonly remaining: FuelUse | null;
   readonly doubts: readonly Doubt[];
 }
 

@@ -7,14 +7,14 @@ import { isImpossiblePrice, priceCeiling, roughUnitPrice, unitPriceOf } from './
 import { approximate, compare, dividedBy, FLOAT_MARGIN, ratio, type Ratio } from './ratio';
 import type { FillUp } from './records';
 import type { Stop, Tank } from './stops';
-import { convert, economy, METRIC_SIZE, type DistanceUnit, type Run, type Units } from './units';
+import { convert, economy, METRIC_SIZE, type DistanceUnit, type FuelUse, type Units } from './units';
 import type { Reading } from './validation';
 
 /** Something in the log that looks like a slip. It changes no figure. `fillUp` is the one whose row shows it. */
 export type Doubt = { readonly fillUp: FillUp } & (
   | { readonly kind: 'jump'; readonly from: Stop; readonly distance: Exact; readonly isTypo: boolean }
   | { readonly kind: 'impossibleTank'; readonly tank: Tank; readonly isTooGood: boolean }
-  | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: Run }
+  | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: FuelUse }
   | { readonly kind: 'impossiblePrice'; readonly price: Ratio }
   /** `isUsual` says whether there are enough other prices to call `other` the usual one. */
   | { readonly kind: 'unusualPrice'; readonly price: Ratio; readonly other: Ratio; readonly isUsual: boolean }
@@ -80,8 +80,8 @@ function tankDoubts(history: History, units: Units): Doubt[] {
   const exactAt = (index: number) => ratio(tankAt(index).distance, tankAt(index).volume);
   for (const { index, isHigh, usual } of findOutliers(rough, exactAt, TANK_RULE)) {
     const tank = tankAt(index);
-    const run = { distance: usual.numerator, volume: usual.denominator };
-    doubts.push({ kind: 'unusualTank', fillUp: tank.end.newest, tank, isTooGood: isHigh, usual: run });
+    const fuelUse = { distance: usual.numerator, volume: usual.denominator };
+    doubts.push({ kind: 'unusualTank', fillUp: tank.end.newest, tank, isTooGood: isHigh, usual: fuelUse });
   }
   return doubts;
 }

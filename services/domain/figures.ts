@@ -5,13 +5,13 @@ import { fuelBetween, totalFuel, type Fuel } from './ledger';
 import { FLOAT_MARGIN, ratio, ratioOf, times, type Ratio } from './ratio';
 import type { Stop, Tank } from './stops';
 import type { UncountedRole } from './tanks';
-import { isThirstier, type Run } from './units';
+import { usesMoreFuel, type FuelUse } from './units';
 
 export const DAYS_TO_PROJECT = 14;
 export const DAYS_IN_YEAR = 365;
 
-/** Some tanks taken together. As a `Run`, this is their weighted average. */
-export interface TankSum extends Run {
+/** Some tanks taken together. As a `FuelUse`, this is their weighted average. */
+export interface TankSum extends FuelUse {
   readonly tankCount: number;
   /** The tanks whose every fill-up has a price. Null if there are none. */
   readonly priced: {
@@ -49,7 +49,7 @@ export interface Totals {
 }
 
 /** For a driver who does not fill to the top: the partials after `from`, over the distance since it. */
-export interface Estimate extends Run, Fuel {
+export interface Estimate extends FuelUse, Fuel {
   readonly from: Stop;
   readonly stopCount: number;
   readonly costPerDistance: Ratio | null;
@@ -64,7 +64,7 @@ export interface Figures {
 
 function tankSum(
   tankCount: number,
-  { distance, volume, cost }: Run & Pick<Fuel, 'cost'>,
+  { distance, volume, cost }: FuelUse & Pick<Fuel, 'cost'>,
   unpriced: readonly Tank[],
 ): TankSum {
   const priced = {
@@ -109,9 +109,9 @@ export function bestAndWorst(roughThirsts: readonly number[], tankAt: (index: nu
   const finalists = (indexes: number[], isNear: (thirst: number) => boolean) =>
     indexes.filter((i) => isNear(roughThirsts[i]!)).map(tankAt);
   return {
-    best: finalists(lows, (thirst) => thirst <= low).reduce((best, tank) => (isThirstier(best, tank) ? tank : best)),
+    best: finalists(lows, (thirst) => thirst <= low).reduce((best, tank) => (usesMoreFuel(best, tank) ? tank : best)),
     worst: finalists(highs, (thirst) => thirst >= high).reduce((worst, tank) =>
-      isThirstier(tank, worst) ? tank : worst,
+      usesMoreFuel(tank, worst) ? tank : worst,
     ),
   };
 }

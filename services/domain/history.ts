@@ -4,10 +4,10 @@ import { countLeading } from './order';
 import type { FillUp } from './records';
 import type { Stop, Tank } from './stops';
 import { divideIntoTanks, type Division } from './tanks';
-import type { Run } from './units';
+import type { FuelUse } from './units';
 
 /** Partial stops after the last full one. */
-export interface Waiting extends Run {
+export interface Waiting extends FuelUse {
   readonly fillUpCount: number;
 }
 

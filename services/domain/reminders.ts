@@ -3,7 +3,7 @@ import { add, subtract, whole, type Exact } from './decimal';
 import { DAYS_TO_PROJECT, type Totals } from './figures';
 import { approximate, compare, dividedBy, ratio, ratioOf, type Ratio } from './ratio';
 import { byAge, servicesOf, type Reminder, type Service } from './records';
-import { currentOdometer, jumpTo, newestFirst, odometerAt, type Readings } from './services';
+import { currentOdometer, jumpTo, newestFirst, odometerAt, type Readings } from './serviceReadings';
 import { convert, type DistanceUnit } from './units';
 
 /** Most urgent first. */

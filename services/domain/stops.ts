@@ -2,7 +2,7 @@ import type { Day } from './days';
 import type { Exact } from './decimal';
 import type { Fuel } from './ledger';
 import type { FillUp } from './records';
-import type { Run } from './units';
+import type { FuelUse } from './units';
 
 /** What a stop's fuel does. Each stop has exactly one role. */
 export type Role =
@@ -30,7 +30,7 @@ export interface Stop {
 }
 
 /** From one full stop to the next. It holds the fuel of every stop after `start`, up to and including `end`. */
-export interface Tank extends Run, Fuel {
+export interface Tank extends FuelUse, Fuel {
   readonly start: Stop;
   readonly end: Stop;
   /** Volume over distance, as a float. */

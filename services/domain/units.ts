@@ -16,7 +16,7 @@ export interface Units {
 }
 
 /** Fuel used over a distance, both in the vehicle's own units. */
-export interface Run {
+export interface FuelUse {
   readonly distance: Exact;
   readonly volume: Exact;
 }
@@ -48,20 +48,20 @@ export function convert(amount: Exact, from: Unit, to: Unit): Ratio {
   return dividedBy(times(ratioOf(amount), METRIC_SIZE[from]), METRIC_SIZE[to]);
 }
 
-export function economy(run: Run, units: Units, unit: EconomyUnit): Ratio {
+export function economy(fuelUse: FuelUse, units: Units, unit: EconomyUnit): Ratio {
   const parts = ECONOMY_PARTS[unit];
-  const distance = convert(run.distance, units.distanceUnit, parts.distanceUnit);
-  const volume = convert(run.volume, units.volumeUnit, parts.volumeUnit);
+  const distance = convert(fuelUse.distance, units.distanceUnit, parts.distanceUnit);
+  const volume = convert(fuelUse.volume, units.volumeUnit, parts.volumeUnit);
   return parts.lowerIsBetter ? times(ratio(100, 1), dividedBy(volume, distance)) : dividedBy(distance, volume);
 }
 
 /** Fuel per distance. Its order, unlike that of an economy figure, is the same in every unit. */
-export function thirstOf({ volume, distance }: Run): Ratio {
+export function fuelPerDistance({ volume, distance }: FuelUse): Ratio {
   return ratio(volume, distance);
 }
 
-export function isThirstier(a: Run, b: Run): boolean {
-  return compare(thirstOf(a), thirstOf(b)) > 0;
+export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
+  return compare(fuelPerDistance(a), fuelPerDistance(b)) > 0;
 }
 
 export interface Comparison {
@@ -72,7 +72,7 @@ export interface Comparison {
 
 const SIMILAR_PERCENT = ratio(3, 1);
 
-export function compareFuelUse(run: Run, reference: Run): Comparison {
-  const { isLower, percent } = difference(thirstOf(run), thirstOf(reference));
+export function compareFuelUse(fuelUse: FuelUse, reference: FuelUse): Comparison {
+  const { isLower, percent } = difference(fuelPerDistance(fuelUse), fuelPerDistance(reference));
   return { verdict: compare(percent, SIMILAR_PERCENT) <= 0 ? 'similar' : isLower ? 'better' : 'worse', percent };
 }

@@ -9,12 +9,12 @@ import { byId, ofVehicle, servicesOf, type FillUp, type Records, type Vehicle } 
 import { countdowns, type Countdown, type CountdownContext, type ReminderStatus } from '@/services/domain/reminders';
 import { createFormats, type Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
-import { remembered } from '@/utils/remembered';
+import { memoize } from '@/utils/memoize';
 
 // Whatever is derived is remembered only for as long as the records that it came from.
 
-const historiesIn = remembered((_fillUps: readonly FillUp[]) => new Map<string, History>());
-const lastBuiltUpTo = remembered((_last: FillUp): { rows?: FillUp[]; history?: History } => ({}));
+const historiesIn = memoize((_fillUps: readonly FillUp[]) => new Map<string, History>());
+const lastBuiltUpTo = memoize((_last: FillUp): { rows?: FillUp[]; history?: History } => ({}));
 
 /** One save is previewed, planned and stored as three tables of the same rows, which share one history. */
 function sharedHistory(rows: FillUp[]): History {
@@ -31,7 +31,7 @@ export function historyOf({ fillUps }: Records, vehicleId: string): History {
   return histories.get(vehicleId)!;
 }
 
-export const figuresOf = remembered(computeFigures);
+export const figuresOf = memoize(computeFigures);
 
 /** A vehicle and all that is derived for it. The economy unit is left out, so that a switch changes none of it. */
 export interface Logbook {

@@ -4,7 +4,7 @@ import type { Records } from '@/services/domain/records';
 import type { Change } from '@/services/storage/changes';
 import { checkerOf, fieldNamesOf, TABLES, type LooseRow } from '@/services/storage/tables';
 import { MAX_BACKUP_MB, writeBackup } from '@/services/transfer/backup/write';
-import { remembered } from '@/utils/remembered';
+import { memoize } from '@/utils/memoize';
 
 import { EditRefusedError } from './edit';
 
@@ -30,7 +30,7 @@ const BYTES_PER_RECORD = 500;
 /** As an escape such as \u0001. */
 const BYTES_PER_CHARACTER = 6;
 
-const freeTextIn = remembered((fillUps: Records['fillUps']) => {
+const freeTextIn = memoize((fillUps: Records['fillUps']) => {
   let characters = 0;
   for (let i = 0; i < fillUps.length; i++) {
     const { id, vehicleId, createdAt, note } = fillUps[i]!;

@@ -94,9 +94,9 @@ function likelyFixes(doubt: Doubt): Fix[] {
  * The fixes for the fill-up in hand. Each would settle a doubt, with every other of its sort on that fill-up, and
  * create none. Where the fill-up has doubts of its own, those that it casts on others are no reason to change them.
  */
-export function fixesThatFit(state: LogState, doubts: readonly Doubt[], inHand: FillUp): Fix[] {
+export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject: FillUp): Fix[] {
   const fixes = new Map<Fix['kind'], Fix>();
-  const own = doubts.filter(({ fillUp }) => fillUp.id === inHand.id);
+  const own = doubts.filter(({ fillUp }) => fillUp.id === subject.id);
   for (const doubt of own.length > 0 ? own : doubts.filter((other) => !isAboutPrice(other))) {
     for (const fix of likelyFixes(doubt).filter(({ kind }) => !fixes.has(kind))) {
       const mended = stateAfter(state, mendFillUp(fix.fillUp, fix.fields));

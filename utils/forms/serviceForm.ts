@@ -1,7 +1,7 @@
 import type { Day } from '@/services/domain/days';
 import { toDecimal } from '@/services/domain/decimal';
 import type { Service } from '@/services/domain/records';
-import { odometerAt, type Readings } from '@/services/domain/services';
+import { odometerAt, type Readings } from '@/services/domain/serviceReadings';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Locale } from '@/utils/locale';
 

@@ -2,7 +2,7 @@ import type { Day } from '@/services/domain/days';
 import { toDecimal } from '@/services/domain/decimal';
 import type { Identity, Reminder, Service } from '@/services/domain/records';
 import type { CountdownContext } from '@/services/domain/reminders';
-import { currentOdometer } from '@/services/domain/services';
+import { currentOdometer } from '@/services/domain/serviceReadings';
 import { put, remove } from '@/services/storage/changes';
 
 import { EditRefusedError, type Edit } from '../edit';

@@ -4,7 +4,7 @@ import { ascending } from '@/services/domain/order';
 import { labelIn, parseAmount, parseMoney, wordsOf } from './cells';
 import { fittingOrders, type DateCell } from './dates';
 import { SUGGESTS, withoutCounting } from './headerWords';
-import type { Table } from './sheet';
+import type { Table } from './logFile';
 
 // Floats serve here, since all that they decide is a proposal that the driver sees and can change.
 

@@ -1,7 +1,7 @@
 import { parseAmount } from './cells';
 import type { Row } from './csv';
 import { parseDate } from './dates';
-import type { Table } from './sheet';
+import type { Table } from './logFile';
 
 /** A number with little else, unlike a header such as "L/100km" or "Fuel 95". */
 const isNumber = (cell: string) => /^\D{0,3}\d[\d.,' ]*\D{0,3}$/.test(cell) && parseAmount(cell) !== null;

@@ -2,8 +2,8 @@ import { FileRefusedError } from '../chosenFile';
 
 import { MAX_ROWS, parseHead, parseRows, tooManyRows, withUnixLineEnds } from './csv';
 import { findTable } from './findTable';
+import type { LogFile, Table } from './logFile';
 import type { Progress } from './progress';
-import type { Sheet, Table } from './sheet';
 import { drivvo } from './sources/drivvo';
 import { fuelio } from './sources/fuelio';
 import { fuelLog } from './sources/fuelLog';
@@ -16,7 +16,7 @@ const SOURCES = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLo
 
 /** An app's export, which needs no explaining, or a driver's own table. */
 export type OpenedFile = { readonly name: string } & (
-  { readonly source: string; readonly sheet: Sheet } | { readonly source: null; readonly table: Table }
+  { readonly source: string; readonly logFile: LogFile } | { readonly source: null; readonly table: Table }
 );
 
 /** Parses a file and tells what it is. Throws a `FileRefusedError` if it cannot be imported at all. */
@@ -26,9 +26,9 @@ export async function openFile(name: string, anyText: string, progress: Progress
   const source = SOURCES.find(({ recognise }) => recognise(head.rows));
   const rows = await parseRows(source?.prepare?.(text) ?? text, head.separator, progress);
   const file: OpenedFile = source
-    ? { name, source: source.name, sheet: source.describe(rows) }
+    ? { name, source: source.name, logFile: source.describe(rows) }
     : { name, source: null, table: findTable(rows) };
-  const { length } = (file.source === null ? file.table : file.sheet).rows;
+  const { length } = (file.source === null ? file.table : file.logFile).rows;
   if (length > MAX_ROWS) throw tooManyRows();
   if (length > 0) return file;
   throw new FileRefusedError(

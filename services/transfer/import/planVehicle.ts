@@ -6,10 +6,10 @@ import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
 import type { Reading } from '@/services/domain/validation';
 
+import type { LogFile } from './logFile';
 import { clashFinder, longestRise } from './ordering';
 import { eachWithProgress, type Progress } from './progress';
 import type { ReadEntry } from './readEntries';
-import type { Sheet } from './sheet';
 import { problemWith, problemWithNote, toFillUp } from './toFillUp';
 
 export interface LeftOut {
@@ -24,7 +24,7 @@ export interface VehiclePlan {
 }
 
 interface Options {
-  sheet: Sheet;
+  logFile: LogFile;
   /** Of the rows that do not name their own. */
   fileUnits: Units;
   vehicle: Vehicle;
@@ -52,7 +52,7 @@ function sameness({ date, odometer, volume }: FillUp): string {
 const readingOf = ({ date, odometer }: FillUp): Reading => ({ date, odometer: exactOfStored(odometer) });
 
 /** Marks the fill-up after each gap, so that no false tank appears. */
-function withMarks(outcomes: readonly Outcome[], { sheet, held }: Options): FillUp[] {
+function withMarks(outcomes: readonly Outcome[], { logFile, held }: Options): FillUp[] {
   const fillUps: FillUp[] = [];
   let followsGap = false;
   let previous: Exact | null = null;
@@ -64,7 +64,7 @@ function withMarks(outcomes: readonly Outcome[], { sheet, held }: Options): Fill
     }
     const { row, fillUp } = outcome;
     const step = previous === null ? 0 : subtract(row.odometer!, previous);
-    const outrunsTrip = sheet.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
+    const outrunsTrip = logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
     // Nothing can be missing before the start of a log.
     const startsLog =
       held.length === 0 && fillUps.length === 0 && !row.entry.exported && outcome === lowestOf(outcomes);
@@ -86,7 +86,7 @@ export async function planVehicle(
   options: Options,
   progress: Progress,
 ): Promise<VehiclePlan> {
-  const { sheet, fileUnits, vehicle, held, nextIdentity, today } = options;
+  const { logFile, fileUnits, vehicle, held, nextIdentity, today } = options;
   const leftOut: LeftOut[] = [];
   const leaveOut = ({ line }: ReadEntry, reason: string, kind: 'gap' | 'skipped'): Outcome => {
     leftOut.push({ line, reason });
@@ -101,7 +101,7 @@ export async function planVehicle(
   function outcomeOf(row: ReadEntry): Outcome {
     const { entry } = row;
     if (entry.notFuel) return leaveOut(row, entry.notFuel, 'skipped');
-    const problem = problemWith(row, sheet.countsBack ?? false, today);
+    const problem = problemWith(row, logFile.countsBack ?? false, today);
     if (problem) return leaveOut(row, problem, 'gap');
 
     const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = entry;

@@ -13,6 +13,7 @@ import { listed } from '@/utils/text';
 
 import type { DateOrder } from './dates';
 import { groupByVehicle, likelyVehicle, proposedName } from './destination';
+import { NOT_FUEL, requireVolume, type LogFile } from './logFile';
 import { currenciesIn, newVehicleFor, symbolFor } from './newVehicle';
 import type { OpenedFile } from './openFile';
 import { countBack, oldestRowFirst } from './ordering';
@@ -20,7 +21,6 @@ import { planVehicle, type LeftOut } from './planVehicle';
 import { partOf, type Progress } from './progress';
 import { proposeColumns } from './proposeColumns';
 import { readEntries, type DecimalMark, type OpenReadings, type ReadEntry } from './readEntries';
-import { NOT_FUEL, requireVolume, type Sheet } from './sheet';
 import { describeSpreadsheet, missingMeanings, remarksOnUnused, type Columns } from './spreadsheet';
 
 /** What the driver has said about one of a file's vehicles. */
@@ -89,9 +89,9 @@ const UNREAD: Omit<Preview, 'columns'> = {
   additions: null,
 };
 
-function unitsOf(sheet: Sheet, answers: Answers, usual: Vehicle | ReturnType<Locale['newVehicle']>) {
-  const distanceUnits = sheet.distanceUnit ? [sheet.distanceUnit] : DISTANCE_UNITS;
-  const volumeUnits = sheet.volumeUnits ?? VOLUME_UNITS;
+function unitsOf(logFile: LogFile, answers: Answers, usual: Vehicle | ReturnType<Locale['newVehicle']>) {
+  const distanceUnits = logFile.distanceUnit ? [logFile.distanceUnit] : DISTANCE_UNITS;
+  const volumeUnits = logFile.volumeUnits ?? VOLUME_UNITS;
   const pick = <Unit>(options: readonly Unit[], ...wishes: (Unit | undefined)[]) =>
     wishes.find((unit) => unit !== undefined && options.includes(unit)) ?? options[0]!;
   return {
@@ -136,12 +136,12 @@ export async function previewImport(
   const columns =
     file.source === null ? (answers.columns ?? proposeColumns(file.table, { today, hasPriceCeiling })) : null;
   if (columns && missingMeanings(columns).length > 0) return { ...UNREAD, columns };
-  const sheet = file.source === null ? describeSpreadsheet(file.table, columns!) : file.sheet;
+  const logFile = file.source === null ? describeSpreadsheet(file.table, columns!) : file.logFile;
 
   const { dateOrder, decimalMark } = answers;
   const totalPlaces = Math.max(locale.currency.places, 2);
   const { open, entries } = await readEntries(
-    sheet,
+    logFile,
     { dateOrder, decimalMark, totalPlaces, today },
     partOf(progress, 0, 0.5),
   );
@@ -154,7 +154,7 @@ export async function previewImport(
   }
   const destinations = groups.map(({ label, rows }) => {
     const said = answers.vehicles?.get(label) ?? {};
-    const named = label || sheet.vehicle || '';
+    const named = label || logFile.vehicle || '';
     const name = proposedName(named, file.name);
     const existing =
       said.vehicleId === undefined
@@ -162,7 +162,11 @@ export async function previewImport(
         : byId(records.vehicles, said.vehicleId);
     return { label, rows, said, name: said.name ?? name, existing };
   });
-  const units = unitsOf(sheet, answers, destinations.find(({ existing }) => existing)?.existing ?? locale.newVehicle());
+  const units = unitsOf(
+    logFile,
+    answers,
+    destinations.find(({ existing }) => existing)?.existing ?? locale.newVehicle(),
+  );
 
   let made = 0;
   const nextIdentity = () => ({
@@ -171,21 +175,21 @@ export async function previewImport(
   });
   const vehicles: VehiclePreview[] = [];
   let [fillUps, leftOut]: [FillUp[], LeftOut[]] = [[], []];
-  const remarks = sheet.hasOtherRecords ? ['Service and expense records are not imported.'] : [];
+  const remarks = logFile.hasOtherRecords ? ['Service and expense records are not imported.'] : [];
   if (file.source === null) remarks.push(...remarksOnUnused(file.table, columns!));
 
   for (const [i, { label, rows, said, name: typedName, existing }] of destinations.entries()) {
     let nameError: string | undefined;
     const name = existing?.name ?? readVehicleName(typedName, (message) => void (nameError = message)) ?? typedName;
-    const about = { identity: nextIdentity(), name, fileUnits: units, economyUnit: sheet.economyUnit, locale };
+    const about = { identity: nextIdentity(), name, fileUnits: units, economyUnit: logFile.economyUnit, locale };
     const vehicle = existing ?? newVehicleFor(rows, about);
     const inOrder = oldestRowFirst(rows);
-    const placed = sheet.countsBack ? withReadings(inOrder, said.lastOdometer ?? '', locale) : { rows: inOrder };
+    const placed = logFile.countsBack ? withReadings(inOrder, said.lastOdometer ?? '', locale) : { rows: inOrder };
     const held = ofVehicle([...records.fillUps, ...fillUps], vehicle.id);
     const share = partOf(progress, 0.5 + i / groups.length / 2, 0.5 + (i + 1) / groups.length / 2);
     const plan =
       placed.rows &&
-      (await planVehicle(placed.rows, { sheet, fileUnits: units, vehicle, held, nextIdentity, today }, share));
+      (await planVehicle(placed.rows, { logFile, fileUnits: units, vehicle, held, nextIdentity, today }, share));
     const added = plan && computeFigures(buildHistory(plan.fillUps));
     const figures = plan && held.length > 0 ? computeFigures(buildHistory([...held, ...plan.fillUps])) : added;
     vehicles.push({
@@ -205,7 +209,7 @@ export async function previewImport(
     columns,
     open,
     units: entries[0]?.entry.exported ? null : units,
-    needsLastOdometer: sheet.countsBack ?? false,
+    needsLastOdometer: logFile.countsBack ?? false,
     vehicles,
     leftOut: leftOut.sort((a, b) => a.line - b.line),
     remarks: [...new Set(remarks)],

@@ -12,8 +12,8 @@ import {
   type Successions,
 } from './columnProfile';
 import { parseDate, parseKnownDate } from './dates';
+import type { Table } from './logFile';
 import { proposePurchase } from './proposePurchase';
-import type { Table } from './sheet';
 import type { Columns } from './spreadsheet';
 
 const MOST_VEHICLES = 12;

@@ -5,8 +5,8 @@ import { asDecimal, asThousands, type Digits } from '@/utils/digits';
 
 import { isInHundredths, parseAmount, parseMoney } from './cells';
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from './dates';
+import type { Entry, LogFile } from './logFile';
 import { eachWithProgress, partOf, type Progress } from './progress';
-import type { Entry, Sheet } from './sheet';
 
 export type DecimalMark = '.' | ',';
 
@@ -39,7 +39,7 @@ export interface OpenReadings {
 
 const TOTALS = /^(grand |sub ?)?(totals?|totale|totaal|sum|summe|summa|somme|gesamt|average|avg|mean|moyenne)\b/i;
 
-async function parseEntries({ rows, entriesOf }: Sheet, progress: Progress): Promise<Parsed[]> {
+async function parseEntries({ rows, entriesOf }: LogFile, progress: Progress): Promise<Parsed[]> {
   const parsed: Parsed[] = [];
   await eachWithProgress(rows, progress, ({ line, cells, isCutOff = false }) => {
     for (const entry of entriesOf(cells)) {
@@ -110,16 +110,16 @@ interface Options {
  * `entries` is null until the driver has answered what the values leave open.
  */
 export async function readEntries(
-  sheet: Sheet,
+  logFile: LogFile,
   options: Options,
   progress: Progress,
 ): Promise<{ open: OpenReadings; entries: ReadEntry[] | null }> {
-  const rows = await parseEntries(sheet, partOf(progress, 0, 0.7));
+  const rows = await parseEntries(logFile, partOf(progress, 0, 0.7));
   const fitting = fittingOrders(
     rows.map(({ date }) => date),
     options.today,
   );
-  const orders = sheet.dateOrder && fitting.includes(sheet.dateOrder) ? [sheet.dateOrder] : fitting;
+  const orders = logFile.dateOrder && fitting.includes(logFile.dateOrder) ? [logFile.dateOrder] : fitting;
   const fileMark = markShownBy(rows, AMOUNTS);
   const open = { date: openDate(rows, orders), decimalMark: fileMark ? null : openMark(rows) };
   const order = open.date ? orders.find((one) => one === options.dateOrder) : orders[0];
@@ -153,7 +153,7 @@ export async function readEntries(
       volume: amount(row, 'volume'),
       total: amount(row, 'total', entry.exported ? PLACES : options.totalPlaces),
       unitPrice:
-        price && (sheet.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
+        price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });
   });
   return { open, entries };

@@ -1,7 +1,7 @@
 import { distanceUnitIn, isFlag, isSet, labelIn, plain, saysPartial, volumeUnitsIn } from './cells';
 import { headingOf, sampleOf, shareOf } from './columnProfile';
 import { ROW_KINDS } from './headerWords';
-import { columnsOf, NOT_FUEL, requireVolume, type Sheet, type Table } from './sheet';
+import { columnsOf, NOT_FUEL, requireVolume, type LogFile, type Table } from './logFile';
 
 export const MEANINGS = [
   'date',
@@ -68,7 +68,7 @@ function kindColumn(table: Table, columns: Columns): number {
 }
 
 /** Any table that no app's description fits, read by the meanings that its columns have been given. */
-export function describeSpreadsheet(table: Table, columns: Columns): Sheet {
+export function describeSpreadsheet(table: Table, columns: Columns): LogFile {
   const column = columnsOf(
     table,
     Object.fromEntries(MEANINGS.map((meaning) => [meaning, columns[meaning] ?? -1])) as Record<Meaning, number>,

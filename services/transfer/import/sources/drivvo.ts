@@ -1,6 +1,6 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
 import { parseDate } from '../dates';
-import { hasHeader, joinNotes, NOT_FUEL, requireVolume, section, type Entry, type Source } from '../sheet';
+import { hasHeader, joinNotes, NOT_FUEL, requireVolume, section, type Entry, type Source } from '../logFile';
 
 // Headers and values are translated, so everything is read by position.
 

@@ -3,7 +3,7 @@ import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
 
 import { HEADERS, unescapeFormula } from '../../export/layout';
 import { isSet } from '../cells';
-import { columnsOf, hasHeader, tableWith, type Source } from '../sheet';
+import { columnsOf, hasHeader, tableWith, type Source } from '../logFile';
 
 const named = (header: string) => new RegExp(`^${header.replace(/[()]/g, '\\$&')}$`, 'i');
 const HEADER = [HEADERS.vehicle, HEADERS.missed, HEADERS.priceEntry].map(named);

@@ -1,5 +1,5 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
-import { columnsOf, hasHeader, joinNotes, NOT_FUEL, requireVolume, section, tableWith, type Source } from '../sheet';
+import { columnsOf, hasHeader, joinNotes, NOT_FUEL, requireVolume, section, tableWith, type Source } from '../logFile';
 
 const TITLE = /^##/;
 const LOG_HEADER = [/^data$/i, /^odo\b/i];

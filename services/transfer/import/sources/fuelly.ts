@@ -1,5 +1,5 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
-import { columnsOf, hasHeader, tableWith, type Source } from '../sheet';
+import { columnsOf, hasHeader, tableWith, type Source } from '../logFile';
 
 const HEADER = [/^car_name$/i, /^fuelup_date$/i];
 

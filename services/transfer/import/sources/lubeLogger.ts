@@ -1,5 +1,5 @@
 import { isSet } from '../cells';
-import { columnsOf, hasHeader, tableWith, type Source } from '../sheet';
+import { columnsOf, hasHeader, tableWith, type Source } from '../logFile';
 
 const HEADER = [/^fuelconsumed$/i, /^isfilltofull$/i];
 

@@ -1,5 +1,5 @@
 import { distanceUnitIn, isSet, otherUnitIn, volumeUnitsIn } from '../cells';
-import { columnsOf, NOT_FUEL, requireVolume, section, type Source } from '../sheet';
+import { columnsOf, NOT_FUEL, requireVolume, section, type Source } from '../logFile';
 
 const TITLE = /^[a-z ]+$/i;
 

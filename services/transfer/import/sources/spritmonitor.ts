@@ -1,4 +1,4 @@
-import { columnsOf, NOT_FUEL, tableWith, type Source } from '../sheet';
+import { columnsOf, NOT_FUEL, tableWith, type Source } from '../logFile';
 
 /** A driver's own sheet can begin with the same three headers, so the currency's is looked for too. */
 const HEADER = [/^(datum|date)$/i, /^(km-stand|odometer)$/i, /^(teil-km|trip)$/i, /^(w.+hrung|currency)$/i];

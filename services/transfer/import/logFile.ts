@@ -29,7 +29,7 @@ export interface Entry {
 }
 
 /** A file's fill-ups, and what it says about all of them. Whatever is absent is left open. */
-export interface Sheet {
+export interface LogFile {
   readonly rows: readonly Row[];
   entriesOf(cells: readonly string[]): Entry[];
   readonly vehicle?: string;
@@ -52,7 +52,7 @@ export interface Source {
   recognise(head: readonly Row[]): boolean;
   /** Mends what is not CSV in its files. */
   prepare?(text: string): string;
-  describe(rows: readonly Row[]): Sheet;
+  describe(rows: readonly Row[]): LogFile;
 }
 
 export interface Table {

@@ -1,7 +1,7 @@
 import type { Paragraph, Question } from '@/contexts/OverlayContext';
 import type { Service } from '@/services/domain/records';
 import type { CountdownContext } from '@/services/domain/reminders';
-import { clashWith, jumpTo } from '@/services/domain/services';
+import { clashWith, jumpTo } from '@/services/domain/serviceReadings';
 import type { Formats } from '@/utils/formats';
 
 function doubtAbout(service: Service, context: CountdownContext, formats: Formats): Paragraph | undefined {
