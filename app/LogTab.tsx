@@ -14,7 +14,7 @@ export function LogTab() {
   const { history } = useLogbook();
   return (
     <>
-      {history.fillUpCount > 0 ? (
+      {history.fillUps.length > 0 ? (
         <>
           <LogSummary />
           <FillUpList />

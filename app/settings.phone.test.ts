@@ -32,7 +32,7 @@ test('a backup goes to the share sheet, and its copy is gone after the next laun
   expect(uri).toMatch(/\/fuel-log-2026-05-01\.json$/);
   expect(JSON.parse(disk.get(uri))).toEqual({
     app: 'fuel-log',
-    formatVersion: 2,
+    formatVersion: 3,
     ...GARAGE,
     lastBackupDate: undefined,
   });

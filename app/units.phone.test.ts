@@ -105,7 +105,7 @@ test('a driver who never fills to the top gets an estimate, and an editor that s
   await launch(records({ fillUps: weekly(9, 30, 32, 28, 31, 34).map((row) => ({ ...row, isPartial: true })) }));
   await press('Stats');
   expect([stat('estimate').props.children, stat('average').props.children]).toEqual(['6.2', 'Needs more fill-ups']);
-  expect(shows('About $0.112 per km · An estimate from 5 partials')).toBe(true);
+  expect(shows('About $0.112 per km · An estimate from 5 fill-ups')).toBe(true);
   await press('Log', 'Add fill-up');
   expect(screen.getByRole('switch', { name: 'Partial' })).toBeChecked();
 });

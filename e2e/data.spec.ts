@@ -22,7 +22,7 @@ test('a version 1 backup, resaved on Windows, restores whole and saves again und
   await expect(app.text(/^Restored/)).toBeVisible();
   await page.reload();
   const download = page.waitForEvent('download');
-  expect(await app.stored()).toEqual({ app: 'fuel-log', formatVersion: 2, ...GARAGE });
+  expect(await app.stored()).toEqual({ app: 'fuel-log', formatVersion: 3, ...GARAGE });
   expect((await download).suggestedFilename()).toMatch(/^fuel-log-\d{4}-\d\d-\d\d\.json$/);
 });
 

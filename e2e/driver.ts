@@ -3,10 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 
 import type { Records } from '@/services/domain/records';
+import { FORMAT_VERSION } from '@/services/transfer/backup/write';
 
 export interface Entry {
   date?: string;
-  odometer: string;
+  /** Null for no reading. */
+  odometer: string | null;
   volume: string;
   pricePerUnit?: string;
   totalCost?: string;
@@ -16,7 +18,7 @@ export interface Entry {
 }
 
 export function backupOf(records: Records): string {
-  return JSON.stringify({ app: 'fuel-log', formatVersion: 2, ...records });
+  return JSON.stringify({ app: 'fuel-log', formatVersion: FORMAT_VERSION, ...records });
 }
 
 /** Uses the app as a driver would, by the names on the screen. */
@@ -85,7 +87,7 @@ export class Driver {
   async enterFillUp({ date, odometer, volume, pricePerUnit, totalCost, isPartial, missedBefore, note }: Entry) {
     await this.press('Add fill-up');
     if (date) await this.field('Date').fill(date);
-    await this.field('Odometer').fill(odometer);
+    await (odometer === null ? this.press('No reading') : this.field('Odometer').fill(odometer));
     await this.field('Volume').fill(volume);
     await this.choose(totalCost ? 'Total' : 'Per unit');
     await this.field('Price').fill(totalCost ?? pricePerUnit ?? '1.80');

@@ -5,11 +5,20 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useStore } from '@/contexts/StoreContext';
+import { tankHolding } from '@/services/domain/history';
 import { deletionLeavesGap, marksToClear, successorOf, tankOnceCleared } from '@/services/domain/marks';
 import { byId, type FillUp } from '@/services/domain/records';
 import { followedBy, type Edit } from '@/services/store/edit';
-import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from '@/services/store/edits/fillUps';
-import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf, vouchedFor } from '@/services/store/review';
+import { confirmFillUps, deleteFillUp, saveFillUp } from '@/services/store/edits/fillUps';
+import {
+  applyFix,
+  doubtsCreated,
+  fixesThatFit,
+  reviewSave,
+  stateAfter,
+  stateOf,
+  vouchedFor,
+} from '@/services/store/review';
 import { remainsOf } from '@/services/store/unreadable';
 import { today } from '@/utils/clock';
 import { createFillUpForm, type FillUpDraft, type FillUpValues } from '@/utils/forms/fillUpForm';
@@ -52,9 +61,9 @@ export function useFillUpEditor(id: string | undefined) {
     const fix = fixes.find(({ kind }) => kind === answer);
     if (!fix) return answer && asItIs;
     // The form shows the switch too, in case the driver goes back from the next question.
-    const toggle = SWITCHES.find((name) => fix.fillUp.id === fillUp.id && fix.fields[name]);
+    const toggle = SWITCHES.find((name) => fix.fillUp.id === fillUp.id && fix.fields?.[name]);
     if (toggle) form.setValue(toggle, true, { shouldDirty: true });
-    return settleDoubts(followedBy(edit, mendFillUp(fix.fillUp, fix.fields)), draft, form);
+    return settleDoubts(followedBy(edit, applyFix(fix)), draft, form);
   }
 
   async function planSave(draft: FillUpDraft, form: Form): Promise<Plan | null> {
@@ -80,7 +89,7 @@ export function useFillUpEditor(id: string | undefined) {
     const deletion = {
       leavesGap: deletionLeavesGap(history, fillUp),
       hasSuccessor: successor !== undefined,
-      remaining: successor ? after.logbook.history.tankHolding(successor) : null,
+      remaining: successor ? tankHolding(after.logbook.history, successor) : null,
       doubts: doubtsCreated(before, after),
     };
     const answer = await ask(deleteQuestion(deletion, subjectOf(fillUp)));

@@ -19,6 +19,7 @@ const entry = fc.record({
   price: fc.oneof(fc.constantFrom(1509, 1005, 2500), fc.integer({ min: 100, max: 99_999_999_000 })),
   isTotal: fc.boolean(),
   hasPrice: fc.constantFrom(true, true, true, true, true, true, true, false),
+  hasReading: fc.constantFrom(true, true, true, true, true, true, false),
   days: fc.oneof({ weight: 4, arbitrary: fc.nat(12) }, fc.nat(200)),
   isPartial: fc.constantFrom(false, false, true),
   missedBefore: fc.constantFrom(false, false, false, false, false, false, true),
@@ -27,21 +28,24 @@ const entry = fc.record({
 function logOf(entries, scale = 1n) {
   let odometer = 0n;
   let day = 0;
-  return entries.map(({ hundredths, thousandths, price, isTotal, hasPrice, days, ...marks }) => {
+  return entries.map(({ hundredths, thousandths, price, isTotal, hasPrice, hasReading, days, ...marks }) => {
     // Less one, so that a scaled amount still has digits all the way down.
     const scaled = (count) => (count > 0 && scale > 1n ? BigInt(count) * scale - 1n : BigInt(count));
     odometer += scaled(hundredths);
     if (hundredths > 0) day += days;
     const date = new Date(Date.UTC(2026, 1, 20 + day)).toISOString().slice(0, 10);
     const entered = { [isTotal ? 'totalCost' : 'pricePerUnit']: decimal(scaled(price), 3) };
-    const row = fillUp(date, decimal(odometer, 2), decimal(scaled(thousandths), 3), { ...entered, ...marks });
+    const row = fillUp(date, hasReading ? decimal(odometer, 2) : null, decimal(scaled(thousandths), 3), {
+      ...entered,
+      ...marks,
+    });
     return hasPrice ? row : { ...row, ...NO_PRICE };
   });
 }
 
 const entries = fc.array(entry, { maxLength: 14, size: 'max' });
 
-/** Valid fill-ups in the order of driving, with partials, missed fill-ups, shared odometers and missing prices. */
+/** Valid fill-ups in the order of driving, with partials, missed fill-ups, shared odometers, and missing prices and readings. */
 export const histories = entries.map((all) => logOf(all));
 
 /** The same, with amounts and sums on both sides of 2^53 millionths. */

@@ -22,7 +22,7 @@ export function vehicle(fields: Plain<Vehicle> = {}): Vehicle {
 /** Give `pricePerUnit` or `totalCost`, as in the editor. With neither, it is 1.80 per unit. */
 export function fillUp(
   date: string,
-  odometer: number | string,
+  odometer: number | string | null,
   volume: number | string,
   fields: Plain<FillUp> = {},
 ): FillUp {
@@ -31,7 +31,7 @@ export function fillUp(
     ...identity('fill-up'),
     vehicleId: 'car',
     date,
-    odometer: String(odometer),
+    odometer: odometer === null ? null : String(odometer),
     volume: String(volume),
     ...pricesFor(fields.totalCost ? 'total' : 'unit', price, exact(String(volume) as Decimal)),
     isPartial: false,

@@ -33,6 +33,8 @@ function inAllUnits(km, litres) {
 
 /** A third decimal is shown when there is one. */
 const showMoney = (amount) => (show(amount, 3).endsWith('0') ? show(amount, 2) : show(amount, 3));
+/** A distance never reads as 0. */
+const showDistance = (distance) => show(distance, less(distance, [1n, 20n]) ? 2 : 1);
 const millionths = (text) => BigInt(text.split('.')[0] + (text.split('.')[1] ?? '').padEnd(6, '0'));
 const reading = (row) => millionths(row.odometer);
 const hasPrice = (row) => row.totalCost !== null;
@@ -46,24 +48,40 @@ function costOf(row) {
 
 const spendOf = (rows) => (rows.some(hasPrice) ? sum(rows.filter(hasPrice).map(costOf)) : null);
 
-/** Some rows' fuel over the distance between two fill-ups. */
-function runOf(rows, from, to, { distanceUnit, volumeUnit }) {
-  const distance = between(from, to);
-  const km = multiply(distance, parse(SIZE[distanceUnit]));
-  const litres = multiply(sum(rows.map((row) => parse(row.volume))), parse(SIZE[volumeUnit]));
-  return { distance, km, litres, cost: rows.every(hasPrice) ? spendOf(rows) : null, thirst: divide(litres, km) };
+const hasReading = (row) => row.odometer !== null;
+const enteredBefore = (a, b) => (a.date === b.date ? a.createdAt + a.id < b.createdAt + b.id : a.date < b.date);
+
+/** Each stop as a list of its rows. One with no reading goes in after the last that came before it. */
+function stopsOf({ fillUps }) {
+  const byEntry = [...fillUps].sort((a, b) => (enteredBefore(a, b) ? -1 : 1));
+  const readings = [...new Set(byEntry.filter(hasReading).map(reading))].sort((a, b) => Number(a - b));
+  const stops = readings.map((value) => byEntry.filter((row) => hasReading(row) && reading(row) === value));
+  for (const row of byEntry.filter((one) => !hasReading(one))) {
+    stops.splice(stops.findLastIndex(([first]) => enteredBefore(first, row)) + 1, 0, [row]);
+  }
+  return stops;
 }
 
-function tanksOf(log) {
-  const sorted = [...log.fillUps].sort((a, b) => Number(reading(a) - reading(b)));
-  const fulls = sorted
-    .filter((row) => !row.isPartial)
-    .filter((row, i, all) => i === 0 || reading(all[i - 1]) < reading(row));
-  const tanks = fulls.slice(1).flatMap((end, i) => {
-    const rows = sorted.filter((row) => reading(row) > reading(fulls[i]) && reading(row) <= reading(end));
-    return rows.some((row) => row.missedBefore) ? [] : [{ end, ...runOf(rows, fulls[i], end, log) }];
+/** From each of some stops to the next, with the fuel of all the stops after the one, up to and including the other. */
+function stretchesBetween(ends, stops, { distanceUnit, volumeUnit }) {
+  return ends.slice(1).map((stop, i) => {
+    const rows = stops.slice(stops.indexOf(ends[i]) + 1, stops.indexOf(stop) + 1).flat();
+    const [start, end] = [ends[i].at(-1), stop.at(-1)];
+    const distance = between(start, end);
+    const km = multiply(distance, parse(SIZE[distanceUnit]));
+    const litres = multiply(sum(rows.map((row) => parse(row.volume))), parse(SIZE[volumeUnit]));
+    const cost = rows.every(hasPrice) ? spendOf(rows) : null;
+    const isMissed = rows.some((row) => row.missedBefore);
+    return { start, end, distance, km, litres, cost, isMissed, used: divide(litres, km) };
   });
-  return { sorted, fulls, tanks };
+}
+
+function partsOf(log) {
+  const stops = stopsOf(log);
+  const read = stops.filter(([row]) => hasReading(row));
+  const fulls = read.filter((stop) => stop.some((row) => !row.isPartial));
+  const tanks = stretchesBetween(fulls, stops, log).filter(({ isMissed }) => !isMissed);
+  return { stops, tanks, steps: stretchesBetween(read, stops, log) };
 }
 
 const total = (tanks, key) => sum(tanks.map((tank) => tank[key]));
@@ -74,44 +92,59 @@ function costPerDistanceOf(tanks) {
   return priced.length > 0 ? show(divide(total(priced, 'cost'), total(priced, 'distance')), 3) : null;
 }
 
+function yearlyOf(stops) {
+  const counted = stops.slice(1).flatMap((stop, i) => {
+    const days = (Date.parse(stop[0].date) - Date.parse(stops[i][0].date)) / 86_400_000;
+    return stop.every((row) => hasPrice(row) && !row.missedBefore) ? [{ days, cost: spendOf(stop) }] : [];
+  });
+  const days = counted.reduce((all, step) => all + step.days, 0);
+  return days >= 14 ? show(multiply(total(counted, 'cost'), [365n, BigInt(days)]), 2) : null;
+}
+
+function stepsOfEstimate({ tanks, steps }) {
+  const since = steps.filter(({ end }) => tanks.length === 0 || reading(end) > reading(tanks.at(-1).end));
+  const counted = since.filter(({ isMissed }) => !isMissed);
+  return counted.length >= 5 ? counted : null;
+}
+
 /** Gives `expected` in the shape of the shared cases. */
 export function referenceFigures(log) {
-  const { sorted, tanks } = tanksOf(log);
+  const { stops, tanks, steps } = partsOf(log);
   const economyOf = (tank) => (tank ? inAllUnits(tank.km, tank.litres) : null);
-  const [first, last] = [sorted[0], sorted.at(-1)];
-  const later = sorted.filter((row) => reading(row) > reading(first));
-  const days = first ? (Date.parse(last.date) - Date.parse(first.date)) / 86_400_000 : 0;
+  const estimated = stepsOfEstimate({ tanks, steps });
   return {
     latest: economyOf(tanks.at(-1)),
     average: averageOf(tanks),
-    best: economyOf(tanks.findLast((tank) => !tanks.some((other) => less(other.thirst, tank.thirst)))),
-    worst: economyOf(tanks.findLast((tank) => !tanks.some((other) => less(tank.thirst, other.thirst)))),
+    best: economyOf(tanks.findLast((tank) => !tanks.some((other) => less(other.used, tank.used)))),
+    worst: economyOf(tanks.findLast((tank) => !tanks.some((other) => less(tank.used, other.used)))),
     costPerDistance: costPerDistanceOf(tanks),
-    totalSpend: spendOf(sorted) && showMoney(spendOf(sorted)),
-    yearly: days >= 14 && spendOf(later) ? show(multiply(spendOf(later), [365n, BigInt(days)]), 2) : null,
-    distance: later.length > 0 ? show(between(first, last), 1) : null,
+    totalSpend: spendOf(log.fillUps) && showMoney(spendOf(log.fillUps)),
+    yearly: yearlyOf(stops),
+    distance: steps.length > 0 ? showDistance(between(steps[0].start, steps.at(-1).end)) : null,
+    ...(estimated && { estimate: averageOf(estimated) }),
     tanks: tanks.map((tank) => ({ endOdometer: tank.end.odometer, ...economyOf(tank) })),
   };
 }
 
-/** For a year such as "2026" or a month such as "2026-03", which must have fill-ups. */
+/** For a year such as "2026" or a month such as "2026-03". */
 export function referencePeriod(log, name) {
-  const { sorted, tanks } = tanksOf(log);
-  const own = sorted.filter(({ date }) => date.startsWith(name));
-  const closed = tanks.filter(({ end }) => end.date.startsWith(name));
+  const { tanks, steps } = partsOf(log);
+  const isWithin = ({ date }) => date.startsWith(name);
+  const own = log.fillUps.filter(isWithin);
+  const closed = tanks.filter(({ end }) => isWithin(end));
+  const ended = steps.filter(({ end }) => isWithin(end));
+  const apart = ended.filter(({ isMissed, start }) => isMissed && !isWithin(start));
   return {
     spend: spendOf(own) && show(spendOf(own), 3),
-    distance: show(between(sorted.findLast(({ date }) => date < name) ?? own[0], own.at(-1)), 2),
+    distance: own.some(hasReading) ? show(subtract(total(ended, 'distance'), total(apart, 'distance')), 2) : null,
+    notLogged: apart.length > 0 ? [show(total(apart, 'distance'), 2), apart[0].start.date] : null,
     average: averageOf(closed),
     costPerDistance: costPerDistanceOf(closed),
   };
 }
 
 export function referenceEstimate(log) {
-  const { sorted, fulls } = tanksOf(log);
-  const from = fulls.at(-1) ?? sorted[0];
-  const rows = sorted.filter((row) => reading(row) > reading(from));
-  if (new Set(rows.map(reading)).size < 5 || rows.some((row) => row.missedBefore)) return null;
-  const run = runOf(rows, from, rows.at(-1), log);
-  return { average: averageOf([run]), costPerDistance: costPerDistanceOf([run]) };
+  const steps = stepsOfEstimate(partsOf(log));
+  const isPriced = steps?.every(({ cost }) => cost);
+  return steps && { average: averageOf(steps), costPerDistance: isPriced ? costPerDistanceOf(steps) : null };
 }

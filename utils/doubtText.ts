@@ -8,15 +8,21 @@ import type { Formats } from './formats';
 
 export const DOUBT_TITLES: Record<Doubt['kind'], string> = {
   jump: 'Odometer jump',
+  duplicate: 'Possible duplicate',
   impossibleTank: 'Impossible tank',
   unusualTank: 'Unusual tank',
   impossiblePrice: 'Impossible price',
   unusualPrice: 'Unusual price',
 };
 
-/** "Mar 8, 2026, at 10,500 km" */
+/** "Mar 8, 2026, at 10,500 km", or "Mar 8, 2026, with no reading" */
 export function nameFillUp(fillUp: FillUp, formats: Formats): string {
-  return `${formats.date(fillUp.date)}, at ${formats.distance(exact(fillUp.odometer))}`;
+  return `${formats.date(fillUp.date)}, ${placeText(fillUp, formats)}`;
+}
+
+/** "at 10,500 km" */
+export function placeText({ odometer }: FillUp, formats: Formats): string {
+  return odometer === null ? 'with no reading' : `at ${formats.distance(exact(odometer))}`;
 }
 
 /** "$54.00, $1.80 per L" */
@@ -39,6 +45,8 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit):
         : 'Either some fill-ups in between were not logged, or one of the two readings has a typo.';
       return `It is ${formats.distance(doubt.distance)} past the fill-up at ${formats.distance(doubt.from.odometer)}. ${cause}`;
     }
+    case 'duplicate':
+      return `The fill-up of ${nameFillUp(doubt.twin, formats)}, has the same volume and total. If both are one purchase, its fuel counts twice.`;
     case 'impossibleTank':
       return `${formats.fuelUse(doubt.tank)} is ${formats.economy(doubt.tank, unit).text}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
     case 'unusualTank': {

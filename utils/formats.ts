@@ -37,14 +37,15 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
   const distanceUnit = UNIT_LABELS[vehicle.distanceUnit];
   const volumeUnit = UNIT_LABELS[vehicle.volumeUnit];
   const currency = clip(vehicle.currency, 6);
-  const moneyPlaces = vehicle.currency === locale.currency.symbol && locale.currency.places === 0 ? 0 : 2;
+  const moneyPlaces = vehicle.currency === locale.currency.symbol ? locale.currency.places : 2;
+  const isWhole = moneyPlaces === 0;
   const price = (value: Ratio, places: number, minPlaces: number) =>
     locale.withCurrency(locale.number(value, places, minPlaces), currency);
   // A distance that would read as 0 gets the odometer's second decimal.
   const distanceValue = (amount: Exact) => locale.number(ratioOf(amount), amount < ONE / 20 ? 2 : 1);
   const distance = (amount: Exact) => `${distanceValue(amount)} ${distanceUnit}`;
   const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit}`;
-  const priceValue = (value: Ratio) => price(value, 3, 2);
+  const priceValue = (value: Ratio) => price(value, 3, moneyPlaces);
 
   return {
     distanceUnit,
@@ -52,7 +53,9 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
     currency,
     distanceValue,
     distance,
+    reading: (odometer: Exact | null) => (odometer === null ? 'No reading' : distance(odometer)),
     volume,
+    moneyPlaces,
     fuelUse: (fuelUse: FuelUse) => `${distance(fuelUse.distance)} on ${volume(fuelUse.volume)}`,
     /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
     money(amount: Exact): string {
@@ -63,10 +66,11 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
     projectedMoney: (value: Ratio) => price(value, moneyPlaces, moneyPlaces),
     priceValue,
     unitPrice: (value: Ratio) => `${priceValue(value)} per ${volumeUnit}`,
-    costPerDistance: (value: Ratio) => price(value, 3, 3),
+    costPerDistance: (value: Ratio) => (isWhole ? price(value, 1, 1) : price(value, 3, 3)),
     percent: (value: Ratio) => `${locale.number(value, 1)}%`,
     /** Unrounded, for a sum that the driver may check on a calculator. */
-    operand: (amount: Exact, minPlaces = 0) => locale.number(ratioOf(amount), 6, minPlaces),
+    operand: (amount: Exact) => locale.number(ratioOf(amount), 6),
+    moneyOperand: (amount: Exact) => locale.number(ratioOf(amount), 6, moneyPlaces),
     economy(fuelUse: FuelUse, unit: EconomyUnit): EconomyText {
       const value = locale.number(economy(fuelUse, vehicle, unit), 1, 1);
       return { value, text: `${value} ${UNIT_LABELS[unit]}`, spoken: `${value} ${UNIT_WORDS[unit]}` };

@@ -10,26 +10,30 @@ export function Summaries({ children }: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
 }
 
-export function Summary({
-  label,
-  value,
-  unit,
-  testID,
-}: {
+export interface SummaryProps {
   label: string;
-  value: string;
+  /** Null shows a dash, and under it what is `missing`. */
+  value: string | null;
+  missing?: string;
   unit?: string;
   testID?: string;
-}) {
+}
+
+export function Summary({ label, value, missing, unit, testID }: SummaryProps) {
   return (
     <View accessible style={[styles.cell, { minWidth: textScale() > 1.3 ? '100%' : '45%' }]}>
       <Detail>{label}</Detail>
       <View style={styles.figure}>
         <AppText testID={testID} size="lg" weight="bold" maxScale={1.6} style={styles.value}>
-          {value}
+          {value ?? '–'}
         </AppText>
-        {unit && <Detail weight="medium">{unit}</Detail>}
+        {value !== null && unit && <Detail weight="medium">{unit}</Detail>}
       </View>
+      {value === null && missing && (
+        <Detail tone="muted" style={styles.missing}>
+          {missing}
+        </Detail>
+      )}
     </View>
   );
 }
@@ -38,5 +42,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { maxWidth: '100%' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  // It wraps within its cell, and does not widen it.
+  missing: { width: 0, minWidth: '100%' },
   value: { maxWidth: '100%' },
 });

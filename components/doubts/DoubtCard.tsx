@@ -12,10 +12,10 @@ import { useWrites } from '@/hooks/useWrites';
 import { exact } from '@/services/domain/decimal';
 import { otherEndOf, type Doubt } from '@/services/domain/doubts';
 import type { Edit } from '@/services/store/edit';
-import { confirmFillUps, mendFillUp } from '@/services/store/edits/fillUps';
-import { fixesThatFit, stateOf } from '@/services/store/review';
+import { confirmFillUps } from '@/services/store/edits/fillUps';
+import { applyFix, fixesThatFit, stateOf } from '@/services/store/review';
 import { space } from '@/theme';
-import { DOUBT_TITLES, explainDoubt, nameFillUp, pricesText } from '@/utils/doubtText';
+import { DOUBT_TITLES, explainDoubt, nameFillUp, placeText, pricesText } from '@/utils/doubtText';
 import { dotted } from '@/utils/text';
 
 /** One fill-up's doubts, with the ways to settle them. */
@@ -54,13 +54,11 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
           <Button
             key={fix.kind}
             label={labelFix(fix, formats)}
-            onPress={() => settle(mendFillUp(fix.fillUp, fix.fields), 'mended')}
+            onPress={() => settle(applyFix(fix), fix.fields ? 'mended' : 'deleted')}
           />
         ))}
         <Button label="Edit this fill-up" onPress={open(fillUp.id)} />
-        {earlier && (
-          <Button label={`Edit the one at ${formats.distance(earlier.odometer)}`} onPress={open(earlier.newest.id)} />
-        )}
+        {earlier && <Button label={`Edit the one ${placeText(earlier, formats)}`} onPress={open(earlier.id)} />}
         <Button label="It's right" onPress={() => settle(confirmFillUps([fillUp]), 'confirmed')} />
       </View>
     </Panel>

@@ -1,15 +1,21 @@
-import { Summary } from '@/components/base/Summary';
+import { Summary, type SummaryProps } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import type { FuelUse } from '@/services/domain/units';
 import { UNIT_LABELS } from '@/utils/labels';
 
+type Props = Pick<SummaryProps, 'missing' | 'testID'> & { fuelUse: FuelUse | null };
+
 /** The average of some tanks, in the chosen unit. */
-export function EconomySummary({ fuelUse, testID }: { fuelUse: FuelUse | null; testID: string }) {
+export function EconomySummary({ fuelUse, ...rest }: Props) {
   const { formats } = useLogbook();
   const unit = useEconomyUnit();
-  if (!fuelUse) return <Summary testID={testID} label="Average" value="–" />;
   return (
-    <Summary testID={testID} label="Average" value={formats.economy(fuelUse, unit).value} unit={UNIT_LABELS[unit]} />
+    <Summary
+      {...rest}
+      label="Average"
+      value={fuelUse && formats.economy(fuelUse, unit).value}
+      unit={UNIT_LABELS[unit]}
+    />
   );
 }

@@ -38,7 +38,7 @@ export function FillUpList() {
   const { openSheet, closeSheet } = useOverlay();
   const list = useRef<FlashListRef<LogItem>>(null);
   useScrollToTop(list as never);
-  const items = logItemsOf(history, months);
+  const items = logItemsOf(history);
 
   const savedId = useSavedFillUpId();
   const setSavedId = useSetSavedFillUpId();

@@ -13,15 +13,15 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { exact } from '@/services/domain/decimal';
-import type { History } from '@/services/domain/history';
+import { stopOf, tankClosedBy, type History } from '@/services/domain/history';
 import { totalOf, unitPriceOf } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
-import type { Tank } from '@/services/domain/stops';
+import type { Tank } from '@/services/domain/tanks';
 import { radius, space, textScale, typeSize } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
 import { clip, dotted } from '@/utils/text';
 
-import { reasonOf } from './logItems';
+import { reasonOf } from './rowReason';
 
 /** As wide in every unit, so that a switch rewraps no row and the list keeps its place. */
 const leadWidth = () => 60 * Math.min(textScale(), 2.4);
@@ -72,9 +72,9 @@ interface Props {
 
 export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighted }: Props) {
   const styles = useStyles();
-  const { formats, doubts } = useLogbook();
-  const stop = history.stopOf(fillUp)!;
-  const tank = history.tankClosedBy(fillUp);
+  const { formats, figures, doubts } = useLogbook();
+  const stop = stopOf(history, fillUp)!;
+  const tank = tankClosedBy(history, fillUp);
   const [doubt] = doubts.byFillUp.get(fillUp.id) ?? [];
   const tankDoubt = tank ? doubts.tanks.get(tank) : undefined;
   const total = totalOf(fillUp);
@@ -82,10 +82,12 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
 
   const date = formats.date(fillUp.date);
   const cost = total === null ? 'No price' : formats.money(total);
-  const amounts = dotted(formats.distance(stop.odometer), formats.volume(volume));
+  const amounts = dotted(formats.reading(stop.odometer), formats.volume(volume));
   const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
   // A tank of one fill-up would only repeat the row's volume.
-  const remark = tank ? tank.volume !== volume && `This tank: ${formats.fuelUse(tank)}` : reasonOf(history, fillUp);
+  const remark = tank
+    ? tank.volume !== volume && `This tank: ${formats.fuelUse(tank)}`
+    : reasonOf(fillUp, history, figures);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
   const marks = [fillUp.isPartial && 'Partial', showsMissed && 'Missed a fill-up', doubt && doubtLabel(doubt)];
   const spoken = [date, amounts, cost, ...marks, clip(fillUp.note ?? '', 200), remark].filter(Boolean).join(', ');
@@ -107,7 +109,11 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
       <View style={[styles.lead, { width: leadWidth() }]}>
         {tank && <TankEconomy tank={tank} isInDoubt={!!tankDoubt} />}
         {!tank && !fillUp.isPartial && (
-          <Icon name={stop.role === 'closesTank' ? 'link-outline' : 'flag'} size={20} tone="muted" />
+          <Icon
+            name={stop.role === 'closesTank' || stop.odometer === null ? 'link-outline' : 'flag'}
+            size={20}
+            tone="muted"
+          />
         )}
         {fillUp.isPartial && <Chip text="Partial" tone="detail" />}
       </View>

@@ -5,13 +5,13 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { spendOf } from '@/services/domain/periods';
+import { spendOn } from '@/services/domain/fuel';
 import { space, TARGET } from '@/theme';
 
 /** A month and its spend. In a log of several years, it opens the list of them. */
 export function MonthHeader({ month, onPress }: { month: string; onPress: (() => void) | undefined }) {
   const { months, locale, formats } = useLogbook();
-  const spend = spendOf(months.get(month)!);
+  const spend = spendOn(months.get(month)!);
   const [name, total] = [locale.month(month, 'long'), spend === null ? '' : formats.money(spend)];
   const content = (
     <>

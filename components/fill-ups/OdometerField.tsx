@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ChoiceChips, type Choice } from '@/components/base/ChoiceChips';
+import { FormViewsContext } from '@/components/form/FormViewsContext';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { exact } from '@/services/domain/decimal';
+import { useProvided } from '@/contexts/provided';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
 
 /** The odometer, with the previous reading and the ways out of one that does not fit. */
@@ -14,6 +15,8 @@ export function OdometerField({ rules }: { rules: FillUpForm }) {
   const { formats } = useLogbook();
   const date = useWatch<FillUpValues, 'date'>({ name: 'date' });
   const { field, fieldState } = useController<FillUpValues, 'odometer'>({ name: 'odometer' });
+  const { field: noReading } = useController<FillUpValues, 'hasNoReading'>({ name: 'hasNoReading' });
+  const { inputs } = useProvided(FormViewsContext);
   const [isTyping, setTyping] = useState(false);
   const previous = rules.previousOn(date);
 
@@ -27,6 +30,12 @@ export function OdometerField({ rules }: { rules: FillUpForm }) {
     choices.push({ label: 'Edit that fill-up', onPress });
   }
 
+  function goWithoutReading() {
+    noReading.onChange(true);
+    inputs.get('volume')?.focus();
+  }
+  const offersNoReading = field.value.trim() === '' && !noReading.value;
+
   return (
     <>
       <TextField
@@ -36,13 +45,16 @@ export function OdometerField({ rules }: { rules: FillUpForm }) {
         isLarge
         inputMode="decimal"
         unit={formats.distanceUnit}
+        placeholder={noReading.value ? 'No reading' : undefined}
+        button={offersNoReading ? { label: 'No reading', onPress: goWithoutReading } : undefined}
+        onType={() => noReading.value && noReading.onChange(false)}
         autoFocus={rules.isNew}
         next="volume"
         onFocusChange={setTyping}
         helper={
           previous
-            ? `Previous: ${formats.distance(exact(previous.odometer))} on ${formats.date(previous.date)}`
-            : 'No earlier fill-up'
+            ? `Previous: ${formats.distance(previous.odometer)} on ${formats.date(previous.date)}`
+            : 'No earlier reading'
         }
       />
       {choices.length > 0 && <ChoiceChips choices={choices} />}

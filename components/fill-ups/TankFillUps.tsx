@@ -11,7 +11,9 @@ import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { exact } from '@/services/domain/decimal';
-import { type Tank } from '@/services/domain/stops';
+import { stopsFrom } from '@/services/domain/history';
+import { fillUpsAt, fillUpsOf, odometerOf } from '@/services/domain/stops';
+import type { Tank } from '@/services/domain/tanks';
 import { space } from '@/theme';
 
 const ROWS_AT_A_TIME = 20;
@@ -23,7 +25,7 @@ export function TankFillUps({ tank }: { tank: Tank }) {
   const { history, formats } = useLogbook();
   const { closeSheet } = useOverlay();
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
-  const rows = history.ledger.fillUps.slice(tank.start.from, tank.end.to).reverse();
+  const rows = fillUpsOf(stopsFrom(history, tank.start, tank.end)).reverse();
   function open(id: string) {
     closeSheet();
     navigation.navigate('FillUp', { id });
@@ -32,9 +34,9 @@ export function TankFillUps({ tank }: { tank: Tank }) {
   return (
     <View>
       {rows.slice(0, limit).map((fillUp) => {
-        const title = `${formats.date(fillUp.date)} · ${formats.distance(exact(fillUp.odometer))}`;
+        const title = `${formats.date(fillUp.date)} · ${formats.reading(odometerOf(fillUp))}`;
         const volume = formats.volume(exact(fillUp.volume));
-        const detail = tank.start.fillUps.includes(fillUp)
+        const detail = fillUpsAt(tank.start).includes(fillUp)
           ? `Start of the tank. Its ${volume} is not part of it.`
           : `${volume}, ${fillUp.isPartial ? 'partial' : 'full'}`;
         return (

@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Detail, scaledFontSize } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
 import { useTheme } from '@/contexts/ThemeContext';
 import { FIXED_TEXT_SCALE, space, TARGET, typeSize } from '@/theme';
 
@@ -15,6 +16,8 @@ export interface TextBoxProps
       'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'value' | 'onChangeText'
     > {
   unit?: string;
+  /** At the end of the box, for something to do in place of typing. */
+  button?: { label: string; onPress(): void };
   /** For a number that is typed at the pump. */
   isLarge?: boolean;
   /** What the keypad's Next key does. Without it, the key is Done. */
@@ -25,8 +28,21 @@ export interface TextBoxProps
 
 /** A labelled text input that is not bound to a form. */
 export function TextBox(props: TextBoxProps) {
-  const { name, label, caption, isInline, helper, error, unit, isLarge, onNext, onFocusChange, inputRef, ...input } =
-    props;
+  const {
+    name,
+    label,
+    caption,
+    isInline,
+    helper,
+    error,
+    unit,
+    button,
+    isLarge,
+    onNext,
+    onFocusChange,
+    inputRef,
+    ...input
+  } = props;
   const { color, scheme } = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setFocused] = useState(false);
@@ -69,6 +85,7 @@ export function TextBox(props: TextBoxProps) {
             {unit}
           </Detail>
         )}
+        {button && <Button {...button} look="plain" size="sm" maxScale={FIXED_TEXT_SCALE} style={styles.button} />}
       </View>
     </Field>
   );
@@ -85,6 +102,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  button: { marginRight: -space.md, marginLeft: space.xs },
   large: { fontWeight: '600', minHeight: TARGET + 4 },
   multiline: { minHeight: 64, maxHeight: 120, textAlignVertical: 'top' },
 });

@@ -25,7 +25,7 @@ function TitleSuggestions() {
 }
 
 export function ReminderFields({ isNew }: { isNew: boolean }) {
-  const { figures, formats } = useLogbook();
+  const { history, formats } = useLogbook();
   return (
     <>
       <Panel>
@@ -59,7 +59,9 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
           inputMode="decimal"
           unit={formats.distanceUnit}
           helper={
-            isNew && !figures.totals ? 'No fill-ups yet, so a reminder by distance needs this reading.' : undefined
+            isNew && history.readings.length === 0
+              ? 'No reading is logged yet, so a reminder by distance needs this one.'
+              : undefined
           }
         />
       </Panel>

@@ -11,7 +11,8 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { ONE } from '@/services/domain/decimal';
-import { monthNamesOf, spendOf, type Year } from '@/services/domain/periods';
+import { spendOn } from '@/services/domain/fuel';
+import { monthNamesOf } from '@/services/domain/periods';
 
 const HEIGHT = 130;
 const MONTHS = 12;
@@ -19,15 +20,16 @@ const MONTHS = 12;
 const BAR_SHARE = 0.66;
 
 /** A year's spend by month. Pressing a bar gives its figure, which starts as the last month's. */
-export function MonthBars({ year }: { year: Year }) {
+export function MonthBars({ year }: { year: string }) {
   const { color } = useTheme();
-  const { locale, formats } = useLogbook();
+  const { months, locale, formats } = useLogbook();
   const width = useBodyWidth() - 2 * PANEL_PADDING;
   const [choice, setChoice] = useState<{ of: string; index: number }>();
-  const chosen = choice?.of === year.name ? choice.index : year.months.map(Boolean).lastIndexOf(true);
+  const names = monthNamesOf(year);
+  const chosen = choice?.of === year ? choice.index : names.map((name) => months.has(name)).lastIndexOf(true);
 
-  const names = monthNamesOf(year.name);
-  const heights = year.months.map((month) => Number(month?.spend ?? 0) / ONE);
+  const spends = names.map((name) => spendOn(months.get(name) ?? []));
+  const heights = spends.map((spend) => Number(spend ?? 0) / ONE);
   const top = Math.max(...heights, 1);
   const ticks = valueTicks(0, top, 0, locale);
   const frame = frameOf(width, HEIGHT, ticks[ticks.length - 1]!.label);
@@ -36,9 +38,8 @@ export function MonthBars({ year }: { year: Year }) {
     return `M${left} ${frame.bottom}V${yAt(frame, heights[i]! / top)}H${right}V${frame.bottom}Z`;
   };
   function figureOf(i: number): string {
-    const month = year.months[i];
-    const spend = month && spendOf(month);
-    return spend ? formats.money(spend) : month ? 'no price' : 'no fill-ups';
+    const spend = spends[i];
+    return spend ? formats.money(spend) : months.has(names[i]!) ? 'no price' : 'no fill-ups';
   }
 
   return (
@@ -55,7 +56,7 @@ export function MonthBars({ year }: { year: Year }) {
           label: locale.month(name, 'narrow').replace(/(\d)\D+$/, '$1'),
         }))}
         onPoint={(share) =>
-          setChoice({ of: year.name, index: Math.max(0, Math.min(Math.floor(share * MONTHS), MONTHS - 1)) })
+          setChoice({ of: year, index: Math.max(0, Math.min(Math.floor(share * MONTHS), MONTHS - 1)) })
         }
       >
         <Layer frame={frame}>

@@ -5,7 +5,7 @@ import { dotsPath, linePath, pointText } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { ECONOMY_PARTS } from '@/services/domain/units';
+import { approximateFuelPerDistance, ECONOMY_PARTS } from '@/services/domain/units';
 
 const TANKS = 10;
 const FEWEST_TANKS = 3;
@@ -19,10 +19,8 @@ export function Sparkline() {
   const { history, doubts } = useLogbook();
   const lowerIsBetter = useFromStore((store) => ECONOMY_PARTS[store.economyUnit()].lowerIsBetter);
   // One in doubt would flatten the rest, but the latest is what the line leads up to.
-  const recent = history
-    .tanks(Math.max(history.tankCount - TANKS, 0))
-    .filter((tank, i, all) => i === all.length - 1 || !doubts.tanks.has(tank));
-  const values = recent.map(({ roughThirst }) => (lowerIsBetter ? roughThirst : 1 / roughThirst));
+  const recent = history.tanks.slice(-TANKS).filter((tank, i, all) => i === all.length - 1 || !doubts.tanks.has(tank));
+  const values = recent.map(approximateFuelPerDistance).map((used) => (lowerIsBetter ? used : 1 / used));
   if (values.length < FEWEST_TANKS) return null;
 
   const { width, height, inset } = SIZE;

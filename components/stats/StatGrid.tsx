@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Heading } from '@/components/base/AppText';
+import { AppText, Detail, Heading } from '@/components/base/AppText';
 import { widthOfFigure } from '@/components/base/FittedText';
 import { layout } from '@/components/base/layout';
-import { usePanelStyles } from '@/components/base/Panel';
+import { Panel, usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -12,14 +12,26 @@ import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { space, textScale, typeSize } from '@/theme';
 
 import { CostRow } from './CostRow';
-import type { StatId } from './stat';
+import { bringsEstimate, type StatId } from './stat';
 import { STAT_PADDING, StatCard } from './StatCard';
 import { describeStats } from './statCards';
 import { useReveal } from './useReveal';
 import { WorkingPanel } from './WorkingPanel';
 import { YearCard } from './YearCard';
 
-const ECONOMY_ROWS: StatId[][] = [['estimate'], ['latest'], ['average', 'distance'], ['best', 'worst']];
+type Rows = StatId[][];
+
+/** The cards above Costs and below them. A driver with no tank but an estimate sees the figures that exist first. */
+const LAYOUTS: Record<'tanks' | 'estimate', { above: Rows; below: Rows }> = {
+  tanks: { above: [['estimate'], ['latest'], ['average', 'distance'], ['best', 'worst']], below: [] },
+  estimate: {
+    above: [['estimate'], ['distance']],
+    below: [
+      ['latest', 'average'],
+      ['best', 'worst'],
+    ],
+  },
+};
 const COSTS = [
   ['spend', 'wallet-outline'],
   ['cost-per-distance', 'speedometer-outline'],
@@ -41,7 +53,9 @@ export function StatGrid() {
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
   // Two cards share a row unless enlarged text needs the whole width.
   const fitsTwo = widthOfFigure('Lifetime', typeSize.lg * textScale()) <= innerWidth(2);
-  const rows = (fitsTwo ? ECONOMY_ROWS : ECONOMY_ROWS.flat().map((id) => [id])).filter(([id]) => stats[id!]);
+  const { lifetime, estimate, fillUpsToEstimate } = logbook.figures;
+  const isEstimating = !lifetime && (estimate !== null || fillUpsToEstimate !== null);
+  const { above, below } = LAYOUTS[isEstimating ? 'estimate' : 'tanks'];
 
   const open = openId && stats[openId];
   const workingUnder = (ids: readonly StatId[], style: ViewStyle) =>
@@ -53,28 +67,41 @@ export function StatGrid() {
       </View>
     );
 
+  const cards = (rows: Rows) =>
+    (fitsTwo ? rows : rows.flat().map((id) => [id]))
+      .filter(([id]) => stats[id!])
+      .map((row) => (
+        <Fragment key={row[0]}>
+          <View style={styles.row}>
+            {row.map((id) => (
+              <StatCard
+                key={id}
+                id={id}
+                stat={stats[id]!}
+                width={innerWidth(row.length)}
+                isOpen={id === openId}
+                onToggle={toggle}
+              />
+            ))}
+          </View>
+          {workingUnder(row, panel)}
+        </Fragment>
+      ));
+
   return (
     <ScrollView ref={scrollRef} tabIndex={0} scrollEventThrottle={50} onScroll={onScroll} onLayout={onLayout}>
       <View ref={contentRef} collapsable={false} style={layout.body}>
         <DoubtsLine testID="stats-doubts" />
         <Heading>Economy</Heading>
-        {rows.map((row) => (
-          <Fragment key={row[0]}>
-            <View style={styles.row}>
-              {row.map((id) => (
-                <StatCard
-                  key={id}
-                  id={id}
-                  stat={stats[id]!}
-                  width={innerWidth(row.length)}
-                  isOpen={id === openId}
-                  onToggle={toggle}
-                />
-              ))}
-            </View>
-            {workingUnder(row, panel)}
-          </Fragment>
-        ))}
+        {isEstimating && fillUpsToEstimate && (
+          <Panel testID="estimate-ahead" accessible style={layout.lines}>
+            <AppText weight="semibold" tone="accent">
+              {bringsEstimate(fillUpsToEstimate, logbook.formats)}
+            </AppText>
+            <Detail>It needs no full tank, only the odometer and the fuel that you buy.</Detail>
+          </Panel>
+        )}
+        {cards(above)}
         <Heading>Costs</Heading>
         <PanelList>
           {COSTS.map(([id, icon]) => (
@@ -84,6 +111,8 @@ export function StatGrid() {
             </Fragment>
           ))}
         </PanelList>
+        {below.length > 0 && <Heading>From full tanks</Heading>}
+        {cards(below)}
         {logbook.months.size > 0 && <YearCard />}
       </View>
     </ScrollView>

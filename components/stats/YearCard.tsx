@@ -9,12 +9,11 @@ import { Summaries, Summary } from '@/components/base/Summary';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { EconomySummary } from '@/components/economy/EconomySummary';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { spendOf, yearFigures, yearsOf } from '@/services/domain/periods';
+import { monthOf } from '@/services/domain/days';
+import { periodFigures, yearsOf } from '@/services/domain/periods';
 import { space } from '@/theme';
 
 import { MonthBars } from './MonthBars';
-
-const NONE = '–';
 
 /** One year's figures at a time, starting with the newest. Needs a fill-up. */
 export function YearCard() {
@@ -22,8 +21,9 @@ export function YearCard() {
   const years = yearsOf(months);
   const [wanted, setWanted] = useState('');
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
-  const year = yearFigures(history, months, years[index]!);
-  const spend = spendOf(year);
+  const year = periodFigures(history, years[index]!);
+  const { spend, distance, notLogged } = year;
+  const noTank = 'No full-to-full tank';
   const priced = year.average?.priced;
   const doubt = doubts.all.find(({ fillUp }) => fillUp.date.startsWith(year.name));
   return (
@@ -34,25 +34,37 @@ export function YearCard() {
         </Heading>
       </Stepper>
       <Summaries>
-        <Summary testID="stat-year-spend" label="Spend" value={spend === null ? NONE : formats.money(spend)} />
+        <Summary
+          testID="stat-year-spend"
+          label="Spend"
+          value={spend === null ? null : formats.money(spend)}
+          missing="No prices"
+        />
         <Summary
           testID="stat-year-distance"
           label="Distance"
-          value={formats.distanceValue(year.distance)}
+          value={distance === null ? null : formats.distanceValue(distance)}
+          missing="No readings"
           unit={formats.distanceUnit}
         />
-        <EconomySummary testID="stat-year-average" fuelUse={year.average} />
+        <EconomySummary testID="stat-year-average" fuelUse={year.average} missing={noTank} />
         <Summary
           testID="stat-year-cost-per-distance"
           label={`Cost per ${formats.distanceUnit}`}
-          value={priced ? formats.costPerDistance(priced.costPerDistance) : NONE}
+          value={priced ? formats.costPerDistance(priced.costPerDistance) : null}
+          missing={year.average ? 'No tank with a price' : noTank}
         />
       </Summaries>
-      {year.unpriced > 0 && (
+      {notLogged && (
+        <Detail testID="stat-year-not-logged" tone="muted">
+          {`Plus ${formats.distance(notLogged.distance)} not logged since ${locale.month(monthOf(notLogged.since), 'long')}.`}
+        </Detail>
+      )}
+      {spend !== null && year.unpriced > 0 && (
         <Detail tone="muted">Spend leaves out {formats.count(year.unpriced, 'fill-up')} with no price.</Detail>
       )}
       {doubt && <DoubtChip doubt={doubt} />}
-      {spend !== null && <MonthBars year={year} />}
+      {spend !== null && <MonthBars year={year.name} />}
     </Panel>
   );
 }

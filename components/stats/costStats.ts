@@ -1,41 +1,39 @@
-import { isAboutPrice } from '@/services/domain/doubts';
-import { DAYS_IN_YEAR, DAYS_TO_PROJECT, type Totals } from '@/services/domain/figures';
+import { sum } from '@/services/domain/decimal';
+import { isAboutPrice, type Doubt } from '@/services/domain/doubts';
+import { stopOf, tankHolding } from '@/services/domain/history';
+import { DAYS_IN_YEAR, DAYS_TO_PROJECT, daysOf, type Gap } from '@/services/domain/projection';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 
-import { leftOutNotes, NEXT_READING, type AmountStat, type MissingFigure } from './stat';
+import { leftOutNotes, needsTank, type AmountStat, type MissingFigure } from './stat';
 
-const NEEDS_PRICE = 'A fill-up with a price';
+const bearsOnSpend = (doubt: Doubt) => isAboutPrice(doubt) || doubt.kind === 'duplicate';
 
-function withoutPrice({ unpriced }: Totals, formats: Formats): string {
-  return unpriced > 0 ? `, leaving out ${formats.count(unpriced, 'fill-up')} with no price` : '';
-}
-
-export function spendStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
-  if (!totals?.spend) return { needs: totals ? NEEDS_PRICE : 'Your first fill-up' };
-  const { spend, costOfTanks, leftOut, fillUpCount, unpriced } = totals;
+export function spendStat({ history, figures, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  const { spend, leftOut, unpriced } = figures.totals;
+  if (!spend) return { needs: unpriced > 0 ? 'A fill-up with a price' : 'Your first fill-up' };
   const value = formats.money(spend);
-  const counted = formats.count(fillUpCount - unpriced, 'fill-up');
+  const counted = formats.count(history.fillUps.length - unpriced, 'fill-up');
   const parts = [
     { cost: leftOut.baseline.cost, where: 'up to and including the starting point' },
-    { cost: costOfTanks, where: 'in the tanks behind your economy' },
+    { cost: figures.lifetime?.cost ?? 0, where: 'in the tanks behind your economy' },
     { cost: leftOut.missed.cost, where: 'in tanks with a missed fill-up' },
     { cost: leftOut.open.cost, where: 'since the last full tank' },
   ].filter(({ cost }) => cost > 0);
   const isSum = parts.length > 1;
   return {
     value,
-    caption: counted + withoutPrice(totals, formats),
-    doubt: doubts.all.find(isAboutPrice),
+    caption: unpriced > 0 ? `${counted}, leaving out ${formats.count(unpriced, 'fill-up')} with no price` : counted,
+    doubt: doubts.all.find(bearsOnSpend),
     summary: `The totals of ${counted}, added up`,
-    sum: isSum ? `${parts.map(({ cost }) => formats.operand(cost, 2)).join(' + ')} = ${value}` : null,
+    sum: isSum ? `${parts.map(({ cost }) => formats.moneyOperand(cost)).join(' + ')} = ${value}` : null,
     notes: isSum ? parts.map(({ cost, where }) => `${formats.money(cost)} ${where}.`) : [],
   };
 }
 
 export function costPerDistanceStat({ history, figures, doubts, formats }: Logbook): AmountStat | MissingFigure {
   const { lifetime, totals } = figures;
-  if (!lifetime || !totals) return { needs: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
+  if (!lifetime) return needsTank(history);
   if (!lifetime.priced) return { needs: 'A full tank with a price' };
   const { cost, distance, tankCount, costPerDistance } = lifetime.priced;
   const value = formats.costPerDistance(costPerDistance);
@@ -43,9 +41,9 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
   return {
     value,
     caption: formats.count(tankCount, 'tank'),
-    doubt: doubts.all.find(({ fillUp }) => history.tankHolding(fillUp)?.unpriced === 0),
+    doubt: doubts.all.find(({ fillUp }) => tankHolding(history, fillUp)?.unpriced === 0),
     summary: `${formats.money(cost)} over ${formats.distance(distance)} in ${formats.count(tankCount, 'tank')}`,
-    sum: `${formats.operand(cost, 2)} ÷ ${formats.operand(distance)} = ${value}`,
+    sum: `${formats.moneyOperand(cost)} ÷ ${formats.operand(distance)} = ${value}`,
     notes: [
       ...leftOutNotes(totals, 'cost', (part) => formats.money(part.cost)),
       ...(unpriced > 0 ? [`Left out: ${formats.count(unpriced, 'tank')} with a fill-up that has no price.`] : []),
@@ -53,20 +51,45 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
   };
 }
 
-export function yearlyStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
-  if (!totals) return { needs: `Two fill-ups at least ${DAYS_TO_PROJECT} days apart` };
-  const { yearly, days, spendAfterFirst, firstStop, firstStopCost, firstDay, lastDay, distance } = totals;
-  if (days < DAYS_TO_PROJECT) return { needs: `${formats.count(DAYS_TO_PROJECT - days, 'more day')} of history` };
-  if (!yearly) return { needs: distance > 0 ? NEEDS_PRICE : NEXT_READING };
+const GAP_REASONS: Record<Gap['reason'], string> = {
+  missed: 'where a fill-up was missed',
+  unpriced: 'where a price is missing',
+};
+
+function gapNotes(allGaps: readonly Gap[], formats: Formats): string[] {
+  return Object.entries(GAP_REASONS).flatMap(([reason, why]) => {
+    const gaps = allGaps.filter((gap) => gap.reason === reason);
+    const [first] = gaps;
+    if (!first) return [];
+    const cost = sum(gaps.map((gap) => gap.cost));
+    const amount = `${formats.count(daysOf(gaps), 'day')}${cost > 0 ? ` and ${formats.money(cost)}` : ''}`;
+    const when =
+      gaps.length > 1
+        ? `in ${formats.count(gaps.length, 'gap')}`
+        : `from ${formats.date(first.from)} to ${formats.date(first.to)}`;
+    return [`Left out: ${amount} ${when}, ${why}.`];
+  });
+}
+
+export function yearlyStat({ history, figures: { projection }, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  if (!projection) return { needs: `Two fill-ups at least ${DAYS_TO_PROJECT} days apart` };
+  const { yearly, days, spend, gaps, firstDay, lastDay } = projection;
+  if (!yearly) {
+    if (days >= DAYS_TO_PROJECT) return { needs: 'One more fill-up, further on' };
+    const kind = gaps.length > 0 ? 'with prices and no missed fill-up' : 'of history';
+    return { needs: `${formats.count(DAYS_TO_PROJECT - days, 'more day')} ${kind}` };
+  }
+  const first = history.stops[0]!;
   const value = formats.projectedMoney(yearly);
   const span = formats.count(days, 'day');
-  const first = `Left out: ${formats.money(firstStopCost)} for the first fill-up, which paid for driving before then.`;
+  const dates = `${formats.date(firstDay)} to ${formats.date(lastDay)}`;
+  const firstNote = `Left out: ${formats.money(first.cost)} for the first fill-up, which paid for driving before then.`;
   return {
     value,
-    caption: `from ${span}${withoutPrice(totals, formats)}`,
-    doubt: doubts.all.find((doubt) => isAboutPrice(doubt) && doubt.fillUp !== firstStop.newest),
-    summary: `${formats.money(spendAfterFirst)} in the ${span} from ${formats.date(firstDay)} to ${formats.date(lastDay)}`,
-    sum: `${formats.operand(spendAfterFirst, 2)} ÷ ${formats.digits(String(days))} × ${formats.digits(String(DAYS_IN_YEAR))} = ${value}`,
-    notes: firstStopCost > 0 ? [first] : [],
+    caption: gaps.length > 0 ? `from ${span}, leaving out ${formats.count(gaps.length, 'gap')}` : `from ${span}`,
+    doubt: doubts.all.find((doubt) => bearsOnSpend(doubt) && stopOf(history, doubt.fillUp) !== first),
+    summary: `${formats.money(spend)} in the ${span}${gaps.length > 0 ? ' that count,' : ''} from ${dates}`,
+    sum: `${formats.moneyOperand(spend)} ÷ ${formats.digits(String(days))} × ${formats.digits(String(DAYS_IN_YEAR))} = ${value}`,
+    notes: [...(first.cost > 0 ? [firstNote] : []), ...gapNotes(gaps, formats)],
   };
 }

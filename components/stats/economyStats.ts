@@ -1,12 +1,14 @@
-import { exact, type Exact } from '@/services/domain/decimal';
+import type { Doubt } from '@/services/domain/doubts';
+import { isInEstimate } from '@/services/domain/estimate';
 import type { Lifetime } from '@/services/domain/figures';
-import { dateOf, type Tank } from '@/services/domain/stops';
+import { stopOf } from '@/services/domain/history';
+import { dateOf, totalDistance, type Tank } from '@/services/domain/tanks';
 import { compareFuelUse, type FuelUse } from '@/services/domain/units';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 
-import { leftOutNotes, NEXT_READING, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
+import { leftOutNotes, needsTank, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
 
 const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
   `${formats.volume(fuelUse.volume)} over ${formats.distance(fuelUse.distance)}`;
@@ -25,8 +27,8 @@ export function tankStats(
 ): Record<'latest' | 'average' | 'best' | 'worst', EconomyStat | MissingFigure> {
   const { history, figures, doubts, formats } = logbook;
   const { lifetime, totals } = figures;
-  if (!lifetime || !totals) {
-    const missing = { needs: history.division.hasBaseline ? 'One more full tank' : 'Two full tanks' };
+  if (!lifetime) {
+    const missing = needsTank(history);
     return { latest: missing, average: missing, best: missing, worst: missing };
   }
   const ofTank = (tank: Tank, ...notes: string[]): EconomyStat => ({
@@ -52,34 +54,42 @@ export function tankStats(
   };
 }
 
-export function estimateStat({ figures: { estimate }, doubts, formats }: Logbook): EconomyStat | null {
+export function estimateStat({ history, figures: { estimate }, doubts, formats }: Logbook): EconomyStat | null {
   if (!estimate) return null;
-  const { from, stopCount, costPerDistance } = estimate;
+  const { from, fillUpCount, missed, costPerDistance } = estimate;
   const cost = costPerDistance && `About ${formats.costPerDistance(costPerDistance)} per ${formats.distanceUnit}`;
+  const lastReading = history.readings[history.readings.length - 1]!;
+  const isWaiting = history.stops[history.stops.length - 1] !== lastReading;
   return {
     fuelUse: estimate,
-    caption: dotted(cost, `An estimate from ${formats.count(stopCount, 'partial')}`),
-    doubt: doubts.all.find(({ fillUp }) => exact(fillUp.odometer) > from.odometer),
-    summary: `${fuelOverDistance(estimate, formats)} since ${formats.date(from.newest.date)}`,
+    caption: dotted(cost, `An estimate from ${formats.count(fillUpCount, 'fill-up')}`),
+    doubt: doubts.all.find(({ fillUp }) => isInEstimate(history, stopOf(history, fillUp)!)),
+    summary: `${fuelOverDistance(estimate, formats)} since ${formats.date(from.date)}`,
     notes: [
+      missed.length > 0 &&
+        `Left out: ${formats.distance(totalDistance(missed))} where a fill-up was missed, and the fuel bought after it.`,
+      isWaiting && 'Left out: fuel bought since your last reading, which counts at the next one.',
       'It is only an estimate, because the tank may be fuller or emptier now than it was then. No other figure uses it.',
-    ],
+    ].filter((note) => note !== false),
   };
 }
 
-export function distanceStat({ figures: { totals }, doubts, formats }: Logbook): AmountStat | MissingFigure {
-  if (!totals?.distance) return { needs: totals ? NEXT_READING : 'Two fill-ups' };
-  const { distance, firstStop, lastStop, firstDay } = totals;
-  const isAtAnEnd = (odometer: Exact) => odometer === firstStop.odometer || odometer === lastStop.odometer;
+export function distanceStat({ history, figures: { tracked }, doubts, formats }: Logbook): AmountStat | MissingFigure {
+  if (!tracked) {
+    const withReading = history.noReadings.length > 0 ? ' with a reading' : '';
+    return {
+      needs: history.readings.length > 0 ? `One more fill-up${withReading}, further on` : `Two fill-ups${withReading}`,
+    };
+  }
+  const { distance, from, to } = tracked;
+  const isAtAnEnd = (doubt: Doubt) => doubt.kind === 'jump' && (doubt.from === from || doubt.fillUp === to.newest);
   return {
     value: formats.distanceValue(distance),
     unit: formats.distanceUnit,
-    caption: `since ${formats.date(firstDay)}`,
-    doubt: doubts.all.find(
-      (doubt) => doubt.kind === 'jump' && (isAtAnEnd(doubt.from.odometer) || isAtAnEnd(exact(doubt.fillUp.odometer))),
-    ),
+    caption: `since ${formats.date(from.date)}`,
+    doubt: doubts.all.find(isAtAnEnd),
     summary: 'Your highest odometer reading minus your lowest',
-    sum: `${formats.operand(lastStop.odometer)} − ${formats.operand(firstStop.odometer)} = ${formats.distance(distance)}`,
+    sum: `${formats.operand(to.odometer)} − ${formats.operand(from.odometer)} = ${formats.distance(distance)}`,
     notes: ['Partial and missed fill-ups make no difference here.'],
   };
 }

@@ -1,8 +1,10 @@
 import type { Doubt } from '@/services/domain/doubts';
 import type { Totals } from '@/services/domain/figures';
-import type { Fuel } from '@/services/domain/ledger';
-import type { Tank } from '@/services/domain/stops';
+import type { Fuel } from '@/services/domain/fuel';
+import type { History } from '@/services/domain/history';
+import type { Tank } from '@/services/domain/tanks';
 import type { Comparison, FuelUse } from '@/services/domain/units';
+import type { Formats } from '@/utils/formats';
 
 export const STAT_TITLES = {
   latest: 'Latest tank',
@@ -60,4 +62,14 @@ export function leftOutNotes({ leftOut }: Totals, of: keyof Fuel, write: (part: 
     .map((kind) => `Left out: ${write(leftOut[kind])} ${LEFT_OUT[kind]}.`);
 }
 
-export const NEXT_READING = 'One more fill-up, further on';
+/** What would close a first tank. */
+export function needsTank({ baseline, noReadings }: History): MissingFigure {
+  const withReading = noReadings.length > 0 ? ' with a reading' : '';
+  return { needs: `${baseline ? 'One more full tank' : 'Two full tanks'}${withReading}` };
+}
+
+export function bringsEstimate(fillUpCount: number, formats: Formats): string {
+  return fillUpCount === 1
+    ? 'One more fill-up brings an estimate'
+    : `${formats.count(fillUpCount, 'more fill-up')} bring an estimate`;
+}

@@ -5,10 +5,12 @@ import { NO_PRICE } from '@/services/domain/price';
 import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
 import cases from '@/testing/cases/figures.json';
 import { histories, hugeHistories } from '@/testing/histories';
+import { deviceLocale } from '@/testing/locales';
 import { logbookWith } from '@/testing/logbooks';
 import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, weekly } from '@/testing/records';
 import { referenceFigures, seen } from '@/testing/reference';
+import { createLocale } from '@/utils/locale';
 
 import { economySum } from './economySum';
 import { describeStats } from './statCards';
@@ -43,7 +45,8 @@ function displayed({ fillUps, distanceUnit, volumeUnit }) {
     totalSpend: digits(stats.spend.value),
     yearly: digits(stats.yearly.value),
     distance: digits(stats.distance.value),
-    tanks: logbook.history.tanks().map((tank) => ({
+    ...(stats.estimate && { estimate: economy('estimate') }),
+    tanks: logbook.history.tanks.map((tank) => ({
       endOdometer: toDecimal(tank.end.odometer),
       ...byUnit((unit) => logbook.formats.economy(tank, unit).value),
     })),
@@ -177,11 +180,65 @@ test('a fill-up with no price counts for economy, and the costs say that they le
     average: { value: '7.0' },
     spend: { value: '$144.00', caption: '2 fill-ups, leaving out 1 fill-up with no price' },
     'cost-per-distance': { value: '$0.144', caption: '1 tank' },
-    yearly: { value: '$1,877.14', caption: 'from 14 days, leaving out 1 fill-up with no price' },
+    yearly: { needs: '7 more days with prices and no missed fill-up' },
   });
   expect(statsOf([{ ...first, ...NO_PRICE }]).spend).toEqual({ needs: 'A fill-up with a price' });
 });
 
 test('a spend of one part shows no sum', () => {
   expect([statsOf(weekly(40)).spend.sum, statsOf(weekly(40, 30)).spend.sum]).toEqual([null, '72.00 + 54.00 = $126.00']);
+});
+
+describe('across a gap', () => {
+  const week = (i) => new Date(Date.UTC(2024, 0, 4 + 7 * i)).toISOString().slice(0, 10);
+  // 31 L at 1.80 is 55.80 a week.
+  const weeks = (count) => Array.from({ length: count }, (_, i) => fillUp(week(i), 10_000 + 500 * i, 31));
+
+  test('a break in logging leaves the projection as it was, and its working names the break', () => {
+    const resumed = [...weeks(27), fillUp('2027-01-04', 88_000, 31, { missedBefore: true })];
+    expect(statsOf(weeks(27)).yearly.value).toBe('$2,909.57');
+    expect(statsOf(resumed).yearly).toMatchObject({
+      value: '$2,909.57',
+      caption: 'from 182 days, leaving out 1 gap',
+      sum: '1,450.80 ÷ 182 × 365 = $2,909.57',
+      notes: [
+        expect.stringContaining('$55.80 for the first fill-up'),
+        'Left out: 914 days and $55.80 from Jul 4, 2024 to Jan 4, 2027, where a fill-up was missed.',
+      ],
+    });
+  });
+
+  test('years with no prices do not water the projection down', () => {
+    const log = weeks(157).map((row, i) => (i < 105 ? { ...row, ...NO_PRICE } : row));
+    expect(statsOf(log).yearly).toMatchObject({
+      value: '$2,909.57',
+      notes: ['Left out: 728 days from Jan 4, 2024 to Jan 1, 2026, where a price is missing.'],
+    });
+  });
+
+  test('the estimate says what it passes over', () => {
+    const log = weeks(7).map((row, i) => ({ ...row, isPartial: true, missedBefore: i === 3 }));
+    expect(statsOf([...log, fillUp(week(7), null, 31)]).estimate).toMatchObject({
+      value: '6.2',
+      summary: '155 L over 2,500 km since Jan 4, 2024',
+      notes: [
+        expect.stringContaining('500 km where'),
+        expect.stringContaining('since your last reading'),
+        expect.anything(),
+      ],
+    });
+  });
+});
+
+test('whole money is not padded, and three-decimal money keeps its final zero', () => {
+  const statsFor = (tag, currency, ...totals) => {
+    const rows = weekly(5, 5, 5).map((row, i) => fillUp(row.date, row.odometer, 5, { totalCost: totals[i] }));
+    return statsIn(logbookWith(rows, { currency }, createLocale(deviceLocale(tag))), 'kmL');
+  };
+  expect(statsFor('ja-JP', '￥', '900', '1000', '1004')).toMatchObject({
+    spend: { sum: '900 + 2,004 = ￥2,904' },
+    'cost-per-distance': { sum: '2,004 ÷ 1,000 = ￥2.0' },
+    yearly: { sum: '2,004 ÷ 14 × 365 = ￥52,247' },
+  });
+  expect(statsFor('en-KW', 'KWD', '1.125', '1.120', '1.005').spend.sum).toBe('1.125 + 2.125 = KWD\u00A03.250');
 });

@@ -25,7 +25,7 @@ function Outcome({
   const { fillUps, repeats, added, figures } = result;
   const partials = fillUps.filter(({ isPartial }) => isPartial).length;
   const average = figures.lifetime ?? figures.estimate;
-  const { spend } = figures.totals ?? {};
+  const { spend } = figures.totals;
   const isConverted = fileUnits && !haveSameUnits(fileUnits, vehicle);
   return (
     <>
@@ -38,10 +38,10 @@ function Outcome({
       </Heading>
       <Detail>
         {[
-          added.totals && `${formats.date(added.totals.firstDay)} to ${formats.date(added.totals.lastDay)}`,
+          added.projection && `${formats.date(added.projection.firstDay)} to ${formats.date(added.projection.lastDay)}`,
           dotted(
             formats.count(partials, 'partial'),
-            `${formats.digits(String(added.totals?.unpriced ?? 0))} without a price`,
+            `${formats.digits(String(added.totals.unpriced))} without a price`,
             `${formats.count(repeats, 'repeat')} skipped`,
           ),
           isConverted ? `Converted from ${unitsText(fileUnits)} to ${unitsText(vehicle)}` : `In ${unitsText(vehicle)}`,
@@ -53,10 +53,10 @@ function Outcome({
         <Summary
           testID="import-average"
           label={figures.lifetime || !average ? 'Average afterwards' : 'Estimate afterwards'}
-          value={average ? formats.economy(average, vehicle.economyUnit).value : '–'}
+          value={average ? formats.economy(average, vehicle.economyUnit).value : null}
           unit={average ? UNIT_LABELS[vehicle.economyUnit] : undefined}
         />
-        <Summary testID="import-spend" label="Spend afterwards" value={spend ? formats.money(spend) : '–'} />
+        <Summary testID="import-spend" label="Spend afterwards" value={spend ? formats.money(spend) : null} />
       </Summaries>
     </>
   );

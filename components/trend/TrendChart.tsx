@@ -31,8 +31,8 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeWidth={isCrowded ? 4 : 7}
         strokeLinecap="round"
       />
-      {landmarks && plot.isOnScale(landmarks.roughAverage) && (
-        <Path d={`M${frame.left} ${plot.yOf(landmarks.roughAverage)}H${frame.right}`} stroke={color.detail} />
+      {landmarks && plot.isOnScale(landmarks.averageValue) && (
+        <Path d={`M${frame.left} ${plot.yOf(landmarks.averageValue)}H${frame.right}`} stroke={color.detail} />
       )}
       <Path
         testID="trend-line"

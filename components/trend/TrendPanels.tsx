@@ -67,7 +67,7 @@ export function TrendPanels() {
   const tanks = tanksByDate(logbook);
   const ranges = rangesOf(tanks);
   const range = ranges.includes(wanted) ? wanted : 'all';
-  const hasPrices = logbook.figures.totals!.spend !== null;
+  const hasPrices = logbook.figures.totals.spend !== null;
   const shown = hasPrices ? measure : 'economy';
   const points = pointsOf(logbook, shown, startOfRange(tanks, range));
 

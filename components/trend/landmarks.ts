@@ -1,6 +1,5 @@
-import { bestAndWorst, sumOfTanks } from '@/services/domain/figures';
-import { approximate } from '@/services/domain/ratio';
-import { fuelPerDistance, type FuelUse } from '@/services/domain/units';
+import { bestAndWorst, sumOfTanks } from '@/services/domain/tanks';
+import { approximateFuelPerDistance, type FuelUse } from '@/services/domain/units';
 import { memoize } from '@/utils/memoize';
 
 import type { Point } from './series';
@@ -10,7 +9,8 @@ export interface Landmarks {
   readonly best: Point;
   readonly worst: Point;
   readonly average: FuelUse;
-  readonly roughAverage: number;
+  /** As a point's value. */
+  readonly averageValue: number;
   readonly hasDoubts: boolean;
 }
 
@@ -18,16 +18,13 @@ export interface Landmarks {
 export const landmarksOf = memoize((points: readonly Point[]): Landmarks => {
   const sound = points.filter(({ isInDoubt }) => !isInDoubt);
   const rivals = sound.length > 0 ? sound : points;
-  const { best, worst } = bestAndWorst(
-    rivals.map(({ value }) => value),
-    (i) => rivals[i]!.tank!,
-  );
+  const { best, worst } = bestAndWorst(rivals.map(({ tank }) => tank!));
   const average = sumOfTanks(points.map(({ tank }) => tank!))!;
   return {
     best: points.find(({ tank }) => tank === best)!,
     worst: points.find(({ tank }) => tank === worst)!,
     average,
-    roughAverage: approximate(fuelPerDistance(average)),
+    averageValue: approximateFuelPerDistance(average),
     hasDoubts: sound.length < points.length,
   };
 });

@@ -1,10 +1,12 @@
 import { dayNumber, type Day } from '@/services/domain/days';
 import { isAboutPrice } from '@/services/domain/doubts';
-import { ascending, countLeading, sorted } from '@/services/domain/order';
-import { roughUnitPrice } from '@/services/domain/price';
+import { ascending, countLeading } from '@/services/domain/order';
+import { approximateUnitPrice } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
-import { type Tank } from '@/services/domain/stops';
+import { fillUpsOf } from '@/services/domain/stops';
+import type { Tank } from '@/services/domain/tanks';
 import { inDateOrder } from '@/services/domain/trend';
+import { approximateFuelPerDistance } from '@/services/domain/units';
 import type { Logbook } from '@/services/store/derive';
 import { memoize } from '@/utils/memoize';
 
@@ -49,7 +51,7 @@ function wildIds({ allDoubts }: Logbook, measure: Measure): Set<string> {
   return new Set(relevant.map(({ fillUp }) => fillUp.id));
 }
 
-export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks()));
+export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks));
 
 const economySeries = memoize((logbook: Logbook): Point[] => {
   const wild = wildIds(logbook, 'economy');
@@ -57,7 +59,7 @@ const economySeries = memoize((logbook: Logbook): Point[] => {
     tanksByDate(logbook).map((tank, i, tanks) => ({
       fillUp: tank.end.newest,
       tank,
-      value: tank.roughThirst,
+      value: approximateFuelPerDistance(tank),
       weight: Number(tank.distance),
       isWild: wild.has(tank.end.newest.id),
       isInDoubt: logbook.doubts.tanks.has(tank),
@@ -68,17 +70,19 @@ const economySeries = memoize((logbook: Logbook): Point[] => {
 
 const priceSeries = memoize((logbook: Logbook): Point[] => {
   const wild = wildIds(logbook, 'price');
-  const priced = logbook.history.ledger.fillUps.filter(({ totalCost }) => totalCost !== null);
+  const priced = fillUpsOf(logbook.history.stops).filter(({ totalCost }) => totalCost !== null);
   return placed(
-    sorted(priced, (a, b) => ascending(a.date, b.date)).map((fillUp) => ({
-      fillUp,
-      tank: null,
-      value: roughUnitPrice(fillUp),
-      weight: Number(fillUp.volume),
-      isWild: wild.has(fillUp.id),
-      isInDoubt: wild.has(fillUp.id) && !fillUp.isConfirmed,
-      followsDroppedTank: false,
-    })),
+    priced
+      .sort((a, b) => ascending(a.date, b.date))
+      .map((fillUp) => ({
+        fillUp,
+        tank: null,
+        value: approximateUnitPrice(fillUp),
+        weight: Number(fillUp.volume),
+        isWild: wild.has(fillUp.id),
+        isInDoubt: wild.has(fillUp.id) && !fillUp.isConfirmed,
+        followsDroppedTank: false,
+      })),
   );
 });
 

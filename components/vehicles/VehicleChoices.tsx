@@ -42,9 +42,10 @@ export function VehicleChoices() {
       {oldestFirst(records.vehicles).map((vehicle) => {
         const name = names.get(vehicle.id)!;
         const isActive = vehicle.id === records.activeVehicleId;
-        const last = historyOf(records, vehicle.id).lastStop;
+        const { stops, readings } = historyOf(records, vehicle.id);
+        const last = readings[readings.length - 1] ?? stops[0];
         const urgency = urgencyOf(records, vehicle, today());
-        const reading = last ? createFormats(locale, vehicle).distance(last.odometer) : 'No fill-ups yet';
+        const reading = last ? createFormats(locale, vehicle).reading(last.odometer) : 'No fill-ups yet';
         return (
           <MenuRow
             key={vehicle.id}

@@ -40,6 +40,8 @@ export function labelFix({ kind, fillUp, fields }: Fix, formats: Formats): strin
       return 'Mark as missed';
     case 'previousPartial':
       return 'Mark the one before as partial';
+    case 'delete':
+      return 'Keep only the one with a reading';
     case 'total':
       return `It was ${formats.money(totalOf(mended)!)} in total`;
     case 'hundredths':

@@ -8,7 +8,8 @@ import type { Locale } from '@/utils/locale';
 
 /** Stored amounts to show the effect on. Each is absent if the vehicle has no amount of that kind. */
 function samplesOf(records: Records, before: Vehicle, after: VehicleDraft) {
-  const latest = historyOf(records, before.id).lastStop?.newest;
+  const { stops, readings } = historyOf(records, before.id);
+  const latest = (readings[readings.length - 1] ?? stops[stops.length - 1])?.newest;
   const reminders = ofVehicle(records.reminders, before.id);
   const [reading] = servicesOf(records.services, reminders).flatMap(({ odometer }) => odometer ?? []);
   const [interval] = reminders.flatMap(({ intervalDistance }) => intervalDistance ?? []);

@@ -1,15 +1,15 @@
-import { exact, type Decimal } from './decimal';
-import type { History } from './history';
+import { exact } from './decimal';
+import { stopOf, type History } from './history';
 import { enteredPriceOf } from './price';
 import type { FillUp } from './records';
-
-const isEqual = (a: Decimal, b: Decimal) => exact(a) === exact(b);
+import { stepTo } from './steps';
+import { odometerOf } from './stops';
 
 /** Whether two versions of a fill-up agree in odometer, volume, price and both switches. */
 export function hasSameNumbers(a: FillUp, b: FillUp): boolean {
   return (
-    isEqual(a.odometer, b.odometer) &&
-    isEqual(a.volume, b.volume) &&
+    odometerOf(a) === odometerOf(b) &&
+    exact(a.volume) === exact(b.volume) &&
     a.priceEntry === b.priceEntry &&
     enteredPriceOf(a) === enteredPriceOf(b) &&
     a.isPartial === b.isPartial &&
@@ -19,9 +19,9 @@ export function hasSameNumbers(a: FillUp, b: FillUp): boolean {
 
 /** The numbers that a fill-up's row gets from its neighbours: the distance since the last, and the tank it closes. */
 function surroundings(history: History, fillUp: FillUp): string {
-  const { from, to, isFull } = history.stopOf(fillUp)!;
-  const closed = isFull ? history.tankHolding(fillUp) : null;
-  return [history.distanceOver(from, to), closed?.distance, closed?.volume].join();
+  const stop = stopOf(history, fillUp)!;
+  const closed = stop.role === 'closesTank' ? stop.tank : null;
+  return [stepTo(history, stop)?.distance, closed?.distance, closed?.volume].join();
 }
 
 /**

@@ -38,7 +38,7 @@ test('a volume never converts to zero', () => {
 
 test('after ten conversions there and back, everything reads as it was typed', () => {
   const read = (row) => [
-    round(ratioOf(exact(row.odometer)), 2),
+    row.odometer && round(ratioOf(exact(row.odometer)), 2),
     round(ratioOf(exact(row.volume)), 3),
     row.priceEntry === 'unit' && round(ratioOf(exact(row.pricePerUnit)), 3),
     row.totalCost,

@@ -21,7 +21,7 @@ export function convertFillUp(fillUp: FillUp, from: Units, to: Units): FillUp {
   const { pricePerUnit } = fillUp;
   return {
     ...fillUp,
-    odometer: convertOdometer(fillUp.odometer, from, to),
+    odometer: fillUp.odometer && convertOdometer(fillUp.odometer, from, to),
     volume: convertVolume(fillUp.volume, from.volumeUnit, to.volumeUnit),
     // A larger unit means fewer of them and a higher price for each, so the factor is inverted.
     pricePerUnit: pricePerUnit && toMoney(keepPositive(convert(exact(pricePerUnit), to.volumeUnit, from.volumeUnit))),

@@ -1,4 +1,4 @@
-import { addMonths, daysBetween, isDay, wholeMonthsBetween } from './days';
+import { addMonths, daysBetween, isDay, wholeMonthsBetween, writeDay } from './days';
 
 // Jest runs in Chicago's time zone.
 
@@ -36,4 +36,17 @@ test('a 13th month is no day on an engine that rolls it over', () => {
   const isAccepted = isDay('2026-13-01');
   parse.mockRestore();
   expect(isAccepted).toBe(false);
+});
+
+test('the days are those of the calendar, over four centuries', () => {
+  const wrong = [];
+  for (let year = 1800; year <= 2200; year++) {
+    for (let month = 0; month <= 13; month++) {
+      for (const date of [0, 1, 28, 29, 30, 31, 32]) {
+        const exists = new Date(Date.UTC(year, month - 1, date)).toISOString().startsWith(writeDay(year, month, date));
+        if (isDay(writeDay(year, month, date)) !== exists) wrong.push([year, month, date]);
+      }
+    }
+  }
+  expect(wrong).toEqual([]);
 });

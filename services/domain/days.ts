@@ -5,8 +5,13 @@ export type Day = string & { readonly [dayBrand]: true };
 
 export const DAY_MS = 86_400_000;
 
-const IN_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
-const AT_A_MONTHS_END = /^\d{4}-(?:0[1-9]|1[0-2])-(?:29|3[01])$/;
+const IN_EVERY_MONTH = '(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])';
+const AT_A_MONTHS_END = '(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31';
+const LEAP_YEAR = '\\d\\d(?:0[48]|[2468][048]|[13579][26])|(?:[02468][048]|[13579][26])00';
+
+/** Every day of the calendar, as the source of a regular expression. */
+export const DAY_PATTERN = `\\d{4}-(?:${IN_EVERY_MONTH}|${AT_A_MONTHS_END})|(?:${LEAP_YEAR})-02-29`;
+const DAY = new RegExp(`^(?:${DAY_PATTERN})$`);
 
 function pad(value: number, length: number): string {
   return String(value).padStart(length, '0');
@@ -23,9 +28,7 @@ export function utcMidnight(day: Day): Date {
 }
 
 export function isDay(text: string): text is Day {
-  if (IN_EVERY_MONTH.test(text)) return true;
-  // A date past its month's end either fails to parse or rolls over.
-  return AT_A_MONTHS_END.test(text) && utcMidnight(text as Day).getUTCDate() === Number(text.slice(8));
+  return DAY.test(text);
 }
 
 /** Days since 1970. */

@@ -53,24 +53,17 @@ export function isDecimal(text: string): text is Decimal {
 }
 
 /** Below this many millionths, parsing as a float and scaling err by less than a quarter, so rounding is exact. */
-export const QUICK_LIMIT = 1e15;
+const EXACT_AS_FLOAT = 1e15;
 
-/** The millionths of a decimal that has been checked. It is exact if it comes to less than `QUICK_LIMIT`. */
-export function quickMillionths(text: Decimal): number {
-  // From 2^52 up a Number holds no fraction, so this rounds to a whole number, and without a call.
-  return parseFloat(text) * 1e6 + 2 ** 52 - 2 ** 52;
-}
-
-/** As `quickMillionths`, for any size. */
-export function bigMillionths(text: Decimal): bigint {
+function exactOfLarge(text: Decimal): Exact {
   const [integer, fraction = ''] = text.split('.');
-  return BigInt(integer + fraction.padEnd(PLACES, '0'));
+  return fromBigInt(BigInt(integer + fraction.padEnd(PLACES, '0')));
 }
 
-/** As `exact`, for loops over a whole log. Every record was checked on its way into the store. */
+/** As `exact`, without the check, for loops over a whole log. Every record was checked on its way into the store. */
 export function exactOfStored(text: Decimal): Exact {
-  const millionths = quickMillionths(text);
-  return millionths < QUICK_LIMIT ? millionths : fromBigInt(bigMillionths(text));
+  const millionths = Math.round(parseFloat(text) * ONE);
+  return millionths < EXACT_AS_FLOAT ? millionths : exactOfLarge(text);
 }
 
 /** Reads a decimal, and throws for any other text. */

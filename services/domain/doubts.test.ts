@@ -8,7 +8,7 @@ import { buildHistory } from './history';
 import { openDoubts } from './openDoubts';
 import { findOutliers } from './outliers';
 import { currencyCodeOf, NO_PRICE } from './price';
-import { approximate, ratio } from './ratio';
+import { approximate } from './ratio';
 
 const doubtsIn = (fillUps, fields = {}) =>
   findDoubts(buildHistory(fillUps), { ...vehicle(), currencyCode: null, ...fields });
@@ -126,7 +126,7 @@ describe('a price', () => {
   });
 });
 
-test('floats pass over no outlier that the plain rule finds', () => {
+test('the outliers are those that whole-number arithmetic finds, at the limits too', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom(3, 5, 6, 10, 10, 10, 16, 25, 40), { maxLength: 25 }), (values) => {
       const plainly = values.flatMap((value, i) => {
@@ -135,8 +135,8 @@ test('floats pass over no outlier that the plain rule finds', () => {
         const twiceMedian = others[(others.length - 1) >> 1] + others[others.length >> 1];
         return others.length >= 2 && (20 * value >= 16 * twiceMedian || 20 * value <= 6 * twiceMedian) ? [i] : [];
       });
-      const rule = { low: ratio(6, 10), high: ratio(16, 10), fewestOthers: 2 };
-      expect(findOutliers(values, (i) => ratio(values[i], 1), rule).map(({ index }) => index)).toEqual(plainly);
+      const rule = { low: 0.6, high: 1.6, fewestOthers: 2 };
+      expect(findOutliers([...values.keys()], values, rule).map(({ item }) => item)).toEqual(plainly);
     }),
     { seed: 11, numRuns: 2000 },
   );
@@ -148,6 +148,34 @@ for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
       log.fillUps.map(({ date, odometer, volume, ...rest }) => fillUp(date, odometer, volume, rest)),
     );
     const { tanks } = openDoubts(history, findDoubts(history, { ...log, currencyCode: null }));
-    expect(tanks.size).toBeLessThanOrEqual(history.tankCount / 100);
+    expect(tanks.size).toBeLessThanOrEqual(history.tanks.length / 100);
   });
 }
+
+describe('a fill-up with no reading', () => {
+  const logged = weekly(40, 30, 31);
+  const receipt = (date, volume, fields) => fillUp(date, null, volume, fields);
+  const isDuplicate = (others, row) => kindsOn(others, row).includes('duplicate');
+
+  test('is a possible duplicate of one with its volume and total within 14 days', () => {
+    const receipts = [
+      receipt('2026-03-22', 30),
+      receipt('2026-02-22', '30.0'),
+      receipt('2026-03-23', 30),
+      receipt('2026-03-09', 30, { totalCost: '54.01' }),
+      receipt('2026-03-09', 29, { totalCost: '54.00' }),
+    ];
+    expect(receipts.map((row) => isDuplicate(logged, row))).toEqual([true, true, false, false, false]);
+  });
+
+  test('is none where that total is a habit, or where neither has a reading', () => {
+    expect(isDuplicate(weekly(40, 30, 30), receipt('2026-03-09', 30))).toBe(false);
+    expect(isDuplicate([receipt('2026-03-08', 30)], receipt('2026-03-09', 30))).toBe(false);
+  });
+
+  test('allows 3,000 km more before a jump, and its missed mark excuses one', () => {
+    const kinds = (odometer, fields) =>
+      kindsOn([...weekly(40), receipt('2026-05-01', 41, fields)], next(odometer, 42, PARTIAL));
+    expect([kinds(16000), kinds(16001), kinds(26000, { missedBefore: true })]).toEqual([[], ['jump'], []]);
+  });
+});

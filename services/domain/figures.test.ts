@@ -8,7 +8,7 @@ import { referenceEstimate, referenceFigures, referencePeriod } from '@/testing/
 import { sum, toDecimal, whole } from './decimal';
 import { computeFigures } from './figures';
 import { buildHistory } from './history';
-import { monthsOf, spendOf, yearFigures, yearsOf } from './periods';
+import { monthsOf, periodFigures, yearsOf } from './periods';
 import { ratioOf, round } from './ratio';
 import { DISTANCE_UNITS, economy, ECONOMY_UNITS, VOLUME_UNITS } from './units';
 
@@ -24,10 +24,11 @@ const logs = fc.record({
 const check = (test) => fc.assert(fc.property(logs, test), { seed: 10, numRuns: 900 });
 
 function periodOf(period, units) {
-  const spend = spendOf(period);
+  const { spend, distance, notLogged } = period;
   return {
     spend: spend && show(ratioOf(spend), 3),
-    distance: show(ratioOf(period.distance), 2),
+    distance: distance === null ? null : show(ratioOf(distance), 2),
+    notLogged: notLogged && [show(ratioOf(notLogged.distance), 2), notLogged.since],
     average: inAllUnits(period.average, units),
     costPerDistance: show(period.average?.priced?.costPerDistance, 3),
   };
@@ -35,14 +36,14 @@ function periodOf(period, units) {
 
 test('the lifetime figures equal the reference', () => {
   check((log) => {
-    const { lifetime, totals } = figuresOf(log.fillUps);
+    const { lifetime, projection } = figuresOf(log.fillUps);
     expect(referenceFigures(log)).toMatchObject({
       average: inAllUnits(lifetime, log),
       latest: inAllUnits(lifetime?.latest, log),
       best: inAllUnits(lifetime?.best, log),
       worst: inAllUnits(lifetime?.worst, log),
       costPerDistance: show(lifetime?.priced?.costPerDistance, 3),
-      yearly: show(totals?.yearly, 2),
+      yearly: show(projection?.yearly, 2),
     });
   });
 });
@@ -61,22 +62,18 @@ test('the estimate equals the reference', () => {
   expect(estimates).toBeGreaterThan(30);
 });
 
-test('years and months equal the reference, and add up to years and to the lifetime', () => {
+test('years and months equal the reference, and add up to the lifetime', () => {
   check((log) => {
     const history = buildHistory(log.fillUps);
     const months = monthsOf(history);
-    const years = yearsOf(months).map((name) => yearFigures(history, months, name));
-    const addedUp = (periods) => ['spend', 'distance'].map((key) => sum(periods.map((period) => period[key])));
-    for (const year of years) {
-      expect(periodOf(year, log)).toEqual(referencePeriod(log, year.name));
-      expect(addedUp(year.months.filter(Boolean))).toEqual([year.spend, year.distance]);
+    const { totals, tracked } = computeFigures(history);
+    for (const names of [yearsOf(months), [...months.keys()]]) {
+      const periods = names.map((name) => periodFigures(history, name));
+      expect(periods.map((period) => periodOf(period, log))).toEqual(names.map((name) => referencePeriod(log, name)));
+      expect(sum(periods.map(({ spend }) => spend ?? 0))).toBe(totals.spend ?? 0);
+      const distances = periods.flatMap(({ distance, notLogged }) => [distance ?? 0, notLogged?.distance ?? 0]);
+      expect(sum(distances)).toBe(tracked?.distance ?? 0);
     }
-    for (const month of months.values()) {
-      const { spend, distance } = periodOf(month, log);
-      expect(referencePeriod(log, month.name)).toMatchObject({ spend, distance });
-    }
-    const { totals } = computeFigures(history);
-    expect(addedUp(years)).toEqual([totals?.spend ?? 0, totals?.distance ?? 0]);
   });
 });
 
@@ -90,14 +87,18 @@ describe('a restored log with its dates out of order', () => {
   const history = buildHistory(rows.map(([date, odometer]) => fillUp(date, odometer, 10)));
 
   test('spans its earliest and latest day', () => {
-    expect(computeFigures(history).totals).toMatchObject({ firstDay: '2026-02-01', lastDay: '2026-04-30', days: 88 });
+    expect(computeFigures(history).projection).toMatchObject({
+      firstDay: '2026-02-01',
+      lastDay: '2026-04-30',
+      days: 88,
+    });
   });
 
   test('has months that still add up', () => {
-    expect([...monthsOf(history).values()]).toMatchObject([
+    expect(['2026-02', '2026-03', '2026-04'].map((name) => periodFigures(history, name))).toMatchObject([
       { name: '2026-02', spend: whole(18), distance: whole(500) },
-      { name: '2026-03', spend: whole(36), distance: whole(1000) },
-      { name: '2026-04', spend: whole(18), distance: 0 },
+      { name: '2026-03', spend: whole(36), distance: whole(500) },
+      { name: '2026-04', spend: whole(18), distance: whole(500) },
     ]);
   });
 });
@@ -106,7 +107,7 @@ test('best and worst tell apart tanks that a float could not, and of equals take
   const numbersOf = (fillUps) => {
     const history = buildHistory(fillUps);
     const { best, worst } = computeFigures(history).lifetime;
-    return [best, worst].map((tank) => history.tanks().indexOf(tank));
+    return [best, worst].map((tank) => history.tanks.indexOf(tank));
   };
   const far = 10n ** 20n;
   expect(numbersOf([0n, far + 1n, 2n * far, 3n * far].map((odometer) => fillUp('2026-03-01', odometer, 30)))).toEqual([
@@ -121,7 +122,7 @@ for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
     const history = buildHistory(fillUps);
     const months = monthsOf(history);
     for (const year of yearsOf(months)) {
-      expect(periodOf(yearFigures(history, months, year), log)).toEqual(referencePeriod({ ...log, fillUps }, year));
+      expect(periodOf(periodFigures(history, year), log)).toEqual(referencePeriod({ ...log, fillUps }, year));
     }
   });
 }

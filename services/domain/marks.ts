@@ -1,22 +1,22 @@
-import { exact } from './decimal';
-import { buildHistory, type History } from './history';
-import { countBelow } from './ledger';
-import { neighboursOf } from './placement';
+import { isInEstimate } from './estimate';
+import { stopAfter, stopOf, tankHolding, type History } from './history';
+import { positionOf, previewAround } from './placement';
 import type { FillUp } from './records';
-import type { Tank } from './stops';
+import { fillUpsAt, fillUpsOf, type Stop } from './stops';
+import { boundsTank, type Tank } from './tanks';
 
 // A missed mark stands for a gap in the log, and stays with the gap whatever happens to the fill-up that bears it.
 
 /** Who bears the gap that a stored fill-up leaves: the rest of its stop, or else the next stop. */
-export function successorOf({ ledger }: History, stored: FillUp): FillUp | undefined {
-  const at = countBelow(ledger, exact(stored.odometer));
-  return ledger.fillUps.slice(at, at + 2).find(({ id }) => id !== stored.id);
+export function successorOf(history: History, stored: FillUp): FillUp | undefined {
+  const { position } = stopOf(history, stored)!;
+  return fillUpsOf(history.stops.slice(position, position + 2)).find(({ id }) => id !== stored.id);
 }
 
 /** Whether an edit takes a fill-up past another, away from the gap that its mark stood for. */
-export function changesPlace({ ledger }: History, stored: FillUp, edited: FillUp): boolean {
-  const [low, high] = [stored, edited].map(({ odometer }) => countBelow(ledger, exact(odometer))).sort((a, b) => a - b);
-  return ledger.fillUps.slice(low, high).some(({ id }) => id !== stored.id);
+export function changesPlace(history: History, stored: FillUp, edited: FillUp): boolean {
+  const [from, to] = [stopOf(history, stored)!.position, positionOf(history, edited)].sort((a, b) => a - b);
+  return fillUpsOf(history.stops.slice(from, to)).some(({ id }) => id !== stored.id);
 }
 
 /** An edited fill-up as it will be stored, followed by the one that its mark passes to if it moves away from its gap. */
@@ -28,15 +28,21 @@ export function leavingMarkBehind(history: History, edited: FillUp, stored?: Fil
 
 /** The marked fill-ups whose gap a fill-up may fill: those of the nearest marked stop in the tank that it falls in. */
 function marksAround(history: History, fillUp: FillUp): FillUp[] {
-  const nearby = buildHistory(neighboursOf(history, fillUp));
-  const { fillUps } = nearby.ledger;
-  const at = countBelow(nearby.ledger, exact(fillUp.odometer));
+  const nearby = previewAround(history, fillUp);
+  const own = stopOf(nearby, fillUp)!;
   // A second payment fills no gap, and nor does a fill-up after all the others.
-  if (at === fillUps.length || nearby.stopOf(fillUp)) return [];
-  const first = nearby.stopAt(0)!;
-  const earlier = fillUps.slice(first.isFull ? first.to : 0, at);
-  const marked = [...fillUps.slice(at), ...earlier.reverse()].find(({ missedBefore }) => missedBefore);
-  return marked ? nearby.stopOf(marked)!.fillUps.filter(({ missedBefore }) => missedBefore) : [];
+  if (own.earlier.length > 0 || !stopAfter(nearby, own)) return [];
+  const inTank: Stop[] = [];
+  for (const stop of nearby.stops.slice(own.position + 1)) {
+    inTank.push(stop);
+    if (boundsTank(stop)) break;
+  }
+  for (const stop of nearby.stops.slice(0, own.position).reverse()) {
+    if (boundsTank(stop)) break;
+    inTank.push(stop);
+  }
+  const marked = inTank.find(({ missedBefore }) => missedBefore);
+  return marked ? fillUpsAt(marked).filter(({ missedBefore }) => missedBefore) : [];
 }
 
 /** The marks to offer for clearing when a fill-up is added to a dropped tank, or moved into one. */
@@ -48,9 +54,8 @@ export function marksToClear(history: History, fillUp: FillUp, stored?: FillUp):
 
 /** The tank that the marked fill-ups would count in, with this one saved and their marks cleared. */
 export function tankOnceCleared(history: History, fillUp: FillUp, marked: readonly FillUp[]): Tank | null {
-  const others = neighboursOf(history, fillUp);
-  const cleared = others.map((row) => (marked.includes(row) ? { ...row, missedBefore: false } : row));
-  return buildHistory([...cleared, fillUp]).tankHolding(marked[0]!);
+  const cleared = marked.map((row) => ({ ...row, missedBefore: false }));
+  return tankHolding(previewAround(history, fillUp, ...cleared), marked[0]!);
 }
 
 /**
@@ -58,7 +63,6 @@ export function tankOnceCleared(history: History, fillUp: FillUp, marked: readon
  * It could if its fuel would otherwise count in a tank, now or once that tank closes, or in the estimate.
  */
 export function deletionLeavesGap(history: History, stored: FillUp): boolean {
-  const isWaiting = history.stopOf(stored)!.from >= Math.max(history.division.firstWaiting, 1);
-  const counts = history.tankHolding(stored) !== null || isWaiting;
-  return counts && successorOf(history, stored) !== undefined;
+  const stop = stopOf(history, stored)!;
+  return (stop.tank !== null || isInEstimate(history, stop)) && successorOf(history, stored) !== undefined;
 }

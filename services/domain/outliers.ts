@@ -1,56 +1,67 @@
-import { compare, dividedBy, FLOAT_MARGIN, approximate, median, type Ratio } from './ratio';
+// What looks odd is judged in floats, since it decides no digit.
+
+/** A value this close to a limit is at it, whichever way the floats were rounded. */
+const SLACK = 1 + 1e-12;
+
+export function exceeds(value: number, limit: number): boolean {
+  return value > limit * SLACK;
+}
 
 export interface OutlierRule {
-  /** A value is an outlier at or beyond these multiples of the median of its neighbours. */
-  readonly low: Ratio;
-  readonly high: Ratio;
+  /** A value is an outlier at or beyond these multiples of the usual one. */
+  readonly low: number;
+  readonly high: number;
   readonly fewestOthers: number;
 }
 
-export interface Outlier {
-  readonly index: number;
-  readonly isHigh: boolean;
-  readonly usual: Ratio;
+/** Which way a value lies out, if it does. */
+export function sideOf(value: number, usual: number, { low, high }: OutlierRule): 'high' | 'low' | null {
+  return !exceeds(usual * high, value) ? 'high' : !exceeds(value, usual * low) ? 'low' : null;
+}
+
+export interface Outlier<Item> {
+  readonly item: Item;
+  readonly side: 'high' | 'low';
+  /** The two middle ones of its neighbours, whose mean is the median. Of an odd number, the middle one twice. */
+  readonly middle: readonly [Item, Item];
   readonly otherCount: number;
 }
 
 /** Five on each side, or more from one side at an end. */
 const NEIGHBOURS = 10;
 
-/** `rough` holds the values as floats, which clear most of them. `exactAt` gives those that need judging. */
-export function findOutliers(
-  rough: readonly number[],
-  exactAt: (index: number) => Ratio,
+/** The items whose values lie out from the median of their neighbours'. */
+export function findOutliers<Item>(
+  items: readonly Item[],
+  values: readonly number[],
   rule: OutlierRule,
-): Outlier[] {
-  const count = rough.length;
-  const otherCount = Math.min(count - 1, NEIGHBOURS);
+): Outlier<Item>[] {
+  const otherCount = Math.min(items.length - 1, NEIGHBOURS);
   if (otherCount < rule.fewestOthers) return [];
-  const low = approximate(rule.low) * FLOAT_MARGIN;
-  const high = approximate(rule.high) / FLOAT_MARGIN;
-  const lastStart = count - 1 - otherCount;
-  const outliers: Outlier[] = [];
+  const lastStart = items.length - 1 - otherCount;
+  const byValue = (a: number, b: number) => values[a]! - values[b]!;
+  const outliers: Outlier<Item>[] = [];
 
-  for (let index = 0; index < count; index++) {
+  // Values that are all this close together have no outlier among them, which saves finding most medians.
+  const narrow = Math.min(rule.high, 1 / rule.low) / SLACK ** 2;
+  let [least, most, closeSince] = [Infinity, 0, 0];
+  for (let index = 0, end = 0; index < items.length; index++) {
     const centred = index - NEIGHBOURS / 2;
     const from = centred < 0 ? 0 : centred > lastStart ? lastStart : centred;
-    const to = from + otherCount;
-    // If more than half of the others are near a value, so is their median. The value itself is counted too.
-    const floor = rough[index]! / high;
-    const ceiling = rough[index]! / low;
-    let wanted = (otherCount >> 1) + 2;
-    for (let i = from; i <= to && wanted > 0; i++) {
-      const other = rough[i]!;
-      if (other > floor && other < ceiling) wanted--;
+    for (; end <= from + otherCount; end++) {
+      const value = values[end]!;
+      if (value < least) least = value;
+      if (value > most) most = value;
+      if (most >= least * narrow) [least, most, closeSince] = [value, value, end];
     }
-    if (wanted === 0) continue;
+    if (closeSince <= from) continue;
 
-    const others: Ratio[] = [];
-    for (let i = from; i <= to; i++) if (i !== index) others.push(exactAt(i));
-    const usual = median(others);
-    const factor = dividedBy(exactAt(index), usual);
-    const isHigh = compare(factor, rule.high) >= 0;
-    if (isHigh || compare(factor, rule.low) <= 0) outliers.push({ index, isHigh, usual, otherCount });
+    const others: number[] = [];
+    for (let i = from; i < end; i++) if (i !== index) others.push(i);
+    others.sort(byValue);
+    const [low, high] = [others[(otherCount - 1) >> 1]!, others[otherCount >> 1]!];
+    const side = sideOf(values[index]!, (values[low]! + values[high]!) / 2, rule);
+    if (side) outliers.push({ item: items[index]!, side, middle: [items[low]!, items[high]!], otherCount });
   }
   return outliers;
 }

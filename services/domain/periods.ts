@@ -1,89 +1,61 @@
-import { monthOf, yearOf } from './days';
-import { add, subtract, sum, type Exact } from './decimal';
-import { sumOfTanks, type TankSum } from './figures';
+import { monthOf, yearOf, type Day } from './days';
+import type { Exact } from './decimal';
+import { fuelOf, totalFuel } from './fuel';
 import type { History } from './history';
-import { fuelBetween } from './ledger';
-import { ascending } from './order';
+import type { FillUp } from './records';
+import { stepsTo } from './steps';
+import { hasReading } from './stops';
+import { sumOfTanks, totalDistance, type TankSum } from './tanks';
 
-/** A month or a year. Spend belongs to the fill-up's date, and a tank to the date that closes it. */
+/** A month or a year. Spend belongs to the fill-up's date, and a tank or a step to the date that ends it. */
 export interface Period {
   /** "2026-03" or "2026". */
   readonly name: string;
-  fillUpCount: number;
-  unpriced: number;
-  /** Of the fill-ups that have a price. */
-  spend: Exact;
-  /** From the highest reading before it to its own highest, so that periods add up to the lifetime distance. */
-  distance: Exact;
-}
-
-export interface Month extends Period {
-  /** Where its fill-ups lie in the ledger. That is one stretch, unless a restored log has its dates out of order. */
-  readonly stretches: { readonly from: number; readonly to: number }[];
-}
-
-export interface Year extends Period {
+  /** Null if none of its fill-ups has a price. */
+  readonly spend: Exact | null;
+  readonly unpriced: number;
+  /** Null if it has no reading. With `notLogged`, periods add up to the lifetime. */
+  readonly distance: Exact | null;
+  /** A missed step that began in an earlier period. Nobody knows how much of it was driven in this one. */
+  readonly notLogged: { readonly distance: Exact; readonly since: Day } | null;
   readonly average: TankSum | null;
-  /** January to December. Undefined for a month without fill-ups. */
-  readonly months: readonly (Period | undefined)[];
 }
 
-/** The months that have fill-ups, by name, oldest first. */
-export type Months = ReadonlyMap<string, Month>;
+/** The fill-ups of each month that has any, by its name. */
+export type Months = ReadonlyMap<string, readonly FillUp[]>;
 
-export function monthsOf({ ledger }: History): Months {
-  const { fillUps, odometers } = ledger;
-  const found = new Map<string, Month>();
-  for (let from = 0, to = 0; from < fillUps.length; from = to) {
-    const name = monthOf(fillUps[from]!.date);
-    while (to < fillUps.length && fillUps[to]!.date.startsWith(name)) to++;
-    const month = found.get(name) ?? { name, fillUpCount: 0, unpriced: 0, spend: 0, distance: 0, stretches: [] };
-    const { cost, unpriced } = fuelBetween(ledger, from, to);
-    month.fillUpCount += to - from;
-    month.unpriced += unpriced;
-    month.spend = add(month.spend, cost);
-    month.stretches.push({ from, to });
-    found.set(name, month);
+export function monthsOf({ fillUps }: History): Months {
+  const months = new Map<string, FillUp[]>();
+  for (const fillUp of fillUps) {
+    const name = monthOf(fillUp.date);
+    const others = months.get(name);
+    if (others) others.push(fillUp);
+    else months.set(name, [fillUp]);
   }
-
-  const months = [...found.values()].sort((a, b) => ascending(a.name, b.name));
-  let reached = odometers[0] ?? 0;
-  for (const month of months) {
-    const highest = odometers[month.stretches[month.stretches.length - 1]!.to - 1]!;
-    if (highest <= reached) continue;
-    month.distance = subtract(highest, reached);
-    reached = highest;
-  }
-  return new Map(months.map((month) => [month.name, month]));
+  return months;
 }
 
 /** The years that have fill-ups, oldest first. */
 export function yearsOf(months: Months): string[] {
-  return [...new Set([...months.keys()].map(yearOf))];
+  return [...new Set([...months.keys()].map(yearOf))].sort();
 }
 
 export function monthNamesOf(year: string): string[] {
   return Array.from({ length: 12 }, (_, i) => `${year}-${String(i + 1).padStart(2, '0')}`);
 }
 
-export function yearFigures(history: History, months: Months, name: string): Year {
-  const ofYear = monthNamesOf(name).map((month) => months.get(month));
-  const logged = ofYear.filter((month) => month !== undefined);
-  const tanks = logged
-    .flatMap((month) => month.stretches)
-    .flatMap(({ from, to }) => history.tanks(history.tanksBefore(from), history.tanksBefore(to)));
+export function periodFigures(history: History, name: string): Period {
+  const isWithin = ({ date }: { date: Day }) => date.startsWith(name);
+  const { cost, unpriced } = totalFuel(history.fillUps.filter(isWithin).map(fuelOf));
+  const stops = history.stops.filter(isWithin);
+  const steps = stepsTo(history, stops);
+  const gap = steps.find(({ isMissed, start }) => isMissed && start.date < name);
   return {
     name,
-    fillUpCount: logged.reduce((total, month) => total + month.fillUpCount, 0),
-    unpriced: logged.reduce((total, month) => total + month.unpriced, 0),
-    spend: sum(logged.map((month) => month.spend)),
-    distance: sum(logged.map((month) => month.distance)),
-    average: sumOfTanks(tanks),
-    months: ofYear,
+    spend: cost || null,
+    unpriced,
+    distance: stops.some(hasReading) ? totalDistance(steps.filter((step) => step !== gap)) : null,
+    notLogged: gap ? { distance: gap.distance, since: gap.start.date } : null,
+    average: sumOfTanks(stops.flatMap(({ role, tank }) => (role === 'closesTank' ? [tank!] : []))),
   };
-}
-
-/** Null if none of its fill-ups has a price. */
-export function spendOf({ spend, unpriced, fillUpCount }: Period): Exact | null {
-  return unpriced < fillUpCount ? spend : null;
 }

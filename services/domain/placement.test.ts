@@ -2,7 +2,7 @@ import { fillUp, weekly } from '@/testing/records';
 
 import { exact } from './decimal';
 import { buildHistory } from './history';
-import { findClash, matchConvertedOdometer, odometerAfterTrip, previousFillUp, usuallyFillsPartly } from './placement';
+import { findClash, matchConvertedOdometer, odometerAfterTrip, previousReading, usuallyFillsPartly } from './placement';
 
 // 10,000 on 1 March, 10,500 on the 8th and 11,000 on the 15th.
 const history = buildHistory(weekly(40, 30, 30));
@@ -23,7 +23,7 @@ test.each([
 });
 
 test('the previous odometer follows the date', () => {
-  const previous = (...args) => previousFillUp(history, ...args)?.odometer;
+  const previous = (...args) => previousReading(history, ...args)?.newest.odometer;
   expect([previous('2026-02-28'), previous('2026-03-07'), previous('2026-03-08')]).toEqual([
     undefined,
     '10000',
@@ -54,7 +54,7 @@ test.each([
   ['143', 143, null],
   ['0', 8200, null],
 ])('%s after %d may be a trip to %s', (typed, previous, reading) => {
-  expect(odometerAfterTrip(exact(typed), fillUp('2026-03-01', previous, 9))).toBe(reading && exact(reading));
+  expect(odometerAfterTrip(exact(typed), exact(String(previous)))).toBe(reading && exact(reading));
 });
 
 test('three partials in a row are a habit', () => {

@@ -39,9 +39,9 @@ export function unitPriceOf(purchase: Purchase): Ratio | null {
   return purchase.priceEntry === 'total' ? ratio(entered, exact(purchase.volume)) : ratioOf(entered);
 }
 
-/** As `unitPriceOf`, as a float, for a purchase that has a price. */
-export function roughUnitPrice({ priceEntry, pricePerUnit, totalCost, volume }: Purchase): number {
-  return priceEntry === 'total' ? parseFloat(totalCost!) / parseFloat(volume) : parseFloat(pricePerUnit!);
+/** As a float, for a purchase that has a price: to place it on a chart, or to tell what looks odd. */
+export function approximateUnitPrice({ pricePerUnit }: Purchase): number {
+  return parseFloat(pricePerUnit!);
 }
 
 export interface DeviceCurrency {

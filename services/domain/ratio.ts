@@ -42,21 +42,11 @@ export function round({ numerator, denominator }: Ratio, places: number): Exact 
   return fromBigInt(steps * POWERS_OF_TEN[PLACES - places]!);
 }
 
-/** The middle of a non-empty list, or the mean of its two middle values. */
-export function median(values: readonly Ratio[]): Ratio {
-  const sorted = [...values].sort(compare);
-  const low = sorted[(sorted.length - 1) >> 1]!;
-  const high = sorted[sorted.length >> 1]!;
-  return ratio(
-    low.numerator * high.denominator + high.numerator * low.denominator,
-    2n * low.denominator * high.denominator,
-  );
+export function mean(a: Ratio, b: Ratio): Ratio {
+  return ratio(a.numerator * b.denominator + b.numerator * a.denominator, 2n * a.denominator * b.denominator);
 }
 
-/** For placing things on a chart, or passing over what is nowhere near a limit. It must never decide a digit. */
+/** For placing things on a chart, or telling what looks odd. It must never decide a digit. */
 export function approximate({ numerator, denominator }: Ratio): number {
   return Number(numerator) / Number(denominator);
 }
-
-/** Two approximations that differ by more than this factor are in the same order as their exact values. */
-export const FLOAT_MARGIN = 1 + 1e-9;

@@ -33,7 +33,8 @@ export interface VehicleDraft extends Vehicle {
 export interface FillUp extends Identity {
   readonly vehicleId: string;
   readonly date: Day;
-  readonly odometer: Decimal;
+  /** Null if the driver has no reading. Its date and `createdAt` then give its place in the log. */
+  readonly odometer: Decimal | null;
   readonly volume: Decimal;
   /** Both prices are null for a fill-up that was imported without one. */
   readonly pricePerUnit: Money | null;

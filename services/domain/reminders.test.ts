@@ -1,7 +1,6 @@
 import { fillUp, records, reminder, service } from '@/testing/records';
 
 import { whole } from './decimal';
-import { computeFigures } from './figures';
 import { buildHistory } from './history';
 import { countdowns } from './reminders';
 
@@ -12,7 +11,6 @@ function countdownsOf(reminders, fillUps, today = '2026-03-01', moreServices = [
   return countdowns(stored.reminders, {
     history,
     services,
-    totals: computeFigures(history).totals,
     distanceUnit: 'km',
     today,
   });

@@ -1,6 +1,7 @@
 import { addMonths, daysBetween, type Day } from './days';
 import { add, subtract, whole, type Exact } from './decimal';
-import { DAYS_TO_PROJECT, type Totals } from './figures';
+import { distanceTracked } from './figures';
+import { DAYS_TO_PROJECT } from './projection';
 import { approximate, compare, dividedBy, ratio, ratioOf, type Ratio } from './ratio';
 import { byAge, servicesOf, type Reminder, type Service } from './records';
 import { currentOdometer, jumpTo, newestFirst, odometerAt, type Readings } from './serviceReadings';
@@ -44,7 +45,6 @@ export interface Countdown {
 
 /** All that a vehicle's countdowns depend on. */
 export interface CountdownContext extends Readings {
-  readonly totals: Totals | null;
   readonly distanceUnit: DistanceUnit;
   readonly today: Day;
 }
@@ -57,9 +57,11 @@ function statusOf(isOverdue: boolean, isSoon: boolean): ReminderStatus {
   return isOverdue ? 'overdue' : isSoon ? 'dueSoon' : 'ok';
 }
 
-function dailyDistance({ totals, distanceUnit }: CountdownContext): Ratio {
-  return totals && totals.days >= DAYS_TO_PROJECT && totals.distance > 0
-    ? ratio(totals.distance, whole(totals.days))
+function dailyDistance({ history, distanceUnit }: CountdownContext): Ratio {
+  const tracked = distanceTracked(history);
+  const days = tracked ? daysBetween(tracked.from.date, tracked.to.date) : 0;
+  return tracked && days >= DAYS_TO_PROJECT
+    ? ratio(tracked.distance, whole(days))
     : convert(ASSUMED_DAILY_KM, 'km', distanceUnit);
 }
 

@@ -1,9 +1,9 @@
 import { exact, type Exact } from './decimal';
-import { jumpBetween, readingAt } from './doubts';
+import { jumpBetween } from './doubts';
 import type { History } from './history';
-import { ascending } from './order';
-import { highest } from './placement';
+import { ascending, lastOf } from './order';
 import { byAge, type Service } from './records';
+import { fillUpsAt } from './stops';
 import type { DistanceUnit } from './units';
 import type { Reading } from './validation';
 
@@ -27,8 +27,7 @@ function highestOf(readings: readonly Reading[]): Reading | undefined {
 
 /** The highest reading logged for the vehicle, in a fill-up or a service. */
 export function currentOdometer({ history, services }: Readings): Exact | null {
-  const { lastStop } = history;
-  return highestOf([...(lastStop ? [readingAt(lastStop)] : []), ...enteredIn(services)])?.odometer ?? null;
+  return highestOf([...history.readings.slice(-1), ...enteredIn(services)])?.odometer ?? null;
 }
 
 /**
@@ -40,15 +39,16 @@ export function odometerAt(service: Service, { history, services }: Readings): E
   if (!service.borrowsOdometer) return null;
   const cameBefore = (other: Pick<Service, 'date' | 'createdAt'>) =>
     other.date < service.date || Date.parse(other.createdAt) <= Date.parse(service.createdAt);
-  const newest = highest(history, cameBefore);
-  if (!newest) return history.stopAt(0)?.odometer ?? null;
-  return highestOf([readingAt(history.stopOf(newest)!), ...enteredIn(services.filter(cameBefore))])!.odometer;
+  const newest = lastOf(history.readings, (stop) => fillUpsAt(stop).some(cameBefore));
+  if (!newest) return history.readings[0]?.odometer ?? null;
+  return highestOf([newest, ...enteredIn(services.filter(cameBefore))])!.odometer;
 }
 
-/** How far a service's entered reading lies past the vehicle's last fill-up, if that is an odometer jump. */
-export function jumpTo(service: Service, { lastStop }: History, unit: DistanceUnit): Exact | null {
+/** How far a service's entered reading lies past the last fill-up's, if that is an odometer jump. */
+export function jumpTo(service: Service, { stops, readings }: History, unit: DistanceUnit): Exact | null {
   const [reading] = enteredIn([service]);
-  return (reading && lastStop && jumpBetween(readingAt(lastStop), reading, unit)?.distance) ?? null;
+  const last = readings[readings.length - 1];
+  return (reading && last && jumpBetween(last, reading, unit, stops.length - last.position)?.distance) ?? null;
 }
 
 /**
@@ -58,8 +58,8 @@ export function jumpTo(service: Service, { lastStop }: History, unit: DistanceUn
 export function clashWith(service: Service, { history, services }: Readings): Reading | undefined {
   const [reading] = enteredIn([service]);
   if (!reading) return undefined;
-  const later = highest(history, ({ date }, odometer) => date > reading.date && odometer <= reading.odometer);
-  if (later) return readingAt(history.stopOf(later)!);
+  const later = lastOf(history.readings, ({ date, odometer }) => date > reading.date && odometer <= reading.odometer);
+  if (later) return later;
   const earlier = services.filter(({ id, reminderId }) => reminderId === service.reminderId && id !== service.id);
   return enteredIn(earlier).find(({ date, odometer }) => date < reading.date && odometer > reading.odometer);
 }

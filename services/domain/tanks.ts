@@ -1,71 +1,130 @@
-import type { Ledger } from './ledger';
-import type { Role } from './stops';
+import type { Day } from './days';
+import { add, subtract, type Exact } from './decimal';
+import { totalFuel, type Fuel } from './fuel';
+import { ratio, type Ratio } from './ratio';
+import type { Stop, StopWithReading } from './stops';
+import { usesMoreFuel, type FuelUse } from './units';
 
-export type UncountedRole = Exclude<Role, 'closesTank' | 'inClosedTank'>;
+/** What a stop's fuel does. Each stop has exactly one role. */
+export type Role =
+  | 'closesTank'
+  | 'baseline'
+  | 'baselineAfterMissed'
+  | 'beforeBaseline'
+  | 'inDroppedTank'
+  | 'inClosedTank'
+  | 'inOpenTank';
 
-/** Fill-ups whose fuel is in no closed tank: from one ledger index up to, but not including, another. */
-export interface Uncounted {
-  readonly from: number;
-  readonly to: number;
-  readonly role: UncountedRole;
+/** From one full stop to the next. It holds the fuel of every stop after `start`, up to and including `end`. */
+export interface Tank extends FuelUse, Fuel {
+  readonly start: StopWithReading;
+  readonly end: StopWithReading;
 }
 
-/** How a ledger falls into tanks. */
-export interface Division {
-  /** For each tank, the ledger index just past its last fill-up. It begins where the tank or the uncounted before it end. */
-  readonly ends: readonly number[];
-  /** Each tank's volume over its distance, as a float. */
-  readonly roughThirsts: readonly number[];
-  /** In the ledger's order. */
-  readonly uncounted: readonly Uncounted[];
-  /** Where the partials after the last full stop, or after a missed fill-up since, begin. */
-  readonly firstWaiting: number;
-  /** Whether the next full fill-up closes a tank. If not, it starts the count. */
-  readonly hasBaseline: boolean;
+export function dateOf(tank: Tank): Day {
+  return tank.end.date;
 }
 
-/** The full-to-full rule. */
-export function divideIntoTanks({ fillUps, odometers, volumeBefore }: Ledger): Division {
-  const ends: number[] = [];
-  const roughThirsts: number[] = [];
-  const uncounted: Uncounted[] = [];
-  let hasStarted = false;
-  let hasBaseline = false;
-  let firstWaiting = 0;
-  let isFull = false;
+/** Only a full stop with a reading can start or close a tank. */
+export function boundsTank(stop: Stop): stop is StopWithReading {
+  return stop.isFull && stop.odometer !== null;
+}
+
+function closeTank(start: StopWithReading, partials: readonly Stop[], end: StopWithReading): Tank {
+  const tank = {
+    start,
+    end,
+    distance: subtract(end.odometer, start.odometer),
+    volume: end.volume,
+    cost: end.cost,
+    unpriced: end.unpriced,
+  };
+  for (let i = 0; i < partials.length; i++) {
+    const partial = partials[i]!;
+    tank.volume = add(tank.volume, partial.volume);
+    tank.cost = add(tank.cost, partial.cost);
+    tank.unpriced += partial.unpriced;
+    partial.role = 'inClosedTank';
+    partial.tank = tank;
+  }
+  end.role = 'closesTank';
+  end.tank = tank;
+  return tank;
+}
+
+/** The full-to-full rule. It gives each stop its position, its role and its tank. */
+export function divideIntoTanks(stops: readonly Stop[]) {
+  const tanks: Tank[] = [];
+  const uncounted: Stop[] = [];
+  let start: StopWithReading | null = null;
+  let partials: Stop[] = [];
   let isMissed = false;
-  const count = fillUps.length;
 
-  for (let from = 0, to = 1; to <= count; to++) {
-    // One odometer, one stop: it is full, or missed, if any of its fill-ups is.
-    const fillUp = fillUps[to - 1]!;
-    const odometer = odometers[to - 1]!;
-    if (!fillUp.isPartial) isFull = true;
-    if (fillUp.missedBefore) isMissed = true;
-    if (odometers[to] === odometer) continue;
-
-    if (isMissed && hasBaseline) {
-      if (firstWaiting < from) uncounted.push({ from: firstWaiting, to: from, role: 'inDroppedTank' });
-      firstWaiting = from;
-      hasBaseline = false;
+  function leaveOut(some: readonly Stop[], role: Role): void {
+    for (const stop of some) {
+      stop.role = role;
+      uncounted.push(stop);
     }
-    if (isFull && hasBaseline) {
-      ends.push(to);
-      const volume = volumeBefore[to]! - volumeBefore[firstWaiting]!;
-      const distance = odometer - odometers[firstWaiting - 1]!;
-      roughThirsts.push(typeof volume === 'number' ? volume / distance : Number(volume) / Number(distance));
-    } else if (isFull) {
-      const role = hasStarted ? 'inDroppedTank' : 'beforeBaseline';
-      if (firstWaiting < from) uncounted.push({ from: firstWaiting, to: from, role });
-      uncounted.push({ from, to, role: hasStarted ? 'baselineAfterMissed' : 'baseline' });
-      hasStarted = hasBaseline = true;
-    }
-    if (isFull) firstWaiting = to;
-    from = to;
-    isFull = isMissed = false;
   }
 
-  const role = hasBaseline ? 'inOpenTank' : hasStarted ? 'inDroppedTank' : 'beforeBaseline';
-  if (firstWaiting < count) uncounted.push({ from: firstWaiting, to: count, role });
-  return { ends, roughThirsts, uncounted, firstWaiting, hasBaseline };
+  for (let position = 0; position < stops.length; position++) {
+    const stop = stops[position]!;
+    stop.position = position;
+    if (stop.missedBefore) isMissed = true;
+    if (!boundsTank(stop)) {
+      partials.push(stop);
+      continue;
+    }
+    if (start && !isMissed) {
+      tanks.push(closeTank(start, partials, stop));
+    } else {
+      leaveOut(partials, start ? 'inDroppedTank' : 'beforeBaseline');
+      leaveOut([stop], start ? 'baselineAfterMissed' : 'baseline');
+    }
+    start = stop;
+    isMissed = false;
+    if (partials.length > 0) partials = [];
+  }
+
+  leaveOut(partials, !start ? 'beforeBaseline' : isMissed ? 'inDroppedTank' : 'inOpenTank');
+  return { tanks, uncounted, baseline: isMissed ? null : start };
+}
+
+/** Some tanks taken together. As a `FuelUse`, this is their weighted average. */
+export interface TankSum extends FuelUse, Fuel {
+  readonly tankCount: number;
+  /** The tanks whose every fill-up has a price. Null if there are none. */
+  readonly priced: {
+    readonly tankCount: number;
+    readonly cost: Exact;
+    readonly distance: Exact;
+    readonly costPerDistance: Ratio;
+  } | null;
+}
+
+export function totalDistance(parts: readonly FuelUse[]): Exact {
+  let distance: Exact = 0;
+  for (let i = 0; i < parts.length; i++) distance = add(distance, parts[i]!.distance);
+  return distance;
+}
+
+export function sumOfTanks(tanks: readonly Tank[]): TankSum | null {
+  if (tanks.length === 0) return null;
+  const all = { ...totalFuel(tanks), tankCount: tanks.length, distance: totalDistance(tanks) };
+  const priced = all.unpriced === 0 ? all : sumOfTanks(tanks.filter(({ unpriced }) => unpriced === 0));
+  if (!priced) return { ...all, priced };
+  const { tankCount, cost, distance } = priced;
+  return { ...all, priced: { tankCount, cost, distance, costPerDistance: ratio(cost, distance) } };
+}
+
+/** The least and the most fuel per distance among some tanks, of which there must be one. Of equals, the last. */
+export function bestAndWorst(tanks: readonly Tank[]): { best: Tank; worst: Tank } {
+  let best = tanks[0]!;
+  let worst = best;
+  for (let i = 1; i < tanks.length; i++) {
+    const tank = tanks[i]!;
+    if (!usesMoreFuel(tank, best)) best = tank;
+    if (!usesMoreFuel(worst, tank)) worst = tank;
+  }
+  return { best, worst };
 }

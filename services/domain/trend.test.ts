@@ -7,7 +7,7 @@ import { inDateOrder, rangesOf, recentChange } from './trend';
 /** Tanks of 500 km, this many days apart, with these volumes. */
 function tanksOf(daysApart, volumes) {
   const dayAt = (i) => new Date(Date.UTC(2024, 0, 1 + i * daysApart)).toISOString().slice(0, 10);
-  return buildHistory([40, ...volumes].map((volume, i) => fillUp(dayAt(i), i * 500, volume))).tanks();
+  return buildHistory([40, ...volumes].map((volume, i) => fillUp(dayAt(i), i * 500, volume))).tanks;
 }
 const steady = (count) => Array(count).fill(30);
 
@@ -38,5 +38,5 @@ test('tanks are in date order, even if a restored log has them otherwise', () =>
     fillUp('2026-03-09', 100, 5),
     fillUp('2026-03-05', 200, 6),
   ]);
-  expect(inDateOrder(history.tanks()).map(({ volume }) => volume)).toEqual([6_000_000, 5_000_000]);
+  expect(inDateOrder(history.tanks).map(({ volume }) => volume)).toEqual([6_000_000, 5_000_000]);
 });

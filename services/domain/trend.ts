@@ -1,7 +1,6 @@
 import { addMonths, dayFromNumber, dayNumber, type Day } from './days';
-import { sumOfTanks } from './figures';
-import { ascending, countLeading, sorted } from './order';
-import { dateOf, type Tank } from './stops';
+import { ascending, countLeading } from './order';
+import { dateOf, sumOfTanks, type Tank } from './tanks';
 import { compareFuelUse, type Comparison } from './units';
 
 export type Range = 'sixMonths' | 'year' | 'all';
@@ -9,7 +8,7 @@ export type Range = 'sixMonths' | 'year' | 'all';
 const MONTHS_IN: Record<Exclude<Range, 'all'>, number> = { sixMonths: 6, year: 12 };
 
 export function inDateOrder(tanks: readonly Tank[]): Tank[] {
-  return sorted(tanks, (a, b) => ascending(dateOf(a), dateOf(b)));
+  return [...tanks].sort((a, b) => ascending(dateOf(a), dateOf(b)));
 }
 
 /** The day after which a range lies, counted back from the newest tank. Null for all time. Tanks are in date order. */

@@ -60,7 +60,24 @@ export function fuelPerDistance({ volume, distance }: FuelUse): Ratio {
   return ratio(volume, distance);
 }
 
+/** As a float, to place a point on a chart or to tell what looks odd. */
+export function approximateFuelPerDistance({ volume, distance }: FuelUse): number {
+  return Number(volume) / Number(distance);
+}
+
 export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
+  const { volume, distance } = a;
+  const { volume: otherVolume, distance: otherDistance } = b;
+  if (
+    typeof volume === 'number' &&
+    typeof distance === 'number' &&
+    typeof otherVolume === 'number' &&
+    typeof otherDistance === 'number'
+  ) {
+    // Rounding never swaps two quotients, so only a tie needs the slower BigInts.
+    const lead = volume / distance - otherVolume / otherDistance;
+    if (lead !== 0) return lead > 0;
+  }
   return compare(fuelPerDistance(a), fuelPerDistance(b)) > 0;
 }
 

@@ -30,7 +30,7 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     expect(await repository.settings.get()).toEqual({
       activeVehicleId: 'bike',
       lastBackupDate: null,
-      schemaVersion: 2,
+      schemaVersion: 3,
     });
   });
 

@@ -1,8 +1,10 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { NO_RECORDS } from '@/services/domain/records';
 import { GARAGE, GARAGE_2 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
+import { fillUp } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
 
 import { ERASE, put, remove } from './changes';
@@ -156,4 +158,20 @@ test('a damaged version 1 file is told apart, and not upgraded', async () => {
   const database = await sqlJsDatabase(bytes.slice());
   expect(causeOf(await openSqliteRepository(database.connection).catch((error) => error))).toBe('damaged');
   expect(database.bytes().equals(bytes)).toBe(true);
+});
+
+test('a database from version 2 takes a fill-up with no reading', async () => {
+  const { connection } = await sqlJsDatabase(new Uint8Array(readFileSync(require.resolve('./fixtures/version-2.db'))));
+  const row = fillUp('2026-04-20', null, 30);
+  await (await openSqliteRepository(connection)).fillUps.put(row);
+  expect(await (await openSqliteRepository(connection)).fillUps.list()).toEqual([...GARAGE_2.fillUps, row]);
+});
+
+test.each([
+  ['version1', '551432f439ced97b'],
+  ['version2', '1d2e737fdb9a825b'],
+])('the released steps of %s are as they were, and import no code', (name, digest) => {
+  const source = readFileSync(require.resolve(`./released/${name}`), 'utf8');
+  expect(source).not.toMatch(/^import (?!type )/m);
+  expect(createHash('sha256').update(source.replace(/\s/g, '')).digest('hex').slice(0, 16)).toBe(digest);
 });

@@ -2,10 +2,11 @@ import type { Rows, TableName } from '@/services/domain/records';
 
 import { isEmpty, type Change } from './changes';
 import { inTransaction, type Connection } from './connection';
+import type { Field } from './fields';
 import { migrate, rebuild } from './migrate';
 import { createRepository, type Repository, type StoredSettings } from './repository';
 import { SCHEMA_STEPS, type SchemaSteps } from './schemaSteps';
-import { fieldNamesOf, TABLES, type Field } from './tables';
+import { fieldNamesOf, TABLES } from './tables';
 
 // Rows cross to and from SQLite as one JSON text per statement. Handing over each value
 // by itself is what takes the time in a long log.

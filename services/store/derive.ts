@@ -13,25 +13,26 @@ import { memoize } from '@/utils/memoize';
 
 // Whatever is derived is remembered only for as long as the records that it came from.
 
-const historiesIn = memoize((_fillUps: readonly FillUp[]) => new Map<string, History>());
-const lastBuiltUpTo = memoize((_last: FillUp): { rows?: FillUp[]; history?: History } => ({}));
+const historiesIn = memoize((_table: readonly FillUp[]) => new Map<string, History>());
+/** By the last of its rows. */
+const lastBuilt = new WeakMap<FillUp, History>();
 
-/** One save is previewed, planned and stored as three tables of the same rows, which share one history. */
-function sharedHistory(rows: FillUp[]): History {
-  const built = rows.length > 0 ? lastBuiltUpTo(rows[rows.length - 1]!) : {};
-  const isSame = built.rows?.length === rows.length && built.rows.every((row, i) => row === rows[i]);
-  if (!isSame) Object.assign(built, { rows, history: buildHistory(rows) });
-  return built.history!;
+/** A save is previewed and then stored, as two tables with the same rows. They share one history. */
+function historyOfRows(rows: FillUp[]): History {
+  const last = rows[rows.length - 1];
+  const built = last && lastBuilt.get(last);
+  if (built?.fillUps.length === rows.length && built.fillUps.every((row, i) => row === rows[i])) return built;
+  const history = buildHistory(rows);
+  if (last) lastBuilt.set(last, history);
+  return history;
 }
 
 /** A vehicle's stops and tanks, worked out once per change to its fill-ups. */
 export function historyOf({ fillUps }: Records, vehicleId: string): History {
   const histories = historiesIn(fillUps);
-  if (!histories.has(vehicleId)) histories.set(vehicleId, sharedHistory(ofVehicle(fillUps, vehicleId)));
+  if (!histories.has(vehicleId)) histories.set(vehicleId, historyOfRows(ofVehicle(fillUps, vehicleId)));
   return histories.get(vehicleId)!;
 }
-
-export const figuresOf = memoize(computeFigures);
 
 /** A vehicle and all that is derived for it. The economy unit is left out, so that a switch changes none of it. */
 export interface Logbook {
@@ -66,7 +67,7 @@ export function logbookOf(records: Records, vehicleId: string | null, locale: Lo
     formats: createFormats(locale, vehicle),
     currencyCode,
     history,
-    figures: figuresOf(history),
+    figures: computeFigures(history),
     months: monthsOf(history),
     allDoubts,
     doubts: openDoubts(history, allDoubts),
@@ -80,7 +81,7 @@ type VehicleUnits = Pick<Vehicle, 'id' | 'distanceUnit'>;
 
 function contextOf(tables: ReminderTables, vehicle: VehicleUnits, history: History, today: Day): CountdownContext {
   const services = servicesOf(tables.services, ofVehicle(tables.reminders, vehicle.id));
-  return { history, services, totals: figuresOf(history).totals, distanceUnit: vehicle.distanceUnit, today };
+  return { history, services, distanceUnit: vehicle.distanceUnit, today };
 }
 
 export function countdownContextOf(records: Records, vehicle: VehicleUnits, today: Day): CountdownContext {

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import type { Records } from '@/services/domain/records';
 import type { Change } from '@/services/storage/changes';
-import { checkerOf, fieldNamesOf, TABLES, type LooseRow } from '@/services/storage/tables';
+import { areSound, faultIn, fieldNamesOf, TABLES, type LooseRow } from '@/services/storage/tables';
 import { MAX_BACKUP_MB, writeBackup } from '@/services/transfer/backup/write';
 import { memoize } from '@/utils/memoize';
 
@@ -14,9 +14,10 @@ function checkRows(changes: readonly Change[]): void {
   for (const change of changes) {
     if (change.kind !== 'put') continue;
     const { table } = change;
-    const [faultIn, names] = [checkerOf(table), fieldNamesOf(table)];
-    for (const row of change.rows as readonly unknown[] as LooseRow[]) {
-      const fault = faultIn(row);
+    const rows = change.rows as readonly unknown[] as LooseRow[];
+    const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];
+    for (const row of rows) {
+      const fault = !isSound && faultIn(table, row);
       if (fault) throw new EditRefusedError(`${TABLES[table].noun}: ${fault.field} must be ${fault.rule}.`);
       if (Object.keys(row).length > names.length) {
         throw new Error(`${table} has no column ${Object.keys(row).find((name) => !names.includes(name))}`);

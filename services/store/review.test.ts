@@ -13,7 +13,7 @@ import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf } from './
 const stateWith = (fillUps, car = {}) => stateOf(records({ vehicles: [vehicle(car)], fillUps }), 'car', english);
 const steady = (count) => weekly(...Array(count).fill(30));
 const economies = ({ logbook: { history, formats } }) =>
-  history.tanks().map((tank) => formats.economy(tank, 'l100km').value);
+  history.tanks.map((tank) => formats.economy(tank, 'l100km').value);
 const marks = ({ records: { fillUps } }) => fillUps.flatMap((row) => (row.missedBefore ? [row.odometer] : []));
 
 /** What the dialog would list before this is saved, and the fixes that it would offer. */
@@ -131,6 +131,10 @@ describe('a confirmation', () => {
     expect(edits.map(inDoubt)).toEqual([true, true, true, true]);
   });
 
+  test('ends when only its tank’s volume changes, and the distance from the stop before stays', () => {
+    expect(inDoubt(saveFillUp(fillUp('2026-04-01', null, 1)))).toBe(true);
+  });
+
   test('is given with the save that it is for', () => {
     const again = { ...odd, volume: '14' };
     expect(inDoubt(followedBy(saveFillUp(again), confirmFillUps([again])))).toBe(false);
@@ -202,4 +206,17 @@ test('one slip in a steady log, anywhere, by any route and in any order, is refu
     }),
     { seed: 12, numRuns: 3000 },
   );
+});
+
+test('a receipt that is entered twice is questioned in either order, and the one with the reading is kept', () => {
+  const [read, unread] = [next(12000, 31), fillUp('2026-03-28', null, 31)];
+  expect(asked([...steady(4), read], unread)).toEqual([['duplicate', 'unusualTank'], ['delete']]);
+  expect(asked([...steady(4), unread], read)[1]).toEqual(['delete']);
+});
+
+test('a new date that moves a fill-up with no reading into another tank is questioned', () => {
+  const log = [...weekly(40, 30, 30, 30, 30), fillUp('2026-04-12', 13000, 29)];
+  const unread = fillUp('2026-04-05', null, 31);
+  expect(asked(log, unread)[0]).toEqual([]);
+  expect(asked([...log, unread], { ...unread, date: '2026-03-05' })[0]).toContain('unusualTank');
 });

@@ -8,7 +8,7 @@ import type { Locale } from '@/utils/locale';
 
 import { logbookOf, type Logbook } from './derive';
 import { preview, type Edit } from './edit';
-import { mendFillUp } from './edits/fillUps';
+import { deleteFillUp, mendFillUp } from './edits/fillUps';
 
 // What an edit would do to a vehicle's doubts, found by making it on a copy of the records.
 
@@ -42,7 +42,7 @@ function warningsFor(fillUp: FillUp, { vehicle, history }: Logbook): Warning[] {
     warnings.push({ kind: 'overCapacity', volume, capacity });
   }
   if (othersAt(history, fillUp).length > 0) {
-    warnings.push({ kind: 'duplicate', odometer: exact(fillUp.odometer) });
+    warnings.push({ kind: 'duplicate', odometer: exact(fillUp.odometer!) });
   }
   return warnings;
 }
@@ -51,9 +51,9 @@ function warningsFor(fillUp: FillUp, { vehicle, history }: Logbook): Warning[] {
 export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, isPriceMeant = false) {
   const stored = byId(before.records.fillUps, fillUp.id);
   const isOwn = (doubt: Doubt) => Number(doubt.fillUp.id === fillUp.id);
-  if (stored && hasSameNumbers(stored, fillUp)) return { warnings: [], doubts: [] };
+  const warnings = stored && hasSameNumbers(stored, fillUp) ? [] : warningsFor(fillUp, after.logbook);
   const doubts = doubtsCreated(before, after).filter((doubt) => !(isPriceMeant && isOwn(doubt) && isAboutPrice(doubt)));
-  return { warnings: warningsFor(fillUp, after.logbook), doubts: doubts.sort((a, b) => isOwn(b) - isOwn(a)) };
+  return { warnings, doubts: doubts.sort((a, b) => isOwn(b) - isOwn(a)) };
 }
 
 /** Whom "Save anyway" confirms. Neighbours share a tank or a jump, but saving one vouches for no other's price. */
@@ -62,15 +62,20 @@ export function vouchedFor(doubts: readonly Doubt[], saved: FillUp): FillUp[] {
 }
 
 export interface Fix {
-  readonly kind: 'partial' | 'missed' | 'previousPartial' | 'hundredths' | 'total' | 'perUnit';
-  /** The fill-up that it changes, and how. */
+  readonly kind: 'partial' | 'missed' | 'previousPartial' | 'hundredths' | 'total' | 'perUnit' | 'delete';
+  /** The fill-up that it changes, and how. With no fields, it is deleted. */
   readonly fillUp: FillUp;
-  readonly fields: Partial<FillUp>;
+  readonly fields?: Partial<FillUp>;
+}
+
+export function applyFix({ fillUp, fields }: Fix): Edit {
+  return fields ? mendFillUp(fillUp, fields) : deleteFillUp(fillUp.id);
 }
 
 function likelyFixes(doubt: Doubt): Fix[] {
   const { fillUp } = doubt;
   const missed: Fix = { kind: 'missed', fillUp, fields: { missedBefore: true } };
+  if (doubt.kind === 'duplicate') return [{ kind: 'delete', fillUp }];
   if (doubt.kind === 'jump') return doubt.isTypo ? [] : [missed];
   if ('tank' in doubt) {
     if (doubt.isTooGood) return [{ kind: 'partial', fillUp, fields: { isPartial: true } }, missed];
@@ -87,7 +92,7 @@ function likelyFixes(doubt: Doubt): Fix[] {
           { kind: 'hundredths', fillUp, fields: pricesFor('unit', fromHundredths(price), volume) },
           { kind: 'total', fillUp, fields: pricesFor('total', price, volume) },
         ];
-  return fixes.filter(({ fields }) => exact(fields.totalCost!) > 0);
+  return fixes.filter(({ fields }) => exact(fields!.totalCost!) > 0);
 }
 
 /**
@@ -96,10 +101,15 @@ function likelyFixes(doubt: Doubt): Fix[] {
  */
 export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject: FillUp): Fix[] {
   const fixes = new Map<Fix['kind'], Fix>();
-  const own = doubts.filter(({ fillUp }) => fillUp.id === subject.id);
-  for (const doubt of own.length > 0 ? own : doubts.filter((other) => !isAboutPrice(other))) {
+  const groups = [
+    // Fuel that counts twice explains whatever else is odd.
+    doubts.filter(({ kind }) => kind === 'duplicate'),
+    doubts.filter(({ fillUp }) => fillUp.id === subject.id),
+    doubts.filter((doubt) => !isAboutPrice(doubt)),
+  ];
+  for (const doubt of groups.find((group) => group.length > 0) ?? []) {
     for (const fix of likelyFixes(doubt).filter(({ kind }) => !fixes.has(kind))) {
-      const mended = stateAfter(state, mendFillUp(fix.fillUp, fix.fields));
+      const mended = stateAfter(state, applyFix(fix));
       const remaining = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
       const settles = remaining.every((other) => isAboutPrice(other) !== isAboutPrice(doubt));
       if (settles && doubtsCreated(state, mended).length === 0) fixes.set(fix.kind, fix);

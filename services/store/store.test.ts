@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { computeFigures } from '@/services/domain/figures';
 import { NO_RECORDS } from '@/services/domain/records';
 import { readRecords } from '@/services/storage/repository';
 import { openSqliteRepository } from '@/services/storage/sqlite';
@@ -9,7 +10,7 @@ import { MemoryDatabase } from '@/testing/memoryDatabase';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
 
-import { figuresOf, historyOf } from './derive';
+import { historyOf } from './derive';
 import * as everything from './edits/everything';
 import * as fillUpEdits from './edits/fillUps';
 import * as reminderEdits from './edits/reminders';
@@ -75,23 +76,19 @@ test('deleting a marked fill-up keeps the gap out of the figures', async () => {
   const fillUps = weekly(40, 30, 30, 35).map((row, i) => ({ ...row, missedBefore: i === 1 }));
   const { store } = await storeWith(records({ fillUps }));
   await store.commit(edits.deleteFillUp(fillUps[1].id));
-  expect(
-    historyOf(store.records, 'car')
-      .tanks()
-      .map(({ volume }) => volume),
-  ).toEqual([35_000_000]);
+  expect(historyOf(store.records, 'car').tanks.map(({ volume }) => volume)).toEqual([35_000_000]);
 });
 
 test('adding then deleting an unmarked fill-up restores every figure', async () => {
   await fc.assert(
     fc.asyncProperty(histories, fc.nat(40), fc.boolean(), async (fillUps, hundreds, isPartial) => {
       const { store } = await storeWith(records({ fillUps }));
-      const before = figuresOf(historyOf(store.records, 'car'));
+      const before = computeFigures(historyOf(store.records, 'car'));
       const extra = fillUp('2026-03-01', hundreds * 100, 17, { isPartial });
       await store.commit(edits.saveFillUp(extra));
-      expect(figuresOf(historyOf(store.records, 'car')).totals.fillUpCount).toBe(fillUps.length + 1);
+      expect(historyOf(store.records, 'car').fillUps).toHaveLength(fillUps.length + 1);
       await store.commit(edits.deleteFillUp(extra.id));
-      expect(figuresOf(historyOf(store.records, 'car'))).toEqual(before);
+      expect(computeFigures(historyOf(store.records, 'car'))).toEqual(before);
     }),
     { seed: 7, numRuns: 200 },
   );

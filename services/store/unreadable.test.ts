@@ -19,9 +19,7 @@ import { checkRescued, settleUnreadable } from './unreadable';
 
 const LOG = records({ fillUps: weekly(40, 30, 30, 30, 30, 30), reminders: [reminder()] });
 const tanksIn = (store) =>
-  historyOf(store.records, 'car')
-    .tanks()
-    .map(({ distance, volume }) => [distance / 1e6, volume / 1e6]);
+  historyOf(store.records, 'car').tanks.map(({ distance, volume }) => [distance / 1e6, volume / 1e6]);
 
 async function databaseWith(stored) {
   const database = await sqlJsDatabase();
@@ -103,11 +101,9 @@ describe('a rescue', () => {
       kept.push(rescued.fillUps.length);
       // No tank reaches across a hole.
       const trueStarts = new Map(
-        historyOf(stored, 'car')
-          .tanks()
-          .map((tank) => [tank.end.odometer, tank.start.odometer]),
+        historyOf(stored, 'car').tanks.map((tank) => [tank.end.odometer, tank.start.odometer]),
       );
-      for (const tank of historyOf(rescued, 'car').tanks())
+      for (const tank of historyOf(rescued, 'car').tanks)
         expect(tank.start.odometer).toBe(trueStarts.get(tank.end.odometer));
     }
     // Only the pages that hold the vehicle, and the root of the fill-ups, lose more than their own rows.

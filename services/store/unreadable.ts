@@ -1,5 +1,5 @@
 import { exact } from '@/services/domain/decimal';
-import { ascending } from '@/services/domain/order';
+import { buildHistory } from '@/services/domain/history';
 import {
   byId,
   oldestFirst,
@@ -9,8 +9,10 @@ import {
   type Rows,
   type TableName,
 } from '@/services/domain/records';
+import { fillUpsOf } from '@/services/domain/stops';
 import { put, remove } from '@/services/storage/changes';
-import { checkerOf, DAY, fieldNamesOf, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
+import { DAY } from '@/services/storage/fields';
+import { areSound, faultIn, fieldNamesOf, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
 
 import type { Edit } from './edit';
 
@@ -32,8 +34,9 @@ export interface Checked {
 
 /** The fill-ups that may follow a lost one directly: by its odometer, or else by its date. */
 function followersOf({ vehicleId, odometer, date }: Partial<FillUp>, fillUps: readonly FillUp[]): FillUp[] {
-  const rows = ofVehicle(fillUps, vehicleId ?? '').sort((a, b) => ascending(exact(a.odometer), exact(b.odometer)));
-  if (odometer) return rows.filter((row) => exact(row.odometer) >= exact(odometer)).slice(0, 1);
+  const history = buildHistory(ofVehicle(fillUps, vehicleId ?? ''));
+  const rows = fillUpsOf(history.stops);
+  if (odometer) return rows.filter((row) => row.odometer && exact(row.odometer) >= exact(odometer)).slice(0, 1);
   return date ? [...rows.filter((row) => row.date === date), ...rows.filter((row) => row.date > date).slice(0, 1)] : [];
 }
 
@@ -66,19 +69,23 @@ export function checkStored(stored: Records): Checked {
   for (const table of TABLE_NAMES) {
     const { parent } = looseTable(table);
     const [owners, soundOwners] = parent ? [idsIn(rowsOf(parent.table)), idsIn(sound[parent.table]!)] : [];
-    const faultIn = checkerOf(table);
+    const all = rowsOf(table);
+    if (areSound(table, all) && (!parent || all.every((row) => soundOwners!.has(row[parent.field])))) {
+      sound[table] = all;
+      continue;
+    }
     const rows: LooseRow[] = [];
-    for (const row of rowsOf(table)) {
+    for (const row of all) {
       const isOrphan = parent && !soundOwners!.has(row[parent.field]);
       // It comes back when its owner, which is reported, has been mended.
       if (isOrphan && owners!.has(row[parent.field])) continue;
-      const field = isOrphan ? parent.field : faultIn(row)?.field;
+      const field = isOrphan ? parent.field : faultIn(table, row)?.field;
       if (!field) {
         rows.push(row);
         continue;
       }
       const { readable, patched } = withStandIns(table, row);
-      const worst = isOrphan ? field : faultIn(patched)?.field;
+      const worst = isOrphan ? field : faultIn(table, patched)?.field;
       if (!worst) rows.push(patched);
       unreadable.push({ table, readable, field: worst ?? field, value: row[worst ?? field], isShown: !worst });
     }

@@ -5,12 +5,13 @@ import {
   findClash,
   matchConvertedOdometer,
   odometerAfterTrip,
-  previousFillUp,
   previousPriced,
+  previousReading,
   usuallyFillsPartly,
 } from '@/services/domain/placement';
 import { NO_PRICE, priceCeiling, unitPriceOf, type Purchase } from '@/services/domain/price';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
+import { odometerOf } from '@/services/domain/stops';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Formats } from '@/utils/formats';
 import { hundredthsSign, VOLUME_NOUNS } from '@/utils/labels';
@@ -22,6 +23,8 @@ import { createPriceRules, type PriceValues } from './priceRules';
 export interface FillUpValues extends PriceValues {
   date: string;
   odometer: string;
+  /** An empty odometer is meant. */
+  hasNoReading: boolean;
   volume: string;
   isPartial: boolean;
   missedBefore: boolean;
@@ -54,7 +57,7 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
   const { vehicle, currencyCode, history, locale, formats } = logbook;
   const start = stored ?? remains;
   const shown = {
-    odometer: start?.odometer && shownAs(exact(start.odometer), 'odometer', locale),
+    odometer: start?.odometer ? shownAs(exact(start.odometer), 'odometer', locale) : undefined,
     volume: start?.volume && shownAs(exact(start.volume), 'volume', locale),
   };
   const lastPriced = previousPriced(history, start?.date ?? today(), identity.id);
@@ -73,6 +76,7 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
   const defaults: FillUpValues = {
     date: start?.date ?? today(),
     odometer: shown.odometer?.text ?? '',
+    hasNoReading: start?.odometer === null,
     volume: shown.volume?.text ?? '',
     price: price.storedText,
     priceEntry: (start ?? lastPriced)?.priceEntry ?? 'unit',
@@ -83,14 +87,15 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
   };
 
   function readOdometer(text: string, report: ReportError): Exact | undefined {
+    if (text.trim() === '') return report('Enter a number\nIf you don’t have it, choose “No reading”.');
     const typed = readNumber(text, 'odometer', locale, report, shown.odometer);
     return typed === undefined || text === shown.odometer?.text ? typed : matchConvertedOdometer(history, typed);
   }
 
   /** A fill-up that stays where and when it was is not checked, since a restored log need not be in order. */
-  function clashAt(date: string | undefined, odometer: Exact | undefined): FillUp | undefined {
-    if (odometer === undefined || !date || !isDay(date)) return undefined;
-    const isUnmoved = stored && date === stored.date && odometer === exact(stored.odometer);
+  function clashAt(date: string | undefined, odometer: Exact | null | undefined): FillUp | undefined {
+    if (odometer === undefined || odometer === null || !date || !isDay(date)) return undefined;
+    const isUnmoved = stored && date === stored.date && odometer === odometerOf(stored);
     return isUnmoved ? undefined : findClash(history, { date, odometer }, stored);
   }
 
@@ -106,11 +111,11 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
   /** All that decides its tank, which is everything but the price and the note. */
   const readUnpriced: FormReader<FillUpValues, FillUp> = (values, errorOn) => {
     const date = readDay(values.date, today(), errorOn('date'), start?.date);
-    const odometer = readOdometer(values.odometer, errorOn('odometer'));
+    const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
     const volume = readVolume(values.volume, errorOn('volume'));
     const clash = clashAt(date, odometer);
     if (clash) {
-      const other = `The fill-up on ${formats.date(clash.date)} is at ${formats.distance(exact(clash.odometer))}.`;
+      const other = `The fill-up on ${formats.date(clash.date)} is at ${formats.distance(exact(clash.odometer!))}.`;
       return errorOn('odometer')(`Odometer must increase with date\n${other}`);
     }
     if (!date || odometer === undefined || volume === undefined) return undefined;
@@ -118,7 +123,7 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
       ...identity,
       vehicleId: vehicle.id,
       date,
-      odometer: toDecimal(odometer),
+      odometer: odometer === null ? null : toDecimal(odometer),
       volume: toDecimal(volume),
       ...NO_PRICE,
       isPartial: values.isPartial,
@@ -138,13 +143,15 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
     return { fillUp: { ...unpriced, ...prices, note: note || null }, isPriceMeant: price.isMeant(values) };
   };
 
-  const previousOn = (date: string) => (isDay(date) ? previousFillUp(history, date, stored) : undefined);
+  const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);
 
   /** Ways out of an odometer reading that does not fit: the trip that it may be, and the fill-up that it clashes with. */
   function odometerHelp({ date, odometer: text }: Pick<FillUpValues, 'date' | 'odometer'>) {
     const odometer = readOdometer(text, ignoreErrors());
     const afterTrip =
-      odometer !== undefined && text !== defaults.odometer && odometerAfterTrip(odometer, previousOn(date));
+      odometer !== undefined &&
+      text !== defaults.odometer &&
+      odometerAfterTrip(odometer, previousOn(date)?.odometer ?? 0);
     return {
       clash: clashAt(date, odometer),
       trip: afterTrip && {

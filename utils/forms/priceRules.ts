@@ -63,7 +63,7 @@ export function createPriceRules({ stored, previous, ceiling, symbol, locale, fo
       ? { priceEntry, pricePerUnit, totalCost }
       : undefined;
   const storedAmount = storedPrices && enteredPriceOf(storedPrices);
-  const textOf = (value: Ratio) => locale.typed(value, 3, 2);
+  const textOf = (value: Ratio) => locale.typed(value, 3, formats.moneyPlaces);
   const storedText = storedAmount ? textOf(ratioOf(storedAmount)) : '';
   const isUntouched = (values: PriceValues) =>
     storedPrices !== undefined &&

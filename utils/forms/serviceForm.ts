@@ -39,7 +39,7 @@ export function createServiceForm({ service, readings, locale, today }: ServiceO
       }
       if (!date || typed === undefined || note === undefined) return undefined;
       // A borrowed reading says nothing of a day before the last fill-up. What the field shows then counts as entered.
-      const isBackDated = date < service.date && date < readings.history.ledger.lastDay;
+      const isBackDated = date < service.date && readings.history.readings.some((stop) => date < stop.date);
       const isOutdated = isUntouched && service.borrowsOdometer && isBackDated;
       const odometer = typed === null || (isOutdated && !needsReading) ? null : toDecimal(typed);
       const entered = (!isUntouched || isOutdated) && { odometer, borrowsOdometer: false };

@@ -1,8 +1,8 @@
 import { staysConfirmed } from '@/services/domain/confirmation';
-import { exact } from '@/services/domain/decimal';
 import { leavingMarkBehind, marksToClear, successorOf } from '@/services/domain/marks';
 import { paymentsMovedWith } from '@/services/domain/placement';
 import { byId, type FillUp } from '@/services/domain/records';
+import { odometerOf } from '@/services/domain/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
 
 import { historyOf } from '../derive';
@@ -41,7 +41,7 @@ export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
       rows.set(row.id, { ...(rows.get(row.id) ?? row), ...fields });
 
     if (stored && stored.date !== fillUp.date) {
-      for (const payment of paymentsMovedWith(history, stored, exact(fillUp.odometer))) {
+      for (const payment of paymentsMovedWith(history, stored, odometerOf(fillUp))) {
         change(payment, { date: fillUp.date });
       }
     }

@@ -29,10 +29,10 @@ function serviceToday(identity: Identity, reminderId: string, today: Day): Servi
   };
 }
 
-/** What a new reminder starts from. With no fill-up to borrow from, it has the highest reading entered, if any. */
+/** What a new reminder starts from. With no reading to borrow from, it has the highest reading entered, if any. */
 export function firstService(identity: Identity, reminderId: string, context: CountdownContext): Service {
   const service = serviceToday(identity, reminderId, context.today);
-  if (context.history.fillUpCount > 0) return service;
+  if (context.history.readings.length > 0) return service;
   const reading = currentOdometer(context);
   return { ...service, odometer: reading === null ? null : toDecimal(reading), borrowsOdometer: false };
 }

@@ -38,7 +38,7 @@ test('a backup is dated and has the documented shape', () => {
   expect(backupFile(GARAGE, '2026-03-01').name).toBe('fuel-log-2026-03-01.json');
   expect(JSON.parse(writeBackup(GARAGE))).toEqual({
     app: 'fuel-log',
-    formatVersion: 2,
+    formatVersion: 3,
     ...GARAGE,
     lastBackupDate: undefined,
   });
@@ -68,9 +68,9 @@ test.each([
   ['other JSON', '[1, 2]', /not a Fuel Log backup/],
   ['another app’s', edited((file) => (file.app = 'other')), /not a Fuel Log backup/],
   ['in another encoding', Buffer.from(VERSION_1, 'latin1'), /isn’t UTF-8/],
-  ['newer', edited((file) => (file.formatVersion = 3)), /newer Fuel Log \(format 3\)/],
+  ['newer', edited((file) => (file.formatVersion = 4)), /newer Fuel Log \(format 4\)/],
   ['without a version', edited((file) => delete file.formatVersion), /^formatVersion is missing/],
-  ['with its version as text', edited((file) => (file.formatVersion = '1')), /must be a number from 1 to 2. It is "1"/],
+  ['with its version as text', edited((file) => (file.formatVersion = '1')), /must be a number from 1 to 3. It is "1"/],
   ['without a list', edited((file) => delete file.fillUps), /^fillUps is missing/],
   ['with a hole', edited((file) => (file.reminders[1] = null)), /^Reminder 2 must be a record/],
   ['repeating an id', edited((file) => (file.fillUps[2].id = 'f1')), /^Fill-up 3 \(id "f1"\) repeats/],

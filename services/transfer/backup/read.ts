@@ -2,7 +2,16 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 
 import { NO_RECORDS, type Records, type TableName } from '@/services/domain/records';
 import { wellFormed } from '@/services/domain/validation';
-import { checkerOf, fieldNamesOf, ID, looseTable, TABLE_NAMES, TABLES, type LooseRow } from '@/services/storage/tables';
+import { ID } from '@/services/storage/fields';
+import {
+  areSound,
+  faultIn,
+  fieldNamesOf,
+  looseTable,
+  TABLE_NAMES,
+  TABLES,
+  type LooseRow,
+} from '@/services/storage/tables';
 import { upgradeRows, type LooseTables } from '@/services/storage/upgrades';
 import { clip } from '@/utils/text';
 
@@ -94,10 +103,10 @@ function checkRecords(tables: LooseTables, activeVehicleId: unknown): Records {
     const rows = tables[table];
     if (!rows) throw wrongValue(table, 'a list', rows);
     const { parent } = looseTable(table);
-    const [faultIn, names] = [checkerOf(table), fieldNamesOf(table)];
+    const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];
     const seen = (ids[table] = new Set());
     records[table] = rows.map((row, index) => {
-      const fault = faultIn(row);
+      const fault = !isSound && faultIn(table, row);
       if (fault) throw wrongValue(`${nameRecord(table, index, row)}: ${fault.field}`, fault.rule, row[fault.field]);
       if (seen.add(row.id).size <= index) {
         throw new FileRefusedError(`${nameRecord(table, index, row)} repeats an earlier record’s id.`);

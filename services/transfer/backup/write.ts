@@ -5,7 +5,7 @@ import { TABLE_NAMES } from '@/services/storage/tables';
 import type { OutgoingFile } from '../chosenFile';
 
 export const APP = 'fuel-log';
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 export const MAX_BACKUP_MB = 100;
 
 /** One record to a line. */

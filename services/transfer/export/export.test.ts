@@ -5,6 +5,7 @@ import { exact } from '@/services/domain/decimal';
 import { computeFigures } from '@/services/domain/figures';
 import { buildHistory } from '@/services/domain/history';
 import { ofVehicle } from '@/services/domain/records';
+import { fillUpsOf } from '@/services/domain/stops';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
 import { GARAGE } from '@/testing/garage';
 import { histories } from '@/testing/histories';
@@ -75,12 +76,12 @@ test('importing an export gives the same fill-ups and figures, between any two l
     .map((tag) => createLocale(deviceLocale(tag)));
   const essence = (fillUps) => {
     const history = buildHistory(fillUps);
-    const { lifetime, totals } = computeFigures(history);
-    const rows = history.ledger.fillUps.map((row) => [
+    const { lifetime, totals, projection } = computeFigures(history);
+    const rows = fillUpsOf(history.stops).map((row) => [
       ...[row.odometer, row.volume, row.pricePerUnit, row.totalCost].map((amount) => amount && exact(amount)),
       ...[row.date, row.priceEntry, row.isPartial, row.missedBefore, row.isConfirmed, row.note],
     ]);
-    return [rows, lifetime?.distance, lifetime?.volume, lifetime?.priced, totals.spend, totals.yearly];
+    return [rows, lifetime?.distance, lifetime?.volume, lifetime?.priced, totals.spend, projection.yearly];
   };
 
   await fc.assert(

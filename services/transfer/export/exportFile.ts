@@ -2,9 +2,11 @@ import Papa from 'papaparse';
 
 import { yearOf, type Day } from '@/services/domain/days';
 import { toDecimal, type Exact } from '@/services/domain/decimal';
+import { tankClosedBy } from '@/services/domain/history';
 import { round } from '@/services/domain/ratio';
 import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
-import { type Tank } from '@/services/domain/stops';
+import { fillUpsOf } from '@/services/domain/stops';
+import type { Tank } from '@/services/domain/tanks';
 import { economy } from '@/services/domain/units';
 import { historyOf } from '@/services/store/derive';
 import { splitDigits } from '@/utils/digits';
@@ -12,7 +14,7 @@ import { PRICE_ENTRY_LABELS, TYPE_LABELS, vehicleNames } from '@/utils/labels';
 
 import type { OutgoingFile } from '../chosenFile';
 
-import { FORMULA, HEADERS } from './layout';
+import { FORMULA, HEADERS, NO_READING } from './layout';
 
 /** Null stands for all. */
 export interface ExportScope {
@@ -32,7 +34,7 @@ function linesToExport(records: Records, { vehicleId, year }: ExportScope): Line
     .filter(({ id }) => vehicleId === null || id === vehicleId)
     .flatMap((vehicle) => {
       const history = historyOf(records, vehicle.id);
-      return history.ledger.fillUps.map((fillUp) => ({ vehicle, fillUp, tank: history.tankClosedBy(fillUp) }));
+      return fillUpsOf(history.stops).map((fillUp) => ({ vehicle, fillUp, tank: tankClosedBy(history, fillUp) }));
     })
     .filter(({ fillUp }) => year === null || yearOf(fillUp.date) === year);
 }
@@ -62,7 +64,7 @@ export function writeExport(records: Records, scope: ExportScope, deviceDecimalM
   const columns: Column[] = [
     [HEADERS.vehicle, ({ vehicle }) => names.get(vehicle.id)!],
     [HEADERS.date, ({ fillUp }) => fillUp.date],
-    ...perUnit('distanceUnit', HEADERS.odometer, ({ fillUp }) => number(fillUp.odometer)),
+    ...perUnit('distanceUnit', HEADERS.odometer, ({ fillUp }) => number(fillUp.odometer) || NO_READING),
     ...perUnit('volumeUnit', HEADERS.volume, ({ fillUp }) => number(fillUp.volume)),
     ...perUnit('volumeUnit', HEADERS.unitPrice, ({ fillUp }) => number(fillUp.pricePerUnit)),
     [HEADERS.total, ({ fillUp }) => number(fillUp.totalCost)],

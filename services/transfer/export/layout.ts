@@ -20,6 +20,9 @@ export const HEADERS = {
   type: 'Vehicle type',
 };
 
+/** In an odometer column. A blank would not say which unit the vehicle uses, and a formula would take it for 0. */
+export const NO_READING = 'No reading';
+
 /** Text that a spreadsheet would run. It is written after an apostrophe, as is such text that already has some. */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 

@@ -1,14 +1,15 @@
 import { subtract, sum, type Exact } from '@/services/domain/decimal';
-import { ascending, countLeading, sorted } from '@/services/domain/order';
+import { ascending, countLeading } from '@/services/domain/order';
 import { contradicts, type Reading } from '@/services/domain/validation';
 
 import type { ReadEntry } from './readEntries';
 
 /** A file's rows as it has them, turned round if it runs newest first. */
 export function oldestRowFirst(entries: readonly ReadEntry[]): ReadEntry[] {
-  const dated = entries.filter(({ date }) => date);
-  const trend = (key: 'date' | 'odometer') =>
-    dated.slice(1).reduce((total, entry, i) => total + ascending(entry[key] ?? 0, dated[i]![key] ?? 0), 0);
+  function trend(key: 'date' | 'odometer'): number {
+    const values = entries.flatMap((entry) => (entry.date && entry[key] !== null ? [entry[key]] : []));
+    return values.slice(1).reduce<number>((total, value, i) => total + ascending(value, values[i]!), 0);
+  }
   return (trend('date') || trend('odometer')) < 0 ? [...entries].reverse() : [...entries];
 }
 
@@ -21,7 +22,7 @@ export function countBack(entries: readonly ReadEntry[], last: Exact): { entries
   // A row without a date keeps its place after the row before it.
   let day = '';
   const dated = entries.filter(({ entry }) => !entry.notFuel).map((row) => ({ row, day: (day = row.date ?? day) }));
-  const inOrder = sorted(dated, (a, b) => ascending(a.day, b.day)).map(({ row }) => row);
+  const inOrder = dated.sort((a, b) => ascending(a.day, b.day)).map(({ row }) => row);
   const distinct = [...new Map(inOrder.map((row) => [keyOf(row), row]))];
 
   const readings = new Map<string, Exact>();
@@ -41,7 +42,7 @@ const byDate = (a: Reading, b: Reading) => ascending(a.date, b.date) || ascendin
 
 /** Gives a test of whether a reading contradicts any of these. */
 export function clashFinder(readings: readonly Reading[]): (reading: Reading) => boolean {
-  const inOrder = sorted(readings, byDate);
+  const inOrder = [...readings].sort(byDate);
   const extremes = (list: Reading[], beats: (a: Exact, b: Exact) => boolean) => {
     let extreme = list[0]!;
     return list.map((reading) => (extreme = beats(reading.odometer, extreme.odometer) ? reading : extreme));
@@ -63,7 +64,7 @@ export function longestRise<Item extends Reading>(readings: readonly Item[]): Se
   }
   /** For each length, the chain of that length which ends lowest. */
   const chains: Link[] = [];
-  for (const item of sorted(readings, byDate)) {
+  for (const item of [...readings].sort(byDate)) {
     const leadsTo = (link: Link) => link.item.odometer <= item.odometer && !contradicts(link.item, item);
     const longest = chains[chains.length - 1];
     const length = !longest || leadsTo(longest) ? chains.length : countLeading(chains, leadsTo);

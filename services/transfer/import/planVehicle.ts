@@ -1,8 +1,9 @@
 import { convertFillUp, haveSameUnits } from '@/services/domain/conversion';
 import type { Day } from '@/services/domain/days';
-import { exactOfStored, subtract, type Exact } from '@/services/domain/decimal';
+import { subtract, type Exact } from '@/services/domain/decimal';
 import { compare, ratio } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
+import { odometerOf } from '@/services/domain/stops';
 import type { Units } from '@/services/domain/units';
 import type { Reading } from '@/services/domain/validation';
 
@@ -34,22 +35,27 @@ interface Options {
   today: Day;
 }
 
-interface Candidate extends Reading {
+interface Candidate {
+  readonly date: Day;
+  readonly odometer: Exact | null;
   readonly row: ReadEntry;
   readonly fillUp: FillUp;
 }
 
 /** What becomes of a row. `gap` is a fill-up that happened and cannot be stored, and `skipped` is as if it were not there. */
-type Outcome = Candidate | { readonly kind: 'gap' | 'skipped' } | { readonly kind: 'held'; readonly odometer: Exact };
+type Outcome =
+  Candidate | { readonly kind: 'gap' | 'skipped' } | { readonly kind: 'held'; readonly odometer: Exact | null };
 
 const LONGEST_STEP_PER_TRIP = ratio(3, 2);
 
 /** As they are shown, so that a fill-up still counts as the same after a conversion there and back. */
 function sameness({ date, odometer, volume }: FillUp): string {
-  return `${date} ${Math.round(+odometer * 100)} ${Math.round(+volume * 1000)}`;
+  return `${date} ${odometer && Math.round(+odometer * 100)} ${Math.round(+volume * 1000)}`;
 }
 
-const readingOf = ({ date, odometer }: FillUp): Reading => ({ date, odometer: exactOfStored(odometer) });
+const placeOf = (fillUp: FillUp) => ({ date: fillUp.date, odometer: odometerOf(fillUp) });
+const hasReading = <Item extends Pick<Candidate, 'date' | 'odometer'>>(item: Item): item is Item & Reading =>
+  item.odometer !== null;
 
 /** Marks the fill-up after each gap, so that no false tank appears. */
 function withMarks(outcomes: readonly Outcome[], { logFile, held }: Options): FillUp[] {
@@ -63,7 +69,7 @@ function withMarks(outcomes: readonly Outcome[], { logFile, held }: Options): Fi
       continue;
     }
     const { row, fillUp } = outcome;
-    const step = previous === null ? 0 : subtract(row.odometer!, previous);
+    const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);
     const outrunsTrip = logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
     // Nothing can be missing before the start of a log.
     const startsLog =
@@ -76,7 +82,7 @@ function withMarks(outcomes: readonly Outcome[], { logFile, held }: Options): Fi
 }
 
 function lowestOf(outcomes: readonly Outcome[]): Candidate {
-  const candidates = outcomes.filter((outcome) => 'fillUp' in outcome);
+  const candidates = outcomes.filter((outcome) => 'fillUp' in outcome).filter(hasReading);
   return candidates.reduce((lowest, candidate) => (candidate.odometer < lowest.odometer ? candidate : lowest));
 }
 
@@ -94,7 +100,7 @@ export async function planVehicle(
   };
   const unmatched = new Map<string, number>();
   for (const key of held.map(sameness)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
-  const clashesWithHeld = clashFinder(held.map(readingOf));
+  const clashesWithHeld = clashFinder(held.map(placeOf).filter(hasReading));
   const seen = new Set<string>();
   let repeats = 0;
 
@@ -116,10 +122,10 @@ export async function planVehicle(
     if (isRepeat) {
       repeats++;
       unmatched.set(key, heldTwins - 1);
-      return heldTwins > 0 ? { kind: 'held', odometer: row.odometer! } : { kind: 'skipped' };
+      return heldTwins > 0 ? { kind: 'held', odometer: row.odometer } : { kind: 'skipped' };
     }
-    const { date, odometer } = readingOf(fillUp);
-    if (clashesWithHeld({ date, odometer })) {
+    const { date, odometer } = placeOf(fillUp);
+    if (odometer !== null && clashesWithHeld({ date, odometer })) {
       return leaveOut(row, 'Its date and odometer contradict a fill-up that the vehicle already has', 'gap');
     }
     return { row, fillUp, date, odometer };
@@ -127,10 +133,11 @@ export async function planVehicle(
 
   const outcomes: Outcome[] = [];
   await eachWithProgress(rows, progress, (row) => outcomes.push(outcomeOf(row)));
-  const rising = longestRise(outcomes.filter((outcome) => 'fillUp' in outcome));
+  const rising = longestRise(outcomes.filter((outcome) => 'fillUp' in outcome).filter(hasReading));
   const settled = outcomes.map((outcome) => {
     if ('kind' in outcome) return outcome;
-    if (!rising.has(outcome)) return leaveOut(outcome.row, 'Odometer must increase with date', 'gap');
+    if (hasReading(outcome) && !rising.has(outcome))
+      return leaveOut(outcome.row, 'Odometer must increase with date', 'gap');
     const reason = problemWithNote(outcome.row);
     if (reason) leftOut.push({ line: outcome.row.line, reason });
     return outcome;

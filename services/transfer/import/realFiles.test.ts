@@ -10,7 +10,7 @@ import { records } from '@/testing/records';
 const files = importFiles();
 
 function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
-  const { lifetime, totals } = figures;
+  const { lifetime, totals, tracked } = figures;
   const inAllUnits = (run) =>
     run
       ? Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit, toDecimal(round(economy(run, vehicle, unit), 1), 1)]))
@@ -25,7 +25,7 @@ function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
     average: inAllUnits(lifetime),
     best: inAllUnits(lifetime?.best),
     worst: inAllUnits(lifetime?.worst),
-    distance: totals.distance ? toDecimal(round(ratioOf(totals.distance), 1), 1) : null,
+    distance: tracked ? toDecimal(round(ratioOf(tracked.distance), 1), 1) : null,
     totalSpend: totals.spend && toDecimal(totals.spend, 2),
   };
 }

@@ -23,6 +23,11 @@ describe('shapes that break other importers', () => {
     ]);
   });
 
+  test('totals follow their own column’s decimal mark, whatever the other columns have', async () => {
+    const file = lines('Date;Odometer;Litres;Cost', '2026-03-01;1000,5;30,5;54.25', '2026-03-08;1500,5;31,5;55.125');
+    expect(await rowsOf(file)).toEqual(['2026-03-01 1000.5 30.5 54.25', '2026-03-08 1500.5 31.5 55.13']);
+  });
+
   test('dates that fit two orders are asked about', async () => {
     const file = lines(HEADER, '03/04/2026,1000,30,54', '05/04/2026,1500,30,54');
     expect(await previewOf(file)).toMatchObject({

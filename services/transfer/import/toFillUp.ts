@@ -21,7 +21,8 @@ export function problemWith(row: ReadEntry, countsBack: boolean, today: Day): st
   if (!date) return unusable('date', entry.date);
   const dateProblem = dayProblem(date, today);
   if (dateProblem) return `The date is ${dateProblem}`;
-  if (odometer === null || amountProblem(odometer, 'odometer')) {
+  const hasNoReading = entry.exported && entry.odometer === '';
+  if (!hasNoReading && (odometer === null || amountProblem(odometer, 'odometer'))) {
     return countsBack ? unusable('trip', entry.trip) : unusable('odometer', entry.odometer);
   }
   return volume === null || amountProblem(volume, 'volume') ? unusable('volume', entry.volume) : undefined;
@@ -54,7 +55,7 @@ export function toFillUp(row: ReadEntry, identity: Identity, vehicleId: string):
     id: identity.id,
     vehicleId,
     date: row.date!,
-    odometer: toDecimal(row.odometer!),
+    odometer: row.odometer === null ? null : toDecimal(row.odometer),
     volume: toDecimal(row.volume!),
     pricePerUnit,
     totalCost,

@@ -1,7 +1,7 @@
 import { VEHICLE_TYPES } from '@/services/domain/records';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
 
-import { HEADERS, unescapeFormula } from '../../export/layout';
+import { HEADERS, NO_READING, unescapeFormula } from '../../export/layout';
 import { isSet } from '../cells';
 import { columnsOf, hasHeader, tableWith, type Source } from '../logFile';
 
@@ -42,7 +42,7 @@ export const fuelLog: Source = {
           {
             vehicle: unescapeFormula(column.vehicle(cells)),
             date: column.date(cells),
-            odometer: odometer.of(cells),
+            odometer: odometer.of(cells).replace(NO_READING, ''),
             distanceUnit: odometer.unit,
             volume: volume.of(cells),
             volumeUnit: volume.unit,

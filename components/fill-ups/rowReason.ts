@@ -1,0 +1,36 @@
+import { countsInEstimate } from '@/services/domain/estimate';
+import type { Figures } from '@/services/domain/figures';
+import { stopAfter, stopOf, type History } from '@/services/domain/history';
+import type { FillUp } from '@/services/domain/records';
+import type { Stop } from '@/services/domain/stops';
+import { boundsTank, type Role } from '@/services/domain/tanks';
+
+const ROLE_TEXT: Partial<Record<Role, string>> = {
+  baseline: 'Starting point',
+  baselineAfterMissed: 'Starting point after a missed fill-up',
+  beforeBaseline: 'Not counted: before the first full tank',
+  inDroppedTank: 'Not counted: missed fill-up',
+  inOpenTank: 'Counts toward the next full tank',
+};
+
+function reasonFor(stop: Stop, history: History, { estimate, fillUpsToEstimate }: Figures): string | undefined {
+  const isEstimating = estimate !== null || fillUpsToEstimate !== null;
+  if (isEstimating && !stop.tank && !boundsTank(stop)) {
+    if (stop === history.readings[0] && history.tanks.length === 0) return 'Starting point of the estimate';
+    if (countsInEstimate(history, stop) && (estimate || stop.role !== 'inOpenTank'))
+      return 'Counts toward the estimate';
+    if (stop.missedBefore) return ROLE_TEXT.inDroppedTank;
+  }
+  if (stop.odometer !== null) return ROLE_TEXT[stop.role];
+  if (stop.tank) return 'Counts in the next tank above';
+  return stop.role === 'beforeBaseline' ? 'Counts in spend only' : ROLE_TEXT[stop.role];
+}
+
+/** Why a row shows no economy, where that needs saying. What holds for several rows together is said on the top one. */
+export function reasonOf(fillUp: FillUp, history: History, figures: Figures): string | undefined {
+  const stop = stopOf(history, fillUp)!;
+  if (fillUp !== stop.newest) return 'Same odometer as the row above';
+  const reason = reasonFor(stop, history, figures);
+  const above = stopAfter(history, stop);
+  return boundsTank(stop) || !above || reasonFor(above, history, figures) !== reason ? reason : undefined;
+}
