@@ -21,6 +21,7 @@ const CROWDED = records({
         missedBefore: i === 0,
       }),
     ),
+    fillUp('2026-03-20', null, 3, { pricePerUnit: '23480' }),
     fillUp('2026-03-28', 1232300, 12, {
       pricePerUnit: '23480',
       isPartial: true,

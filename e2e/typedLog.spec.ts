@@ -8,6 +8,7 @@ import { expect, test } from './fixtures';
 function ownLog() {
   const log = { name: 'a made-up log', distanceUnit: 'mi', volumeUnit: 'L', fillUps: madeUpLog(14, 5) };
   Object.assign(log.fillUps[6], { missedBefore: true });
+  Object.assign(log.fillUps[10], { odometer: null });
   const asEntered = (row) => ({ ...row, [row.priceEntry === 'total' ? 'pricePerUnit' : 'totalCost']: undefined });
   return { ...log, fillUps: log.fillUps.map(asEntered), expected: referenceFigures(log) };
 }

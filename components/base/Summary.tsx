@@ -29,11 +29,7 @@ export function Summary({ label, value, missing, unit, testID }: SummaryProps) {
         </AppText>
         {value !== null && unit && <Detail weight="medium">{unit}</Detail>}
       </View>
-      {value === null && missing && (
-        <Detail tone="muted" style={styles.missing}>
-          {missing}
-        </Detail>
-      )}
+      {value === null && missing && <Detail tone="muted">{missing}</Detail>}
     </View>
   );
 }
@@ -42,7 +38,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   cell: { maxWidth: '100%' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
-  // It wraps within its cell, and does not widen it.
-  missing: { width: 0, minWidth: '100%' },
   value: { maxWidth: '100%' },
 });

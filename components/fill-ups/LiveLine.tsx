@@ -46,15 +46,10 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
     const text = isEstimated ? 'Counts toward the estimate' : (draft.odometer === null ? NO_READING : NO_TANK)[role]!;
     return <PreviewLine testID="live-line" text={text} />;
   }
-  const which = role === 'closesTank' ? 'This tank' : `Counts in the tank of ${formats.date(dateOf(tank))}`;
   const { text, spoken } = formats.economy(tank, unit);
-  const fuelUse = formats.fuelUse(tank);
-  return (
-    <PreviewLine
-      testID="live-line"
-      isResult
-      text={`${which}: ${text} · ${fuelUse}`}
-      spoken={`${which}: ${spoken}, ${fuelUse}`}
-    />
-  );
+  const line = (economy: string, separator: string) =>
+    role === 'closesTank'
+      ? `This tank: ${economy}${separator}${formats.fuelUse(tank)}`
+      : `Counts in the tank of ${formats.date(dateOf(tank))}: ${economy}`;
+  return <PreviewLine testID="live-line" isResult text={line(text, ' · ')} spoken={line(spoken, ', ')} />;
 }

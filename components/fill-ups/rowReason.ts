@@ -22,7 +22,7 @@ function reasonFor(stop: Stop, history: History, { estimate, fillUpsToEstimate }
     if (stop.missedBefore) return ROLE_TEXT.inDroppedTank;
   }
   if (stop.odometer !== null) return ROLE_TEXT[stop.role];
-  if (stop.tank) return 'Counts in the next tank above';
+  if (stop.tank) return 'Counts in the next full tank';
   return stop.role === 'beforeBaseline' ? 'Counts in spend only' : ROLE_TEXT[stop.role];
 }
 
