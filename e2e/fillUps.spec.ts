@@ -108,7 +108,7 @@ test('turning a full into a partial and back', async ({ app }) => {
   await app.load(records({ fillUps: weekly(40, 30, 40) }));
   await app.rows.nth(1).click();
   await app.toggle('Partial').click();
-  await expect(liveLine(app)).toContainText('A partial counts toward');
+  await expect(liveLine(app)).toContainText('Counts in the tank of Mar 15, 2026: 7.0 L/100km');
   await app.finish('Save');
   await expect(app.rows).toContainText([/7.0 L\/100km.*1,000 km on 70 L/, 'Partial', 'Starting point']);
   await app.rows.nth(1).click();
@@ -127,7 +127,7 @@ test('deleting the baseline makes the next full fill-up the baseline', async ({ 
 test('the Log says what waiting partials are waiting for', async ({ app }) => {
   await app.load(records());
   await app.addFillUp({ odometer: '100', volume: '5', isPartial: true });
-  await expect(app.text('1 partial waiting. Economy starts at the next full tank.')).toBeVisible();
+  await expect(app.text('5 more fill-ups bring an estimate')).toBeVisible();
   await app.addFillUp({ odometer: '300', volume: '30' });
   await app.addFillUp({ odometer: '450', volume: '8.5', isPartial: true });
   await expect(app.text('150 km and 8.5 L so far')).toBeVisible();

@@ -56,7 +56,7 @@ export function YearCard() {
         />
       </Summaries>
       {notLogged && (
-        <Detail testID="stat-year-not-logged" tone="muted">
+        <Detail tone="muted">
           {`Plus ${formats.distance(notLogged.distance)} not logged since ${locale.month(monthOf(notLogged.since), 'long')}.`}
         </Detail>
       )}

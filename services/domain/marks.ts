@@ -9,13 +9,13 @@ import { boundsTank, type Tank } from './tanks';
 
 /** Who bears the gap that a stored fill-up leaves: the rest of its stop, or else the next stop. */
 export function successorOf(history: History, stored: FillUp): FillUp | undefined {
-  const { position } = stopOf(history, stored)!;
+  const position = positionOf(history, stored);
   return fillUpsOf(history.stops.slice(position, position + 2)).find(({ id }) => id !== stored.id);
 }
 
 /** Whether an edit takes a fill-up past another, away from the gap that its mark stood for. */
 export function changesPlace(history: History, stored: FillUp, edited: FillUp): boolean {
-  const [from, to] = [stopOf(history, stored)!.position, positionOf(history, edited)].sort((a, b) => a - b);
+  const [from, to] = [stored, edited].map((version) => positionOf(history, version)).sort((a, b) => a - b);
   return fillUpsOf(history.stops.slice(from, to)).some(({ id }) => id !== stored.id);
 }
 
