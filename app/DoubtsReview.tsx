@@ -8,14 +8,16 @@ import { layout } from '@/components/base/layout';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { Stepper } from '@/components/base/Stepper';
 import { DoubtCard } from '@/components/doubts/DoubtCard';
+import { WidespreadCard } from '@/components/doubts/WidespreadCard';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useVehicleName } from '@/hooks/useVehicleName';
 
-/** Leads through the fill-ups in doubt, oldest first. */
+/** Leads through the fill-ups in doubt, oldest first. What is wrong with most of them is asked once, before that. */
 export function DoubtsReview() {
   const navigation = useNavigation();
   const { doubts, formats } = useLogbook();
   const [wanted, setIndex] = useState(0);
+  const [isOneByOne, setOneByOne] = useState(false);
   const all = [...doubts.byFillUp.values()];
   const index = Math.min(wanted, all.length - 1);
   const header = <BackTitle title="Fill-ups to check" subtitle={useVehicleName()} />;
@@ -29,6 +31,13 @@ export function DoubtsReview() {
           text="No figure rests on a doubt."
           action={{ label: 'Done', onPress: () => navigation.goBack() }}
         />
+      </ScreenFrame>
+    );
+  }
+  if (doubts.widespread[0] && !isOneByOne) {
+    return (
+      <ScreenFrame header={header} body="scroll">
+        <WidespreadCard widespread={doubts.widespread[0]} onOneByOne={() => setOneByOne(true)} />
       </ScreenFrame>
     );
   }

@@ -1,16 +1,41 @@
+import { useState } from 'react';
+
 import { FillUpFields } from '@/components/fill-ups/FillUpFields';
 import { LiveLine } from '@/components/fill-ups/LiveLine';
 import { EditorFrame } from '@/components/form/EditorFrame';
+import { ChangeVehicleButton } from '@/components/vehicles/ChangeVehicleButton';
+import { LogbookProvider, useLogbook } from '@/contexts/LogbookContext';
+import { useStore } from '@/contexts/StoreContext';
 import { useFillUpEditor } from '@/hooks/useFillUpEditor';
 import { useVehicleName } from '@/hooks/useVehicleName';
+import { byId } from '@/services/domain/records';
 import type { ScreenProps } from '@/utils/routes';
 
-export function FillUpEditor({ route }: ScreenProps<'FillUp'>) {
-  const { editor, rules } = useFillUpEditor(route.params.id);
-  const title = rules.isNew ? 'New fill-up' : 'Edit fill-up';
+function Editor({ id, onChangeVehicle }: { id: string | undefined; onChangeVehicle(vehicleId: string): void }) {
+  const { vehicle } = useLogbook();
+  const { editor, rules, changeVehicle } = useFillUpEditor(id, onChangeVehicle);
   return (
-    <EditorFrame title={title} subtitle={useVehicleName()} editor={editor} aboveSave={<LiveLine rules={rules} />}>
-      <FillUpFields rules={rules} />
+    <EditorFrame
+      title={rules.isNew ? 'New fill-up' : 'Edit fill-up'}
+      subtitle={useVehicleName(vehicle.id)}
+      action={<ChangeVehicleButton vehicleId={vehicle.id} onChange={changeVehicle} />}
+      editor={editor}
+      aboveSave={<LiveLine rules={rules} />}
+    >
+      <FillUpFields rules={rules} onChangeVehicle={changeVehicle} />
     </EditorFrame>
+  );
+}
+
+/** It starts on a stored fill-up's own vehicle, whichever is active. */
+export function FillUpEditor({ route: { params } }: ScreenProps<'FillUp'>) {
+  const store = useStore();
+  const [vehicleId, setVehicleId] = useState(
+    () => byId(store.records.fillUps, params.id)?.vehicleId ?? store.records.activeVehicleId!,
+  );
+  return (
+    <LogbookProvider vehicleId={vehicleId}>
+      <Editor id={params.id} onChangeVehicle={setVehicleId} />
+    </LogbookProvider>
   );
 }

@@ -51,8 +51,8 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
       <OverlayHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
+          <Stack.Screen name="FillUp" component={FillUpEditor} />
           <Stack.Group screenLayout={withLogbook}>
-            <Stack.Screen name="FillUp" component={FillUpEditor} />
             <Stack.Screen name="Reminder" component={ReminderEditor} />
             <Stack.Screen name="Service" component={ServiceEditor} />
             <Stack.Screen name="Doubts" component={DoubtsReview} />

@@ -59,7 +59,7 @@ test('a price that reads two ways is asked about, and a total is kept', async ()
   const database = await launch(records());
   await press('Add fill-up', 'Total');
   await type({ Odometer: '1', Volume: '35', Price: '63,000' });
-  await press('63');
+  await press('$63.00 in total');
   expect(shows('$1.80 per L')).toBe(true);
   await press('Save');
   expect(database.records.fillUps[0]).toMatchObject({ totalCost: '63.00', priceEntry: 'total' });

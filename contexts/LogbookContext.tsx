@@ -8,18 +8,24 @@ import { useFromStore } from './StoreContext';
 
 const LogbookContext = createContext<Logbook | null>(null);
 
-/** Null until a vehicle exists. */
-export function useActiveLogbook(): Logbook | null {
+/** The active vehicle's, unless another is named. Null if there is no such vehicle. */
+export function useLogbookOf(vehicleId?: string): Logbook | null {
   const locale = useLocale();
-  return useFromStore(({ records }) => logbookOf(records, records.activeVehicleId, locale));
+  return useFromStore(({ records }) => logbookOf(records, vehicleId ?? records.activeVehicleId, locale));
 }
 
-/** Around a screen or sheet about the active vehicle, which is mounted afresh for each vehicle. */
-export function LogbookProvider({ children, fallback }: PropsWithChildren<{ fallback?: ReactNode }>) {
-  const logbook = useActiveLogbook();
+interface Props {
+  fallback?: ReactNode;
+  /** For a screen that stays mounted as it changes vehicle. */
+  vehicleId?: string;
+}
+
+/** Around a screen or sheet about a vehicle. One about the active vehicle is mounted afresh for each. */
+export function LogbookProvider({ children, fallback, vehicleId }: PropsWithChildren<Props>) {
+  const logbook = useLogbookOf(vehicleId);
   if (!logbook) return fallback;
   return (
-    <LogbookContext key={logbook.vehicle.id} value={logbook}>
+    <LogbookContext key={vehicleId ? undefined : logbook.vehicle.id} value={logbook}>
       {children}
     </LogbookContext>
   );

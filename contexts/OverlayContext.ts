@@ -3,7 +3,8 @@ import { Keyboard } from 'react-native';
 
 import { createSharedState } from './sharedState';
 
-export interface Answer<Key extends string> {
+export interface Answer<Key> {
+  /** What `ask` resolves to. */
   readonly key: Key;
   readonly label: string;
   readonly look?: 'primary' | 'danger';
@@ -14,7 +15,7 @@ export interface Paragraph {
   readonly text: string;
 }
 
-export interface Question<Key extends string = string> {
+export interface Question<Key = unknown> {
   readonly title: string;
   readonly paragraphs: readonly Paragraph[];
   readonly answers: readonly Answer<Key>[];
@@ -25,12 +26,12 @@ export interface Question<Key extends string = string> {
 }
 
 export type Overlay =
-  | { kind: 'dialog'; question: Question; settle(key: string | null): void }
+  | { kind: 'dialog'; question: Question; settle(key: unknown): void }
   | { kind: 'sheet'; title: string; content: ReactNode };
 
 interface OverlayActions {
   /** Resolves to the chosen answer's key, or to null if the dialog is dismissed. */
-  ask<Key extends string>(question: Question<Key>): Promise<Key | null>;
+  ask<Key>(question: Question<Key>): Promise<Key | null>;
   /** Asks before something is destroyed. */
   confirm(title: string, text: string, label: string): Promise<boolean>;
   /** Says why something could not be done. */
@@ -44,7 +45,7 @@ const [OverlayProvider, useShownOverlay, useSetShown] = createSharedState<Overla
 export { OverlayProvider, useShownOverlay };
 
 function createActions(setShown: Dispatch<SetStateAction<Overlay | null>>): OverlayActions {
-  const ask = <Key extends string>(question: Question<Key>) =>
+  const ask = <Key>(question: Question<Key>) =>
     new Promise<Key | null>((resolve) => {
       Keyboard.dismiss();
       const settle = (key: Key | null) => {

@@ -34,7 +34,7 @@ export function useRecords(): Records {
   return useFromStore((store) => store.records);
 }
 
-/** The active vehicle's. A switch renders only the components that call this. */
-export function useEconomyUnit(): EconomyUnit {
-  return useFromStore((store) => store.economyUnit());
+/** The active vehicle's, unless another is named. A switch renders only the components that call this. */
+export function useEconomyUnit(vehicleId?: string): EconomyUnit {
+  return useFromStore((store) => store.economyUnit(vehicleId));
 }

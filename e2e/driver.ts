@@ -91,7 +91,7 @@ export class Driver {
     await this.field('Volume').fill(volume);
     await this.choose(totalCost ? 'Total' : 'Per unit');
     await this.field('Price').fill(totalCost ?? pricePerUnit ?? '1.80');
-    if (isPartial) await this.toggle('Partial').click();
+    if (isPartial !== undefined) await this.toggle('Partial').setChecked(isPartial);
     if (missedBefore) await this.toggle('Missed a fill-up').click();
     if (note) await this.field('Note').fill(note);
   }

@@ -20,12 +20,19 @@ test('a usual fill-up is one tap, three numbers and Save', async ({ app, page })
 for (const [heading, entry, detail, ...fixes] of [
   ['Over tank capacity', { odometer: '12250', volume: '45' }, '45 L is more than the tank’s 40 L'],
   ['Possible duplicate', { date: '2026-03-22', odometer: '11500', volume: '2' }, 'count as one'],
-  ['Odometer jump', { odometer: '120000', volume: '30', isPartial: true }, '108,500 km past', 'Mark as missed'],
+  [
+    'Odometer jump',
+    { odometer: '120000', volume: '30', isPartial: true },
+    '108,500 km past',
+    'It was 12,000 km',
+    'Open the one at 11,500 km',
+  ],
   [
     'Unusual tank',
     { odometer: '11700', volume: '30' },
     'previous fill-up may have been partial',
-    'Mark the one before as partial',
+    'Mark Mar 22, 2026, at 11,500 km, as partial',
+    'Open the one at 11,500 km',
   ],
   [
     'Unusual price',
@@ -204,8 +211,7 @@ test.describe('in Germany', () => {
     await app.addVehicle('Golf');
     await app.addFillUp({ date: '2026-03-01', odometer: '10.000', volume: '40', pricePerUnit: '1,799' });
     await app.enterFillUp({ date: '2026-03-08', odometer: '10.250,4', volume: '15,65', pricePerUnit: '1.799' });
-    await expect(app.button('1799')).toBeVisible();
-    await app.press('Save', '1,799');
+    await expect(app.text(/^1,799\s€ per L/)).toBeVisible();
     await app.finish('Save');
     await expect(app.rows.first()).toContainText('6,3 L/100km 8. März 202628,15 €10.250,4 km · 15,65 L1,799 €/L');
     await app.rows.first().click();
@@ -229,4 +235,16 @@ test.describe('on an evening in Chicago', () => {
     await app.finish('Save');
     await expect(app.rows.first()).toContainText('May 1, 2026');
   });
+});
+
+test('a rider buys by money, above a keypad', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 520 });
+  const last = fillUp('2026-03-01', 100, 2, { totalCost: '208' });
+  await app.load(records({ vehicles: [vehicle({ currency: '₹' })], fillUps: [last] }));
+  await app.press('Add fill-up');
+  await page.keyboard.type('190\n\n200');
+  await expect(app.field('Price per unit')).toHaveValue('104.00');
+  await expect(app.text('That buys 1.923 L at ₹104.00 per L')).toBeInViewport({ ratio: 1 });
+  await app.finish('Save');
+  await expect(app.rows.first()).toContainText('₹200.00190 km · 1.923 L₹104.00/L');
 });

@@ -90,11 +90,15 @@ export async function tour(app, look) {
   await see('fill-up editor');
   await see('delete fill-up dialog', 'Delete');
   await app.press('Cancel', 'Back');
-  await app.enterFillUp({ odometer: '5', volume: '4o', pricePerUnit: '23,480' });
+  await app.enterFillUp({ odometer: null, volume: '', totalCost: '50000' });
+  await see('fill-up by money', 'Volume unit');
+  await see('change vehicle sheet', 'Change vehicle');
+  await app.press('Close', 'Back', 'Discard');
+  await app.enterFillUp({ odometer: '5', volume: '4o', pricePerUnit: '83,480' });
   await see('fill-up editor with errors', 'Save');
   await app.field('Odometer').fill('1300000');
   await app.field('Volume').fill('90');
-  await see('warnings dialog', '23.48', 'Save');
+  await see('warnings dialog', '83.48', 'Save');
   await failNextCommit(app.page);
   await see('failed save', 'Save anyway');
   await app.press('Back', 'Discard');

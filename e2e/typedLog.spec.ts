@@ -18,7 +18,7 @@ for (const log of [ownLog(), ...logsNamedBy('FUEL_LOG_TYPED_LOGS')]) {
     test.setTimeout(60_000 + 5000 * log.fillUps.length);
     await app.addVehicle('Typed', UNIT_LABELS[log.distanceUnit], UNIT_LABELS[log.volumeUnit]);
     for (const entry of log.fillUps) {
-      await app.enterFillUp(entry);
+      await app.enterFillUp({ isPartial: false, ...entry });
       await app.press('Save');
       await app.button('Add fill-up').or(app.button('Save anyway')).waitFor();
       if (await app.dialog.isVisible()) await app.finish('Save anyway');

@@ -1,4 +1,4 @@
-import { useActiveLogbook } from '@/contexts/LogbookContext';
+import { useLogbookOf } from '@/contexts/LogbookContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import type { Countdown } from '@/services/domain/reminders';
 import { countdownsOf } from '@/services/store/derive';
@@ -7,7 +7,7 @@ import { useToday } from './useToday';
 
 /** The active vehicle's reminders, most urgent first. */
 export function useCountdowns(): Countdown[] {
-  const logbook = useActiveLogbook();
+  const logbook = useLogbookOf();
   const reminders = useFromStore(({ records }) => records.reminders);
   const services = useFromStore(({ records }) => records.services);
   const today = useToday();

@@ -1,39 +1,27 @@
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useStore } from '@/contexts/StoreContext';
 import { tankHolding } from '@/services/domain/history';
-import { deletionLeavesGap, marksToClear, successorOf, tankOnceCleared } from '@/services/domain/marks';
-import { byId, type FillUp } from '@/services/domain/records';
-import { followedBy, type Edit } from '@/services/store/edit';
-import { confirmFillUps, deleteFillUp, saveFillUp } from '@/services/store/edits/fillUps';
-import {
-  applyFix,
-  doubtsCreated,
-  fixesThatFit,
-  reviewSave,
-  stateAfter,
-  stateOf,
-  vouchedFor,
-} from '@/services/store/review';
+import { deletionLeavesGap, looksMissed, successorOf } from '@/services/domain/marks';
+import { usuallyFillsPartly } from '@/services/domain/placement';
+import { byId } from '@/services/domain/records';
+import { historyOf } from '@/services/store/derive';
+import { deleteFillUp } from '@/services/store/edits/fillUps';
+import { doubtsCreated, stateAfter, stateOf } from '@/services/store/review';
 import { remainsOf } from '@/services/store/unreadable';
 import { today } from '@/utils/clock';
 import { createFillUpForm, type FillUpDraft, type FillUpValues } from '@/utils/forms/fillUpForm';
 
-import { clearMarkQuestion, deleteQuestion, saveQuestion } from './questions/fillUps';
+import { deleteQuestion } from './questions/fillUps';
 import { identityOf, useEditor, type Plan } from './useEditor';
+import { useFillUpQuestions, type FillUpFormState } from './useFillUpQuestions';
 
-type Form = Pick<UseFormReturn<FillUpValues>, 'setValue'>;
-
-const SWITCHES = ['isPartial', 'missedBefore'] as const;
-
-export function useFillUpEditor(id: string | undefined) {
+/** For the vehicle whose logbook is provided. `onChangeVehicle` asks for another's. */
+export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicleId: string) => void) {
   const store = useStore();
   const logbook = useLogbook();
-  const setSavedId = useSetSavedFillUpId();
   const { ask } = useOverlay();
 
   // Taken once, so that the editor stays as it is while it slides away after Save or Delete.
@@ -43,59 +31,36 @@ export function useFillUpEditor(id: string | undefined) {
     return { stored, remains, identity: identityOf(stored ?? remains) };
   });
   const rules = createFillUpForm({ identity, stored, remains, logbook, today });
-  const stateNow = () => stateOf(store.records, logbook.vehicle.id, logbook.locale);
-  const subjectOf = (fillUp: FillUp) => ({ fillUp, formats: logbook.formats, unit: store.economyUnit() });
 
-  /** Asks about the doubts that the edit would create, and again after each fix, until none is left or all are meant. */
-  async function settleDoubts(edit: Edit, draft: FillUpDraft, form: Form): Promise<Edit | null> {
-    const { fillUp, isPriceMeant } = draft;
-    const before = stateNow();
-    const after = stateAfter(before, edit);
-    const { warnings, doubts } = reviewSave(before, after, fillUp, isPriceMeant);
-    const confirmed = [...vouchedFor(doubts, fillUp), ...(isPriceMeant ? [fillUp] : [])];
-    const asItIs = followedBy(edit, confirmFillUps(confirmed));
-    if (warnings.length + doubts.length === 0) return asItIs;
-
-    const fixes = fixesThatFit(after, doubts, fillUp);
-    const answer = await ask(saveQuestion({ warnings, doubts, fixes }, subjectOf(fillUp)));
-    const fix = fixes.find(({ kind }) => kind === answer);
-    if (!fix) return answer && asItIs;
-    // The form shows the switch too, in case the driver goes back from the next question.
-    const toggle = SWITCHES.find((name) => fix.fillUp.id === fillUp.id && fix.fields?.[name]);
-    if (toggle) form.setValue(toggle, true, { shouldDirty: true });
-    return settleDoubts(followedBy(edit, applyFix(fix)), draft, form);
+  /** The form stays as it is, but for a Partial that only followed the other vehicle's habit. */
+  function changeVehicle(vehicleId: string, form: FillUpFormState): void {
+    if (rules.isNew && form.getValues('isPartial') === rules.startsPartial) {
+      form.setValue('isPartial', usuallyFillsPartly(historyOf(store.records, vehicleId)));
+    }
+    onChangeVehicle(vehicleId);
   }
 
-  async function planSave(draft: FillUpDraft, form: Form): Promise<Plan | null> {
-    const { fillUp } = draft;
-    const { history } = stateNow().logbook;
-    // The gap that an unreadable fill-up left closes by itself.
-    const marked = remains ? [] : marksToClear(history, fillUp, stored);
-    const answer =
-      marked[0] &&
-      (await ask(clearMarkQuestion(marked[0], tankOnceCleared(history, fillUp, marked), subjectOf(fillUp))));
-    if (answer === null) return null;
-    const edit = await settleDoubts(saveFillUp(fillUp, { clearsMark: answer === 'clear' }), draft, form);
-    return edit && { edit, onStored: () => setSavedId(fillUp.id) };
-  }
+  const planSave = useFillUpQuestions({ rules, fillsOwnGap: remains !== undefined, changeVehicle });
 
   async function planDelete(): Promise<Plan | null> {
-    const before = stateNow();
-    const { history } = before.logbook;
-    const fillUp = byId(before.records.fillUps, identity.id);
+    const fillUp = byId(store.records.fillUps, identity.id);
     if (!fillUp) return { edit: deleteFillUp(identity.id) };
+    const before = stateOf(store.records, fillUp.vehicleId, logbook.locale);
+    const { history, doubts, formats } = before.logbook;
     const after = stateAfter(before, deleteFillUp(fillUp.id));
     const successor = successorOf(history, fillUp);
+    const remaining = successor ? tankHolding(after.logbook.history, successor) : null;
     const deletion = {
       leavesGap: deletionLeavesGap(history, fillUp),
       hasSuccessor: successor !== undefined,
-      remaining: successor ? tankHolding(after.logbook.history, successor) : null,
+      remaining,
       doubts: doubtsCreated(before, after),
+      looksMissed: !!remaining && looksMissed(history, fillUp, remaining, doubts.tanks),
     };
-    const answer = await ask(deleteQuestion(deletion, subjectOf(fillUp)));
+    const answer = await ask(deleteQuestion(deletion, { fillUp, formats, unit: store.economyUnit(fillUp.vehicleId) }));
     return answer && { edit: deleteFillUp(fillUp.id, { leavesGap: answer === 'leaveGap' }), notice: 'Fill-up deleted' };
   }
 
-  const editor = useEditor({ rules, planSave, planDelete: stored && planDelete });
-  return { editor, rules };
+  const editor = useEditor<FillUpValues, FillUpDraft>({ rules, planSave, planDelete: stored && planDelete });
+  return { editor, rules, changeVehicle: (vehicleId: string) => changeVehicle(vehicleId, editor.form) };
 }

@@ -1,7 +1,9 @@
 import { useFromStore } from '@/contexts/StoreContext';
 import { shownVehicleNames } from '@/utils/labels';
 
-/** The active vehicle's, as it is shown. */
-export function useVehicleName(): string | undefined {
-  return useFromStore(({ records }) => shownVehicleNames(records.vehicles).get(records.activeVehicleId ?? ''));
+/** As it is shown. The active vehicle's, unless another is named. */
+export function useVehicleName(vehicleId?: string): string | undefined {
+  return useFromStore(({ records }) =>
+    shownVehicleNames(records.vehicles).get(vehicleId ?? records.activeVehicleId ?? ''),
+  );
 }

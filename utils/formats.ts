@@ -2,7 +2,7 @@ import { addMonths, wholeMonthsBetween, daysBetween, type Day } from '@/services
 import { ONE, type Exact } from '@/services/domain/decimal';
 import { ratioOf, round, type Ratio } from '@/services/domain/ratio';
 import type { Vehicle } from '@/services/domain/records';
-import { economy, type EconomyUnit, type FuelUse, type Units } from '@/services/domain/units';
+import { economy, type EconomyUnit, type FuelUse, type Units, type VolumeUnit } from '@/services/domain/units';
 
 import { UNIT_LABELS, UNIT_WORDS } from './labels';
 import type { Locale } from './locale';
@@ -33,7 +33,7 @@ function spanText(from: Day, to: Day, { count }: Locale): string {
 }
 
 /** Writes one vehicle's amounts. The number of decimals for each kind of amount is decided here. */
-export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
+function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
   const distanceUnit = UNIT_LABELS[vehicle.distanceUnit];
   const volumeUnit = UNIT_LABELS[vehicle.volumeUnit];
   const currency = clip(vehicle.currency, 6);
@@ -65,6 +65,8 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
     },
     projectedMoney: (value: Ratio) => price(value, moneyPlaces, moneyPlaces),
     priceValue,
+    /** As it would be typed. */
+    typedPrice: (value: Ratio) => locale.typed(value, 3, moneyPlaces),
     unitPrice: (value: Ratio) => `${priceValue(value)} per ${volumeUnit}`,
     costPerDistance: (value: Ratio) => (isWhole ? price(value, 1, 1) : price(value, 3, 3)),
     percent: (value: Ratio) => `${locale.number(value, 1)}%`,
@@ -82,4 +84,11 @@ export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'cu
   };
 }
 
-export type Formats = ReturnType<typeof createFormats>;
+export interface Formats extends ReturnType<typeof formatsOf> {
+  /** For a fill-up that was bought in another unit. */
+  inUnit(volumeUnit: VolumeUnit): Formats;
+}
+
+export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>): Formats {
+  return { ...formatsOf(locale, vehicle), inUnit: (volumeUnit) => createFormats(locale, { ...vehicle, volumeUnit }) };
+}

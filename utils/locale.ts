@@ -10,6 +10,7 @@ import type { Vehicle } from '@/services/domain/records';
 /** How this device writes things. */
 export interface Locale {
   readonly decimalMark: string;
+  readonly groupMark: string;
   /** `places` is 0 for yen, 2 for dollars and 3 for dinars. */
   readonly currency: DeviceCurrency & { readonly places: number };
   /** For a native date picker. */
@@ -125,6 +126,7 @@ export function createLocale(device: DeviceLocale): Locale {
 
   return {
     decimalMark,
+    groupMark,
     currency,
     language: tag.split('-u-')[0]!,
     digits,

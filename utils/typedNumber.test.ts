@@ -59,12 +59,12 @@ test.each([
   ['57.33 £', '£', false, { value: 57_330_000 }],
   ['chf 1.85', 'CHF', true, { value: 1_850_000 }],
   ['Rs. 104.5', 'Rs.', true, { value: 104_500_000 }],
-  ['142.9p', '£', true, { value: 1_429_000 }],
-  ['349.9 ¢', '$', true, { value: 3_499_000 }],
-  ['179,9c', '€', true, { value: 1_799_000 }],
+  ['142.9p', '£', true, { value: 142_900_000, sign: 'hundredths' }],
+  ['349.9 ¢', '$', true, { value: 349_900_000, sign: 'hundredths' }],
+  ['179,9c', '€', true, { value: 179_900_000, sign: 'hundredths' }],
   ['25P', 'P', true, { value: 25_000_000 }],
   ['5733p', '£', false, { error: 'hundredths in a total' }],
   ['€1.80', '£', true, { error: 'not a number', stray: '€' }],
 ])('the price %s where the symbol is %s', (text, symbol, isPerUnit, expected) => {
-  expect(readTypedPrice(text, { symbol, isPerUnit, decimalMark: '.' })).toEqual(expected);
+  expect(readTypedPrice(text, { symbol, isPerUnit }, { decimalMark: '.', groupMark: ',' })).toMatchObject(expected);
 });

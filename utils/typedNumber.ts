@@ -1,8 +1,9 @@
 import type { Exact } from '@/services/domain/decimal';
-import { fromHundredths } from '@/services/domain/price';
+import type { TypedPrice } from '@/services/domain/priceReadings';
 import { amountProblem, type AmountKind } from '@/services/domain/validation';
 
 import { asDecimal, asThousands, simplify, splitDigits } from './digits';
+import type { Locale } from './locale';
 
 interface TypingRules {
   readonly places: number;
@@ -18,11 +19,11 @@ export const TYPING_RULES: Record<AmountKind, TypingRules> = {
   months: { places: 0, thousandShape: 'thousands' },
 };
 
-export type TypedNumber =
-  | { value: Exact }
-  | { ask: [asDecimals: Exact, asThousands: Exact] }
+export type TypingError =
   | { error: 'required' | 'too small' | 'too large' | 'too many decimals' | 'hundredths in a total' }
   | { error: 'not a number'; stray?: string };
+
+export type TypedNumber = { value: Exact } | { ask: [asDecimals: Exact, asThousands: Exact] } | TypingError;
 
 export function readTypedNumber(typed: string, kind: AmountKind, deviceDecimalMark: string): TypedNumber {
   const { places, thousandShape } = TYPING_RULES[kind];
@@ -55,13 +56,31 @@ function withoutSymbol(text: string, symbol: string): string {
 /** A price may carry the vehicle's currency symbol, and a price per unit a sign for pence or cents. */
 export function readTypedPrice(
   typed: string,
-  { symbol, isPerUnit, decimalMark }: { symbol: string; isPerUnit: boolean; decimalMark: string },
-): TypedNumber {
-  const text = withoutSymbol(simplify(typed), symbol);
-  const inHundredths = /^(.*\d.?) ?[pc¢]$/i.exec(text)?.[1];
-  if (inHundredths === undefined) return readTypedNumber(text, 'price', decimalMark);
-  if (!isPerUnit) return { error: 'hundredths in a total' };
-  const read = readTypedNumber(inHundredths, 'price', decimalMark);
-  if ('ask' in read) return { ask: [fromHundredths(read.ask[0]), fromHundredths(read.ask[1])] };
-  return 'value' in read ? { value: fromHundredths(read.value) } : read;
+  { symbol, isPerUnit }: { symbol: string; isPerUnit: boolean },
+  { decimalMark, groupMark }: Pick<Locale, 'decimalMark' | 'groupMark'>,
+): TypedPrice | TypingError {
+  const signed = simplify(typed);
+  const bare = withoutSymbol(signed, symbol);
+  const inHundredths = /^(.*\d.?) ?[pc¢]$/i.exec(bare)?.[1];
+  if (inHundredths !== undefined && !isPerUnit) return { error: 'hundredths in a total' };
+  const text = (inHundredths ?? bare).trim();
+  const read = readTypedNumber(text, 'price', decimalMark);
+  if ('error' in read) return read;
+
+  const digits = splitDigits(text)!;
+  const sign = inHundredths !== undefined ? 'hundredths' : bare !== signed ? 'currency' : null;
+  const form = { decimals: digits.fraction.length, sign } as const;
+  if ('value' in read) {
+    return {
+      ...form,
+      value: read.value,
+      otherValue: digits.mayBeThousands ? asThousands(digits) : null,
+      isMarkOpen: false,
+    };
+  }
+  const [decimal, thousands] = read.ask;
+  // A total has no third decimal to be taken for, so there the device's own grouping mark is trusted.
+  return !isPerUnit && digits.mark === simplify(groupMark)
+    ? { ...form, value: thousands, otherValue: decimal, isMarkOpen: false }
+    : { ...form, value: decimal, otherValue: thousands, isMarkOpen: true };
 }

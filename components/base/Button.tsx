@@ -7,18 +7,20 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const TONES = { primary: 'onAccent', danger: 'onAccent', quiet: 'accent', plain: 'accent' } as const;
 
-interface ButtonProps extends TouchableProps {
+export interface ButtonProps extends TouchableProps {
+  /** What is written on it, if not the label. */
+  text?: string;
   look?: keyof typeof TONES;
   size?: 'sm' | 'md';
   maxScale?: number;
 }
 
-export function Button({ look = 'quiet', size, maxScale, style, ...rest }: ButtonProps) {
+export function Button({ text, look = 'quiet', size, maxScale, style, ...rest }: ButtonProps) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.centred, styles.button, styles[look], style]} {...rest}>
       <AppText size={size} weight="semibold" tone={TONES[look]} maxScale={maxScale} style={styles.label}>
-        {rest.label}
+        {text ?? rest.label}
       </AppText>
     </Touchable>
   );

@@ -10,7 +10,7 @@ import { Button } from './Button';
 import { layout } from './layout';
 import { ModalLayer } from './ModalLayer';
 
-export function Dialog({ question, settle }: { question: Question; settle(key: string | null): void }) {
+export function Dialog({ question, settle }: { question: Question; settle(key: unknown): void }) {
   const { title, paragraphs, answers, dismiss = 'Cancel', isDismissFirst } = question;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -19,25 +19,32 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
   return (
     <ModalLayer label={title} onDismiss={() => settle(null)}>
       <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>
-        {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}
-        <ScrollView tabIndex={0} style={styles.dialog} contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} size="xl" weight="bold">
-            {title}
-          </AppText>
-          {paragraphs.map(({ heading, text }, i) => (
-            <View key={i} style={layout.lines}>
-              {heading && <AppText weight="semibold">{heading}</AppText>}
-              <AppText tone="detail">{text}</AppText>
-            </View>
-          ))}
-          <View style={styles.answers}>
-            {isDismissFirst && dismissal}
-            {answers.map(({ key, ...button }) => (
-              <Button key={key} {...button} onPress={() => settle(key)} />
+        <View style={styles.dialog}>
+          {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroll}
+            contentContainerStyle={[styles.content, !isDismissFirst && styles.aboveFoot]}
+          >
+            <AppText role="heading" aria-level={2} size="xl" weight="bold">
+              {title}
+            </AppText>
+            {paragraphs.map(({ heading, text }, i) => (
+              <View key={i} style={layout.lines}>
+                {heading && <AppText weight="semibold">{heading}</AppText>}
+                <AppText tone="detail">{text}</AppText>
+              </View>
             ))}
-            {!isDismissFirst && dismissal}
-          </View>
-        </ScrollView>
+            <View style={styles.answers}>
+              {isDismissFirst && dismissal}
+              {answers.map(({ key, ...button }, i) => (
+                <Button key={i} {...button} onPress={() => settle(key)} />
+              ))}
+            </View>
+          </ScrollView>
+          {/* The way out stays in sight, however long the question. */}
+          {!isDismissFirst && <View style={styles.foot}>{dismissal}</View>}
+        </View>
       </View>
     </ModalLayer>
   );
@@ -46,14 +53,16 @@ export function Dialog({ question, settle }: { question: Question; settle(key: s
 const useStyles = themedStyles(({ color }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, backgroundColor: color.scrim },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: 400,
     borderRadius: radius.dialog,
     backgroundColor: color.card,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
+  scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  aboveFoot: { paddingBottom: 0 },
+  foot: { padding: space.xl, paddingTop: space.sm },
   content: { padding: space.xl, gap: space.md },
   answers: { gap: space.sm, marginTop: space.xs },
 }));

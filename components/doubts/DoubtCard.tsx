@@ -7,15 +7,16 @@ import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit, useRecords } from '@/contexts/StoreContext';
-import { labelFix } from '@/hooks/questions/fillUps';
 import { useWrites } from '@/hooks/useWrites';
 import { exact } from '@/services/domain/decimal';
 import { otherEndOf, type Doubt } from '@/services/domain/doubts';
+import type { FillUp } from '@/services/domain/records';
 import type { Edit } from '@/services/store/edit';
 import { confirmFillUps } from '@/services/store/edits/fillUps';
-import { applyFix, fixesThatFit, stateOf } from '@/services/store/review';
+import { applyFix, fixesThatFit } from '@/services/store/fittingFixes';
+import { stateOf } from '@/services/store/review';
 import { space } from '@/theme';
-import { DOUBT_TITLES, explainDoubt, nameFillUp, placeText, pricesText } from '@/utils/doubtText';
+import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, placeText, pricesText } from '@/utils/doubtText';
 import { dotted } from '@/utils/text';
 
 /** One fill-up's doubts, with the ways to settle them. */
@@ -29,9 +30,9 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
   const fixes = fixesThatFit(stateOf(records, vehicle.id, locale), doubts, fillUp);
   const [earlier] = doubts.flatMap((doubt) => otherEndOf(doubt) ?? []);
 
-  async function settle(edit: Edit, outcome: string) {
+  async function settle(edit: Edit, { date }: FillUp, outcome: string) {
     const stored = await commit(edit);
-    if (stored) offerUndo(`Fill-up of ${formats.date(fillUp.date)} ${outcome}`, stored);
+    if (stored) offerUndo(`Fill-up of ${formats.date(date)} ${outcome}`, stored);
   }
   const open = (id: string) => () => navigation.navigate('FillUp', { id });
 
@@ -50,16 +51,16 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
         </View>
       ))}
       <View style={styles.buttons}>
-        {fixes.map((fix) => (
+        {fixes.map((fix, i) => (
           <Button
-            key={fix.kind}
-            label={labelFix(fix, formats)}
-            onPress={() => settle(applyFix(fix), fix.fields ? 'mended' : 'deleted')}
+            key={i}
+            label={labelFix(fix, fillUp, formats)}
+            onPress={() => settle(applyFix(fix), fix.fillUp, fix.kind === 'delete' ? 'deleted' : 'mended')}
           />
         ))}
         <Button label="Edit this fill-up" onPress={open(fillUp.id)} />
         {earlier && <Button label={`Edit the one ${placeText(earlier, formats)}`} onPress={open(earlier.id)} />}
-        <Button label="It's right" onPress={() => settle(confirmFillUps([fillUp]), 'confirmed')} />
+        <Button label="It's right" onPress={() => settle(confirmFillUps([fillUp]), fillUp, 'confirmed')} />
       </View>
     </Panel>
   );

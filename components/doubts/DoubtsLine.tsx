@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AlertLine } from '@/components/base/AlertLine';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { WIDESPREAD_TITLES } from '@/utils/doubtText';
+import { dotted } from '@/utils/text';
 
 /** Counts the fill-ups in doubt and leads through them. With none, it is not there. */
 export function DoubtsLine({ testID = 'doubts' }: { testID?: string }) {
   const navigation = useNavigation();
   const { doubts, formats } = useLogbook();
   if (doubts.byFillUp.size === 0) return null;
-  const label = `${formats.count(doubts.byFillUp.size, 'fill-up')} to check`;
+  const label = dotted(
+    ...doubts.widespread.map(({ about }) => WIDESPREAD_TITLES[about]),
+    doubts.single.size > 0 && `${formats.count(doubts.single.size, 'fill-up')} to check`,
+  );
   return (
     <AlertLine
       testID={testID}

@@ -4,31 +4,22 @@ import { Panel } from '@/components/base/Panel';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
-import { useLogbook } from '@/contexts/LogbookContext';
 import { space } from '@/theme';
 import type { FillUpForm } from '@/utils/forms/fillUpForm';
 
 import { OdometerField } from './OdometerField';
 import { PriceField } from './PriceField';
+import { VolumeField } from './VolumeField';
 
 /** The first card holds all that a usual fill-up needs, and fits above a keypad. */
-export function FillUpFields({ rules }: { rules: FillUpForm }) {
-  const { formats } = useLogbook();
-  const partialHelper = rules.startsPartial ? 'Starts on, like your last three' : 'Not filled to the top';
+export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
+  const partialHelper = rules.startsPartial ? 'Starts on, like most recent ones' : 'Not filled to the top';
   return (
     <>
       <Panel style={styles.numbers}>
-        <OdometerField rules={rules} />
-        <TextField
-          name="volume"
-          label="Volume"
-          isInline
-          isLarge
-          inputMode="decimal"
-          unit={formats.volumeUnit}
-          next="price"
-        />
-        <PriceField rules={rules} />
+        <OdometerField rules={rules} onChangeVehicle={onChangeVehicle} />
+        <VolumeField rules={rules.purchase} />
+        <PriceField rules={rules.purchase} />
         <SwitchField name="isPartial" label="Partial" helper={partialHelper} />
       </Panel>
       <Panel>

@@ -3,12 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import { countsInEstimate } from '@/services/domain/estimate';
+import { countsInEstimate, isInEstimate } from '@/services/domain/estimate';
 import { stopOf } from '@/services/domain/history';
 import { leavingMarkBehind } from '@/services/domain/marks';
 import { previewAround } from '@/services/domain/placement';
-import { dateOf, type Role } from '@/services/domain/tanks';
-import { ignoreErrors } from '@/utils/forms/fields';
+import { boundsTank, dateOf, type Role } from '@/services/domain/tanks';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
 
 const NO_TANK: Partial<Record<Role, string>> = {
@@ -27,10 +26,10 @@ const NO_READING: Partial<Record<Role, string>> = {
 
 /** Says what saving will do, as the driver types. */
 export function LiveLine({ rules }: { rules: FillUpForm }) {
-  const { history, formats } = useLogbook();
-  const unit = useEconomyUnit();
+  const { vehicle, history, figures, formats } = useLogbook();
+  const unit = useEconomyUnit(vehicle.id);
   const values = useWatch<FillUpValues>() as FillUpValues;
-  const draft = rules.readUnpriced(values, ignoreErrors);
+  const draft = rules.readUnpriced(values);
   if (!draft) {
     const isTyped = (values.odometer || values.hasNoReading) && values.volume;
     const wanted = values.hasNoReading ? 'volume' : 'odometer and volume';
@@ -42,8 +41,13 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
   const stop = stopOf(nearby, draft)!;
   const { role, tank } = stop;
   if (!tank) {
-    const isEstimated = role === 'beforeBaseline' && history.tanks.length === 0 && countsInEstimate(nearby, stop);
-    const text = isEstimated ? 'Counts toward the estimate' : (draft.odometer === null ? NO_READING : NO_TANK)[role]!;
+    const { estimate } = figures;
+    const isEstimating = estimate ? draft.date >= estimate.from.date : role === 'beforeBaseline' && !figures.lifetime;
+    const isEstimated = isEstimating && !boundsTank(stop) && isInEstimate(nearby, stop);
+    const inEstimate = countsInEstimate(nearby, stop)
+      ? 'Counts toward the estimate'
+      : 'Left out of the estimate: a fill-up was missed';
+    const text = isEstimated ? inEstimate : (draft.odometer === null ? NO_READING : NO_TANK)[role]!;
     return <PreviewLine testID="live-line" text={text} />;
   }
   const { text, spoken } = formats.economy(tank, unit);

@@ -7,12 +7,16 @@ import { FormViewsContext } from '@/components/form/FormViewsContext';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useProvided } from '@/contexts/provided';
+import { useRecords } from '@/contexts/StoreContext';
+import { vehiclesThatFit } from '@/services/store/fittingFixes';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
+import { shownVehicleNames } from '@/utils/labels';
 
 /** The odometer, with the previous reading and the ways out of one that does not fit. */
-export function OdometerField({ rules }: { rules: FillUpForm }) {
+export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
   const navigation = useNavigation();
-  const { formats } = useLogbook();
+  const { vehicle, formats } = useLogbook();
+  const records = useRecords();
   const date = useWatch<FillUpValues, 'date'>({ name: 'date' });
   const { field, fieldState } = useController<FillUpValues, 'odometer'>({ name: 'odometer' });
   const { field: noReading } = useController<FillUpValues, 'hasNoReading'>({ name: 'hasNoReading' });
@@ -21,8 +25,15 @@ export function OdometerField({ rules }: { rules: FillUpForm }) {
   const previous = rules.previousOn(date);
 
   // Every reading begins like a trip, so nothing is offered while it is being typed.
-  const { trip, clash } = fieldState.invalid || !isTyping ? rules.odometerHelp({ date, odometer: field.value }) : {};
+  const { trip, clash, misfit } =
+    fieldState.invalid || !isTyping ? rules.odometerHelp({ date, odometer: field.value }) : {};
   const choices: Choice[] = [];
+  for (const { id } of misfit ? vehiclesThatFit(records, misfit, vehicle.id) : []) {
+    choices.push({
+      label: `It’s for ${shownVehicleNames(records.vehicles).get(id)}`,
+      onPress: () => onChangeVehicle(id),
+    });
+  }
   if (trip) choices.push({ label: trip.label, onPress: () => field.onChange(trip.odometer) });
   if (clash && fieldState.invalid) {
     // Pushed, so that this form waits underneath.

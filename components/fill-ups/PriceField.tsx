@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -8,20 +7,18 @@ import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { layout } from '@/components/base/layout';
 import { Segments } from '@/components/base/Segments';
 import { TextField } from '@/components/form/TextField';
-import { useLogbook } from '@/contexts/LogbookContext';
-import type { Exact } from '@/services/domain/decimal';
+import { usePurchaseValues } from '@/hooks/usePurchaseValues';
+import { exact, type Exact } from '@/services/domain/decimal';
 import { totalOf, unitPriceOf, type Purchase } from '@/services/domain/price';
 import { ratioOf } from '@/services/domain/ratio';
 import { PRICE_ENTRIES, type PriceEntry } from '@/services/domain/records';
 import { textScale } from '@/theme';
 import type { Formats } from '@/utils/formats';
 import { ignoreErrors } from '@/utils/forms/fields';
-import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
-import type { PriceValues } from '@/utils/forms/priceRules';
+import type { PurchaseChoice, PurchaseRules, PurchaseValues } from '@/utils/forms/purchaseRules';
 import { PRICE_ENTRY_LABELS } from '@/utils/labels';
 import { dotted } from '@/utils/text';
 
-const WATCHED = ['volume', 'price', 'priceEntry', 'priceAsTyped'] as const;
 const TOGGLE_WIDTH = 140;
 
 function writePrice(entry: PriceEntry, amount: Exact, formats: Formats): string {
@@ -35,87 +32,121 @@ function otherPrice(purchase: Purchase | undefined, shown: PriceEntry, formats: 
   return shown === 'total' ? formats.unitPrice(unitPriceOf(purchase)!) : writePrice('total', total, formats);
 }
 
-/** The price as entered, with its toggle, the price derived from it and, if it can be read several ways, those. */
-export function PriceField({ rules }: { rules: FillUpForm }) {
-  const { formats } = useLogbook();
-  const { setValue, trigger } = useFormContext<FillUpValues>();
-  const { isSubmitted } = useFormState<FillUpValues>();
-  const [volume, price, priceEntry, priceAsTyped] = useWatch<FillUpValues, typeof WATCHED>({ name: WATCHED });
-  const values = { volume, price, priceEntry, priceAsTyped };
-  // Looking at the derived price changes nothing in the form.
-  const [lookingAt, setLookingAt] = useState<PriceEntry | null>(null);
-  const shown = lookingAt ?? priceEntry;
+/** One of a purchase's two prices, as the field would show it. */
+function textFor(purchase: Purchase | undefined, entry: PriceEntry, formats: Formats): string {
+  const total = purchase && totalOf(purchase);
+  return total ? formats.typedPrice(entry === 'unit' ? unitPriceOf(purchase)! : ratioOf(total)) : '';
+}
 
-  function enter(changes: Partial<PriceValues>) {
+function Choices({
+  choices,
+  onChoose,
+}: {
+  choices: PurchaseChoice[];
+  onChoose(values: Partial<PurchaseValues>): void;
+}) {
+  if (choices.length === 0) return null;
+  return (
+    <ChoiceChips choices={choices.map(({ values, ...choice }) => ({ ...choice, onPress: () => onChoose(values) }))} />
+  );
+}
+
+/** With a total and no volume, this gives the volume. */
+function UnitPriceField({ rules }: { rules: PurchaseRules }) {
+  const [values, change] = usePurchaseValues();
+  const formats = rules.formatsFor(values);
+  const purchase = rules.readAsTyped(values, ignoreErrors);
+  const buys = purchase && `${formats.volume(exact(purchase.volume))} at ${formats.unitPrice(unitPriceOf(purchase)!)}`;
+  return (
+    <>
+      <TextField
+        name="unitPrice"
+        label="Price per unit"
+        caption={`Per ${formats.volumeUnit}`}
+        isInline
+        inputMode="decimal"
+        unit={`${formats.currency}/${formats.volumeUnit}`}
+        value={rules.textOf('unitPrice', values).text}
+        helper={buys ? `That buys ${buys}` : 'With no volume, this works it out'}
+      />
+      <Choices choices={rules.choicesFor('unitPrice', values)} onChoose={change} />
+    </>
+  );
+}
+
+/** The price as entered, with its toggle, the price derived from it and, if it can be read several ways, those. */
+export function PriceField({ rules }: { rules: PurchaseRules }) {
+  const [values, change] = usePurchaseValues();
+  const { price, priceEntry } = values;
+  const formats = rules.formatsFor(values);
+  // Looking at a stored price's other form changes nothing in the form.
+  const [lookingAt, setLookingAt] = useState<PriceEntry | null>(null);
+  const isLooking = lookingAt !== null && rules.isStoredPrice(values);
+  const shown = isLooking ? lookingAt : priceEntry;
+
+  function enter(changes: Partial<PurchaseValues>) {
     setLookingAt(null);
-    for (const [name, value] of Object.entries(changes))
-      setValue(name as keyof PriceValues, value, { shouldDirty: true });
-    if (isSubmitted) void trigger('price');
+    change(changes);
   }
   function toggle(to: PriceEntry) {
-    if (to === priceEntry) setLookingAt(null);
-    else if (rules.price.belongsUnderOther(values, rules.readVolume(volume, ignoreErrors()))) enter({ priceEntry: to });
-    else setLookingAt(to);
+    if (rules.isStoredPrice(values)) setLookingAt(to === priceEntry ? null : to);
+    else enter({ priceEntry: to });
   }
 
-  const { amount, readings, isConverted } = rules.price.understand(values);
-  const purchase = rules.readPurchase(values, ignoreErrors);
-  const isEnteredHidden = isConverted && !lookingAt;
+  const { amount, problem, isReread } = rules.understand('price', values);
+  const choices = isLooking ? [] : rules.choicesFor('price', values);
+  const isByMoney = rules.isByMoney(values) && !isLooking;
+  const purchase = rules.isByMoney(values) ? undefined : rules.readAsTyped(values, ignoreErrors);
   const derived = dotted(
-    amount && (isEnteredHidden || (lookingAt && !purchase)) ? writePrice(priceEntry, amount, formats) : null,
+    amount && (isReread || (isLooking && !purchase)) ? writePrice(priceEntry, amount, formats) : null,
     otherPrice(purchase, shown, formats),
   );
-  const { lastPrice } = rules.price;
+  const lastPrice = rules.lastPriceText(values);
   const toggleWidth = TOGGLE_WIDTH * Math.min(textScale(), 1.8);
 
   return (
-    <View>
-      <TextField
-        name="price"
-        label="Price"
-        isInline
-        isLarge
-        inputMode="decimal"
-        unit={shown === 'total' ? formats.currency : `${formats.currency}/${formats.volumeUnit}`}
-        value={lookingAt ? rules.price.textFor(purchase, lookingAt) : undefined}
-        onType={() => lookingAt && enter({ priceEntry: lookingAt })}
-      />
-      <View style={layout.ends}>
-        <Segments
-          label="Entered as"
-          look="quiet"
-          options={PRICE_ENTRIES}
-          labels={PRICE_ENTRY_LABELS}
-          value={shown}
-          onChange={toggle}
-          width={toggleWidth}
-          maxScale={1.8}
-          style={{ width: toggleWidth }}
+    <>
+      <View>
+        <TextField
+          name="price"
+          label="Price"
+          isInline
+          isLarge
+          inputMode="decimal"
+          unit={shown === 'total' ? formats.currency : `${formats.currency}/${formats.volumeUnit}`}
+          value={isLooking ? textFor(purchase, lookingAt, formats) : undefined}
+          onType={() => isLooking && enter({ priceEntry: lookingAt })}
         />
-        {price === '' && lastPrice ? (
-          <Button
-            label={`Last ${lastPrice}`}
-            accessibilityHint="Uses the last price per unit"
-            look="plain"
-            size="sm"
-            onPress={() => enter({ priceEntry: 'unit', price: lastPrice })}
+        <View style={layout.ends}>
+          <Segments
+            label="Entered as"
+            look="quiet"
+            options={PRICE_ENTRIES}
+            labels={PRICE_ENTRY_LABELS}
+            value={shown}
+            onChange={toggle}
+            width={toggleWidth}
+            maxScale={1.8}
+            style={{ width: toggleWidth }}
           />
-        ) : (
-          <Detail weight="medium" style={styles.derived}>
-            {derived || (readings.length > 0 ? 'Which do you mean?' : amount === null && 'No price')}
-          </Detail>
-        )}
+          {price === '' && lastPrice ? (
+            <Button
+              label={`Last ${lastPrice}`}
+              accessibilityHint="Uses the last price per unit"
+              look="plain"
+              size="sm"
+              onPress={() => enter({ priceEntry: 'unit', price: lastPrice })}
+            />
+          ) : (
+            <Detail weight="medium" style={styles.derived}>
+              {derived || (choices.length > 0 ? 'Which do you mean?' : !amount && !problem && 'No price')}
+            </Detail>
+          )}
+        </View>
+        <Choices choices={choices} onChoose={enter} />
       </View>
-      {readings.length > 0 && !lookingAt && (
-        <ChoiceChips
-          choices={readings.map((reading) => ({
-            label: reading.label,
-            isChosen: reading.values.priceAsTyped === priceAsTyped,
-            onPress: () => enter(reading.values),
-          }))}
-        />
-      )}
-    </View>
+      {isByMoney && <UnitPriceField rules={rules} />}
+    </>
   );
 }
 

@@ -8,13 +8,14 @@ import { openTankOf } from '@/services/domain/openTank';
 import type { Logbook } from '@/services/store/derive';
 import { radius, space } from '@/theme';
 
-function waitingText({ history, figures, formats }: Logbook): [title: string, detail: string] | null {
+function waitingText(logbook: Logbook): [title: string, detail: string] | null {
+  const { history, figures, formats } = logbook;
   const { estimate, fillUpsToEstimate } = figures;
   if (estimate) {
     const tanks = history.baseline ? 'One more full tank gives' : 'Two full tanks give';
     return [`Estimated from ${formats.fuelUse(estimate)}`, `${tanks} an exact figure.`];
   }
-  const estimateAhead = fillUpsToEstimate && `${bringsEstimate(fillUpsToEstimate, formats)}.`;
+  const estimateAhead = fillUpsToEstimate && `${bringsEstimate(fillUpsToEstimate, logbook)}.`;
   const open = openTankOf(history);
   if (open) {
     const soFar = [open.distance > 0 && formats.distance(open.distance), formats.volume(open.volume)];
@@ -25,7 +26,7 @@ function waitingText({ history, figures, formats }: Logbook): [title: string, de
   }
   if (fillUpsToEstimate) {
     const tanks = history.baseline ? 'If it is full, you get' : 'Two full tanks give';
-    return [bringsEstimate(fillUpsToEstimate, formats), `${tanks} an exact figure.`];
+    return [bringsEstimate(fillUpsToEstimate, logbook), `${tanks} an exact figure.`];
   }
   if (history.baseline || history.stops.length === 0) return null;
   return history.readings.length === 0

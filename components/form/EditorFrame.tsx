@@ -14,6 +14,8 @@ interface Props<Values extends FieldValues, Result> {
   /** What it belongs to, such as the vehicle's name. */
   subtitle?: string;
   editor: { form: UseFormReturn<Values, unknown, Result>; save(): void; remove?: (() => void) | undefined };
+  /** In the header, before Delete. */
+  action?: ReactNode;
   aboveSave?: ReactNode;
   children: ReactNode;
 }
@@ -23,7 +25,7 @@ function topOf(field: View, content: View): Promise<number> {
 }
 
 export function EditorFrame<Values extends FieldValues, Result>(props: Props<Values, Result>) {
-  const { title, subtitle, editor, aboveSave, children } = props;
+  const { title, subtitle, action, editor, aboveSave, children } = props;
   const { form, save, remove } = editor;
   const [views] = useState<FormViews>(() => ({ inputs: new Map(), fields: new Map() }));
   const scroll = useRef<ScrollView>(null);
@@ -43,7 +45,12 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
     <FormProvider {...form}>
       <ScreenFrame
         header={<BackTitle title={title} subtitle={subtitle} />}
-        action={remove && <IconButton label="Delete" icon="trash-outline" tone="danger" onPress={remove} />}
+        action={
+          <>
+            {action}
+            {remove && <IconButton label="Delete" icon="trash-outline" tone="danger" onPress={remove} />}
+          </>
+        }
         body="scroll"
         scrollRef={scroll}
         footer={

@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Detail, scaledFontSize } from '@/components/base/AppText';
-import { Button } from '@/components/base/Button';
+import { Button, type ButtonProps } from '@/components/base/Button';
 import { useTheme } from '@/contexts/ThemeContext';
 import { FIXED_TEXT_SCALE, space, TARGET, typeSize } from '@/theme';
 
@@ -16,8 +16,8 @@ export interface TextBoxProps
       'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'value' | 'onChangeText'
     > {
   unit?: string;
-  /** At the end of the box, for something to do in place of typing. */
-  button?: { label: string; onPress(): void };
+  /** At the end of the box, such as a unit that can be changed. */
+  button?: ButtonProps;
   /** For a number that is typed at the pump. */
   isLarge?: boolean;
   /** What the keypad's Next key does. Without it, the key is Done. */

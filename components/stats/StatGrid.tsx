@@ -96,7 +96,7 @@ export function StatGrid() {
         {isEstimating && fillUpsToEstimate && (
           <Panel testID="estimate-ahead" accessible style={layout.lines}>
             <AppText weight="semibold" tone="accent">
-              {bringsEstimate(fillUpsToEstimate, logbook.formats)}
+              {bringsEstimate(fillUpsToEstimate, logbook)}
             </AppText>
             <Detail>It needs no full tank, only the odometer and the fuel that you buy.</Detail>
           </Panel>

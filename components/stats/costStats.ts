@@ -87,7 +87,9 @@ export function yearlyStat({ history, figures: { projection }, doubts, formats }
   return {
     value,
     caption: gaps.length > 0 ? `from ${span}, leaving out ${formats.count(gaps.length, 'gap')}` : `from ${span}`,
-    doubt: doubts.all.find((doubt) => bearsOnSpend(doubt) && stopOf(history, doubt.fillUp) !== first),
+    doubt: doubts.all.find(
+      (doubt) => doubt.kind === 'longGap' || (bearsOnSpend(doubt) && stopOf(history, doubt.fillUp) !== first),
+    ),
     summary: `${formats.money(spend)} in the ${span}${gaps.length > 0 ? ' that count,' : ''} from ${dates}`,
     sum: `${formats.moneyOperand(spend)} ÷ ${formats.digits(String(days))} × ${formats.digits(String(DAYS_IN_YEAR))} = ${value}`,
     notes: [...(first.cost > 0 ? [firstNote] : []), ...gapNotes(gaps, formats)],

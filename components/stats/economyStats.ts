@@ -1,6 +1,7 @@
 import type { Doubt } from '@/services/domain/doubts';
 import { isInEstimate } from '@/services/domain/estimate';
 import type { Lifetime } from '@/services/domain/figures';
+import { totalFuel } from '@/services/domain/fuel';
 import { stopOf } from '@/services/domain/history';
 import { dateOf, totalDistance, type Tank } from '@/services/domain/tanks';
 import { compareFuelUse, type FuelUse } from '@/services/domain/units';
@@ -67,7 +68,7 @@ export function estimateStat({ history, figures: { estimate }, doubts, formats }
     summary: `${fuelOverDistance(estimate, formats)} since ${formats.date(from.date)}`,
     notes: [
       missed.length > 0 &&
-        `Left out: ${formats.distance(totalDistance(missed))} where a fill-up was missed, and the fuel bought after it.`,
+        `Left out: ${formats.distance(totalDistance(missed))} and ${formats.volume(totalFuel(missed).volume)}, where a fill-up was missed.`,
       isWaiting && 'Left out: fuel bought since your last reading, which counts at the next one.',
       'It is only an estimate, because the tank may be fuller or emptier now than it was then. No other figure uses it.',
     ].filter((note) => note !== false),

@@ -4,7 +4,7 @@ import type { Fuel } from '@/services/domain/fuel';
 import type { History } from '@/services/domain/history';
 import type { Tank } from '@/services/domain/tanks';
 import type { Comparison, FuelUse } from '@/services/domain/units';
-import type { Formats } from '@/utils/formats';
+import type { Logbook } from '@/services/store/derive';
 
 export const STAT_TITLES = {
   latest: 'Latest tank',
@@ -68,8 +68,9 @@ export function needsTank({ baseline, noReadings }: History): MissingFigure {
   return { needs: `${baseline ? 'One more full tank' : 'Two full tanks'}${withReading}` };
 }
 
-export function bringsEstimate(fillUpCount: number, formats: Formats): string {
+export function bringsEstimate(fillUpCount: number, { history, formats }: Logbook): string {
+  const withReading = history.noReadings.length > 0 ? ' with a reading' : '';
   return fillUpCount === 1
-    ? 'One more fill-up brings an estimate'
-    : `${formats.count(fillUpCount, 'more fill-up')} bring an estimate`;
+    ? `One more fill-up${withReading} brings an estimate`
+    : `${formats.count(fillUpCount, 'more fill-up')}${withReading} bring an estimate`;
 }

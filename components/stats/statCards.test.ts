@@ -222,7 +222,7 @@ describe('across a gap', () => {
       value: '6.2',
       summary: '155 L over 2,500 km since Jan 4, 2024',
       notes: [
-        expect.stringContaining('500 km where'),
+        expect.stringContaining('500 km and 31 L, where'),
         expect.stringContaining('since your last reading'),
         expect.anything(),
       ],

@@ -1,5 +1,6 @@
 import { dayNumber, type Day } from '@/services/domain/days';
 import { isAboutPrice } from '@/services/domain/doubts';
+import { LONG_GAP } from '@/services/domain/longGaps';
 import { ascending, countLeading } from '@/services/domain/order';
 import { approximateUnitPrice } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
@@ -30,9 +31,6 @@ export interface Point {
 }
 
 type Unplaced = Omit<Point, 'time' | 'followsLongGap'>;
-
-/** A gap is long if it is over this many days, and over this many times the usual one. */
-const LONG_GAP = { days: 90, timesUsual: 4 };
 
 function placed(points: readonly Unplaced[]): Point[] {
   const days = points.map(({ fillUp }) => dayNumber(fillUp.date));

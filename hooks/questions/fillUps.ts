@@ -1,10 +1,12 @@
 import type { Answer, Paragraph, Question } from '@/contexts/OverlayContext';
-import type { Doubt } from '@/services/domain/doubts';
-import { totalOf, unitPriceOf } from '@/services/domain/price';
+import { exact } from '@/services/domain/decimal';
+import { otherEndOf, unusualBeside, type Doubt } from '@/services/domain/doubts';
+import type { Fix } from '@/services/domain/fixes';
 import type { FillUp } from '@/services/domain/records';
 import type { EconomyUnit, FuelUse } from '@/services/domain/units';
-import type { Fix, Warning } from '@/services/store/review';
-import { DOUBT_TITLES, explainDoubt, nameFillUp } from '@/utils/doubtText';
+import type { Warning } from '@/services/domain/warnings';
+import type { Review } from '@/services/store/review';
+import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, placeText } from '@/utils/doubtText';
 import type { Formats } from '@/utils/formats';
 
 /** The fill-up being saved or deleted, and how to write about it. */
@@ -15,56 +17,73 @@ export interface Subject {
 }
 
 function warningParagraph(warning: Warning, formats: Formats): Paragraph {
-  return warning.kind === 'overCapacity'
-    ? {
-        heading: 'Over tank capacity',
-        text: `${formats.volume(warning.volume)} is more than the tank’s ${formats.volume(warning.capacity)}.`,
-      }
-    : {
-        heading: 'Possible duplicate',
-        text: `Another fill-up is at ${formats.distance(warning.odometer)}. The two will count as one.`,
-      };
+  if (warning.kind === 'overCapacity') {
+    const text = `${formats.volume(warning.volume)} is more than the tank’s ${formats.volume(warning.capacity)}.`;
+    return { heading: 'Over tank capacity', text };
+  }
+  const reading = formats.distance(exact(warning.other.odometer!));
+  if (warning.kind === 'belowSameDay') {
+    const text = `Another fill-up that day is at ${reading}. If this one came first, save it anyway. If not, one of the two readings has a typo.`;
+    return { heading: `Did it come before the one at ${reading}?`, text };
+  }
+  const text = warning.isRepeat
+    ? `Another fill-up at ${reading} has the same volume and total. If you save both, its fuel counts twice.`
+    : `Another fill-up is at ${reading}. The two will count as one.`;
+  return { heading: 'Possible duplicate', text };
 }
 
 function doubtParagraph(doubt: Doubt, { fillUp, formats, unit }: Subject): Paragraph {
   const where = doubt.fillUp.id === fillUp.id ? '' : `The fill-up of ${nameFillUp(doubt.fillUp, formats)}: `;
-  return { heading: DOUBT_TITLES[doubt.kind], text: where + explainDoubt(doubt, formats, unit) };
+  return { heading: DOUBT_TITLES[doubt.kind], text: where + explainDoubt(doubt, formats, unit, fillUp) };
 }
 
-export function labelFix({ kind, fillUp, fields }: Fix, formats: Formats): string {
-  const mended = { ...fillUp, ...fields };
-  switch (kind) {
-    case 'partial':
-      return 'Mark as partial';
-    case 'missed':
-      return 'Mark as missed';
-    case 'previousPartial':
-      return 'Mark the one before as partial';
-    case 'delete':
-      return 'Keep only the one with a reading';
-    case 'total':
-      return `It was ${formats.money(totalOf(mended)!)} in total`;
-    case 'hundredths':
-    case 'perUnit':
-      return `It was ${formats.unitPrice(unitPriceOf(mended)!)}`;
-  }
+export type SaveAnswer =
+  | { readonly kind: 'save' }
+  | { readonly kind: 'fix'; readonly fix: Fix }
+  | { readonly kind: 'open'; readonly id: string }
+  | { readonly kind: 'changeVehicle'; readonly id: string };
+
+export interface Offers {
+  readonly fixes: readonly Fix[];
+  /** How the subject's own fixes are written: in the unit that it was typed in. */
+  readonly typedFormats: Formats;
+  readonly vehicles: readonly { id: string; name: string }[];
 }
 
-/** An answer other than `save` is the kind of a fix. */
-export function saveQuestion(
-  { warnings, doubts, fixes }: { warnings: readonly Warning[]; doubts: readonly Doubt[]; fixes: readonly Fix[] },
-  subject: Subject,
-): Question<Fix['kind'] | 'save'> {
+const MOST_TO_OPEN = 2;
+
+/** The other fill-ups that a question is about: those that it or its fixes name, or whose reading may be the typo. */
+function othersIn({ warnings, doubts }: Review, fixes: readonly Fix[], subject: FillUp): FillUp[] {
+  const others = [
+    ...doubts.flatMap((doubt) => [doubt.fillUp, doubt.kind === 'unusualTank' ? null : otherEndOf(doubt)]),
+    ...warnings.map((warning) => (warning.kind === 'belowSameDay' ? warning.other : null)),
+    ...fixes.map(({ fillUp }) => fillUp),
+  ].filter((other): other is FillUp => other !== null && other.id !== subject.id);
+  return [...new Map(others.map((other) => [other.id, other])).values()].slice(0, MOST_TO_OPEN);
+}
+
+export function saveQuestion(review: Review, offers: Offers, subject: Subject): Question<SaveAnswer> {
+  const { fillUp, formats } = subject;
+  const { fixes, typedFormats, vehicles } = offers;
+  const answers: Answer<SaveAnswer>[] = [
+    ...vehicles.map(({ id, name }) => ({ key: { kind: 'changeVehicle', id } as const, label: `It’s for ${name}` })),
+    ...fixes.map((fix) => ({
+      key: { kind: 'fix', fix } as const,
+      label: labelFix(fix, fillUp, fix.fillUp.id === fillUp.id ? typedFormats : formats),
+    })),
+    ...othersIn(review, fixes, fillUp).map((other) => ({
+      key: { kind: 'open', id: other.id } as const,
+      label: `Open the one ${placeText(other, formats)}`,
+    })),
+    { key: { kind: 'save' }, label: 'Save anyway' },
+  ];
   return {
     title: 'Check this fill-up',
     paragraphs: [
-      ...warnings.map((warning) => warningParagraph(warning, subject.formats)),
-      ...doubts.map((doubt) => doubtParagraph(doubt, subject)),
+      ...review.warnings.map((warning) => warningParagraph(warning, formats)),
+      ...review.doubts.map((doubt) => doubtParagraph(doubt, subject)),
     ],
-    answers: [
-      ...fixes.map((fix) => ({ key: fix.kind, label: labelFix(fix, subject.formats) })),
-      { key: 'save', label: 'Save anyway' },
-    ],
+    answers,
     dismiss: 'Go back',
   };
 }
@@ -72,19 +91,34 @@ export function saveQuestion(
 const describeTank = (tank: FuelUse, { formats, unit }: Subject) =>
   `${formats.fuelUse(tank)}, ${formats.economy(tank, unit).text}`;
 
-export function clearMarkQuestion(marked: FillUp, tank: FuelUse | null, subject: Subject): Question<'clear' | 'keep'> {
-  const outcome = tank ? ` Its tank then counts as ${describeTank(tank, subject)}.` : '';
+export type MarkAnswer = 'clear' | 'keep' | 'move';
+
+/** If the tank that this fill-up closes is far too good beside the marked one's, more is missing before it. */
+export function clearMarkQuestion(
+  marked: readonly FillUp[],
+  { ofMarked, own }: { ofMarked: FuelUse | null; own: FuelUse | null },
+  subject: Subject,
+): Question<MarkAnswer> {
+  const [first, ...others] = marked.map((row) => nameFillUp(row, subject.formats));
+  const isMoreMissing = !!own && !!ofMarked && unusualBeside(own, ofMarked) === 'high';
+  const texts = [
+    `The fill-up of ${first} is marked “Missed a fill-up”.`,
+    ...others.map((other) => `So is the one of ${other}.`),
+    `If nothing else is missing, clear ${others.length > 0 ? 'them' : 'the mark'}.`,
+    ofMarked && `Its tank then counts as ${describeTank(ofMarked, subject)}.`,
+  ];
+  const answers: Answer<MarkAnswer>[] = [
+    { key: 'clear', label: 'Clear the mark' },
+    { key: 'keep', label: 'Keep the mark' },
+  ];
+  const move: Answer<MarkAnswer> = { key: 'move', label: 'Move the mark to this one' };
+  const [lead, ...rest] = isMoreMissing ? [move, ...answers] : own ? [...answers, move] : answers;
+  const moreMissing =
+    own && `This one’s would be ${describeTank(own, subject)}, so another seems to be missing before it.`;
   return {
     title: 'Is this the missed fill-up?',
-    paragraphs: [
-      {
-        text: `The fill-up of ${nameFillUp(marked, subject.formats)} is marked “Missed a fill-up”. If nothing else is missing, clear the mark.${outcome}`,
-      },
-    ],
-    answers: [
-      { key: 'clear', label: 'Clear the mark', look: 'primary' },
-      { key: 'keep', label: 'Keep the mark' },
-    ],
+    paragraphs: [{ text: texts.filter(Boolean).join(' ') }, ...(isMoreMissing ? [{ text: moreMissing! }] : [])],
+    answers: [{ ...lead!, look: 'primary' }, ...rest],
     dismiss: 'Go back',
   };
 }
@@ -95,10 +129,12 @@ interface Deletion {
   /** What its tank becomes if it is simply deleted, and the doubts that this creates. */
   readonly remaining: FuelUse | null;
   readonly doubts: readonly Doubt[];
+  /** What remains is unusual beside the tanks that it replaces. */
+  readonly looksMissed: boolean;
 }
 
 export function deleteQuestion(deletion: Deletion, subject: Subject): Question<'delete' | 'leaveGap'> {
-  const { leavesGap, hasSuccessor, remaining, doubts } = deletion;
+  const { leavesGap, hasSuccessor, remaining, doubts, looksMissed } = deletion;
   const { fillUp, formats } = subject;
   const mark = hasSuccessor
     ? 'Its missed mark passes to the next fill-up.'
@@ -112,7 +148,11 @@ export function deleteQuestion(deletion: Deletion, subject: Subject): Question<'
     'Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.';
   const plain: Answer<'delete'> = { key: 'delete', label: 'Delete' };
   const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: 'Delete and mark as missed' };
-  const [lead, ...others] = !leavesGap ? [plain] : doubts.length > 0 ? [marking, plain] : [plain, marking];
+  const [lead, ...others] = !leavesGap
+    ? [plain]
+    : looksMissed || doubts.length > 0
+      ? [marking, plain]
+      : [plain, marking];
   return {
     title: 'Delete this fill-up?',
     paragraphs: [

@@ -5,10 +5,12 @@ import type { FillUp } from './records';
 import { stepTo } from './steps';
 import { odometerOf } from './stops';
 
-/** Whether two versions of a fill-up agree in odometer, volume, price and both switches. */
+/** Whether two versions of a fill-up agree in vehicle, odometer, volume, price and both switches. With no reading, its date stands in. */
 export function hasSameNumbers(a: FillUp, b: FillUp): boolean {
   return (
+    a.vehicleId === b.vehicleId &&
     odometerOf(a) === odometerOf(b) &&
+    (a.odometer !== null || a.date === b.date) &&
     exact(a.volume) === exact(b.volume) &&
     a.priceEntry === b.priceEntry &&
     enteredPriceOf(a) === enteredPriceOf(b) &&

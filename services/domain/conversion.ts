@@ -1,6 +1,6 @@
 import { exact, ONE, PLACES, toDecimal, toMoney, whole, type Decimal } from './decimal';
-import { keepPositive } from './price';
-import { round } from './ratio';
+import { keepPositive, type Purchase } from './price';
+import { ratioOf, round, times, type Ratio } from './ratio';
 import type { FillUp, Reminder, Service } from './records';
 import { convert, type Units, type VolumeUnit } from './units';
 
@@ -16,16 +16,25 @@ export function haveSameUnits(a: Units, b: Units): boolean {
   return a.distanceUnit === b.distanceUnit && a.volumeUnit === b.volumeUnit;
 }
 
+/** A larger unit means fewer of them and a higher price for each, so the factor is inverted. */
+export function convertUnitPrice(price: Ratio, from: VolumeUnit, to: VolumeUnit): Ratio {
+  return times(price, convert(ONE, to, from));
+}
+
 /** The total paid never changes. */
-export function convertFillUp(fillUp: FillUp, from: Units, to: Units): FillUp {
-  const { pricePerUnit } = fillUp;
+export function convertPurchase<Row extends Purchase>(purchase: Row, from: VolumeUnit, to: VolumeUnit): Row {
+  if (from === to) return purchase;
+  const { volume, pricePerUnit } = purchase;
   return {
-    ...fillUp,
-    odometer: fillUp.odometer && convertOdometer(fillUp.odometer, from, to),
-    volume: convertVolume(fillUp.volume, from.volumeUnit, to.volumeUnit),
-    // A larger unit means fewer of them and a higher price for each, so the factor is inverted.
-    pricePerUnit: pricePerUnit && toMoney(keepPositive(convert(exact(pricePerUnit), to.volumeUnit, from.volumeUnit))),
+    ...purchase,
+    volume: convertVolume(volume, from, to),
+    pricePerUnit: pricePerUnit && toMoney(keepPositive(convertUnitPrice(ratioOf(exact(pricePerUnit)), from, to))),
   };
+}
+
+export function convertFillUp(fillUp: FillUp, from: Units, to: Units): FillUp {
+  const odometer = fillUp.odometer && convertOdometer(fillUp.odometer, from, to);
+  return { ...convertPurchase(fillUp, from.volumeUnit, to.volumeUnit), odometer };
 }
 
 export function convertReminder(reminder: Reminder, from: Units, to: Units): Reminder {

@@ -1,13 +1,15 @@
 import { daysBetween } from './days';
 import { ONE, subtract, type Exact } from './decimal';
 import { findDuplicates } from './duplicates';
+import { estimateEndedBy } from './estimate';
 import { stopOf, type History } from './history';
+import { findLongGaps } from './longGaps';
 import { exceeds, findOutliers, sideOf } from './outliers';
 import { approximateUnitPrice, priceCeiling, unitPriceOf } from './price';
 import { approximate, mean, ratio, type Ratio } from './ratio';
 import type { FillUp } from './records';
 import { stepTo } from './steps';
-import { fillUpsOf, type StopWithReading } from './stops';
+import { fillUpsOf, type Stop, type StopWithReading } from './stops';
 import type { Tank } from './tanks';
 import { approximateFuelPerDistance, economy, METRIC_SIZE, type DistanceUnit, type FuelUse, type Units } from './units';
 import type { Reading } from './validation';
@@ -16,6 +18,7 @@ import type { Reading } from './validation';
 export type Doubt = { readonly fillUp: FillUp } & (
   | { readonly kind: 'jump'; readonly from: StopWithReading; readonly distance: Exact; readonly isTypo: boolean }
   | { readonly kind: 'duplicate'; readonly twin: FillUp }
+  | { readonly kind: 'longGap'; readonly from: Stop; readonly to: Stop; readonly days: number }
   | { readonly kind: 'impossibleTank'; readonly tank: Tank; readonly isTooGood: boolean }
   | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: FuelUse }
   | { readonly kind: 'impossiblePrice'; readonly price: Ratio }
@@ -63,12 +66,26 @@ function jumpDoubts(history: History, unit: DistanceUnit): Doubt[] {
 
 // What is impossible is no measure for its neighbours: one such slip would put a short log's sound entries in doubt.
 
-function tankDoubts({ tanks }: History, units: Units): Doubt[] {
+/** Which way one fuel use would be unusual beside another: `high` is far better. */
+export function unusualBeside(fuelUse: FuelUse, usual: FuelUse): 'high' | 'low' | null {
+  return sideOf(1 / approximateFuelPerDistance(fuelUse), 1 / approximateFuelPerDistance(usual), TANK_RULE);
+}
+
+/** With too few other tanks to go by, a tank is measured against the estimate that it ended. */
+function doubtsBesideEstimate(history: History, tanks: readonly Tank[]): Doubt[] {
+  return tanks.flatMap((tank): Doubt[] => {
+    const usual = estimateEndedBy(history, tank);
+    const side = usual && unusualBeside(tank, usual);
+    return side ? [{ kind: 'unusualTank', fillUp: tank.end.newest, tank, isTooGood: side === 'high', usual }] : [];
+  });
+}
+
+function tankDoubts(history: History, units: Units): Doubt[] {
   const toL100km = approximate(economy({ distance: 1, volume: 1 }, units, 'l100km'));
   const doubts: Doubt[] = [];
   const possible: Tank[] = [];
   const values: number[] = [];
-  for (const tank of tanks) {
+  for (const tank of history.tanks) {
     const used = approximateFuelPerDistance(tank) * toL100km;
     const isTooGood = exceeds(POSSIBLE_L_100KM.least, used);
     if (isTooGood || exceeds(used, POSSIBLE_L_100KM.most)) {
@@ -78,6 +95,7 @@ function tankDoubts({ tanks }: History, units: Units): Doubt[] {
       values.push(1 / used);
     }
   }
+  if (possible.length <= TANK_RULE.fewestOthers) return [...doubts, ...doubtsBesideEstimate(history, possible)];
   for (const { item: tank, side, middle } of findOutliers(possible, values, TANK_RULE)) {
     const [low, high] = middle;
     const { numerator, denominator } = mean(ratio(low.distance, low.volume), ratio(high.distance, high.volume));
@@ -115,6 +133,10 @@ function priceDoubts({ stops }: History, { currencyCode, volumeUnit }: DoubtCont
 export function findDoubts(history: History, context: DoubtContext): Doubt[] {
   return [
     ...findDuplicates(history).map((pair): Doubt => ({ kind: 'duplicate', ...pair })),
+    ...findLongGaps(history).map((gap): Doubt => {
+      const { newest } = gap.to.odometer === null ? gap.to : gap.from;
+      return { kind: 'longGap', fillUp: newest, ...gap };
+    }),
     ...jumpDoubts(history, context.distanceUnit),
     ...tankDoubts(history, context),
     ...priceDoubts(history, context),
@@ -132,6 +154,7 @@ export function isAboutPrice({ kind }: Doubt): boolean {
 function identify(doubt: Doubt): string {
   const identified = (...numbers: unknown[]) => [doubt.kind, doubt.fillUp.id, ...numbers].join();
   if (doubt.kind === 'duplicate') return identified(doubt.twin.id);
+  if (doubt.kind === 'longGap') return identified(doubt.days);
   if (doubt.kind === 'jump') return identified(doubt.distance);
   if ('tank' in doubt) return identified(doubt.tank.distance, doubt.tank.volume);
   return identified(doubt.price.numerator, doubt.price.denominator);
@@ -143,13 +166,9 @@ export function newDoubts(before: readonly Doubt[], after: readonly Doubt[]): Do
   return after.filter((doubt) => !known.has(identify(doubt)));
 }
 
-/** Whether a price per unit would be unusual beside this one other. */
-export function isFarFromPrice(price: Ratio, other: Ratio): boolean {
-  return sideOf(approximate(price), approximate(other), PRICE_RULE) !== null;
-}
-
 /** The other fill-up that a doubt rests on, and which may be the one with the slip. */
 export function otherEndOf(doubt: Doubt): FillUp | null {
   if (doubt.kind === 'duplicate') return doubt.twin;
+  if (doubt.kind === 'longGap') return (doubt.fillUp === doubt.to.newest ? doubt.from : doubt.to).newest;
   return doubt.kind === 'jump' ? doubt.from.newest : 'tank' in doubt ? doubt.tank.start.newest : null;
 }

@@ -4,7 +4,7 @@ import { countLeading } from './order';
 import { ratio, type Ratio } from './ratio';
 import { stepsTo, stepTo, type Step } from './steps';
 import type { Stop, StopWithReading } from './stops';
-import { totalDistance } from './tanks';
+import { totalDistance, type Tank } from './tanks';
 import type { FuelUse } from './units';
 
 export const STEPS_TO_ESTIMATE = 5;
@@ -26,8 +26,18 @@ function startOfEstimate({ tanks, readings }: History): StopWithReading | undefi
 /** The estimate as far as it has got. It is shown from five steps. */
 export function estimateSoFar(history: History): Estimate | null {
   const from = startOfEstimate(history);
-  if (!from) return null;
-  const steps = stepsTo(history, history.stops.slice(from.position + 1));
+  return from ? estimateBetween(history, from, history.stops.length) : null;
+}
+
+/** The estimate that was being shown when a tank closed, and which it ended. */
+export function estimateEndedBy(history: History, tank: Tank): Estimate | null {
+  const from = history.tanks[history.tanks.indexOf(tank) - 1]?.end ?? history.readings[0]!;
+  const estimate = estimateBetween(history, from, tank.end.position);
+  return estimate.stepCount >= STEPS_TO_ESTIMATE ? estimate : null;
+}
+
+function estimateBetween(history: History, from: StopWithReading, untilPosition: number): Estimate {
+  const steps = stepsTo(history, history.stops.slice(from.position + 1, untilPosition));
   const counted = steps.filter(({ isMissed }) => !isMissed);
   const fuel = totalFuel(counted);
   const distance = totalDistance(counted);

@@ -29,19 +29,17 @@ export function stopsFrom({ stops }: History, first: Stop, last: Stop): Stop[] {
   return stops.slice(first.position, last.position + 1);
 }
 
-/** The readings either side of an odometer: the highest below it, and the lowest at or above it. */
+/** The readings around an odometer: the highest below it, the one at it, and the lowest above it. */
 export function readingsAround({ readings }: History, odometer: Exact) {
-  const below = countLeading(readings, (stop) => stop.odometer < odometer);
-  return { below: readings[below - 1], atOrAbove: readings[below] };
+  const count = countLeading(readings, (stop) => stop.odometer < odometer);
+  const at = readings[count]?.odometer === odometer ? readings[count] : undefined;
+  return { below: readings[count - 1], at, above: readings[at ? count + 1 : count] };
 }
 
 /** The stop at a fill-up's reading, if there is one. A fill-up with no reading has a stop to itself. */
 export function stopOf(history: History, fillUp: FillUp): Stop | undefined {
   const odometer = odometerOf(fillUp);
-  if (odometer !== null) {
-    const stop = readingsAround(history, odometer).atOrAbove;
-    return stop?.odometer === odometer ? stop : undefined;
-  }
+  if (odometer !== null) return readingsAround(history, odometer).at;
   const { noReadings } = history;
   const stop = noReadings[countLeading(noReadings, ({ newest }) => byDateAndEntry(newest, fillUp) < 0)];
   return stop?.newest.id === fillUp.id ? stop : undefined;

@@ -2,7 +2,7 @@ import { fillUp, weekly } from '@/testing/records';
 
 import { whole } from './decimal';
 import { buildHistory } from './history';
-import { changesPlace, deletionLeavesGap, marksToClear, successorOf, tankOnceCleared } from './marks';
+import { changesPlace, deletionLeavesGap, marksToClear, successorOf, tanksOnceCleared } from './marks';
 
 const at = (odometer, fields) => fillUp('2026-03-04', odometer, 20, fields);
 // At 10,000, 10,500 and 11,000.
@@ -29,8 +29,11 @@ test('it is offered by a fill-up that is moved into its tank, but not by one tha
 });
 
 test('the tank once cleared is the marked fill-up’s own', () => {
-  expect(tankOnceCleared(withMark, at(10200), [marked])).toMatchObject({ distance: whole(300), volume: whole(30) });
-  const partly = tankOnceCleared(withMark, at(10200, { isPartial: true }), [marked]);
+  expect(tanksOnceCleared(withMark, at(10200), [marked]).ofMarked).toMatchObject({
+    distance: whole(300),
+    volume: whole(30),
+  });
+  const partly = tanksOnceCleared(withMark, at(10200, { isPartial: true }), [marked]).ofMarked;
   expect(partly).toMatchObject({ distance: whole(500), volume: whole(50) });
 });
 

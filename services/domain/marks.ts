@@ -1,9 +1,11 @@
+import { unusualBeside } from './doubts';
 import { isInEstimate } from './estimate';
-import { stopAfter, stopOf, tankHolding, type History } from './history';
+import { stopAfter, stopOf, tankClosedBy, tankHolding, type History } from './history';
 import { positionOf, previewAround } from './placement';
-import type { FillUp } from './records';
-import { fillUpsAt, fillUpsOf, type Stop } from './stops';
-import { boundsTank, type Tank } from './tanks';
+import { byAge, type FillUp } from './records';
+import { fillUpsOf, type Stop } from './stops';
+import { boundsTank, sumOfTanks, type Tank } from './tanks';
+import { repeatedBy } from './warnings';
 
 // A missed mark stands for a gap in the log, and stays with the gap whatever happens to the fill-up that bears it.
 
@@ -26,7 +28,21 @@ export function leavingMarkBehind(history: History, edited: FillUp, stored?: Fil
   return [{ ...edited, missedBefore: false }, ...(successor ? [{ ...successor, missedBefore: true }] : [])];
 }
 
-/** The marked fill-ups whose gap a fill-up may fill: those of the nearest marked stop in the tank that it falls in. */
+/** More receipts than this are seldom missing from one gap. */
+const MOST_LATE_RECEIPTS = 10;
+
+/** A mark's gap reaches back over the fill-ups that were entered after it, since those were found in that gap. */
+function markPastLateReceipts(history: History, fillUp: FillUp): Stop | undefined {
+  const position = positionOf(history, fillUp);
+  const later = history.stops
+    .slice(position, position + MOST_LATE_RECEIPTS)
+    .filter(({ newest }) => newest.id !== fillUp.id);
+  return later.find(
+    (stop, i) => i > 0 && stop.missedBefore && later.slice(0, i).every(({ newest }) => byAge(stop.newest, newest) < 0),
+  );
+}
+
+/** The marked fill-ups whose gap a fill-up may fill: the nearest in the tank that it falls in, and any just past it. */
 function marksAround(history: History, fillUp: FillUp): FillUp[] {
   const nearby = previewAround(history, fillUp);
   const own = stopOf(nearby, fillUp)!;
@@ -41,8 +57,9 @@ function marksAround(history: History, fillUp: FillUp): FillUp[] {
     if (boundsTank(stop)) break;
     inTank.push(stop);
   }
-  const marked = inTank.find(({ missedBefore }) => missedBefore);
-  return marked ? fillUpsAt(marked).filter(({ missedBefore }) => missedBefore) : [];
+  const marked = new Set([inTank.find(({ missedBefore }) => missedBefore), markPastLateReceipts(history, fillUp)]);
+  const marks = fillUpsOf([...marked].filter((stop) => stop !== undefined)).filter(({ missedBefore }) => missedBefore);
+  return [...new Set(marks)];
 }
 
 /** The marks to offer for clearing when a fill-up is added to a dropped tank, or moved into one. */
@@ -52,10 +69,11 @@ export function marksToClear(history: History, fillUp: FillUp, stored?: FillUp):
   return wasThere ? [] : marks;
 }
 
-/** The tank that the marked fill-ups would count in, with this one saved and their marks cleared. */
-export function tankOnceCleared(history: History, fillUp: FillUp, marked: readonly FillUp[]): Tank | null {
-  const cleared = marked.map((row) => ({ ...row, missedBefore: false }));
-  return tankHolding(previewAround(history, fillUp, ...cleared), marked[0]!);
+/** With a fill-up saved and these marks cleared: the tank that the first of them would count in, and the one that it closes. */
+export function tanksOnceCleared(history: History, fillUp: FillUp, marked: readonly FillUp[]) {
+  const nearby = previewAround(history, fillUp, ...marked.map((row) => ({ ...row, missedBefore: false })));
+  const [ofMarked, own] = [tankHolding(nearby, marked[0]!), tankClosedBy(nearby, fillUp)];
+  return { ofMarked, own: own === ofMarked ? null : own };
 }
 
 /**
@@ -65,4 +83,20 @@ export function tankOnceCleared(history: History, fillUp: FillUp, marked: readon
 export function deletionLeavesGap(history: History, stored: FillUp): boolean {
   const stop = stopOf(history, stored)!;
   return (stop.tank !== null || isInEstimate(history, stop)) && successorOf(history, stored) !== undefined;
+}
+
+/** Whether the tank that a deletion would leave is unusual beside the tanks that it replaces. */
+export function looksMissed(
+  history: History,
+  stored: FillUp,
+  remaining: Tank,
+  inDoubt: ReadonlyMap<Tank, unknown>,
+): boolean {
+  const replaced = history.tanks.filter(
+    ({ start, end }) => start.odometer >= remaining.start.odometer && end.odometer <= remaining.end.odometer,
+  );
+  const usual = sumOfTanks(replaced);
+  // A tank with fuel that counts twice is no measure for what remains.
+  if (!usual || repeatedBy(history, stored) || replaced.some((tank) => inDoubt.has(tank))) return false;
+  return unusualBeside(remaining, usual) !== null;
 }

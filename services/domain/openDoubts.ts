@@ -2,6 +2,14 @@ import { isAboutPrice, type Doubt } from './doubts';
 import { tankHolding, type History } from './history';
 import type { Tank } from './tanks';
 
+/** Doubts about so many of a vehicle's prices, or of its tanks, that they are one question. */
+export interface Widespread {
+  readonly about: 'prices' | 'tanks';
+  readonly doubts: readonly Doubt[];
+  /** How many prices or tanks there are. */
+  readonly outOf: number;
+}
+
 /** The doubts that the driver has not confirmed, arranged for the places that show them. */
 export interface OpenDoubts {
   readonly all: readonly Doubt[];
@@ -9,16 +17,46 @@ export interface OpenDoubts {
   readonly byFillUp: ReadonlyMap<string, readonly Doubt[]>;
   /** The tanks whose economy rests on one, each with the doubt that it rests on. */
   readonly tanks: ReadonlyMap<Tank, Doubt>;
+  /** The ids of the fill-ups whose price is in doubt. */
+  readonly prices: ReadonlySet<string>;
+  readonly widespread: readonly Widespread[];
+  /** As `byFillUp`, without the widespread ones. */
+  readonly single: ReadonlyMap<string, readonly Doubt[]>;
+}
+
+const FEWEST_WIDESPREAD = 4;
+
+function byFillUpId(doubts: readonly Doubt[]): Map<string, Doubt[]> {
+  const groups = new Map<string, Doubt[]>();
+  for (const doubt of doubts) groups.set(doubt.fillUp.id, [...(groups.get(doubt.fillUp.id) ?? []), doubt]);
+  return groups;
+}
+
+function widespreadAmong(all: readonly Doubt[], { fillUps, tanks }: History): Widespread[] {
+  if (all.length < FEWEST_WIDESPREAD) return [];
+  const priceCount = fillUps.filter(({ totalCost }) => totalCost !== null).length;
+  const sorts: Widespread[] = [
+    { about: 'prices', doubts: all.filter(isAboutPrice), outOf: priceCount },
+    { about: 'tanks', doubts: all.filter((doubt) => 'tank' in doubt), outOf: tanks.length },
+  ];
+  return sorts.filter(({ doubts, outOf }) => doubts.length >= Math.max(FEWEST_WIDESPREAD, outOf / 2));
 }
 
 export function openDoubts(history: History, doubts: readonly Doubt[]): OpenDoubts {
   const all = doubts.filter(({ fillUp }) => !fillUp.isConfirmed);
-  const byFillUp = new Map<string, Doubt[]>();
   const tanks = new Map<Tank, Doubt>();
   for (const doubt of all) {
-    byFillUp.set(doubt.fillUp.id, [...(byFillUp.get(doubt.fillUp.id) ?? []), doubt]);
-    const tank = !isAboutPrice(doubt) && tankHolding(history, doubt.fillUp);
+    const tank = !isAboutPrice(doubt) && doubt.kind !== 'longGap' && tankHolding(history, doubt.fillUp);
     if (tank && !tanks.has(tank)) tanks.set(tank, doubt);
   }
-  return { all, byFillUp, tanks };
+  const widespread = widespreadAmong(all, history);
+  const together = new Set(widespread.flatMap((sort) => sort.doubts));
+  return {
+    all,
+    byFillUp: byFillUpId(all),
+    tanks,
+    prices: new Set(all.filter(isAboutPrice).map(({ fillUp }) => fillUp.id)),
+    widespread,
+    single: byFillUpId(all.filter((doubt) => !together.has(doubt))),
+  };
 }

@@ -57,10 +57,11 @@ test.each([
   expect(odometerAfterTrip(exact(typed), exact(String(previous)))).toBe(reading && exact(reading));
 });
 
-test('three partials in a row are a habit', () => {
+test('three partials among the last five are a habit', () => {
   const habit = (letters) =>
     usuallyFillsPartly(
       buildHistory([...letters].map((letter, i) => fillUp('2026-03-01', i, 9, { isPartial: letter === 'p' }))),
     );
-  expect(['pp', 'Fpp', 'ppp', 'Fppp', 'pppF'].map(habit)).toEqual([false, false, true, true, false]);
+  expect(['ppp', 'pppF', 'pFpFp', 'pppFF'].map(habit)).toEqual([true, true, true, true]);
+  expect(['pp', 'Fpp', 'pppFFF'].map(habit)).toEqual([false, false, false]);
 });

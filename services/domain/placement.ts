@@ -1,10 +1,12 @@
-import type { Day } from './days';
+import { daysBetween, type Day } from './days';
 import { add, whole, type Exact } from './decimal';
+import { jumpBetween } from './doubts';
 import { buildHistory, readingsAround, stopOf, type History } from './history';
-import { lastOf } from './order';
+import { countLeading, lastOf } from './order';
 import { ratioOf, round } from './ratio';
 import { byId, type FillUp } from './records';
 import { comesBefore, fillUpsAt, fillUpsOf, odometerOf, type Stop, type StopWithReading } from './stops';
+import type { DistanceUnit } from './units';
 import { contradicts, type Reading } from './validation';
 
 // How one fill-up fits among a vehicle's others. The history may hold the fill-up's stored version, which is ignored.
@@ -22,10 +24,10 @@ export function positionOf(history: History, fillUp: FillUp): number {
   const { stops } = history;
   const odometer = odometerOf(fillUp);
   if (odometer === null) return (lastOf(stops, (stop) => comesBefore(stop, fillUp))?.position ?? -1) + 1;
-  const { below, atOrAbove } = readingsAround(history, odometer);
-  if (atOrAbove?.odometer === odometer) return atOrAbove.position;
+  const { below, at, above } = readingsAround(history, odometer);
+  if (at) return at.position;
   const from = below ? below.position + 1 : 0;
-  const noReadings = stops.slice(from, atOrAbove?.position);
+  const noReadings = stops.slice(from, above?.position);
   return from + noReadings.filter((stop) => comesBefore(stop, fillUp)).length;
 }
 
@@ -57,11 +59,18 @@ export function previousReading(history: History, day: Day, stored?: FillUp): St
   );
 }
 
-/** The fill-up whose price a new one on this day is most likely to resemble. */
-export function previousPriced({ stops }: History, day: Day, id: string): FillUp | undefined {
-  const pricedIn = (stop: Stop) => lastOf(othersIn(stop, id), ({ totalCost }) => totalCost !== null);
-  const stop = lastOf(stops, (one) => one.date <= day && !!pricedIn(one)) ?? lastOf(stops, (one) => !!pricedIn(one));
-  return stop && pricedIn(stop);
+/** The priced fill-up nearest in time to a day, among those that `isUsable`. Of two as near, the earlier. */
+export function nearestPriced({ stops }: History, day: Day, isUsable: (fillUp: FillUp) => boolean): FillUp | undefined {
+  const upToDay = countLeading(stops, ({ date }) => date <= day);
+  function search(from: number, step: number): FillUp | undefined {
+    for (let i = from; stops[i]; i += step) {
+      const found = lastOf(fillUpsAt(stops[i]!), (fillUp) => fillUp.totalCost !== null && isUsable(fillUp));
+      if (found) return found;
+    }
+    return undefined;
+  }
+  const [before, after] = [search(upToDay - 1, -1), search(upToDay, 1)];
+  return before && after && daysBetween(day, after.date) < daysBetween(before.date, day) ? after : (before ?? after);
 }
 
 /** A fill-up that stays at its reading takes the other payments there with it when its date changes. */
@@ -100,8 +109,14 @@ export function odometerAfterTrip(typed: Exact, previous: Exact): Exact | null {
   return typed > 0 && typed < previous && typed < LONGEST_TRIP ? add(previous, typed) : null;
 }
 
-const PARTIALS_FOR_A_HABIT = 3;
+/** Whether a reading would follow on from one of a vehicle's, with no clash and no jump. */
+export function followsOn(history: History, reading: Reading, unit: DistanceUnit): boolean {
+  const { below } = readingsAround(history, reading.odometer);
+  return !!below && !jumpBetween(below, reading, unit) && !findClash(history, reading);
+}
+
+const HABIT = { partials: 3, ofLast: 5 };
 
 export function usuallyFillsPartly({ stops }: History): boolean {
-  return stops.length >= PARTIALS_FOR_A_HABIT && stops.slice(-PARTIALS_FOR_A_HABIT).every(({ isFull }) => !isFull);
+  return stops.slice(-HABIT.ofLast).filter(({ isFull }) => !isFull).length >= HABIT.partials;
 }

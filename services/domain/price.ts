@@ -1,5 +1,5 @@
-import { exact, PLACES, toMoney, type Exact } from './decimal';
-import { compare, difference, dividedBy, ratio, ratioOf, round, times, type Ratio } from './ratio';
+import { exact, PLACES, toDecimal, toMoney, type Exact } from './decimal';
+import { compare, dividedBy, ratio, ratioOf, round, times, type Ratio } from './ratio';
 import type { FillUp, PriceEntry } from './records';
 import { METRIC_SIZE, type VolumeUnit } from './units';
 
@@ -32,11 +32,18 @@ export function enteredPriceOf({ priceEntry, pricePerUnit, totalCost }: Prices):
   return entered === null ? null : exact(entered);
 }
 
-/** A derived price is divided out afresh, because rounding the stored one would round it twice. */
-export function unitPriceOf(purchase: Purchase): Ratio | null {
-  const entered = enteredPriceOf(purchase);
-  if (entered === null) return null;
-  return purchase.priceEntry === 'total' ? ratio(entered, exact(purchase.volume)) : ratioOf(entered);
+/** A total and a price per unit, both as typed. The volume is their quotient, and can come to zero. */
+export function purchaseByMoney(total: Exact, unitPrice: Exact): Purchase {
+  const volume = toDecimal(round(ratio(total, unitPrice), 3));
+  return { volume, priceEntry: 'total', pricePerUnit: toMoney(unitPrice), totalCost: toMoney(total) };
+}
+
+/** A price that was derived from the total is divided out afresh, because rounding the stored one would round it twice. */
+export function unitPriceOf({ priceEntry, pricePerUnit, totalCost, volume }: Purchase): Ratio | null {
+  if (pricePerUnit === null) return null;
+  const quotient = ratio(exact(totalCost!), exact(volume));
+  const isDerived = priceEntry === 'total' && keepPositive(quotient) === exact(pricePerUnit);
+  return isDerived ? quotient : ratioOf(exact(pricePerUnit));
 }
 
 /** As a float, for a purchase that has a price: to place it on a chart, or to tell what looks odd. */
@@ -75,8 +82,4 @@ export function isImpossiblePrice(unitPrice: Ratio, ceiling: Ratio | null): bool
 /** A price that was given in pence or cents. */
 export function fromHundredths(price: Exact): Exact {
   return keepPositive(dividedBy(ratioOf(price), ratio(100, 1)));
-}
-
-export function isWithinAQuarter(price: Exact, previous: Ratio): boolean {
-  return compare(difference(ratioOf(price), previous).percent, ratio(25, 1)) <= 0;
 }

@@ -48,16 +48,17 @@ export interface Logbook {
   readonly doubts: OpenDoubts;
 }
 
-const logbooks = new WeakMap<History, Logbook>();
+/** By the vehicle's fields, since a change of units is previewed on the same history. */
+const logbooksOf = memoize((_history: History) => new Map<string, Logbook>());
 
 export function logbookOf(records: Records, vehicleId: string | null, locale: Locale): Logbook | null {
   const stored = byId(records.vehicles, vehicleId);
   if (!stored) return null;
   const history = historyOf(records, stored.id);
-  const last = logbooks.get(history);
   const { economyUnit: _, ...vehicle } = stored;
-  const keys = Object.keys(vehicle) as (keyof typeof vehicle)[];
-  if (last?.locale === locale && keys.every((key) => last.vehicle[key] === vehicle[key])) return last;
+  const [logbooks, key] = [logbooksOf(history), JSON.stringify(vehicle)];
+  const last = logbooks.get(key);
+  if (last?.locale === locale) return last;
 
   const currencyCode = currencyCodeOf(vehicle.currency, locale.currency);
   const allDoubts = findDoubts(history, { ...vehicle, currencyCode });
@@ -72,7 +73,7 @@ export function logbookOf(records: Records, vehicleId: string | null, locale: Lo
     allDoubts,
     doubts: openDoubts(history, allDoubts),
   };
-  logbooks.set(history, logbook);
+  logbooks.set(key, logbook);
   return logbook;
 }
 

@@ -2,13 +2,18 @@ import * as fc from 'fast-check';
 
 import { exact } from '@/services/domain/decimal';
 import { findClash } from '@/services/domain/placement';
-import { english } from '@/testing/locales';
+import { english, metric } from '@/testing/locales';
+import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
+import { labelFix } from '@/utils/doubtText';
+import { createFillUpForm } from '@/utils/forms/fillUpForm';
 
+import { commonFixes } from './commonCauses';
 import { followedBy } from './edit';
 import { addImported } from './edits/everything';
 import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from './edits/fillUps';
-import { doubtsCreated, fixesThatFit, reviewSave, stateAfter, stateOf } from './review';
+import { fixesThatFit } from './fittingFixes';
+import { doubtsCreated, reviewSave, stateAfter, stateOf } from './review';
 
 const stateWith = (fillUps, car = {}) => stateOf(records({ vehicles: [vehicle(car)], fillUps }), 'car', english);
 const steady = (count) => weekly(...Array(count).fill(30));
@@ -21,7 +26,10 @@ function asked(fillUps, row, car) {
   const before = stateWith(fillUps, car);
   const after = stateAfter(before, saveFillUp(row));
   const { warnings, doubts } = reviewSave(before, after, row);
-  return [[...warnings, ...doubts].map(({ kind }) => kind), fixesThatFit(after, doubts, row).map(({ kind }) => kind)];
+  return [
+    [...warnings, ...doubts].map(({ kind }) => kind),
+    fixesThatFit(after, doubts, row, 'L').map((fix) => labelFix(fix, row, metric)),
+  ];
 }
 const next = (...args) => fillUp('2026-03-29', ...args);
 
@@ -47,7 +55,7 @@ describe('before a save', () => {
       '1150 for 11500 on one day',
       [10000, 10500, 11000].map((odometer) => next(odometer, 30)),
       next(1150, 30),
-      ['jump', 'impossibleTank'],
+      ['belowSameDay', 'jump', 'impossibleTank'],
       [],
     ],
     [
@@ -57,20 +65,80 @@ describe('before a save', () => {
       ['jump', 'impossibleTank'],
       [],
     ],
-    ['11900 after today’s 12000', [...steady(4), next(12000, 30)], next(11900, 30), ['unusualTank'], []],
-    ['a third tank of half the fuel', steady(3), next(11500, 15), ['unusualTank'], ['partial', 'missed']],
-    ['50,000.04 after 50,000', [next(50000, 30)], next('50000.04', 10), ['impossibleTank'], ['previousPartial']],
-    ['120000 for 12000 a week later', steady(4), next(120000, 30), ['jump', 'impossibleTank'], []],
-    ['120000, marked missed', steady(4), next(120000, 30, { missedBefore: true }), ['jump'], []],
-    ['a long gap in the log', steady(4), fillUp('2026-09-01', 19000, 30), ['jump', 'impossibleTank'], ['missed']],
-    ['a total of 1.80', steady(4), next(12000, 30, { totalCost: '1.80' }), ['unusualPrice'], ['perUnit']],
+    [
+      '11900 after today’s 12000',
+      [...steady(4), next(12000, 30)],
+      next(11900, 30),
+      ['belowSameDay', 'unusualTank'],
+      [],
+    ],
+    [
+      'a third tank of half the fuel',
+      steady(3),
+      next(11500, 15),
+      ['unusualTank'],
+      ['Mark as partial', 'Mark as missed'],
+    ],
+    [
+      '50,000.04 after 50,000',
+      [next(50000, 30)],
+      next('50000.04', 10),
+      ['impossibleTank'],
+      ['Mark Mar 29, 2026, at 50,000 km, as partial'],
+    ],
+    ['120000 for 12000 a week later', steady(4), next(120000, 30), ['jump', 'impossibleTank'], ['It was 12,000 km']],
+    [
+      '120000, marked missed',
+      steady(4),
+      next(120000, 30, { missedBefore: true }),
+      ['jump'],
+      ['It was 20,000 km', 'It was 12,000 km'],
+    ],
+    [
+      'a long gap in the log',
+      steady(4),
+      fillUp('2026-09-01', 19000, 30),
+      ['jump', 'impossibleTank'],
+      ['Mark as missed'],
+    ],
+    ['a total of 1.80', steady(4), next(12000, 30, { totalCost: '1.80' }), ['unusualPrice'], ['It was $1.80 per L']],
+    [
+      'an extra digit months later',
+      steady(4),
+      fillUp('2026-12-01', 120000, 30),
+      ['jump', 'impossibleTank'],
+      ['It was 12,000 km'],
+    ],
+    ['300 L for 30', steady(4), next(12000, 300), ['unusualTank'], ['It was 30 L']],
+    [
+      'an exact duplicate',
+      steady(4),
+      fillUp('2026-03-22', 11500, 30),
+      ['duplicate', 'unusualTank'],
+      ['Keep only one of the two'],
+    ],
+    [
+      'gallons at the pump',
+      steady(4),
+      next(12000, 8, { totalCost: '36' }),
+      ['unusualTank'],
+      ['It was 8 US gal', 'It was 8 UK gal', 'Mark as partial', 'Mark as missed'],
+    ],
+    ['10,300 km after 10,500 km on one day', [next(10000, 40), next(10500, 30)], next(10300, 18), ['belowSameDay'], []],
+    [
+      'a receipt dated a year early',
+      steady(5),
+      fillUp('2025-04-10', null, 29),
+      ['longGap'],
+      ['Mark Mar 1, 2026, at 10,000 km, as missed'],
+    ],
   ])('%s is questioned', (_name, fillUps, row, kinds, fixes) => {
     expect(asked(fillUps, row)).toEqual([kinds, fixes]);
   });
 
   test('partial is not offered when another fill-up keeps its stop full', () => {
-    const offered = (isPartial) => asked([...steady(4), next(12000, 6, { isPartial })], next(12000, 6))[1];
-    expect([offered(true), offered(false)]).toEqual([['partial', 'missed'], ['missed']]);
+    const offered = (isPartial) => asked([...steady(4), next(12000, 6, { isPartial })], next(12000, 7))[1];
+    expect([offered(true), offered(false)]).toEqual([['Mark as partial', 'Mark as missed'], ['Mark as missed']]);
   });
 });
 
@@ -210,8 +278,11 @@ test('one slip in a steady log, anywhere, by any route and in any order, is refu
 
 test('a receipt that is entered twice is questioned in either order, and the one with the reading is kept', () => {
   const [read, unread] = [next(12000, 31), fillUp('2026-03-28', null, 31)];
-  expect(asked([...steady(4), read], unread)).toEqual([['duplicate', 'unusualTank'], ['delete']]);
-  expect(asked([...steady(4), unread], read)[1]).toEqual(['delete']);
+  expect(asked([...steady(4), read], unread)).toEqual([
+    ['duplicate', 'unusualTank'],
+    ['Keep only the one with a reading'],
+  ]);
+  expect(asked([...steady(4), unread], read)[1]).toEqual(['Keep only the one with a reading']);
 });
 
 test('a new date that moves a fill-up with no reading into another tank is questioned', () => {
@@ -220,3 +291,76 @@ test('a new date that moves a fill-up with no reading into another tank is quest
   expect(asked(log, unread)[0]).toEqual([]);
   expect(asked([...log, unread], { ...unread, date: '2026-03-05' })[0]).toContain('unusualTank');
 });
+
+test('a first tank is measured against the estimate that it ends', () => {
+  // 100 km on 2 L a week, and one full tank of 4 L.
+  const rows = weekly(...Array(9).fill(2), 4).map((row, i) => ({
+    ...row,
+    odometer: String(100 * i),
+    isPartial: i < 9,
+  }));
+  const after = (volume) => asked(rows, fillUp('2026-05-20', 1060, volume));
+  expect([after(1.93), after(3.2)]).toEqual([
+    [['unusualTank'], ['Mark as partial', 'Mark as missed']],
+    [[], []],
+  ]);
+});
+
+test('a confirmation is given only with all of its fill-up’s doubts in sight', () => {
+  const stored = next(12000, 30, { pricePerUnit: '0.18' });
+  const before = stateWith([...steady(4), stored]);
+  const review = (edited) => reviewSave(before, stateAfter(before, saveFillUp(edited)), edited);
+  expect(review({ ...stored, odometer: '12600' })).toMatchObject({
+    confirms: true,
+    doubts: [{ kind: 'unusualTank' }, { kind: 'unusualPrice' }],
+  });
+  expect(review({ ...stored, odometer: '12010' })).toMatchObject({ confirms: false, doubts: [] });
+});
+
+describe('doubts about most of a log', () => {
+  const offered = (fillUps, car) => {
+    const state = stateWith(fillUps, car);
+    return state.logbook.doubts.widespread.map((sort) => [
+      sort.about,
+      ...commonFixes(state, sort).map((fix) => [
+        fix.unit ?? fix.kind,
+        stateAfter(state, fix.edit).logbook.doubts.all.length,
+      ]),
+    ]);
+  };
+  const priced = (fields) => steady(8).map(({ date, odometer }) => fillUp(date, odometer, 30, fields));
+
+  test.each([
+    ['another currency', priced({ pricePerUnit: '620' }), [['prices']]],
+    ['pence', priced({ pricePerUnit: '142.9' }), [['prices', ['hundredths', 0], ['otherSide', 0]]]],
+    [
+      'gallons',
+      priced({ pricePerUnit: '6.80' }),
+      [['prices', ['hundredths', 0], ['otherSide', 0], ['galUS', 0], ['galUK', 0]]],
+    ],
+    ['tanks in gallons', weekly(...Array(8).fill(3)), [['tanks', ['galUS', 0], ['galUK', 0]]]],
+    ['partials that were never marked', weekly(9, 30, 10, 55, 12, 30, 60, 11, 30, 58), [['tanks', ['partial', 0]]]],
+    ['three slips', weekly(9, 30, 10, 30, 30, 12, 30, 30, 11, 30), []],
+  ])('%s', (_name, fillUps, expected) => {
+    expect(offered(fillUps)).toEqual(expected);
+  });
+});
+
+for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
+  test(`${log.name}, typed in order, raises no question`, () => {
+    const { distanceUnit, volumeUnit } = log;
+    let state = stateWith([], { distanceUnit, volumeUnit, currency: '¤' });
+    let questions = 0;
+    for (const [i, { date, odometer, volume, pricePerUnit, totalCost, ...marks }] of log.fillUps.entries()) {
+      const identity = { id: `row ${i}`, createdAt: new Date(i * 1000).toISOString() };
+      const form = createFillUpForm({ identity, logbook: state.logbook, today: () => '2030-01-01' });
+      const price = { price: totalCost ?? pricePerUnit, priceEntry: totalCost ? 'total' : 'unit' };
+      const values = { ...form.defaults, date, odometer, volume, ...price, isPartial: false, ...marks };
+      const { fillUp: row } = form.read(values, () => (message) => expect(message).toBe(''));
+      const { warnings, doubts, confirms } = reviewSave(state, stateAfter(state, saveFillUp(row)), row);
+      if (warnings.length + doubts.length > 0) questions++;
+      state = stateAfter(state, followedBy(saveFillUp(row), confirmFillUps(confirms ? [row] : [])));
+    }
+    expect(questions).toBe(0);
+  });
+}

@@ -77,13 +77,9 @@ export class Store {
     return this.inTurn(() => this.repository.close());
   }
 
-  /** The active vehicle's. With no vehicle, nothing shows it. */
-  readonly economyUnit = (): EconomyUnit => {
-    const { vehicles, activeVehicleId } = this.records;
-    return (
-      this.unsavedUnits.get(activeVehicleId ?? '')?.unit ?? byId(vehicles, activeVehicleId)?.economyUnit ?? 'l100km'
-    );
-  };
+  /** The active vehicle's, unless another is named. With no vehicle, nothing shows it. */
+  readonly economyUnit = (vehicleId = this.records.activeVehicleId): EconomyUnit =>
+    this.unsavedUnits.get(vehicleId ?? '')?.unit ?? byId(this.records.vehicles, vehicleId)?.economyUnit ?? 'l100km';
 
   /** Shows the unit at once and stores it afterwards. Rejects, back on the stored unit, if the last choice fails. */
   async switchEconomyUnit(vehicleId: string, unit: EconomyUnit): Promise<void> {

@@ -1,3 +1,4 @@
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { isDay, type Day } from '@/services/domain/days';
@@ -28,6 +29,14 @@ export function formSchema<Values, Result>(read: FormReader<Values, Result>): z.
         return undefined;
       }) ?? z.NEVER,
   );
+}
+
+/** Changes several of a form's values, as the driver might have. */
+export function setValues<Values extends FieldValues>(
+  { setValue }: Pick<UseFormReturn<Values>, 'setValue'>,
+  values: Partial<Values>,
+): void {
+  for (const [name, value] of Object.entries(values)) setValue(name as Path<Values>, value, { shouldDirty: true });
 }
 
 export const CHOOSE_ONE = 'Choose which of these you mean';

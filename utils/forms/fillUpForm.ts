@@ -1,31 +1,31 @@
 import { isDay, type Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
+import { jumpBetween } from '@/services/domain/doubts';
+import type { Fix } from '@/services/domain/fixes';
 import type { History } from '@/services/domain/history';
+import type { OpenDoubts } from '@/services/domain/openDoubts';
 import {
   findClash,
   matchConvertedOdometer,
   odometerAfterTrip,
-  previousPriced,
   previousReading,
   usuallyFillsPartly,
 } from '@/services/domain/placement';
-import { NO_PRICE, priceCeiling, unitPriceOf, type Purchase } from '@/services/domain/price';
+import { enteredPriceOf, type Purchase } from '@/services/domain/price';
+import { ratioOf } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
 import { odometerOf } from '@/services/domain/stops';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Formats } from '@/utils/formats';
-import { hundredthsSign, VOLUME_NOUNS } from '@/utils/labels';
 import type { Locale } from '@/utils/locale';
 
 import { ignoreErrors, readDay, readNumber, readText, shownAs, type FormReader, type ReportError } from './fields';
-import { createPriceRules, type PriceValues } from './priceRules';
+import { createPurchaseRules, type PurchaseValues } from './purchaseRules';
 
-export interface FillUpValues extends PriceValues {
-  date: string;
+export interface FillUpValues extends PurchaseValues {
   odometer: string;
   /** An empty odometer is meant. */
   hasNoReading: boolean;
-  volume: string;
   isPartial: boolean;
   missedBefore: boolean;
   note: string;
@@ -33,54 +33,43 @@ export interface FillUpValues extends PriceValues {
 
 export interface FillUpDraft {
   readonly fillUp: FillUp;
-  /** Its price per unit is impossible, and the driver has said in the field that it is meant. */
+  /** Its price is odd, and the driver has said in the field that it is meant. */
   readonly isPriceMeant: boolean;
+}
+
+/** What the form needs to know of the vehicle that the fill-up is for. */
+export interface FormLogbook {
+  readonly vehicle: Pick<Vehicle, 'id' | 'currency' | 'distanceUnit' | 'volumeUnit'>;
+  readonly currencyCode: string | null;
+  readonly history: History;
+  readonly doubts: OpenDoubts;
+  readonly locale: Locale;
+  readonly formats: Formats;
 }
 
 interface Options {
   identity: Identity;
+  /** It may belong to another vehicle, from which it is being moved. */
   stored: FillUp | undefined;
   /** What can be read of a damaged fill-up that is being entered again. */
   remains?: Partial<FillUp>;
-  logbook: {
-    vehicle: Pick<Vehicle, 'id' | 'currency' | 'volumeUnit'>;
-    currencyCode: string | null;
-    history: History;
-    locale: Locale;
-    formats: Formats;
-  };
+  logbook: FormLogbook;
   today: () => Day;
 }
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
-export function createFillUpForm({ identity, stored, remains, logbook, today }: Options) {
-  const { vehicle, currencyCode, history, locale, formats } = logbook;
-  const start = stored ?? remains;
-  const shown = {
-    odometer: start?.odometer ? shownAs(exact(start.odometer), 'odometer', locale) : undefined,
-    volume: start?.volume && shownAs(exact(start.volume), 'volume', locale),
-  };
-  const lastPriced = previousPriced(history, start?.date ?? today(), identity.id);
-  const price = createPriceRules({
-    stored: start,
-    previous: lastPriced ? unitPriceOf(lastPriced) : null,
-    ceiling: priceCeiling(currencyCode, vehicle.volumeUnit),
-    symbol: vehicle.currency,
-    hundredthsSign: hundredthsSign(currencyCode),
-    volumeNoun: VOLUME_NOUNS[vehicle.volumeUnit],
-    locale,
-    formats,
-  });
+export function createFillUpForm({ identity, remains, logbook, today, ...options }: Options) {
+  const { vehicle, history, locale, formats } = logbook;
+  const start = options.stored ?? remains;
+  const stored = options.stored?.vehicleId === vehicle.id ? options.stored : undefined;
+  const shownOdometer = start?.odometer ? shownAs(exact(start.odometer), 'odometer', locale) : undefined;
+  const purchase = createPurchaseRules({ id: identity.id, start, logbook, today });
 
   const startsPartial = !start && usuallyFillsPartly(history);
   const defaults: FillUpValues = {
-    date: start?.date ?? today(),
-    odometer: shown.odometer?.text ?? '',
+    ...purchase.defaults,
+    odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
-    volume: shown.volume?.text ?? '',
-    price: price.storedText,
-    priceEntry: (start ?? lastPriced)?.priceEntry ?? 'unit',
-    priceAsTyped: '',
     isPartial: start?.isPartial ?? startsPartial,
     missedBefore: start?.missedBefore ?? false,
     note: start?.note ?? '',
@@ -88,8 +77,8 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
 
   function readOdometer(text: string, report: ReportError): Exact | undefined {
     if (text.trim() === '') return report('Enter a number\nIf you don’t have it, choose “No reading”.');
-    const typed = readNumber(text, 'odometer', locale, report, shown.odometer);
-    return typed === undefined || text === shown.odometer?.text ? typed : matchConvertedOdometer(history, typed);
+    const typed = readNumber(text, 'odometer', locale, report, shownOdometer);
+    return typed === undefined || text === shownOdometer?.text ? typed : matchConvertedOdometer(history, typed);
   }
 
   /** A fill-up that stays where and when it was is not checked, since a restored log need not be in order. */
@@ -99,61 +88,56 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
     return isUnmoved ? undefined : findClash(history, { date, odometer }, stored);
   }
 
-  const readVolume = (text: string, report: ReportError) => readNumber(text, 'volume', locale, report, shown.volume);
-
-  /** The volume and both prices, which can be shown before the odometer is known. */
-  const readPurchase: FormReader<PriceValues & Pick<FillUpValues, 'volume'>, Purchase> = (values, errorOn) => {
-    const volume = readVolume(values.volume, errorOn('volume'));
-    const prices = price.read(values, volume, errorOn('price'));
-    return prices && volume !== undefined ? { volume: toDecimal(volume), ...prices } : undefined;
-  };
-
-  /** All that decides its tank, which is everything but the price and the note. */
-  const readUnpriced: FormReader<FillUpValues, FillUp> = (values, errorOn) => {
+  /** All but the purchase and the note. */
+  const readPlace: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note'>> = (values, errorOn) => {
     const date = readDay(values.date, today(), errorOn('date'), start?.date);
     const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
-    const volume = readVolume(values.volume, errorOn('volume'));
     const clash = clashAt(date, odometer);
     if (clash) {
       const other = `The fill-up on ${formats.date(clash.date)} is at ${formats.distance(exact(clash.odometer!))}.`;
       return errorOn('odometer')(`Odometer must increase with date\n${other}`);
     }
-    if (!date || odometer === undefined || volume === undefined) return undefined;
+    if (!date || odometer === undefined) return undefined;
     return {
       ...identity,
       vehicleId: vehicle.id,
       date,
       odometer: odometer === null ? null : toDecimal(odometer),
-      volume: toDecimal(volume),
-      ...NO_PRICE,
       isPartial: values.isPartial,
       missedBefore: values.missedBefore,
       isConfirmed: stored?.isConfirmed ?? false,
-      note: null,
     };
   };
 
+  /** All that decides its tank, as soon as that has been typed. */
+  function readUnpriced(values: FillUpValues): FillUp | undefined {
+    const [place, bought] = [readPlace(values, ignoreErrors), purchase.readUnpriced(values)];
+    return place && bought && { ...place, ...bought, note: null };
+  }
+
   const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
-    const unpriced = readUnpriced(values, errorOn);
-    const prices = price.read(values, readVolume(values.volume, ignoreErrors()), errorOn('price'));
+    const place = readPlace(values, errorOn);
+    const bought = purchase.read(values, errorOn);
     // An imported note may be longer, and can still be corrected.
     const max = Math.max(TEXT_LIMITS.note, start?.note?.length ?? 0);
     const note = readText(values.note, { max, stored: start?.note }, errorOn('note'));
-    if (!unpriced || !prices || note === undefined) return undefined;
-    return { fillUp: { ...unpriced, ...prices, note: note || null }, isPriceMeant: price.isMeant(values) };
+    if (!place || !bought || note === undefined) return undefined;
+    return { fillUp: { ...place, ...bought, note: note || null }, isPriceMeant: purchase.isPriceMeant(values) };
   };
 
   const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);
 
-  /** Ways out of an odometer reading that does not fit: the trip that it may be, and the fill-up that it clashes with. */
+  /** For an odometer reading that does not fit: the reading, the trip that it may be, and the fill-up that it clashes with. */
   function odometerHelp({ date, odometer: text }: Pick<FillUpValues, 'date' | 'odometer'>) {
     const odometer = readOdometer(text, ignoreErrors());
-    const afterTrip =
-      odometer !== undefined &&
-      text !== defaults.odometer &&
-      odometerAfterTrip(odometer, previousOn(date)?.odometer ?? 0);
+    if (odometer === undefined || !isDay(date)) return {};
+    const previous = previousOn(date);
+    const clash = clashAt(date, odometer);
+    const isOdd = clash || (previous && jumpBetween(previous, { date, odometer }, vehicle.distanceUnit));
+    const afterTrip = text !== defaults.odometer && odometerAfterTrip(odometer, previous?.odometer ?? 0);
     return {
-      clash: clashAt(date, odometer),
+      clash,
+      misfit: isOdd ? { date, odometer } : undefined,
       trip: afterTrip && {
         label: `Trip of ${formats.distance(odometer)}: ${formats.distanceValue(afterTrip)}`,
         odometer: shownAs(afterTrip, 'odometer', locale).text,
@@ -161,18 +145,30 @@ export function createFillUpForm({ identity, stored, remains, logbook, today }: 
     };
   }
 
+  /** What a fix to this fill-up changes in the form. Its amounts are in the unit that the form is in. */
+  function valuesAfter(fix: Exclude<Fix, { kind: 'delete' }>): Partial<FillUpValues> {
+    const { kind, fields } = fix;
+    if (kind === 'volumeUnit') return { volumeUnit: fix.unit };
+    if (kind === 'odometer') return { odometer: shownAs(exact(fields.odometer!), 'odometer', locale).text };
+    if (kind === 'volume') return { volume: shownAs(exact(fields.volume!), 'volume', locale).text };
+    if (kind !== 'price') return kind === 'partial' ? { isPartial: true } : { missedBefore: true };
+    const mended = { ...fix.fillUp, ...fields };
+    const chosen = { text: formats.typedPrice(ratioOf(enteredPriceOf(mended)!)), entry: mended.priceEntry };
+    const { text: volume } = shownAs(exact(mended.volume), 'volume', locale);
+    return { price: chosen.text, priceEntry: chosen.entry, chosenPrices: [chosen], volume };
+  }
+
   return {
     defaults,
     stored,
     isNew: !start,
     startsPartial,
+    purchase,
     read,
     readUnpriced,
-    readPurchase,
-    readVolume,
-    price,
     previousOn,
     odometerHelp,
+    valuesAfter,
   };
 }
 

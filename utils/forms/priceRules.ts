@@ -1,144 +1,81 @@
-import { exact, PLACES, type Exact } from '@/services/domain/decimal';
-import { isFarFromPrice } from '@/services/domain/doubts';
-import {
-  enteredPriceOf,
-  fromHundredths,
-  isImpossiblePrice,
-  isWithinAQuarter,
-  NO_PRICE,
-  pricesFor,
-  unitPriceOf,
-  type Prices,
-  type Purchase,
-} from '@/services/domain/price';
-import { ratio, ratioOf, type Ratio } from '@/services/domain/ratio';
-import type { FillUp, PriceEntry } from '@/services/domain/records';
+import { PLACES, type Exact } from '@/services/domain/decimal';
+import { isInHundredths, readPrice, type PriceContext, type PriceReading } from '@/services/domain/priceReadings';
+import { ratioOf } from '@/services/domain/ratio';
+import type { PriceEntry } from '@/services/domain/records';
 import type { Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { readTypedPrice } from '@/utils/typedNumber';
 
-import { CHOOSE_ONE, numberProblem, type ReportError } from './fields';
+import { CHOOSE_ONE, numberProblem } from './fields';
 
-export interface PriceValues {
-  /** As it was entered, whichever of the two prices is being looked at. */
-  price: string;
-  priceEntry: PriceEntry;
-  /** An impossible price per unit that the driver has said is meant. */
-  priceAsTyped: string;
+/** A price field's text, with the side of the toggle that it is under. */
+export interface PriceText {
+  readonly text: string;
+  readonly entry: PriceEntry;
 }
 
-/** One way to read what was typed, as a button. */
-export interface PriceReading {
+/** One way to read what was typed, as a button. Choosing it puts its text in the field. */
+export interface PriceChoice extends PriceText {
   readonly label: string;
-  readonly values: Partial<PriceValues>;
 }
 
-interface Options {
-  stored: Partial<FillUp> | undefined;
-  /** Per unit, at the fill-up before. */
-  previous: Ratio | null;
-  ceiling: Ratio | null;
-  symbol: string;
+export interface UnderstoodPrice {
+  /** Undefined if there is a problem. */
+  readonly amount?: Exact;
+  readonly problem?: string;
+  readonly choices: readonly PriceChoice[];
+  /** It was taken otherwise than as typed, which the form then shows. */
+  readonly isReread?: boolean;
+  /** The driver has been shown how odd it is, and has kept it. */
+  readonly isMeant?: boolean;
+}
+
+export interface PriceWords {
+  readonly symbol: string;
   /** As in "142.9p a litre". */
-  hundredthsSign: string;
-  volumeNoun: string;
-  locale: Locale;
-  formats: Formats;
+  readonly hundredthsSign: string;
+  readonly volumeNoun: string;
+  readonly locale: Locale;
+  readonly formats: Formats;
 }
 
-interface Understood {
-  /** Null for a stored fill-up that has no price and is given none. */
-  amount?: Exact | null;
-  problem?: string;
-  readings: PriceReading[];
-  /** It was typed in pence or cents without a sign. */
-  isConverted?: true;
+function choiceFor(reading: PriceReading, { locale, formats, hundredthsSign, volumeNoun }: PriceWords): PriceChoice {
+  const { entry, amount, number } = reading;
+  if (isInHundredths(reading)) {
+    const text = locale.typed(ratioOf(number), PLACES) + hundredthsSign;
+    return { entry, text, label: `${text} a ${volumeNoun}` };
+  }
+  const label =
+    entry === 'total' ? `${formats.money(amount)} in total` : `${formats.priceValue(ratioOf(amount))} a ${volumeNoun}`;
+  return { entry, text: formats.typedPrice(ratioOf(amount)), label };
 }
 
-/** The price field's rules: how its text is understood, and what it offers where that is open. */
-export function createPriceRules({ stored, previous, ceiling, symbol, locale, formats, ...words }: Options) {
-  const { priceEntry, pricePerUnit, totalCost } = stored ?? {};
-  const storedPrices: Prices | undefined =
-    priceEntry && pricePerUnit !== undefined && totalCost !== undefined
-      ? { priceEntry, pricePerUnit, totalCost }
-      : undefined;
-  const storedAmount = storedPrices && enteredPriceOf(storedPrices);
-  const textOf = (value: Ratio) => locale.typed(value, 3, formats.moneyPlaces);
-  const storedText = storedAmount ? textOf(ratioOf(storedAmount)) : '';
-  const isUntouched = (values: PriceValues) =>
-    storedPrices !== undefined &&
-    values.price.trim() === storedText &&
-    (!storedAmount || values.priceEntry === priceEntry);
-  const isPossible = (amount: Exact) => !isImpossiblePrice(ratioOf(amount), ceiling);
-  const inFull = (amount: Exact) => locale.typed(ratioOf(amount), PLACES);
-
-  function readingsOfImpossible(amount: Exact, { price }: PriceValues): PriceReading[] {
-    const inHundredths = `${inFull(amount)}${words.hundredthsSign}`;
-    const each = `a ${words.volumeNoun}`;
-    return [
-      ...(isPossible(fromHundredths(amount))
-        ? [{ label: `${inHundredths} ${each}`, values: { price: inHundredths } }]
-        : []),
-      { label: `${formats.money(amount)} in total`, values: { priceEntry: 'total', price: textOf(ratioOf(amount)) } },
-      { label: `${formats.priceValue(ratioOf(amount))} ${each}`, values: { priceAsTyped: price } },
-    ];
+/** What a price field's text means, or what to ask about it. With `isChosen` the driver has answered already. */
+export function understandPrice(
+  text: string,
+  isChosen: boolean,
+  context: PriceContext,
+  words: PriceWords,
+): UnderstoodPrice {
+  const { locale, symbol } = words;
+  const typed = readTypedPrice(text, { symbol, isPerUnit: context.entry === 'unit' }, locale);
+  if ('error' in typed) return { problem: numberProblem(typed, 'price', locale), choices: [] };
+  // With no volume, nothing else would show that 20,000 was read as twenty.
+  const isUnchecked = context.entry === 'total' && context.volume === null && words.formats.moneyPlaces < 3;
+  const isMarkOpen = typed.isMarkOpen || (isUnchecked && typed.value < (typed.otherValue ?? 0));
+  const verdict = readPrice({ ...typed, isMarkOpen }, context);
+  const { asTyped } = verdict;
+  if ('take' in verdict) {
+    const { amount } = isChosen ? asTyped : verdict.take;
+    return { amount, choices: [], isReread: amount !== asTyped.amount };
   }
 
-  function understand(values: PriceValues): Understood {
-    const isPerUnit = values.priceEntry === 'unit';
-    if (isUntouched(values)) {
-      const isOpen = storedAmount && isPerUnit && !isPossible(storedAmount);
-      return { amount: storedAmount, readings: isOpen ? readingsOfImpossible(storedAmount, values) : [] };
-    }
-    const typed = readTypedPrice(values.price, { symbol, isPerUnit, decimalMark: locale.decimalMark });
-    if (!('value' in typed)) {
-      const texts = 'ask' in typed ? typed.ask.map(inFull) : [];
-      const readings = texts.map((price) => ({ label: price, values: { price } }));
-      return { problem: numberProblem(typed, 'price', locale), readings };
-    }
-    const { value } = typed;
-    if (!isPerUnit || isPossible(value)) return { amount: value, readings: [] };
-    if (values.priceAsTyped === values.price) return { amount: value, readings: readingsOfImpossible(value, values) };
-    if (previous && isWithinAQuarter(fromHundredths(value), previous) && isPossible(fromHundredths(value))) {
-      return { amount: fromHundredths(value), readings: [], isConverted: true };
-    }
-    return { problem: CHOOSE_ONE, readings: readingsOfImpossible(value, values) };
-  }
-
-  function read(values: PriceValues, volume: Exact | undefined, report: ReportError): Prices | undefined {
-    const { amount, problem } = understand(values);
-    if (amount === undefined) return report(problem!);
-    if (volume === undefined) return undefined;
-    if (isUntouched(values) && stored?.volume && volume === exact(stored.volume)) return storedPrices;
-    if (amount === null) return NO_PRICE;
-    const prices = pricesFor(values.priceEntry, amount, volume);
-    return exact(prices.totalCost!) > 0 ? prices : report(`Too small: the total comes to ${formats.money(0)}`);
-  }
-
-  /** One of a purchase's two prices, as the field would show it. */
-  function textFor(purchase: Purchase | undefined, entry: PriceEntry): string {
-    if (!purchase?.totalCost) return '';
-    return textOf(entry === 'unit' ? unitPriceOf(purchase)! : ratioOf(exact(purchase.totalCost)));
-  }
-
-  /**
-   * Whether moving the toggle takes the number with it. It does if the number has just been typed and makes no sense
-   * where it is. Otherwise the toggle only looks.
-   */
-  function belongsUnderOther(values: PriceValues, volume: Exact | undefined): boolean {
-    if (values.price.trim() === '') return true;
-    if (isUntouched(values)) return false;
-    const { amount } = understand(values);
-    if (!amount) return true;
-    const isOdd = (perUnit: Ratio) =>
-      isImpossiblePrice(perUnit, ceiling) || (previous !== null && isFarFromPrice(perUnit, previous));
-    if (values.priceEntry === 'unit') return isOdd(ratioOf(amount));
-    // With no volume to divide it by, a total is out of place only if it looks like the last price per unit.
-    return volume === undefined ? previous !== null && !isOdd(ratioOf(amount)) : isOdd(ratio(amount, volume));
-  }
-
-  const isMeant = (values: PriceValues) =>
-    values.priceAsTyped === values.price && understand(values).readings.length > 0;
-
-  return { isMeant, storedText, lastPrice: previous && textOf(previous), understand, read, textFor, belongsUnderOther };
+  const choices = verdict.ask.map((reading) => {
+    const choice = choiceFor(reading, words);
+    if (verdict.because !== 'mark') return choice;
+    const bare = isInHundredths(reading) ? choice.text : locale.typed(ratioOf(reading.number), PLACES);
+    return { ...choice, text: bare, label: bare };
+  });
+  if (!isChosen) return { problem: CHOOSE_ONE, choices };
+  return { amount: asTyped.amount, choices, isMeant: verdict.because !== 'mark' };
 }

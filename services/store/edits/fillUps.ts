@@ -1,12 +1,12 @@
 import { staysConfirmed } from '@/services/domain/confirmation';
 import { leavingMarkBehind, marksToClear, successorOf } from '@/services/domain/marks';
 import { paymentsMovedWith } from '@/services/domain/placement';
-import { byId, type FillUp } from '@/services/domain/records';
+import { byId, type FillUp, type Records } from '@/services/domain/records';
 import { odometerOf } from '@/services/domain/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
 
 import { historyOf } from '../derive';
-import type { Edit } from '../edit';
+import { followedBy, type Edit } from '../edit';
 
 /** Around every edit of fill-ups: it withdraws the confirmation of any whose numbers the edit changes. */
 export function recheckingConfirmed(edit: Edit): Edit {
@@ -23,7 +23,7 @@ export function recheckingConfirmed(edit: Edit): Edit {
   };
 }
 
-function changeFillUps(targets: readonly Pick<FillUp, 'id'>[], fields: Partial<FillUp>): Edit {
+export function changeFillUps(targets: readonly Pick<FillUp, 'id'>[], fields: Partial<FillUp>): Edit {
   const ids = new Set(targets.map(({ id }) => id));
   return ({ fillUps }) => {
     const rows = ids.size === 0 ? [] : fillUps.filter(({ id }) => ids.has(id)).map((row) => ({ ...row, ...fields }));
@@ -31,11 +31,16 @@ function changeFillUps(targets: readonly Pick<FillUp, 'id'>[], fields: Partial<F
   };
 }
 
+function markingGapOf(stored: FillUp, records: Records): FillUp[] {
+  const successor = successorOf(historyOf(records, stored.vehicleId), stored);
+  return successor ? [{ ...successor, missedBefore: true }] : [];
+}
+
 /** With `clearsMark`, the fill-up is the one that a missed mark near it stood for. */
 export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
   return recheckingConfirmed((records) => {
     const history = historyOf(records, fillUp.vehicleId);
-    const stored = byId(records.fillUps, fillUp.id);
+    const stored = byId(history.fillUps, fillUp.id);
     const rows = new Map([[fillUp.id, fillUp]]);
     const change = (row: FillUp, fields: Partial<FillUp>) =>
       rows.set(row.id, { ...(rows.get(row.id) ?? row), ...fields });
@@ -49,7 +54,9 @@ export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
     for (const row of leavingMarkBehind(history, fillUp, stored)) {
       if (row !== fillUp) change(row, { missedBefore: row.missedBefore });
     }
-    return [put('fillUps', [...rows.values()])];
+    // One that comes from another vehicle leaves its mark there.
+    const moved = stored ? undefined : byId(records.fillUps, fillUp.id);
+    return [put('fillUps', [...rows.values(), ...(moved?.missedBefore ? markingGapOf(moved, records) : [])])];
   });
 }
 
@@ -58,9 +65,17 @@ export function deleteFillUp(id: string, { leavesGap = false } = {}): Edit {
   return recheckingConfirmed((records) => {
     const stored = byId(records.fillUps, id);
     if (!stored) return [];
-    const successor = (leavesGap || stored.missedBefore) && successorOf(historyOf(records, stored.vehicleId), stored);
-    return [remove('fillUps', id), put('fillUps', successor ? [{ ...successor, missedBefore: true }] : [])];
+    return [
+      remove('fillUps', id),
+      put('fillUps', leavesGap || stored.missedBefore ? markingGapOf(stored, records) : []),
+    ];
   });
+}
+
+/** Of a purchase that was entered twice. The one that stays takes over the other's note. */
+export function deleteRepeat(repeat: FillUp, twin: FillUp): Edit {
+  const note = [...new Set([twin.note, repeat.note])].filter(Boolean).join('\n') || null;
+  return followedBy(changeFillUps([twin], { note }), deleteFillUp(repeat.id));
 }
 
 /** For a fix that is offered with a doubt. */

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { Segments } from '@/components/base/Segments';
+import { TextField } from '@/components/form/TextField';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { usePurchaseValues } from '@/hooks/usePurchaseValues';
+import { exact } from '@/services/domain/decimal';
+import { ratioOf } from '@/services/domain/ratio';
+import { VOLUME_UNITS, type VolumeUnit } from '@/services/domain/units';
+import { ignoreErrors } from '@/utils/forms/fields';
+import type { PurchaseRules } from '@/utils/forms/purchaseRules';
+import { UNIT_LABELS } from '@/utils/labels';
+
+/** The volume, whose unit can be changed for this fill-up. For a purchase by money it shows what that comes to. */
+export function VolumeField({ rules }: { rules: PurchaseRules }) {
+  const { vehicle, locale, formats } = useLogbook();
+  const [values, change] = usePurchaseValues();
+  const [isChoosing, setChoosing] = useState(false);
+  const unit = rules.unitOf(values);
+  const byMoney = rules.isByMoney(values) && rules.readAsTyped(values, ignoreErrors);
+  const converted = unit !== vehicle.volumeUnit && rules.readUnpriced(values);
+  function choose(chosen: VolumeUnit) {
+    setChoosing(false);
+    change({ volumeUnit: chosen === vehicle.volumeUnit ? null : chosen });
+  }
+
+  return (
+    <>
+      <TextField
+        name="volume"
+        label="Volume"
+        isInline
+        isLarge
+        inputMode="decimal"
+        placeholder={byMoney ? locale.typed(ratioOf(exact(byMoney.volume)), 3) : undefined}
+        button={{
+          label: 'Volume unit',
+          text: UNIT_LABELS[unit],
+          accessibilityHint: UNIT_LABELS[unit],
+          'aria-expanded': isChoosing,
+          onPress: () => setChoosing(!isChoosing),
+        }}
+        helper={converted ? `Saved as ${formats.volume(exact(converted.volume))}` : undefined}
+        next="price"
+      />
+      {isChoosing && (
+        <Segments label="Bought in" options={VOLUME_UNITS} labels={UNIT_LABELS} value={unit} onChange={choose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/base/Icon';
+import { MenuRow } from '@/components/base/MenuRow';
+import { DueDot } from '@/components/reminders/DueDot';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useRecords } from '@/contexts/StoreContext';
+import { oldestFirst } from '@/services/domain/records';
+import { historyOf, urgencyOf } from '@/services/store/derive';
+import { space } from '@/theme';
+import { today } from '@/utils/clock';
+import { createFormats } from '@/utils/formats';
+import { STATUS_LABELS, shownVehicleNames } from '@/utils/labels';
+import { dotted } from '@/utils/text';
+
+import { VehicleIcon } from './VehicleIcon';
+
+/** The vehicles to choose from, each with its last reading. */
+export function VehicleRows({ chosenId, onChoose }: { chosenId: string | null; onChoose(id: string): void }) {
+  const locale = useLocale();
+  const records = useRecords();
+  const names = shownVehicleNames(records.vehicles);
+  return oldestFirst(records.vehicles).map((vehicle) => {
+    const name = names.get(vehicle.id)!;
+    const isChosen = vehicle.id === chosenId;
+    const { stops, readings } = historyOf(records, vehicle.id);
+    const last = readings[readings.length - 1] ?? stops[0];
+    const urgency = urgencyOf(records, vehicle, today());
+    const reading = last ? createFormats(locale, vehicle).reading(last.odometer) : 'No fill-ups yet';
+    return (
+      <MenuRow
+        key={vehicle.id}
+        title={name}
+        detail={dotted(reading, urgency !== 'ok' && `Reminder ${STATUS_LABELS[urgency].toLowerCase()}`)}
+        label={isChosen ? `${name}, selected` : name}
+        icon={<VehicleIcon type={vehicle.type} />}
+        trailing={
+          <View style={styles.marks}>
+            <DueDot status={urgency} />
+            {isChosen && <Icon name="checkmark" />}
+          </View>
+        }
+        onPress={() => onChoose(vehicle.id)}
+      />
+    );
+  });
+}
+
+const styles = StyleSheet.create({ marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm } });
