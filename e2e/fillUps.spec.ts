@@ -38,6 +38,7 @@ for (const [heading, entry, detail, ...fixes] of [
     'Unusual price',
     { odometer: '12000', volume: '30', pricePerUnit: '0.18' },
     '$0.18 per L is far from your usual $1.80',
+    'It was $1.80 per L',
   ],
 ]) {
   test(`warning: ${heading}`, async ({ app }) => {
@@ -211,7 +212,7 @@ test.describe('in Germany', () => {
     await app.addVehicle('Golf');
     await app.addFillUp({ date: '2026-03-01', odometer: '10.000', volume: '40', pricePerUnit: '1,799' });
     await app.enterFillUp({ date: '2026-03-08', odometer: '10.250,4', volume: '15,65', pricePerUnit: '1.799' });
-    await expect(app.text(/^1,799\s€ per L/)).toBeVisible();
+    await expect(app.text(/^Total 28,15/)).toBeVisible();
     await app.finish('Save');
     await expect(app.rows.first()).toContainText('6,3 L/100km 8. März 202628,15 €10.250,4 km · 15,65 L1,799 €/L');
     await app.rows.first().click();
@@ -244,7 +245,7 @@ test('a rider buys by money, above a keypad', async ({ app, page }) => {
   await app.press('Add fill-up');
   await page.keyboard.type('190\n\n200');
   await expect(app.field('Price per unit')).toHaveValue('104.00');
-  await expect(app.text('That buys 1.923 L at ₹104.00 per L')).toBeInViewport({ ratio: 1 });
+  for (const part of [app.text('Buys 1.923 L'), app.text(/^Partial$/)]) await expect(part).toBeInViewport({ ratio: 1 });
   await app.finish('Save');
   await expect(app.rows.first()).toContainText('₹200.00190 km · 1.923 L₹104.00/L');
 });

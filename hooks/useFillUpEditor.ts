@@ -3,13 +3,10 @@ import { useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { tankHolding } from '@/services/domain/history';
-import { deletionLeavesGap, looksMissed, successorOf } from '@/services/domain/marks';
-import { usuallyFillsPartly } from '@/services/domain/placement';
 import { byId } from '@/services/domain/records';
-import { historyOf } from '@/services/store/derive';
+import { logbookOf } from '@/services/store/derive';
 import { deleteFillUp } from '@/services/store/edits/fillUps';
-import { doubtsCreated, stateAfter, stateOf } from '@/services/store/review';
+import { reviewRemoval, stateOf } from '@/services/store/review';
 import { remainsOf } from '@/services/store/unreadable';
 import { today } from '@/utils/clock';
 import { createFillUpForm, type FillUpDraft, type FillUpValues } from '@/utils/forms/fillUpForm';
@@ -32,10 +29,14 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
   });
   const rules = createFillUpForm({ identity, stored, remains, logbook, today });
 
-  /** The form stays as it is, but for a Partial that only followed the other vehicle's habit. */
+  /** The form stays as it is, but for what only followed the other vehicle: its habits, and the mark for a gap in its log. */
   function changeVehicle(vehicleId: string, form: FillUpFormState): void {
-    if (rules.isNew && form.getValues('isPartial') === rules.startsPartial) {
-      form.setValue('isPartial', usuallyFillsPartly(historyOf(store.records, vehicleId)));
+    const other = logbookOf(store.records, vehicleId, logbook.locale)!;
+    const { defaults } = createFillUpForm({ identity, stored, remains, logbook: other, today });
+    const values = form.getValues();
+    if (values.price === '') form.setValue('priceEntry', defaults.priceEntry);
+    for (const name of ['isPartial', 'missedBefore'] as const) {
+      if (values[name] === rules.defaults[name]) form.setValue(name, defaults[name]);
     }
     onChangeVehicle(vehicleId);
   }
@@ -46,18 +47,8 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
     const fillUp = byId(store.records.fillUps, identity.id);
     if (!fillUp) return { edit: deleteFillUp(identity.id) };
     const before = stateOf(store.records, fillUp.vehicleId, logbook.locale);
-    const { history, doubts, formats } = before.logbook;
-    const after = stateAfter(before, deleteFillUp(fillUp.id));
-    const successor = successorOf(history, fillUp);
-    const remaining = successor ? tankHolding(after.logbook.history, successor) : null;
-    const deletion = {
-      leavesGap: deletionLeavesGap(history, fillUp),
-      hasSuccessor: successor !== undefined,
-      remaining,
-      doubts: doubtsCreated(before, after),
-      looksMissed: !!remaining && looksMissed(history, fillUp, remaining, doubts.tanks),
-    };
-    const answer = await ask(deleteQuestion(deletion, { fillUp, formats, unit: store.economyUnit(fillUp.vehicleId) }));
+    const subject = { fillUp, formats: before.logbook.formats, unit: store.economyUnit(fillUp.vehicleId) };
+    const answer = await ask(deleteQuestion(reviewRemoval(before, fillUp), subject));
     return answer && { edit: deleteFillUp(fillUp.id, { leavesGap: answer === 'leaveGap' }), notice: 'Fill-up deleted' };
   }
 

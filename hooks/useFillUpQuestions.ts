@@ -14,12 +14,12 @@ import { followedBy, type Edit } from '@/services/store/edit';
 import { confirmFillUps, saveFillUp } from '@/services/store/edits/fillUps';
 import { chooseVehicle } from '@/services/store/edits/vehicles';
 import { applyFix, fixesThatFit, vehiclesThatFit } from '@/services/store/fittingFixes';
-import { reviewSave, stateAfter, stateOf, type Review } from '@/services/store/review';
+import { reviewRemoval, reviewSave, stateAfter, stateOf, type Review } from '@/services/store/review';
 import { ignoreErrors, setValues } from '@/utils/forms/fields';
 import type { FillUpDraft, FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
 import { shownVehicleNames } from '@/utils/labels';
 
-import { clearMarkQuestion, saveQuestion } from './questions/fillUps';
+import { clearMarkQuestion, leavingGapQuestion, saveQuestion } from './questions/fillUps';
 import type { Plan } from './useEditor';
 
 export type FillUpFormState = Pick<UseFormReturn<FillUpValues>, 'setValue' | 'getValues' | 'trigger'>;
@@ -34,6 +34,7 @@ interface Options {
 /** What has been answered so far. A fix to the fill-up itself is in the form, so that "Go back" does not lose it. */
 interface Answers {
   readonly clearsMark: boolean;
+  readonly leavesGap: boolean;
   readonly otherFixes: readonly Fix[];
 }
 
@@ -109,8 +110,20 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
       : settleDoubts(draft, { ...answers, otherFixes: [...answers.otherFixes, fix] }, form);
   }
 
+  /** Only a fill-up that is being moved has an old vehicle. */
+  async function askAboutOldVehicle(id: string) {
+    const fillUp = byId(store.records.fillUps, id);
+    if (!fillUp || fillUp.vehicleId === vehicle.id) return 'move';
+    const old = stateOf(store.records, fillUp.vehicleId, locale);
+    const { remaining, looksMissed } = reviewRemoval(old, fillUp);
+    const subject = { fillUp, formats: old.logbook.formats, unit: store.economyUnit(fillUp.vehicleId) };
+    return remaining && looksMissed ? ask(leavingGapQuestion(remaining, nameOf(fillUp.vehicleId), subject)) : 'move';
+  }
+
   return async function planSave(draft: FillUpDraft, form: FillUpFormState): Promise<Plan | null> {
     const { fillUp } = draft;
+    const leaving = await askAboutOldVehicle(fillUp.id);
+    if (leaving === null) return null;
     const { history } = stateNow().logbook;
     const marked = fillsOwnGap ? [] : marksToClear(history, fillUp, rules.stored);
     const answer =
@@ -118,7 +131,7 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
         ? await ask(clearMarkQuestion(marked, tanksOnceCleared(history, fillUp, marked), subjectOf(fillUp)))
         : 'keep';
     if (answer === null) return null;
-    const answers = { clearsMark: answer !== 'keep', otherFixes: [] };
+    const answers = { clearsMark: answer !== 'keep', leavesGap: leaving === 'leaveGap', otherFixes: [] };
     return answer === 'move'
       ? afterChanging({ missedBefore: true }, answers, form)
       : settleDoubts(draft, answers, form);

@@ -1,7 +1,7 @@
 import { exact } from '@/services/domain/decimal';
 import type { Doubt } from '@/services/domain/doubts';
 import type { Fix } from '@/services/domain/fixes';
-import { totalOf, unitPriceOf } from '@/services/domain/price';
+import { totalOf, unitPriceOf, wasByMoney } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
 import type { EconomyUnit } from '@/services/domain/units';
 
@@ -94,7 +94,7 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
       return was(formats.inUnit(fix.unit).volume(exact(fix.fillUp.volume)));
     case 'price':
       return was(
-        mended.priceEntry === 'total'
+        mended.priceEntry === 'total' && !wasByMoney(fix.fillUp)
           ? `${formats.money(totalOf(mended)!)} in total`
           : formats.unitPrice(unitPriceOf(mended)!),
       );

@@ -55,8 +55,7 @@ function Choices({
 function UnitPriceField({ rules }: { rules: PurchaseRules }) {
   const [values, change] = usePurchaseValues();
   const formats = rules.formatsFor(values);
-  const purchase = rules.readAsTyped(values, ignoreErrors);
-  const buys = purchase && `${formats.volume(exact(purchase.volume))} at ${formats.unitPrice(unitPriceOf(purchase)!)}`;
+  const { amount, isReread } = rules.understand('unitPrice', values);
   return (
     <>
       <TextField
@@ -67,7 +66,7 @@ function UnitPriceField({ rules }: { rules: PurchaseRules }) {
         inputMode="decimal"
         unit={`${formats.currency}/${formats.volumeUnit}`}
         value={rules.textOf('unitPrice', values).text}
-        helper={buys ? `That buys ${buys}` : 'With no volume, this works it out'}
+        helper={amount && isReread ? formats.unitPrice(ratioOf(amount)) : undefined}
       />
       <Choices choices={rules.choicesFor('unitPrice', values)} onChoose={change} />
     </>
@@ -96,10 +95,11 @@ export function PriceField({ rules }: { rules: PurchaseRules }) {
   const { amount, problem, isReread } = rules.understand('price', values);
   const choices = isLooking ? [] : rules.choicesFor('price', values);
   const isByMoney = rules.isByMoney(values) && !isLooking;
-  const purchase = rules.isByMoney(values) ? undefined : rules.readAsTyped(values, ignoreErrors);
+  const purchase = rules.readAsTyped(values, ignoreErrors);
+  const buys = purchase ? `Buys ${formats.volume(exact(purchase.volume))}` : 'This gives the volume:';
   const derived = dotted(
     amount && (isReread || (isLooking && !purchase)) ? writePrice(priceEntry, amount, formats) : null,
-    otherPrice(purchase, shown, formats),
+    isByMoney ? buys : otherPrice(purchase, shown, formats),
   );
   const lastPrice = rules.lastPriceText(values);
   const toggleWidth = TOGGLE_WIDTH * Math.min(textScale(), 1.8);

@@ -18,6 +18,7 @@ export function VolumeField({ rules }: { rules: PurchaseRules }) {
   const [isChoosing, setChoosing] = useState(false);
   const unit = rules.unitOf(values);
   const byMoney = rules.isByMoney(values) && rules.readAsTyped(values, ignoreErrors);
+  const derived = byMoney ? locale.typed(ratioOf(exact(byMoney.volume)), 3) : undefined;
   const converted = unit !== vehicle.volumeUnit && rules.readUnpriced(values);
   function choose(chosen: VolumeUnit) {
     setChoosing(false);
@@ -32,7 +33,8 @@ export function VolumeField({ rules }: { rules: PurchaseRules }) {
         isInline
         isLarge
         inputMode="decimal"
-        placeholder={byMoney ? locale.typed(ratioOf(exact(byMoney.volume)), 3) : undefined}
+        placeholder={derived}
+        value={values.volume && (derived ?? values.volume)}
         button={{
           label: 'Volume unit',
           text: UNIT_LABELS[unit],

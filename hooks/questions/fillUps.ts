@@ -5,7 +5,7 @@ import type { Fix } from '@/services/domain/fixes';
 import type { FillUp } from '@/services/domain/records';
 import type { EconomyUnit, FuelUse } from '@/services/domain/units';
 import type { Warning } from '@/services/domain/warnings';
-import type { Review } from '@/services/store/review';
+import type { Removal, Review } from '@/services/store/review';
 import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, placeText } from '@/utils/doubtText';
 import type { Formats } from '@/utils/formats';
 
@@ -93,47 +93,40 @@ const describeTank = (tank: FuelUse, { formats, unit }: Subject) =>
 
 export type MarkAnswer = 'clear' | 'keep' | 'move';
 
-/** If the tank that this fill-up closes is far too good beside the marked one's, more is missing before it. */
+/** Of the two tanks either side of the fill-up, one that is far too good beside the other still has something missing. */
 export function clearMarkQuestion(
   marked: readonly FillUp[],
   { ofMarked, own }: { ofMarked: FuelUse | null; own: FuelUse | null },
   subject: Subject,
 ): Question<MarkAnswer> {
   const [first, ...others] = marked.map((row) => nameFillUp(row, subject.formats));
-  const isMoreMissing = !!own && !!ofMarked && unusualBeside(own, ofMarked) === 'high';
+  const ownSide = own && ofMarked && unusualBeside(own, ofMarked);
   const texts = [
     `The fill-up of ${first} is marked “Missed a fill-up”.`,
     ...others.map((other) => `So is the one of ${other}.`),
     `If nothing else is missing, clear ${others.length > 0 ? 'them' : 'the mark'}.`,
     ofMarked && `Its tank then counts as ${describeTank(ofMarked, subject)}.`,
   ];
-  const answers: Answer<MarkAnswer>[] = [
-    { key: 'clear', label: 'Clear the mark' },
-    { key: 'keep', label: 'Keep the mark' },
-  ];
+  const clear: Answer<MarkAnswer> = { key: 'clear', label: 'Clear the mark' };
+  const keep: Answer<MarkAnswer> = { key: 'keep', label: 'Keep the mark' };
   const move: Answer<MarkAnswer> = { key: 'move', label: 'Move the mark to this one' };
-  const [lead, ...rest] = isMoreMissing ? [move, ...answers] : own ? [...answers, move] : answers;
-  const moreMissing =
-    own && `This one’s would be ${describeTank(own, subject)}, so another seems to be missing before it.`;
+  const [lead, ...rest] = ownSide
+    ? ownSide === 'high'
+      ? [move, keep, clear]
+      : [keep, move, clear]
+    : [clear, keep, ...(own ? [move] : [])];
+  const evidence =
+    ownSide &&
+    `This one’s tank would be ${describeTank(own, subject)}, so another seems to be missing ${ownSide === 'high' ? 'before' : 'after'} it.`;
   return {
     title: 'Is this the missed fill-up?',
-    paragraphs: [{ text: texts.filter(Boolean).join(' ') }, ...(isMoreMissing ? [{ text: moreMissing! }] : [])],
+    paragraphs: [{ text: texts.filter(Boolean).join(' ') }, ...(evidence ? [{ text: evidence }] : [])],
     answers: [{ ...lead!, look: 'primary' }, ...rest],
     dismiss: 'Go back',
   };
 }
 
-interface Deletion {
-  readonly leavesGap: boolean;
-  readonly hasSuccessor: boolean;
-  /** What its tank becomes if it is simply deleted, and the doubts that this creates. */
-  readonly remaining: FuelUse | null;
-  readonly doubts: readonly Doubt[];
-  /** What remains is unusual beside the tanks that it replaces. */
-  readonly looksMissed: boolean;
-}
-
-export function deleteQuestion(deletion: Deletion, subject: Subject): Question<'delete' | 'leaveGap'> {
+export function deleteQuestion(deletion: Removal, subject: Subject): Question<'delete' | 'leaveGap'> {
   const { leavesGap, hasSuccessor, remaining, doubts, looksMissed } = deletion;
   const { fillUp, formats } = subject;
   const mark = hasSuccessor
@@ -148,11 +141,7 @@ export function deleteQuestion(deletion: Deletion, subject: Subject): Question<'
     'Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.';
   const plain: Answer<'delete'> = { key: 'delete', label: 'Delete' };
   const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: 'Delete and mark as missed' };
-  const [lead, ...others] = !leavesGap
-    ? [plain]
-    : looksMissed || doubts.length > 0
-      ? [marking, plain]
-      : [plain, marking];
+  const [lead, ...others] = !leavesGap ? [plain] : looksMissed ? [marking, plain] : [plain, marking];
   return {
     title: 'Delete this fill-up?',
     paragraphs: [
@@ -161,5 +150,25 @@ export function deleteQuestion(deletion: Deletion, subject: Subject): Question<'
       ...(leavesGap ? [{ text: advice }] : []),
     ],
     answers: [{ ...lead!, look: 'danger' }, ...others],
+  };
+}
+
+/** For a fill-up that is being moved to another vehicle, and seems to leave a gap in its own. */
+export function leavingGapQuestion(
+  remaining: FuelUse,
+  vehicleName: string,
+  subject: Subject,
+): Question<'move' | 'leaveGap'> {
+  return {
+    title: `Is one missing from ${vehicleName}?`,
+    paragraphs: [
+      {
+        text: `Without this fill-up, its tank there would be ${describeTank(remaining, subject)}. Marked as missed, that tank is left out of your economy.`,
+      },
+    ],
+    answers: [
+      { key: 'leaveGap', label: 'Move and mark as missed', look: 'primary' },
+      { key: 'move', label: 'Move' },
+    ],
   };
 }

@@ -1,7 +1,7 @@
 import { convertPurchase } from './conversion';
-import { exact, toDecimal, type Decimal } from './decimal';
+import { exact, toDecimal, type Decimal, type Exact } from './decimal';
 import type { Doubt } from './doubts';
-import { enteredPriceOf, fromHundredths, keepPositive, pricesFor, type Prices } from './price';
+import { enteredPriceOf, fromHundredths, pricesFor, purchaseByMoney, wasByMoney, type Prices } from './price';
 import { ratio, ratioOf, round, times } from './ratio';
 import type { FillUp } from './records';
 import { VOLUME_UNITS, type VolumeUnit } from './units';
@@ -27,14 +27,18 @@ function odometerFixes(fillUp: FillUp): Fix[] {
   return readings.map((odometer) => ({ kind: 'odometer', fillUp, fields: { odometer } }));
 }
 
-/** A volume whose decimal mark was left out or slipped. The price that was entered stays. */
-function volumeFixes(fillUp: FillUp): Fix[] {
+/** An amount with its decimal mark moved by each of these powers of ten, to the three decimals that can be typed. */
+function withMarkMoved(amount: Exact, ...powers: number[]): Exact[] {
+  const factors = powers.map((power) => (power < 0 ? ratio(1, 10 ** -power) : ratio(10 ** power, 1)));
+  return factors.map((factor) => round(times(ratioOf(amount), factor), 3)).filter((moved) => moved > 0);
+}
+
+/** The price that was entered stays. */
+function volumeFixes(fillUp: FillUp, ...powers: number[]): Fix[] {
   const price = enteredPriceOf(fillUp);
-  return [10, 100].flatMap((factor): Fix[] => {
-    const volume = round(times(ratioOf(exact(fillUp.volume)), ratio(1, factor)), 3);
-    if (volume === 0) return [];
+  return (wasByMoney(fillUp) ? [] : withMarkMoved(exact(fillUp.volume), ...powers)).map((volume) => {
     const prices = price === null ? {} : pricesFor(fillUp.priceEntry, price, volume);
-    return [{ kind: 'volume', fillUp, fields: { volume: toDecimal(volume), ...prices } }];
+    return { kind: 'volume', fillUp, fields: { volume: toDecimal(volume), ...prices } };
   });
 }
 
@@ -54,11 +58,17 @@ export function otherPrices(fillUp: FillUp): { otherSide: Prices; hundredths: Pr
   };
 }
 
+/** Bought by money, it is the price per unit that is in doubt, and the total stays. */
 function priceFixes(fillUp: FillUp): Fix[] {
-  const { otherSide, hundredths } = otherPrices(fillUp);
-  const thousandth = keepPositive(times(ratioOf(enteredPriceOf(fillUp)!), ratio(1, 1000)));
-  const markAsDecimal = pricesFor(fillUp.priceEntry, thousandth, exact(fillUp.volume));
-  return [hundredths, otherSide, markAsDecimal].map((fields) => ({ kind: 'price', fillUp, fields }));
+  const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
+  const powers = [-2, -1, 1, -3];
+  const candidates = wasByMoney(fillUp)
+    ? withMarkMoved(exact(fillUp.pricePerUnit!), ...powers).map((unitPrice) => purchaseByMoney(price, unitPrice))
+    : [
+        otherPrices(fillUp).otherSide,
+        ...withMarkMoved(price, ...powers).map((moved) => pricesFor(fillUp.priceEntry, moved, volume)),
+      ];
+  return candidates.map((fields) => ({ kind: 'price', fillUp, fields }));
 }
 
 /** The slips that could have caused a doubt, the likeliest first. Whether one would settle it is not checked here. */
@@ -76,8 +86,8 @@ export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit): Fix[] {
     case 'impossibleTank':
     case 'unusualTank':
       return doubt.isTooGood
-        ? [...unitFixes(fillUp, volumeUnit), partial(fillUp), missed(fillUp)]
-        : [...unitFixes(fillUp, volumeUnit), ...volumeFixes(fillUp), partial(doubt.tank.start.newest)];
+        ? [...unitFixes(fillUp, volumeUnit), ...volumeFixes(fillUp, 1), partial(fillUp), missed(fillUp)]
+        : [...unitFixes(fillUp, volumeUnit), ...volumeFixes(fillUp, -1, -2), partial(doubt.tank.start.newest)];
     case 'impossiblePrice':
     case 'unusualPrice':
       return priceFixes(fillUp);

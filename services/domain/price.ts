@@ -38,6 +38,17 @@ export function purchaseByMoney(total: Exact, unitPrice: Exact): Purchase {
   return { volume, priceEntry: 'total', pricePerUnit: toMoney(unitPrice), totalCost: toMoney(total) };
 }
 
+/** Whether its volume was worked out from the two prices. If they divide exactly, that makes no difference. */
+export function wasByMoney({ priceEntry, pricePerUnit, totalCost, volume }: Purchase): boolean {
+  if (priceEntry !== 'total' || pricePerUnit === null) return false;
+  const [total, unitPrice] = [exact(totalCost!), exact(pricePerUnit)];
+  return (
+    round(ratioOf(unitPrice), 3) === unitPrice &&
+    keepPositive(ratio(total, exact(volume))) !== unitPrice &&
+    exact(purchaseByMoney(total, unitPrice).volume) === exact(volume)
+  );
+}
+
 /** A price that was derived from the total is divided out afresh, because rounding the stored one would round it twice. */
 export function unitPriceOf({ priceEntry, pricePerUnit, totalCost, volume }: Purchase): Ratio | null {
   if (pricePerUnit === null) return null;

@@ -6,7 +6,7 @@ import { findClash, followsOn } from '@/services/domain/placement';
 import { ratioOf, round } from '@/services/domain/ratio';
 import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
 import type { VolumeUnit } from '@/services/domain/units';
-import type { Reading } from '@/services/domain/validation';
+import { amountProblem, type Reading } from '@/services/domain/validation';
 import { repeatedBy } from '@/services/domain/warnings';
 
 import { historyOf } from './derive';
@@ -22,8 +22,8 @@ export function applyFix(fix: Fix): Edit {
 function isAllowed(fix: Fix, subject: FillUp, { logbook: { history } }: LogState): boolean {
   if (fix.kind === 'delete' || fix.kind === 'partial' || fix.kind === 'missed') return true;
   if (fix.fillUp.id !== subject.id) return false;
-  const { date, odometer, totalCost } = { ...fix.fillUp, ...fix.fields };
-  if (totalCost !== null && exact(totalCost) === 0) return false;
+  const { date, odometer, volume, totalCost } = { ...fix.fillUp, ...fix.fields };
+  if (amountProblem(exact(volume), 'volume') || (totalCost !== null && exact(totalCost) === 0)) return false;
   return fix.kind !== 'odometer' || !findClash(history, { date, odometer: exact(odometer!) }, fix.fillUp);
 }
 

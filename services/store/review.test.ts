@@ -109,6 +109,13 @@ describe('before a save', () => {
       ['jump', 'impossibleTank'],
       ['It was 12,000 km'],
     ],
+    [
+      '4 L for 40',
+      steady(4),
+      next(12200, 4, { totalCost: '72' }),
+      ['impossibleTank', 'impossiblePrice'],
+      ['It was 40 L', 'Mark as partial', 'Mark as missed', 'It was $7.20 in total'],
+    ],
     ['300 L for 30', steady(4), next(12000, 300), ['unusualTank'], ['It was 30 L']],
     [
       'an exact duplicate',

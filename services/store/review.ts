@@ -1,10 +1,14 @@
 import { isAboutPrice, newDoubts, type Doubt } from '@/services/domain/doubts';
+import { tankHolding } from '@/services/domain/history';
+import { deletionLeavesGap, looksMissed, successorOf } from '@/services/domain/marks';
 import { byId, type FillUp, type Records } from '@/services/domain/records';
+import type { Tank } from '@/services/domain/tanks';
 import { warningsFor, type Warning } from '@/services/domain/warnings';
 import type { Locale } from '@/utils/locale';
 
 import { logbookOf, type Logbook } from './derive';
 import { preview, type Edit } from './edit';
+import { deleteFillUp } from './edits/fillUps';
 
 // What an edit would do to a vehicle's doubts, found by making it on a copy of the records.
 
@@ -53,5 +57,32 @@ export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, is
     warnings: warningsFor(fillUp, stored, history, vehicle),
     doubts: shown.sort((a, b) => isDuplicate(b) - isDuplicate(a)),
     confirms,
+  };
+}
+
+/** What taking a fill-up out of its vehicle's log would do. */
+export interface Removal {
+  readonly leavesGap: boolean;
+  readonly hasSuccessor: boolean;
+  /** What its tank becomes if nothing is marked, and the doubts that this creates. */
+  readonly remaining: Tank | null;
+  readonly doubts: readonly Doubt[];
+  /** What remains is in doubt, or unusual beside the tanks that it replaces. */
+  readonly looksMissed: boolean;
+}
+
+export function reviewRemoval(before: LogState, fillUp: FillUp): Removal {
+  const { history } = before.logbook;
+  const after = stateAfter(before, deleteFillUp(fillUp.id));
+  const successor = successorOf(history, fillUp);
+  const remaining = successor ? tankHolding(after.logbook.history, successor) : null;
+  const doubts = doubtsCreated(before, after);
+  return {
+    leavesGap: deletionLeavesGap(history, fillUp),
+    hasSuccessor: successor !== undefined,
+    remaining,
+    doubts,
+    looksMissed:
+      doubts.length > 0 || (!!remaining && looksMissed(history, fillUp, remaining, before.logbook.doubts.tanks)),
   };
 }

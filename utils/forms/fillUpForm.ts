@@ -11,7 +11,7 @@ import {
   previousReading,
   usuallyFillsPartly,
 } from '@/services/domain/placement';
-import { enteredPriceOf, type Purchase } from '@/services/domain/price';
+import { enteredPriceOf, unitPriceOf, wasByMoney, type Purchase } from '@/services/domain/price';
 import { ratioOf } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
 import { odometerOf } from '@/services/domain/stops';
@@ -71,7 +71,7 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
     odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
     isPartial: start?.isPartial ?? startsPartial,
-    missedBefore: start?.missedBefore ?? false,
+    missedBefore: (stored ?? remains)?.missedBefore ?? false,
     note: start?.note ?? '',
   };
 
@@ -153,6 +153,7 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
     if (kind === 'volume') return { volume: shownAs(exact(fields.volume!), 'volume', locale).text };
     if (kind !== 'price') return kind === 'partial' ? { isPartial: true } : { missedBefore: true };
     const mended = { ...fix.fillUp, ...fields };
+    if (wasByMoney(fix.fillUp)) return { unitPrice: formats.typedPrice(unitPriceOf(mended)!) };
     const chosen = { text: formats.typedPrice(ratioOf(enteredPriceOf(mended)!)), entry: mended.priceEntry };
     const { text: volume } = shownAs(exact(mended.volume), 'volume', locale);
     return { price: chosen.text, priceEntry: chosen.entry, chosenPrices: [chosen], volume };

@@ -10,6 +10,7 @@ import {
   pricesFor,
   purchaseByMoney,
   unitPriceOf,
+  wasByMoney,
   type Prices,
   type Purchase,
 } from '@/services/domain/price';
@@ -95,9 +96,13 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
     values.price.trim() === storedText &&
     (!storedAmount || values.priceEntry === storedPrices.priceEntry);
 
-  /** There is a total and no volume. */
-  const isByMoney = (values: PurchaseValues) =>
-    values.priceEntry === 'total' && values.volume.trim() === '' && values.price.trim() !== '';
+  const isVolumeDerived = !!start?.volume && !!storedPrices && wasByMoney({ ...storedPrices, volume: start.volume });
+
+  /** There is a total, and no volume but one that was worked out from it before. */
+  const isByMoney = ({ priceEntry, volume, price }: PurchaseValues) =>
+    priceEntry === 'total' &&
+    price.trim() !== '' &&
+    (volume.trim() === '' || (isVolumeDerived && volume === shownVolume?.text));
 
   function textOf(name: PriceName, values: PurchaseValues): PriceText {
     if (name === 'price') return { text: values.price, entry: values.priceEntry };
@@ -119,7 +124,12 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
     const understood = understandPrice(
       typed.text,
       isChosen(typed, values),
-      { entry: typed.entry, volume: typedVolume(values) ?? null, nearest: nearestPrice(values), ceiling },
+      {
+        entry: typed.entry,
+        volume: isByMoney(values) ? null : (typedVolume(values) ?? null),
+        nearest: nearestPrice(values),
+        ceiling,
+      },
       {
         symbol: vehicle.currency,
         hundredthsSign: hundredthsSign(currencyCode),
@@ -141,8 +151,8 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
   }
 
   /** The units in which a price per unit that is in question would be ordinary, as after crossing a border. */
-  function otherUnitChoices(values: PurchaseValues): PurchaseChoice[] {
-    const { amount } = understand('price', { ...values, chosenPrices: [textOf('price', values)] });
+  function otherUnitChoices(name: PriceName, values: PurchaseValues): PurchaseChoice[] {
+    const { amount } = understand(name, { ...values, chosenPrices: [textOf(name, values)] });
     return VOLUME_UNITS.flatMap((volumeUnit) => {
       const nearest = volumeUnit !== unitOf(values) && nearestPrice({ ...values, volumeUnit });
       if (!amount || !nearest || !fitsPrice(ratioOf(amount), nearest)) return [];
@@ -164,8 +174,8 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
           .concat({ text, entry }),
       },
     }));
-    const isPerUnit = name === 'price' && values.priceEntry === 'unit';
-    return own.length > 0 && isPerUnit ? [...otherUnitChoices(values), ...own] : own;
+    const isPerUnit = textOf(name, values).entry === 'unit';
+    return own.length > 0 && isPerUnit ? [...otherUnitChoices(name, values), ...own] : own;
   }
 
   function amountOf(name: PriceName, values: PurchaseValues, report: ReportError): Exact | undefined {
@@ -184,7 +194,10 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
   };
 
   const readByVolume: FormReader<PurchaseValues, Purchase> = (values, errorOn) => {
-    const hint = values.volume.trim() === '' ? '\nOr choose “Total”, and enter only what you paid.' : '';
+    const hint =
+      values.volume.trim() === '' && values.priceEntry === 'unit' && !storedAmount
+        ? '\nOr choose “Total”, and enter only what you paid.'
+        : '';
     const volume = typedVolume(values, (problem) => errorOn('volume')(problem + hint));
     const amount = amountOf('price', values, errorOn('price'));
     if (volume === undefined) return undefined;

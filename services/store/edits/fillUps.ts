@@ -36,8 +36,8 @@ function markingGapOf(stored: FillUp, records: Records): FillUp[] {
   return successor ? [{ ...successor, missedBefore: true }] : [];
 }
 
-/** With `clearsMark`, the fill-up is the one that a missed mark near it stood for. */
-export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
+/** With `clearsMark`, the fill-up is the one that a missed mark near it stood for. `leavesGap` is for one that changes vehicle. */
+export function saveFillUp(fillUp: FillUp, { clearsMark = false, leavesGap = false } = {}): Edit {
   return recheckingConfirmed((records) => {
     const history = historyOf(records, fillUp.vehicleId);
     const stored = byId(history.fillUps, fillUp.id);
@@ -56,7 +56,12 @@ export function saveFillUp(fillUp: FillUp, { clearsMark = false } = {}): Edit {
     }
     // One that comes from another vehicle leaves its mark there.
     const moved = stored ? undefined : byId(records.fillUps, fillUp.id);
-    return [put('fillUps', [...rows.values(), ...(moved?.missedBefore ? markingGapOf(moved, records) : [])])];
+    return [
+      put('fillUps', [
+        ...rows.values(),
+        ...(moved && (leavesGap || moved.missedBefore) ? markingGapOf(moved, records) : []),
+      ]),
+    ];
   });
 }
 
