@@ -9,18 +9,19 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { Stepper } from '@/components/base/Stepper';
 import { DoubtCard } from '@/components/doubts/DoubtCard';
 import { WidespreadCard } from '@/components/doubts/WidespreadCard';
+import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useVehicleName } from '@/hooks/useVehicleName';
 
 /** Leads through the fill-ups in doubt, oldest first. What is wrong with most of them is asked once, before that. */
-export function DoubtsReview() {
+function Review() {
   const navigation = useNavigation();
-  const { doubts, formats } = useLogbook();
+  const { vehicle, doubts, formats } = useLogbook();
   const [wanted, setIndex] = useState(0);
   const [isOneByOne, setOneByOne] = useState(false);
   const all = [...doubts.byFillUp.values()];
   const index = Math.min(wanted, all.length - 1);
-  const header = <BackTitle title="Fill-ups to check" subtitle={useVehicleName()} />;
+  const header = <BackTitle title="Fill-ups to check" subtitle={useVehicleName(vehicle.id)} />;
 
   if (all.length === 0) {
     return (
@@ -52,5 +53,13 @@ export function DoubtsReview() {
       )}
       <DoubtCard doubts={all[index]!} />
     </ScreenFrame>
+  );
+}
+
+export function DoubtsReview() {
+  return (
+    <VehicleScreen>
+      <Review />
+    </VehicleScreen>
   );
 }

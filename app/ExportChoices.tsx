@@ -1,3 +1,4 @@
+import { Detail } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Button } from '@/components/base/Button';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
@@ -9,7 +10,7 @@ import { useExport } from '@/hooks/useExport';
 import { FIXED_TEXT_SCALE } from '@/theme';
 
 export function ExportChoices() {
-  const { vehicles, years, summary, save } = useExport();
+  const { vehicles, years, summary, warning, save } = useExport();
   return (
     <ScreenFrame
       header={<BackTitle title="Export" subtitle="Each fill-up, with its tank’s economy" />}
@@ -29,6 +30,7 @@ export function ExportChoices() {
           <ChoiceChips label="Year" choices={years} />
         </Field>
       </Panel>
+      {warning && <Detail tone="danger">{warning}</Detail>}
     </ScreenFrame>
   );
 }

@@ -1,11 +1,9 @@
-import { useState } from 'react';
-
 import { FillUpFields } from '@/components/fill-ups/FillUpFields';
 import { LiveLine } from '@/components/fill-ups/LiveLine';
 import { EditorFrame } from '@/components/form/EditorFrame';
+import { Leave, useVehicleAtOpening } from '@/components/shell/VehicleScreen';
 import { ChangeVehicleButton } from '@/components/vehicles/ChangeVehicleButton';
 import { LogbookProvider, useLogbook } from '@/contexts/LogbookContext';
-import { useStore } from '@/contexts/StoreContext';
 import { useFillUpEditor } from '@/hooks/useFillUpEditor';
 import { useVehicleName } from '@/hooks/useVehicleName';
 import { byId } from '@/services/domain/records';
@@ -29,12 +27,9 @@ function Editor({ id, onChangeVehicle }: { id: string | undefined; onChangeVehic
 
 /** It starts on a stored fill-up's own vehicle, whichever is active. */
 export function FillUpEditor({ route: { params } }: ScreenProps<'FillUp'>) {
-  const store = useStore();
-  const [vehicleId, setVehicleId] = useState(
-    () => byId(store.records.fillUps, params.id)?.vehicleId ?? store.records.activeVehicleId!,
-  );
+  const [vehicleId, setVehicleId] = useVehicleAtOpening(({ fillUps }) => byId(fillUps, params.id)?.vehicleId);
   return (
-    <LogbookProvider vehicleId={vehicleId}>
+    <LogbookProvider vehicleId={vehicleId} fallback={<Leave />}>
       <Editor id={params.id} onChangeVehicle={setVehicleId} />
     </LogbookProvider>
   );

@@ -25,6 +25,7 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
         <BackTitle title="Import" subtitle={dotted(file && (file.source ?? 'Spreadsheet'), clip(params.name, 28))} />
       }
       body="scroll"
+      undo="hidden"
       footer={
         <>
           <Busy text={busyWith} />

@@ -7,21 +7,24 @@ import { OverlayHost } from '@/components/shell/OverlayHost';
 import { NoticeProvider } from '@/contexts/NoticeContext';
 import { SavedFillUpProvider } from '@/contexts/SavedFillUpContext';
 import { StoreContext } from '@/contexts/StoreContext';
+import { UndoProvider } from '@/contexts/UndoContext';
+import { useEarlierCopies } from '@/hooks/useEarlierCopies';
 import { useOpenedStore } from '@/hooks/useOpenedStore';
 import type { AdBanner } from '@/services/ads/adBanner';
-import type { Repository } from '@/services/storage/repository';
+import type { OpenRepository } from '@/services/storage/repository';
 import { removeSharedCopies } from '@/services/transfer/files';
 
 import { Navigator } from './Navigator';
 
 export interface Dependencies {
-  openRepository(): Promise<Repository>;
+  openRepository: OpenRepository;
   adBanner: AdBanner;
 }
 
 /** Opens the database behind the splash screen, then shows the app or why it cannot. */
 export function Launch({ openRepository, adBanner }: Dependencies) {
   const opening = useOpenedStore(openRepository);
+  useEarlierCopies(opening && 'store' in opening ? opening.store : undefined);
   useEffect(() => {
     if (opening) hideSplash();
   }, [opening]);
@@ -34,7 +37,7 @@ export function Launch({ openRepository, adBanner }: Dependencies) {
   if ('error' in opening) {
     return (
       <OverlayHost>
-        <OpenFailure {...opening} openRepository={openRepository} />
+        <OpenFailure {...opening} />
       </OverlayHost>
     );
   }
@@ -43,7 +46,9 @@ export function Launch({ openRepository, adBanner }: Dependencies) {
       <StoreContext value={opening}>
         <NoticeProvider>
           <SavedFillUpProvider>
-            <Navigator adBanner={adBanner} />
+            <UndoProvider>
+              <Navigator adBanner={adBanner} />
+            </UndoProvider>
           </SavedFillUpProvider>
         </NoticeProvider>
       </StoreContext>

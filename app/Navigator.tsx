@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { OverlayHost } from '@/components/shell/OverlayHost';
-import { LogbookProvider } from '@/contexts/LogbookContext';
+import { WriteShield } from '@/components/shell/WriteShield';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { Routes } from '@/utils/routes';
 
 import { DoubtsReview } from './DoubtsReview';
+import { EarlierCopies } from './EarlierCopies';
 import { FillUpEditor } from './FillUpEditor';
 import { ReminderEditor } from './ReminderEditor';
 import { ServiceEditor } from './ServiceEditor';
@@ -32,8 +32,6 @@ const loadImport = () => (require('./ImportPreview') as typeof import('./ImportP
 const loadExport = () => (require('./ExportChoices') as typeof import('./ExportChoices')).ExportChoices;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-const withLogbook = ({ children }: { children: ReactElement }) => <LogbookProvider>{children}</LogbookProvider>;
-
 export function Navigator({ adBanner }: { adBanner: AdBanner }) {
   const { color, scheme } = useTheme();
   const colors = {
@@ -52,17 +50,17 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
           <Stack.Screen name="FillUp" component={FillUpEditor} />
-          <Stack.Group screenLayout={withLogbook}>
-            <Stack.Screen name="Reminder" component={ReminderEditor} />
-            <Stack.Screen name="Service" component={ServiceEditor} />
-            <Stack.Screen name="Doubts" component={DoubtsReview} />
-          </Stack.Group>
+          <Stack.Screen name="Reminder" component={ReminderEditor} />
+          <Stack.Screen name="Service" component={ServiceEditor} />
+          <Stack.Screen name="Doubts" component={DoubtsReview} />
           <Stack.Screen name="Vehicle" component={VehicleEditor} />
           <Stack.Screen name="Vehicles" component={VehicleList} />
           <Stack.Screen name="Settings" component={SettingsMenu} />
+          <Stack.Screen name="Copies" component={EarlierCopies} />
           <Stack.Screen name="Import" getComponent={loadImport} />
           <Stack.Screen name="Export" getComponent={loadExport} />
         </Stack.Navigator>
+        <WriteShield />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -2,22 +2,34 @@ import { EditorFrame } from '@/components/form/EditorFrame';
 import { NextDueLine } from '@/components/reminders/NextDueLine';
 import { ReminderFields } from '@/components/reminders/ReminderFields';
 import { ServiceList } from '@/components/reminders/ServiceList';
+import { VehicleScreen } from '@/components/shell/VehicleScreen';
+import { useLogbook } from '@/contexts/LogbookContext';
 import { useReminderEditor } from '@/hooks/useReminderEditor';
 import { useVehicleName } from '@/hooks/useVehicleName';
+import { byId } from '@/services/domain/records';
 import type { ScreenProps } from '@/utils/routes';
 
-export function ReminderEditor({ route }: ScreenProps<'Reminder'>) {
-  const { editor, rules, context, services } = useReminderEditor(route.params.id);
-  const isNew = route.params.id === undefined;
+function Editor({ id }: { id: string | undefined }) {
+  const { vehicle } = useLogbook();
+  const { editor, rules, context, services } = useReminderEditor(id);
+  const isNew = id === undefined;
   return (
     <EditorFrame
       title={isNew ? 'New reminder' : 'Edit reminder'}
-      subtitle={useVehicleName()}
+      subtitle={useVehicleName(vehicle.id)}
       editor={editor}
       aboveSave={<NextDueLine rules={rules} context={context} />}
     >
       <ReminderFields isNew={isNew} />
       <ServiceList services={services} readings={context} />
     </EditorFrame>
+  );
+}
+
+export function ReminderEditor({ route: { params } }: ScreenProps<'Reminder'>) {
+  return (
+    <VehicleScreen ofRecord={({ reminders }) => byId(reminders, params.id)?.vehicleId}>
+      <Editor id={params.id} />
+    </VehicleScreen>
   );
 }

@@ -20,7 +20,7 @@ export function SettingsMenu() {
   const { busyWith, saveBackup, restoreBackup, importFile, deleteAll } = useDataActions();
   const isBusy = busyWith !== null;
   const row = { disabled: isBusy, style: usePanelStyles().listRow };
-  const lastBackup = lastBackupDate ? `Last saved ${locale.date(lastBackupDate)}` : 'None saved from this device yet';
+  const lastBackup = lastBackupDate ? `Last made ${locale.date(lastBackupDate)}` : 'None made on this device yet';
   return (
     <ScreenFrame header={<BackTitle title="Settings" />} body="scroll" footer={busyWith && <Busy text={busyWith} />}>
       <Heading>Backup</Heading>
@@ -36,9 +36,16 @@ export function SettingsMenu() {
         <MenuRow
           {...row}
           title="Restore backup"
-          detail="Replaces what is here with a saved file"
+          detail="Adds a saved file to your log, or replaces it"
           icon={<Icon name="download-outline" />}
           onPress={restoreBackup}
+        />
+        <MenuRow
+          {...row}
+          title="Earlier copies"
+          detail="Kept on this device as your log changes"
+          icon={<Icon name="time-outline" />}
+          onPress={() => navigation.navigate('Copies')}
         />
       </PanelList>
       <Heading>Other apps and spreadsheets</Heading>
@@ -62,8 +69,9 @@ export function SettingsMenu() {
       <Heading>Privacy</Heading>
       <Panel>
         <Detail>
-          Your log is stored on this device. Fuel Log sends nothing anywhere, has no account and never uses your
-          location. A backup or export goes only where you send it, and is not encrypted.
+          Your log is stored on this device, with up to ten earlier copies of it until you delete all data. Fuel Log
+          sends nothing anywhere, has no account and never uses your location. A backup or export goes only where you
+          send it, and is not encrypted.
         </Detail>
         <Detail>
           On iOS, the phone’s own backup may include the app’s data. On Android, a direct transfer to a new phone does.
@@ -80,7 +88,7 @@ export function SettingsMenu() {
         <MenuRow
           {...row}
           title="Delete all data"
-          detail="Every vehicle, fill-up and reminder"
+          detail="Every vehicle, fill-up, reminder and earlier copy"
           icon={<Icon name="trash-outline" tone="danger" />}
           isDangerous
           onPress={deleteAll}

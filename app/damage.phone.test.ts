@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { NewerDatabaseError } from '@/services/storage/failures';
 import { writeBackup } from '@/services/transfer/backup/write';
-import { disk } from '@/testing/fakeFileSystem';
+import { beforeStep, disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
-import { launch, press, rows, share, shows, stat, type, willPick } from '@/testing/phone';
+import { launch, press, rows, settle, share, shows, stat, type, willPick } from '@/testing/phone';
 import { records, weekly } from '@/testing/records';
 
 const FILE = 'file:///documents/SQLite/fuel-log.db';
@@ -30,15 +29,17 @@ test('a damaged file is named as the cause, can be saved, and is set aside by a 
   expect(Buffer.from(disk.get(shareAsync.mock.lastCall[0])).toString()).toBe('damaged bytes');
 
   willPick(writeBackup(GARAGE));
-  await press('Restore backup', 'Replace my data');
+  await press('Restore backup', 'Restore');
   expect([database.records, rows().length, setAside()]).toEqual([GARAGE, 1, ['its journal', 'damaged bytes']]);
-  await press('Settings', 'Delete all data', 'Delete', 'Delete everything');
+  await press('Settings', 'Earlier copies');
+  await share('Save the damaged file');
+  expect(Buffer.from(disk.get(shareAsync.mock.lastCall[0])).toString()).toBe('damaged bytes');
+  await press('Back', 'Delete all data', 'Delete', 'Delete everything');
   expect(setAside()).toEqual([]);
 });
 
 test('starting afresh asks first, and so keeps the file when nothing can be rescued', async () => {
   await launchDamaged();
-  openDatabaseAsync.mockResolvedValue({ getAllAsync: () => Promise.reject(MALFORMED), closeAsync: jest.fn() });
   await press('Rescue what can be read', 'OK', 'Start afresh', 'Cancel');
   expect(disk.has(FILE)).toBe(true);
   await press('Start afresh', 'Start afresh');
@@ -74,4 +75,56 @@ test('an unreadable odometer is reported, gives no false tank, and can be entere
   await type({ Odometer: '11000' });
   await press('Save');
   expect([database.records.fillUps, screen.queryByTestId('unreadable')]).toEqual([sound, null]);
+});
+
+test('a rescue starts from the newest copy, and the next fill-up starts as missed', async () => {
+  const stored = records({ fillUps: weekly(40, 30, 30) });
+  await launch(stored);
+  await settle(1000);
+  screen.unmount();
+  const database = await launchDamaged();
+  await press('Rescue what can be read');
+  expect(shows('The copy of May 1, 2026, with what can still be read, gives 1 vehicle and 3 fill-ups.')).toBe(true);
+  await press('Keep these', 'Add fill-up');
+  expect(database.records.fillUps).toEqual(stored.fillUps);
+  expect(screen.getByRole('switch', { name: 'Missed a fill-up' })).toBeChecked();
+});
+
+test('stopping a recovery at any step leaves the damaged file in its place, or the whole new log', async () => {
+  const outcomes = [];
+  for (let steps = 0; !outcomes.includes('finished'); steps++) {
+    disk.clear();
+    const database = await launchDamaged();
+    const file = willPick(writeBackup(GARAGE));
+    await press('Restore backup');
+    let left = steps;
+    const step = () => {
+      if (left-- <= 0) throw new Error('Killed');
+    };
+    beforeStep.mockImplementation(step);
+    database.beforeWrite = async () => step();
+    await press('Restore');
+    const isFinished = left >= 0;
+    screen.unmount();
+    left = Infinity;
+    disk.delete(file);
+
+    await launch(database, { openRepository: () => (disk.has(FILE) ? Promise.reject(MALFORMED) : database.open()) });
+    const isBefore = shows("Couldn't open your log");
+    expect(isBefore ? disk.get(FILE) : [database.records, setAside()]).toEqual(
+      isBefore ? 'damaged bytes' : [GARAGE, ['its journal', 'damaged bytes']],
+    );
+    outcomes.push(isFinished ? 'finished' : isBefore ? 'before' : 'after');
+    screen.unmount();
+  }
+  expect([...new Set(outcomes)]).toEqual(['before', 'after', 'finished']);
+});
+
+test('a vehicle whose unit cannot be read says what it hides, and is given no unit unasked', async () => {
+  const stored = records({ fillUps: weekly(40, 30, 30) });
+  const database = await launch({ ...stored, vehicles: [{ ...stored.vehicles[0], distanceUnit: 'k#' }] });
+  await press('1 record can’t be read, which hides 3 fill-ups', 'Enter it again', 'Save');
+  expect(shows('Choose the unit that its fill-ups are in')).toBe(true);
+  await press('km', 'Save');
+  expect(database.records).toEqual(stored);
 });

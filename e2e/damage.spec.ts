@@ -32,11 +32,12 @@ async function changeFile({ page }, url, change) {
   return changed;
 }
 
-const filesSetAside = ({ page }) =>
-  page.evaluate(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('damaged', { create: true });
-    return (await Array.fromAsync(folder.keys())).length;
-  });
+const filesIn = ({ page }, name) =>
+  page.evaluate(async (folderName) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName, { create: true });
+    const files = await Array.fromAsync(folder.values(), (file) => file.getFile().catch(() => ({})));
+    return files.filter((file) => file.size > 0 && !file.name.endsWith('.crswap')).length;
+  }, name);
 
 test('a version 1 database is upgraded whole by the real SQLite', async ({ app, url }) => {
   await changeFile(app, url, () => readFileSync('services/storage/fixtures/version-1.db'));
@@ -56,13 +57,13 @@ test('a zeroed page is named as damage, saved as it is, rescued, and set aside u
   await app.press('Retry');
   expect((await app.download('Save a copy of the file')).bytes.equals(damaged)).toBe(true);
   await app.press('Rescue what can be read');
-  await expect(app.dialog).toContainText(/1 vehicle, 1[4-9]\d fill-ups/);
+  await expect(app.dialog).toContainText(/1 vehicle and (1[4-9]\d|200) fill-ups/);
   await app.press('Keep these');
   await expect(app.rows.first()).toBeVisible();
-  expect(await filesSetAside(app)).toBe(1);
+  expect(await filesIn(app, 'damaged')).toBe(1);
   await app.press('Settings', 'Delete all data', 'Delete', 'Delete everything');
   await expect(app.text('All data deleted')).toBeVisible();
-  expect(await filesSetAside(app)).toBe(0);
+  expect(await filesIn(app, 'damaged')).toBe(0);
 });
 
 test('a file that is no database can be started afresh', async ({ app, url }) => {
@@ -72,4 +73,16 @@ test('a file that is no database can be started afresh', async ({ app, url }) =>
   await app.addVehicle('Fresh');
   await app.page.reload();
   await expect(app.button('Fresh, switch vehicle')).toBeVisible();
+});
+
+test('an emptied file is not taken for a new install, and the copy brings the log back', async ({ app, page, url }) => {
+  await app.load(records({ fillUps: LOG }));
+  await expect.poll(() => filesIn(app, 'copies')).toBe(1);
+  await changeFile(app, url, () => Buffer.alloc(0));
+  await app.press('Retry', 'Rescue what can be read');
+  await expect(app.dialog).toContainText(/The copy of .* gives 1 vehicle and 200 fill-ups/);
+  await app.press('Keep these');
+  await expect(app.rows.first()).toBeVisible();
+  await page.reload();
+  expect((await app.stored()).fillUps).toEqual(LOG);
 });

@@ -4,7 +4,7 @@ import { chromium } from '@playwright/test';
 
 import { launchOptions } from '@/scripts/chromium';
 import { GARAGE } from '@/testing/garage';
-import { AWKWARD_TEXTS, records, reminder, weekly } from '@/testing/records';
+import { AWKWARD_TEXTS, records, reminder, vehicle, weekly } from '@/testing/records';
 
 import { backupOf, Driver } from './driver';
 import { expect, failNextCommit, test } from './fixtures';
@@ -18,11 +18,11 @@ test('a version 1 backup, resaved on Windows, restores whole and saves again und
   await app.press('Settings');
   await app.chooseBackup(`\uFEFF${VERSION_1.replaceAll('\n', '\r\n')}`);
   await expect(app.dialog).toContainText('It holds 2 vehicles, 5 fill-ups and 2 reminders');
-  await app.press('Replace my data');
+  await app.press('Restore');
   await expect(app.text(/^Restored/)).toBeVisible();
   await page.reload();
   const download = page.waitForEvent('download');
-  expect(await app.stored()).toEqual({ app: 'fuel-log', formatVersion: 3, ...GARAGE });
+  expect(await app.stored()).toEqual(GARAGE);
   expect((await download).suggestedFilename()).toMatch(/^fuel-log-\d{4}-\d\d-\d\d\.json$/);
 });
 
@@ -153,9 +153,69 @@ test.describe('on disk', () => {
     const fillUps = weekly(...Array(300).fill(30)).map((row) => ({ ...row, note: words[1] }));
     await app.load(records({ fillUps, reminders: [reminder({ title: words[2] })] }));
     expect(await readable()).toEqual(words);
+    await app.press('Settings', 'Earlier copies');
+    await expect(async () => {
+      await app.press('Back', 'Earlier copies');
+      await expect(app.page.getByTestId('earlier-copy')).toHaveCount(1, { timeout: 500 });
+    }).toPass();
+    await app.press('Back', 'Back');
     await app.press('Settings', 'Delete all data', 'Delete', 'Delete everything');
     await expect(app.text('All data deleted')).toBeVisible();
     expect(await readable()).toEqual([]);
     await context.close();
   });
+});
+
+test('while a write is slow, a tap waits for it and does not act on what was there before', async ({ app, page }) => {
+  await app.load(GARAGE);
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      setTimeout(() => post.call(this, message), message.data?.source === 'COMMIT' ? 1500 : 0);
+    };
+  });
+  await app.press('Settings', 'Delete all data', 'Delete', 'Delete everything');
+  const { x, y } = await app.button('Back').boundingBox();
+  await page.mouse.click(x + 20, y + 20);
+  await expect(app.text('All data deleted')).toBeVisible();
+  await app.press('Back');
+  await expect(app.text('Start with your vehicle')).toBeVisible();
+});
+
+test('leaving the page at any statement of a replace or an add leaves the log wholly before or after', async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(240_000);
+  const other = records({
+    vehicles: [vehicle({ id: 'van', name: 'Van' })],
+    fillUps: weekly(40, 30).map((row) => ({ ...row, vehicleId: 'van' })),
+  });
+  for (const [button, sizeAfter] of [
+    ['Replace my data', 2],
+    ['Add to my log', 7],
+  ]) {
+    const sizes = new Set();
+    await app.load(GARAGE);
+    for (let messages = 1; !sizes.has(sizeAfter); messages += messages < 12 ? 2 : 9) {
+      await app.press('Settings');
+      await app.chooseBackup(backupOf(other));
+      await page.evaluate((left) => {
+        const post = Worker.prototype.postMessage;
+        Worker.prototype.postMessage = function (message) {
+          if (left-- > 0) post.call(this, message);
+          else document.body.dataset.stopped = 'yes';
+        };
+      }, messages);
+      await app.press(button);
+      await page
+        .locator('[data-stopped]')
+        .or(app.text(/^Restored/))
+        .first()
+        .waitFor();
+      await page.reload();
+      sizes.add((await app.stored()).fillUps.length);
+    }
+    expect([...sizes]).toEqual([5, sizeAfter]);
+  }
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import type { Records } from '@/services/domain/records';
+import { NO_RECORDS, type Records } from '@/services/domain/records';
 import { FORMAT_VERSION } from '@/services/transfer/backup/write';
 
 export interface Entry {
@@ -129,9 +129,9 @@ export class Driver {
   async load(records: Records) {
     await this.press('Settings');
     await this.chooseBackup(backupOf(records));
-    await this.press('Replace my data');
+    await this.dialog.getByRole('button', { name: /^(Restore|Replace my data)$/ }).click();
     await expect(this.text(/^Restored/)).toBeVisible({ timeout: 30_000 });
-    await this.press('Back');
+    await this.press('Dismiss', 'Back');
   }
 
   /** What is stored, by way of a backup, from a tab and back to it. */
@@ -139,6 +139,7 @@ export class Driver {
     await this.press('Settings');
     const { bytes } = await this.download('Save backup');
     await this.press('Back');
-    return { lastBackupDate: null, ...(JSON.parse(bytes.toString()) as Omit<Records, 'lastBackupDate'>) };
+    const { app: _app, formatVersion: _version, savedOn: _day, ...records } = JSON.parse(bytes.toString());
+    return { ...NO_RECORDS, ...records };
   }
 }

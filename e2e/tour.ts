@@ -62,7 +62,8 @@ export async function tour(app, look) {
   await app.chooseBackup(backupOf(CROWDED));
   await app.dialog.waitFor();
   await see('restore dialog');
-  await see('delete all dialog', 'Replace my data', 'Delete all data');
+  await see('earlier copies', 'Replace my data', 'Dismiss', 'Earlier copies');
+  await see('delete all dialog', 'Back', 'Delete all data');
   await see('second delete all dialog', 'Delete');
   await app.press('Cancel');
   await app.chooseFile('Import a file', SHEET, `${LONG_NAME}.csv`);

@@ -2,13 +2,15 @@ import { useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
 import { useNotify } from '@/contexts/NoticeContext';
-import { useRecords } from '@/contexts/StoreContext';
+import { useFromStore, useRecords } from '@/contexts/StoreContext';
 import { yearOf } from '@/services/domain/days';
 import { ofVehicle } from '@/services/domain/records';
+import { isAnyLeftOut } from '@/services/store/unreadable';
 import { exportFile, type ExportScope } from '@/services/transfer/export/exportFile';
 import { today } from '@/utils/clock';
 import { shownVehicleNames } from '@/utils/labels';
 
+import { leftOutText } from './questions/backups';
 import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { explainFailure } from './useWrites';
@@ -16,6 +18,7 @@ import { explainFailure } from './useWrites';
 /** What can be exported, as choices, and the export itself. */
 export function useExport() {
   const records = useRecords();
+  const leftOut = useFromStore((store) => store.leftOut);
   const locale = useLocale();
   const notify = useNotify();
   const files = useFiles();
@@ -48,6 +51,7 @@ export function useExport() {
       onPress: () => setScope({ ...scope, year }),
     })),
     summary: `${locale.count(logged.filter((year) => scope.year === null || year === scope.year).length, 'fill-up')}, as a CSV file`,
+    warning: isAnyLeftOut(leftOut) ? `It leaves out ${leftOutText(leftOut, locale)}.` : null,
     save: () => run(save),
   };
 }

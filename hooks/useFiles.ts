@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { useOverlay, type Question } from '@/contexts/OverlayContext';
 import { FileRefusedError, type ChosenFile, type OutgoingFile } from '@/services/transfer/chosenFile';
 import { NEEDS_FOLDER_CHOICE, saveToFolder, shareFile, withChosenFile } from '@/services/transfer/files';
@@ -17,11 +19,11 @@ const WHERE: Question<'folder' | 'share'> = {
 export function useFiles() {
   const { ask, tell } = useOverlay();
 
-  /** Resolves to false if the driver cancels, and rejects if it fails. */
-  async function save(file: OutgoingFile): Promise<boolean> {
+  /** Resolves to null if the driver cancels, and rejects if it fails. A share sheet does not tell which of those happened. */
+  async function save(file: OutgoingFile): Promise<'saved' | 'shared' | null> {
     const where = NEEDS_FOLDER_CHOICE ? await ask(WHERE) : 'share';
-    if (where === 'share') await shareFile(file);
-    return where === 'folder' ? saveToFolder(file) : where !== null;
+    if (where === 'share') return shareFile(file).then(() => (Platform.OS === 'web' ? 'saved' : 'shared'));
+    return where && (await saveToFolder(file)) ? 'saved' : null;
   }
 
   /** Lets the driver choose a file for `read`. Null if they cancel or it is refused, which is explained. */

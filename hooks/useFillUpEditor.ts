@@ -27,12 +27,13 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
     const remains = remainsOf(store.unreadable, 'fillUps', id);
     return { stored, remains, identity: identityOf(stored ?? remains) };
   });
-  const rules = createFillUpForm({ identity, stored, remains, logbook, today });
+  const options = { identity, stored, remains, newestLostAt: store.records.newestLostAt, today };
+  const rules = createFillUpForm({ ...options, logbook });
 
   /** The form stays as it is, but for what only followed the other vehicle: its habits, and the mark for a gap in its log. */
   function changeVehicle(vehicleId: string, form: FillUpFormState): void {
     const other = logbookOf(store.records, vehicleId, logbook.locale)!;
-    const { defaults } = createFillUpForm({ identity, stored, remains, logbook: other, today });
+    const { defaults } = createFillUpForm({ ...options, logbook: other });
     const values = form.getValues();
     if (values.price === '') form.setValue('priceEntry', defaults.priceEntry);
     for (const name of ['isPartial', 'missedBefore'] as const) {

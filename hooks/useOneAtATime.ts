@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+export type WhileBusy = <Result>(label: string, work: Promise<Result>) => Promise<Result>;
+
 /**
  * For actions that open a picker or a share sheet, which the phone refuses to open twice.
  * `busyWith` says what is being waited for.

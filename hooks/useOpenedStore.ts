@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import type { OpenStore } from '@/contexts/StoreContext';
-import type { Repository } from '@/services/storage/repository';
+import type { OpenRepository } from '@/services/storage/repository';
 import { Store } from '@/services/store/store';
+import { openLog } from '@/services/transfer/backup/recoveredLog';
 
 export interface FailedOpening {
   readonly error: unknown;
@@ -10,12 +11,12 @@ export interface FailedOpening {
 }
 
 /** Null while the database is being opened and read. */
-export function useOpenedStore(openRepository: () => Promise<Repository>): OpenStore | FailedOpening | null {
+export function useOpenedStore(openRepository: OpenRepository): OpenStore | FailedOpening | null {
   const [opening, setOpening] = useState<OpenStore | FailedOpening | null>(null);
   useEffect(() => {
     const fail = (error: unknown) => setOpening({ error, retry });
     function open() {
-      Store.open(openRepository).then((store) => {
+      Store.open(() => openLog(openRepository)).then((store) => {
         const abandon = (error: unknown) => void store.close().then(() => fail(error), fail);
         setOpening({ store, abandon });
       }, fail);

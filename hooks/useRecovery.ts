@@ -1,72 +1,95 @@
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { NO_RECORDS, type Records } from '@/services/domain/records';
-import { connect, readDatabaseFile, setDatabaseAside } from '@/services/storage/databaseFile';
-import type { Repository } from '@/services/storage/repository';
-import { rescueRecords } from '@/services/storage/rescue';
-import { replaceEverything } from '@/services/store/edits/everything';
-import { Store } from '@/services/store/store';
-import { checkRescued } from '@/services/store/unreadable';
+import { NO_RECORDS, type Records, type Vehicle } from '@/services/domain/records';
+import { readDatabaseFile } from '@/services/storage/databaseFile';
+import { salvage } from '@/services/storage/salvage';
+import { lostVehicles, rescueLog, type LostVehicle } from '@/services/store/rescue';
+import { readNewestCopy } from '@/services/transfer/backup/earlierCopies';
 import { readBackup } from '@/services/transfer/backup/read';
+import { stageRecoveredLog } from '@/services/transfer/backup/recoveredLog';
+import { damagedFile } from '@/services/transfer/backup/write';
 import { today } from '@/utils/clock';
 
-import { contentsOf } from './questions/backups';
+import { describeBackup } from './questions/backups';
+import { describeRescue, lostUnitsQuestion } from './questions/rescue';
+import { identityOf } from './useEditor';
 import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { explainFailure } from './useWrites';
 
-const SET_ASIDE = 'The damaged file is set aside on this device, untouched, until you use “Delete all data”.';
-
-async function replaceDatabase(openRepository: () => Promise<Repository>, records: Records): Promise<void> {
-  await setDatabaseAside(`fuel-log-${Date.now()}.db`);
-  const store = await Store.open(openRepository);
-  await store.commit(replaceEverything(records)).finally(() => store.close());
-}
+const SET_ASIDE = 'The damaged file is set aside, untouched. You can save it from “Earlier copies” in Settings.';
 
 /** The ways out of a damaged database. None of them writes to its file. */
-export function useRecovery(openRepository: () => Promise<Repository>, reopen: () => void) {
+export function useRecovery(reopen: () => void) {
   const locale = useLocale();
   const files = useFiles();
   const { ask, tell } = useOverlay();
   const { busyWith, run, whileBusy } = useOneAtATime();
 
-  async function startWith(records: Records, title: string, text: string, label: string): Promise<void> {
-    const paragraphs = [{ text }, { text: SET_ASIDE }];
-    if (!(await ask({ title, paragraphs, answers: [{ key: 'yes', label, look: 'primary' }] }))) return;
-    await whileBusy('Making a new log…', replaceDatabase(openRepository, records));
+  async function agrees(title: string, texts: string[], label: string): Promise<boolean> {
+    const paragraphs = [...texts, SET_ASIDE].map((text) => ({ text }));
+    return (await ask({ title, paragraphs, answers: [{ key: true, label, look: 'primary' }] })) ?? false;
+  }
+
+  async function startWith(records: Records, isNewestLost: boolean): Promise<void> {
+    await whileBusy('Making a new log…', stageRecoveredLog(records, isNewestLost));
     reopen();
   }
 
-  async function rescue(): Promise<unknown> {
-    const records = checkRescued(await whileBusy('Reading…', connect().then(rescueRecords)));
-    if (records.vehicles.length === 0) return tell('Nothing can be read', 'Restore a backup, or start afresh.');
-    const text = `${contentsOf(records, locale)} can still be read. The most recent entries may be missing.`;
-    return startWith(records, 'Keep what can be read?', text, 'Keep these');
+  /** Null if the driver cancels. */
+  async function describeVehicles(lost: readonly LostVehicle[]): Promise<Vehicle[] | null> {
+    const vehicles: Vehicle[] = [];
+    for (const one of lost) {
+      const units = await ask(lostUnitsQuestion(one, locale));
+      if (!units) return null;
+      const standIns = {
+        ...identityOf(),
+        ...locale.newVehicle(),
+        name: 'Rescued vehicle',
+        type: 'car',
+        tankCapacity: null,
+      } as const;
+      vehicles.push({ ...standIns, ...one.readable, ...units });
+    }
+    return vehicles;
   }
 
-  async function saveCopy(): Promise<void> {
-    const contents = await readDatabaseFile();
-    const name = `fuel-log-damaged-${today()}.db`;
-    await files.save({ name, contents, mimeType: 'application/octet-stream', uti: 'public.database' });
+  async function rescue(): Promise<unknown> {
+    const [found, copy] = await whileBusy(
+      'Reading…',
+      Promise.all([readDatabaseFile().then(salvage), readNewestCopy()]),
+    );
+    const copied = copy?.records ?? null;
+    const named = await describeVehicles(lostVehicles(found, copied));
+    if (!named) return;
+    const rescued = rescueLog(found, copied, named);
+    if (rescued.records.vehicles.length === 0) return tell('Nothing can be read', 'Restore a backup, or start afresh.');
+    if (!(await agrees('Keep what can be read?', describeRescue(rescued, copy?.savedOn ?? null, locale), 'Keep these')))
+      return;
+    return startWith(rescued.records, rescued.isNewestLost);
   }
 
   async function restore(): Promise<void> {
     const backup = await files.open('restore', (file) => whileBusy('Checking the backup…', readBackup(file)));
-    if (backup)
-      await startWith(backup, 'Restore this backup?', `It holds ${contentsOf(backup, locale)}.`, 'Replace my data');
+    if (!backup || !(await agrees('Restore this backup?', [describeBackup(backup, locale)], 'Restore'))) return;
+    await startWith(backup.records, false);
   }
 
-  const startAfresh = () =>
-    startWith(NO_RECORDS, 'Start afresh?', 'The app will open with an empty log.', 'Start afresh');
+  async function startAfresh(): Promise<void> {
+    if (await agrees('Start afresh?', ['The app will open with an empty log.'], 'Start afresh'))
+      await startWith(NO_RECORDS, false);
+  }
+
+  const saveFile = async () => files.save(damagedFile(await readDatabaseFile(), today()));
   const guarded = (action: () => Promise<unknown>) => () =>
     run(() => action().catch((error: unknown) => tell('That didn’t work', explainFailure(error))));
 
   return {
     busyWith,
-    actions: [
-      { label: 'Rescue what can be read', onPress: guarded(rescue) },
+    lead: { label: 'Rescue what can be read', onPress: guarded(rescue) },
+    others: [
       { label: 'Restore backup', onPress: guarded(restore) },
-      { label: 'Save a copy of the file', onPress: guarded(saveCopy) },
+      { label: 'Save a copy of the file', onPress: guarded(saveFile) },
       { label: 'Start afresh', onPress: guarded(startAfresh) },
     ],
   };

@@ -1,6 +1,7 @@
 import { useNotify, type Notice, type NoticeAction } from '@/contexts/NoticeContext';
 import { useProvided } from '@/contexts/provided';
 import { StoreContext } from '@/contexts/StoreContext';
+import { useSetUndoOffer } from '@/contexts/UndoContext';
 import type { EconomyUnit } from '@/services/domain/units';
 import { causeOf, messageOf } from '@/services/storage/failures';
 import { EditRefusedError, type Edit } from '@/services/store/edit';
@@ -8,6 +9,7 @@ import { clip } from '@/utils/text';
 
 export interface Stored {
   readonly undo: Edit | null;
+  readonly revision: number;
 }
 
 const SAVE_FAILED = "Couldn't save — try again";
@@ -23,6 +25,7 @@ export function explainFailure(error: unknown): string {
 export function useWrites() {
   const { store, abandon } = useProvided(StoreContext);
   const notify = useNotify();
+  const setUndoOffer = useSetUndoOffer();
 
   function noticeOf(error: unknown, reassurance: string | undefined): Notice {
     if (error instanceof EditRefusedError) return { tone: 'danger', text: error.message, detail: reassurance };
@@ -36,18 +39,18 @@ export function useWrites() {
   }
 
   /** Resolves to null if nothing was stored. `reassurance` is said if it fails. */
-  function commit(edit: Edit, reassurance?: string): Promise<Stored | null> {
+  function commit(edit: Edit, reassurance?: string, after?: Promise<void>): Promise<Stored | null> {
     notify(null);
-    return store.commit(edit).then(
-      (undo) => ({ undo }),
+    return store.commit(edit, after).then(
+      (undo) => ({ undo, revision: store.revision }),
       (error: unknown) => (notify(noticeOf(error, reassurance)), null),
     );
   }
 
   /** Says what was done, and offers to take it back. */
-  function offerUndo(text: string, { undo }: Stored, ...more: NoticeAction[]): void {
-    const actions = undo ? [{ label: 'Undo', onPress: () => void commit(undo) }, ...more] : more;
-    notify({ tone: 'good', text, actions });
+  function offerUndo(text: string, { undo, revision }: Stored, ...actions: NoticeAction[]): void {
+    if (undo) setUndoOffer({ text, undo, revision, actions });
+    else notify({ tone: 'good', text, actions });
   }
 
   function switchEconomyUnit(unit: EconomyUnit): void {

@@ -1,6 +1,8 @@
 // As much of expo-file-system as the app uses, over a map from address to contents.
 
 export const disk = new Map();
+/** Called before each change to the disk. A test makes it throw, as if the disk were full or the app killed. */
+export const beforeStep = jest.fn();
 export const Paths = { cache: 'file:///cache' };
 
 class Entry {
@@ -8,18 +10,28 @@ class Entry {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
 
+  get name() {
+    return this.uri.split('/').pop();
+  }
+
   get exists() {
     return disk.has(this.uri);
   }
 
   delete() {
+    beforeStep();
     if (!this.exists) throw new Error('No such file');
-    for (const uri of disk.keys()) if (uri.startsWith(this.uri)) disk.delete(uri);
+    for (const uri of disk.keys()) if (uri === this.uri || uri.startsWith(`${this.uri}/`)) disk.delete(uri);
   }
 }
 
 export class Directory extends Entry {
   static pickDirectoryAsync = jest.fn();
+
+  list() {
+    const inside = [...disk.keys()].filter((uri) => uri.replace(/\/[^/]*$/, '') === this.uri);
+    return inside.map((uri) => new File(uri));
+  }
 
   createFile(name) {
     return new File(this, name);
@@ -33,17 +45,20 @@ export class Directory extends Entry {
 
 export class File extends Entry {
   write(text) {
+    beforeStep();
     if (!disk.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
     disk.set(this.uri, text);
   }
 
   async move(destination) {
+    beforeStep();
     if (destination.exists) throw new Error('It already exists');
-    destination.write(disk.get(this.uri));
+    disk.set(destination.uri, disk.get(this.uri));
     disk.delete(this.uri);
   }
 
   async bytes() {
+    if (!this.exists) throw new Error('No such file');
     return new Uint8Array(Buffer.from(disk.get(this.uri)));
   }
 }

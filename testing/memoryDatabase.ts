@@ -1,4 +1,4 @@
-import { NO_RECORDS, type Records } from '@/services/domain/records';
+import { NO_RECORDS, settingsOf, type Records } from '@/services/domain/records';
 import { applyChanges, type Change } from '@/services/storage/changes';
 import { createRepository, type Repository } from '@/services/storage/repository';
 import { SCHEMA_STEPS } from '@/services/storage/schemaSteps';
@@ -23,6 +23,8 @@ function applyChecked(records: Records, change: Change): Records {
 export class MemoryDatabase {
   failNextOpen: boolean | Error = false;
   failNextWrite: boolean | Error = false;
+  /** Every write waits for this first, as on a slow disk. */
+  beforeWrite: () => Promise<unknown> = async () => undefined;
 
   constructor(public records: Records = NO_RECORDS) {}
 
@@ -31,10 +33,10 @@ export class MemoryDatabase {
     return createRepository({
       select: async (table, id) => this.records[table].filter((row) => id === undefined || row.id === id),
       settings: async () => {
-        const { activeVehicleId, lastBackupDate } = this.records;
-        return { activeVehicleId, lastBackupDate, schemaVersion: SCHEMA_STEPS.length };
+        return { ...settingsOf(this.records), schemaVersion: SCHEMA_STEPS.length };
       },
       apply: async (changes) => {
+        await this.beforeWrite();
         this.failIfAsked('failNextWrite');
         this.records = changes.reduce(applyChecked, this.records);
       },

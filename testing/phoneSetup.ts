@@ -36,6 +36,7 @@ beforeEach(() => {
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
   require('expo-localization').getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
   require('./fakeFileSystem').disk.clear();
+  require('./fakeFileSystem').beforeStep.mockReset();
 });
 
 afterEach(() => {

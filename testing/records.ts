@@ -1,7 +1,15 @@
 import type { Day } from '@/services/domain/days';
 import { exact, type Decimal, type Money } from '@/services/domain/decimal';
 import { pricesFor } from '@/services/domain/price';
-import type { FillUp, Identity, Records, Reminder, Service, Vehicle } from '@/services/domain/records';
+import {
+  NO_RECORDS,
+  type FillUp,
+  type Identity,
+  type Records,
+  type Reminder,
+  type Service,
+  type Vehicle,
+} from '@/services/domain/records';
 
 /** A record's fields with plain strings for its days and amounts. */
 type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ? string | null : Row[Key] };
@@ -58,10 +66,9 @@ export function reminder(fields: Plain<Reminder> & Pick<ReminderDone, 'lastDone'
 export function records(fields: Partial<Omit<Records, 'reminders'> & { reminders: ReminderDone[] }> = {}): Records {
   const { vehicles = [vehicle()], reminders = [] } = fields;
   return {
-    fillUps: [],
+    ...NO_RECORDS,
     services: reminders.map(({ id, createdAt, lastDone }) => service({ id, createdAt, reminderId: id, ...lastDone })),
     activeVehicleId: vehicles[0]?.id ?? null,
-    lastBackupDate: null,
     ...fields,
     vehicles,
     reminders: reminders.map(({ lastDone: _, ...row }) => row),
@@ -94,4 +101,9 @@ export function inIdOrder(all: Records): Records {
     Array.isArray(rows) ? [...(rows as Identity[])].sort((a, b) => (a.id < b.id ? -1 : 1)) : rows,
   ]);
   return Object.fromEntries(tables) as Records;
+}
+
+/** Records as a backup's JSON has them. */
+export function asBackup({ activeVehicleId, vehicles, fillUps, reminders, services }: Records) {
+  return { app: 'fuel-log', formatVersion: 3, activeVehicleId, vehicles, fillUps, reminders, services };
 }

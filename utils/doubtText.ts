@@ -77,7 +77,9 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, 
 export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
   const isOwn = fix.fillUp.id === subject.id;
   if (fix.kind === 'delete') {
-    return fix.fillUp.odometer === null ? 'Keep only the one with a reading' : 'Keep only one of the two';
+    return fix.fillUp.odometer === null && fix.twin.odometer !== null
+      ? 'Keep only the one with a reading'
+      : 'Keep only one of the two';
   }
   const name = nameFillUp(fix.fillUp, formats);
   if (fix.kind === 'partial' || fix.kind === 'missed') {

@@ -17,6 +17,7 @@ export type Routes = {
   Vehicles: undefined;
   Doubts: undefined;
   Settings: undefined;
+  Copies: undefined;
   Import: { name: string; text: string };
   Export: undefined;
 };

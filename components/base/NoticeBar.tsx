@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useNotice, useNotify } from '@/contexts/NoticeContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useShownNotice, type UndoManner } from '@/hooks/useShownNotice';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
 
 import { Announced } from './Announced';
@@ -11,18 +9,12 @@ import { AppText, Detail } from './AppText';
 import { Button, IconButton } from './Button';
 
 /** Sits under a screen's content, so that nothing moves under the finger when it appears. */
-export function NoticeBar() {
-  const latest = useNotice();
-  const notify = useNotify();
+export function NoticeBar({ undo }: { undo: UndoManner }) {
   const { tint } = useTheme();
-  const notice = useIsFocused() ? latest : null;
-  useEffect(() => {
-    // It ends with the screen that showed it.
-    if (notice) return () => notify((current) => (current === notice ? null : current));
-  }, [notice, notify]);
+  const notice = useShownNotice(undo);
   if (!notice) return null;
 
-  const { tone, text, detail, actions = [] } = notice;
+  const { tone, text, detail, actions = [], dismiss } = notice;
   return (
     <Announced message={text} style={[styles.bar, { backgroundColor: tint[tone] }]}>
       <View style={styles.texts}>
@@ -39,7 +31,7 @@ export function NoticeBar() {
         {actions.map((action) => (
           <Button key={action.label} look="plain" size="sm" maxScale={FIXED_TEXT_SCALE} {...action} />
         ))}
-        <IconButton label="Dismiss" icon="close" tone={tone} onPress={() => notify(null)} />
+        <IconButton label="Dismiss" icon="close" tone={tone} onPress={dismiss} />
       </View>
     </Announced>
   );

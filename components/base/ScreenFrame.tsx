@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/contexts/ThemeContext';
+import type { UndoManner } from '@/hooks/useShownNotice';
 import { space } from '@/theme';
 
 import { layout } from './layout';
@@ -22,6 +23,7 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** A tab bar keeps clear of the home bar by itself. */
   isAboveTabBar?: boolean;
+  undo?: UndoManner;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -32,7 +34,8 @@ const ROOM_UNDER_CARET = 56;
 /** In a browser, a covered screen would stay within reach of the keyboard. A phone's navigator deals with it. */
 const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
-export function ScreenFrame({ header, action, body, footer, isAboveTabBar, scrollRef, children }: ScreenFrameProps) {
+export function ScreenFrame(props: ScreenFrameProps) {
+  const { header, action, body, footer, isAboveTabBar, undo = 'stays', scrollRef, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -66,11 +69,11 @@ export function ScreenFrame({ header, action, body, footer, isAboveTabBar, scrol
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={styles.sticky}
         >
-          <NoticeBar />
+          <NoticeBar undo={undo} />
           <View style={styles.footer}>{footer}</View>
         </KeyboardStickyView>
       ) : (
-        <NoticeBar />
+        <NoticeBar undo={undo} />
       )}
     </View>
   );

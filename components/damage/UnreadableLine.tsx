@@ -14,6 +14,7 @@ export function UnreadableLine() {
   const navigation = useNavigation();
   const locale = useLocale();
   const unreadable = useFromStore((store) => store.unreadable);
+  const leftOut = useFromStore((store) => store.leftOut);
   const { ask } = useOverlay();
   const { commit } = useWrites();
 
@@ -28,6 +29,10 @@ export function UnreadableLine() {
 
   const [first] = unreadable;
   if (!first) return null;
-  const label = `${locale.count(unreadable.length, 'record')} can’t be read`;
+  const hidden =
+    first.table === 'vehicles' && leftOut.fillUps > 0
+      ? `, which hides ${locale.count(leftOut.fillUps, 'fill-up')}`
+      : '';
+  const label = `${locale.count(unreadable.length, 'record')} can’t be read${hidden}`;
   return <AlertLine testID="unreadable" tone="danger" icon="warning" label={label} onPress={() => settle(first)} />;
 }

@@ -14,6 +14,9 @@ import { VolumeField } from './VolumeField';
 /** The first card holds all that a usual fill-up needs, and fits above a keypad. */
 export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
   const partialHelper = rules.startsPartial ? 'Starts on, like most recent ones' : 'Not filled to the top';
+  const missedHelper = rules.startsMissed
+    ? 'Starts on: the rescue may have lost your newest'
+    : 'One before this was not logged';
   return (
     <>
       <Panel style={styles.numbers}>
@@ -23,7 +26,7 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
         <SwitchField name="isPartial" label="Partial" helper={partialHelper} />
       </Panel>
       <Panel>
-        <SwitchField name="missedBefore" label="Missed a fill-up" helper="One before this was not logged" />
+        <SwitchField name="missedBefore" label="Missed a fill-up" helper={missedHelper} />
         <DateField name="date" label="Date" />
         <TextField name="note" label="Note" placeholder="Optional" multiline />
       </Panel>

@@ -5,6 +5,7 @@ import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { DueLine } from '@/components/reminders/DueLine';
 import { space } from '@/theme';
 
+import { BackupLine } from './BackupLine';
 import { WaitingBanner } from './WaitingBanner';
 
 /** Above the Log's rows, whatever needs the driver. Usually nothing does. */
@@ -14,6 +15,7 @@ export function LogLines() {
       <UnreadableLine />
       <DoubtsLine />
       <DueLine />
+      <BackupLine />
       <WaitingBanner />
     </View>
   );

@@ -32,7 +32,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
   const content = useRef<View>(null);
 
   // After each Save, the first field with an error goes to the top, which leaves the most room for its message.
-  const { submitCount } = useFormState({ control: form.control });
+  const { submitCount, isDirty } = useFormState({ control: form.control });
   useEffect(() => {
     const invalid = [...views.fields].filter(([name, view]) => view && form.getFieldState(name as never).invalid);
     if (invalid.length === 0) return;
@@ -52,6 +52,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
           </>
         }
         body="scroll"
+        undo={isDirty ? 'hidden' : 'closes'}
         scrollRef={scroll}
         footer={
           <>

@@ -21,10 +21,10 @@ function CapacityField({ stored }: { stored: Vehicle | undefined }) {
       name="tankCapacity"
       label="Tank capacity"
       inputMode="decimal"
-      unit={UNIT_LABELS[unit]}
-      onType={() => typedIn.onChange(volumeUnit)}
+      unit={unit && UNIT_LABELS[unit]}
+      onType={() => typedIn.onChange(volumeUnit ?? null)}
       helper={
-        unit === volumeUnit
+        unit === volumeUnit || !volumeUnit
           ? 'Optional. Warns you when a fill-up is too large.'
           : `Saving ${typedIn.value ? 'converts' : 'offers to convert'} this. Or type it in ${UNIT_LABELS[volumeUnit]}.`
       }

@@ -1,5 +1,4 @@
 import type { Answer, Paragraph, Question } from '@/contexts/OverlayContext';
-import { exact } from '@/services/domain/decimal';
 import { otherEndOf, unusualBeside, type Doubt } from '@/services/domain/doubts';
 import type { Fix } from '@/services/domain/fixes';
 import type { FillUp } from '@/services/domain/records';
@@ -21,14 +20,14 @@ function warningParagraph(warning: Warning, formats: Formats): Paragraph {
     const text = `${formats.volume(warning.volume)} is more than the tank’s ${formats.volume(warning.capacity)}.`;
     return { heading: 'Over tank capacity', text };
   }
-  const reading = formats.distance(exact(warning.other.odometer!));
+  const where = placeText(warning.other, formats);
   if (warning.kind === 'belowSameDay') {
-    const text = `Another fill-up that day is at ${reading}. If this one came first, save it anyway. If not, one of the two readings has a typo.`;
-    return { heading: `Did it come before the one at ${reading}?`, text };
+    const text = `Another fill-up that day is ${where}. If this one came first, save it anyway. If not, one of the two readings has a typo.`;
+    return { heading: `Did it come before the one ${where}?`, text };
   }
   const text = warning.isRepeat
-    ? `Another fill-up at ${reading} has the same volume and total. If you save both, its fuel counts twice.`
-    : `Another fill-up is at ${reading}. The two will count as one.`;
+    ? `Another fill-up that day, ${where}, has the same volume. If both are one purchase, its fuel counts twice.`
+    : `Another fill-up is ${where}. The two will count as one.`;
   return { heading: 'Possible duplicate', text };
 }
 

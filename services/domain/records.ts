@@ -78,10 +78,33 @@ export interface Rows {
 export type TableName = keyof Rows;
 export type Tables = { readonly [Name in TableName]: readonly Rows[Name][] };
 
+/** But for the active vehicle, these are about this device, and are in no backup. */
 export interface Settings {
   readonly activeVehicleId: string | null;
-  /** When a backup last left this device. It is not itself backed up. */
+  /** When a backup was last made for the driver to keep. */
   readonly lastBackupDate: Day | null;
+  /** The fill-ups entered up to this moment are in a saved backup, and so are `backedUpBeyond` of the later ones. */
+  readonly backedUpUntil: string | null;
+  readonly backedUpBeyond: number;
+  /** How many were in no backup when the reminder was dismissed. */
+  readonly backupReminderFrom: number;
+  /** When the log was recovered, if its newest fill-ups may have been lost. */
+  readonly newestLostAt: string | null;
+}
+
+export const NO_SETTINGS: Settings = {
+  activeVehicleId: null,
+  lastBackupDate: null,
+  backedUpUntil: null,
+  backedUpBeyond: 0,
+  backupReminderFrom: 0,
+  newestLostAt: null,
+};
+
+export const SETTING_NAMES = Object.keys(NO_SETTINGS) as (keyof Settings)[];
+
+export function settingsOf(settings: Settings): Settings {
+  return Object.fromEntries(SETTING_NAMES.map((name) => [name, settings[name]])) as unknown as Settings;
 }
 
 /** Everything that the driver has stored. The order of a table's rows means nothing. */
@@ -92,8 +115,7 @@ export const NO_RECORDS: Records = {
   fillUps: [],
   reminders: [],
   services: [],
-  activeVehicleId: null,
-  lastBackupDate: null,
+  ...NO_SETTINGS,
 };
 
 export function byId<Row extends Identity>(rows: readonly Row[], id: string | null | undefined): Row | undefined {

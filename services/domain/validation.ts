@@ -1,5 +1,6 @@
 import type { Day } from './days';
 import { ONE, whole, type Exact } from './decimal';
+import { ascending, countLeading } from './order';
 
 // What a driver may enter, whether in an editor or in an imported file.
 
@@ -33,6 +34,24 @@ export interface Reading {
 /** The spec's rule that the odometer increases with the date. Readings of one day may be in any order. */
 export function contradicts(a: Reading, b: Reading): boolean {
   return a.date < b.date ? a.odometer >= b.odometer : a.date > b.date && a.odometer <= b.odometer;
+}
+
+export const byDate = (a: Reading, b: Reading) => ascending(a.date, b.date) || ascending(a.odometer, b.odometer);
+
+/** Gives a test of whether a reading contradicts any of these. */
+export function clashFinder(readings: readonly Reading[]): (reading: Reading) => boolean {
+  const inOrder = [...readings].sort(byDate);
+  const extremes = (list: Reading[], beats: (a: Exact, b: Exact) => boolean) => {
+    let extreme = list[0]!;
+    return list.map((reading) => (extreme = beats(reading.odometer, extreme.odometer) ? reading : extreme));
+  };
+  const highestUpTo = extremes(inOrder, (a, b) => a > b);
+  const lowestFrom = extremes([...inOrder].reverse(), (a, b) => a < b).reverse();
+  return (reading) => {
+    const before = highestUpTo[countLeading(inOrder, ({ date }) => date < reading.date) - 1];
+    const after = lowestFrom[countLeading(inOrder, ({ date }) => date <= reading.date)];
+    return (!!before && contradicts(reading, before)) || (!!after && contradicts(reading, after));
+  };
 }
 
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;

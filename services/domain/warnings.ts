@@ -2,22 +2,23 @@ import { hasSameNumbers } from './confirmation';
 import { exact, type Exact } from './decimal';
 import { readingsAround, type History } from './history';
 import { othersAt } from './placement';
-import { totalOf } from './price';
 import type { FillUp, Vehicle } from './records';
+import { isSamePurchase } from './samePurchase';
 import { odometerOf } from './stops';
 
 /** Raised only while saving: afterwards, nothing about the figures is in question. */
 export type Warning =
   | { readonly kind: 'overCapacity'; readonly volume: Exact; readonly capacity: Exact }
-  /** `other` is at the same reading. */
+  /** `other` is the same purchase, or another at the same reading. */
   | { readonly kind: 'duplicate'; readonly other: FillUp; readonly isRepeat: boolean }
   /** `other` is of the same day, and has a higher reading. */
   | { readonly kind: 'belowSameDay'; readonly other: FillUp };
 
-/** Another payment at a fill-up's reading with its volume and total. */
+/** Another fill-up that is the same purchase as one in the history. */
 export function repeatedBy(history: History, fillUp: FillUp): FillUp | undefined {
-  const isSame = (other: FillUp) => exact(other.volume) === exact(fillUp.volume) && totalOf(other) === totalOf(fillUp);
-  return othersAt(history, fillUp).find(isSame);
+  return history.fillUps.find(
+    (other) => other.date === fillUp.date && other.id !== fillUp.id && isSamePurchase(other, fillUp),
+  );
 }
 
 /** The next reading above a fill-up's, if it is of the same day and the stored version did not lie below it already. */

@@ -1,5 +1,6 @@
 import {
   NO_RECORDS,
+  settingsOf,
   type Identity,
   type Records,
   type Rows,
@@ -7,11 +8,12 @@ import {
   type TableName,
 } from '@/services/domain/records';
 
-import { looseTable, TABLE_NAMES } from './tables';
+import { looseTable, TABLE_NAMES, type LooseRow } from './tables';
 
 export type Change =
   | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][] }
   | { kind: 'delete'; table: TableName; ids: readonly string[] }
+  | { kind: 'patch'; table: TableName; id: string; fields: LooseRow }
   | { kind: 'settings'; settings: Partial<Settings> }
   | { kind: 'erase' };
 
@@ -23,6 +25,11 @@ export function put<Name extends TableName>(table: Name, rows: readonly Rows[Nam
 /** Also deletes the rows that belong to these. A deleted vehicle stops being active. */
 export function remove(table: TableName, ...ids: string[]): Change {
   return { kind: 'delete', table, ids };
+}
+
+/** Changes some fields of a row that cannot be read whole. */
+export function patch(table: TableName, id: string, fields: LooseRow): Change {
+  return { kind: 'patch', table, id, fields };
 }
 
 export function changeSettings(settings: Partial<Settings>): Change {
@@ -72,6 +79,16 @@ function applyChange(records: Records, change: Change): Records {
       return withRows(records, change.table, change.rows);
     case 'delete':
       return withoutRows(records, change.table, 'id', new Set(change.ids));
+    case 'patch': {
+      const rows = records[change.table].filter(({ id }) => id === change.id);
+      return applyChange(
+        records,
+        put(
+          change.table,
+          rows.map((row) => ({ ...row, ...change.fields })),
+        ),
+      );
+    }
     case 'settings':
       return { ...records, ...change.settings };
     case 'erase':
@@ -102,6 +119,5 @@ export function changesBetween(from: Records, to: Records): Change[] {
     puts.push(put(table, rows));
     deletions.push({ kind: 'delete', table, ids: [...surplus.keys()] });
   }
-  const { activeVehicleId, lastBackupDate } = to;
-  return [...puts, ...deletions.reverse(), changeSettings({ activeVehicleId, lastBackupDate })];
+  return [...puts, ...deletions.reverse(), changeSettings(settingsOf(to))];
 }

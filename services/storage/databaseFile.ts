@@ -1,12 +1,10 @@
 import { Directory, File } from 'expo-file-system';
-import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection } from './connection';
+import { databaseDirectory } from './privateFolder';
 
 const NAME = 'fuel-log.db';
-
-const folder = () => new Directory(`file://${defaultDatabaseDirectory}`);
-const asideFolder = () => new Directory(folder(), 'damaged');
 
 export function connect(): Promise<Connection> {
   // Android remounts the app when, say, the text size changes. expo-sqlite would then hand out
@@ -15,18 +13,21 @@ export function connect(): Promise<Connection> {
 }
 
 export function readDatabaseFile(): Promise<Uint8Array> {
-  return new File(folder(), NAME).bytes();
+  return new File(databaseDirectory(), NAME).bytes();
 }
 
-/** Moves the closed database out of the way, under a name of its own. Its journal would otherwise spoil the next one. */
+/**
+ * Moves the closed database out of the way with its journal, which would spoil the next one. If that name has been
+ * set aside already, what is there now is an unfinished replacement, and is deleted.
+ */
 export async function setDatabaseAside(name: string): Promise<void> {
-  asideFolder().create({ idempotent: true });
+  const aside = new Directory(databaseDirectory(), 'damaged');
+  aside.create({ idempotent: true, intermediates: true });
+  const isAside = new File(aside, name).exists;
   for (const suffix of ['-journal', '']) {
-    const file = new File(folder(), NAME + suffix);
-    if (file.exists) await file.move(new File(asideFolder(), name + suffix));
+    const [file, target] = [new File(databaseDirectory(), NAME + suffix), new File(aside, name + suffix)];
+    if (!file.exists) continue;
+    if (isAside || target.exists) file.delete();
+    else await file.move(target);
   }
-}
-
-export async function removeDatabasesSetAside(): Promise<void> {
-  if (asideFolder().exists) asideFolder().delete();
 }

@@ -3,9 +3,9 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Connection } from './connection';
 import { DatabaseInUseError, messageOf } from './failures';
 import { keepingCauses } from './keepingCauses';
+import { privateFolder } from './privateFolder';
 
 const NAME = 'fuel-log.db';
-const ASIDE = 'damaged';
 const RELOADS = 'fuel-log-reloads';
 const MOST_RELOADS = 3;
 const WAIT_FOR_LOCK_MS = 2000;
@@ -70,20 +70,11 @@ export async function readDatabaseFile(): Promise<Uint8Array> {
   throw new Error('The database file was not found');
 }
 
-async function asideFolder(): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(ASIDE, { create: true });
-}
-
-/** A browser cannot rename the file, so it is deleted once a whole copy is stored. */
+/** A browser cannot rename the file, so it is deleted once a whole copy is stored under that name. */
 export async function setDatabaseAside(name: string): Promise<void> {
-  const bytes = await readDatabaseFile();
-  const copy = await (await (await asideFolder()).getFileHandle(name, { create: true })).createWritable();
-  await copy.write(bytes as Uint8Array<ArrayBuffer>);
-  await copy.close();
+  // For the lock, and so that there is a file.
+  await (await connect()).closeAsync();
+  const aside = privateFolder('damaged');
+  if (!(await aside.list()).includes(name)) await aside.write(name, await readDatabaseFile());
   for (const suffix of ['-journal', '']) await deleteDatabaseAsync(NAME + suffix);
-}
-
-export async function removeDatabasesSetAside(): Promise<void> {
-  await asideFolder();
-  await (await navigator.storage.getDirectory()).removeEntry(ASIDE, { recursive: true });
 }

@@ -1,7 +1,7 @@
 import { connect } from './databaseFile';
-import type { Repository } from './repository';
+import type { OpenRepository } from './repository';
+import { SCHEMA_STEPS } from './schemaSteps';
 import { openSqliteRepository } from './sqlite';
 
-export async function openDeviceRepository(): Promise<Repository> {
-  return openSqliteRepository(await connect());
-}
+export const openDeviceRepository: OpenRepository = async (mayBeNew) =>
+  openSqliteRepository(await connect(), SCHEMA_STEPS, mayBeNew);

@@ -14,7 +14,8 @@ export function causeOf(error: unknown): FailureCause {
   if (error instanceof NewerDatabaseError) return 'newer';
   if (error instanceof DatabaseInUseError) return 'inUse';
   const message = messageOf(error);
-  const isDamaged = /malformed|not a database|unsupported file format|no such table|JSON cannot hold BLOB/i;
+  const isDamaged =
+    /malformed|not a database|unsupported file format|no such (table|column)|has no column|JSON cannot hold BLOB/i;
   if (error instanceof DamagedDatabaseError || isDamaged.test(message)) return 'damaged';
   return /disk is full|no space left|quota/i.test(message) ? 'full' : 'unknown';
 }

@@ -1,5 +1,6 @@
 import { inTransaction, type Connection } from './connection';
 import { DamagedDatabaseError, NewerDatabaseError } from './failures';
+import type { MayBeNew } from './repository';
 import type { SchemaSteps } from './schemaSteps';
 
 async function tableNames(db: Connection): Promise<string[]> {
@@ -28,8 +29,9 @@ async function countOrphans(db: Connection): Promise<number> {
 }
 
 /** Brings the database up to date in one transaction, and leaves foreign keys on. */
-export async function migrate(db: Connection, versions: SchemaSteps): Promise<void> {
+export async function migrate(db: Connection, versions: SchemaSteps, mayBeNew?: MayBeNew): Promise<void> {
   const stored = await storedVersion(db);
+  if (stored === 0 && mayBeNew && !(await mayBeNew())) throw new DamagedDatabaseError('The database has been emptied');
   if (stored > versions.length) throw new NewerDatabaseError(`The database has version ${stored}`);
   if (stored < versions.length) {
     const check = await db.getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);

@@ -1,4 +1,4 @@
-import { NO_RECORDS } from '@/services/domain/records';
+import { NO_RECORDS, NO_SETTINGS } from '@/services/domain/records';
 import { DATABASES } from '@/testing/databases';
 import { GARAGE_2 as GARAGE } from '@/testing/garage';
 import { AWKWARD_TEXTS, fillUp, reminder, vehicle } from '@/testing/records';
@@ -28,8 +28,8 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     expect(await readRecords(repository)).toEqual(GARAGE);
     expect(await reopened()).toEqual(GARAGE);
     expect(await repository.settings.get()).toEqual({
+      ...NO_SETTINGS,
       activeVehicleId: 'bike',
-      lastBackupDate: null,
       schemaVersion: 3,
     });
   });
@@ -54,10 +54,10 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     await reopened();
     await repository.vehicles.delete('bike');
     expect(await reopened()).toEqual({
+      ...NO_SETTINGS,
       vehicles: GARAGE.vehicles.slice(0, 1),
       fillUps: GARAGE.fillUps.filter(({ id }) => id !== 'f5'),
       services: GARAGE.services.filter(({ id }) => id !== 'r2'),
-      lastBackupDate: null,
       reminders: GARAGE.reminders.slice(0, 1),
       activeVehicleId: null,
     });

@@ -1,4 +1,11 @@
-import type { Records, Rows, Settings, TableName, Tables } from '@/services/domain/records';
+import {
+  settingsOf,
+  type Records,
+  type Rows,
+  type Settings,
+  type TableName,
+  type Tables,
+} from '@/services/domain/records';
 
 import { changeSettings, put, remove, type Change } from './changes';
 import { createQueue } from './queue';
@@ -27,6 +34,10 @@ export interface Repository extends TableAccess {
   apply(changes: readonly Change[]): Promise<void>;
   close(): Promise<void>;
 }
+
+/** Asked only if there is no database yet. If it says no, opening fails as for a damaged one, and makes none. */
+export type MayBeNew = () => Promise<boolean>;
+export type OpenRepository = (mayBeNew: MayBeNew) => Promise<Repository>;
 
 /** What a kind of storage provides. It is never called again before its last call has settled. */
 export interface Backend {
@@ -59,9 +70,9 @@ export function createRepository(backend: Backend): Repository {
 
 /** As the database has them. Damage can put any value in any field, so the store checks them before use. */
 export async function readRecords(repository: Repository): Promise<Records> {
-  const [{ activeVehicleId, lastBackupDate }, ...tables] = await Promise.all([
+  const [settings, ...tables] = await Promise.all([
     repository.settings.get(),
     ...TABLE_NAMES.map(async (name) => [name, await repository[name].list()] as const),
   ]);
-  return { ...(Object.fromEntries(tables) as Tables), activeVehicleId, lastBackupDate };
+  return { ...(Object.fromEntries(tables) as Tables), ...settingsOf(settings) };
 }

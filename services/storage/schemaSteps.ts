@@ -24,6 +24,11 @@ const TO_VERSION_3 = [
   'INSERT INTO newFillUps SELECT * FROM fillUps ORDER BY rowid',
   'DROP TABLE fillUps',
   'ALTER TABLE newFillUps RENAME TO fillUps',
+  'ALTER TABLE settings ADD COLUMN backedUpUntil TEXT',
+  'ALTER TABLE settings ADD COLUMN backedUpBeyond INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE settings ADD COLUMN backupReminderFrom INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE settings ADD COLUMN newestLostAt TEXT',
+  "UPDATE settings SET backedUpUntil = lastBackupDate || 'T00:00:00.000Z'",
 ];
 
 export const SCHEMA_STEPS: SchemaSteps = [TO_VERSION_1, TO_VERSION_2, TO_VERSION_3];

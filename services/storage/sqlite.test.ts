@@ -10,6 +10,7 @@ import { sqlJsDatabase } from '@/testing/sqlJs';
 import { ERASE, put, remove } from './changes';
 import { causeOf, NewerDatabaseError } from './failures';
 import { readRecords } from './repository';
+import { LAYOUTS } from './salvage';
 import { SCHEMA_STEPS } from './schemaSteps';
 import { openSqliteRepository } from './sqlite';
 import { fieldNamesOf, looseTable, TABLE_NAMES } from './tables';
@@ -84,6 +85,7 @@ test('a version 2 database opens whole', async () => {
   expect(await readRecords(await openSqliteRepository(connection))).toEqual({
     ...GARAGE_2,
     lastBackupDate: '2026-04-21',
+    backedUpUntil: '2026-04-21T00:00:00.000Z',
   });
 });
 
@@ -133,6 +135,8 @@ test('the database has exactly the tables, columns and cascades that are declare
   );
   for (const table of TABLE_NAMES) {
     const { parent } = looseTable(table);
+    const inFileOrder = (await db.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
+    expect(LAYOUTS.findLast((layout) => layout.table === table).columns).toEqual(inFileOrder);
     expect(await names(`PRAGMA table_info(${table})`)).toEqual(fieldNamesOf(table).sort());
     expect(await db.getAllAsync(`PRAGMA foreign_key_list(${table})`, [])).toMatchObject(
       parent ? [{ from: parent.field, table: parent.table, on_delete: 'CASCADE' }] : [],
@@ -174,4 +178,21 @@ test.each([
   const source = readFileSync(require.resolve(`./released/${name}`), 'utf8');
   expect(source).not.toMatch(/^import (?!type )/m);
   expect(createHash('sha256').update(source.replace(/\s/g, '')).digest('hex').slice(0, 16)).toBe(digest);
+});
+
+test('an emptied file is damage where a log is expected, and stays empty', async () => {
+  const database = await sqlJsDatabase();
+  expect(
+    causeOf(await openSqliteRepository(database.connection, SCHEMA_STEPS, async () => false).catch((error) => error)),
+  ).toBe('damaged');
+  expect(await database.connection.getAllAsync('SELECT * FROM sqlite_master', [])).toEqual([]);
+});
+
+test('a damaged column name is named as damage', async () => {
+  const database = await versionOne();
+  await openSqliteRepository(database.connection);
+  const { connection } = await sqlJsDatabase(
+    Buffer.from(database.bytes().toString('latin1').replace('totalCost', 'tot4lCost'), 'latin1'),
+  );
+  expect(causeOf(await readRecords(await openSqliteRepository(connection)).catch((error) => error))).toBe('damaged');
 });

@@ -1,10 +1,10 @@
-import type { Rows, TableName } from '@/services/domain/records';
+import { SETTING_NAMES, type Rows, type TableName } from '@/services/domain/records';
 
 import { isEmpty, type Change } from './changes';
 import { inTransaction, type Connection } from './connection';
 import type { Field } from './fields';
 import { migrate, rebuild } from './migrate';
-import { createRepository, type Repository, type StoredSettings } from './repository';
+import { createRepository, type MayBeNew, type Repository, type StoredSettings } from './repository';
 import { SCHEMA_STEPS, type SchemaSteps } from './schemaSteps';
 import { fieldNamesOf, TABLES } from './tables';
 
@@ -52,17 +52,26 @@ function execute(db: Connection, change: Change, versions: SchemaSteps): Promise
       const updates = Object.keys(change.settings).map((column) => `${column} = ?`);
       return db.runAsync(`UPDATE settings SET ${updates.join()}`, Object.values(change.settings));
     }
+    case 'patch': {
+      const updates = Object.keys(change.fields).map((column) => `${column} = ?`);
+      const values = Object.values(change.fields) as (string | null)[];
+      return db.runAsync(`UPDATE ${change.table} SET ${updates.join()} WHERE id = ?`, [...values, change.id]);
+    }
     case 'erase':
       return rebuild(db, versions);
   }
 }
 
 /** Takes over the connection: it is closed if opening fails, and otherwise when the repository is. */
-export async function openSqliteRepository(db: Connection, versions = SCHEMA_STEPS): Promise<Repository> {
+export async function openSqliteRepository(
+  db: Connection,
+  versions = SCHEMA_STEPS,
+  mayBeNew?: MayBeNew,
+): Promise<Repository> {
   try {
     // It lasts for this connection only and writes nothing, so a newer release's file stays untouched.
     await db.execAsync('PRAGMA secure_delete = ON');
-    await migrate(db, versions);
+    await migrate(db, versions, mayBeNew);
   } catch (error) {
     // Why it would not open matters more than whether it closes.
     await db.closeAsync().catch(() => undefined);
@@ -71,10 +80,7 @@ export async function openSqliteRepository(db: Connection, versions = SCHEMA_STE
   return createRepository({
     select: (table, id) => select(db, table, id),
     settings: async () =>
-      (await db.getFirstAsync<StoredSettings>(
-        'SELECT activeVehicleId, lastBackupDate, schemaVersion FROM settings',
-        [],
-      ))!,
+      (await db.getFirstAsync<StoredSettings>(`SELECT ${SETTING_NAMES.join()}, schemaVersion FROM settings`, []))!,
     apply: (changes) =>
       inTransaction(db, async () => {
         for (const change of changes) if (!isEmpty(change)) await execute(db, change, versions);

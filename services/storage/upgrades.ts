@@ -7,7 +7,7 @@ function fromVersion1({ fillUps, reminders, ...rest }: LooseTables): LooseTables
   return {
     ...rest,
     fillUps: fillUps?.map((row) => ({ missedBefore: false, ...row, isConfirmed: false })),
-    reminders,
+    reminders: reminders?.map(({ lastDoneDate: _date, lastDoneOdometer: _odometer, ...row }) => row),
     services: servicesOfVersion1(reminders ?? [], fillUps ?? []),
   };
 }

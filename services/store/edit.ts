@@ -1,8 +1,10 @@
 import type { Records } from '@/services/domain/records';
 import { applyChanges, type Change } from '@/services/storage/changes';
 
+import type { Unreadable } from './unreadable';
+
 /** One thing that the driver does. It is planned against the records as they stand when its turn comes. */
-export type Edit = (records: Records) => Change[];
+export type Edit = (records: Records, unreadable?: readonly Unreadable[]) => Change[];
 
 /** An edit that cannot be made. Its message tells the driver why. */
 export class EditRefusedError extends Error {}

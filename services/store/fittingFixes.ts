@@ -49,7 +49,10 @@ function asTypedIn(fillUp: FillUp, own: VolumeUnit, typedIn: VolumeUnit): FillUp
 export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject: FillUp, typedIn?: VolumeUnit): Fix[] {
   const { history, vehicle } = state.logbook;
   const twin = repeatedBy(history, subject);
-  if (twin && (typedIn || doubts.some((doubt) => 'tank' in doubt))) return [{ kind: 'delete', fillUp: subject, twin }];
+  if (twin && (typedIn || doubts.some((doubt) => 'tank' in doubt))) {
+    const staysItself = subject.odometer !== null && twin.odometer === null;
+    return [staysItself ? { kind: 'delete', fillUp: twin, twin: subject } : { kind: 'delete', fillUp: subject, twin }];
+  }
   const groups = [
     doubts.filter(({ kind }) => kind === 'duplicate'),
     doubts.filter(({ fillUp }) => fillUp.id === subject.id),

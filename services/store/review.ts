@@ -51,10 +51,11 @@ export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, is
     ...(confirms ? own.filter((doubt) => !isAnswered(doubt)) : []),
     ...created.filter((doubt) => !own.includes(doubt)),
   ];
+  const warnings = warningsFor(fillUp, stored, history, vehicle);
   // Fuel that counts twice explains whatever else is odd.
   const isDuplicate = ({ kind }: Doubt) => Number(kind === 'duplicate');
   return {
-    warnings: warningsFor(fillUp, stored, history, vehicle),
+    warnings: shown.some(isDuplicate) ? warnings.filter(({ kind }) => kind !== 'duplicate') : warnings,
     doubts: shown.sort((a, b) => isDuplicate(b) - isDuplicate(a)),
     confirms,
   };

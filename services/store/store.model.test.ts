@@ -6,7 +6,7 @@ import { readBackup } from '@/services/transfer/backup/read';
 import { writeBackup } from '@/services/transfer/backup/write';
 import { DATABASES } from '@/testing/databases';
 import { GARAGE_2 as GARAGE } from '@/testing/garage';
-import { AWKWARD_TEXTS, fillUp, inIdOrder, reminder, service, vehicle } from '@/testing/records';
+import { asBackup, AWKWARD_TEXTS, fillUp, inIdOrder, reminder, service, vehicle } from '@/testing/records';
 
 import * as everything from './edits/everything';
 import * as fillUpEdits from './edits/fillUps';
@@ -64,7 +64,8 @@ const edit = fc.oneof(
     ),
   ),
   fillUps.map((row) => edits.confirmFillUps([row])),
-  fc.constant(edits.noteBackup('2026-05-01')),
+  fc.constant(edits.dismissBackupReminder),
+  fc.constant(edits.addToLog(GARAGE)),
   reminderId.map(edits.deleteReminder),
   vehicleId.map(edits.deleteVehicle),
   vehicleId.map(edits.chooseVehicle),
@@ -107,10 +108,8 @@ test('random use never tells the two repositories apart, and always leaves somet
       const trace = await play('sqlite', steps);
       expect(trace).toEqual(await play('memory', steps));
       const { records } = trace.at(-1);
-      expect(await readBackup({ size: 0, bytes: async () => Buffer.from(writeBackup(records)) })).toEqual({
-        ...records,
-        lastBackupDate: null,
-      });
+      const restored = await readBackup({ size: 0, bytes: async () => Buffer.from(writeBackup(records)) });
+      expect(asBackup(restored.records)).toEqual(asBackup(records));
     }),
     { seed: 8, numRuns: 100 },
   );
@@ -129,7 +128,7 @@ test.each(Object.keys(DATABASES))('in %s, any edit followed by its undo restores
         if (!undo) continue;
         const redo = await store.commit(undo);
         expect([inIdOrder(store.records), inIdOrder(await readRecords(repository))]).toEqual([before, before]);
-        await store.commit(redo);
+        if (redo) await store.commit(redo);
         undone++;
       }
     }),

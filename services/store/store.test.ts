@@ -7,7 +7,7 @@ import { openSqliteRepository } from '@/services/storage/sqlite';
 import { GARAGE } from '@/testing/garage';
 import { histories } from '@/testing/histories';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
-import { fillUp, records, vehicle, weekly } from '@/testing/records';
+import { fillUp, inIdOrder, records, vehicle, weekly } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
 
 import { historyOf } from './derive';
@@ -161,12 +161,41 @@ describe('undo', () => {
     await expect(store.commit(undoConversion)).rejects.toThrow('can no longer be undone');
   });
 
-  test('is not kept for deleting or replacing everything', async () => {
+  test('outlasts a change of vehicle or economy unit and a backup, which it leaves as they are', async () => {
+    const { store } = await storeWith({ ...GARAGE, activeVehicleId: 'car' });
+    const undo = await store.commit(edits.saveVehicle(inMiles, 'convert'));
+    await store.switchEconomyUnit('car', 'kmL');
+    await store.commit(edits.chooseVehicle('bike'));
+    await store.commit(edits.noteBackup('2026-05-01'));
+    await store.commit(undo);
+    const { fillUps, reminders } = GARAGE;
+    expect(store.records).toMatchObject({
+      vehicles: [{ ...car, economyUnit: 'kmL' }, bike],
+      fillUps,
+      reminders,
+      activeVehicleId: 'bike',
+      lastBackupDate: '2026-05-01',
+    });
+  });
+
+  test('of an import leaves an active vehicle, even if the driver has moved to one that it brought', async () => {
     const { store } = await storeWith(GARAGE);
-    expect([await store.commit(edits.replaceEverything(another)), await store.commit(edits.deleteEverything)]).toEqual([
-      null,
-      null,
-    ]);
+    const undo = await store.commit(
+      edits.addImported(
+        ['van', 'bus'].map((id) => vehicle({ id })),
+        [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })],
+      ),
+    );
+    await store.commit(edits.chooseVehicle('bus'));
+    await store.commit(undo);
+    expect(store.records).toEqual(GARAGE);
+  });
+
+  test('is kept for replacing everything, and not for deleting it', async () => {
+    const { store } = await storeWith(GARAGE);
+    await store.commit(await store.commit(edits.replaceEverything(another, { isSaved: true })));
+    expect(inIdOrder(store.records)).toEqual(inIdOrder(GARAGE));
+    expect(await store.commit(edits.deleteEverything)).toBeNull();
   });
 });
 

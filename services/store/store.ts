@@ -1,21 +1,14 @@
 import { byId, type Records } from '@/services/domain/records';
 import type { EconomyUnit } from '@/services/domain/units';
-import { applyChanges, changesBetween, ERASE, isEmpty } from '@/services/storage/changes';
+import { applyChanges, ERASE, isEmpty, type Change } from '@/services/storage/changes';
 import { createQueue } from '@/services/storage/queue';
 import { readRecords, type Repository } from '@/services/storage/repository';
 
 import { EditRefusedError, type Edit } from './edit';
 import { saveEconomyUnit } from './edits/vehicles';
 import { checkLimits } from './limits';
-import { checkStored, type Checked, type Unreadable } from './unreadable';
-
-/** It refuses once anything else has been stored, since it might then bring back or overwrite the wrong thing. */
-function undoOf(before: Records, after: Records): Edit {
-  return (records) => {
-    if (records !== after) throw new EditRefusedError('That can no longer be undone: the log has changed since.');
-    return changesBetween(after, before);
-  };
-}
+import { undoing } from './undo';
+import { checkStored, type Checked, type LeftOut, type Unreadable } from './unreadable';
 
 /** The stored records, read once and then kept equal to the database. */
 export class Store {
@@ -24,6 +17,9 @@ export class Store {
   private readonly listeners = new Set<() => void>();
   /** By vehicle, the economy unit that is on screen but not yet stored. */
   private readonly unsavedUnits = new Map<string, { unit: EconomyUnit }>();
+
+  private changeCount = 0;
+  private editsUnderWay = 0;
 
   private constructor(
     private readonly repository: Repository,
@@ -48,29 +44,66 @@ export class Store {
     return this.state.unreadable;
   }
 
+  get leftOut(): LeftOut {
+    return this.state.leftOut;
+  }
+
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
 
+  /** How many times the log has changed. Choosing a vehicle or an economy unit, or noting a backup, is no change. */
+  get revision(): number {
+    return this.changeCount;
+  }
+
+  /** Whether the screens show records that an edit is about to change. */
+  readonly isWriting = (): boolean => this.editsUnderWay > 0;
+
   /**
-   * Writes an edit in one transaction. The screens see it only once it is stored. Resolves to the edit that
-   * undoes it, or to null if it changed nothing, erased everything or settled an unreadable row.
+   * Writes an edit in one transaction, once `after` is done. The screens see it only once it is stored. Resolves to the edit that
+   * undoes it, or to null if it changed nothing in the log, erased everything or settled an unreadable row.
    */
-  commit(edit: Edit): Promise<Edit | null> {
+  commit(edit: Edit, after?: Promise<void>): Promise<Edit | null> {
+    this.editsUnderWay++;
+    this.announce();
     return this.inTurn(async () => {
-      const { records: before, unreadable } = this.state;
-      const changes = edit(before).filter((change) => !isEmpty(change));
-      if (changes.length === 0) return null;
-      const records = applyChanges(before, changes);
-      checkLimits(changes, before, records);
-      await this.repository.apply(changes);
-      // Mending or deleting one row can bring back, or take with it, others that memory does not hold.
-      this.state = unreadable.length > 0 ? checkStored(await readRecords(this.repository)) : { records, unreadable };
-      this.announce();
-      const isFinal = changes.includes(ERASE) || this.unreadable.length !== unreadable.length;
-      return isFinal ? null : undoOf(before, this.records);
+      try {
+        await after;
+        const before = this.state;
+        const changes = await this.write(edit);
+        if (changes.every(({ kind }) => kind === 'settings')) return null;
+        this.changeCount++;
+        const isSettling = this.unreadable.length < before.unreadable.length && !changes.includes(ERASE);
+        return isSettling || changes[changes.length - 1] === ERASE ? null : this.undoOf(changes, before);
+      } finally {
+        this.editsUnderWay--;
+        this.announce();
+      }
     });
+  }
+
+  private async write(edit: Edit): Promise<Change[]> {
+    const { records: before, unreadable } = this.state;
+    const changes = edit(before, unreadable).filter((change) => !isEmpty(change));
+    if (changes.length === 0) return changes;
+    const records = applyChanges(before, changes);
+    checkLimits(changes, before, records);
+    await this.repository.apply(changes);
+    // Mending or deleting one row can bring back, or take with it, others that memory does not hold.
+    this.state = unreadable.length > 0 ? checkStored(await readRecords(this.repository)) : { ...this.state, records };
+    return changes;
+  }
+
+  /** It refuses once the log has changed again, since it might then bring back or overwrite the wrong thing. */
+  private undoOf(changes: readonly Change[], before: Checked): Edit {
+    const { records: after, revision } = this;
+    return (now) => {
+      if (this.revision !== revision)
+        throw new EditRefusedError('That can no longer be undone: the log has changed since.');
+      return undoing(changes, before, after, now);
+    };
   }
 
   close(): Promise<void> {
@@ -88,7 +121,7 @@ export class Store {
     this.unsavedUnits.set(vehicleId, choice);
     this.announce();
     try {
-      await this.commit((records) => (isLast() ? saveEconomyUnit(vehicleId, unit)(records) : []));
+      await this.inTurn(() => this.write((records) => (isLast() ? saveEconomyUnit(vehicleId, unit)(records) : [])));
     } catch (error) {
       if (isLast()) throw error;
     } finally {

@@ -1,5 +1,5 @@
-import { exact } from '@/services/domain/decimal';
 import { buildHistory } from '@/services/domain/history';
+import { followersOf, mayBelongTo } from '@/services/domain/losses';
 import {
   byId,
   oldestFirst,
@@ -8,11 +8,11 @@ import {
   type Records,
   type Rows,
   type TableName,
+  type Tables,
 } from '@/services/domain/records';
-import { fillUpsOf } from '@/services/domain/stops';
 import { put, remove } from '@/services/storage/changes';
 import { DAY } from '@/services/storage/fields';
-import { areSound, faultIn, fieldNamesOf, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
+import { areSound, faultIn, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
 
 import type { Edit } from './edit';
 
@@ -27,24 +27,31 @@ export interface Unreadable {
   readonly isShown: boolean;
 }
 
+/** How many of each table's stored rows are not in the records: the unreadable, and all that belong to them. */
+export type LeftOut = Readonly<Record<TableName, number>>;
+
+export const isAnyLeftOut = (leftOut: LeftOut) => Object.values(leftOut).some((count) => count > 0);
+
 export interface Checked {
   readonly records: Records;
   readonly unreadable: readonly Unreadable[];
+  readonly leftOut: LeftOut;
 }
 
-/** The fill-ups that may follow a lost one directly: by its odometer, or else by its date. */
-function followersOf({ vehicleId, odometer, date }: Partial<FillUp>, fillUps: readonly FillUp[]): FillUp[] {
-  const history = buildHistory(ofVehicle(fillUps, vehicleId ?? ''));
-  const rows = fillUpsOf(history.stops);
-  if (odometer) return rows.filter((row) => row.odometer && exact(row.odometer) >= exact(odometer)).slice(0, 1);
-  return date ? [...rows.filter((row) => row.date === date), ...rows.filter((row) => row.date > date).slice(0, 1)] : [];
+/** In its own vehicle or, if that is what cannot be read, in each that it could belong to. */
+function followersOfLost(lost: Partial<FillUp>, { vehicles, fillUps }: Tables): FillUp[] {
+  const own = byId(vehicles, lost.vehicleId);
+  return (own ? [own] : vehicles)
+    .map(({ id }) => buildHistory(ofVehicle(fillUps, id)))
+    .flatMap((history) => (own || mayBelongTo(lost, history) ? followersOf(lost, history) : []));
 }
 
 /** A fill-up that is left out is a missed one, so that the tank around it gives no figure. */
-function withGapsMarked(fillUps: readonly FillUp[], unreadable: readonly Unreadable[]): readonly FillUp[] {
+function withGapsMarked(tables: Tables, unreadable: readonly Unreadable[]): readonly FillUp[] {
+  const { fillUps } = tables;
   const lost = unreadable.filter(({ table, isShown }) => table === 'fillUps' && !isShown);
   if (lost.length === 0) return fillUps;
-  const followers = new Set(lost.flatMap(({ readable }) => followersOf(readable, fillUps)));
+  const followers = new Set(lost.flatMap(({ readable }) => followersOfLost(readable, tables)));
   return fillUps.map((row) => (followers.has(row) ? { ...row, missedBefore: true } : row));
 }
 
@@ -97,22 +104,15 @@ export function checkStored(stored: Records): Checked {
   return {
     records: {
       ...records,
-      fillUps: withGapsMarked(records.fillUps, unreadable),
+      fillUps: withGapsMarked(records, unreadable),
       activeVehicleId: active?.id ?? null,
       lastBackupDate: DAY.isValid(stored.lastBackupDate) ? stored.lastBackupDate : null,
     },
     unreadable,
+    leftOut: Object.fromEntries(
+      TABLE_NAMES.map((table) => [table, stored[table].length - records[table].length]),
+    ) as LeftOut,
   };
-}
-
-/** The sound records among rows that were rescued from a damaged file, without the file's own columns. */
-export function checkRescued(rescued: Records): Records {
-  const { records } = checkStored(rescued);
-  const trimmed = TABLE_NAMES.map((table) => [
-    table,
-    records[table].map((row) => Object.fromEntries(fieldNamesOf(table).map((name) => [name, row[name as 'id']]))),
-  ]);
-  return { ...records, ...(Object.fromEntries(trimmed) as Partial<Records>) };
 }
 
 /** What can be read of a row that is left out, to start its editor with. */
@@ -136,5 +136,5 @@ export function settleUnreadable({ table, readable, isShown }: Unreadable): Edit
             records[table].filter((row) => row.id === id),
           ),
         ]
-      : [remove(table, id), put('fillUps', table === 'fillUps' ? followersOf(readable, records.fillUps) : [])];
+      : [remove(table, id), put('fillUps', table === 'fillUps' ? followersOfLost(readable, records) : [])];
 }

@@ -1,3 +1,4 @@
+import { countEnteredAfter } from '@/services/domain/backupNeed';
 import { isDay, type Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
 import { jumpBetween } from '@/services/domain/doubts';
@@ -54,11 +55,13 @@ interface Options {
   /** What can be read of a damaged fill-up that is being entered again. */
   remains?: Partial<FillUp>;
   logbook: FormLogbook;
+  /** When the log was recovered, if its newest fill-ups may have been lost. */
+  newestLostAt?: string | null;
   today: () => Day;
 }
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
-export function createFillUpForm({ identity, remains, logbook, today, ...options }: Options) {
+export function createFillUpForm({ identity, remains, logbook, newestLostAt, today, ...options }: Options) {
   const { vehicle, history, locale, formats } = logbook;
   const start = options.stored ?? remains;
   const stored = options.stored?.vehicleId === vehicle.id ? options.stored : undefined;
@@ -66,12 +69,14 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
   const purchase = createPurchaseRules({ id: identity.id, start, logbook, today });
 
   const startsPartial = !start && usuallyFillsPartly(history);
+  const startsMissed =
+    !start && !!newestLostAt && history.fillUps.length > 0 && countEnteredAfter(history.fillUps, newestLostAt) === 0;
   const defaults: FillUpValues = {
     ...purchase.defaults,
     odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
     isPartial: start?.isPartial ?? startsPartial,
-    missedBefore: (stored ?? remains)?.missedBefore ?? false,
+    missedBefore: (stored ?? remains)?.missedBefore ?? startsMissed,
     note: start?.note ?? '',
   };
 
@@ -164,6 +169,7 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
     stored,
     isNew: !start,
     startsPartial,
+    startsMissed,
     purchase,
     read,
     readUnpriced,

@@ -1,11 +1,14 @@
 import { exact, toDecimal } from '@/services/domain/decimal';
 import type { Identity, Vehicle, VehicleDraft } from '@/services/domain/records';
+import type { Units } from '@/services/domain/units';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Locale } from '@/utils/locale';
 
 import { readOptionalNumber, readText, shownAs, type FormReader, type ReportError } from './fields';
 
-export type VehicleValues = Omit<VehicleDraft, keyof Identity | 'tankCapacity'> & { tankCapacity: string };
+/** A damaged vehicle that is entered again starts without the unit that cannot be read. */
+export type VehicleValues = Omit<VehicleDraft, keyof Identity | keyof Units | 'tankCapacity'> &
+  Partial<Units> & { tankCapacity: string };
 
 export function readVehicleName(text: string, report: ReportError, stored?: string): string | undefined {
   return readText(text, { max: TEXT_LIMITS.name, whenBlank: 'Enter a name', stored }, report);
@@ -18,6 +21,7 @@ export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> |
     name: '',
     type: 'car',
     ...locale.newVehicle(),
+    ...(stored && { distanceUnit: undefined, volumeUnit: undefined }),
     ...stored,
     tankCapacity: capacity?.text ?? '',
     capacityTypedIn: null,
@@ -31,8 +35,20 @@ export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> |
       errorOn('currency'),
     );
     const amount = readOptionalNumber(values.tankCapacity, 'volume', locale, errorOn('tankCapacity'), capacity);
-    if (name === undefined || currency === undefined || amount === undefined) return undefined;
-    return { ...values, ...identity, name, currency, tankCapacity: amount === null ? null : toDecimal(amount) };
+    const chosen = <Name extends keyof Units>(field: Name) =>
+      values[field] ?? errorOn(field)('Choose the unit that its fill-ups are in');
+    const [distanceUnit, volumeUnit] = [chosen('distanceUnit'), chosen('volumeUnit')];
+    if (!distanceUnit || !volumeUnit || name === undefined || currency === undefined || amount === undefined)
+      return undefined;
+    return {
+      ...values,
+      ...identity,
+      name,
+      distanceUnit,
+      volumeUnit,
+      currency,
+      tankCapacity: amount === null ? null : toDecimal(amount),
+    };
   };
 
   return { defaults, read };

@@ -1,5 +1,7 @@
+import { countEnteredAfter, countNotBackedUp } from '@/services/domain/backupNeed';
 import type { Day } from '@/services/domain/days';
-import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
+import { oldestFirst, type FillUp, type Records, type Settings, type Vehicle } from '@/services/domain/records';
+import { compareLogs } from '@/services/domain/twoLogs';
 import { activate, changeSettings, ERASE, put } from '@/services/storage/changes';
 import { TABLE_NAMES } from '@/services/storage/tables';
 
@@ -7,12 +9,40 @@ import type { Edit } from '../edit';
 
 import { recheckingConfirmed } from './fillUps';
 
-export function replaceEverything(records: Records): Edit {
-  return () => [
+const firstVehicleOf = (records: Records) => records.activeVehicleId ?? oldestFirst(records.vehicles)[0]?.id ?? null;
+
+/** Settings that say that all these fill-ups are in a backup. A restored one may have been entered by a clock that was ahead. */
+function allBackedUp(fillUps: readonly FillUp[]): Partial<Settings> {
+  const backedUpUntil = new Date().toISOString();
+  return { backedUpUntil, backedUpBeyond: countEnteredAfter(fillUps, backedUpUntil), backupReminderFrom: 0 };
+}
+
+/** `isSaved` says that the records come from a backup that the driver keeps, and not from one of the app's own copies. */
+export function replaceEverything(records: Records, { isSaved = false } = {}): Edit {
+  return ({ lastBackupDate }) => [
     ERASE,
     ...TABLE_NAMES.map((table) => put(table, records[table])),
-    activate(records.activeVehicleId ?? oldestFirst(records.vehicles)[0]?.id ?? null),
+    changeSettings({
+      activeVehicleId: firstVehicleOf(records),
+      lastBackupDate,
+      ...(isSaved && allBackedUp(records.fillUps)),
+    }),
   ];
+}
+
+/** Adds what another copy of the log has and this one lacks. Where both have a record, this one's stays. */
+export function addToLog(other: Records, { isSaved = false } = {}): Edit {
+  return recheckingConfirmed((records) => {
+    const { onlyThere } = compareLogs(records, other);
+    const { backedUpUntil, backedUpBeyond, activeVehicleId } = records;
+    return [
+      ...TABLE_NAMES.map((table) => put(table, onlyThere[table])),
+      changeSettings({
+        activeVehicleId: activeVehicleId ?? firstVehicleOf(other),
+        backedUpBeyond: backedUpBeyond + (isSaved ? countEnteredAfter(onlyThere.fillUps, backedUpUntil) : 0),
+      }),
+    ];
+  });
 }
 
 export const deleteEverything: Edit = () => [ERASE];
@@ -25,5 +55,14 @@ export function addImported(vehicles: readonly Vehicle[], fillUps: readonly Fill
 }
 
 export function noteBackup(today: Day): Edit {
-  return () => [changeSettings({ lastBackupDate: today })];
+  return ({ fillUps }) => [changeSettings({ lastBackupDate: today, ...allBackedUp(fillUps) })];
 }
+
+/** For a backup that the driver says was not kept after all. */
+export function forgetBackup({ lastBackupDate, backedUpUntil, backedUpBeyond, backupReminderFrom }: Settings): Edit {
+  return () => [changeSettings({ lastBackupDate, backedUpUntil, backedUpBeyond, backupReminderFrom })];
+}
+
+export const dismissBackupReminder: Edit = (records) => [
+  changeSettings({ backupReminderFrom: countNotBackedUp(records) }),
+];

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { convertFillUp } from '@/services/domain/conversion';
 import { GARAGE, GARAGE_2 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
-import { AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
+import { asBackup, AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
 
 import { FileRefusedError } from '../chosenFile';
 
@@ -12,9 +12,9 @@ import { backupFile, writeBackup } from './write';
 
 const VERSION_1 = readFileSync(require.resolve('./fixtures/version-1.json'), 'utf8');
 
-function read(contents) {
+async function read(contents) {
   const bytes = Buffer.from(contents);
-  return readBackup({ size: bytes.length, bytes: async () => bytes });
+  return (await readBackup({ size: bytes.length, bytes: async () => bytes })).records;
 }
 
 function edited(change) {
@@ -35,13 +35,11 @@ test.each([
 });
 
 test('a backup is dated and has the documented shape', () => {
-  expect(backupFile(GARAGE, '2026-03-01').name).toBe('fuel-log-2026-03-01.json');
-  expect(JSON.parse(writeBackup(GARAGE))).toEqual({
-    app: 'fuel-log',
-    formatVersion: 3,
-    ...GARAGE,
-    lastBackupDate: undefined,
-  });
+  const { name, contents } = backupFile(GARAGE, '2026-03-01');
+  expect([name, JSON.parse(contents)]).toEqual([
+    'fuel-log-2026-03-01.json',
+    { ...asBackup(GARAGE), savedOn: '2026-03-01' },
+  ]);
 });
 
 test('text, and values beyond the editors’ limits, come back as stored', async () => {

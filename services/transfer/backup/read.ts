@@ -1,8 +1,9 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 
+import type { Day } from '@/services/domain/days';
 import { NO_RECORDS, type Records, type TableName } from '@/services/domain/records';
 import { wellFormed } from '@/services/domain/validation';
-import { ID } from '@/services/storage/fields';
+import { DAY, ID } from '@/services/storage/fields';
 import {
   areSound,
   faultIn,
@@ -124,8 +125,14 @@ function checkRecords(tables: LooseTables, activeVehicleId: unknown): Records {
   return records as unknown as Records;
 }
 
+export interface Backup {
+  readonly records: Records;
+  /** Null for a file that does not say, as none did before version 3. */
+  readonly savedOn: Day | null;
+}
+
 /** Checks the whole file, of any released format, and throws a `FileRefusedError` for the first thing wrong with it. */
-export async function readBackup(chosen: ChosenFile): Promise<Records> {
+export async function readBackup(chosen: ChosenFile): Promise<Backup> {
   refuseIfLarger(chosen, MAX_BACKUP_MB, 'a backup');
   const bytes = await chosen.bytes();
   refuseIfArchive(bytes);
@@ -133,5 +140,6 @@ export async function readBackup(chosen: ChosenFile): Promise<Records> {
   const file = parse(decode(bytes));
   if (!isRecord(file) || file.app !== APP) throw new FileRefusedError(NOT_A_BACKUP);
   const version = versionOf(file);
-  return checkRecords(upgradeRows(tablesIn(file), version), file.activeVehicleId);
+  const records = checkRecords(upgradeRows(tablesIn(file), version), file.activeVehicleId);
+  return { records, savedOn: DAY.isValid(file.savedOn) ? (file.savedOn as Day) : null };
 }

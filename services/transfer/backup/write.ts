@@ -9,8 +9,13 @@ export const FORMAT_VERSION = 3;
 export const MAX_BACKUP_MB = 100;
 
 /** One record to a line. */
-export function writeBackup(records: Records): string {
-  const header = JSON.stringify({ app: APP, formatVersion: FORMAT_VERSION, activeVehicleId: records.activeVehicleId });
+export function writeBackup(records: Records, savedOn?: Day): string {
+  const header = JSON.stringify({
+    app: APP,
+    formatVersion: FORMAT_VERSION,
+    savedOn,
+    activeVehicleId: records.activeVehicleId,
+  });
   const tables = TABLE_NAMES.map(
     (name) => `"${name}":[\n${records[name].map((row) => JSON.stringify(row)).join(',\n')}\n]`,
   );
@@ -18,6 +23,11 @@ export function writeBackup(records: Records): string {
 }
 
 export function backupFile(records: Records, today: Day): OutgoingFile {
-  const contents = writeBackup(records);
+  const contents = writeBackup(records, today);
   return { name: `${APP}-${today}.json`, contents, mimeType: 'application/json', uti: 'public.json' };
+}
+
+/** A database that cannot be opened, for the driver to take to someone who may read it. */
+export function damagedFile(contents: Uint8Array, day: Day): OutgoingFile {
+  return { name: `${APP}-damaged-${day}.db`, contents, mimeType: 'application/octet-stream', uti: 'public.database' };
 }

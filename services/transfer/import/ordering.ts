@@ -1,6 +1,6 @@
 import { subtract, sum, type Exact } from '@/services/domain/decimal';
 import { ascending, countLeading } from '@/services/domain/order';
-import { contradicts, type Reading } from '@/services/domain/validation';
+import { byDate, contradicts, type Reading } from '@/services/domain/validation';
 
 import type { ReadEntry } from './readEntries';
 
@@ -35,24 +35,6 @@ export function countBack(entries: readonly ReadEntry[], last: Exact): { entries
   return {
     entries: entries.map((row) => ({ ...row, odometer: readings.get(keyOf(row)) ?? null })),
     least: sum(distinct.slice(1).map(([, { trip }]) => trip ?? 0)),
-  };
-}
-
-const byDate = (a: Reading, b: Reading) => ascending(a.date, b.date) || ascending(a.odometer, b.odometer);
-
-/** Gives a test of whether a reading contradicts any of these. */
-export function clashFinder(readings: readonly Reading[]): (reading: Reading) => boolean {
-  const inOrder = [...readings].sort(byDate);
-  const extremes = (list: Reading[], beats: (a: Exact, b: Exact) => boolean) => {
-    let extreme = list[0]!;
-    return list.map((reading) => (extreme = beats(reading.odometer, extreme.odometer) ? reading : extreme));
-  };
-  const highestUpTo = extremes(inOrder, (a, b) => a > b);
-  const lowestFrom = extremes([...inOrder].reverse(), (a, b) => a < b).reverse();
-  return (reading) => {
-    const before = highestUpTo[countLeading(inOrder, ({ date }) => date < reading.date) - 1];
-    const after = lowestFrom[countLeading(inOrder, ({ date }) => date <= reading.date)];
-    return (!!before && contradicts(reading, before)) || (!!after && contradicts(reading, after));
   };
 }
 

@@ -3,12 +3,13 @@ import type { Day } from '@/services/domain/days';
 import { subtract, type Exact } from '@/services/domain/decimal';
 import { compare, ratio } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
+import { pairPurchases } from '@/services/domain/samePurchase';
 import { odometerOf } from '@/services/domain/stops';
 import type { Units } from '@/services/domain/units';
-import type { Reading } from '@/services/domain/validation';
+import { clashFinder, type Reading } from '@/services/domain/validation';
 
 import type { LogFile } from './logFile';
-import { clashFinder, longestRise } from './ordering';
+import { longestRise } from './ordering';
 import { eachWithProgress, type Progress } from './progress';
 import type { ReadEntry } from './readEntries';
 import { problemWith, problemWithNote, toFillUp } from './toFillUp';
@@ -98,8 +99,6 @@ export async function planVehicle(
     leftOut.push({ line, reason });
     return { kind };
   };
-  const unmatched = new Map<string, number>();
-  for (const key of held.map(sameness)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
   const clashesWithHeld = clashFinder(held.map(placeOf).filter(hasReading));
   const seen = new Set<string>();
   let repeats = 0;
@@ -115,24 +114,29 @@ export async function planVehicle(
     const read = toFillUp(row, nextIdentity(), vehicle.id);
     const fillUp = haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
     const key = sameness(fillUp);
-    const heldTwins = unmatched.get(key) ?? 0;
     // Our own export repeats a row only where the driver paid the same twice.
-    const isRepeat = heldTwins > 0 || (seen.has(key) && !entry.exported);
-    seen.add(key);
-    if (isRepeat) {
+    if (seen.has(key) && !entry.exported) {
       repeats++;
-      unmatched.set(key, heldTwins - 1);
-      return heldTwins > 0 ? { kind: 'held', odometer: row.odometer } : { kind: 'skipped' };
+      return { kind: 'skipped' };
     }
-    const { date, odometer } = placeOf(fillUp);
-    if (odometer !== null && clashesWithHeld({ date, odometer })) {
-      return leaveOut(row, 'Its date and odometer contradict a fill-up that the vehicle already has', 'gap');
-    }
-    return { row, fillUp, date, odometer };
+    seen.add(key);
+    return { row, fillUp, ...placeOf(fillUp) };
   }
 
-  const outcomes: Outcome[] = [];
-  await eachWithProgress(rows, progress, (row) => outcomes.push(outcomeOf(row)));
+  const read: Outcome[] = [];
+  await eachWithProgress(rows, progress, (row) => read.push(outcomeOf(row)));
+  const pairs = pairPurchases(
+    held,
+    read.flatMap((outcome) => ('fillUp' in outcome ? [outcome.fillUp] : [])),
+  );
+  const alreadyHeld = new Set(pairs.filter(({ likeness }) => likeness === 'same').map(({ incoming }) => incoming));
+  repeats += alreadyHeld.size;
+  const outcomes = read.map((outcome): Outcome => {
+    if ('kind' in outcome) return outcome;
+    if (alreadyHeld.has(outcome.fillUp)) return { kind: 'held', odometer: outcome.row.odometer };
+    if (!hasReading(outcome) || !clashesWithHeld(outcome)) return outcome;
+    return leaveOut(outcome.row, 'Its date and odometer contradict a fill-up that the vehicle already has', 'gap');
+  });
   const rising = longestRise(outcomes.filter((outcome) => 'fillUp' in outcome).filter(hasReading));
   const settled = outcomes.map((outcome) => {
     if ('kind' in outcome) return outcome;

@@ -1,0 +1,79 @@
+import { Detail, Heading } from '@/components/base/AppText';
+import { BackTitle } from '@/components/base/BackTitle';
+import { Busy } from '@/components/base/Busy';
+import { Icon } from '@/components/base/Icon';
+import { MenuRow } from '@/components/base/MenuRow';
+import { usePanelStyles } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
+import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useCopyList } from '@/hooks/useCopyList';
+import { explainFailure } from '@/hooks/useWrites';
+import { dayOf } from '@/utils/clock';
+import { dotted } from '@/utils/text';
+
+const REASONS = { changes: 'After that day’s changes', replace: 'Before a replace' };
+
+export function EarlierCopies() {
+  const locale = useLocale();
+  const { listed, busyWith, restore, save } = useCopyList();
+  const row = { disabled: busyWith !== null, style: usePanelStyles().listRow };
+  return (
+    <ScreenFrame
+      header={<BackTitle title="Earlier copies" />}
+      body="scroll"
+      footer={busyWith && <Busy text={busyWith} />}
+    >
+      <Detail>
+        Fuel Log keeps up to ten copies of your log on this device, for 30 days. They are lost with the device, so save
+        a backup too.
+      </Detail>
+      {listed?.failure ? (
+        <Detail tone="danger">The last copy could not be made. {explainFailure(listed.failure)}</Detail>
+      ) : null}
+      {listed?.copies.length === 0 && (
+        <Detail weight="semibold">No copies yet. One is made after each day’s changes.</Detail>
+      )}
+      {!!listed?.copies.length && (
+        <PanelList>
+          {listed.copies.map((copy) => {
+            const detail = dotted(
+              REASONS[copy.reason],
+              locale.count(copy.vehicles, 'vehicle'),
+              locale.count(copy.fillUps, 'fill-up'),
+            );
+            return (
+              <MenuRow
+                {...row}
+                key={copy.name}
+                testID="earlier-copy"
+                title={locale.date(copy.day)}
+                label={`${locale.date(copy.day)}, ${detail}`}
+                detail={detail}
+                icon={<Icon name="time-outline" />}
+                onPress={() => restore(copy)}
+              />
+            );
+          })}
+        </PanelList>
+      )}
+      {!!listed?.setAside.length && (
+        <>
+          <Heading>Damaged files</Heading>
+          <PanelList>
+            {listed.setAside.map((file) => (
+              <MenuRow
+                {...row}
+                key={file.name}
+                title="Save the damaged file"
+                detail={`Set aside on ${locale.date(dayOf(new Date(file.time)))}`}
+                icon={<Icon name="share-outline" />}
+                onPress={() => save(file)}
+              />
+            ))}
+          </PanelList>
+        </>
+      )}
+    </ScreenFrame>
+  );
+}

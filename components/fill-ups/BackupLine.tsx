@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AlertLine } from '@/components/base/AlertLine';
+import { IconButton } from '@/components/base/Button';
+import { layout } from '@/components/base/layout';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useRecords } from '@/contexts/StoreContext';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { useSaveBackup } from '@/hooks/useSaveBackup';
+import { useWrites } from '@/hooks/useWrites';
+import { backupReminderOf } from '@/services/domain/backupNeed';
+import { dismissBackupReminder } from '@/services/store/edits/everything';
+
+/** Says how many fill-ups are in no backup, once that is 20, and saves one when pressed. */
+export function BackupLine() {
+  const locale = useLocale();
+  const { fillUps, backedUpUntil, backedUpBeyond, backupReminderFrom } = useRecords();
+  const saveBackup = useSaveBackup();
+  const { commit } = useWrites();
+  const { run } = useOneAtATime();
+  const count = backupReminderOf({ fillUps, backedUpUntil, backedUpBeyond, backupReminderFrom });
+  if (count === null) return null;
+  return (
+    <View style={styles.row}>
+      <AlertLine
+        testID="backup-reminder"
+        tone="accent"
+        icon="share-outline"
+        label={`${locale.count(count, 'fill-up')} are in no backup`}
+        accessibilityHint="Saves a backup"
+        onPress={() => run(saveBackup)}
+        style={layout.fill}
+      />
+      <IconButton
+        label="Dismiss the backup reminder"
+        icon="close"
+        tone="detail"
+        onPress={() => commit(dismissBackupReminder)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,0 +1,34 @@
+import { useLocale } from '@/contexts/LocaleContext';
+import { useNotify } from '@/contexts/NoticeContext';
+import { useStore } from '@/contexts/StoreContext';
+import { forgetBackup, noteBackup } from '@/services/store/edits/everything';
+import { isAnyLeftOut } from '@/services/store/unreadable';
+import { backupFile } from '@/services/transfer/backup/write';
+import { today } from '@/utils/clock';
+
+import { leftOutText } from './questions/backups';
+import { useFiles } from './useFiles';
+import { explainFailure, useWrites } from './useWrites';
+
+export function useSaveBackup() {
+  const store = useStore();
+  const locale = useLocale();
+  const notify = useNotify();
+  const files = useFiles();
+  const { commit } = useWrites();
+
+  return async function saveBackup(): Promise<void> {
+    notify(null);
+    const { records, leftOut } = store;
+    const outcome = await files.save(backupFile(records, today())).catch((error: unknown) => {
+      notify({ tone: 'danger', text: "Couldn't save the backup — try again", detail: explainFailure(error) });
+    });
+    if (!outcome || !(await commit(noteBackup(today()), 'The backup itself was made.'))) return;
+    // A share sheet does not say whether it was cancelled, so the driver can.
+    const actions =
+      outcome === 'shared' ? [{ label: 'I didn’t save it', onPress: () => void commit(forgetBackup(records)) }] : [];
+    if (isAnyLeftOut(leftOut))
+      notify({ tone: 'danger', text: `The backup leaves out ${leftOutText(leftOut, locale)}`, actions });
+    else if (outcome === 'shared') notify({ tone: 'good', text: 'Backup made', actions });
+  };
+}
