@@ -10,10 +10,10 @@ import { useExport } from '@/hooks/useExport';
 import { FIXED_TEXT_SCALE } from '@/theme';
 
 export function ExportChoices() {
-  const { vehicles, years, summary, warning, save } = useExport();
+  const { subtitle, kinds, vehicles, years, summary, warning, save } = useExport();
   return (
     <ScreenFrame
-      header={<BackTitle title="Export" subtitle="Each fill-up, with its tank’s economy" />}
+      header={<BackTitle title="Export" subtitle={subtitle} />}
       body="scroll"
       footer={
         <>
@@ -23,6 +23,11 @@ export function ExportChoices() {
       }
     >
       <Panel>
+        {kinds.length > 1 && (
+          <Field label="Records">
+            <ChoiceChips label="Records" choices={kinds} />
+          </Field>
+        )}
         <Field label="Vehicle">
           <ChoiceChips label="Vehicle" choices={vehicles} />
         </Field>

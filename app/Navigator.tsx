@@ -13,6 +13,7 @@ import { EarlierCopies } from './EarlierCopies';
 import { FillUpEditor } from './FillUpEditor';
 import { ReminderEditor } from './ReminderEditor';
 import { ServiceEditor } from './ServiceEditor';
+import { ServiceHistory } from './ServiceHistory';
 import { SettingsMenu } from './SettingsMenu';
 import { Tabs } from './Tabs';
 import { VehicleEditor } from './VehicleEditor';
@@ -52,6 +53,7 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
           <Stack.Screen name="FillUp" component={FillUpEditor} />
           <Stack.Screen name="Reminder" component={ReminderEditor} />
           <Stack.Screen name="Service" component={ServiceEditor} />
+          <Stack.Screen name="Services" component={ServiceHistory} />
           <Stack.Screen name="Doubts" component={DoubtsReview} />
           <Stack.Screen name="Vehicle" component={VehicleEditor} />
           <Stack.Screen name="Vehicles" component={VehicleList} />

@@ -1,13 +1,18 @@
+import { Heading } from '@/components/base/AppText';
+import { PanelList } from '@/components/base/PanelList';
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { NextDueLine } from '@/components/reminders/NextDueLine';
 import { ReminderFields } from '@/components/reminders/ReminderFields';
-import { ServiceList } from '@/components/reminders/ServiceList';
+import { ServiceRow } from '@/components/service-book/ServiceRow';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useReminderEditor } from '@/hooks/useReminderEditor';
 import { useVehicleName } from '@/hooks/useVehicleName';
 import { byId } from '@/services/domain/records';
 import type { ScreenProps } from '@/utils/routes';
+
+/** The rest are in the service history. */
+const SERVICES_SHOWN = 3;
 
 function Editor({ id }: { id: string | undefined }) {
   const { vehicle } = useLogbook();
@@ -21,7 +26,16 @@ function Editor({ id }: { id: string | undefined }) {
       aboveSave={<NextDueLine rules={rules} context={context} />}
     >
       <ReminderFields isNew={isNew} />
-      <ServiceList services={services} readings={context} />
+      {services.length > 0 && (
+        <>
+          <Heading>Latest services</Heading>
+          <PanelList>
+            {services.slice(0, SERVICES_SHOWN).map((service) => (
+              <ServiceRow key={service.id} service={service} readings={context} />
+            ))}
+          </PanelList>
+        </>
+      )}
     </EditorFrame>
   );
 }

@@ -1,33 +1,32 @@
-import { Panel } from '@/components/base/Panel';
-import { DateField } from '@/components/form/DateField';
 import { EditorFrame } from '@/components/form/EditorFrame';
-import { TextField } from '@/components/form/TextField';
+import { RestartLine } from '@/components/service-book/RestartLine';
+import { ServiceFields } from '@/components/service-book/ServiceFields';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useServiceEditor } from '@/hooks/useServiceEditor';
+import { useVehicleName } from '@/hooks/useVehicleName';
 import { byId } from '@/services/domain/records';
 import type { ScreenProps } from '@/utils/routes';
-import { shortName } from '@/utils/text';
 
-function Editor({ id }: { id: string }) {
-  const { editor, reminder } = useServiceEditor(id);
-  const { formats } = useLogbook();
+function Editor({ id }: { id: string | undefined }) {
+  const { vehicle } = useLogbook();
+  const { editor, rules, reminders, context } = useServiceEditor(id);
+  const isNew = id === undefined;
   return (
-    <EditorFrame title="Edit service" subtitle={shortName(reminder.title)} editor={editor}>
-      <Panel>
-        <DateField name="date" label="Date" />
-        <TextField name="odometer" label="Odometer" inputMode="decimal" unit={formats.distanceUnit} />
-        <TextField name="note" label="Note" placeholder="Optional" multiline />
-      </Panel>
+    <EditorFrame
+      title={isNew ? 'New service' : 'Edit service'}
+      subtitle={useVehicleName(vehicle.id)}
+      editor={editor}
+      aboveSave={<RestartLine rules={rules} reminders={reminders} context={context} />}
+    >
+      <ServiceFields rules={rules} reminders={reminders} isNew={isNew} />
     </EditorFrame>
   );
 }
 
 export function ServiceEditor({ route: { params } }: ScreenProps<'Service'>) {
   return (
-    <VehicleScreen
-      ofRecord={({ reminders, services }) => byId(reminders, byId(services, params.id)?.reminderId)?.vehicleId}
-    >
+    <VehicleScreen ofRecord={({ services }) => byId(services, params.id)?.vehicleId}>
       <Editor id={params.id} />
     </VehicleScreen>
   );

@@ -16,7 +16,7 @@ import { useDataActions } from '@/hooks/useDataActions';
 export function SettingsMenu() {
   const navigation = useNavigation();
   const locale = useLocale();
-  const { vehicles, fillUps, lastBackupDate } = useRecords();
+  const { vehicles, fillUps, services, lastBackupDate } = useRecords();
   const { busyWith, saveBackup, restoreBackup, importFile, deleteAll } = useDataActions();
   const isBusy = busyWith !== null;
   const row = { disabled: isBusy, style: usePanelStyles().listRow };
@@ -60,9 +60,9 @@ export function SettingsMenu() {
         <MenuRow
           {...row}
           title="Export spreadsheet"
-          detail="A vehicle or a year, as a CSV file"
+          detail="Fill-ups or services, as a CSV file"
           icon={<Icon name="grid-outline" />}
-          disabled={isBusy || fillUps.length === 0}
+          disabled={isBusy || fillUps.length + services.length === 0}
           onPress={() => navigation.navigate('Export')}
         />
       </PanelList>

@@ -22,7 +22,7 @@ test('a reminder is added, counts down, is marked done, edited and deleted', asy
   await press('Mark done');
   expect(row()).toHaveTextContent(/OK9,000 km left/);
   expect(shows('Oil change done today at 11,200 km')).toBe(true);
-  expect(row()).toHaveTextContent(/Every 9,000 km · due at 20,200\s+Every month · due Jun 1, 2026/);
+  expect(row()).toHaveTextContent(/Every 9,000 km or month\s+due Jun 1, 2026/);
 
   await press(/^Oil change/, 'Delete', 'Delete');
   expect([shows('No reminders yet'), database.records.reminders]).toEqual([true, []]);
@@ -69,11 +69,11 @@ test('a second tap on Mark done resets no other reminder, and Undo takes the fir
 test('Edit records the service at its real reading, and deleting it goes back to the one before', async () => {
   await launch(records({ fillUps: [fillUp('2026-04-01', 12500, 30)], reminders: [reminder()] }));
   await press('Reminders', 'Mark done', 'Edit');
-  await type({ Odometer: '12100', Note: '5W-30' });
+  await type({ Odometer: '12600', Note: '5W-30' });
   await press('Save');
-  expect(row()).toHaveTextContent(/9,600 km left/);
+  expect(row()).toHaveTextContent(/10,000 km left.*due at 22,600/);
   await press(/^Oil change/);
-  expect([shows('12,100 km · 5W-30'), shows('Tires')]).toEqual([true, false]);
+  expect([shows('May 1, 2026 · 12,600 km · 5W-30'), shows('Tires')]).toEqual([true, false]);
   fireEvent.press(screen.getAllByTestId('service-row')[0]);
   await settle();
   await press('Delete', 'Delete');
@@ -96,7 +96,7 @@ test('a last-done reading with an extra digit is questioned', async () => {
   const database = await launch(records({ fillUps: [fillUp('2026-04-20', 12001, 30)], reminders: [reminder()] }));
   await press('Reminders', /^Oil change/);
   await type({ 'Last done odometer': '120010' });
-  await press('Save');
+  await press('Save', 'Correction');
   expect(shows(/108,009 km past your last fill-up/)).toBe(true);
   await press('Go back');
   expect(database.records.services[0].odometer).toBe('2000');
@@ -157,7 +157,7 @@ test('a back-dated service does not silently keep today’s reading', async () =
   expect(row()).toHaveTextContent(/7,550 km left/);
 });
 
-test('a reading below the service before is questioned, and Mark done twice in a day is one service', async () => {
+test('a reading below the fill-up before is questioned, and Mark done twice in a day is one service', async () => {
   const reminders = [reminder({ lastDone: { odometer: '140000' } })];
   const database = await launch(records({ fillUps: [fillUp('2026-04-01', 154500, 30)], reminders }));
   await press('Reminders', 'Mark done');
@@ -166,5 +166,5 @@ test('a reading below the service before is questioned, and Mark done twice in a
   expect(database.records.services).toHaveLength(2);
   await type({ Odometer: '15520' });
   await press('Save');
-  expect(shows(/^Your log has 140,000 km on Jan 1, 2026/)).toBe(true);
+  expect(shows(/^Your log has 154,500 km on Apr 1, 2026/)).toBe(true);
 });

@@ -6,7 +6,7 @@ import { countdownsOf } from '@/services/store/derive';
 import { useToday } from './useToday';
 
 /** The active vehicle's reminders, most urgent first. */
-export function useCountdowns(): Countdown[] {
+export function useCountdowns(): readonly Countdown[] {
   const logbook = useLogbookOf();
   const reminders = useFromStore(({ records }) => records.reminders);
   const services = useFromStore(({ records }) => records.services);

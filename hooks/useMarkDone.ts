@@ -5,6 +5,7 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useStore } from '@/contexts/StoreContext';
 import { byId, type Reminder } from '@/services/domain/records';
 import type { Countdown } from '@/services/domain/reminders';
+import { nextRenewal } from '@/services/domain/renewals';
 import { odometerAt } from '@/services/domain/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
 import { markDone } from '@/services/store/edits/reminders';
@@ -31,16 +32,21 @@ export function useMarkDone(countdowns: readonly Countdown[]) {
   const placeOf = ({ reminder }: Countdown) => held?.order.indexOf(reminder.id) ?? 0;
   const rows = [...countdowns].sort((a, b) => placeOf(a) - placeOf(b));
 
-  async function onDone({ id: reminderId, title }: Reminder): Promise<void> {
+  async function onDone(reminder: Reminder): Promise<void> {
+    const { id: reminderId, title } = reminder;
     setHeld({ order: rows.map(({ reminder }) => reminder.id), doneId: reminderId });
     const identity = identityOf();
     const stored = await commit(markDone(identity, reminderId, today()));
     if (!stored) return setHeld(null);
     const { records } = store;
-    const reading = odometerAt(byId(records.services, identity.id)!, countdownContextOf(records, vehicle, today()));
+    const context = countdownContextOf(records, vehicle, today());
+    const reading = odometerAt(byId(records.services, identity.id)!, context);
     const where = reading === null ? ', with no reading yet' : ` at ${formats.distance(reading)}`;
+    const outcome = reminder.isFixedDate
+      ? `, next due ${formats.date(nextRenewal(reminder, context.services))}`
+      : where;
     const edit = { label: 'Edit', onPress: () => navigation.navigate('Service', { id: identity.id }) };
-    offerUndo(`${shortName(title)} done today${where}`, stored, edit);
+    offerUndo(`${shortName(title)} done today${outcome}`, stored, edit);
   }
 
   return { rows, onDone, justDoneId: held?.doneId };

@@ -3,53 +3,106 @@ import { useEffect, useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { byId, servicesOf, type Reminder } from '@/services/domain/records';
-import { newestFirst } from '@/services/domain/serviceReadings';
+import { byId, ofVehicle, servicesOf, type Reminder, type Service } from '@/services/domain/records';
+import { lastServiceOf } from '@/services/domain/reminders';
+import { renewalBy } from '@/services/domain/renewals';
+import { doubtAboutService } from '@/services/domain/serviceDoubts';
+import { odometerAt } from '@/services/domain/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
-import { deleteReminder, saveReminder, firstService } from '@/services/store/edits/reminders';
+import {
+  atCurrentOdometer,
+  blankService,
+  deleteReminder,
+  saveReminder,
+  saveWithoutServices,
+} from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
-import { createReminderForm, type ReminderDraft } from '@/utils/forms/reminderForm';
+import { createReminderForm, type ReminderDraft, type ReminderValues } from '@/utils/forms/reminderForm';
+import { borrowingIfBlank } from '@/utils/forms/whenDone';
 import { shortName } from '@/utils/text';
 
-import { checkedService } from './questions/serviceReading';
+import { checkedService, forgetServicesQuestion, newOrCorrectionQuestion } from './questions/services';
 import { identityOf, useEditor, type Plan } from './useEditor';
 
 export function useReminderEditor(id: string | undefined) {
   const records = useRecords();
-  const logbook = useLogbook();
+  const { vehicle, locale, formats } = useLogbook();
   const { ask, confirm } = useOverlay();
-  const context = countdownContextOf(records, logbook.vehicle, today());
+  const context = countdownContextOf(records, vehicle, today());
 
-  const [{ stored, identity, first }] = useState(() => {
+  const [{ stored, identity, blank }] = useState(() => {
     const stored = byId(records.reminders, id);
-    const identity = { ...identityOf(stored), vehicleId: logbook.vehicle.id };
-    return { stored, identity, first: firstService(identityOf(), identity.id, context) };
+    const identity = { ...identityOf(stored), vehicleId: vehicle.id };
+    return { stored, identity, blank: blankService(identityOf(), vehicle.id, today()) };
   });
-  const services = stored ? newestFirst(servicesOf(records.services, [stored])) : [];
-  const service = services[0] ?? first;
-  const rules = createReminderForm({ identity, stored, service, readings: context, locale: logbook.locale, today });
+  const services = servicesOf(context.services, identity);
+  const last = stored && lastServiceOf(stored, context);
+  const service = last ?? atCurrentOdometer(blank, context);
+  const rules = createReminderForm({ identity, stored, service, readings: context, locale, today });
+
+  async function planForgetting(draft: ReminderDraft): Promise<Plan | null> {
+    if (services.length === 0) return { edit: saveReminder(draft) };
+    const answer = await ask(forgetServicesQuestion(services.length, formats));
+    return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: 'Last done is now not known' };
+  }
+
+  /** What was typed over the last service, as a service of its own. What was left as it stood is not the new one's. */
+  function asNewService(edited: Service, { reminder, keepsRenewals }: ReminderDraft): Service {
+    const date = edited.date === service.date ? today() : edited.date;
+    const odometer = edited.odometer === service.odometer ? null : edited.odometer;
+    const added = { ...blank, reminderId: reminder.id, title: reminder.title, date, odometer };
+    const renewedUntil = keepsRenewals ? renewalBy(added, reminder, services, today()) : null;
+    return { ...(reminder.intervalDistance ? borrowingIfBlank(added, context, today()) : added), renewedUntil };
+  }
+
+  /** The last service as corrected, or a new one if that is what moving it forward meant. Null if the driver goes back. */
+  async function serviceMeantBy(edited: Service, draft: ReminderDraft): Promise<Service | null> {
+    const [was, now] = [odometerAt(service, context), odometerAt(edited, context)];
+    const isFurther = edited.date === service.date && was !== null && now !== null && now > was;
+    if (!last || !(edited.date > service.date || isFurther)) return edited;
+    const added = asNewService(edited, draft);
+    const answer = await ask(newOrCorrectionQuestion(last, added, formats));
+    return answer && (answer === 'add' ? added : edited);
+  }
+
+  function noticeFor(saved: Service): string | undefined {
+    if (!last) return undefined;
+    if (saved.id !== last.id) return 'Service added';
+    return saved.date !== last.date || saved.odometer !== last.odometer ? 'Last service corrected' : undefined;
+  }
 
   async function planSave(draft: ReminderDraft): Promise<Plan | null> {
-    const checked = await checkedService(draft.service, context, logbook.formats, ask);
-    return checked && { edit: saveReminder(draft.reminder, checked) };
+    const { reminder, lastDone } = draft;
+    if (lastDone === null) return { edit: saveReminder(draft) };
+    if (lastDone === 'not known') return planForgetting(draft);
+    const meant = await serviceMeantBy(lastDone, draft);
+    if (!meant) return null;
+    const reminders = [reminder, ...ofVehicle(records.reminders, vehicle.id).filter(({ id }) => id !== reminder.id)];
+    const isUndated = meant.date === today() && service.date === today() && services.every(({ id }) => id === meant.id);
+    const doubt = doubtAboutService(meant, reminders, context, { isUndated });
+    const checked = await checkedService(meant, doubt, formats, ask);
+    return checked && { edit: saveReminder(draft, checked), notice: noticeFor(checked) };
   }
 
   async function planDelete(reminder: Reminder): Promise<Plan | null> {
     const title = `“${shortName(reminder.title)}”`;
-    const isSure = await confirm(`Delete ${title}?`, 'This reminder and its services will be removed.', 'Delete');
+    const text = services.length > 0 ? 'Its services stay in the service history.' : 'It has no services.';
+    const isSure = await confirm(`Delete ${title}?`, text, 'Delete');
     return isSure ? { edit: deleteReminder(reminder.id), notice: `${title} deleted` } : null;
   }
 
   const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });
 
   // The last service can be corrected or deleted in its own editor, on top of this one.
-  const { resetField, setValue } = editor.form;
-  const { date, odometer, note } = rules.defaults;
+  const { resetField, register } = editor.form;
+  const { date, odometer, isUnknown, renewalDate } = rules.defaults;
   useEffect(() => {
-    resetField('date', { defaultValue: date });
-    resetField('odometer', { defaultValue: odometer });
-    setValue('note', note);
-  }, [resetField, setValue, date, odometer, note]);
+    for (const [name, defaultValue] of Object.entries({ date, odometer, isUnknown, renewalDate })) {
+      // Only a field that is registered is reset, and some are out of sight.
+      register(name as keyof ReminderValues);
+      resetField(name as keyof ReminderValues, { defaultValue });
+    }
+  }, [register, resetField, date, odometer, isUnknown, renewalDate]);
 
   return { editor, rules, context, services };
 }

@@ -3,41 +3,44 @@ import { useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { byId, servicesOf, type Service } from '@/services/domain/records';
+import { byId, ofVehicle, oldestFirst, type Service } from '@/services/domain/records';
+import { doubtAboutService } from '@/services/domain/serviceDoubts';
 import { countdownContextOf } from '@/services/store/derive';
-import { deleteService, saveService } from '@/services/store/edits/reminders';
+import { blankService, deleteService, saveService } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
 import { createServiceForm } from '@/utils/forms/serviceForm';
+import { shortName } from '@/utils/text';
 
-import { checkedService } from './questions/serviceReading';
-import { useEditor, type Plan } from './useEditor';
+import { checkedService } from './questions/services';
+import { identityOf, useEditor, type Plan } from './useEditor';
 
-export function useServiceEditor(id: string) {
+export function useServiceEditor(id: string | undefined) {
   const store = useStore();
-  const logbook = useLogbook();
+  const { vehicle, locale, formats } = useLogbook();
   const { ask, confirm } = useOverlay();
 
-  const [{ service, reminder, readings, rules, isOnly }] = useState(() => {
+  const [{ stored, reminders, context, rules }] = useState(() => {
     const { records } = store;
-    const service = byId(records.services, id)!;
-    const reminder = byId(records.reminders, service.reminderId)!;
-    const readings = countdownContextOf(records, logbook.vehicle, today());
-    const { defaults, reader } = createServiceForm({ service, readings, locale: logbook.locale, today });
-    const rules = { defaults, read: reader(reminder.intervalDistance !== null) };
-    return { service, reminder, readings, rules, isOnly: servicesOf(records.services, [reminder]).length === 1 };
+    const stored = byId(records.services, id);
+    const service = stored ?? blankService(identityOf(), vehicle.id, today());
+    const reminders = oldestFirst(ofVehicle(records.reminders, vehicle.id));
+    const context = countdownContextOf(records, vehicle, today());
+    const rules = createServiceForm({ service, reminders, readings: context, formats, locale, today });
+    return { stored, reminders, context, rules };
   });
 
   async function planSave(edited: Service): Promise<Plan | null> {
-    const checked = await checkedService(edited, readings, logbook.formats, ask);
-    return checked && { edit: saveService(checked) };
+    const checked = await checkedService(edited, doubtAboutService(edited, reminders, context), formats, ask);
+    return checked && { edit: saveService(checked), notice: stored ? 'Service changed' : 'Service added' };
   }
 
-  async function planDelete(): Promise<Plan | null> {
-    const text = `${logbook.formats.date(service.date)}. The reminder counts from the newest that remains.`;
+  async function planDelete(service: Service): Promise<Plan | null> {
+    const effect = service.reminderId === null ? '' : ' Its reminder no longer counts from it.';
+    const text = `“${shortName(service.title)}”, ${formats.date(service.date)}.${effect}`;
     const isSure = await confirm('Delete this service?', text, 'Delete');
-    return isSure ? { edit: deleteService(service), notice: 'Service deleted' } : null;
+    return isSure ? { edit: deleteService(service.id), notice: 'Service deleted' } : null;
   }
 
-  const editor = useEditor({ rules, planSave, planDelete: isOnly ? undefined : planDelete });
-  return { editor, reminder };
+  const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });
+  return { editor, rules, reminders, context };
 }

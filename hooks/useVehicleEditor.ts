@@ -7,7 +7,7 @@ import { byId, ofVehicle, type Vehicle, type VehicleDraft } from '@/services/dom
 import { deleteVehicle, saveVehicle } from '@/services/store/edits/vehicles';
 import { remainsOf } from '@/services/store/unreadable';
 import { createVehicleForm } from '@/utils/forms/vehicleForm';
-import { shortName } from '@/utils/text';
+import { shownVehicleNames } from '@/utils/labels';
 
 import { unitChangeQuestion } from './questions/unitChange';
 import { identityOf, useEditor, type Plan } from './useEditor';
@@ -33,10 +33,12 @@ export function useVehicleEditor(id: string | undefined) {
   }
 
   async function planDelete(vehicle: Vehicle): Promise<Plan | null> {
-    const { fillUps, reminders } = store.records;
-    const name = `“${shortName(vehicle.name)}”`;
+    const { vehicles, fillUps, reminders, services } = store.records;
+    const name = `“${shownVehicleNames(vehicles).get(vehicle.id)}”`;
     const contents = `${locale.count(ofVehicle(fillUps, vehicle.id).length, 'fill-up')} and ${locale.count(ofVehicle(reminders, vehicle.id).length, 'reminder')}`;
-    const isSure = await confirm(`Delete ${name}?`, `Its ${contents} will also be deleted.`, 'Delete');
+    const serviceCount = ofVehicle(services, vehicle.id).length;
+    const history = serviceCount > 0 ? ` So will its history of ${locale.count(serviceCount, 'service')}.` : '';
+    const isSure = await confirm(`Delete ${name}?`, `Its ${contents} will also be deleted.${history}`, 'Delete');
     return isSure ? { edit: deleteVehicle(vehicle.id), notice: `${name} deleted` } : null;
   }
 

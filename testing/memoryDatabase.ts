@@ -4,17 +4,21 @@ import { createRepository, type Repository } from '@/services/storage/repository
 import { SCHEMA_STEPS } from '@/services/storage/schemaSteps';
 import { looseTable } from '@/services/storage/tables';
 
-/** The rows that a change points at, as a table and ids. */
+/** The rows that a change points at, as tables and their ids. */
 function referencesOf(change: Change) {
-  if (change.kind === 'settings') return { table: 'vehicles', ids: [change.settings.activeVehicleId] };
-  const parent = change.kind === 'put' && looseTable(change.table).parent;
-  return parent ? { table: parent.table, ids: change.rows.map((row) => row[parent.field]) } : { ids: [] };
+  if (change.kind === 'settings') return [{ table: 'vehicles', ids: [change.settings.activeVehicleId] }];
+  if (change.kind !== 'put') return [];
+  const { parent, link } = looseTable(change.table);
+  return [parent, link]
+    .filter(Boolean)
+    .map(({ table, field }) => ({ table, ids: change.rows.map((row) => row[field]) }));
 }
 
 function applyChecked(records: Records, change: Change): Records {
-  const { table, ids } = referencesOf(change);
-  for (const id of new Set(ids)) {
-    if (id && !records[table].some((row) => row.id === id)) throw new Error('FOREIGN KEY constraint failed');
+  for (const { table, ids } of referencesOf(change)) {
+    for (const id of new Set(ids)) {
+      if (id && !records[table].some((row) => row.id === id)) throw new Error('FOREIGN KEY constraint failed');
+    }
   }
   return applyChanges(records, [change]);
 }

@@ -64,13 +64,14 @@ export const rows = () => screen.queryAllByTestId('fill-up-row').sort((a, b) => 
 export const shows = (text) => screen.queryByText(text) !== null;
 
 /** Chooses a day in the platform's own picker, and returns what the picker was given. */
-export async function pickDate(moment) {
+export async function pickDate(moment, label = 'Date') {
   let picker;
   if (Platform.OS === 'android') {
     const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
-    await press('Date');
+    await press(label);
     picker = open.mock.lastCall[0];
   } else {
+    if (shows('Choose a date')) await press(label);
     picker = screen.UNSAFE_getByProps({ display: 'compact' }).props;
   }
   await act(async () => picker.onValueChange({}, moment));

@@ -10,6 +10,7 @@ import {
   type Service,
   type Vehicle,
 } from '@/services/domain/records';
+import { blankService } from '@/services/store/edits/reminders';
 
 /** A record's fields with plain strings for its days and amounts. */
 type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ? string | null : Row[Key] };
@@ -51,15 +52,22 @@ export function fillUp(
 }
 
 export function service(fields: Plain<Service> = {}): Service {
-  const usual = { date: '2026-01-01', odometer: '2000', borrowsOdometer: false, isConfirmed: false, note: null };
-  return { ...identity('service'), ...usual, ...fields } as Service;
+  const blank = blankService(identity('service'), 'car', '2026-01-01' as Day);
+  return { ...blank, title: 'Oil change', odometer: '2000', ...fields } as Service;
 }
 
-/** `records` turns `lastDone` into the reminder's one service, under the reminder's id. */
-type ReminderDone = Reminder & { lastDone?: Plain<Service> };
+/** `records` turns `lastDone` into the reminder's one service, under the reminder's id. Null gives it none. */
+type ReminderDone = Reminder & { lastDone?: Plain<Service> | null };
 
 export function reminder(fields: Plain<Reminder> & Pick<ReminderDone, 'lastDone'> = {}): ReminderDone {
-  const usual = { title: 'Oil change', intervalDistance: 10000, intervalMonths: null };
+  const usual = {
+    title: 'Oil change',
+    intervalDistance: 10000,
+    intervalMonths: null,
+    isFixedDate: false,
+    firstDueDate: null,
+    firstDueOdometer: null,
+  };
   return { ...identity('reminder'), vehicleId: 'car', ...usual, ...fields } as ReminderDone;
 }
 
@@ -67,7 +75,9 @@ export function records(fields: Partial<Omit<Records, 'reminders'> & { reminders
   const { vehicles = [vehicle()], reminders = [] } = fields;
   return {
     ...NO_RECORDS,
-    services: reminders.map(({ id, createdAt, lastDone }) => service({ id, createdAt, reminderId: id, ...lastDone })),
+    services: reminders.flatMap(({ id, createdAt, vehicleId, title, lastDone }) =>
+      lastDone === null ? [] : [service({ id, createdAt, vehicleId, title, reminderId: id, ...lastDone })],
+    ),
     activeVehicleId: vehicles[0]?.id ?? null,
     ...fields,
     vehicles,

@@ -12,7 +12,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FillUp: { id?: string };
   Reminder: { id?: string };
-  Service: { id: string };
+  Service: { id?: string };
+  Services: undefined;
   Vehicle: { id?: string };
   Vehicles: undefined;
   Doubts: undefined;

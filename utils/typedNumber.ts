@@ -15,6 +15,7 @@ export const TYPING_RULES: Record<AmountKind, TypingRules> = {
   odometer: { places: 2, thousandShape: 'thousands' },
   volume: { places: 3, thousandShape: 'decimals' },
   price: { places: 3, thousandShape: 'byDevice' },
+  cost: { places: 3, thousandShape: 'byDevice' },
   interval: { places: 0, thousandShape: 'thousands' },
   months: { places: 0, thousandShape: 'thousands' },
 };
@@ -56,7 +57,7 @@ function withoutSymbol(text: string, symbol: string): string {
 /** A price may carry the vehicle's currency symbol, and a price per unit a sign for pence or cents. */
 export function readTypedPrice(
   typed: string,
-  { symbol, isPerUnit }: { symbol: string; isPerUnit: boolean },
+  { symbol, isPerUnit, kind = 'price' }: { symbol: string; isPerUnit: boolean; kind?: 'price' | 'cost' },
   { decimalMark, groupMark }: Pick<Locale, 'decimalMark' | 'groupMark'>,
 ): TypedPrice | TypingError {
   const signed = simplify(typed);
@@ -64,7 +65,7 @@ export function readTypedPrice(
   const inHundredths = /^(.*\d.?) ?[pc¢]$/i.exec(bare)?.[1];
   if (inHundredths !== undefined && !isPerUnit) return { error: 'hundredths in a total' };
   const text = (inHundredths ?? bare).trim();
-  const read = readTypedNumber(text, 'price', decimalMark);
+  const read = readTypedNumber(text, kind, decimalMark);
   if ('error' in read) return read;
 
   const digits = splitDigits(text)!;

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 
+import { Button } from '@/components/base/Button';
 import { today } from '@/utils/clock';
 
 import { DayPicker } from './DayPicker';
@@ -17,6 +18,27 @@ export function DateField({ name, label }: { name: string; label: string }) {
   return (
     <Field name={name} label={label} error={fieldState.error?.message}>
       <DayPicker label={label} value={value} max={max} onChange={onChange} inputRef={ref} />
+    </Field>
+  );
+}
+
+/** A day that may be in the future, and that starts blank. */
+export function DueDateField({ name, label, isOptional }: { name: string; label: string; isOptional?: boolean }) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  return (
+    <Field
+      name={name}
+      label={label}
+      helper={isOptional && !value ? 'Optional' : undefined}
+      error={fieldState.error?.message}
+    >
+      <DayPicker label={label} value={value} onChange={onChange} inputRef={ref} />
+      {isOptional && value !== '' && (
+        <Button label="Clear the date" look="plain" size="sm" onPress={() => onChange('')} />
+      )}
     </Field>
   );
 }

@@ -9,15 +9,15 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Day } from '@/services/domain/days';
 import { TARGET } from '@/theme';
-import { dayOf, momentOn } from '@/utils/clock';
+import { dayOf, momentOn, today } from '@/utils/clock';
 
 import { useInputStyles } from './Field';
 
-/** Days are `YYYY-MM-DD`. In a browser, `value` is empty while a date is half typed. */
+/** Days are `YYYY-MM-DD`. `value` is empty until a day is chosen, and in a browser while one is half typed. */
 export interface DayPickerProps {
   label: string;
   value: string;
-  max: string;
+  max?: string;
   onChange(day: string): void;
   /** Lets the form bring an invalid date into view. A phone's picker offers no invalid date. */
   inputRef(input: unknown): void;
@@ -29,12 +29,12 @@ export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
   const inputStyles = useInputStyles();
   const picker = {
     mode: 'date',
-    value: momentOn(value as Day),
-    maximumDate: momentOn(max as Day),
+    value: momentOn((value || today()) as Day),
+    maximumDate: max ? momentOn(max as Day) : undefined,
     onValueChange: (_event: unknown, moment: Date) => onChange(dayOf(moment)),
   } as const;
 
-  if (Platform.OS === 'ios') {
+  if (Platform.OS === 'ios' && value) {
     return (
       <DateTimePicker
         {...picker}
@@ -47,10 +47,12 @@ export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
       />
     );
   }
-  const text = locale.date(value as Day);
+  const text = value ? locale.date(value as Day) : 'Choose a date';
   function open() {
     Keyboard.dismiss();
-    DateTimePickerAndroid.open(picker);
+    // The picker of iOS cannot be blank, so it appears once there is a day to start from.
+    if (Platform.OS === 'ios') onChange(today());
+    else DateTimePickerAndroid.open(picker);
   }
   return (
     <Touchable label={label} aria-valuetext={text} onPress={open} style={inputStyles.box}>

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { countdownOf, type CountdownContext } from '@/services/domain/reminders';
+import { withService } from '@/services/domain/serviceReadings';
 import { ignoreErrors } from '@/utils/forms/fields';
 import type { ReminderForm, ReminderValues } from '@/utils/forms/reminderForm';
 
@@ -16,15 +17,21 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
   const draft = rules.read({ ...values, title: '-' }, ignoreErrors);
   if (!draft) {
     const isTyped = values.intervalDistance || values.intervalMonths;
-    const text = isTyped ? 'Check the interval, and when it was last done' : 'Give a distance, months or both';
+    const when = values.isFixedDate || values.isUnknown ? 'is next due' : 'was last done';
+    const text = isTyped ? `Check the interval, and when it ${when}` : 'Give a distance, months or both';
     return <PreviewLine testID="next-due" text={text} />;
   }
-  const services = [...context.services.filter(({ id }) => id !== draft.service.id), draft.service];
+  const { reminder, lastDone, keepsRenewals } = draft;
+  const edited = lastDone && lastDone !== 'not known' ? withService(context, lastDone) : context;
+  const counted = edited.services.filter(({ reminderId }) => lastDone !== 'not known' || reminderId !== reminder.id);
+  const services = keepsRenewals
+    ? counted
+    : counted.map((row) => (row.renewedUntil ? { ...row, renewedUntil: null } : row));
   return (
     <PreviewLine
       testID="next-due"
       isResult
-      text={nextDueText(countdownOf(draft.reminder, { ...context, services }), formats)}
+      text={nextDueText(countdownOf(reminder, { ...edited, services }), formats)}
     />
   );
 }

@@ -1,11 +1,12 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
-import { DateField } from '@/components/form/DateField';
+import { DateField, DueDateField } from '@/components/form/DateField';
+import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { ReminderValues } from '@/utils/forms/reminderForm';
+import { asksWhenLastDone, type ReminderValues } from '@/utils/forms/reminderForm';
 
 const TITLES = ['Oil change', 'Tires', 'Brakes', 'Inspection'];
 
@@ -24,8 +25,33 @@ function TitleSuggestions() {
   );
 }
 
-export function ReminderFields({ isNew }: { isNew: boolean }) {
+const WATCHED = ['isFixedDate', 'isUnknown', 'intervalDistance'] as const;
+
+function LastDoneFields({ isNew }: { isNew: boolean }) {
   const { history, formats } = useLogbook();
+  const [isFixedDate, isUnknown, intervalDistance] = useWatch<ReminderValues, typeof WATCHED>({ name: WATCHED });
+  if (!asksWhenLastDone({ isFixedDate, intervalDistance })) return null;
+  const reading = { inputMode: 'decimal', unit: formats.distanceUnit } as const;
+  const helper =
+    isNew && history.readings.length === 0
+      ? 'No reading is logged yet, so a reminder by distance needs this one.'
+      : undefined;
+  return (
+    <Panel>
+      <SwitchField name="isUnknown" label="Last done is not known" helper="As with a used car" />
+      {!isUnknown && <DateField name="date" label="Last done date" />}
+      {!isUnknown && <TextField name="odometer" label="Last done odometer" helper={helper} {...reading} />}
+      {isUnknown && !isFixedDate && <DueDateField name="firstDueDate" label="Next due date" isOptional />}
+      {isUnknown && intervalDistance.trim() !== '' && (
+        <TextField name="firstDueOdometer" label="Next due odometer" placeholder="Optional" {...reading} />
+      )}
+    </Panel>
+  );
+}
+
+export function ReminderFields({ isNew }: { isNew: boolean }) {
+  const { formats } = useLogbook();
+  const isFixedDate = useWatch<ReminderValues>({ name: 'isFixedDate' });
   return (
     <>
       <Panel>
@@ -50,21 +76,10 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
           inputMode="numeric"
           unit="months"
         />
+        <SwitchField name="isFixedDate" label="Renews on a fixed date" helper="As with insurance or road tax" />
+        {isFixedDate && <DueDateField name="renewalDate" label="Next due date" />}
       </Panel>
-      <Panel>
-        <DateField name="date" label="Last done date" />
-        <TextField
-          name="odometer"
-          label="Last done odometer"
-          inputMode="decimal"
-          unit={formats.distanceUnit}
-          helper={
-            isNew && history.readings.length === 0
-              ? 'No reading is logged yet, so a reminder by distance needs this one.'
-              : undefined
-          }
-        />
-      </Panel>
+      <LastDoneFields isNew={isNew} />
     </>
   );
 }

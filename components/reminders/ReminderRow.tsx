@@ -31,7 +31,7 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
   const styles = useStyles();
   const { color } = useTheme();
   const { formats } = useLogbook();
-  const { reminder, status, used, doubt, lastService } = countdown;
+  const { reminder, status, used, doubt } = countdown;
   const title = shortName(reminder.title);
   const look = STATUS_LOOKS[status];
   const remaining = remainingParts(countdown, formats, today);
@@ -70,7 +70,6 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
             style={[styles.bar, { width: `${used * 100}%`, backgroundColor: color[look.tone] }]}
           />
         </View>
-        <Detail tone="muted">{intervals.join('\n')}</Detail>
       </Touchable>
       {doubt && (
         <AlertLine
@@ -84,14 +83,14 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
       <View style={styles.foot}>
         <Button
           label="Mark done"
-          look={status === 'ok' ? 'quiet' : 'primary'}
+          look={status === 'ok' ? 'plain' : 'quiet'}
           size="sm"
           accessibilityHint={title}
           disabled={isJustDone}
           onPress={onDone}
         />
-        <Detail tone="muted" style={layout.shrink}>
-          {lastService && `Last done ${formats.date(lastService.date)}`}
+        <Detail tone="muted" aria-hidden style={styles.interval}>
+          {intervals.join('\n')}
         </Detail>
       </View>
     </Panel>
@@ -101,6 +100,7 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
 const useStyles = themedStyles(({ tint }) => ({
   card: { gap: space.sm, paddingBottom: space.md },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
+  interval: { flexGrow: 1, flexShrink: 1, flexBasis: 140, textAlign: 'right' },
   summary: { gap: space.sm },
   track: { height: 8, borderRadius: radius.round, backgroundColor: tint.detail },
   bar: { height: 8, borderRadius: radius.round },

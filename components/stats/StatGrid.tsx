@@ -9,9 +9,11 @@ import { PanelList } from '@/components/base/PanelList';
 import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { useServiceReadings } from '@/hooks/useServiceReadings';
 import { space, textScale, typeSize } from '@/theme';
 
 import { CostRow } from './CostRow';
+import { runningCostsStat } from './runningCostsStat';
 import { bringsEstimate, type StatId } from './stat';
 import { STAT_PADDING, StatCard } from './StatCard';
 import { describeStats } from './statCards';
@@ -36,11 +38,13 @@ const COSTS = [
   ['spend', 'wallet-outline'],
   ['cost-per-distance', 'speedometer-outline'],
   ['yearly', 'calendar-outline'],
+  ['running-costs', 'build-outline'],
 ] as const;
 
 export function StatGrid() {
   const logbook = useLogbook();
-  const stats = describeStats(logbook);
+  const readings = useServiceReadings();
+  const stats = { ...describeStats(logbook), 'running-costs': runningCostsStat(logbook, readings) };
   const { panel, listRow } = usePanelStyles();
   const { scrollRef, contentRef, openedRef, onOpenedLayout, willOpen, onScroll, onLayout } = useReveal();
   const [openId, setOpenId] = useState<StatId | null>(null);
@@ -104,16 +108,16 @@ export function StatGrid() {
         {cards(above)}
         <Heading>Costs</Heading>
         <PanelList>
-          {COSTS.map(([id, icon]) => (
+          {COSTS.filter(([id]) => stats[id]).map(([id, icon]) => (
             <Fragment key={id}>
-              <CostRow id={id} icon={icon} stat={stats[id]} isOpen={id === openId} onToggle={toggle} />
+              <CostRow id={id} icon={icon} stat={stats[id]!} isOpen={id === openId} onToggle={toggle} />
               {workingUnder([id], listRow)}
             </Fragment>
           ))}
         </PanelList>
         {below.length > 0 && <Heading>From full tanks</Heading>}
         {cards(below)}
-        {logbook.months.size > 0 && <YearCard />}
+        <YearCard services={stats['running-costs'] ? readings.services : []} />
       </View>
     </ScrollView>
   );

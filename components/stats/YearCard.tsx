@@ -11,15 +11,19 @@ import { EconomySummary } from '@/components/economy/EconomySummary';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { monthOf } from '@/services/domain/days';
 import { periodFigures, yearsOf } from '@/services/domain/periods';
+import type { Service } from '@/services/domain/records';
+import { costOf, servicesByYear } from '@/services/domain/runningCosts';
 import { space } from '@/theme';
 
 import { MonthBars } from './MonthBars';
 
-/** One year's figures at a time, starting with the newest. Needs a fill-up. */
-export function YearCard() {
+/** One year's figures at a time, starting with the newest. `services` are left empty until one has a cost. */
+export function YearCard({ services }: { services: readonly Service[] }) {
   const { history, months, doubts, locale, formats } = useLogbook();
-  const years = yearsOf(months);
+  const paid = servicesByYear(services.filter(({ cost }) => cost !== null));
+  const years = [...new Set([...yearsOf(months), ...paid.keys()])].sort();
   const [wanted, setWanted] = useState('');
+  if (years.length === 0) return null;
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
   const year = periodFigures(history, years[index]!);
   const { spend, distance, notLogged } = year;
@@ -36,9 +40,9 @@ export function YearCard() {
       <Summaries>
         <Summary
           testID="stat-year-spend"
-          label="Spend"
+          label={paid.size > 0 ? 'Fuel' : 'Spend'}
           value={spend === null ? null : formats.money(spend)}
-          missing="No prices"
+          missing={year.unpriced > 0 ? 'No prices' : 'No fill-ups'}
         />
         <Summary
           testID="stat-year-distance"
@@ -54,6 +58,13 @@ export function YearCard() {
           value={priced ? formats.costPerDistance(priced.costPerDistance) : null}
           missing={year.average ? 'No tank with a price' : noTank}
         />
+        {paid.size > 0 && (
+          <Summary
+            testID="stat-year-services"
+            label="Services"
+            value={formats.money(costOf(paid.get(year.name) ?? []) ?? 0)}
+          />
+        )}
       </Summaries>
       {notLogged && (
         <Detail tone="muted">

@@ -7,7 +7,7 @@ import type { Formats } from '@/utils/formats';
 
 import { leftOutNotes, needsTank, type AmountStat, type MissingFigure } from './stat';
 
-const bearsOnSpend = (doubt: Doubt) => isAboutPrice(doubt) || doubt.kind === 'duplicate';
+export const bearsOnSpend = (doubt: Doubt) => isAboutPrice(doubt) || doubt.kind === 'duplicate';
 
 export function spendStat({ history, figures, doubts, formats }: Logbook): AmountStat | MissingFigure {
   const { spend, leftOut, unpriced } = figures.totals;

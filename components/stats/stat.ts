@@ -16,6 +16,7 @@ export const STAT_TITLES = {
   spend: 'Total spend',
   'cost-per-distance': 'Cost per distance',
   yearly: 'Projected yearly cost',
+  'running-costs': 'Running costs',
 } as const;
 
 export type StatId = keyof typeof STAT_TITLES;

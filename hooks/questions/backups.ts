@@ -85,7 +85,7 @@ export const LAST_CHANCE: Question<'delete'> = {
   title: 'Are you sure?',
   paragraphs: [
     {
-      text: 'This cannot be undone, and deletes the earlier copies too. Without a backup, none of your vehicles, fill-ups or reminders can be brought back.',
+      text: 'This cannot be undone, and deletes the earlier copies too. Without a backup, none of your vehicles, fill-ups, reminders or services can be brought back.',
     },
   ],
   answers: [{ key: 'delete', label: 'Delete everything', look: 'danger' }],

@@ -1,7 +1,7 @@
 import type { Question } from '@/contexts/OverlayContext';
 import { convertOdometer, convertVolume } from '@/services/domain/conversion';
 import { exact, toDecimal, whole, type Decimal } from '@/services/domain/decimal';
-import { ofVehicle, servicesOf, type Records, type Vehicle, type VehicleDraft } from '@/services/domain/records';
+import { ofVehicle, type Records, type Vehicle, type VehicleDraft } from '@/services/domain/records';
 import { historyOf } from '@/services/store/derive';
 import { createFormats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
@@ -11,7 +11,7 @@ function samplesOf(records: Records, before: Vehicle, after: VehicleDraft) {
   const { stops, readings } = historyOf(records, before.id);
   const latest = (readings[readings.length - 1] ?? stops[stops.length - 1])?.newest;
   const reminders = ofVehicle(records.reminders, before.id);
-  const [reading] = servicesOf(records.services, reminders).flatMap(({ odometer }) => odometer ?? []);
+  const [reading] = ofVehicle(records.services, before.id).flatMap(({ odometer }) => odometer ?? []);
   const [interval] = reminders.flatMap(({ intervalDistance }) => intervalDistance ?? []);
   return {
     odometer: latest?.odometer ?? reading ?? (interval ? toDecimal(whole(interval)) : null),

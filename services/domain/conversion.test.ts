@@ -52,3 +52,15 @@ test('after ten conversions there and back, everything reads as it was typed', (
     { seed: 6, numRuns: 200 },
   );
 });
+
+test('an interval that a driver would type comes back from the other unit as it was', () => {
+  const [km, mi] = ['km', 'mi'].map((distanceUnit) => ({ distanceUnit, volumeUnit: 'L' }));
+  const back = (intervalDistance, from, to) =>
+    convertReminder(convertReminder(reminder({ intervalDistance }), from, to), to, from).intervalDistance;
+  const intervals = Array.from({ length: 4000 }, (_, i) => 50 * (i + 1));
+  expect(intervals.filter((one) => back(one, km, mi) !== one || back(one, mi, km) !== one)).toEqual([]);
+  expect(convertReminder(reminder({ intervalDistance: 20000, firstDueOdometer: '1609.344' }), km, mi)).toMatchObject({
+    intervalDistance: 12427,
+    firstDueOdometer: '1000',
+  });
+});

@@ -37,11 +37,24 @@ export function convertFillUp(fillUp: FillUp, from: Units, to: Units): FillUp {
   return { ...convertPurchase(fillUp, from.volumeUnit, to.volumeUnit), odometer };
 }
 
+function convertWhole(distance: number, from: Units, to: Units): number {
+  return Number(BigInt(round(convert(whole(distance), from.distanceUnit, to.distanceUnit), 0)) / BigInt(ONE));
+}
+
+/** Both 19,999 and 20,000 km are 12,427 mi. On the way back, the round one is what the driver will have typed. */
+function convertInterval(interval: number, from: Units, to: Units): number {
+  const nearest = convertWhole(interval, from, to);
+  const rounder = Math.round(nearest / 5) * 5;
+  return convertWhole(rounder, to, from) === interval ? rounder : nearest;
+}
+
 export function convertReminder(reminder: Reminder, from: Units, to: Units): Reminder {
-  const { intervalDistance } = reminder;
-  if (intervalDistance === null) return reminder;
-  const converted = round(convert(whole(intervalDistance), from.distanceUnit, to.distanceUnit), 0);
-  return { ...reminder, intervalDistance: Number(BigInt(converted) / BigInt(ONE)) };
+  const { intervalDistance, firstDueOdometer } = reminder;
+  return {
+    ...reminder,
+    intervalDistance: intervalDistance && convertInterval(intervalDistance, from, to),
+    firstDueOdometer: firstDueOdometer && convertOdometer(firstDueOdometer, from, to),
+  };
 }
 
 export function convertService(service: Service, from: Units, to: Units): Service {

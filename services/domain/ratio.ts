@@ -15,6 +15,10 @@ export function ratioOf(amount: Exact): Ratio {
   return ratio(amount, ONE);
 }
 
+export function plus(a: Ratio, b: Ratio): Ratio {
+  return ratio(a.numerator * b.denominator + b.numerator * a.denominator, a.denominator * b.denominator);
+}
+
 export function times(a: Ratio, b: Ratio): Ratio {
   return { numerator: a.numerator * b.numerator, denominator: a.denominator * b.denominator };
 }
@@ -43,7 +47,7 @@ export function round({ numerator, denominator }: Ratio, places: number): Exact 
 }
 
 export function mean(a: Ratio, b: Ratio): Ratio {
-  return ratio(a.numerator * b.denominator + b.numerator * a.denominator, 2n * a.denominator * b.denominator);
+  return times(plus(a, b), ratio(1, 2));
 }
 
 /** For placing things on a chart, or telling what looks odd. It must never decide a digit. */

@@ -54,16 +54,27 @@ export interface Reminder extends Identity {
   readonly title: string;
   readonly intervalDistance: number | null;
   readonly intervalMonths: number | null;
+  /** It falls due at whole intervals from `firstDueDate`, whenever the work is done. */
+  readonly isFixedDate: boolean;
+  /** When it is due until it has a service to count from. */
+  readonly firstDueDate: Day | null;
+  readonly firstDueOdometer: Decimal | null;
 }
 
-/** One time that a reminder's work was done. The newest is the one that it counts from. */
+/** Work done on a vehicle, or another of its costs, such as insurance. */
 export interface Service extends Identity {
-  readonly reminderId: string;
+  readonly vehicleId: string;
+  /** The reminder that it restarted. */
+  readonly reminderId: string | null;
+  readonly title: string;
   readonly date: Day;
   /** Null unless the driver entered it. */
   readonly odometer: Decimal | null;
   /** With no reading of its own, it takes the vehicle's at that time, and so follows any correction. */
   readonly borrowsOdometer: boolean;
+  readonly cost: Money | null;
+  /** The date that it moved its reminder on to, if that renews on a fixed date. */
+  readonly renewedUntil: Day | null;
   readonly isConfirmed: boolean;
   readonly note: string | null;
 }
@@ -126,9 +137,13 @@ export function ofVehicle<Row extends { vehicleId: string }>(rows: readonly Row[
   return rows.filter((row) => row.vehicleId === vehicleId);
 }
 
-export function servicesOf(services: readonly Service[], reminders: readonly Identity[]): Service[] {
-  const ids = new Set(reminders.map(({ id }) => id));
-  return services.filter(({ reminderId }) => ids.has(reminderId));
+export function servicesOf(services: readonly Service[], reminder: Identity): Service[] {
+  return services.filter(({ reminderId }) => reminderId === reminder.id);
+}
+
+/** Names and titles are the same whatever their capitals. */
+export function isSameText(a: string, b: string): boolean {
+  return a.normalize().toLowerCase() === b.normalize().toLowerCase();
 }
 
 export function byAge(a: Identity, b: Identity): number {

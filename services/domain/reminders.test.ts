@@ -3,14 +3,14 @@ import { fillUp, records, reminder, service } from '@/testing/records';
 import { whole } from './decimal';
 import { buildHistory } from './history';
 import { countdowns } from './reminders';
+import { readingsOf } from './serviceReadings';
 
 function countdownsOf(reminders, fillUps, today = '2026-03-01', moreServices = []) {
   const stored = records({ reminders });
   const history = buildHistory(fillUps);
   const services = [...stored.services, ...moreServices];
   return countdowns(stored.reminders, {
-    history,
-    services,
+    ...readingsOf(history, services),
     distanceUnit: 'km',
     today,
   });
@@ -72,8 +72,24 @@ test('another reminder’s service is the current odometer if it is the highest'
 test('a reading that nobody entered is never used', () => {
   expect(one({ intervalDistance: 5000, lastDone: { odometer: null } }, at(42000))).toMatchObject({
     distance: null,
-    status: 'ok',
+    lacks: 'lastReading',
+    status: 'dueSoon',
   });
+});
+
+test.each([
+  [{}, at(52000), 'dueSoon', 'service'],
+  [{ intervalMonths: 12, firstDueDate: '2026-06-01' }, at(52000), 'ok', null],
+  [{ firstDueDate: '2026-02-28' }, at(52000), 'overdue', null],
+  [{ firstDueOdometer: '60000' }, at(52000), 'ok', null],
+  [{ firstDueOdometer: '51999' }, at(52000), 'overdue', null],
+  [{ firstDueOdometer: '60000' }, [], 'dueSoon', 'currentReading'],
+])('with no service, %j is counted down to or says what it lacks', (fields, fillUps, status, lacks) => {
+  expect(one({ ...fields, lastDone: null }, fillUps)).toMatchObject({ status, lacks });
+});
+
+test('months that are far off do not hide a distance that cannot be counted', () => {
+  expect(one({ intervalMonths: 12, lastDone: { odometer: null } }, at(42000)).status).toBe('dueSoon');
 });
 
 test('a service that jumps past the last fill-up is in doubt until it is confirmed', () => {

@@ -1,11 +1,14 @@
 import { addMonths, daysBetween, type Day } from './days';
-import { add, subtract, whole, type Exact } from './decimal';
+import { add, exact, subtract, whole, type Exact } from './decimal';
+import { jumpBetween } from './doubts';
 import { distanceTracked } from './figures';
 import { DAYS_TO_PROJECT } from './projection';
 import { approximate, compare, dividedBy, ratio, ratioOf, type Ratio } from './ratio';
 import { byAge, servicesOf, type Reminder, type Service } from './records';
-import { currentOdometer, jumpTo, newestFirst, odometerAt, type Readings } from './serviceReadings';
+import { nextRenewal } from './renewals';
+import { currentOdometer, odometerAt, type Readings } from './serviceReadings';
 import { convert, type DistanceUnit } from './units';
+import type { Reading } from './validation';
 
 /** Most urgent first. */
 const STATUSES = ['overdue', 'dueSoon', 'ok'] as const;
@@ -14,7 +17,8 @@ export type ReminderStatus = (typeof STATUSES)[number];
 const SOON_DAYS = 14;
 const SOON_SHARE = ratio(1, 10);
 const ASSUMED_DAILY_KM = whole(40);
-const NEVER = ratio(10 ** 9, 1);
+/** What the bar spans for a first due date with no interval in months. */
+const ASSUMED_MONTHS = 12;
 
 /** A reminder's distance or its time. */
 interface Dimension {
@@ -27,12 +31,11 @@ interface Dimension {
 
 export interface Countdown {
   readonly reminder: Reminder;
-  /** Undefined only if damage took the reminder's services. */
+  /** The one that it counts from. */
   readonly lastService: Service | undefined;
-  /**
-   * `left` is negative once it is past, and `dueAt` is null until the first fill-up gives a reading to count from.
-   * The whole is null without such an interval, or if the last service's reading was never entered.
-   */
+  /** What it lacks to count from: any service, the last one's reading, or a reading of the vehicle now. */
+  readonly lacks: 'service' | 'lastReading' | 'currentReading' | null;
+  /** `left` is negative once it is past, and `dueAt` is null until the first fill-up gives a reading to count from. */
   readonly distance: (Dimension & { readonly left: Exact; readonly dueAt: Exact | null }) | null;
   readonly time: (Dimension & { readonly left: number; readonly dueOn: Day }) | null;
   readonly status: ReminderStatus;
@@ -65,11 +68,28 @@ function dailyDistance({ history, distanceUnit }: CountdownContext): Ratio {
     : convert(ASSUMED_DAILY_KM, 'km', distanceUnit);
 }
 
-function byDistance(interval: Exact, service: Service, context: CountdownContext): Countdown['distance'] {
-  const from = odometerAt(service, context);
-  if (from === null && !service.borrowsOdometer) return null;
-  const dueAt = from === null ? null : add(from, interval);
-  const left = dueAt === null ? interval : subtract(dueAt, currentOdometer(context)!);
+/** The newest, unless the reminder goes by distance and another has a higher reading, since an odometer only goes up. */
+export function lastServiceOf(reminder: Reminder, readings: Readings): Service | undefined {
+  const [newest] = servicesOf(readings.services, reminder);
+  const reading = newest && reminder.intervalDistance ? odometerAt(newest, readings) : null;
+  const highest = readings.entered.find(({ service }) => service.reminderId === reminder.id);
+  return highest && reading !== null && highest.odometer > reading ? highest.service : newest;
+}
+
+/** How far a reading lies past the last fill-up's, if that is an odometer jump. */
+export function jumpTo(reading: Reading, { history: { stops, readings }, distanceUnit }: CountdownContext) {
+  const last = readings[readings.length - 1];
+  return (last && jumpBetween(last, reading, distanceUnit, stops.length - last.position)?.distance) ?? null;
+}
+
+function byDistance(reminder: Reminder, last: Service | undefined, context: CountdownContext): Countdown['distance'] {
+  if (!reminder.intervalDistance) return null;
+  const interval = whole(reminder.intervalDistance);
+  const [from, now] = [last ? odometerAt(last, context) : null, currentOdometer(context)];
+  const firstDue = !last && reminder.firstDueOdometer !== null ? exact(reminder.firstDueOdometer) : null;
+  const dueAt = from === null ? firstDue : add(from, interval);
+  if (dueAt === null ? !last?.borrowsOdometer : now === null) return null;
+  const left = dueAt === null ? interval : subtract(dueAt, now!);
   const share = ratio(left, interval);
   return {
     left,
@@ -80,38 +100,59 @@ function byDistance(interval: Exact, service: Service, context: CountdownContext
   };
 }
 
-function byTime(months: number, { date }: Service, today: Day): Countdown['time'] {
-  const dueOn = addMonths(date, months);
-  const left = daysBetween(today, dueOn);
+function dueDateOf(reminder: Reminder, last: Service | undefined, { services }: Readings): Day | null {
+  if (reminder.isFixedDate) return nextRenewal(reminder, services);
+  if (!last) return reminder.firstDueDate;
+  return reminder.intervalMonths ? addMonths(last.date, reminder.intervalMonths) : null;
+}
+
+function byTime(reminder: Reminder, last: Service | undefined, context: CountdownContext): Countdown['time'] {
+  const dueOn = dueDateOf(reminder, last, context);
+  if (!dueOn) return null;
+  const left = daysBetween(context.today, dueOn);
+  const start = addMonths(dueOn, -(reminder.intervalMonths ?? ASSUMED_MONTHS));
   return {
     left,
     dueOn,
     status: statusOf(left < 0, left <= SOON_DAYS),
     inDays: ratio(left, 1),
-    shareLeft: left / Math.max(daysBetween(date, dueOn), 1),
+    shareLeft: left / (daysBetween(start, dueOn) || 1),
   };
 }
 
+function lackOf(
+  reminder: Reminder,
+  { lastService, distance, time }: Pick<Countdown, 'lastService' | 'distance' | 'time'>,
+) {
+  if (reminder.intervalDistance && !distance) {
+    if (lastService) return 'lastReading';
+    if (reminder.firstDueOdometer !== null) return 'currentReading';
+  }
+  return distance || time ? null : 'service';
+}
+
+function doubtAbout(reminder: Reminder, context: CountdownContext): Countdown['doubt'] {
+  const highest = context.entered.find(({ service }) => service.reminderId === reminder.id && !service.isConfirmed);
+  const distance = highest ? jumpTo(highest, context) : null;
+  return distance === null ? null : { service: highest!.service, distance };
+}
+
 export function countdownOf(reminder: Reminder, context: CountdownContext): Countdown {
-  const { intervalDistance, intervalMonths } = reminder;
-  const services = newestFirst(servicesOf(context.services, [reminder]));
-  const lastService = services[0];
-  const distance = lastService && intervalDistance ? byDistance(whole(intervalDistance), lastService, context) : null;
-  const time = lastService && intervalMonths ? byTime(intervalMonths, lastService, context.today) : null;
+  const lastService = lastServiceOf(reminder, context);
+  const distance = byDistance(reminder, lastService, context);
+  const time = byTime(reminder, lastService, context);
+  const lacks = lackOf(reminder, { lastService, distance, time });
   const dimensions = [distance, time].filter((dimension) => dimension !== null);
-  const [doubt = null] = services.flatMap((service) => {
-    const jump = service.isConfirmed ? null : jumpTo(service, context.history, context.distanceUnit);
-    return jump === null ? [] : [{ service, distance: jump }];
-  });
   return {
     reminder,
     lastService,
+    lacks,
     distance,
     time,
-    status: mostUrgent(dimensions.map(({ status }) => status)),
-    dueInDays: dimensions.map(({ inDays }) => inDays).sort(compare)[0] ?? NEVER,
+    status: mostUrgent([...dimensions.map(({ status }) => status), lacks ? 'dueSoon' : 'ok']),
+    dueInDays: dimensions.map(({ inDays }) => inDays).sort(compare)[0] ?? ratio(SOON_DAYS, 1),
     used: 1 - Math.max(0, Math.min(1, ...dimensions.map(({ shareLeft }) => shareLeft))),
-    doubt,
+    doubt: doubtAbout(reminder, context),
   };
 }
 

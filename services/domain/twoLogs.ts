@@ -1,11 +1,12 @@
 import { convertFillUp, convertReminder, convertService, haveSameUnits } from './conversion';
 import { buildHistory } from './history';
 import {
+  isSameText,
   ofVehicle,
-  servicesOf,
   type FillUp,
   type Identity,
   type Rows,
+  type Service,
   type TableName,
   type Tables,
   type Vehicle,
@@ -53,8 +54,6 @@ function firstMatching<Row>(matches: (here: Row, there: Row) => boolean) {
     });
 }
 
-const isSameText = (a: string, b: string) => a.normalize().toLowerCase() === b.normalize().toLowerCase();
-
 /** The units that a vehicle's amounts there are really in. If one side has only relabelled them, they are those here. */
 function unitsThere(there: Vehicle, here: Vehicle, logs: { here: Tables; there: Tables }): Units {
   if (haveSameUnits(there, here)) return here;
@@ -88,6 +87,11 @@ function pairFillUps(here: FillUp[], there: FillUp[]): [FillUp, FillUp][] {
   );
 }
 
+function isOneService(a: Service, b: Service): boolean {
+  if (a.date !== b.date || a.vehicleId !== b.vehicleId) return false;
+  return (a.reminderId !== null && a.reminderId === b.reminderId) || isSameText(a.title, b.title);
+}
+
 /** What says nothing of the vehicle or of what was bought. */
 const INCIDENTAL = new Set(['id', 'createdAt', 'economyUnit', 'isConfirmed']);
 
@@ -112,11 +116,10 @@ export function compareLogs(here: Tables, there: Tables): LogDifference {
       haveSameUnits(from, partner) ? rows : rows.map((row) => convert(row, from, partner));
     const underPartner = <Row extends { vehicleId: string }>(rows: Row[]) =>
       partner.id === vehicle.id ? rows : rows.map((row) => ({ ...row, vehicleId: partner.id }));
-    const reminders = ofVehicle(there.reminders, vehicle.id);
     return {
       fillUps: underPartner(asHere(ofVehicle(there.fillUps, vehicle.id), convertFillUp)),
-      reminders: underPartner(asHere(reminders, convertReminder)),
-      services: asHere(servicesOf(there.services, reminders), convertService),
+      reminders: underPartner(asHere(ofVehicle(there.reminders, vehicle.id), convertReminder)),
+      services: underPartner(asHere(ofVehicle(there.services, vehicle.id), convertService)),
     };
   });
   const fillUpsThere = moved.flatMap(({ fillUps }) => fillUps);
@@ -126,7 +129,7 @@ export function compareLogs(here: Tables, there: Tables): LogDifference {
     remindersThere,
     firstMatching((a, b) => a.vehicleId === b.vehicleId && isSameText(a.title, b.title)),
   );
-  const reminderIds = new Map([...reminders].map(([row, partner]) => [row.id, partner.id]));
+  const reminderIds = new Map<string | null, string>([...reminders].map(([row, partner]) => [row.id, partner.id]));
   const servicesThere = moved
     .flatMap(({ services }) => services)
     .map((row) => ({ ...row, reminderId: reminderIds.get(row.reminderId) ?? row.reminderId }));
@@ -142,15 +145,7 @@ export function compareLogs(here: Tables, there: Tables): LogDifference {
     vehicles: sides('vehicles', there.vehicles, vehicles),
     fillUps: sides('fillUps', fillUpsThere, pairUp(here.fillUps, fillUpsThere, pairFillUps)),
     reminders: sides('reminders', remindersThere, reminders),
-    services: sides(
-      'services',
-      servicesThere,
-      pairUp(
-        here.services,
-        servicesThere,
-        firstMatching((a, b) => a.reminderId === b.reminderId && a.date === b.date),
-      ),
-    ),
+    services: sides('services', servicesThere, pairUp(here.services, servicesThere, firstMatching(isOneService))),
   };
   const only = (side: 'here' | 'there'): Tables => ({
     vehicles: all.vehicles[side],

@@ -8,6 +8,7 @@ export const LIMITS = {
   odometer: { min: 0, max: whole(9_999_999) },
   volume: { min: 1, max: whole(1000) },
   price: { min: 1, max: whole(99_999_999) },
+  cost: { min: 0, max: whole(99_999_999) },
   interval: { min: ONE, max: whole(9_999_999) },
   months: { min: ONE, max: whole(120) },
 } as const satisfies Record<string, { min: Exact; max: Exact }>;

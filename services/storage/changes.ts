@@ -8,7 +8,7 @@ import {
   type TableName,
 } from '@/services/domain/records';
 
-import { looseTable, TABLE_NAMES, type LooseRow } from './tables';
+import { looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from './tables';
 
 export type Change =
   | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][] }
@@ -65,8 +65,11 @@ function withoutRows(records: Records, table: TableName, field: string, values: 
   if (gone.size === 0) return records;
   let remaining: Records = { ...records, [table]: kept };
   for (const child of TABLE_NAMES) {
-    const { parent } = looseTable(child);
+    const { parent, link } = looseTable(child);
     if (parent?.table === table) remaining = withoutRows(remaining, child, parent.field, gone);
+    if (link?.table !== table) continue;
+    const rows = remaining[child] as readonly object[] as readonly LooseRow[];
+    remaining = { ...remaining, [child]: withoutLinks(child, rows, (id) => gone.has(id as string)) };
   }
   const losesActive = table === 'vehicles' && gone.has(records.activeVehicleId ?? '');
   return losesActive ? { ...remaining, activeVehicleId: null } : remaining;

@@ -24,8 +24,8 @@ async function runSteps(db: Connection, versions: SchemaSteps, from: number): Pr
   await db.runAsync('UPDATE settings SET schemaVersion = ?', [versions.length]);
 }
 
-async function countOrphans(db: Connection): Promise<number> {
-  return (await db.getAllAsync('PRAGMA foreign_key_check', [])).length;
+async function hasOrphans(db: Connection): Promise<boolean> {
+  return (await db.getAllAsync('PRAGMA foreign_key_check', [])).length > 0;
 }
 
 /** Brings the database up to date in one transaction, and leaves foreign keys on. */
@@ -40,9 +40,9 @@ export async function migrate(db: Connection, versions: SchemaSteps, mayBeNew?: 
     await db.execAsync('PRAGMA foreign_keys = OFF');
     await inTransaction(db, async () => {
       // Damage may have left some orphans already, and those must not keep the rest from opening.
-      const orphans = await countOrphans(db);
+      const hadOrphans = await hasOrphans(db);
       await runSteps(db, versions, stored);
-      if ((await countOrphans(db)) > orphans) throw new Error('The upgrade would leave records without their owner');
+      if (!hadOrphans && (await hasOrphans(db))) throw new Error('The upgrade would leave records without their owner');
     });
   }
   await db.execAsync('PRAGMA foreign_keys = ON');

@@ -24,6 +24,7 @@ interface Layout {
 
 const FILL_UP_COLUMNS =
   'id vehicleId date odometer volume pricePerUnit totalCost priceEntry isPartial missedBefore note createdAt';
+const REMINDER_COLUMNS = 'id vehicleId title intervalDistance intervalMonths createdAt';
 const layout = (table: TableName, version: number, columns: string) => ({
   table,
   version,
@@ -36,8 +37,14 @@ export const LAYOUTS: readonly Layout[] = [
   layout('fillUps', 1, FILL_UP_COLUMNS),
   layout('fillUps', 2, `${FILL_UP_COLUMNS} isConfirmed`),
   layout('reminders', 1, 'id vehicleId title intervalDistance intervalMonths lastDoneDate lastDoneOdometer createdAt'),
-  layout('reminders', 2, 'id vehicleId title intervalDistance intervalMonths createdAt'),
+  layout('reminders', 2, REMINDER_COLUMNS),
+  layout('reminders', 3, `${REMINDER_COLUMNS} isFixedDate firstDueDate firstDueOdometer`),
   layout('services', 2, 'id reminderId date odometer borrowsOdometer isConfirmed note createdAt'),
+  layout(
+    'services',
+    3,
+    'id vehicleId reminderId title date odometer borrowsOdometer cost renewedUntil isConfirmed note createdAt',
+  ),
 ];
 
 interface Found {

@@ -134,12 +134,15 @@ test('the database has exactly the tables, columns and cascades that are declare
     [...TABLE_NAMES, 'settings'].sort(),
   );
   for (const table of TABLE_NAMES) {
-    const { parent } = looseTable(table);
+    const { parent, link } = looseTable(table);
     const inFileOrder = (await db.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
     expect(LAYOUTS.findLast((layout) => layout.table === table).columns).toEqual(inFileOrder);
     expect(await names(`PRAGMA table_info(${table})`)).toEqual(fieldNamesOf(table).sort());
     expect(await db.getAllAsync(`PRAGMA foreign_key_list(${table})`, [])).toMatchObject(
-      parent ? [{ from: parent.field, table: parent.table, on_delete: 'CASCADE' }] : [],
+      [
+        link && { from: link.field, table: link.table, on_delete: 'SET NULL' },
+        parent && { from: parent.field, table: parent.table, on_delete: 'CASCADE' },
+      ].filter(Boolean),
     );
   }
 });

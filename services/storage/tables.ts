@@ -28,6 +28,8 @@ interface Table<Row> {
   readonly noun: string;
   /** Deleting the row that this field names deletes this row too. */
   readonly parent?: { readonly field: keyof Row & string; readonly table: TableName };
+  /** Deleting the row that this field names only empties the field. */
+  readonly link?: { readonly field: keyof Row & string; readonly table: TableName };
   /** A field that is added to a record does not compile until it is here too. */
   readonly fields: { readonly [Name in keyof Row]-?: Field };
   /** A rule between fields, blamed on one of them. */
@@ -83,23 +85,32 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
       title: withStandIn(TEXT, 'Reminder'),
       intervalDistance: orNull(countUpTo(Number.MAX_SAFE_INTEGER, 'a whole number above 0 and below 2^53')),
       intervalMonths: orNull(countUpTo(12_000, 'a whole number above 0 and at most 12000')),
+      isFixedDate: FLAG,
+      firstDueDate: orNull(DAY),
+      firstDueOdometer: orNull(READING),
       createdAt,
     },
     together: {
       field: 'intervalMonths',
-      rule: 'set when there is no intervalDistance',
-      holds: (row) => row.intervalDistance !== null || row.intervalMonths !== null,
+      rule: 'set when there is no intervalDistance, and together with firstDueDate when isFixedDate is true',
+      holds: ({ isFixedDate, firstDueDate, intervalDistance, intervalMonths }) =>
+        isFixedDate ? !!firstDueDate && !!intervalMonths : !!intervalDistance || !!intervalMonths,
     },
   },
   services: {
     noun: 'Service',
-    parent: { field: 'reminderId', table: 'reminders' },
+    parent: { field: 'vehicleId', table: 'vehicles' },
+    link: { field: 'reminderId', table: 'reminders' },
     fields: {
       id: ID,
-      reminderId: ID,
+      vehicleId: ID,
+      reminderId: withStandIn(orNull(ID), null),
+      title: withStandIn(TEXT, 'Service'),
       date: DAY,
       odometer: orNull(READING),
       borrowsOdometer: FLAG,
+      cost: orNull(READING),
+      renewedUntil: orNull(DAY),
       isConfirmed,
       note,
       createdAt,
@@ -114,6 +125,13 @@ export type LooseRow = Readonly<Record<string, unknown>>;
 
 export function looseTable(name: TableName): Table<LooseRow> {
   return TABLES[name] as unknown as Table<LooseRow>;
+}
+
+/** A table's rows, with each link emptied whose row is gone. */
+export function withoutLinks(table: TableName, rows: readonly LooseRow[], isGone: (id: unknown) => boolean) {
+  const field = looseTable(table).link!.field;
+  const isBroken = (row: LooseRow) => row[field] !== null && isGone(row[field]);
+  return rows.some(isBroken) ? rows.map((row) => (isBroken(row) ? { ...row, [field]: null } : row)) : rows;
 }
 
 export function fieldNamesOf(table: TableName): string[] {

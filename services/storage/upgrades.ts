@@ -12,8 +12,17 @@ function fromVersion1({ fillUps, reminders, ...rest }: LooseTables): LooseTables
   };
 }
 
-/** Version 3 only allows more: a fill-up with no reading. */
-const fromVersion2 = (tables: LooseTables) => tables;
+function fromVersion2({ reminders, services, ...rest }: LooseTables): LooseTables {
+  const owners = new Map(reminders?.map((row) => [row.id, row]));
+  return {
+    ...rest,
+    reminders: reminders?.map((row) => ({ ...row, isFixedDate: false, firstDueDate: null, firstDueOdometer: null })),
+    services: services?.map((row) => {
+      const { vehicleId, title } = owners.get(row.reminderId) ?? {};
+      return { ...row, vehicleId, title, cost: null, renewedUntil: null };
+    }),
+  };
+}
 
 /** The step at position n takes rows of version n + 1 to the next version. */
 const UPGRADES = [fromVersion1, fromVersion2];

@@ -5,8 +5,9 @@ import { buildHistory, type History } from '@/services/domain/history';
 import { openDoubts, type OpenDoubts } from '@/services/domain/openDoubts';
 import { monthsOf, type Months } from '@/services/domain/periods';
 import { currencyCodeOf } from '@/services/domain/price';
-import { byId, ofVehicle, servicesOf, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
+import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/services/domain/records';
 import { countdowns, type Countdown, type CountdownContext, type ReminderStatus } from '@/services/domain/reminders';
+import { readingsOf, type Readings } from '@/services/domain/serviceReadings';
 import { createFormats, type Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { memoize } from '@/utils/memoize';
@@ -80,17 +81,35 @@ export function logbookOf(records: Records, vehicleId: string | null, locale: Lo
 type ReminderTables = Pick<Records, 'reminders' | 'services'>;
 type VehicleUnits = Pick<Vehicle, 'id' | 'distanceUnit'>;
 
-function contextOf(tables: ReminderTables, vehicle: VehicleUnits, history: History, today: Day): CountdownContext {
-  const services = servicesOf(tables.services, ofVehicle(tables.reminders, vehicle.id));
-  return { history, services, distanceUnit: vehicle.distanceUnit, today };
+const readingsIn = memoize((_table: readonly Service[]) => new WeakMap<History, Readings>());
+
+/** A vehicle's services beside its fill-ups, worked out once per change to either. */
+export function serviceReadingsOf(services: readonly Service[], vehicleId: string, history: History): Readings {
+  const known = readingsIn(services);
+  if (!known.has(history)) known.set(history, readingsOf(history, ofVehicle(services, vehicleId)));
+  return known.get(history)!;
 }
 
-export function countdownContextOf(records: Records, vehicle: VehicleUnits, today: Day): CountdownContext {
-  return contextOf(records, vehicle, historyOf(records, vehicle.id), today);
+export function countdownContextOf(records: Records, { id, distanceUnit }: VehicleUnits, today: Day): CountdownContext {
+  return { ...serviceReadingsOf(records.services, id, historyOf(records, id)), distanceUnit, today };
 }
 
-export function countdownsOf(tables: ReminderTables, vehicle: VehicleUnits, history: History, today: Day): Countdown[] {
-  return countdowns(ofVehicle(tables.reminders, vehicle.id), contextOf(tables, vehicle, history, today));
+const lastCountdowns = new WeakMap<Readings, { from: readonly unknown[]; result: readonly Countdown[] }>();
+
+/** Worked out once for the tab, its badge and the Log's line. */
+export function countdownsOf(
+  { reminders, services }: ReminderTables,
+  { id, distanceUnit }: VehicleUnits,
+  history: History,
+  today: Day,
+): readonly Countdown[] {
+  const readings = serviceReadingsOf(services, id, history);
+  const from = [reminders, distanceUnit, today];
+  const last = lastCountdowns.get(readings);
+  if (last?.from.every((value, i) => value === from[i])) return last.result;
+  const result = countdowns(ofVehicle(reminders, id), { ...readings, distanceUnit, today });
+  lastCountdowns.set(readings, { from, result });
+  return result;
 }
 
 /** The status of a vehicle's most urgent reminder. */

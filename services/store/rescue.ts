@@ -37,7 +37,7 @@ export function lostVehicles({ tables, whole }: Salvage, copy: Tables | null): L
   const { records, unreadable } = checkStored({ ...NO_RECORDS, vehicles: tables.vehicles as never });
   const known = new Set<unknown>([...records.vehicles, ...(copy?.vehicles ?? [])].map(({ id }) => id));
   const damaged = unreadable.filter(({ isShown }) => !isShown).map(({ readable }) => readable);
-  const owners = [...tables.fillUps, ...tables.reminders].map(({ vehicleId }) => vehicleId);
+  const owners = [...tables.fillUps, ...tables.reminders, ...tables.services].map(({ vehicleId }) => vehicleId);
   // With every vehicle accounted for, an id that names none is itself what was damaged.
   const ids = whole.has('vehicles') ? damaged.map(({ id }) => id) : owners;
   return [...new Set(ids)].flatMap((id) => {

@@ -54,9 +54,14 @@ const edit = fc.oneof(
   },
   fc
     .record({ id: reminderId, vehicleId, title: text })
-    .map((fields) => edits.saveReminder(reminder(fields), service({ reminderId: fields.id }))),
+    .map((fields) =>
+      edits.saveReminder(
+        { reminder: reminder(fields) },
+        service({ reminderId: fields.id, vehicleId: fields.vehicleId }),
+      ),
+    ),
   reminderId.map((id) => edits.saveService(service({ reminderId: id }))),
-  fc.constantFrom(...GARAGE.services).map(edits.deleteService),
+  fc.constantFrom(...GARAGE.services).map(({ id }) => edits.deleteService(id)),
   fc.array(fillUps).map((rows) =>
     edits.addImported(
       [],

@@ -12,7 +12,7 @@ import {
 } from '@/services/domain/records';
 import { put, remove } from '@/services/storage/changes';
 import { DAY } from '@/services/storage/fields';
-import { areSound, faultIn, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
+import { areSound, faultIn, looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from '@/services/storage/tables';
 
 import type { Edit } from './edit';
 
@@ -97,6 +97,11 @@ export function checkStored(stored: Records): Checked {
       unreadable.push({ table, readable, field: worst ?? field, value: row[worst ?? field], isShown: !worst });
     }
     sound[table] = rows;
+  }
+  for (const table of TABLE_NAMES) {
+    const { link } = looseTable(table);
+    const ids = link && idsIn(sound[link.table]!);
+    if (ids) sound[table] = withoutLinks(table, sound[table]!, (id) => !ids.has(id));
   }
 
   const records = { ...stored, ...sound } as Records;

@@ -1,7 +1,7 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { isDay, type Day } from '@/services/domain/days';
+import { addMonths, isDay, type Day } from '@/services/domain/days';
 import type { Exact } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
 import { dayProblem, LIMITS, wellFormed, type AmountKind } from '@/services/domain/validation';
@@ -112,4 +112,15 @@ export function readDay(text: string, today: Day, report: ReportError, stored?: 
   if (!isDay(text)) return report('Enter a whole date');
   const problem = dayProblem(text, today);
   return problem ? report(DAY_PROBLEMS[problem]) : text;
+}
+
+/** As far ahead as the longest interval. */
+const MOST_MONTHS_AHEAD = 120;
+
+/** A day that may be in the future. A blank field is null. */
+export function readDueDay(text: string, today: Day, report: ReportError, stored?: string): Day | null | undefined {
+  if (text === '') return null;
+  if (text === stored) return text as Day;
+  if (!isDay(text)) return report('Enter a whole date');
+  return dayProblem(text, addMonths(today, MOST_MONTHS_AHEAD)) ? report('Check the year') : text;
 }

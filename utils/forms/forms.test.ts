@@ -1,5 +1,6 @@
 import { buildHistory } from '@/services/domain/history';
 import { NO_PRICE } from '@/services/domain/price';
+import { readingsOf } from '@/services/domain/serviceReadings';
 import { english } from '@/testing/locales';
 import { logbookWith } from '@/testing/logbooks';
 import { fillUp, reminder, service, vehicle, weekly } from '@/testing/records';
@@ -154,7 +155,7 @@ describe('a reminder', () => {
     createReminderForm({
       identity: identityOf(reminder()),
       service: last,
-      readings: { history: buildHistory(fillUps), services: [] },
+      readings: readingsOf(buildHistory(fillUps), []),
       locale: english,
       today,
     });
@@ -165,9 +166,9 @@ describe('a reminder', () => {
     const typed = { title: 'Tires', intervalDistance: '10.000' };
     expect(submit(form, typed)).toMatchObject({
       reminder: { intervalDistance: 10000, intervalMonths: null },
-      service: borrowed,
+      lastDone: { id: borrowed.id, odometer: null, borrowsOdometer: true },
     });
-    expect(submit(form, { ...typed, odometer: '6000' }).service).toMatchObject({
+    expect(submit(form, { ...typed, odometer: '6000' }).lastDone).toMatchObject({
       odometer: '6000',
       borrowsOdometer: false,
     });
@@ -179,7 +180,7 @@ describe('a reminder', () => {
       expect(submit(first, { title: 'Oil', intervalDistance: '5000' })).toEqual({
         odometer: 'Enter the reading when this was done',
       });
-      expect(submit(first, { title: 'Oil', intervalMonths: '6' }).service.odometer).toBeNull();
+      expect(submit(first, { title: 'Oil', intervalMonths: '6' }).lastDone.odometer).toBeNull();
     }
   });
 

@@ -1,51 +1,91 @@
-import type { Day } from '@/services/domain/days';
-import { toDecimal } from '@/services/domain/decimal';
-import type { Service } from '@/services/domain/records';
-import { odometerAt, type Readings } from '@/services/domain/serviceReadings';
+import { exact, toMoney, type Money } from '@/services/domain/decimal';
+import { ratioOf, round } from '@/services/domain/ratio';
+import { byId, isSameText, type Reminder, type Service } from '@/services/domain/records';
+import { renewalBy } from '@/services/domain/renewals';
 import { TEXT_LIMITS } from '@/services/domain/validation';
-import type { Locale } from '@/utils/locale';
+import type { Formats } from '@/utils/formats';
+import { readTypedPrice } from '@/utils/typedNumber';
 
-import { readDay, readOptionalNumber, readText, shownAs, type FormReader } from './fields';
+import { numberProblem, readText, type FormReader, type ReportError } from './fields';
+import { borrowingIfBlank, whenDoneFields, type WhenDoneOptions, type WhenDoneValues } from './whenDone';
 
-export interface ServiceValues {
-  date: string;
-  odometer: string;
+export interface ServiceValues extends WhenDoneValues {
+  title: string;
+  cost: string;
   note: string;
+  /** The reminder that was last chosen among the suggestions. */
+  chosenId: string;
+  restartsReminder: boolean;
 }
 
-export interface ServiceOptions {
-  service: Service;
-  readings: Readings;
-  locale: Locale;
-  today: () => Day;
+interface Options extends WhenDoneOptions {
+  /** The vehicle's. */
+  reminders: readonly Reminder[];
+  formats: Formats;
 }
 
-/** The rules for a service's fields, in its own editor or its reminder's. */
-export function createServiceForm({ service, readings, locale, today }: ServiceOptions) {
-  const reading = odometerAt(service, readings);
-  const shown = reading === null ? undefined : shownAs(reading, 'odometer', locale);
-  const defaults: ServiceValues = { date: service.date, odometer: shown?.text ?? '', note: service.note ?? '' };
+/** The Service editor's rules: what its fields start as, and how they are read. */
+export function createServiceForm({ reminders, formats, ...options }: Options) {
+  const { service, readings, locale, today } = options;
+  const stored = byId(readings.services, service.id);
+  const whenDone = whenDoneFields(options);
+  const defaults: ServiceValues = {
+    ...whenDone.defaults,
+    title: service.title,
+    cost: service.cost === null ? '' : formats.typedPrice(ratioOf(exact(service.cost))),
+    note: service.note ?? '',
+    chosenId: service.reminderId ?? '',
+    restartsReminder: !stored || stored.reminderId !== null,
+  };
 
-  /** A reminder by time alone has no use for a reading. By distance, it has nothing to count from without one. */
-  const reader =
-    (needsReading: boolean): FormReader<ServiceValues, Service> =>
-    (values, errorOn) => {
-      const date = readDay(values.date, today(), errorOn('date'), service.date);
-      const typed = readOptionalNumber(values.odometer, 'odometer', locale, errorOn('odometer'), shown);
-      const note = readText(values.note, { max: TEXT_LIMITS.note, stored: service.note }, errorOn('note'));
-      const isUntouched = values.odometer === defaults.odometer;
-      if (typed === null && needsReading && !(isUntouched && service.borrowsOdometer)) {
-        return errorOn('odometer')('Enter the reading when this was done');
-      }
-      if (!date || typed === undefined || note === undefined) return undefined;
-      // A borrowed reading says nothing of a day before the last fill-up. What the field shows then counts as entered.
-      const isBackDated = date < service.date && readings.history.readings.some((stop) => date < stop.date);
-      const isOutdated = isUntouched && service.borrowsOdometer && isBackDated;
-      const odometer = typed === null || (isOutdated && !needsReading) ? null : toDecimal(typed);
-      const entered = (!isUntouched || isOutdated) && { odometer, borrowsOdometer: false };
-      const isConfirmed = service.isConfirmed && isUntouched && date === service.date;
-      return { ...service, date, note: note || null, isConfirmed, ...entered };
+  /** The one that was chosen, while the title still names it; or else one with this title; or else the one that it had. */
+  function reminderNamedBy({ title, chosenId }: Pick<ServiceValues, 'title' | 'chosenId'>): Reminder | undefined {
+    const chosen = byId(reminders, chosenId);
+    if (chosen && (title === service.title || title.toLowerCase().includes(chosen.title.toLowerCase()))) return chosen;
+    return reminders.find((other) => isSameText(other.title, title.trim())) ?? byId(reminders, service.reminderId);
+  }
+
+  function readCost(text: string, report: ReportError): Money | null | undefined {
+    if (text === defaults.cost) return service.cost;
+    if (text.trim() === '') return null;
+    const typed = readTypedPrice(text, { symbol: formats.currency, isPerUnit: false, kind: 'cost' }, locale);
+    if ('error' in typed) {
+      return report(
+        typed.error === 'hundredths in a total' ? 'Enter the whole cost' : numberProblem(typed, 'cost', locale),
+      );
+    }
+    const places = Math.max(formats.moneyPlaces, 2);
+    if (typed.otherValue !== null && (typed.isMarkOpen || typed.otherValue > typed.value) && places < 3) {
+      return report(`For ${formats.money(typed.otherValue)}, type only the digits. Otherwise use at most 2 decimals.`);
+    }
+    const isTooFine = round(ratioOf(typed.value), places) !== typed.value;
+    return isTooFine ? report(`Use at most ${places} decimals`) : toMoney(typed.value);
+  }
+
+  const read: FormReader<ServiceValues, Service> = (values, errorOn) => {
+    const titleRules = { max: TEXT_LIMITS.name, whenBlank: 'Enter a title', stored: stored?.title };
+    const title = readText(values.title, titleRules, errorOn('title'));
+    const reminder = values.restartsReminder ? reminderNamedBy(values) : undefined;
+    const needsReading = !!reminder?.intervalDistance;
+    const dated = whenDone.reader(needsReading)(values, errorOn);
+    const cost = readCost(values.cost, errorOn('cost'));
+    const note = readText(values.note, { max: TEXT_LIMITS.note, stored: service.note }, errorOn('note'));
+    if (title === undefined || !dated || cost === undefined || note === undefined) return undefined;
+
+    const edited = { ...dated, title, cost, note: note || null, reminderId: reminder?.id ?? null };
+    const isSameOccasion = stored?.date === edited.date && stored.reminderId === edited.reminderId;
+    if (isSameOccasion && values.odometer === defaults.odometer) return edited;
+    return {
+      ...(needsReading ? borrowingIfBlank(edited, readings, today()) : edited),
+      renewedUntil: isSameOccasion
+        ? stored.renewedUntil
+        : reminder
+          ? renewalBy(edited, reminder, readings.services, today())
+          : null,
     };
+  };
 
-  return { defaults, reader };
+  return { defaults, read, reminderNamedBy };
 }
+
+export type ServiceForm = ReturnType<typeof createServiceForm>;

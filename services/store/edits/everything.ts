@@ -1,6 +1,15 @@
 import { countEnteredAfter, countNotBackedUp } from '@/services/domain/backupNeed';
 import type { Day } from '@/services/domain/days';
-import { oldestFirst, type FillUp, type Records, type Settings, type Vehicle } from '@/services/domain/records';
+import {
+  oldestFirst,
+  servicesOf,
+  type FillUp,
+  type Records,
+  type Reminder,
+  type Service,
+  type Settings,
+  type Vehicle,
+} from '@/services/domain/records';
 import { compareLogs } from '@/services/domain/twoLogs';
 import { activate, changeSettings, ERASE, put } from '@/services/storage/changes';
 import { TABLE_NAMES } from '@/services/storage/tables';
@@ -30,6 +39,16 @@ export function replaceEverything(records: Records, { isSaved = false } = {}): E
   ];
 }
 
+/** The services here that belong to a reminder which was deleted and is now coming back. */
+function rejoining({ services }: Records, other: Records, reminders: readonly Reminder[]): Service[] {
+  const theirs = reminders.flatMap((reminder) => servicesOf(other.services, reminder));
+  const byOwnId = new Map(theirs.map((row) => [row.id, row]));
+  return services.flatMap((row) => {
+    const twin = row.reminderId === null && byOwnId.get(row.id);
+    return twin ? [{ ...row, reminderId: twin.reminderId }] : [];
+  });
+}
+
 /** Adds what another copy of the log has and this one lacks. Where both have a record, this one's stays. */
 export function addToLog(other: Records, { isSaved = false } = {}): Edit {
   return recheckingConfirmed((records) => {
@@ -37,6 +56,7 @@ export function addToLog(other: Records, { isSaved = false } = {}): Edit {
     const { backedUpUntil, backedUpBeyond, activeVehicleId } = records;
     return [
       ...TABLE_NAMES.map((table) => put(table, onlyThere[table])),
+      put('services', rejoining(records, other, onlyThere.reminders)),
       changeSettings({
         activeVehicleId: activeVehicleId ?? firstVehicleOf(other),
         backedUpBeyond: backedUpBeyond + (isSaved ? countEnteredAfter(onlyThere.fillUps, backedUpUntil) : 0),

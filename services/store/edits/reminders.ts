@@ -1,59 +1,95 @@
 import type { Day } from '@/services/domain/days';
 import { toDecimal } from '@/services/domain/decimal';
-import type { Identity, Reminder, Service } from '@/services/domain/records';
+import { byId, servicesOf, type Identity, type Reminder, type Service } from '@/services/domain/records';
 import type { CountdownContext } from '@/services/domain/reminders';
+import { renewalBy } from '@/services/domain/renewals';
 import { currentOdometer } from '@/services/domain/serviceReadings';
 import { put, remove } from '@/services/storage/changes';
 
-import { EditRefusedError, type Edit } from '../edit';
+import type { Edit } from '../edit';
 
-/** `service` is its last one, which its editor shows. */
-export function saveReminder(reminder: Reminder, service: Service): Edit {
-  return () => [put('reminders', [reminder]), put('services', [service])];
+/** `lastDone` is the service that its editor showed. A fixed date that is given afresh stands, whatever had moved it on. */
+export function saveReminder(
+  { reminder, keepsRenewals }: { reminder: Reminder; keepsRenewals: boolean },
+  lastDone?: Service,
+): Edit {
+  return ({ services }) => {
+    const edited = lastDone ? [lastDone] : [];
+    const renewals = servicesOf(services, reminder).filter(
+      ({ id, renewedUntil }) => renewedUntil && id !== lastDone?.id,
+    );
+    const rows = keepsRenewals ? edited : [...renewals, ...edited].map((row) => ({ ...row, renewedUntil: null }));
+    return [put('reminders', [reminder]), put('services', rows)];
+  };
 }
 
+/** For a reminder whose last service is not known after all. */
+export function saveWithoutServices(reminder: Reminder, fate: 'keep' | 'delete'): Edit {
+  return ({ services }) => {
+    const own = servicesOf(services, reminder);
+    return [
+      put('reminders', [reminder]),
+      fate === 'keep'
+        ? put(
+            'services',
+            own.map((row) => ({ ...row, reminderId: null, renewedUntil: null })),
+          )
+        : remove('services', ...own.map(({ id }) => id)),
+    ];
+  };
+}
+
+/** Its services stay. */
 export function deleteReminder(id: string): Edit {
   return () => [remove('reminders', id)];
 }
 
-/** A service today, at the vehicle's current reading. */
-function serviceToday(identity: Identity, reminderId: string, today: Day): Service {
+/** A service with nothing but its date. */
+export function blankService(identity: Identity, vehicleId: string, date: Day): Service {
   return {
     ...identity,
-    reminderId,
-    date: today,
+    vehicleId,
+    reminderId: null,
+    title: '',
+    date,
     odometer: null,
-    borrowsOdometer: true,
+    borrowsOdometer: false,
+    cost: null,
+    renewedUntil: null,
     isConfirmed: false,
     note: null,
   };
 }
 
-/** What a new reminder starts from. With no reading to borrow from, it has the highest reading entered, if any. */
-export function firstService(identity: Identity, reminderId: string, context: CountdownContext): Service {
-  const service = serviceToday(identity, reminderId, context.today);
-  if (context.history.readings.length > 0) return service;
+/** A blank service at the current odometer. With no fill-up to borrow that from, it has the highest reading entered, if any. */
+export function atCurrentOdometer(service: Service, context: CountdownContext): Service {
+  if (context.history.readings.length > 0) return { ...service, borrowsOdometer: true };
   const reading = currentOdometer(context);
-  return { ...service, odometer: reading === null ? null : toDecimal(reading), borrowsOdometer: false };
+  return { ...service, odometer: reading === null ? null : toDecimal(reading) };
 }
 
 /** It takes the place of an earlier Mark done of the same day that has not been added to. */
 export function markDone(identity: Identity, reminderId: string, today: Day): Edit {
-  const isRepeat = (other: Service) =>
-    other.reminderId === reminderId && other.date === today && other.borrowsOdometer && other.note === null;
-  return ({ services }) => [
-    ...services.filter(isRepeat).map(({ id }) => remove('services', id)),
-    put('services', [serviceToday(identity, reminderId, today)]),
-  ];
+  return ({ reminders, services }) => {
+    const reminder = byId(reminders, reminderId);
+    if (!reminder) return [];
+    const { vehicleId, title } = reminder;
+    const isRepeat = (other: Service) =>
+      other.date === today && other.title === title && other.borrowsOdometer && !other.note && !other.cost;
+    const own = servicesOf(services, reminder);
+    const done = { ...blankService(identity, vehicleId, today), reminderId, title, borrowsOdometer: true };
+    const kept = own.filter((other) => !isRepeat(other));
+    return [
+      remove('services', ...own.filter(isRepeat).map(({ id }) => id)),
+      put('services', [{ ...done, renewedUntil: renewalBy(done, reminder, kept, today) }]),
+    ];
+  };
 }
 
 export function saveService(service: Service): Edit {
   return () => [put('services', [service])];
 }
 
-export function deleteService({ id, reminderId }: Service): Edit {
-  return ({ services }) => {
-    if (services.some((other) => other.reminderId === reminderId && other.id !== id)) return [remove('services', id)];
-    throw new EditRefusedError('A reminder needs one service to count from. Correct this one, or delete the reminder.');
-  };
+export function deleteService(id: string): Edit {
+  return () => [remove('services', id)];
 }

@@ -1,6 +1,6 @@
 import { convertFillUp, convertReminder, convertService, convertVolume } from '@/services/domain/conversion';
 import { ONE, toDecimal } from '@/services/domain/decimal';
-import { byId, ofVehicle, oldestFirst, servicesOf, type FillUp, type VehicleDraft } from '@/services/domain/records';
+import { byId, ofVehicle, oldestFirst, type FillUp, type VehicleDraft } from '@/services/domain/records';
 import type { EconomyUnit, Units } from '@/services/domain/units';
 import { activate, patch, put, remove, type Change } from '@/services/storage/changes';
 
@@ -27,7 +27,7 @@ export function saveVehicle({ capacityTypedIn, ...draft }: VehicleDraft, amounts
 
     const fillUps = ofVehicle(records.fillUps, draft.id).map((row) => convertFillUp(row, before, draft));
     const reminders = ofVehicle(records.reminders, draft.id).map((row) => convertReminder(row, before, draft));
-    const services = servicesOf(records.services, reminders).map((row) => convertService(row, before, draft));
+    const services = ofVehicle(records.services, draft.id).map((row) => convertService(row, before, draft));
     const damaged = unreadable.flatMap((row) => {
       const isOwn = row.table === 'fillUps' && !row.isShown && row.readable.vehicleId === draft.id;
       return isOwn ? convertRemains(row.readable, before, draft) : [];

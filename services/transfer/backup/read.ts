@@ -103,10 +103,13 @@ function checkRecords(tables: LooseTables, activeVehicleId: unknown): Records {
   for (const table of TABLE_NAMES) {
     const rows = tables[table];
     if (!rows) throw wrongValue(table, 'a list', rows);
-    const { parent } = looseTable(table);
+    const { parent, link } = looseTable(table);
     const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];
     const seen = (ids[table] = new Set());
     records[table] = rows.map((row, index) => {
+      if (link && ID.isValid(row[link.field]) && !ids[link.table]!.has(row[link.field])) {
+        throw missingOwner(nameRecord(table, index, row), link.table, row[link.field]);
+      }
       const fault = !isSound && faultIn(table, row);
       if (fault) throw wrongValue(`${nameRecord(table, index, row)}: ${fault.field}`, fault.rule, row[fault.field]);
       if (seen.add(row.id).size <= index) {

@@ -20,6 +20,8 @@ export const HEADERS = {
   type: 'Vehicle type',
 };
 
+export const SERVICE_HEADERS = { title: 'Service', cost: 'Cost', borrowed: 'Reading taken from the log' };
+
 /** In an odometer column. A blank would not say which unit the vehicle uses, and a formula would take it for 0. */
 export const NO_READING = 'No reading';
 

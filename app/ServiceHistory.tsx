@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { BackTitle } from '@/components/base/BackTitle';
+import { FloatingAddButton } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { ServiceList } from '@/components/service-book/ServiceList';
+import { VehicleScreen } from '@/components/shell/VehicleScreen';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useServiceReadings } from '@/hooks/useServiceReadings';
+import { useVehicleName } from '@/hooks/useVehicleName';
+
+function History() {
+  const navigation = useNavigation();
+  const { vehicle } = useLogbook();
+  const readings = useServiceReadings();
+  const add = { label: 'Add service', onPress: () => navigation.navigate('Service', {}) };
+  return (
+    <ScreenFrame header={<BackTitle title="Service history" subtitle={useVehicleName(vehicle.id)} />} body="fixed">
+      {readings.services.length === 0 ? (
+        <EmptyState
+          icon="receipt-outline"
+          title="No services yet"
+          text="Keep what was done and what it cost: an oil change, a repair or the insurance."
+          action={add}
+        />
+      ) : (
+        <>
+          <ServiceList readings={readings} />
+          <FloatingAddButton {...add} />
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function ServiceHistory() {
+  return (
+    <VehicleScreen>
+      <History />
+    </VehicleScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useWatch } from 'react-hook-form';
+
+import { PreviewLine } from '@/components/form/PreviewLine';
+import { nextDueText } from '@/components/reminders/countdownText';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { byId, type Reminder } from '@/services/domain/records';
+import { countdownOf, type CountdownContext } from '@/services/domain/reminders';
+import { withService } from '@/services/domain/serviceReadings';
+import { ignoreErrors } from '@/utils/forms/fields';
+import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
+
+interface Props {
+  rules: ServiceForm;
+  reminders: readonly Reminder[];
+  context: CountdownContext;
+}
+
+/** Says when a service's reminder will next be due, as the driver types. */
+export function RestartLine({ rules, reminders, context }: Props) {
+  const { formats } = useLogbook();
+  const values = useWatch<ServiceValues>() as ServiceValues;
+  const service = rules.read({ ...values, cost: '', note: '' }, ignoreErrors);
+  const reminder = byId(reminders, service?.reminderId);
+  if (!service || !reminder) return null;
+  const text = nextDueText(countdownOf(reminder, withService(context, service)), formats);
+  return <PreviewLine testID="next-due" isResult text={text} />;
+}

@@ -1,0 +1,76 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { ChoiceChips } from '@/components/base/ChoiceChips';
+import { Panel } from '@/components/base/Panel';
+import { DateField } from '@/components/form/DateField';
+import { SwitchField } from '@/components/form/SwitchField';
+import { TextField } from '@/components/form/TextField';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { isSameText, type Reminder } from '@/services/domain/records';
+import { setValues } from '@/utils/forms/fields';
+import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
+import { shortName } from '@/utils/text';
+
+const TITLES = ['Repair', 'Insurance', 'Oil change', 'Tires'];
+
+interface Props {
+  rules: ServiceForm;
+  reminders: readonly Reminder[];
+  isNew: boolean;
+}
+
+function TitleFields({ rules, reminders, isNew }: Props) {
+  const form = useFormContext<ServiceValues>();
+  const [title, chosenId] = useWatch<ServiceValues, ['title', 'chosenId']>({ name: ['title', 'chosenId'] });
+  const reminder = rules.reminderNamedBy({ title, chosenId });
+  const others = TITLES.filter((other) => !reminders.some((one) => isSameText(one.title, other)));
+  const suggestions = [...reminders, ...others.map((other) => ({ id: '', title: other }))];
+  return (
+    <Panel>
+      <TextField name="title" label="Title" next="odometer" />
+      {isNew && (
+        <ChoiceChips
+          choices={suggestions.map((one) => ({
+            label: shortName(one.title),
+            isChosen: one.id ? one.id === reminder?.id : one.title === title,
+            onPress: () => setValues(form, { title: one.title, chosenId: one.id, restartsReminder: true }),
+          }))}
+        />
+      )}
+      {reminder && (
+        <SwitchField name="restartsReminder" label="Restarts its reminder" helper={shortName(reminder.title)} />
+      )}
+    </Panel>
+  );
+}
+
+export function ServiceFields(props: Props) {
+  const { formats } = useLogbook();
+  return (
+    <>
+      <TitleFields {...props} />
+      <Panel>
+        <DateField name="date" label="Date" />
+        <TextField
+          name="odometer"
+          label="Odometer"
+          placeholder="Optional"
+          isInline
+          inputMode="decimal"
+          unit={formats.distanceUnit}
+          next="cost"
+        />
+        <TextField
+          name="cost"
+          label="Cost"
+          placeholder="Optional"
+          isInline
+          inputMode="decimal"
+          unit={formats.currency}
+          next="note"
+        />
+        <TextField name="note" label="Note" placeholder="Optional" multiline />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText, Detail } from '@/components/base/AppText';
+import { layout } from '@/components/base/layout';
+import { usePanelStyles } from '@/components/base/Panel';
+import { Touchable } from '@/components/base/Touchable';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { exact } from '@/services/domain/decimal';
+import type { Service } from '@/services/domain/records';
+import { odometerAt, type Readings } from '@/services/domain/serviceReadings';
+import { clip, dotted, shortName } from '@/utils/text';
+
+interface Props {
+  service: Service;
+  readings: Readings;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** It opens to be corrected or deleted. */
+export function ServiceRow({ service, readings, style }: Props) {
+  const navigation = useNavigation();
+  const { listRow } = usePanelStyles();
+  const { formats } = useLogbook();
+  const reading = odometerAt(service, readings);
+  const title = shortName(service.title);
+  const cost = service.cost && formats.money(exact(service.cost));
+  const where = reading !== null && `${service.odometer === null ? 'about ' : ''}${formats.distance(reading)}`;
+  const detail = dotted(formats.date(service.date), where, clip(service.note ?? '', 200));
+  return (
+    <Touchable
+      testID="service-row"
+      label={[title, cost, detail].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Service', { id: service.id })}
+      style={[listRow, layout.lines, style]}
+    >
+      <View style={layout.ends}>
+        <AppText weight="semibold" style={layout.shrink}>
+          {title}
+        </AppText>
+        {cost && (
+          <AppText weight="semibold" style={layout.shrink}>
+            {cost}
+          </AppText>
+        )}
+      </View>
+      <Detail>{detail}</Detail>
+    </Touchable>
+  );
+}

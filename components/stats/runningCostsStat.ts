@@ -1,0 +1,47 @@
+import { subtract } from '@/services/domain/decimal';
+import { runningCosts, type RunningCosts } from '@/services/domain/runningCosts';
+import type { Readings } from '@/services/domain/serviceReadings';
+import type { Logbook } from '@/services/store/derive';
+import { dotted } from '@/utils/text';
+
+import { bearsOnSpend } from './costStats';
+import type { AmountStat } from './stat';
+
+function perDistanceNotes({ perDistance, services: all }: RunningCosts, { figures, formats }: Logbook): string[] {
+  const unit = formats.distanceUnit;
+  if (!perDistance) return [`The cost per ${unit} needs a full-to-full tank with a price.`];
+  const { total, services, distance, since } = perDistance;
+  const fuel = figures.lifetime!.priced!;
+  const over = (cost: typeof services, length: typeof distance) =>
+    `${formats.moneyOperand(cost)} ÷ ${formats.operand(length)}`;
+  const earlier = subtract(all, services);
+  return [
+    `Per ${unit}, it is the fuel in your tanks over their distance, plus the services over the distance since ${formats.date(since)}.`,
+    `${over(fuel.cost, fuel.distance)} + ${over(services, distance)} = ${formats.costPerDistance(total)}`,
+    ...(earlier > 0 ? [`Left out of that: ${formats.money(earlier)} of services from before your first reading.`] : []),
+  ];
+}
+
+/** Null until a service has a cost. */
+export function runningCostsStat(logbook: Logbook, readings: Readings): AmountStat | null {
+  const { figures, doubts, formats } = logbook;
+  const costs = runningCosts(figures, readings);
+  if (!costs) return null;
+  const { total, fuel, services, serviceCount, perDistance } = costs;
+  const [value, counted] = [formats.money(total), formats.count(serviceCount, 'service')];
+  const { unpriced } = figures.totals;
+  return {
+    value,
+    caption: dotted(
+      perDistance && `${formats.costPerDistance(perDistance.total)} per ${formats.distanceUnit}`,
+      fuel > 0 ? `fuel and ${counted}` : counted,
+    ),
+    doubt: doubts.all.find(bearsOnSpend),
+    summary: `${formats.money(fuel)} of fuel, and ${formats.money(services)} for ${counted}`,
+    sum: fuel > 0 ? `${formats.moneyOperand(fuel)} + ${formats.moneyOperand(services)} = ${value}` : null,
+    notes: [
+      ...(unpriced > 0 ? [`Left out: ${formats.count(unpriced, 'fill-up')} with no price.`] : []),
+      ...perDistanceNotes(costs, logbook),
+    ],
+  };
+}

@@ -1,0 +1,41 @@
+import { reminder, service } from '@/testing/records';
+
+import { nextRenewal, renewalBy } from './renewals';
+
+/** The due date after each of these services, entered on its own day unless `today` is given. */
+function dueAfter(firstDueDate, intervalMonths, dates, today) {
+  const fixed = reminder({ intervalDistance: null, intervalMonths, isFixedDate: true, firstDueDate });
+  const services = [];
+  return dates.map((date) => {
+    const done = service({ reminderId: fixed.id, date });
+    services.push({ ...done, renewedUntil: renewalBy(done, fixed, services, today ?? date) });
+    return nextRenewal(fixed, services);
+  });
+}
+
+test.each([
+  ['early', '2027-01-15', '2028-01-15'],
+  ['late', '2026-12-20', '2027-12-20'],
+  ['on the day', '2027-01-06', '2028-01-06'],
+  ['months early', '2027-10-01', '2028-10-01'],
+  ['over two years late', '2024-12-20', '2027-12-20'],
+])('done %s on 6 January 2027, %s moves to %s', (_, due, next) => {
+  expect(dueAfter(due, 12, ['2027-01-06'])).toEqual([next]);
+});
+
+test('the 31st comes back after February', () => {
+  expect(dueAfter('2027-01-31', 1, ['2027-01-30', '2027-03-02', '2027-03-29'])).toEqual([
+    '2027-02-28',
+    '2027-03-31',
+    '2027-04-30',
+  ]);
+});
+
+test('last year’s payment, or a second service on one day, does not move it', () => {
+  expect(dueAfter('2027-01-15', 12, ['2026-01-20', '2027-01-02', '2027-01-03'], '2027-01-06')).toEqual([
+    '2027-01-15',
+    '2028-01-15',
+    '2028-01-15',
+  ]);
+  expect(dueAfter('2026-12-20', 12, ['2027-01-06', '2027-01-06'])).toEqual(['2027-12-20', '2027-12-20']);
+});

@@ -1,0 +1,67 @@
+import Papa from 'papaparse';
+
+import { yearOf, type Day } from '@/services/domain/days';
+import { byId, type Records, type Vehicle } from '@/services/domain/records';
+import { splitDigits } from '@/utils/digits';
+
+import type { OutgoingFile } from '../chosenFile';
+
+import { FORMULA } from './layout';
+
+// What the export of fill-ups and that of services share.
+
+/** Null stands for all. */
+export interface ExportScope {
+  readonly vehicleId: string | null;
+  readonly year: string | null;
+}
+
+export function isInScope(row: { vehicleId: string; date: Day }, { vehicleId, year }: ExportScope): boolean {
+  return (vehicleId === null || row.vehicleId === vehicleId) && (year === null || yearOf(row.date) === year);
+}
+
+export type Column<Line> = [header: string, cell: (line: Line) => string];
+
+export const flag = (isOn: boolean) => (isOn ? 'Yes' : 'No');
+
+/** One table, with the separator and decimal mark that a spreadsheet expects on a device with this mark. */
+export function tableOf<Line extends { vehicle: Vehicle }>(lines: readonly Line[], deviceDecimalMark: string) {
+  const [mark, delimiter] = deviceDecimalMark === ',' ? [',', ';'] : ['.', ','];
+  return {
+    /** A fourth decimal keeps "1.799" from being read as thousands where the marks are the other way round. */
+    number: (text: string | null) =>
+      text === null ? '' : `${text.replace('.', mark)}${splitDigits(text)!.mayBeThousands ? '0' : ''}`,
+    /** Nothing is converted: each unit in use gets a column, which is blank for the other vehicles. */
+    perUnit<Key extends 'distanceUnit' | 'volumeUnit' | 'economyUnit'>(
+      key: Key,
+      header: (unit: Vehicle[Key]) => string,
+      cell: (line: Line) => string,
+    ): Column<Line>[] {
+      const units = new Set(lines.map(({ vehicle }) => vehicle[key]));
+      return [...units].map((unit) => [header(unit), (line) => (line.vehicle[key] === unit ? cell(line) : '')]);
+    },
+    write(columns: readonly Column<Line>[]): string {
+      const rows = [columns.map(([header]) => header), ...lines.map((line) => columns.map(([, cell]) => cell(line)))];
+      return `\uFEFF${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`;
+    },
+  };
+}
+
+export function csvFile(
+  prefix: string,
+  contents: string,
+  { vehicles }: Records,
+  scope: ExportScope,
+  today: Day,
+): OutgoingFile {
+  const name =
+    byId(vehicles, scope.vehicleId)
+      ?.name.slice(0, 40)
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  return {
+    name: `${[prefix, ...name, scope.year ?? today].join('-')}.csv`,
+    contents,
+    mimeType: 'text/csv',
+    uti: 'public.comma-separated-values-text',
+  };
+}
