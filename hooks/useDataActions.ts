@@ -17,6 +17,8 @@ import { useRestore } from './useRestore';
 import { useSaveBackup } from './useSaveBackup';
 import { explainFailure, UNCHANGED, useWrites } from './useWrites';
 
+const ignore = () => undefined;
+
 async function readForImport(file: ChosenFile) {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its decoders load only when a file is chosen
   const reader: typeof import('@/services/transfer/import/readText') = require('@/services/transfer/import/readText');
@@ -49,7 +51,10 @@ export function useDataActions() {
   async function deleteAll(): Promise<void> {
     const text = `This deletes ${contentsOf(store.records, locale)}.`;
     const isSure = (await confirm('Delete all data?', text, 'Delete')) && (await ask(LAST_CHANCE));
-    if (!isSure || !(await whileBusy('Deleting…', commit(deleteEverything, UNCHANGED)))) return;
+    if (!isSure) return;
+    // The copies go first too, so that closing the app half-way leaves none behind a log that looks deleted.
+    const copiesGone = removePrivateFiles().then(ignore, ignore);
+    if (!(await whileBusy('Deleting…', commit(deleteEverything, UNCHANGED, copiesGone)))) return;
     await Promise.all([removeSharedCopies(), removePrivateFiles()]).then(
       () => notify({ tone: 'good', text: 'All data deleted' }),
       (error: unknown) =>

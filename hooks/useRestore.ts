@@ -34,7 +34,11 @@ export function useRestore(whileBusy: WhileBusy) {
     }
     if (answer !== 'add') return;
     const added = countsText((table) => difference.onlyThere[table].length, locale);
-    if (!added) return notify({ tone: 'good', text: 'Restored nothing new: your log already has it all' });
+    const why =
+      difference.differing > 0
+        ? `your version of ${locale.count(difference.differing, 'record')} was kept`
+        : 'your log already has it all';
+    if (!added) return notify({ tone: 'good', text: `Restored nothing new: ${why}` });
     const stored = await whileBusy('Adding…', commit(addToLog(backup.records, source), UNCHANGED));
     if (stored) offerUndo(`Restored ${added}, added to your log`, stored);
   };

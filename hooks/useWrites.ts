@@ -13,6 +13,7 @@ export interface Stored {
 }
 
 const SAVE_FAILED = "Couldn't save — try again";
+const AFTER_REPAIR = 'Repair closes this screen, so note down anything that you have typed.';
 
 /** Why something failed, for a driver where the cause is known, and otherwise as it was reported. */
 export function explainFailure(error: unknown): string {
@@ -29,11 +30,12 @@ export function useWrites() {
 
   function noticeOf(error: unknown, reassurance: string | undefined): Notice {
     if (error instanceof EditRefusedError) return { tone: 'danger', text: error.message, detail: reassurance };
-    const actions = causeOf(error) === 'damaged' ? [{ label: 'Repair', onPress: () => abandon(error) }] : [];
+    const isDamaged = causeOf(error) === 'damaged';
+    const actions = isDamaged ? [{ label: 'Repair', onPress: () => abandon(error) }] : [];
     return {
       tone: 'danger',
       text: SAVE_FAILED,
-      detail: [reassurance, explainFailure(error)].join(' ').trim(),
+      detail: [reassurance, explainFailure(error), isDamaged ? AFTER_REPAIR : ''].join(' ').trim(),
       actions,
     };
   }

@@ -1,5 +1,6 @@
 import { convertFillUp, convertReminder, convertService, haveSameUnits } from './conversion';
-import { buildHistory } from './history';
+import { jumpBetween } from './doubts';
+import { buildHistory, type History } from './history';
 import {
   isSameText,
   ofVehicle,
@@ -12,7 +13,7 @@ import {
   type Vehicle,
 } from './records';
 import { pairPurchases } from './samePurchase';
-import type { Units } from './units';
+import type { DistanceUnit, Units } from './units';
 import { clashFinder } from './validation';
 
 // How the log on this device and another copy of it differ. Records are paired by id, and then by what they say.
@@ -68,6 +69,12 @@ function unitsThere(there: Vehicle, here: Vehicle, logs: { here: Tables; there: 
   };
 }
 
+/** Whether one log ends so far short of where the other begins that nobody could have driven it. */
+function endsFarShortOf({ readings }: History, { readings: [first] }: History, unit: DistanceUnit): boolean {
+  const last = readings[readings.length - 1];
+  return !!last && !!first && !!jumpBetween(last, first, unit)?.isTypo;
+}
+
 /** Two vehicles that were set up apart are one if they share a name and a currency, and nearly all their readings agree. */
 function isOneVehicle(here: Vehicle, there: Vehicle, logs: { here: Tables; there: Tables }): boolean {
   if (!isSameText(here.name, there.name) || here.currency !== there.currency) return false;
@@ -75,6 +82,8 @@ function isOneVehicle(here: Vehicle, there: Vehicle, logs: { here: Tables; there
   const rows = ofVehicle(logs.there.fillUps, there.id).map((row) => convertFillUp(row, there, here));
   const paired = new Set(pairPurchases(own.fillUps, rows).map(({ incoming }) => incoming));
   const unpaired = buildHistory(rows.filter((row) => !paired.has(row)));
+  const unit = here.distanceUnit;
+  if (paired.size === 0 && (endsFarShortOf(own, unpaired, unit) || endsFarShortOf(unpaired, own, unit))) return false;
   return unpaired.readings.filter(clashFinder(own.readings)).length <= paired.size / 10;
 }
 

@@ -11,7 +11,7 @@ import {
 import { looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from './tables';
 
 export type Change =
-  | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][] }
+  | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][]; isDamaged?: true }
   | { kind: 'delete'; table: TableName; ids: readonly string[] }
   | { kind: 'patch'; table: TableName; id: string; fields: LooseRow }
   | { kind: 'settings'; settings: Partial<Settings> }

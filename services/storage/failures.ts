@@ -14,8 +14,9 @@ export function causeOf(error: unknown): FailureCause {
   if (error instanceof NewerDatabaseError) return 'newer';
   if (error instanceof DatabaseInUseError) return 'inUse';
   const message = messageOf(error);
+  // An edit is planned from the rows that were read, so one of them can only be missing from a damaged index.
   const isDamaged =
-    /malformed|not a database|unsupported file format|no such (table|column)|has no column|JSON cannot hold BLOB/i;
+    /malformed|not a database|unsupported file format|no such (table|column)|has no column|JSON cannot hold BLOB|FOREIGN KEY constraint/i;
   if (error instanceof DamagedDatabaseError || isDamaged.test(message)) return 'damaged';
   return /disk is full|no space left|quota/i.test(message) ? 'full' : 'unknown';
 }

@@ -12,7 +12,7 @@ import { EditRefusedError } from './edit';
 
 function checkRows(changes: readonly Change[]): void {
   for (const change of changes) {
-    if (change.kind !== 'put') continue;
+    if (change.kind !== 'put' || change.isDamaged) continue;
     const { table } = change;
     const rows = change.rows as readonly unknown[] as LooseRow[];
     const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];

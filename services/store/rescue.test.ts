@@ -13,6 +13,7 @@ import { sqlJsDatabase } from '@/testing/sqlJs';
 import { historyOf } from './derive';
 import { replaceEverything } from './edits/everything';
 import { deleteFillUp } from './edits/fillUps';
+import { saveVehicle } from './edits/vehicles';
 import { lostVehicles, rescueLog } from './rescue';
 import { Store } from './store';
 
@@ -144,4 +145,12 @@ test('pages of noise give no records and no error', async () => {
     i % PAGE < 4 ? [13, 0, 0, 0][i % PAGE] : (state = (state * 48271) % 2147483647) % 256,
   );
   expect(rescue(noise).records.fillUps).toEqual([]);
+});
+
+test('a vehicle that was converted after the copy was made has its units asked for', async () => {
+  const copy = records({ fillUps: madeUpLog(30, 5) });
+  const inMiles = { ...copy.vehicles[0], distanceUnit: 'mi' };
+  const found = salvage(withoutPage(await fileOf(copy, saveVehicle(inMiles, 'convert')), 1));
+  expect(lostVehicles(found, copy)).toMatchObject([{ readable: { name: 'Blue hatch', distanceUnit: undefined } }]);
+  expect(rescueLog(found, copy, [inMiles]).records.vehicles).toEqual([inMiles]);
 });

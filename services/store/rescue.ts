@@ -1,7 +1,9 @@
 import { followersOfHoles } from '@/services/domain/losses';
 import {
+  byId,
   NO_RECORDS,
   type FillUp,
+  type Identity,
   type Records,
   type TableName,
   type Tables,
@@ -32,10 +34,20 @@ export interface LostVehicle {
 
 const asLoose = (rows: readonly object[]) => rows as readonly LooseRow[];
 
+/** Whether most of a vehicle's fill-ups have other amounts than the copy gives them. */
+function isConvertedSince(copy: Tables, fillUps: readonly LooseRow[]): boolean {
+  const copied = new Map<unknown, FillUp>(copy.fillUps.map((row) => [row.id, row]));
+  const inBoth = fillUps.filter(({ id }) => copied.has(id));
+  const changed = inBoth.filter(
+    ({ id, odometer, volume }) => copied.get(id)!.odometer !== odometer || copied.get(id)!.volume !== volume,
+  );
+  return changed.length > inBoth.length / 2;
+}
+
 /** Those for which the driver must name the units before their records can be rescued. */
 export function lostVehicles({ tables, whole }: Salvage, copy: Tables | null): LostVehicle[] {
   const { records, unreadable } = checkStored({ ...NO_RECORDS, vehicles: tables.vehicles as never });
-  const known = new Set<unknown>([...records.vehicles, ...(copy?.vehicles ?? [])].map(({ id }) => id));
+  const known = new Set<unknown>(records.vehicles.map(({ id }) => id));
   const damaged = unreadable.filter(({ isShown }) => !isShown).map(({ readable }) => readable);
   const owners = [...tables.fillUps, ...tables.reminders, ...tables.services].map(({ vehicleId }) => vehicleId);
   // With every vehicle accounted for, an id that names none is itself what was damaged.
@@ -43,7 +55,10 @@ export function lostVehicles({ tables, whole }: Salvage, copy: Tables | null): L
   return [...new Set(ids)].flatMap((id) => {
     if (typeof id !== 'string' || known.has(id)) return [];
     const fillUps = tables.fillUps.filter(({ vehicleId }) => vehicleId === id);
-    return [{ readable: { ...damaged.find((row) => row.id === id), id }, fillUps }];
+    const copied = byId(copy?.vehicles ?? [], id);
+    if (copied && !isConvertedSince(copy!, fillUps)) return [];
+    const outdated = copied && { distanceUnit: undefined, volumeUnit: undefined, tankCapacity: null };
+    return [{ readable: { ...copied, ...outdated, ...damaged.find((row) => row.id === id), id }, fillUps }];
   });
 }
 
@@ -61,10 +76,8 @@ function filledFrom(copy: Tables, { tables, whole }: Salvage, named: readonly Ve
     const isSound = (row: LooseRow) => !faultIn(table, row) && (!parent || owners.has(row[parent.field]));
     // The copy's amounts must be in the units that the vehicles have now.
     sound[table] = tables[table].filter(isSound);
-    const spare = asLoose([
-      ...compareLogs({ ...NO_RECORDS, ...sound } as Tables, copy).onlyThere[table],
-      ...(table === 'vehicles' ? named : []),
-    ]);
+    const copied: readonly Identity[] = compareLogs({ ...NO_RECORDS, ...sound } as Tables, copy).onlyThere[table];
+    const spare = asLoose(table === 'vehicles' ? [...named, ...copied.filter(({ id }) => !byId(named, id))] : copied);
     const used = new Set<LooseRow>();
     const rows = tables[table].map((row) => {
       const twin = !isSound(row) && spare.find(({ id }) => id === row.id);

@@ -1,4 +1,4 @@
-import { byId, type Records } from '@/services/domain/records';
+import { byId, type Identity, type Records } from '@/services/domain/records';
 import type { EconomyUnit } from '@/services/domain/units';
 import { applyChanges, ERASE, isEmpty, type Change } from '@/services/storage/changes';
 import { createQueue } from '@/services/storage/queue';
@@ -9,6 +9,17 @@ import { saveEconomyUnit } from './edits/vehicles';
 import { checkLimits } from './limits';
 import { undoing } from './undo';
 import { checkStored, type Checked, type LeftOut, type Unreadable } from './unreadable';
+
+/** As a setting does, or an editor that is saved as it was opened. */
+function leavesLogAlone(change: Change, { records, damaged }: Checked): boolean {
+  if (change.kind !== 'put') return change.kind === 'settings';
+  const held: readonly Identity[] = records[change.table];
+  const isHeld = (row: Identity) => {
+    const stored = byId(held, row.id);
+    return !!stored && Object.entries(row).every(([name, value]) => stored[name as keyof Identity] === value);
+  };
+  return !damaged && change.rows.length === 1 && isHeld(change.rows[0]!);
+}
 
 /** The stored records, read once and then kept equal to the database. */
 export class Store {
@@ -63,7 +74,7 @@ export class Store {
 
   /**
    * Writes an edit in one transaction, once `after` is done. The screens see it only once it is stored. Resolves to the edit that
-   * undoes it, or to null if it changed nothing in the log, erased everything or settled an unreadable row.
+   * undoes it, or to null if it changed nothing in the log or erased everything.
    */
   commit(edit: Edit, after?: Promise<void>): Promise<Edit | null> {
     this.editsUnderWay++;
@@ -73,10 +84,9 @@ export class Store {
         await after;
         const before = this.state;
         const changes = await this.write(edit);
-        if (changes.every(({ kind }) => kind === 'settings')) return null;
+        if (changes.every((change) => leavesLogAlone(change, before))) return null;
         this.changeCount++;
-        const isSettling = this.unreadable.length < before.unreadable.length && !changes.includes(ERASE);
-        return isSettling || changes[changes.length - 1] === ERASE ? null : this.undoOf(changes, before);
+        return changes[changes.length - 1] === ERASE ? null : this.undoOf(changes, before);
       } finally {
         this.editsUnderWay--;
         this.announce();
@@ -92,13 +102,14 @@ export class Store {
     checkLimits(changes, before, records);
     await this.repository.apply(changes);
     // Mending or deleting one row can bring back, or take with it, others that memory does not hold.
-    this.state = unreadable.length > 0 ? checkStored(await readRecords(this.repository)) : { ...this.state, records };
+    const isDamaged = unreadable.length > 0 || changes.some((change) => change.kind === 'put' && change.isDamaged);
+    this.state = isDamaged ? checkStored(await readRecords(this.repository)) : { ...this.state, records };
     return changes;
   }
 
   /** It refuses once the log has changed again, since it might then bring back or overwrite the wrong thing. */
   private undoOf(changes: readonly Change[], before: Checked): Edit {
-    const { records: after, revision } = this;
+    const { state: after, revision } = this;
     return (now) => {
       if (this.revision !== revision)
         throw new EditRefusedError('That can no longer be undone: the log has changed since.');

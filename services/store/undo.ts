@@ -1,7 +1,16 @@
-import { byId, SETTING_NAMES, type Records, type Settings } from '@/services/domain/records';
-import { changesBetween, patch, type Change } from '@/services/storage/changes';
+import { countEnteredAfter } from '@/services/domain/backupNeed';
+import { byId, SETTING_NAMES, settingsOf, type Records, type Settings, type Tables } from '@/services/domain/records';
+import { changesBetween, changeSettings, ERASE, type Change } from '@/services/storage/changes';
+import { looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from '@/services/storage/tables';
 
 import type { Checked } from './unreadable';
+
+/** A backup that was saved after the edit lacks the fill-ups that are now coming back. */
+function backedUpBeyond(before: Records, now: Records): number {
+  const held = new Set(now.fillUps.map(({ id }) => id));
+  const returning = before.fillUps.filter(({ id }) => !held.has(id));
+  return now.backedUpBeyond - (returning.length - countEnteredAfter(returning, now.backedUpUntil));
+}
 
 /** What an edit changed goes back. The vehicle, economy units and other settings that were chosen since stay. */
 function asBefore(before: Records, after: Records, now: Records): Records {
@@ -13,22 +22,32 @@ function asBefore(before: Records, after: Records, now: Records): Records {
     SETTING_NAMES.map((name) => [name, (now[name] === after[name] ? before : now)[name]]),
   ) as unknown as Settings;
   const activeVehicleId = byId(vehicles, settings.activeVehicleId) ? settings.activeVehicleId : before.activeVehicleId;
-  return { ...before, vehicles, ...settings, activeVehicleId };
+  const backup = now.backedUpUntil !== after.backedUpUntil && { backedUpBeyond: backedUpBeyond(before, now) };
+  return { ...before, vehicles, ...settings, activeVehicleId, ...backup };
+}
+
+/** Every row as it was stored, but for those whose owner was gone, which the database would refuse. */
+function puttingBack(damaged: Tables): Change[] {
+  const ids = new Map<string, Set<unknown>>();
+  return TABLE_NAMES.map((table) => {
+    const { parent, link } = looseTable(table);
+    const all = damaged[table] as readonly object[] as readonly LooseRow[];
+    const owned = all.filter((row) => !parent || ids.get(parent.table)!.has(row[parent.field]));
+    const rows = link ? withoutLinks(table, owned, (id) => !ids.get(link.table)!.has(id)) : owned;
+    ids.set(table, new Set(rows.map(({ id }) => id)));
+    return { kind: 'put', table, rows: rows as never, isDamaged: true };
+  });
 }
 
 /** The changes that take back an edit, when nothing else in the log has changed since. */
-export function undoing(changes: readonly Change[], before: Checked, after: Records, now: Records): Change[] {
-  // Rows that cannot be read are not among the records, so a change to one is taken back by itself.
-  const unpatched = changes.flatMap((change) => {
-    const row = change.kind === 'patch' && before.unreadable.find(({ readable }) => readable.id === change.id);
-    if (!row) return [];
-    return [
-      patch(
-        change.table,
-        change.id,
-        Object.fromEntries(Object.keys(change.fields).map((name) => [name, row.readable[name]])),
-      ),
-    ];
-  });
-  return [...changesBetween(now, asBefore(before.records, after, now)), ...unpatched];
+export function undoing(changes: readonly Change[], before: Checked, after: Checked, now: Records): Change[] {
+  const target = asBefore(before.records, after.records, now);
+  const touchedDamage =
+    changes.some(({ kind }) => kind === 'erase' || kind === 'patch') ||
+    after.unreadable.length !== before.unreadable.length ||
+    TABLE_NAMES.some((table) => after.leftOut[table] !== before.leftOut[table]);
+  // Rows that cannot be read are not among the records, so no comparison of records would bring them back.
+  if (before.damaged && touchedDamage)
+    return [ERASE, ...puttingBack(before.damaged), changeSettings(settingsOf(target))];
+  return changesBetween(now, target);
 }

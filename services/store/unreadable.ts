@@ -36,6 +36,8 @@ export interface Checked {
   readonly records: Records;
   readonly unreadable: readonly Unreadable[];
   readonly leftOut: LeftOut;
+  /** The rows as the database has them, while any cannot be read. */
+  readonly damaged: Tables | null;
 }
 
 /** In its own vehicle or, if that is what cannot be read, in each that it could belong to. */
@@ -114,6 +116,7 @@ export function checkStored(stored: Records): Checked {
       lastBackupDate: DAY.isValid(stored.lastBackupDate) ? stored.lastBackupDate : null,
     },
     unreadable,
+    damaged: unreadable.length > 0 ? stored : null,
     leftOut: Object.fromEntries(
       TABLE_NAMES.map((table) => [table, stored[table].length - records[table].length]),
     ) as LeftOut,

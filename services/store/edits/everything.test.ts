@@ -115,3 +115,19 @@ test('the reminder to save a backup comes at 20, and again 20 after it is dismis
   expect([after(replaceEverything(saved, { isSaved: true })), after(replaceEverything(saved))]).toEqual([null, 50]);
   jest.useRealTimers();
 });
+
+test('two cars with one name stay apart if nobody could have driven from the one log to the other', () => {
+  const other = (odometer) =>
+    records({
+      vehicles: [vehicle({ id: 'other' })],
+      fillUps: [fillUp('2026-03-20', odometer, 30, { vehicleId: 'other' })],
+    });
+  const here = records({ fillUps: weekly(40, 30) });
+  expect([11200, 66000].map((odometer) => added(here, other(odometer)).vehicles.length)).toEqual([1, 2]);
+});
+
+test('a deleted reminder that a backup brings back has its services again', () => {
+  const backup = records({ reminders: [reminder()] });
+  const here = { ...backup, reminders: [], services: [{ ...backup.services[0], reminderId: null }] };
+  expect(added(here, backup).services).toEqual(backup.services);
+});
