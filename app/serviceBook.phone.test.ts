@@ -217,3 +217,46 @@ test('the history is exported, with its text kept from running as a formula', as
     'Blue hatch,2026-04-10,Oil change,51600,,$,,Yes',
   ]);
 });
+
+test('a new reminder offers to count from the service of its title', async () => {
+  const database = await launch(records({ fillUps: AT_52000, services: [service({ odometer: '41000' })] }));
+  await press('Reminders', 'Add reminder', 'Oil change');
+  await type({ 'Interval distance': '10000' });
+  await press('Save', 'Count from that');
+  expect(row()).toHaveTextContent(/Overdueover by 1,000 km/);
+  expect(database.records.services).toHaveLength(1);
+});
+
+test('a first due reading with an extra digit is questioned', async () => {
+  await launch(records({ fillUps: AT_52000, reminders: [oil(null)] }));
+  await press('Reminders', /^Oil change/);
+  await type({ 'Next due odometer': '550000' });
+  await press('Save');
+  expect(shows(/^It is 498,000 km past the current odometer/)).toBe(true);
+});
+
+test('the bill after Mark done is the same service, and keeps its renewal when its date is corrected', async () => {
+  const fields = {
+    title: 'Tax',
+    intervalDistance: null,
+    intervalMonths: 12,
+    isFixedDate: true,
+    firstDueDate: '2026-04-20',
+  };
+  const database = await launch(records({ reminders: [reminder({ ...fields, lastDone: null })] }));
+  await press('Reminders', 'Mark done', 'Service history', 'Add service', 'Tax');
+  await type({ Cost: '180' });
+  await press('Save', /^Tax/);
+  await pickDate(day(4, 29));
+  await press('Save');
+  expect(database.records.services).toMatchObject([{ date: '2026-04-29', cost: '180.00', renewedUntil: '2027-04-20' }]);
+});
+
+test('a service that is given another title no longer restarts its reminder, and says so', async () => {
+  const database = await launch(records({ reminders: [oil()] }));
+  await press('Reminders', 'Service history', /^Oil change/);
+  await type({ Title: 'Wipers' });
+  expect(shows('It no longer restarts “Oil change”')).toBe(true);
+  await press('Save');
+  expect(database.records.services[0].reminderId).toBeNull();
+});

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { byId, ofVehicle, servicesOf, type Reminder, type Service } from '@/services/domain/records';
+import { byId, isSameText, ofVehicle, servicesOf, type Reminder, type Service } from '@/services/domain/records';
 import { lastServiceOf } from '@/services/domain/reminders';
 import { renewalBy } from '@/services/domain/renewals';
-import { doubtAboutService } from '@/services/domain/serviceDoubts';
+import { doubtAboutService, doubtAboutFirstDue } from '@/services/domain/serviceDoubts';
 import { odometerAt } from '@/services/domain/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
 import {
@@ -15,13 +15,20 @@ import {
   deleteReminder,
   saveReminder,
   saveWithoutServices,
+  saveWithServices,
 } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
 import { createReminderForm, type ReminderDraft, type ReminderValues } from '@/utils/forms/reminderForm';
 import { borrowingIfBlank } from '@/utils/forms/whenDone';
 import { shortName } from '@/utils/text';
 
-import { checkedService, forgetServicesQuestion, newOrCorrectionQuestion } from './questions/services';
+import {
+  checkedService,
+  countFromQuestion,
+  doubtQuestion,
+  forgetServicesQuestion,
+  newOrCorrectionQuestion,
+} from './questions/services';
 import { identityOf, useEditor, type Plan } from './useEditor';
 
 export function useReminderEditor(id: string | undefined) {
@@ -41,6 +48,9 @@ export function useReminderEditor(id: string | undefined) {
   const rules = createReminderForm({ identity, stored, service, readings: context, locale, today });
 
   async function planForgetting(draft: ReminderDraft): Promise<Plan | null> {
+    const doubt =
+      draft.reminder.firstDueOdometer !== stored?.firstDueOdometer && doubtAboutFirstDue(draft.reminder, context);
+    if (doubt && !(await ask(doubtQuestion(doubt, formats)))) return null;
     if (services.length === 0) return { edit: saveReminder(draft) };
     const answer = await ask(forgetServicesQuestion(services.length, formats));
     return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: 'Last done is now not known' };
@@ -51,7 +61,7 @@ export function useReminderEditor(id: string | undefined) {
     const date = edited.date === service.date ? today() : edited.date;
     const odometer = edited.odometer === service.odometer ? null : edited.odometer;
     const added = { ...blank, reminderId: reminder.id, title: reminder.title, date, odometer };
-    const renewedUntil = keepsRenewals ? renewalBy(added, reminder, services, today()) : null;
+    const renewedUntil = keepsRenewals ? renewalBy(added, reminder, services, { isMarkDone: true }) : null;
     return { ...(reminder.intervalDistance ? borrowingIfBlank(added, context, today()) : added), renewedUntil };
   }
 
@@ -75,6 +85,11 @@ export function useReminderEditor(id: string | undefined) {
     const { reminder, lastDone } = draft;
     if (lastDone === null) return { edit: saveReminder(draft) };
     if (lastDone === 'not known') return planForgetting(draft);
+    const earlier = context.services.filter((row) => row.reminderId === null && isSameText(row.title, reminder.title));
+    if (!last && earlier[0] && lastDone.date === service.date && lastDone.odometer === service.odometer) {
+      const answer = await ask(countFromQuestion(earlier[0], formats));
+      if (answer !== 'today') return answer && { edit: saveWithServices(reminder, earlier) };
+    }
     const meant = await serviceMeantBy(lastDone, draft);
     if (!meant) return null;
     const reminders = [reminder, ...ofVehicle(records.reminders, vehicle.id).filter(({ id }) => id !== reminder.id)];

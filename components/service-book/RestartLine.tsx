@@ -8,6 +8,7 @@ import { countdownOf, type CountdownContext } from '@/services/domain/reminders'
 import { withService } from '@/services/domain/serviceReadings';
 import { ignoreErrors } from '@/utils/forms/fields';
 import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
+import { shortName } from '@/utils/text';
 
 interface Props {
   rules: ServiceForm;
@@ -21,6 +22,9 @@ export function RestartLine({ rules, reminders, context }: Props) {
   const values = useWatch<ServiceValues>() as ServiceValues;
   const service = rules.read({ ...values, cost: '', note: '' }, ignoreErrors);
   const reminder = byId(reminders, service?.reminderId);
+  const former = byId(reminders, rules.defaults.chosenId);
+  if (service && !reminder && former)
+    return <PreviewLine testID="next-due" text={`It no longer restarts “${shortName(former.title)}”`} />;
   if (!service || !reminder) return null;
   const text = nextDueText(countdownOf(reminder, withService(context, service)), formats);
   return <PreviewLine testID="next-due" isResult text={text} />;

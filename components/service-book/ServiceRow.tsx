@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
@@ -35,7 +35,7 @@ export function ServiceRow({ service, readings, style }: Props) {
       style={[listRow, layout.lines, style]}
     >
       <View style={layout.ends}>
-        <AppText weight="semibold" style={layout.shrink}>
+        <AppText weight="semibold" style={styles.title}>
           {title}
         </AppText>
         {cost && (
@@ -48,3 +48,5 @@ export function ServiceRow({ service, readings, style }: Props) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 } });

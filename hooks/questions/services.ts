@@ -22,6 +22,11 @@ function explain(doubt: ServiceDoubt, formats: Formats): Paragraph {
         text: `Your log has ${formats.distance(odometer)} on ${formats.date(date)}${what}. Check this service’s date and reading.`,
       };
     }
+    case 'farOff':
+      return {
+        heading: 'More than a whole interval away',
+        text: `It is ${formats.distance(doubt.distance)} past the current odometer. Check for an extra digit.`,
+      };
     case 'longOverdue': {
       const { reminder, distance, time } = doubt.countdown;
       const late = [
@@ -36,6 +41,15 @@ function explain(doubt: ServiceDoubt, formats: Formats): Paragraph {
   }
 }
 
+export function doubtQuestion(doubt: ServiceDoubt, formats: Formats, title = 'Check this reading'): Question<'save'> {
+  return {
+    title,
+    paragraphs: [explain(doubt, formats)],
+    answers: [{ key: 'save', label: 'Save anyway' }],
+    dismiss: 'Go back',
+  };
+}
+
 /** Null if the driver goes back. */
 export async function checkedService(
   service: Service,
@@ -44,12 +58,7 @@ export async function checkedService(
   ask: (question: Question<'save'>) => Promise<'save' | null>,
 ): Promise<Service | null> {
   if (!doubt) return service;
-  const answer = await ask({
-    title: service.odometer === null ? 'Check this date' : 'Check this reading',
-    paragraphs: [explain(doubt, formats)],
-    answers: [{ key: 'save', label: 'Save anyway' }],
-    dismiss: 'Go back',
-  });
+  const answer = await ask(doubtQuestion(doubt, formats, service.odometer === null ? 'Check this date' : undefined));
   return answer && { ...service, isConfirmed: true };
 }
 
@@ -71,6 +80,19 @@ export function newOrCorrectionQuestion(
     answers: [
       { key: 'add', label: 'New service', look: 'primary' },
       { key: 'correct', label: 'Correction' },
+    ],
+    dismiss: 'Go back',
+  };
+}
+
+/** For a reminder whose title is already in the service history. */
+export function countFromQuestion(service: Service, formats: Formats): Question<'earlier' | 'today'> {
+  return {
+    title: 'When was it last done?',
+    paragraphs: [{ text: `Your history has “${shortName(service.title)}” on ${whenDone(service, formats)}.` }],
+    answers: [
+      { key: 'earlier', label: 'Count from that', look: 'primary' },
+      { key: 'today', label: 'It was done today' },
     ],
     dismiss: 'Go back',
   };

@@ -2,13 +2,13 @@ import { reminder, service } from '@/testing/records';
 
 import { nextRenewal, renewalBy } from './renewals';
 
-/** The due date after each of these services, entered on its own day unless `today` is given. */
-function dueAfter(firstDueDate, intervalMonths, dates, today) {
+/** The due date after each of these services, by Mark done unless it says otherwise. */
+function dueAfter(firstDueDate, intervalMonths, dates, isMarkDone = true) {
   const fixed = reminder({ intervalDistance: null, intervalMonths, isFixedDate: true, firstDueDate });
   const services = [];
   return dates.map((date) => {
     const done = service({ reminderId: fixed.id, date });
-    services.push({ ...done, renewedUntil: renewalBy(done, fixed, services, today ?? date) });
+    services.push({ ...done, renewedUntil: renewalBy(done, fixed, services, { isMarkDone }) });
     return nextRenewal(fixed, services);
   });
 }
@@ -32,10 +32,15 @@ test('the 31st comes back after February', () => {
 });
 
 test('last year’s payment, or a second service on one day, does not move it', () => {
-  expect(dueAfter('2027-01-15', 12, ['2026-01-20', '2027-01-02', '2027-01-03'], '2027-01-06')).toEqual([
+  expect(dueAfter('2027-01-15', 12, ['2026-01-20', '2027-01-02', '2027-01-03'], false)).toEqual([
     '2027-01-15',
     '2028-01-15',
     '2028-01-15',
   ]);
   expect(dueAfter('2026-12-20', 12, ['2027-01-06', '2027-01-06'])).toEqual(['2027-12-20', '2027-12-20']);
+});
+
+test('Mark done again the next day, or the bill for a renewal that the date already allows for, skips no year', () => {
+  expect(dueAfter('2027-01-15', 12, ['2027-01-06', '2027-01-07'])).toEqual(['2028-01-15', '2028-01-15']);
+  expect(dueAfter('2028-01-05', 12, ['2027-01-06'], false)).toEqual(['2028-01-05']);
 });

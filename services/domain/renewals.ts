@@ -11,11 +11,23 @@ export function nextRenewal(reminder: Reminder, services: readonly Service[]): D
   );
 }
 
+const DAYS_IN_MONTH = 30;
+
+/** Whether two days are within a quarter of an interval, and so belong to one renewal. */
+export function areOfOneRenewal(a: Day, b: Day, { intervalMonths }: Reminder): boolean {
+  return Math.abs(daysBetween(a, b)) <= ((intervalMonths ?? 0) * DAYS_IN_MONTH) / 4;
+}
+
 /**
- * The date that a service moves it on to: by whole intervals, until it is after the service. Null for a service that
- * belongs to the renewal before, being of the same day as that one's service, or back-dated to nearer that renewal.
+ * The date that a service moves it on to: by whole intervals, until it is after the service. Null for one that belongs to
+ * the renewal before, by being nearer that. Mark done counts however early it is, unless that renewal has only just been made.
  */
-export function renewalBy(service: Service, reminder: Reminder, services: readonly Service[], today: Day): Day | null {
+export function renewalBy(
+  service: Service,
+  reminder: Reminder,
+  services: readonly Service[],
+  { isMarkDone = false } = {},
+): Day | null {
   if (!reminder.isFixedDate) return null;
   const [first, months] = [reminder.firstDueDate!, reminder.intervalMonths!];
   const others = servicesOf(services, reminder).filter(({ id }) => id !== service.id);
@@ -25,8 +37,10 @@ export function renewalBy(service: Service, reminder: Reminder, services: readon
   const after = (intervals: number) => addMonths(first, monthsToDue + intervals * months);
 
   const { date } = service;
-  if (others.some((other) => other.renewedUntil !== null && other.date === date)) return null;
-  if (date < today && daysBetween(after(-1), date) < daysBetween(date, due)) return null;
+  const renewals = others.filter(({ renewedUntil }) => renewedUntil !== null);
+  const isNearerLast = daysBetween(after(-1), date) < daysBetween(date, due);
+  const isJustRenewed = renewals.some((other) => areOfOneRenewal(other.date, date, reminder));
+  if (renewals.some((other) => other.date === date) || (isNearerLast && (isJustRenewed || !isMarkDone))) return null;
   let intervals = 1;
   while (after(intervals) <= date && after(intervals) < after(intervals + 1)) intervals++;
   return after(intervals);

@@ -16,6 +16,7 @@ type OtherReading = Reading & { readonly service?: Service };
 export type ServiceDoubt =
   | { readonly kind: 'jump'; readonly distance: Exact; readonly from?: ServiceReading }
   | { readonly kind: 'clash'; readonly other: OtherReading }
+  | { readonly kind: 'farOff'; readonly distance: Exact }
   | { readonly kind: 'longOverdue'; readonly countdown: Countdown };
 
 /** With no fill-up to go by, a service may lie this far past the others. */
@@ -33,9 +34,13 @@ function jumpPastServices(reading: Reading, { entered: [from], distanceUnit }: C
 function clashWith({ service, date, odometer }: ServiceReading, { history, entered }: CountdownContext) {
   const isOutOfOrder = (other: Reading) =>
     other.date < date ? other.odometer > odometer : other.date > date && other.odometer < odometer;
+  // A reminder's first service may be undated, which matters only to that reminder.
+  const isTelling = (other: ServiceReading) =>
+    (service.reminderId !== null && other.service.reminderId === service.reminderId) ||
+    !history.readings.some((stop) => stop.date < other.date && stop.odometer > other.odometer);
   return (
     lastOf(history.readings, (stop) => isOutOfOrder(stop) || (stop.date > date && stop.odometer === odometer)) ??
-    entered.find((other) => other.service.id !== service.id && isOutOfOrder(other))
+    entered.find((other) => other.service.id !== service.id && isOutOfOrder(other) && isTelling(other))
   );
 }
 
@@ -57,6 +62,15 @@ function madeLongOverdue(service: Service, reminders: readonly Reminder[], befor
     .find(
       ({ reminder, lastService }) => lastService === service || !isLongOverdue(countdownOf(reminder, before), before),
     );
+}
+
+/** A first due reading that is more than a whole interval from the current one, either way. */
+export function doubtAboutFirstDue(reminder: Reminder, context: CountdownContext): ServiceDoubt | null {
+  const countdown = countdownOf(reminder, { ...context, services: [] });
+  const { distance } = countdown;
+  if (!distance) return null;
+  if (distance.left > whole(reminder.intervalDistance!)) return { kind: 'farOff', distance: distance.left };
+  return isLongOverdue(countdown, context) ? { kind: 'longOverdue', countdown } : null;
 }
 
 /**

@@ -18,3 +18,13 @@ test('a back-dated service borrows the reading of its own time', () => {
   const done = service({ date: '2026-03-10', odometer: null, borrowsOdometer: true });
   expect(odometerAt(done, readingsOf(history, [done]))).toBe(whole(10500));
 });
+
+test('with no fill-ups, a recent service gives the reading, and otherwise the next one does', () => {
+  const borrowedAfter = (date) => {
+    const earlier = service({ date, odometer: '7520' });
+    const done = service({ date: '2026-03-10', odometer: null, borrowsOdometer: true });
+    const services = [earlier, done, service({ date: '2026-06-01', odometer: '14000' })];
+    return odometerAt(done, readingsOf(buildHistory([]), services));
+  };
+  expect(['2026-03-01', '2025-03-01'].map(borrowedAfter)).toEqual([whole(7520), whole(14000)]);
+});

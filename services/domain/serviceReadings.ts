@@ -1,4 +1,4 @@
-import { dayFromNumber, dayNumber } from './days';
+import { dayFromNumber, dayNumber, daysBetween } from './days';
 import { exact, type Exact } from './decimal';
 import type { History } from './history';
 import { ascending, lastOf } from './order';
@@ -35,6 +35,8 @@ export function withService<Known extends Readings>(readings: Known, service: Se
   return { ...readings, ...readingsOf(readings.history, [service, ...others]) };
 }
 
+const RECENT_DAYS = 31;
+
 function higher(a: Reading | undefined, b: Reading | undefined): Exact | null {
   return (a && b && b.odometer > a.odometer ? b : (a ?? b))?.odometer ?? null;
 }
@@ -46,7 +48,8 @@ export function currentOdometer({ history: { readings }, entered }: Readings): E
 
 /**
  * A service's reading: the one entered, or else the vehicle's highest at the time, as the log now has it. Before
- * any fill-up nothing says how far the vehicle has gone, so the first one stands in. Null while there is none.
+ * any fill-up only a recent service says how far the vehicle has gone, and otherwise the next reading stands in. Null
+ * while there is none.
  */
 export function odometerAt(service: Service, { history, entered }: Readings): Exact | null {
   if (service.odometer !== null) return exact(service.odometer);
@@ -56,9 +59,8 @@ export function odometerAt(service: Service, { history, entered }: Readings): Ex
   const cameBefore = ({ date, createdAt }: Pick<Service, 'date' | 'createdAt'>) =>
     date < service.date || (date <= dayAfter && Date.parse(createdAt) <= Date.parse(service.createdAt));
   const newest = lastOf(history.readings, (stop) => stop.date <= dayAfter && fillUpsAt(stop).some(cameBefore));
-  if (!newest) return history.readings[0]?.odometer ?? null;
-  return higher(
-    newest,
-    entered.find((other) => cameBefore(other.service)),
-  );
+  const earlier = entered.find((other) => cameBefore(other.service));
+  if (newest || (earlier && daysBetween(earlier.date, service.date) <= RECENT_DAYS)) return higher(newest, earlier);
+  const [fillUp, later] = [history.readings[0], lastOf(entered, (other) => !cameBefore(other.service))];
+  return (fillUp && later && later.odometer < fillUp.odometer ? later : (fillUp ?? later))?.odometer ?? null;
 }

@@ -1,7 +1,7 @@
 import { exact, toMoney, type Money } from '@/services/domain/decimal';
 import { ratioOf, round } from '@/services/domain/ratio';
 import { byId, isSameText, type Reminder, type Service } from '@/services/domain/records';
-import { renewalBy } from '@/services/domain/renewals';
+import { areOfOneRenewal, renewalBy } from '@/services/domain/renewals';
 import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Formats } from '@/utils/formats';
 import { readTypedPrice } from '@/utils/typedNumber';
@@ -38,11 +38,19 @@ export function createServiceForm({ reminders, formats, ...options }: Options) {
     restartsReminder: !stored || stored.reminderId !== null,
   };
 
-  /** The one that was chosen, while the title still names it; or else one with this title; or else the one that it had. */
+  /** The one that was chosen, while the title still names it or what it was; or else one with this title. */
   function reminderNamedBy({ title, chosenId }: Pick<ServiceValues, 'title' | 'chosenId'>): Reminder | undefined {
     const chosen = byId(reminders, chosenId);
-    if (chosen && (title === service.title || title.toLowerCase().includes(chosen.title.toLowerCase()))) return chosen;
-    return reminders.find((other) => isSameText(other.title, title.trim())) ?? byId(reminders, service.reminderId);
+    const names = (name: string | undefined) => !!name && title.toLowerCase().includes(name.toLowerCase());
+    if (chosen && (names(chosen.title) || names(stored?.title))) return chosen;
+    return reminders.find((other) => isSameText(other.title, title.trim()));
+  }
+
+  /** A small correction of its date leaves a renewal as it was. */
+  function renewalOf(edited: Service, reminder: Reminder | undefined) {
+    if (!reminder) return null;
+    const isKept = stored?.reminderId === reminder.id && areOfOneRenewal(stored.date, edited.date, reminder);
+    return isKept ? stored.renewedUntil : renewalBy(edited, reminder, readings.services);
   }
 
   function readCost(text: string, report: ReportError): Money | null | undefined {
@@ -77,11 +85,7 @@ export function createServiceForm({ reminders, formats, ...options }: Options) {
     if (isSameOccasion && values.odometer === defaults.odometer) return edited;
     return {
       ...(needsReading ? borrowingIfBlank(edited, readings, today()) : edited),
-      renewedUntil: isSameOccasion
-        ? stored.renewedUntil
-        : reminder
-          ? renewalBy(edited, reminder, readings.services, today())
-          : null,
+      renewedUntil: renewalOf(edited, reminder),
     };
   };
 

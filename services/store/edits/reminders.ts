@@ -23,6 +23,17 @@ export function saveReminder(
   };
 }
 
+/** For a new reminder that counts from services which the history already has. */
+export function saveWithServices(reminder: Reminder, services: readonly Service[]): Edit {
+  return () => [
+    put('reminders', [reminder]),
+    put(
+      'services',
+      services.map((row) => ({ ...row, reminderId: reminder.id })),
+    ),
+  ];
+}
+
 /** For a reminder whose last service is not known after all. */
 export function saveWithoutServices(reminder: Reminder, fate: 'keep' | 'delete'): Edit {
   return ({ services }) => {
@@ -68,26 +79,40 @@ export function atCurrentOdometer(service: Service, context: CountdownContext): 
   return { ...service, odometer: reading === null ? null : toDecimal(reading) };
 }
 
-/** It takes the place of an earlier Mark done of the same day that has not been added to. */
+/** A Mark done of that day which has not been added to. */
+function isBare(service: Service, { id, title }: Reminder, day: Day): boolean {
+  const { reminderId, date, borrowsOdometer, note, cost } = service;
+  return reminderId === id && date === day && service.title === title && borrowsOdometer && !note && !cost;
+}
+
+/** It takes the place of a bare one of the same day. */
 export function markDone(identity: Identity, reminderId: string, today: Day): Edit {
   return ({ reminders, services }) => {
     const reminder = byId(reminders, reminderId);
     if (!reminder) return [];
     const { vehicleId, title } = reminder;
-    const isRepeat = (other: Service) =>
-      other.date === today && other.title === title && other.borrowsOdometer && !other.note && !other.cost;
+    const isRepeat = (other: Service) => isBare(other, reminder, today);
     const own = servicesOf(services, reminder);
     const done = { ...blankService(identity, vehicleId, today), reminderId, title, borrowsOdometer: true };
     const kept = own.filter((other) => !isRepeat(other));
     return [
       remove('services', ...own.filter(isRepeat).map(({ id }) => id)),
-      put('services', [{ ...done, renewedUntil: renewalBy(done, reminder, kept, today) }]),
+      put('services', [{ ...done, renewedUntil: renewalBy(done, reminder, kept, { isMarkDone: true }) }]),
     ];
   };
 }
 
+/** It takes the place of its reminder's bare Mark done of the same day, and of the renewal that that made. */
 export function saveService(service: Service): Edit {
-  return () => [put('services', [service])];
+  return ({ reminders, services }) => {
+    const reminder = byId(reminders, service.reminderId);
+    const bare = reminder && services.find((other) => other.id !== service.id && isBare(other, reminder, service.date));
+    if (!bare) return [put('services', [service])];
+    return [
+      remove('services', bare.id),
+      put('services', [{ ...service, renewedUntil: bare.renewedUntil ?? service.renewedUntil }]),
+    ];
+  };
 }
 
 export function deleteService(id: string): Edit {

@@ -1,5 +1,6 @@
 import type { Day } from '@/services/domain/days';
 import { toDecimal } from '@/services/domain/decimal';
+import { ratioOf, round } from '@/services/domain/ratio';
 import { oldestFirst, type Records } from '@/services/domain/records';
 import { odometerAt } from '@/services/domain/serviceReadings';
 import { historyOf, serviceReadingsOf } from '@/services/store/derive';
@@ -23,7 +24,9 @@ export function servicesFile(records: Records, scope: ExportScope, decimalMark: 
     [HEADERS.vehicle, ({ vehicle }) => names.get(vehicle.id)!],
     [HEADERS.date, ({ service }) => service.date],
     [SERVICE_HEADERS.title, ({ service }) => service.title],
-    ...perUnit('distanceUnit', HEADERS.odometer, ({ reading }) => number(reading === null ? null : toDecimal(reading))),
+    ...perUnit('distanceUnit', HEADERS.odometer, ({ reading }) =>
+      number(reading === null ? null : toDecimal(round(ratioOf(reading), 2))),
+    ),
     [SERVICE_HEADERS.cost, ({ service }) => number(service.cost)],
     [HEADERS.currency, ({ vehicle }) => vehicle.currency],
     [HEADERS.note, ({ service }) => service.note ?? ''],
