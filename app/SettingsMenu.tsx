@@ -12,6 +12,7 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { useDataActions } from '@/hooks/useDataActions';
+import { APPS_UNDERSTOOD } from '@/utils/labels';
 
 export function SettingsMenu() {
   const navigation = useNavigation();
@@ -53,7 +54,7 @@ export function SettingsMenu() {
         <MenuRow
           {...row}
           title="Import a file"
-          detail="Adds fill-ups from a CSV file"
+          detail={`A spreadsheet, or an export from ${APPS_UNDERSTOOD}`}
           icon={<Icon name="enter-outline" />}
           onPress={importFile}
         />

@@ -5,7 +5,9 @@ import { NO_RECORDS } from '@/services/domain/records';
 import { writeBackup } from '@/services/transfer/backup/write';
 import { disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
-import { launch, press, rows, share, shows, type, willPick } from '@/testing/phone';
+import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
+import { launch, press, rows, settle, share, shows, type, willPick } from '@/testing/phone';
+import { cellsOf, workbookOf } from '@/testing/workbook';
 
 const SHEET =
   'Date,Trip (km),Litres,Paid\n03/01/2026,0,40,72\n03/02/2026,500,30,54\n03/03/2026,500,x,54\n03/04/2026,500,36,\n';
@@ -19,7 +21,7 @@ test('a spreadsheet asks only what it leaves open, stores nothing before Import,
   await type({ 'Odometer at the last fill-up': '900' });
   expect(shows(/trips add up to 1,500/)).toBe(true);
   await type({ 'Odometer at the last fill-up': '20000' });
-  expect(['3 fill-ups', 'Line 4: “x” is no usable volume', /1 without a price/, 'US gal'].map(shows)).toEqual([
+  expect(['3 fill-ups', 'Line 4: “x” is no usable volume', /1 fill-up without a price/, 'US gal'].map(shows)).toEqual([
     true,
     true,
     true,
@@ -49,7 +51,8 @@ test('a column can be given another meaning', async () => {
 test.each([
   ['Import a file', writeBackup(GARAGE), /Use “Restore backup”/],
   ['Restore backup', SHEET, /Use “Import a file”/],
-  ['Import a file', 'PK\x03\x04', /save or export it as CSV/],
+  ['Import a file', 'PK\x03\x04', /cut short, damaged or locked/],
+  ['Import a file', '%PDF-1.7', /^This is a PDF/],
   ['Import a file', 'Date,Odometer,Fuel (kg)\n2026-03-01,100,12', /measured in kg/],
 ])('%s points the wrong file the right way', async (button, contents, advice) => {
   await launch(NO_RECORDS);
@@ -77,4 +80,24 @@ test.each([
   willPick(encode('Date,Odometer,Litres,Note\n2026-03-01,100,20,Café 5 €\n'));
   await press('Import a file', 'Import');
   expect(database.records.fillUps[0].note).toBe('Café 5 €');
+});
+
+test('a long workbook is read with no Worker, and a second vehicle’s slips are mentioned', async () => {
+  const database = await launch(NO_RECORDS);
+  const van = 'Date,Odometer,Litres,Cost\n2020-03-01,90000,40,72\n2020-03-08,905000,41,73';
+  const golf = spreadsheetOf(madeUpLog(3500, 1, '2026-04-01'));
+  willPick(
+    Buffer.from(
+      workbookOf([
+        { name: 'Golf', rows: cellsOf(golf) },
+        { name: 'Van', rows: cellsOf(van) },
+      ]),
+    ),
+    'Cars.xlsx',
+  );
+  await press('Import a file');
+  await settle(5000);
+  await press('Import');
+  expect(shows('Imported 3,502 fill-ups. Van has 1 fill-up to check')).toBe(true);
+  expect(database.records.activeVehicleId).toBe(database.records.vehicles[0].id);
 });

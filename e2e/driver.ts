@@ -106,10 +106,13 @@ export class Driver {
   }
 
   /** Presses a button that opens the file picker, and gives it the file's text or a file on disk. */
-  async chooseFile(button: string, file: string | { path: string }, name = 'log.csv') {
+  async chooseFile(button: string, file: string | Buffer | { path: string }, name = 'log.csv') {
     const chooser = this.page.waitForEvent('filechooser');
     await this.press(button);
-    const picked = typeof file === 'string' ? { name, mimeType: 'text/plain', buffer: Buffer.from(file) } : file.path;
+    const picked =
+      typeof file === 'object' && 'path' in file
+        ? file.path
+        : { name, mimeType: 'text/plain', buffer: Buffer.from(file) };
     await (await chooser).setFiles(picked);
   }
 

@@ -21,8 +21,8 @@ const ignore = () => undefined;
 
 async function readForImport(file: ChosenFile) {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its decoders load only when a file is chosen
-  const reader: typeof import('@/services/transfer/import/readText') = require('@/services/transfer/import/readText');
-  return { name: file.name, text: await reader.readImportText(file) };
+  const reader: typeof import('@/services/transfer/import/files/readTexts') = require('@/services/transfer/import/files/readTexts');
+  return { name: file.name, texts: await reader.readTexts(file) };
 }
 
 /** The actions on everything at once. `busyWith` says what is being waited for. */

@@ -5,10 +5,13 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useStore } from '@/contexts/StoreContext';
 import { addImported } from '@/services/store/edits/everything';
 import { FileRefusedError } from '@/services/transfer/chosenFile';
-import { openFile, type OpenedFile } from '@/services/transfer/import/openFile';
-import { previewImport, type Answers, type Preview } from '@/services/transfer/import/preview';
+import type { FileText } from '@/services/transfer/import/files/readTexts';
+import { openFile, type Part } from '@/services/transfer/import/openFile';
+import { previewImport, type Preview } from '@/services/transfer/import/preview';
+import type { Answers } from '@/services/transfer/import/previewPart';
 import type { Progress } from '@/services/transfer/import/progress';
 import { today } from '@/utils/clock';
+import { listed, shortName } from '@/utils/text';
 
 import { identityOf } from './useEditor';
 import { useOneAtATime } from './useOneAtATime';
@@ -46,16 +49,16 @@ function useWork<Result>(work: ((progress: Progress) => Promise<Result>) | undef
 }
 
 /** Reads a file, and previews its import afresh with each answer. Nothing is stored until `carryOut`. */
-export function useImport(name: string, text: string) {
+export function useImport(name: string, texts: readonly FileText[]) {
   const store = useStore();
   const locale = useLocale();
   const navigation = useNavigation();
   const { commit, offerUndo } = useWrites();
   const { busyWith, run, whileBusy } = useOneAtATime();
-  const [answers, setAnswers] = useState<Answers>({});
+  const [answers, setAnswers] = useState<readonly (Answers | undefined)[]>([]);
   const [identity] = useState(identityOf);
 
-  const opening = useWork<OpenedFile>(useCallback((progress) => openFile(name, text, progress), [name, text]));
+  const opening = useWork<Part[]>(useCallback((progress) => openFile(name, texts, progress), [name, texts]));
   const file = opening.result;
   const work = useMemo(
     () =>
@@ -69,11 +72,26 @@ export function useImport(name: string, text: string) {
 
   async function carryOut(): Promise<void> {
     if (!additions) return;
-    const { vehicles, fillUps } = additions;
-    const stored = await whileBusy('Importing…', commit(addImported(vehicles, fillUps), UNCHANGED));
+    const { vehicles, fillUps, updated, services } = additions;
+    const stored = await whileBusy(
+      'Importing…',
+      commit(addImported(vehicles, [...fillUps, ...updated], services), UNCHANGED),
+    );
     if (!stored) return;
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
-    offerUndo(`Imported ${locale.count(fillUps.length, 'fill-up')}`, stored);
+    const counts = [
+      locale.count(fillUps.length, 'fill-up'),
+      ...(services.length > 0 ? [locale.count(services.length, 'service')] : []),
+    ];
+    // The Log shows those of the active vehicle.
+    const toCheck = previewing
+      .result!.parts.flatMap((part) => part.vehicles)
+      .flatMap(({ vehicle, result }) =>
+        result?.toCheck && vehicle.id !== store.records.activeVehicleId
+          ? [`${shortName(vehicle.name)} has ${locale.count(result.toCheck, 'fill-up')} to check`]
+          : [],
+      );
+    offerUndo([`Imported ${listed(counts)}`, ...toCheck.slice(0, 3)].join('. '), stored);
   }
 
   const share = file ? previewing.share : opening.share;
@@ -84,8 +102,9 @@ export function useImport(name: string, text: string) {
     busyWith:
       busyWith ?? (share === undefined ? null : `${file ? 'Checking' : 'Reading'} rows: ${Math.round(share * 100)}%`),
     answers,
-    answer: (more: Answers) => setAnswers((given) => ({ ...given, ...more })),
-    canImport: !!additions && additions.fillUps.length > 0,
+    answer: (part: number, more: Answers) =>
+      setAnswers((given) => Object.assign([...given], { [part]: { ...given[part], ...more } })),
+    canImport: !!additions && additions.fillUps.length + additions.updated.length + additions.services.length > 0,
     carryOut: () => run(carryOut),
   };
 }

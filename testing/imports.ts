@@ -1,8 +1,9 @@
 import { NO_RECORDS, type Records } from '@/services/domain/records';
 import type { ChosenFile } from '@/services/transfer/chosenFile';
+import { readTexts } from '@/services/transfer/import/files/readTexts';
 import { openFile } from '@/services/transfer/import/openFile';
-import { previewImport, type Answers } from '@/services/transfer/import/preview';
-import { readImportText } from '@/services/transfer/import/readText';
+import { previewImport } from '@/services/transfer/import/preview';
+import type { Answers } from '@/services/transfer/import/previewPart';
 
 import { english } from './locales';
 
@@ -13,17 +14,31 @@ export function chosen(contents: string | Uint8Array, name = 'log.csv'): ChosenF
 
 let imports = 0;
 
-/** Takes a file as far as the preview. Units that it leaves open are km and litres, unless answered. */
+/** Takes a file as far as the preview. Each part gets these answers, and units that it leaves open are km and litres. */
 export async function previewOf(
   contents: string | Uint8Array,
   answers: Answers = {},
   { records = NO_RECORDS as Records, locale = english, name = 'log.csv', progress = async () => undefined } = {},
 ) {
-  const file = await openFile(name, await readImportText(chosen(contents, name)), progress);
+  const file = await openFile(name, await readTexts(chosen(contents, name)), progress);
   const identity = { id: `import-${++imports}`, createdAt: '2027-01-01T00:00:00.000Z' };
   const context = { records, locale, today: '2030-01-01', identity };
-  const preview = await previewImport(file, { distanceUnit: 'km', volumeUnit: 'L', ...answers }, context, progress);
-  return { source: file.source, ...preview };
+  const given = file.map(() => ({ distanceUnit: 'km', volumeUnit: 'L', ...answers }) as Answers);
+  const { parts, additions } = await previewImport(file, given, context, progress);
+  const vehicles = parts.flatMap((part) => part.vehicles);
+  const listed = (list: 'leftOut' | 'mended') =>
+    vehicles.flatMap(({ result }) => result?.[list] ?? []).sort((a, b) => a.line - b.line);
+  const asked = parts.flatMap(({ questions }) => questions.filter(({ chosen }) => !chosen));
+  return {
+    source: file[0]!.source,
+    ...parts[0]!,
+    parts,
+    vehicles,
+    additions,
+    asked,
+    leftOut: listed('leftOut'),
+    mended: listed('mended'),
+  };
 }
 
 /** The fill-ups that a file would add, each as "date odometer volume total" and any marks. */
@@ -33,3 +48,5 @@ export async function rowsOf(...args: Parameters<typeof previewOf>) {
     [date, odometer, volume, totalCost, isPartial && 'partial', missedBefore && 'missed'].filter(Boolean).join(' '),
   );
 }
+
+export const NOTHING = { vehicles: [], fillUps: [], updated: [], services: [] };

@@ -7,9 +7,11 @@ export function logsNamedBy(variable) {
   return files.map((file) => JSON.parse(readFileSync(file, 'utf8')));
 }
 
-/** What each file in the folder that FUEL_LOG_IMPORTS names must give, by that folder's expected.json. */
-export function importFiles() {
-  const folder = process.env.FUEL_LOG_IMPORTS;
+/** What each file in a folder must give, by that folder's expected.json. */
+function expectedIn(folder) {
   const files = folder ? JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8')) : [];
   return files.map((expected) => ({ ...expected, path: path.join(folder, expected.file) }));
 }
+
+export const importFiles = () => expectedIn(process.env.FUEL_LOG_IMPORTS);
+export const sheetFiles = () => expectedIn(process.env.FUEL_LOG_SHEETS);

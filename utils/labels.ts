@@ -60,3 +60,5 @@ export const shownVehicleNames = memoize((vehicles: readonly Vehicle[]) =>
 );
 
 export const STATUS_LABELS: Record<ReminderStatus, string> = { overdue: 'Overdue', dueSoon: 'Due soon', ok: 'OK' };
+
+export const APPS_UNDERSTOOD = 'Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip or LubeLogger';

@@ -19,7 +19,7 @@ export type Routes = {
   Doubts: undefined;
   Settings: undefined;
   Copies: undefined;
-  Import: { name: string; text: string };
+  Import: { name: string; texts: readonly { name: string; text: string }[] };
   Export: undefined;
 };
 

@@ -7,16 +7,20 @@ import { Touchable } from '@/components/base/Touchable';
 
 import { SwitchPicture } from './SwitchPicture';
 
+interface Props {
+  label: string;
+  helper: string;
+}
+
 /** The whole row is the switch. */
-export function SwitchField({ name, label, helper }: { name: string; label: string; helper: string }) {
-  const { field } = useController<Record<string, boolean>>({ name });
+export function SwitchRow({ label, helper, isOn, onChange }: Props & { isOn: boolean; onChange(isOn: boolean): void }) {
   return (
     <Touchable
       role="switch"
       label={label}
       accessibilityHint={helper}
-      aria-checked={field.value}
-      onPress={() => field.onChange(!field.value)}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
       style={layout.row}
     >
       <View style={layout.fill}>
@@ -24,10 +28,15 @@ export function SwitchField({ name, label, helper }: { name: string; label: stri
         <Detail tone="muted">{helper}</Detail>
       </View>
       <View aria-hidden style={styles.inert}>
-        <SwitchPicture isOn={field.value} />
+        <SwitchPicture isOn={isOn} />
       </View>
     </Touchable>
   );
+}
+
+export function SwitchField({ name, ...row }: Props & { name: string }) {
+  const { field } = useController<Record<string, boolean>>({ name });
+  return <SwitchRow {...row} isOn={field.value} onChange={field.onChange} />;
 }
 
 const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -10,30 +10,12 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { Touchable } from '@/components/base/Touchable';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { MEANINGS, missingMeanings, withMeaning, type Columns } from '@/services/transfer/import/columns/meanings';
 import type { Table } from '@/services/transfer/import/logFile';
-import {
-  MEANINGS,
-  missingMeanings,
-  withMeaning,
-  type Columns,
-  type Meaning,
-} from '@/services/transfer/import/spreadsheet';
-import { clip, listed } from '@/utils/text';
+import { listed } from '@/utils/text';
 
-const MEANING_LABELS: Record<Meaning, string> = {
-  date: 'Date',
-  odometer: 'Odometer',
-  trip: 'Trip distance',
-  volume: 'Volume',
-  total: 'Total cost',
-  unitPrice: 'Price per unit',
-  hundredthsPrice: 'Pence or cents per unit',
-  full: 'Filled to the top',
-  partial: 'Partial',
-  missed: 'Missed a fill-up',
-  vehicle: 'Vehicle',
-  note: 'Note',
-};
+import { columnName, MEANING_LABELS, samplesOf } from './columnText';
+
 const UNUSED = 'Not used';
 const MOST_COLUMNS = 100;
 
@@ -49,14 +31,14 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
   const { openSheet, closeSheet } = useOverlay();
   const missing = missingMeanings(columns);
   const [showsAll, setShowsAll] = useState(missing.length > 0);
-  const sample = table.rows.slice(0, 50);
-  const all = table.header.slice(0, MOST_COLUMNS).map((header, index) => ({
+  const all = table.header.slice(0, MOST_COLUMNS).map((_, index) => ({
     index,
-    name: clip(header, 40) || `Column ${index + 1}`,
-    samples: sample.flatMap(({ cells }) => clip(cells[index] ?? '', 20) || []).slice(0, 3),
+    name: columnName(table, index),
+    samples: samplesOf(table, index),
     meaning: MEANINGS.find((meaning) => columns[meaning] === index) ?? null,
   }));
   const shown = all.filter(({ meaning }) => showsAll || meaning);
+  const unused = all.filter(({ meaning, samples }) => !meaning && samples.length > 0).map(({ name }) => name);
 
   function choose({ index, name, meaning }: (typeof all)[number]) {
     const choices = [...MEANINGS, null].map((option) => ({
@@ -76,8 +58,7 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
       <Heading>Columns</Heading>
       {missing.length > 0 && (
         <AppText tone="caution" weight="semibold">
-          Choose a column for the{' '}
-          {listed(missing.map((meaning) => (meaning === 'odometer' ? 'odometer or trip' : meaning)))}.
+          Choose a column for the {listed(missing)}.
         </AppText>
       )}
       <PanelList>
@@ -110,7 +91,7 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
           <Button
             look="plain"
             size="sm"
-            label={`Show ${all.length - shown.length} not used`}
+            label={`Show ${all.length - shown.length} not used${unused.length > 0 ? `: ${unused.slice(0, 12).join(', ')}` : ''}`}
             onPress={() => setShowsAll(true)}
           />
         )}

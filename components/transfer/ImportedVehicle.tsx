@@ -1,112 +1,105 @@
-import { Detail, Heading } from '@/components/base/AppText';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
-import { Summaries, Summary } from '@/components/base/Summary';
 import { Field } from '@/components/form/Field';
+import { SwitchRow } from '@/components/form/SwitchField';
 import { TextBox } from '@/components/form/TextBox';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useRecords } from '@/contexts/StoreContext';
-import { haveSameUnits } from '@/services/domain/conversion';
+import { VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
-import type { VehicleAnswers, VehiclePreview } from '@/services/transfer/import/preview';
+import type { VehicleAnswers, VehiclePreview } from '@/services/transfer/import/previewVehicle';
 import { createFormats } from '@/utils/formats';
-import { shownVehicleNames, UNIT_LABELS } from '@/utils/labels';
-import { dotted, shortName } from '@/utils/text';
+import { shownVehicleNames, TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
+import { shortName } from '@/utils/text';
 
-const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
-  `${UNIT_LABELS[distanceUnit]} and ${UNIT_LABELS[volumeUnit]}`;
-
-function Outcome({
-  vehicle,
-  result,
-  fileUnits,
-}: Pick<VehiclePreview, 'vehicle'> & { result: NonNullable<VehiclePreview['result']>; fileUnits: Units | null }) {
-  const formats = createFormats(useLocale(), vehicle);
-  const { fillUps, repeats, added, figures } = result;
-  const partials = fillUps.filter(({ isPartial }) => isPartial).length;
-  const average = figures.lifetime ?? figures.estimate;
-  const { spend } = figures.totals;
-  const isConverted = fileUnits && !haveSameUnits(fileUnits, vehicle);
-  return (
-    <>
-      <Heading testID="import-count" size="lg">
-        {fillUps.length > 0
-          ? formats.count(fillUps.length, 'fill-up')
-          : repeats > 0
-            ? 'Nothing new'
-            : 'No row can be imported'}
-      </Heading>
-      <Detail>
-        {[
-          added.projection && `${formats.date(added.projection.firstDay)} to ${formats.date(added.projection.lastDay)}`,
-          dotted(
-            formats.count(partials, 'partial'),
-            `${formats.digits(String(added.totals.unpriced))} without a price`,
-            `${formats.count(repeats, 'repeat')} skipped`,
-          ),
-          isConverted ? `Converted from ${unitsText(fileUnits)} to ${unitsText(vehicle)}` : `In ${unitsText(vehicle)}`,
-        ]
-          .filter(Boolean)
-          .join('\n')}
-      </Detail>
-      <Summaries>
-        <Summary
-          testID="import-average"
-          label={figures.lifetime || !average ? 'Average afterwards' : 'Estimate afterwards'}
-          value={average ? formats.economy(average, vehicle.economyUnit).value : null}
-          unit={average ? UNIT_LABELS[vehicle.economyUnit] : undefined}
-        />
-        <Summary testID="import-spend" label="Spend afterwards" value={spend ? formats.money(spend) : null} />
-      </Summaries>
-    </>
-  );
-}
+import { ImportedRows } from './ImportedRows';
+import { ImportOutcome } from './ImportOutcome';
 
 interface Props {
   preview: VehiclePreview;
+  destinations: readonly Vehicle[];
   fileUnits: Units | null;
-  needsLastOdometer: boolean;
   answers: VehicleAnswers;
   onAnswer(answers: VehicleAnswers): void;
 }
 
+function NewVehicleFields({ preview: { vehicle, errors }, answers, onAnswer }: Props) {
+  return (
+    <>
+      <TextBox
+        label="Name"
+        caption="Name of the new vehicle"
+        value={answers.name ?? vehicle.name}
+        error={errors.name}
+        onChangeText={(name) => onAnswer({ name })}
+      />
+      <ChoiceChips
+        label="Type"
+        choices={VEHICLE_TYPES.map((type) => ({
+          label: TYPE_LABELS[type],
+          isChosen: type === vehicle.type,
+          onPress: () => onAnswer({ type }),
+        }))}
+      />
+      <TextBox
+        label="Currency symbol"
+        caption="Currency"
+        isInline
+        autoCapitalize="none"
+        value={answers.currency ?? (errors.currency ? '' : vehicle.currency)}
+        error={errors.currency}
+        onChangeText={(currency) => onAnswer({ currency })}
+      />
+    </>
+  );
+}
+
 /** One of a file's vehicles: where its fill-ups go, and what comes of them. */
-export function ImportedVehicle({ preview, fileUnits, needsLastOdometer, answers, onAnswer }: Props) {
-  const names = [...shownVehicleNames(useRecords().vehicles)];
-  const { label, vehicle, isNew, errors, result } = preview;
-  const destinations = [[null, 'New vehicle'] as const, ...names].map(([vehicleId, name]) => ({
+export function ImportedVehicle(props: Props) {
+  const { preview, destinations, fileUnits, answers, onAnswer } = props;
+  const { label, vehicle, isNew, needsLastOdometer, errors, result } = preview;
+  const formats = createFormats(useLocale(), vehicle);
+  const choices = [[null, 'New vehicle'] as const, ...shownVehicleNames(destinations)].map(([vehicleId, name]) => ({
     label: name,
     isChosen: vehicleId === (isNew ? null : vehicle.id),
     onPress: () => onAnswer({ vehicleId }),
   }));
   return (
-    <Panel testID="import-vehicle">
-      {names.length > 0 && (
-        <Field label={label ? `Add “${shortName(label)}” to` : 'Add to'}>
-          <ChoiceChips label="Vehicle" choices={destinations} />
-        </Field>
-      )}
-      {isNew && (
-        <TextBox
-          label="Name"
-          caption="Name of the new vehicle"
-          value={answers.name ?? vehicle.name}
-          error={errors.name}
-          onChangeText={(name) => onAnswer({ name })}
+    <>
+      <Panel testID="import-vehicle">
+        {destinations.length > 0 && (
+          <Field label={label ? `Add “${shortName(label)}” to` : 'Add to'}>
+            <ChoiceChips label="Vehicle" choices={choices} />
+          </Field>
+        )}
+        {isNew && <NewVehicleFields {...props} />}
+        {needsLastOdometer && (
+          <TextBox
+            label="Odometer at the last fill-up"
+            inputMode="decimal"
+            unit={UNIT_LABELS[(fileUnits ?? vehicle).distanceUnit]}
+            helper="The file has only trips, so the readings are counted back from this one."
+            value={answers.lastOdometer ?? ''}
+            error={errors.lastOdometer}
+            onChangeText={(lastOdometer) => onAnswer({ lastOdometer })}
+          />
+        )}
+        {result && <ImportOutcome vehicle={vehicle} result={result} fileUnits={fileUnits} formats={formats} />}
+        {result?.isPoor && (
+          <SwitchRow
+            label="Import anyway"
+            helper="Most rows are left out or look wrong. Check the vehicle, the units and the columns first."
+            isOn={answers.acceptsLosses ?? false}
+            onChange={(acceptsLosses) => onAnswer({ acceptsLosses })}
+          />
+        )}
+      </Panel>
+      {result && (
+        <ImportedRows
+          result={result}
+          formats={formats}
+          onKeep={(line, keep) => onAnswer({ keeps: new Map(answers.keeps).set(line, keep) })}
         />
       )}
-      {needsLastOdometer && (
-        <TextBox
-          label="Odometer at the last fill-up"
-          inputMode="decimal"
-          unit={UNIT_LABELS[(fileUnits ?? vehicle).distanceUnit]}
-          helper="The file has only trips, so the readings are counted back from this one."
-          value={answers.lastOdometer ?? ''}
-          error={errors.lastOdometer}
-          onChangeText={(lastOdometer) => onAnswer({ lastOdometer })}
-        />
-      )}
-      {result && <Outcome vehicle={vehicle} result={result} fileUnits={fileUnits} />}
-    </Panel>
+    </>
   );
 }

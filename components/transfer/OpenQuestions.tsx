@@ -5,13 +5,13 @@ import { Field } from '@/components/form/Field';
 import { useLocale } from '@/contexts/LocaleContext';
 import { PLACES } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
-import type { Answers, Preview } from '@/services/transfer/import/preview';
+import type { Answers, PartPreview } from '@/services/transfer/import/previewPart';
 import { UNIT_LABELS } from '@/utils/labels';
 
 const ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
 
 interface Props {
-  preview: Preview;
+  preview: PartPreview;
   answers: Answers;
   onAnswer(answers: Answers): void;
 }

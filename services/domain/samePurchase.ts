@@ -35,7 +35,10 @@ function likenessOf(a: Purchase, b: Purchase): Likeness | null {
     Math.abs(a.volume - b.volume) <= Math.max(NEAR.volume, Math.max(a.volume, b.volume) * NEAR.shareOfVolume);
   if (days === 0 && (isAtOneReading || lacksReading) && hasOneVolume) return 'same';
   const hasOneTotal = a.total !== null && a.total === b.total;
-  return (isAtOneReading && days <= NEAR.days) || (days === 0 && (hasOneVolume || hasOneTotal)) ? 'changed' : null;
+  // One reading and one volume on far-apart days is a date that was mistyped in one of them.
+  return (isAtOneReading && (days <= NEAR.days || hasOneVolume)) || (days === 0 && (hasOneVolume || hasOneTotal))
+    ? 'changed'
+    : null;
 }
 
 export function isSamePurchase(a: FillUp, b: FillUp): boolean {
@@ -64,18 +67,23 @@ function distancesBetween(a: Purchase, b: Purchase, likeness: Likeness): number[
 /** Pairs two lists one to one, the closest first. So a second payment at a stop is left over, and is new. */
 export function pairPurchases(held: readonly FillUp[], incoming: readonly FillUp[]): Pair[] {
   const heldOn = new Map<number, Purchase[]>();
+  const heldAt = new Map<number, Purchase>();
+  const placeOf = ({ odometer }: Purchase) => Math.round(odometer! / NEAR.reading);
   for (const purchase of held.map(purchaseOf)) {
+    if (purchase.odometer !== null) heldAt.set(placeOf(purchase), purchase);
     if (!heldOn.get(purchase.day)?.push(purchase)) heldOn.set(purchase.day, [purchase]);
   }
   const candidates: (Pair & { distances: number[] })[] = [];
   for (const purchase of held.length > 0 ? incoming.map(purchaseOf) : []) {
-    for (let day = purchase.day - NEAR.days; day <= purchase.day + NEAR.days; day++) {
-      for (const other of heldOn.get(day) ?? []) {
-        const likeness = likenessOf(other, purchase);
-        if (!likeness) continue;
-        const distances = distancesBetween(other, purchase, likeness);
-        candidates.push({ held: other.fillUp, incoming: purchase.fillUp, likeness, distances });
-      }
+    const misdated = purchase.odometer !== null && heldAt.get(placeOf(purchase));
+    const near = misdated && Math.abs(misdated.day - purchase.day) > NEAR.days ? [misdated] : [];
+    for (let day = purchase.day - NEAR.days; day <= purchase.day + NEAR.days; day++)
+      near.push(...(heldOn.get(day) ?? []));
+    for (const other of near) {
+      const likeness = likenessOf(other, purchase);
+      if (!likeness) continue;
+      const distances = distancesBetween(other, purchase, likeness);
+      candidates.push({ held: other.fillUp, incoming: purchase.fillUp, likeness, distances });
     }
   }
   candidates.sort((a, b) => {

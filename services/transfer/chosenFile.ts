@@ -22,15 +22,28 @@ export function refuseIfLarger(file: ChosenFile, megabytes: number, what: string
   }
 }
 
-const ARCHIVE_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
+const SIGNATURES = {
+  zip: /^PK[\x03\x05]/,
+  oldWorkbook: /^\xD0\xCF\x11\xE0/,
+  pdf: /^%PDF/,
+  photo: /^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp)/,
+  database: /^SQLite format/,
+  archive: /^(\x1F\x8B|Rar!|7z\xBC\xAF)/,
+};
 
-/** A ZIP, which an Excel workbook also is, or one of Excel's older workbooks. */
-export function refuseIfArchive(bytes: Uint8Array): void {
-  if (!ARCHIVE_SIGNATURES.some((signature) => signature.every((byte, i) => bytes[i] === byte))) return;
-  throw new FileRefusedError(
-    'This is a workbook or a ZIP. For a workbook, open it in Excel, Numbers or Sheets and save or export it as CSV. For a ZIP, unpack it in your Files app. Then choose the CSV under “Import a file”.',
-  );
+export type FileKind = keyof typeof SIGNATURES;
+
+/** What a file's first bytes say that it is. A workbook is a ZIP. */
+export function kindOf(bytes: Uint8Array): FileKind | undefined {
+  const start = String.fromCharCode(...bytes.subarray(0, 16));
+  return (Object.keys(SIGNATURES) as FileKind[]).find((kind) => SIGNATURES[kind].test(start));
 }
+
+export const KIND_NAMES: Record<FileKind, string> = {
+  zip: 'a workbook or a ZIP',
+  oldWorkbook: 'an older or password-protected Excel workbook',
+  pdf: 'a PDF',
+  photo: 'a photo or a video',
+  database: 'a database',
+  archive: 'a compressed file that is not a ZIP',
+};

@@ -14,6 +14,10 @@ export function readVehicleName(text: string, report: ReportError, stored?: stri
   return readText(text, { max: TEXT_LIMITS.name, whenBlank: 'Enter a name', stored }, report);
 }
 
+export function readCurrency(text: string, report: ReportError, stored?: string): string | undefined {
+  return readText(text, { max: TEXT_LIMITS.currency, whenBlank: 'Enter a symbol, such as $ or EUR', stored }, report);
+}
+
 /** The Vehicle editor's rules: what its fields start as, and how they are read. */
 export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> | undefined, locale: Locale) {
   const capacity = stored?.tankCapacity ? shownAs(exact(stored.tankCapacity), 'volume', locale) : undefined;
@@ -29,11 +33,7 @@ export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> |
 
   const read: FormReader<VehicleValues, VehicleDraft> = (values, errorOn) => {
     const name = readVehicleName(values.name, errorOn('name'), stored?.name);
-    const currency = readText(
-      values.currency,
-      { max: TEXT_LIMITS.currency, whenBlank: 'Enter a symbol, such as $ or EUR', stored: stored?.currency },
-      errorOn('currency'),
-    );
+    const currency = readCurrency(values.currency, errorOn('currency'), stored?.currency);
     const amount = readOptionalNumber(values.tankCapacity, 'volume', locale, errorOn('tankCapacity'), capacity);
     const chosen = <Name extends keyof Units>(field: Name) =>
       values[field] ?? errorOn(field)('Choose the unit that its fill-ups are in');

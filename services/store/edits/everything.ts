@@ -67,10 +67,18 @@ export function addToLog(other: Records, { isSaved = false } = {}): Edit {
 
 export const deleteEverything: Edit = () => [ERASE];
 
-/** Adds a file's new vehicles and fill-ups, and opens the first vehicle that gained any. */
-export function addImported(vehicles: readonly Vehicle[], fillUps: readonly FillUp[]): Edit {
+/** Stores what a file brings, and opens whichever of its vehicles was fuelled most recently. */
+export function addImported(
+  vehicles: readonly Vehicle[],
+  fillUps: readonly FillUp[],
+  services: readonly Service[] = [],
+): Edit {
+  const newest =
+    fillUps.reduce<FillUp | Service | undefined>((a, b) => (a && a.date >= b.date ? a : b), undefined) ?? services[0];
   return recheckingConfirmed(() =>
-    fillUps[0] ? [put('vehicles', vehicles), put('fillUps', fillUps), activate(fillUps[0].vehicleId)] : [],
+    newest
+      ? [put('vehicles', vehicles), put('fillUps', fillUps), put('services', services), activate(newest.vehicleId)]
+      : [],
   );
 }
 

@@ -62,7 +62,7 @@ test.each([
   ['empty', '', /not a Fuel Log backup/],
   ['a spreadsheet', 'date,odometer\n2026-03-01,100', /spreadsheet.*“Import a file”/],
   ['a spreadsheet in UTF-16', Buffer.from('\uFEFFdate\todometer\r\n2026-03-01\t100', 'utf16le'), /“Import a file”/],
-  ['a workbook', Buffer.from('PK\x03\x04rest'), /save or export it as CSV/],
+  ['a workbook', Buffer.from('PK\x03\x04rest'), /a workbook or a ZIP/],
   ['other JSON', '[1, 2]', /not a Fuel Log backup/],
   ['another app’s', edited((file) => (file.app = 'other')), /not a Fuel Log backup/],
   ['in another encoding', Buffer.from(VERSION_1, 'latin1'), /isn’t UTF-8/],

@@ -16,7 +16,7 @@ import {
 import { upgradeRows, type LooseTables } from '@/services/storage/upgrades';
 import { clip } from '@/utils/text';
 
-import { FileRefusedError, refuseIfArchive, refuseIfLarger, type ChosenFile } from '../chosenFile';
+import { FileRefusedError, KIND_NAMES, kindOf, refuseIfLarger, type ChosenFile } from '../chosenFile';
 
 import { APP, FORMAT_VERSION, MAX_BACKUP_MB } from './write';
 
@@ -138,7 +138,9 @@ export interface Backup {
 export async function readBackup(chosen: ChosenFile): Promise<Backup> {
   refuseIfLarger(chosen, MAX_BACKUP_MB, 'a backup');
   const bytes = await chosen.bytes();
-  refuseIfArchive(bytes);
+  const kind = kindOf(bytes);
+  const advice = kind === 'zip' ? ' Unpack a backup first, or use “Import a file” for a spreadsheet.' : '';
+  if (kind) throw new FileRefusedError(`This is ${KIND_NAMES[kind]}, not a Fuel Log backup.${advice}`);
   refuseIfTable(bytes);
   const file = parse(decode(bytes));
   if (!isRecord(file) || file.app !== APP) throw new FileRefusedError(NOT_A_BACKUP);

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { FileRefusedError } from '../chosenFile';
 
+import { parseAmount } from './cells';
 import { parseDate } from './dates';
 import { ROWS_BETWEEN_REPORTS, type Progress } from './progress';
 
@@ -47,36 +48,71 @@ export function parseHead(text: string): { separator: string; rows: Row[] } {
   return tries.sort((a, b) => b.dated - a.dated || b.width - a.width)[0]!;
 }
 
+/** A spreadsheet that expects another separator saves each whole line back as one quoted cell. */
+export function withLinesUnwrapped(text: string): string {
+  const wrapped = /^"((?:[^"\n]|"")*)"[;,\t]*$/gm;
+  const head = text.slice(0, HEAD.characters).split('\n', HEAD.rows).filter(Boolean);
+  const isWrapped =
+    head.filter((line) => /^"(?:[^"]|"")*[,;](?:[^"]|"")*"[;,\t]*$/.test(line)).length > head.length / 2;
+  return isWrapped ? text.replace(wrapped, (_, line: string) => line.replace(/""/g, '"')) : text;
+}
+
+/** Reads one line by itself. A quote that it does not close is only a character. */
+function cellsOfLine(line: string, separator: string): string[] {
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter: separator, newline: '\n' });
+  return trimmed(errors.length > 0 ? line.split(separator) : (data[0] ?? []));
+}
+
+/** Whether a line within a cell is itself a row, so that the quote before it was a stray one. */
+function holdsRows(cell: string, separator: string): boolean {
+  const lines = cell
+    .split('\n')
+    .slice(1)
+    .map((line) => trimmed(line.split(separator)));
+  return lines.some((cells) => cells.some(parseDate) && cells.filter(parseAmount).length >= 2);
+}
+
+/** With no line end after it, the last row is cut off if it stops before a column that the rows above all fill. */
+function stopsShort(rows: readonly Row[]): boolean {
+  const { length } = rows[rows.length - 1]!.cells;
+  const above = rows.slice(-20, -1).filter(({ cells }) => cells.some(parseDate));
+  return above.length > 0 && above.every(({ cells }) => cells.slice(length).some(parseAmount));
+}
+
 /** The rows that hold anything, with their cells trimmed. */
 export function parseRows(text: string, separator: string, progress: Progress): Promise<Row[]> {
   const rows: Row[] = [];
-  let line = 1;
+  let [line, offset] = [1, 0];
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(text, {
       delimiter: separator,
       newline: '\n',
-      step({ data, errors, meta }, parser) {
+      step({ data, errors }, parser) {
         const stop = (error: unknown) => (reject(error), parser.abort());
-        const start = line++;
+        const [start, from] = [line++, offset];
         for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
-        const cells = trimmed(data);
-        // A quote that is never closed swallows the rows after it, which must not vanish into one note.
-        const swallowsRows = errors.length > 0 && data.some((cell) => /\n.*\d/.test(cell) && cell.includes(separator));
-        if (swallowsRows) return stop(new FileRefusedError(`Line ${start} opens a quote (") that is never closed.`));
-        if (!isFilled(cells)) return;
-        rows.push({ line: start, cells, isCutOff: errors.some(({ code }) => code === 'MissingQuotes') });
+        for (let i = start; i < line; i++) offset = text.indexOf('\n', offset) + 1 || text.length;
+        const found: Row[] =
+          line > start + 1 && data.some((cell) => holdsRows(cell, separator))
+            ? text
+                .slice(from, offset)
+                .split('\n')
+                .map((one, i) => ({ line: start + i, cells: cellsOfLine(one, separator) }))
+            : [
+                {
+                  line: start,
+                  cells: trimmed(data),
+                  isCutOff: !text.endsWith('\n') && errors.some(({ code }) => code === 'MissingQuotes'),
+                },
+              ];
+        for (const row of found) if (isFilled(row.cells)) rows.push(row);
         if (rows.length > MAX_ROWS + OTHER_ROWS) return stop(tooManyRows());
-        if (rows.length % ROWS_BETWEEN_REPORTS > 0) return;
+        if (start % ROWS_BETWEEN_REPORTS > 0) return;
         parser.pause();
-        progress(Math.min(meta.cursor / text.length, 1)).then(() => parser.resume(), stop);
+        progress(offset / text.length).then(() => parser.resume(), stop);
       },
       complete() {
-        const [before, last] = rows.slice(-2);
-        const stopsShort = before && last && !text.endsWith('\n') && last.cells.length < before.cells.length;
-        const isRagged = rows
-          .slice(-20, -1)
-          .some(({ cells }) => cells.length < (before?.cells.length ?? 0) && cells.some(parseDate));
-        if (stopsShort && !isRagged && rows.length > 2) rows[rows.length - 1] = { ...last, isCutOff: true };
+        if (rows.length > 2 && !text.endsWith('\n') && stopsShort(rows)) rows.push({ ...rows.pop()!, isCutOff: true });
         resolve(rows);
       },
     });

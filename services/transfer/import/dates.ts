@@ -28,6 +28,7 @@ const TIME =
   /(?:,? +(?:at )?|T)\d{1,2}[:.h]\d\d(?:[:.]\d\d(?:[.,]\d+)?)? ?(?:[ap]\.?m\.?|uhr)? ?(?:Z|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
 const NUMBERS = /^(\d{1,4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,4})[.日]?$/;
 const WEEKDAY = /^[a-zà-ÿ]{2,12}\.?,? +(?=\d+[-/.]\d)/i;
+const WITH_STRAY_LETTER = /^[a-z]?(\d+[-/.]\d+[-/.]\d+)(?:[a-z]| ?г\.?)?$/i;
 /** Excel counts days from the end of 1899. */
 const EXCEL_EPOCH = -25_569;
 
@@ -65,7 +66,7 @@ function withMonthName(text: string): DateCell | null {
 export function parseDate(cell: string): DateCell | null {
   if (cell.length < 6 || cell.length > 60) return null;
   if (isDay(cell)) return certain(cell);
-  const simple = simplify(cell);
+  const simple = simplify(cell).replace(WITH_STRAY_LETTER, '$1');
   const text = NUMBERS.test(simple) ? simple : simple.replace(TIME, '').replace(WEEKDAY, '');
   const [, a = '', b, c = ''] = NUMBERS.exec(text) ?? [];
   if (!b) return withMonthName(text);
@@ -79,9 +80,10 @@ export function parseDate(cell: string): DateCell | null {
   return (days.dayFirst ?? days.monthFirst ?? days.yearFirst) ? days : null;
 }
 
-/** In a column that is known to hold dates, a bare number is one too: 20260304, or Excel's count of days. */
+/** In a column that is known to hold dates, a bare number is one too: 20260304, 260304, or Excel's count of days. */
 export function parseKnownDate(cell: string): DateCell | null {
   if (/^\d{8}$/.test(cell)) return certain(dayFrom(cell.slice(0, 4), Number(cell.slice(4, 6)), cell.slice(6)));
+  if (/^\d{6}$/.test(cell)) return parseDate(cell.replace(/(\d\d)(\d\d)/, '$1-$2-'));
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(cell)) return certain(dayFromNumber(parseInt(cell, 10) + EXCEL_EPOCH));
   return parseDate(cell);
 }
@@ -98,9 +100,9 @@ export function fittingOrders(cells: readonly (DateCell | null)[], today: Day): 
     cell?.[order] !== undefined && (order !== 'yearFirst' || cell[order] <= today);
   const yearsUnder = (order: DateOrder) => new Set(cells.map((cell) => cell?.[order]?.slice(0, 4))).size;
   const counts = ORDERS.map((order) => cells.filter((cell) => fits(cell, order)).length);
-  const best = ORDERS.filter((_, i) => counts[i] === Math.max(...counts)).filter(
-    (order, _, [first]) => order !== 'yearFirst' || yearsUnder(order) <= yearsUnder(first!),
-  );
+  const most = ORDERS.filter((_, i) => counts[i] === Math.max(...counts));
+  if (most.includes('yearFirst') && 2 * yearsUnder('yearFirst') < yearsUnder(most[0]!)) return ['yearFirst'];
+  const best = most.filter((order, _, [first]) => order !== 'yearFirst' || yearsUnder(order) <= yearsUnder(first!));
   const agree = (a: DateOrder, b: DateOrder) => cells.every((cell) => cell?.[a] === cell?.[b]);
   return best.filter((order, i) => !best.slice(0, i).some((other) => agree(order, other)));
 }

@@ -1,29 +1,32 @@
-/** What a header's words suggest, in English and the larger European languages. Values have the last word. */
+/** What a header's words suggest, in English and the larger languages. They only rank the readings that the values allow. */
 export const SUGGESTS = {
-  date: /\b(date|day|datum|tag|fecha|dat[ao]|dia|jour|when|time)/,
+  date: /\b(date|day|datum|tag|fecha|dat[ao]|dia|jour|when|time|tarih|tanggal|paiva|pvm)|дата|日付|日期/,
   bookkeepingDate: /added|created|modified|updated|entered/,
-  odometer: /odo|clock|reading|stand\b|tacho|compteur|kilometrage|kilometraje|contachilometri|hodometro|matar|przebieg/,
+  odometer:
+    /odo|clock|reading|stand\b|tacho|compteur|kilometrage|kilometraje|contachilometri|hodometro|matar|przebieg|mittari|пробег|одометр/,
   trip: /trip|driven|travel|since|delta|diff|strecke|gefahren|teil|parcour|trajet|recorrid|percors|\bdist/,
-  distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen/,
-  volume:
-    /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|paliw|filled|pumped/,
+  distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen|\bmill(as|a)\b|milhas|км/,
+  volume: /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|ilosc|литр|объем|給油量/,
   economy:
-    /mpg|kpl|kmpl|km ?\/ ?l|l ?\/? ?100|100 ?km|econom|efficien|verbrauch|verbruik|\bconso|average|\bavg|mo?yenne|schnitt|(per|\/|pro) ?(km|mi)|\bcp[mk]\b|\bppm\b/,
+    /mpg|kpl|(mi\w*|km\w*) ?(per|\/) ?(gal|l)|расход|燃費|kmpl|km ?\/ ?l|l ?\/? ?100|100 ?km|econom|efficien|verbrauch|verbruik|\bconso|average|\bavg|mo?yenne|schnitt|(per|\/|pro) ?(km|mi)|\bcp[mk]\b|\bppm\b/,
   money:
-    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£€¥₹]|\bpp[lg]\b|pence|cents/,
-  total: /cost|paid|spen[dt]|total|amount|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
+    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£¥฿\u20A0-\u20BF]|gasto|tutar|fiyat|hinta|harga|biaya|цена|сумма|стоимость|金額|単価|\bpp[lg]\b|pence|cents/,
+  total:
+    /cost|paid|spen[dt]|total|gasto|tutar|сумма|金額|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
+  amount: /amount/,
   paid: /paid|bezahlt|\bpaye|pagad|pagat|betaald/,
   perUnit:
-    /(\bper|\bpro|\bpar|\bpor|\bau|\bal|\bza|\/) ?(l\b|lit|gal|unit|g\b)|\bunit ?(price|cost)|unitai?r|\bpp[lg]\b|\bcp[lg]\b|\brate\b|liter ?pre?ij?s|gas price|fuel price/,
+    /(\bper|\bpro|\bpar|\bpor|\bau|\bal|\bza|\/) ?(l\b|lit|gal|unit|g\b)|\bunit ?(price|cost)|unitai?r|\bpp[lg]\b|\bcp[lg]\b|\brate\b|liter ?pre?ij?s|lit\w* (price|fiyat)|цена за|単価/,
   hundredths: /\bppl\b|pence|cents?\b|\b(p|c|ct) ?\/ ?l|\bp$|¢/,
-  runningTotal: /cumul|running|to date|kumul|ytd/,
+  runningTotal: /cumul|running|to date|kumul|ytd|so far/,
   other:
-    /\b(id|no|nr|num|year|month|week|days?|zip|lat|lon|octane|capacity|speed|temp|percent|grade|rating)\b|%|#|latitude|longitude/,
-  full: /full|\bfill|complet|\bvoll?\b|voll?ge|volltank|plein|lleno|pieno|cheio|pełn|topped|the top|brim/,
+    /\b(id|no|nr|num|year|month|week|days?|zip|lat|lon|octane|capacity|speed|temp|percent|grade|rating|left|remaining|level|range|adblue|def|oil|wash|stop|park|parking|pressure|psi|ethanol|co2|discount|points|tax|vat|toll)\b|%|#|latitude|longitude/,
+  full: /full|\bfill|complet|\bvoll?\b|voll?ge|volltank|plein|lleno|pieno|cheio|pełn|topped|the top|brim|tays|tayt|penuh|полн|満タン/,
   partial:
-    /partial|\bpart\b|teil|partiel|parcial|parzial|\btop ?up|\b(not?|non|nicht|niet|pas) (full|vol|plein|lleno|pieno)/,
+    /partial|\bpart\b|incomplet|unvoll|\bhal[fb]|неполн|teil|partiel|parcial|parzial|\btop ?up|\b(not?|non|nicht|niet|pas) (full|vol|plein|lleno|pieno)/,
   missed: /miss(ed|ing)|skip|^reset|forgot|vergessen|verpasst|oubli|manqu/,
-  vehicle: /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen)\b/,
+  vehicle:
+    /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen|veiculo|carro|pojazd|arac|kendaraan)\b|авто|машина/,
   model: /\b(model|modell|name)\b/,
   note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description/,
 } as const;
@@ -37,5 +40,6 @@ export function withoutCounting(words: string): string {
 /** In a column that says what each row is. */
 export const ROW_KINDS = {
   fuel: /^(fuel|gas(oline)?|petrol|diesel|fill.?up|refuel\w*|tanken|benzin|carburant|essence)$/,
-  other: /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien/,
+  other:
+    /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien|olwechsel|inspe[ck]t|vidange|aceite|\bmot\b|brakes?\b|batter|filter|wiper/,
 } as const;

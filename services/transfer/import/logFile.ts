@@ -28,6 +28,17 @@ export interface Entry {
   readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type: VehicleType | undefined };
 }
 
+/** A service or an expense as another app's export has it. */
+export interface ServiceEntry {
+  readonly line: number;
+  readonly title: string;
+  readonly date: string;
+  readonly odometer: string;
+  readonly cost: string;
+  readonly note: string;
+  readonly vehicle?: string;
+}
+
 /** A file's fill-ups, and what it says about all of them. Whatever is absent is left open. */
 export interface LogFile {
   readonly rows: readonly Row[];
@@ -42,8 +53,11 @@ export interface LogFile {
   /** A step of the odometer that is far longer than the row's trip means a missed fill-up. */
   readonly checksTrips?: boolean;
   readonly pricesInHundredths?: boolean;
-  /** It has service or expense records too. */
-  readonly hasOtherRecords?: boolean;
+  /** What its price per unit is for, if its header says. */
+  readonly priceUnits?: readonly VolumeUnit[];
+  /** What to propose where it does not say. */
+  readonly likelyDistanceUnit?: DistanceUnit;
+  readonly services?: readonly ServiceEntry[];
 }
 
 /** Another app's export. */
@@ -94,6 +108,23 @@ export function columnsOf<Name extends string>(
     return [name, (cells?: readonly string[]) => cells?.[index] ?? ''];
   });
   return Object.fromEntries(readers) as Record<Name, Column>;
+}
+
+/** The rows of a table of services, with its columns found by header or by position. */
+export function servicesIn(
+  table: Table,
+  wanted: Record<Exclude<keyof ServiceEntry, 'line'>, RegExp | number>,
+): ServiceEntry[] {
+  const column = columnsOf(table, wanted);
+  return table.rows.map(({ line, cells }) => ({
+    line,
+    title: column.title(cells),
+    date: column.date(cells),
+    odometer: column.odometer(cells),
+    cost: column.cost(cells),
+    note: column.note(cells),
+    vehicle: column.vehicle(cells),
+  }));
 }
 
 /** Throws if the text names a unit of fuel that is not a volume. */

@@ -1,9 +1,11 @@
 import { FileRefusedError } from '../chosenFile';
 
-import { MAX_ROWS, parseHead, parseRows, tooManyRows, withUnixLineEnds } from './csv';
-import { findTable } from './findTable';
+import { MAX_ROWS, parseHead, parseRows, tooManyRows, withLinesUnwrapped, withUnixLineEnds } from './csv';
+import { withoutExtension } from './destination';
+import type { FileText } from './files/readTexts';
+import { findTables } from './findTables';
 import type { LogFile, Table } from './logFile';
-import type { Progress } from './progress';
+import { partOf, type Progress } from './progress';
 import { drivvo } from './sources/drivvo';
 import { fuelio } from './sources/fuelio';
 import { fuelLog } from './sources/fuelLog';
@@ -12,25 +14,42 @@ import { lubeLogger } from './sources/lubeLogger';
 import { roadTrip } from './sources/roadTrip';
 import { spritmonitor } from './sources/spritmonitor';
 
+const MAX_PARTS = 50;
 const SOURCES = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLogger];
 
-/** An app's export, which needs no explaining, or a driver's own table. */
-export type OpenedFile = { readonly name: string } & (
+/** An app's export, which needs no explaining, or one of a driver's own tables. */
+export type Part = { readonly name: string } & (
   { readonly source: string; readonly logFile: LogFile } | { readonly source: null; readonly table: Table }
 );
 
-/** Parses a file and tells what it is. Throws a `FileRefusedError` if it cannot be imported at all. */
-export async function openFile(name: string, anyText: string, progress: Progress): Promise<OpenedFile> {
-  const text = withUnixLineEnds(anyText);
+const rowsIn = (part: Part) => (part.source === null ? part.table : part.logFile).rows.length;
+
+async function partsIn({ name, text: anyText }: FileText, progress: Progress): Promise<Part[]> {
+  const text = withLinesUnwrapped(withUnixLineEnds(anyText));
   const head = parseHead(text);
   const source = SOURCES.find(({ recognise }) => recognise(head.rows));
   const rows = await parseRows(source?.prepare?.(text) ?? text, head.separator, progress);
-  const file: OpenedFile = source
-    ? { name, source: source.name, logFile: source.describe(rows) }
-    : { name, source: null, table: findTable(rows) };
-  const { length } = (file.source === null ? file.table : file.logFile).rows;
-  if (length > MAX_ROWS) throw tooManyRows();
-  if (length > 0) return file;
+  if (source) return [{ name, source: source.name, logFile: source.describe(rows) }];
+  const tables = findTables(rows);
+  return tables.map((table, i) => ({
+    name: tables.length === 1 ? name : table.title || `${withoutExtension(name)} ${i + 1}`,
+    source: null,
+    table,
+  }));
+}
+
+/** Parses a file into the logs that it may hold. Throws a `FileRefusedError` if it cannot be imported at all. */
+export async function openFile(name: string, texts: readonly FileText[], progress: Progress): Promise<Part[]> {
+  const parts: Part[] = [];
+  for (const [i, text] of texts.entries()) {
+    const found = await partsIn(text, partOf(progress, i / texts.length, (i + 1) / texts.length));
+    parts.push(...found.filter((part) => rowsIn(part) > 0));
+    if (parts.reduce((total, part) => total + rowsIn(part), 0) > MAX_ROWS) throw tooManyRows();
+    if (parts.length > MAX_PARTS)
+      throw new FileRefusedError(`This file has over ${MAX_PARTS} tables, the limit for an import.`);
+  }
+  // A lone sheet is seldom named, whereas its workbook is.
+  if (parts.length > 0) return parts.length === 1 ? [{ ...parts[0]!, name }] : parts;
   throw new FileRefusedError(
     'No fill-ups were found. A table needs a row for each, with a date, an odometer reading or a trip, and a volume.',
   );

@@ -1,150 +1,228 @@
-import { convertFillUp, haveSameUnits } from '@/services/domain/conversion';
+import { convertFillUp, convertOdometer, convertUnitPrice, haveSameUnits } from '@/services/domain/conversion';
 import type { Day } from '@/services/domain/days';
-import { subtract, type Exact } from '@/services/domain/decimal';
-import { compare, ratio } from '@/services/domain/ratio';
+import { exact, subtract, sum, type Exact } from '@/services/domain/decimal';
+import { keepPositive } from '@/services/domain/price';
+import { compare, ratio, ratioOf } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
 import { pairPurchases } from '@/services/domain/samePurchase';
 import { odometerOf } from '@/services/domain/stops';
 import type { Units } from '@/services/domain/units';
 import { clashFinder, type Reading } from '@/services/domain/validation';
+import { clip, dotted } from '@/utils/text';
 
+import { isBlank } from './cells';
+import { contradicting } from './contradictions';
 import type { LogFile } from './logFile';
-import { longestRise } from './ordering';
+import { mended } from './mendRows';
 import { eachWithProgress, type Progress } from './progress';
 import type { ReadEntry } from './readEntries';
 import { problemWith, problemWithNote, toFillUp } from './toFillUp';
 
-export interface LeftOut {
+/** A row that the preview names. */
+export interface ListedRow {
   readonly line: number;
+  /** Its date and amounts, as the file has them. */
+  readonly values: string;
   readonly reason: string;
 }
 
+/** Which version of a changed fill-up the log is to have. */
+export type Keep = 'mine' | 'file' | 'both';
+
+export interface ChangedRow {
+  readonly line: number;
+  readonly mine: FillUp;
+  readonly theirs: FillUp;
+  readonly keep: Keep;
+}
+
 export interface VehiclePlan {
-  readonly fillUps: FillUp[];
-  readonly repeats: number;
-  readonly leftOut: LeftOut[];
+  readonly fillUps: readonly FillUp[];
+  /** Stored fill-ups that take the file's version, or a missed mark. */
+  readonly updated: readonly FillUp[];
+  readonly alreadyHeld: number;
+  readonly changed: readonly ChangedRow[];
+  readonly leftOut: readonly ListedRow[];
+  readonly leftOutMoney: Exact;
+  readonly mended: readonly ListedRow[];
+  /** How many fill-ups are lost, or have lost their reading to a contradiction. */
+  readonly losses: number;
 }
 
-interface Options {
-  logFile: LogFile;
+export interface PlanOptions {
+  readonly logFile: LogFile;
   /** Of the rows that do not name their own. */
-  fileUnits: Units;
-  vehicle: Vehicle;
-  /** What the vehicle already holds, which always stays. */
-  held: readonly FillUp[];
+  readonly fileUnits: Units;
+  readonly vehicle: Vehicle;
+  readonly held: readonly FillUp[];
+  /** By line. */
+  readonly keeps: ReadonlyMap<number, Keep>;
   nextIdentity(): Identity;
-  today: Day;
+  readonly today: Day;
 }
 
-interface Candidate {
-  readonly date: Day;
-  readonly odometer: Exact | null;
-  readonly row: ReadEntry;
-  readonly fillUp: FillUp;
+/** A row on its way in. One with no `fillUp` is a purchase that cannot be stored. */
+interface Arrival {
+  row: ReadEntry;
+  fillUp?: FillUp;
+  /** The stored fill-up that it is. */
+  twin?: FillUp;
 }
-
-/** What becomes of a row. `gap` is a fill-up that happened and cannot be stored, and `skipped` is as if it were not there. */
-type Outcome =
-  Candidate | { readonly kind: 'gap' | 'skipped' } | { readonly kind: 'held'; readonly odometer: Exact | null };
 
 const LONGEST_STEP_PER_TRIP = ratio(3, 2);
 
-/** As they are shown, so that a fill-up still counts as the same after a conversion there and back. */
-function sameness({ date, odometer, volume }: FillUp): string {
-  return `${date} ${odometer && Math.round(+odometer * 100)} ${Math.round(+volume * 1000)}`;
+export function listedRow({ line, entry }: ReadEntry, reason: string): ListedRow {
+  const cells = [entry.date, entry.odometer || entry.trip, entry.volume, entry.total || entry.unitPrice];
+  return { line, values: dotted(...cells.map((cell) => cell && clip(cell, 24))), reason };
 }
 
-const placeOf = (fillUp: FillUp) => ({ date: fillUp.date, odometer: odometerOf(fillUp) });
-const hasReading = <Item extends Pick<Candidate, 'date' | 'odometer'>>(item: Item): item is Item & Reading =>
-  item.odometer !== null;
+/** In the vehicle's units. */
+function fillUpOf(row: ReadEntry, identity: Identity, { logFile, fileUnits, vehicle }: PlanOptions): FillUp {
+  const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = row.entry;
+  const units = { distanceUnit, volumeUnit };
+  const priceUnit = logFile.priceUnits && !logFile.priceUnits.includes(volumeUnit) && logFile.priceUnits[0];
+  const unitPrice =
+    row.unitPrice && priceUnit && keepPositive(convertUnitPrice(ratioOf(row.unitPrice), priceUnit, volumeUnit));
+  const read = toFillUp(unitPrice ? { ...row, unitPrice } : row, identity, vehicle.id);
+  return haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
+}
 
-/** Marks the fill-up after each gap, so that no false tank appears. */
-function withMarks(outcomes: readonly Outcome[], { logFile, held }: Options): FillUp[] {
-  const fillUps: FillUp[] = [];
-  let followsGap = false;
+/** For a trips-only file: the readings, in its unit, of the stored fill-ups that its rows pair with by date and volume. */
+export function heldReadings(rows: readonly ReadEntry[], options: PlanOptions): Map<ReadEntry, Exact> {
+  const { held, vehicle, fileUnits, today } = options;
+  const usable = held.length > 0 ? rows.filter((row) => !problemWith(row, today)) : [];
+  const rowOf = new Map(usable.map((row) => [fillUpOf(row, vehicle, options), row]));
+  const pairs = pairPurchases(held, [...rowOf.keys()]).filter(
+    (pair) => pair.likeness === 'same' && pair.held.odometer !== null,
+  );
+  return new Map(
+    pairs.map((pair) => [rowOf.get(pair.incoming)!, exact(convertOdometer(pair.held.odometer!, vehicle, fileUnits))]),
+  );
+}
+
+/** Gives each row that the log already has its twin, and applies the driver's choice where the two differ. */
+function meetTheLog(arrivals: readonly Arrival[], { held, keeps }: PlanOptions) {
+  const byFillUp = new Map(arrivals.flatMap((arrival) => (arrival.fillUp ? [[arrival.fillUp, arrival] as const] : [])));
+  const changed: ChangedRow[] = [];
+  const updated = new Map<string, FillUp>();
+  let alreadyHeld = 0;
+  for (const { held: mine, incoming: theirs, likeness } of pairPurchases(held, [...byFillUp.keys()])) {
+    const arrival = byFillUp.get(theirs)!;
+    const { line } = arrival.row;
+    const keep = likeness === 'same' ? 'mine' : (keeps.get(line) ?? 'mine');
+    if (likeness === 'same') alreadyHeld++;
+    else changed.push({ line, mine, theirs, keep });
+    if (keep !== 'both') arrival.twin = mine;
+    if (keep === 'file')
+      updated.set(mine.id, { ...theirs, id: mine.id, createdAt: mine.createdAt, note: theirs.note ?? mine.note });
+  }
+  return { alreadyHeld, changed: changed.sort((a, b) => a.line - b.line), updated };
+}
+
+const isNew = (arrival: Arrival): arrival is Arrival & { fillUp: FillUp } => !!arrival.fillUp && !arrival.twin;
+const readingOf = (fillUp: FillUp): Reading[] =>
+  fillUp.odometer === null ? [] : [{ date: fillUp.date, odometer: odometerOf(fillUp)! }];
+
+/** Takes the reading from each new fill-up that contradicts the log or the rest of the file, and says how many. */
+function dropContradictions(arrivals: readonly Arrival[], held: readonly FillUp[], options: PlanOptions): number {
+  const clashesWithHeld = clashFinder(held.flatMap(readingOf));
+  let fuelSoFar = 0;
+  const readings = arrivals.flatMap((arrival) => {
+    fuelSoFar += Number(arrival.fillUp?.volume ?? 0);
+    return isNew(arrival) ? readingOf(arrival.fillUp).map((reading) => ({ ...reading, fuelSoFar, arrival })) : [];
+  });
+  const clashing = new Set(held.length > 0 ? readings.filter(clashesWithHeld) : []);
+  const all = [...clashing, ...contradicting(readings.filter((reading) => !clashing.has(reading)))];
+  for (const reading of all) {
+    const { arrival } = reading;
+    const what = clashing.has(reading) ? 'a fill-up that the vehicle already has' : 'the rows around it';
+    const cell = arrival.row.entry.odometer;
+    const mend = {
+      reason: `Its odometer contradicts ${what}, so it has no reading`,
+      original: cell && `odometer ${cell}`,
+    };
+    arrival.row = mended(arrival.row, { odometer: null }, mend);
+    arrival.fillUp = fillUpOf(arrival.row, arrival.fillUp, options);
+  }
+  return all.length;
+}
+
+/** Marks the fill-up after each gap, whether new or stored, so that no false tank appears. */
+function markGaps(arrivals: readonly Arrival[], updated: Map<string, FillUp>, { logFile, held }: PlanOptions): void {
+  const heldDays = new Set(held.map(({ date }) => date));
+  const twins = new Set(arrivals.map(({ twin }) => twin));
+  const unpaired = held.filter((row) => !twins.has(row)).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const markStored = (row: FillUp) =>
+    row.missedBefore || updated.set(row.id, { ...(updated.get(row.id) ?? row), missedBefore: true });
+  let gapOn: Day | null = null;
   let previous: Exact | null = null;
-  for (const outcome of outcomes) {
-    if ('kind' in outcome) {
-      if (outcome.kind !== 'skipped') followsGap = outcome.kind === 'gap';
-      if (outcome.kind === 'held') previous = outcome.odometer;
+  let hasStarted = false;
+  for (const arrival of [...arrivals, undefined]) {
+    const storedNext = gapOn && unpaired.find(({ date }) => date > gapOn! && (!arrival || date < arrival.row.date!));
+    if (storedNext && (hasStarted || storedNext !== unpaired[0])) markStored(storedNext);
+    if (storedNext) gapOn = null;
+    if (!arrival) break;
+
+    const { row, fillUp, twin } = arrival;
+    if (!fillUp) {
+      // The driver may have logged that purchase by hand.
+      if (row.date && !(heldDays.has(row.date) && unpaired.some(({ date }) => date === row.date))) gapOn = row.date;
       continue;
     }
-    const { row, fillUp } = outcome;
     const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);
-    const outrunsTrip = logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
+    const outrunsTrip =
+      !!logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
     // Nothing can be missing before the start of a log.
-    const startsLog =
-      held.length === 0 && fillUps.length === 0 && !row.entry.exported && outcome === lowestOf(outcomes);
-    const missedBefore = !startsLog && (fillUp.missedBefore || followsGap || !!outrunsTrip);
-    fillUps.push(missedBefore === fillUp.missedBefore ? fillUp : { ...fillUp, missedBefore });
-    [followsGap, previous] = [false, row.odometer];
+    const startsLog = !hasStarted && !row.entry.exported && !unpaired.some(({ date }) => date <= fillUp.date);
+    const missedBefore = !startsLog && (fillUp.missedBefore || gapOn !== null || outrunsTrip);
+    if (twin && gapOn && !startsLog) markStored(twin);
+    if (!twin && missedBefore !== fillUp.missedBefore) arrival.fillUp = { ...fillUp, missedBefore };
+    [gapOn, previous, hasStarted] = [null, row.odometer, true];
   }
-  return fillUps;
 }
 
-function lowestOf(outcomes: readonly Outcome[]): Candidate {
-  const candidates = outcomes.filter((outcome) => 'fillUp' in outcome).filter(hasReading);
-  return candidates.reduce((lowest, candidate) => (candidate.odometer < lowest.odometer ? candidate : lowest));
+/** Whether a row that cannot be stored was a purchase of fuel all the same. */
+export function wasPurchase({ entry, volume, total, unitPrice }: ReadEntry): boolean {
+  return (
+    !entry.notFuel && (!!volume || !!total || !!unitPrice || !(isBlank(entry.volume) || /^[0.,]+$/.test(entry.volume)))
+  );
 }
 
-/** Decides which of one vehicle's rows, given oldest first, are added to it. */
+/** Decides what becomes of one vehicle's rows, given mended and oldest first. */
 export async function planVehicle(
   rows: readonly ReadEntry[],
-  options: Options,
+  options: PlanOptions,
   progress: Progress,
 ): Promise<VehiclePlan> {
-  const { logFile, fileUnits, vehicle, held, nextIdentity, today } = options;
-  const leftOut: LeftOut[] = [];
-  const leaveOut = ({ line }: ReadEntry, reason: string, kind: 'gap' | 'skipped'): Outcome => {
-    leftOut.push({ line, reason });
-    return { kind };
-  };
-  const clashesWithHeld = clashFinder(held.map(placeOf).filter(hasReading));
-  const seen = new Set<string>();
-  let repeats = 0;
-
-  function outcomeOf(row: ReadEntry): Outcome {
-    const { entry } = row;
-    if (entry.notFuel) return leaveOut(row, entry.notFuel, 'skipped');
-    const problem = problemWith(row, logFile.countsBack ?? false, today);
-    if (problem) return leaveOut(row, problem, 'gap');
-
-    const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = entry;
-    const units = { distanceUnit, volumeUnit };
-    const read = toFillUp(row, nextIdentity(), vehicle.id);
-    const fillUp = haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
-    const key = sameness(fillUp);
-    // Our own export repeats a row only where the driver paid the same twice.
-    if (seen.has(key) && !entry.exported) {
-      repeats++;
-      return { kind: 'skipped' };
-    }
-    seen.add(key);
-    return { row, fillUp, ...placeOf(fillUp) };
-  }
-
-  const read: Outcome[] = [];
-  await eachWithProgress(rows, progress, (row) => read.push(outcomeOf(row)));
-  const pairs = pairPurchases(
-    held,
-    read.flatMap((outcome) => ('fillUp' in outcome ? [outcome.fillUp] : [])),
+  const leftOut: ListedRow[] = [];
+  const arrivals: Arrival[] = [];
+  await eachWithProgress(rows, progress, (row) => {
+    const problem = row.entry.notFuel ?? problemWith(row, options.today);
+    if (problem) leftOut.push(listedRow(row, problem));
+    if (!problem) arrivals.push({ row, fillUp: fillUpOf(row, options.nextIdentity(), options) });
+    else if (wasPurchase(row)) arrivals.push({ row });
+  });
+  const { alreadyHeld, changed, updated } = meetTheLog(arrivals, options);
+  const contradictions = dropContradictions(
+    arrivals,
+    options.held.map((row) => updated.get(row.id) ?? row),
+    options,
   );
-  const alreadyHeld = new Set(pairs.filter(({ likeness }) => likeness === 'same').map(({ incoming }) => incoming));
-  repeats += alreadyHeld.size;
-  const outcomes = read.map((outcome): Outcome => {
-    if ('kind' in outcome) return outcome;
-    if (alreadyHeld.has(outcome.fillUp)) return { kind: 'held', odometer: outcome.row.odometer };
-    if (!hasReading(outcome) || !clashesWithHeld(outcome)) return outcome;
-    return leaveOut(outcome.row, 'Its date and odometer contradict a fill-up that the vehicle already has', 'gap');
-  });
-  const rising = longestRise(outcomes.filter((outcome) => 'fillUp' in outcome).filter(hasReading));
-  const settled = outcomes.map((outcome) => {
-    if ('kind' in outcome) return outcome;
-    if (hasReading(outcome) && !rising.has(outcome))
-      return leaveOut(outcome.row, 'Odometer must increase with date', 'gap');
-    const reason = problemWithNote(outcome.row);
-    if (reason) leftOut.push({ line: outcome.row.line, reason });
-    return outcome;
-  });
-  return { fillUps: withMarks(settled, options), repeats, leftOut };
+  markGaps(arrivals, updated, options);
+
+  const added = arrivals.filter(isNew);
+  const lost = arrivals.filter(({ fillUp }) => !fillUp);
+  return {
+    fillUps: added.map(({ fillUp }) => fillUp),
+    updated: [...updated.values()],
+    alreadyHeld,
+    changed,
+    leftOut,
+    leftOutMoney: sum(lost.map(({ row }) => row.total ?? 0)),
+    mended: added.flatMap(({ row }) => {
+      const reasons = [...row.mends.map(({ reason }) => reason), problemWithNote(row)].filter(Boolean);
+      return reasons.length > 0 ? [listedRow(row, reasons.join('. '))] : [];
+    }),
+    losses: lost.length + contradictions,
+  };
 }

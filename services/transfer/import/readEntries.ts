@@ -20,12 +20,22 @@ interface Parsed extends Record<AmountName, Digits | null> {
   readonly date: DateCell | null;
 }
 
+export interface Mend {
+  readonly reason: string;
+  /** The file's own value, for the fill-up's note. */
+  readonly original?: string;
+}
+
+const NO_MENDS: readonly Mend[] = [];
+
 /** An entry with its date and amounts read. Each is null where its cell holds none. */
 export interface ReadEntry extends Record<AmountName, Exact | null> {
   readonly line: number;
   readonly isCutOff: boolean;
   readonly entry: Entry;
   readonly date: Day | null;
+  /** Where it is not taken as the file has it. */
+  readonly mends: readonly Mend[];
 }
 
 /** What the values leave open, with a cell to show the driver and its readings. */
@@ -37,10 +47,33 @@ export interface OpenReadings {
   } | null;
 }
 
-const TOTALS = /^(grand |sub ?)?(totals?|totale|totaal|sum|summe|summa|somme|gesamt|average|avg|mean|moyenne)\b/i;
+const TOTALS =
+  /^(grand |sub ?)?(totals?|totale|totaal|sum|summe|summa|somme|gesamt|zwischensumme|average|avg|mean|moyenne|min|max|toplam)\b|^итого|^合計/i;
+
+const volumeOf = ({ volume }: Pick<Parsed, 'volume'>) => (volume ? Number(`${volume.integer}.${volume.fraction}`) : 0);
+
+/** Gives a test, for each row in turn, of whether it adds up others: it says so, or its volume is the sum of those above it. */
+function totalsFinder() {
+  let [all, sinceLast, count] = [0, 0, 0];
+  return (row: Parsed, cells: readonly string[]): boolean => {
+    const { date, odometer, entry } = row;
+    const volume = volumeOf(row);
+    const isSum = count > 0 && volume > 0 && [all, sinceLast].some((sum) => Math.abs(sum - volume) <= 0.06);
+    const isLabelled = () => cells.some((cell) => cell !== entry.note && TOTALS.test(cell));
+    const isTotals = date
+      ? isSum && count > 1 && !odometer && (entry.odometer !== undefined || cells.some((cell) => TOTALS.test(cell)))
+      : TOTALS.test(entry.date) ||
+        (!odometer && isLabelled()) ||
+        (isSum && (count > 1 ? !odometer || isLabelled() : !odometer && entry.date !== ''));
+    if (isTotals) sinceLast = 0;
+    else if (volume > 0) [all, sinceLast, count] = [all + volume, sinceLast + volume, count + 1];
+    return isTotals;
+  };
+}
 
 async function parseEntries({ rows, entriesOf }: LogFile, progress: Progress): Promise<Parsed[]> {
   const parsed: Parsed[] = [];
+  const isTotals = totalsFinder();
   await eachWithProgress(rows, progress, ({ line, cells, isCutOff = false }) => {
     for (const entry of entriesOf(cells)) {
       const row = {
@@ -54,9 +87,9 @@ async function parseEntries({ rows, entriesOf }: LogFile, progress: Progress): P
         total: parseMoney(entry.total ?? ''),
         unitPrice: parseAmount(entry.unitPrice ?? ''),
       };
-      // A repeated header, a remark or a row of totals was never a fill-up.
-      const isFurniture = !row.date && (AMOUNTS.every((name) => !row[name]) || cells.some((cell) => TOTALS.test(cell)));
-      if (!isFurniture) parsed.push(row);
+      // A repeated header, a remark or a row of empty formulas was never a fill-up.
+      const isEmpty = !row.date && AMOUNTS.every((name) => !row[name] || !/[1-9]/.test(entry[name]!));
+      if (!isEmpty && !isTotals(row, cells)) parsed.push(row);
     }
   });
   return parsed;
@@ -83,11 +116,21 @@ function openDate(rows: readonly Parsed[], orders: readonly DateOrder[]): OpenRe
   return { cell: example.entry.date, days };
 }
 
-function openMark(rows: readonly Parsed[]): OpenReadings['decimalMark'] {
+/**
+ * Money such as "80.000" in a column that shows no decimal mark of its own. A price per unit often has three decimals, so it
+ * follows the rest of the file, unless every one ends in 0.
+ */
+function openMark(rows: readonly Parsed[], fileMark: DecimalMark | undefined): OpenReadings['decimalMark'] {
   for (const name of ['total', 'unitPrice'] as const) {
+    const endsOtherwise = (row: Parsed) => !!row[name] && !row[name].fraction.endsWith('0');
+    if (
+      markShownBy(rows, [name]) ||
+      (name === 'unitPrice' && fileMark && rows.some((row) => row.total || endsOtherwise(row)))
+    )
+      continue;
     const row = rows.find((candidate) => candidate[name]?.mayBeThousands);
     const digits = row?.[name];
-    if (!digits) continue;
+    if (!digits || (fileMark && fileMark !== digits.mark)) continue;
     const amounts = [
       { mark: digits.mark!, amount: asDecimal(digits, PLACES) },
       { mark: digits.mark === '.' ? ',' : '.', amount: asThousands(digits) },
@@ -113,7 +156,7 @@ export async function readEntries(
   logFile: LogFile,
   options: Options,
   progress: Progress,
-): Promise<{ open: OpenReadings; entries: ReadEntry[] | null }> {
+): Promise<{ open: OpenReadings; entries: ReadEntry[] | null; order?: DateOrder }> {
   const rows = await parseEntries(logFile, partOf(progress, 0, 0.7));
   const fitting = fittingOrders(
     rows.map(({ date }) => date),
@@ -121,16 +164,17 @@ export async function readEntries(
   );
   const orders = logFile.dateOrder && fitting.includes(logFile.dateOrder) ? [logFile.dateOrder] : fitting;
   const fileMark = markShownBy(rows, AMOUNTS);
-  const open = { date: openDate(rows, orders), decimalMark: fileMark ? null : openMark(rows) };
+  const open = { date: openDate(rows, orders), decimalMark: openMark(rows, fileMark) };
   const order = open.date ? orders.find((one) => one === options.dateOrder) : orders[0];
   if (!order || (open.decimalMark && !options.decimalMark)) return { open, entries: null };
 
+  const answered = open.decimalMark ? options.decimalMark : undefined;
   const marks: Record<AmountName, DecimalMark | 'either' | undefined> = {
     odometer: markShownBy(rows, ['odometer']),
     trip: markShownBy(rows, ['trip']) ?? fileMark,
     volume: 'either',
-    total: markShownBy(rows, ['total']) ?? fileMark ?? options.decimalMark,
-    unitPrice: markShownBy(rows, ['unitPrice']) ?? fileMark ?? options.decimalMark,
+    total: markShownBy(rows, ['total']) ?? answered ?? fileMark,
+    unitPrice: markShownBy(rows, ['unitPrice']) ?? answered ?? fileMark,
   };
   function amount(row: Parsed, name: AmountName, places = PLACES): Exact | null {
     const digits = row[name];
@@ -147,7 +191,9 @@ export async function readEntries(
       line,
       isCutOff,
       entry,
-      date: row.date?.[order] ?? null,
+      mends: NO_MENDS,
+      // A sheet can mix two orders, as when a program has turned some dates round.
+      date: row.date && (row.date[order] ?? row.date.dayFirst ?? row.date.monthFirst ?? null),
       odometer: amount(row, 'odometer'),
       trip: amount(row, 'trip'),
       volume: amount(row, 'volume'),
@@ -156,5 +202,5 @@ export async function readEntries(
         price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });
   });
-  return { open, entries };
+  return { open, entries, order };
 }

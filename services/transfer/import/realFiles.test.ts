@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 
-import { toDecimal } from '@/services/domain/decimal';
+import { exact, sum, toDecimal } from '@/services/domain/decimal';
 import { ratioOf, round } from '@/services/domain/ratio';
+import { costOf } from '@/services/domain/runningCosts';
 import { economy, ECONOMY_UNITS } from '@/services/domain/units';
-import { previewOf } from '@/testing/imports';
-import { importFiles } from '@/testing/logFiles';
+import { NOTHING, previewOf } from '@/testing/imports';
+import { importFiles, sheetFiles } from '@/testing/logFiles';
 import { records } from '@/testing/records';
+
+import { keyOf } from './columns/meanings';
 
 const files = importFiles();
 
@@ -32,7 +35,7 @@ function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
 
 if (files.length === 0) test.skip('other apps’ real files', () => undefined);
 
-for (const { file, path, refused, distanceUnit, volumeUnit, odometerAtLastFillUp, vehicles } of files) {
+for (const { file, path, refused, distanceUnit, volumeUnit, odometerAtLastFillUp, vehicles, services } of files) {
   test(`${file} gives what is expected, and nothing more the second time`, async () => {
     const bytes = readFileSync(path);
     if (refused) return expect(previewOf(bytes)).rejects.toThrow(refused);
@@ -40,14 +43,51 @@ for (const { file, path, refused, distanceUnit, volumeUnit, odometerAtLastFillUp
     const answers = {
       distanceUnit,
       volumeUnit,
-      vehicles: new Map(labels.map((label) => [label, { lastOdometer: odometerAtLastFillUp }])),
+      vehicles: new Map(labels.map((label) => [label, { lastOdometer: odometerAtLastFillUp, currency: '¤' }])),
     };
     const preview = await previewOf(bytes, answers);
 
     expect(preview.units).toMatchObject({ distanceUnit, volumeUnit });
     expect(preview.vehicles.map(resultOf)).toMatchObject(vehicles.map(({ leftOutLines: _, ...rest }) => rest));
     expect(preview.leftOut.map(({ line }) => line)).toEqual(vehicles.flatMap(({ leftOutLines }) => leftOutLines));
+    const { length: count } = preview.additions.services;
+    expect({ count, cost: toDecimal(costOf(preview.additions.services) ?? 0, 2) }).toEqual(
+      services ?? { count: 0, cost: '0.00' },
+    );
     const again = await previewOf(bytes, answers, { records: records(preview.additions) });
-    expect(again.additions).toEqual({ vehicles: [], fillUps: [] });
+    expect(again.additions).toEqual(NOTHING);
+  });
+}
+
+for (const {
+  file,
+  path,
+  distanceUnit,
+  volumeUnit,
+  fillUps,
+  volume,
+  totalSpend,
+  leftOut = 0,
+  lowestOdometer,
+} of sheetFiles()) {
+  test(`${file} arrives whole with at most one question, and nothing more the second time`, async () => {
+    const bytes = readFileSync(path);
+    const { asked, open } = await previewOf(bytes);
+    expect(asked.length + Number(!!open.date) + Number(!!open.decimalMark)).toBeLessThanOrEqual(1);
+    const choices = Object.fromEntries(asked.map(({ topic, readings }) => [topic, keyOf(readings[0])]));
+    const labels = (await previewOf(bytes, { choices })).vehicles.map(({ label }) => label);
+    const said = { lastOdometer: '300000', currency: '¤', acceptsLosses: leftOut > 0 };
+    const answers = { distanceUnit, volumeUnit, choices, vehicles: new Map(labels.map((label) => [label, said])) };
+    const { additions, ...preview } = await previewOf(bytes, answers);
+
+    const total = (field) => sum(additions.fillUps.map((row) => exact(row[field] ?? '0')));
+    expect(preview.units).toMatchObject({ distanceUnit, volumeUnit });
+    expect([additions.fillUps.length, preview.leftOut.length]).toEqual([fillUps, leftOut]);
+    expect([toDecimal(round(ratioOf(total('volume')), 3), 3), toDecimal(total('totalCost'), 2)]).toEqual([
+      volume,
+      totalSpend,
+    ]);
+    if (lowestOdometer) expect(additions.fillUps[0].odometer).toBe(lowestOdometer);
+    expect((await previewOf(bytes, answers, { records: records(additions) })).additions).toEqual(NOTHING);
   });
 }

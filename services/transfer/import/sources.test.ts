@@ -13,8 +13,9 @@ const FUELIO = `"## Vehicle"
 "02.04.2026 10:00","1200","3","2","19.5","Leeds","","0","1","110","6.5"
 "01.04.2026 10:00","1000","8","1","52","Leeds","","0","1","110","6.5"
 "## Costs"
-"CostTitle","Date"
-"Wash","01.04.2026"
+"CostTitle","Date","Odo","Cost","isIncome"
+"Wash","01.04.2026","0","8.5","0"
+"Sold a tire","02.04.2026","0","20","1"
 `;
 
 const FUELLY = `car_name, model, km/l, odometer, km, litres, price, fuelup_date, date_added, notes, missed_fuelup, partial_fuelup
@@ -32,7 +33,8 @@ const DRIVVO = `##Refuelling\n${DRIVVO_HEADER}${DRIVVO_ROWS}\n##Service\n"Odôme
 const DRIVVO_WEB = `#Abastecimento\n"Veículo",${DRIVVO_HEADER}${DRIVVO_ROWS.replace(/^"/gm, '"Uno","')}`;
 const DRIVVO_GIVES = [
   '2026-04-02 1200 10 30.00 partial',
-  '2026-04-05 1900 5 10.00 partial missed',
+  '2026-04-03 10 30.00',
+  '2026-04-05 1900 5 10.00 partial',
   '2026-04-05 1900 20 60.00',
 ];
 
@@ -125,7 +127,7 @@ test.each(FILES)('%s’s export is recognised and needs no mapping', async (sour
   expect(await rowsOf(file, answers)).toEqual(rows);
 });
 
-test('notes come along and places do not, and the preview says what else is left', async () => {
+test('notes and expenses come along and places do not, and the preview says what else is left', async () => {
   const notes = async (file) => (await previewOf(file)).additions.fillUps.flatMap(({ note }) => note ?? []);
   expect(await Promise.all([FUELIO, DRIVVO, SPRITMONITOR, ROAD_TRIP].map(notes))).toEqual([
     ['Second tank. LPG'],
@@ -135,7 +137,7 @@ test('notes come along and places do not, and the preview says what else is left
   ]);
   expect(await previewOf(FUELIO)).toMatchObject({
     leftOut: [{ line: 7, reason: 'AdBlue' }],
-    remarks: ['Service and expense records are not imported.'],
+    additions: { services: [{ title: 'Wash', date: '2026-04-01', odometer: null, cost: '8.50' }] },
   });
   expect((await previewOf(SPRITMONITOR)).remarks).toEqual([expect.stringContaining('EUR and CHF')]);
 });

@@ -1,14 +1,17 @@
 import * as fc from 'fast-check';
 
-import { previewOf, rowsOf } from '@/testing/imports';
+import { NOTHING, previewOf, rowsOf } from '@/testing/imports';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
 import { FileRefusedError } from '../chosenFile';
 
+import { keyOf } from './columns/meanings';
+
 const lines = (...all) => `${all.join('\n')}\n`;
 const HEADER = 'Date,Odometer,Litres,Cost';
 const leftOutOf = async (...args) => (await previewOf(...args)).leftOut.map(({ line, reason }) => `${line}: ${reason}`);
+const mendedOf = async (...args) => (await previewOf(...args)).mended.map(({ line, reason }) => `${line}: ${reason}`);
 
 describe('shapes that break other importers', () => {
   test('a price of 28.82 beside 11.308 gallons is a total', async () => {
@@ -51,10 +54,11 @@ describe('shapes that break other importers', () => {
   test('totals that could be thousands are asked about when nothing else has a mark', async () => {
     const file = lines(HEADER, '2026-03-01,1000,3,45.500');
     expect((await previewOf(file)).additions).toBeNull();
-    expect(await Promise.all([',', '.'].map((decimalMark) => rowsOf(file, { decimalMark })))).toEqual([
-      ['2026-03-01 1000 3 45500.00'],
-      ['2026-03-01 1000 3 45.50'],
-    ]);
+    expect(
+      await Promise.all(
+        [',', '.'].map((decimalMark) => rowsOf(file, { decimalMark, vehicles: new Map([['', { currency: 'Rp' }]]) })),
+      ),
+    ).toEqual([['2026-03-01 1000 3 45500.00'], ['2026-03-01 1000 3 45.50']]);
   });
 });
 
@@ -128,15 +132,24 @@ describe('a file as people save it', () => {
   test('in another code page keeps its fill-ups, and stores no garbled text', async () => {
     const file = Buffer.from(saved().replace('Café', '\xC7\xE0\xEF\xF0\xE0\xE2\xEA\xE0'), 'latin1');
     expect([await rowsOf(file), (await previewOf(file)).additions.fillUps[0].note]).toEqual([EXPECTED, null]);
-    expect(await leftOutOf(file)).toEqual([expect.stringMatching(/^2: Only its note, which is garbled/)]);
+    expect(await mendedOf(file)).toEqual([expect.stringMatching(/^2: Its note is left out, being garbled/)]);
   });
 
   test('cut off in its last row leaves that row out', async () => {
     expect(await leftOutOf(saved().slice(0, -20))).toEqual(['4: The file stops in the middle of this row']);
   });
 
-  test('with a quote that is never closed is refused, naming the line', async () => {
-    await expect(previewOf(saved().replace('Café', '"Café'))).rejects.toThrow('Line 2 opens a quote');
+  test('with a stray quote, or two, keeps every row', async () => {
+    const one = saved().replace('Café', '"Café');
+    expect([await rowsOf(one), await rowsOf(one.replace('£', '5"'))]).toEqual([EXPECTED, EXPECTED]);
+  });
+
+  test('whose last row leaves off its note and its line end is whole', async () => {
+    expect(await rowsOf(saved().replace(/,£\n$/, ''))).toEqual(EXPECTED);
+  });
+
+  test('with each line saved as one quoted cell reads the same', async () => {
+    expect(await rowsOf(saved().replace(/^.+$/gm, '"$&"'))).toEqual(EXPECTED);
   });
 });
 
@@ -155,7 +168,6 @@ describe('columns are proposed from their values, whatever their headers', () =>
     hundredthsPrice: (row) => (row.pricePerUnit * 100).toFixed(1),
     full: (row) => (row.isPartial ? '' : 'x'),
     partial: (row) => (row.isPartial ? 'Partial' : 'Full'),
-    _steps: (row) => row.trip,
     _economy: (row) => (row.trip / row.volume).toFixed(2),
     _number: (_row, i) => String(i + 1),
     _spent: (_row, i) =>
@@ -169,9 +181,9 @@ describe('columns are proposed from their values, whatever their headers', () =>
     ['Date,Mileage,Fuel,Price', 'date odometer volume total'],
     ['Date,Mileage,Fuel,Price', 'date trip volume unitPrice'],
     ['#,When,Reading,Mileage,Amount,Paid,Spent so far', '_number date odometer _economy volume total _spent'],
-    [',a,b,c,d,e', 'date total _steps unitPrice odometer volume'],
+    [',a,b,c,d,e', 'date total trip unitPrice odometer volume'],
     ['', 'date odometer volume total'],
-    ['Datum,Tankstelle,km,gefahren,Liter,€/l,Betrag,voll', 'date _station odometer _steps volume unitPrice total full'],
+    ['Datum,Tankstelle,km,gefahren,Liter,€/l,Betrag,voll', 'date _station odometer trip volume unitPrice total full'],
     ['Jour,Kilométrage,Qté,Prix/L,Type', 'date odometer volume unitPrice partial'],
     ['Day,Miles,Ltrs,Pence,MPG', 'date odometer volume hundredthsPrice _economy'],
     ['Fecha,Km recorridos,Litros,Importe', 'date trip volume total'],
@@ -196,39 +208,45 @@ describe('columns are proposed from their values, whatever their headers', () =>
 });
 
 describe('rows', () => {
-  test('that break the odometer’s rise are the fewest, and the fill-up after each is marked missed', async () => {
+  test('that break the odometer’s rise are the fewest, and arrive with no reading', async () => {
     const odometers = [1000, 1500, 20000, 2500, 3000, 350, 4000];
     const file = lines(HEADER, ...odometers.map((odometer, i) => `2026-03-${13 + i},${odometer},30,54`));
-    expect(await leftOutOf(file)).toEqual([
-      '4: Odometer must increase with date',
-      '7: Odometer must increase with date',
-    ]);
-    expect((await rowsOf(file)).map((row) => row.split(' ')[1] + (row.endsWith('missed') ? '!' : ''))).toEqual([
+    expect((await previewOf(file)).additions.fillUps.map(({ odometer, note }) => odometer ?? note)).toEqual([
       '1000',
       '1500',
-      '2500!',
+      'In the file: odometer 20000',
+      '2500',
       '3000',
-      '4000!',
+      'In the file: odometer 350',
+      '4000',
     ]);
   });
 
-  test('are left out by line and reason, counting the lines within a note', async () => {
+  test('are mended or left out by line and reason, counting the lines within a note', async () => {
     const file = lines(
       `${HEADER},Note`,
       '2026-03-01,1000,30,54,"two\nlines"',
-      'soon,1500,30,54,',
-      '2026-03-15,,30,54,',
-      '2031-03-22,2500,30,54,',
-      '2026-03-29,3000,3000,54,',
+      'soon,1500,31,54,',
+      '2026-03-15,,32,54,',
+      '2031-03-22,2500,33,54,',
+      '2026-03-29,3000,4O,54,',
       '2026-04-05,3500,30,NULL,',
     );
-    expect(await leftOutOf(file)).toEqual([
-      '4: “soon” is no usable date',
-      '5: No odometer',
-      '6: The date is in the future',
-      '7: “3000” is no usable volume',
+    expect(await mendedOf(file)).toEqual([
+      '4: “soon” is no usable date, so it has that of the row before',
+      '5: No odometer, so it has no reading',
+      '6: The date is in the future, so it has that of the row before',
     ]);
-    expect(await rowsOf(file)).toEqual(['2026-03-01 1000 30 54.00', '2026-04-05 3500 30 missed']);
+    expect((await previewOf(file)).leftOut).toEqual([
+      { line: 7, values: '2026-03-29 · 3000 · 4O · 54', reason: '“4O” is no usable volume' },
+    ]);
+    expect(await rowsOf(file)).toEqual([
+      '2026-03-01 1000 30 54.00',
+      '2026-03-01 1500 31 54.00',
+      '2026-03-15 32 54.00',
+      '2026-03-15 2500 33 54.00',
+      '2026-04-05 3500 30 missed',
+    ]);
   });
 
   test('go into an existing vehicle in its units, where what it holds always stays', async () => {
@@ -239,14 +257,15 @@ describe('rows', () => {
       '2026-03-04,7000,5,20',
       '2026-03-22,7000,10,40',
     );
-    const { vehicles, leftOut, additions } = await previewOf(
+    const { vehicles, mended, additions } = await previewOf(
       file,
       { vehicles: new Map([['', { vehicleId: 'car' }]]) },
       { records: stored },
     );
-    expect([vehicles[0].result.repeats, leftOut.map(({ line }) => line), additions.vehicles]).toEqual([1, [3], []]);
+    expect([vehicles[0].result.alreadyHeld, mended.map(({ line }) => line), additions.vehicles]).toEqual([1, [3], []]);
     expect(additions.fillUps).toMatchObject([
-      { odometer: '11265.408', volume: '37.854118', totalCost: '40.00', missedBefore: true },
+      { odometer: null, volume: '18.927059' },
+      { odometer: '11265.408', volume: '37.854118', totalCost: '40.00', missedBefore: false },
     ]);
   });
 
@@ -345,6 +364,11 @@ describe('a driver’s own ways of keeping a sheet', () => {
     ['Full/Partial', 'F', 'P', 'F'],
     ['Full', 'T', 'F', 'T'],
     ['Full', 'yes', 'no', 'yes?'],
+    ['Täysi', 'kyllä', 'ei', 'kyllä'],
+    ['Incomplete', 'no', 'yes', 'no'],
+    ['Half fill', '', 'x', ''],
+    ['Fill', 'Complete', 'Incomplete', 'Complete'],
+    ['Full?', '', 'no', ''],
     ['nicht voll', '', 'x', ''],
     ['Top-up only', '', 'x', ''],
   ])('under %s, only the second of %s, %s and %s is partial', async (header, ...flags) => {
@@ -352,10 +376,14 @@ describe('a driver’s own ways of keeping a sheet', () => {
     expect(await endsOf(file)).toEqual(['40', '40 partial', '40']);
   });
 
-  test('a column of yes and no that is not understood is pointed out, and a trip reset is no missed fill-up', async () => {
-    const file = sheet('Litres,Täysi,Trip reset', '40,1,Y', '41,0,Y', '42,1,Y');
-    expect(await endsOf(file)).toEqual(['40', '41', '42']);
-    expect((await previewOf(file)).remarks).toEqual([expect.stringContaining('column 4 (“Täysi”)')]);
+  test('a column of yes and no that is not understood is asked about, and a trip reset is no missed fill-up', async () => {
+    const file = sheet('Litres,Xyz,Trip reset', '40,1,Y', '21,0,Y', '42,1,Y');
+    const [{ readings }] = (await previewOf(file)).asked;
+    const partial = keyOf(readings.find(({ partialValues }) => partialValues[0] === '0'));
+    expect([await rowsOf(file), await endsOf(file, { choices: { partial } })]).toEqual([
+      undefined,
+      ['40', '21 partial', '42'],
+    ]);
   });
 
   test('units in the cells count as they would in the header', async () => {
@@ -371,7 +399,7 @@ describe('a driver’s own ways of keeping a sheet', () => {
 
   test('a dated remark under the header is no line of units', async () => {
     const file = lines(`${HEADER},Where`, '2025-01-01,,,,Bought the car', `${DAYS[0]},38,66,Depot`);
-    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38 66.00'], ['2: No odometer']]);
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38 66.00'], ['2: No volume']]);
   });
 
   test('an oil change among the fill-ups is no fuel, and leaves no gap', async () => {
@@ -379,11 +407,11 @@ describe('a driver’s own ways of keeping a sheet', () => {
     expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense']]);
   });
 
-  test('a date with no year, or a rough odometer, is left out by name', async () => {
+  test('a date with no year, or a rough odometer, is listed by name', async () => {
     expect(await leftOutOf(lines(HEADER, '14-Jan,45210,38.5,66.60'))).toEqual([expect.stringContaining('has no year')]);
     expect(
-      await leftOutOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
-    ).toEqual(['2: “45.2k” is no usable odometer']);
+      await mendedOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
+    ).toEqual(['2: “45.2k” is no usable odometer, so it has no reading']);
   });
 
   test('a file that was converted on its way in is known again', async () => {
@@ -391,6 +419,6 @@ describe('a driver’s own ways of keeping a sheet', () => {
     const truck = vehicle({ distanceUnit: 'mi', volumeUnit: 'galUS' });
     const { fillUps } = (await previewOf(file, {}, { records: records({ vehicles: [truck] }) })).additions;
     const again = await previewOf(file, {}, { records: records({ vehicles: [truck], fillUps }) });
-    expect([fillUps.length, again.additions]).toEqual([3, { vehicles: [], fillUps: [] }]);
+    expect([fillUps.length, again.additions]).toEqual([3, NOTHING]);
   });
 });

@@ -3,29 +3,21 @@ import { exact, toDecimal, toMoney, type Exact } from '@/services/domain/decimal
 import { NO_PRICE, pricesFor, type Prices } from '@/services/domain/price';
 import type { FillUp, Identity } from '@/services/domain/records';
 import { amountProblem, dayProblem, TEXT_LIMITS } from '@/services/domain/validation';
-import { clip } from '@/utils/text';
 
 import { isGarbled } from './cells';
 import { lacksYear } from './dates';
+import { joinNotes } from './logFile';
+import { unusable } from './mendRows';
 import type { ReadEntry } from './readEntries';
 
-function unusable(what: string, cell: string | undefined): string {
-  return cell ? `“${clip(cell, 24)}” is no usable ${what}` : `No ${what}`;
-}
-
-/** Why a row cannot be a fill-up, by the rules that the editor has. */
-export function problemWith(row: ReadEntry, countsBack: boolean, today: Day): string | undefined {
-  const { entry, date, odometer, volume } = row;
-  if (row.isCutOff) return 'The file stops in the middle of this row';
+/** Why a row cannot be a fill-up. */
+export function problemWith({ entry, date, volume, isCutOff }: ReadEntry, today: Day): string | undefined {
+  if (isCutOff) return 'The file stops in the middle of this row';
   if (!date && lacksYear(entry.date)) return `“${entry.date}” has no year. Show years in the sheet, and save it again`;
   if (!date) return unusable('date', entry.date);
   const dateProblem = dayProblem(date, today);
   if (dateProblem) return `The date is ${dateProblem}`;
-  const hasNoReading = entry.exported && entry.odometer === '';
-  if (!hasNoReading && (odometer === null || amountProblem(odometer, 'odometer'))) {
-    return countsBack ? unusable('trip', entry.trip) : unusable('odometer', entry.odometer);
-  }
-  return volume === null || amountProblem(volume, 'volume') ? unusable('volume', entry.volume) : undefined;
+  return volume === null ? unusable('volume', entry.volume) : undefined;
 }
 
 const isPrice = (amount: Exact | null): amount is Exact => amount !== null && !amountProblem(amount, 'price');
@@ -42,9 +34,21 @@ function pricesOf({ total, unitPrice, entry }: ReadEntry, volume: Exact): Prices
 
 /** Why a row's note cannot come along. */
 export function problemWithNote({ entry: { note = '', exported } }: ReadEntry): string | undefined {
-  if (note.length > TEXT_LIMITS.importedNote) return 'Only its note, which is over 10,000 characters';
-  const garbled = 'Only its note, which is garbled. Save the file as “CSV UTF-8” to keep it';
+  if (note.length > TEXT_LIMITS.importedNote) return 'Its note is left out, being over 10,000 characters';
+  const garbled = 'Its note is left out, being garbled. Save the file as “CSV UTF-8” to keep it';
   return note && !exported && isGarbled(note) ? garbled : undefined;
+}
+
+function noteOf(row: ReadEntry): string | null {
+  const originals = row.mends.flatMap(({ original }) =>
+    original && !isGarbled(original) ? [original.slice(0, 80)] : [],
+  );
+  return (
+    joinNotes(
+      !problemWithNote(row) && (row.entry.note ?? ''),
+      originals.length > 0 && `In the file: ${originals.join(', ')}`,
+    ) || null
+  );
 }
 
 /** For a row that has no problem. Its amounts are still in the file's units. */
@@ -63,7 +67,7 @@ export function toFillUp(row: ReadEntry, identity: Identity, vehicleId: string):
     isPartial: entry.isPartial ?? false,
     missedBefore: entry.missedBefore ?? false,
     isConfirmed: entry.exported?.isConfirmed ?? false,
-    note: (!problemWithNote(row) && entry.note) || null,
+    note: noteOf(row),
     createdAt: identity.createdAt,
   };
 }

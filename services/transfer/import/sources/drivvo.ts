@@ -1,6 +1,15 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
 import { parseDate } from '../dates';
-import { hasHeader, joinNotes, NOT_FUEL, requireVolume, section, type Entry, type Source } from '../logFile';
+import {
+  hasHeader,
+  joinNotes,
+  NOT_FUEL,
+  requireVolume,
+  section,
+  servicesIn,
+  type Entry,
+  type Source,
+} from '../logFile';
 
 // Headers and values are translated, so everything is read by position.
 
@@ -8,6 +17,8 @@ const TITLE = /^#/;
 /** Each of a row's three fuels has: its name, price per unit, total, volume and "filled completely". */
 const FUELS = [2, 7, 12];
 const COLUMNS_WITH_NOTES = 21;
+
+const TRANSLATED_COSTS = [/^#(expense|despesa|gasto|d[eé]pense|ausgabe|spes)/i, /^#(servi|entretien|wartung)/i];
 
 const isWebExport = (head: Parameters<Source['recognise']>[0]) =>
   /^#\p{L}+$/u.test(head[0]?.cells.join('') ?? '') &&
@@ -28,7 +39,18 @@ export const drivvo: Source = {
       rows: table.rows,
       distanceUnit: distanceUnitIn(odometerHeader),
       volumeUnits: volumeUnitsIn(priceHeader),
-      hasOtherRecords: rows.length > table.rows.length + 2,
+      services: (skip ? TRANSLATED_COSTS : [/^##expense$/i, /^##service$/i]).flatMap((title) => {
+        const costs = section(rows, title, TITLE);
+        const note = costs.header.length > skip + 4 ? costs.header.length - 1 : -1;
+        return servicesIn(costs, {
+          vehicle: skip - 1,
+          odometer: skip,
+          date: skip + 1,
+          cost: skip + 2,
+          title: skip + 3,
+          note,
+        });
+      }),
       entriesOf(row) {
         const cells = row.slice(skip);
         const [odometer = '', date = ''] = cells;

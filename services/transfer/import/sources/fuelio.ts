@@ -1,5 +1,16 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
-import { columnsOf, hasHeader, joinNotes, NOT_FUEL, requireVolume, section, tableWith, type Source } from '../logFile';
+import {
+  columnsOf,
+  hasHeader,
+  joinNotes,
+  NOT_FUEL,
+  requireVolume,
+  section,
+  servicesIn,
+  tableWith,
+  type Source,
+  type Table,
+} from '../logFile';
 
 const TITLE = /^##/;
 const LOG_HEADER = [/^data$/i, /^odo\b/i];
@@ -9,6 +20,26 @@ const ECONOMY_CODES = ['l100km', 'mpgUS', 'mpgUK', 'kmL'] as const;
 
 function notFuel(fuelType: string): string | undefined {
   return /^21[67]$/.test(fuelType) ? NOT_FUEL.adBlue : /^6\d\d$/.test(fuelType) ? NOT_FUEL.electricity : undefined;
+}
+
+function costsIn(table: Table) {
+  const column = columnsOf(table, {
+    template: /^istemplate$/i,
+    income: /^isincome$/i,
+    cost: /^cost$/i,
+    date: /^date$/i,
+    remindOn: /^reminddate$/i,
+    remindAt: /^remindodo$/i,
+  });
+  const isOnlyReminder = (cells: readonly string[]) =>
+    !isSet(column.cost(cells)) && (isSet(column.remindAt(cells)) || column.remindOn(cells) > column.date(cells));
+  const rows = table.rows.filter(
+    ({ cells }) => !isSet(column.template(cells)) && !isSet(column.income(cells)) && !isOnlyReminder(cells),
+  );
+  return servicesIn(
+    { ...table, rows },
+    { title: /^costtitle$/i, date: /^date$/i, odometer: /^odo$/i, cost: /^cost$/i, note: /^notes$/i, vehicle: -1 },
+  );
 }
 
 export const fuelio: Source = {
@@ -55,7 +86,7 @@ export const fuelio: Source = {
         : about.dates(facts).startsWith('M')
           ? 'monthFirst'
           : undefined,
-      hasOtherRecords: section(rows, /^## ?costs$/i, TITLE).rows.length > 0,
+      services: costsIn(section(rows, /^## ?costs$/i, TITLE)),
       entriesOf(cells) {
         const isSecondTank = column.tank(cells) === '2';
         return [

@@ -1,5 +1,5 @@
 import { distanceUnitIn, isSet, otherUnitIn, volumeUnitsIn } from '../cells';
-import { columnsOf, NOT_FUEL, requireVolume, section, type Source } from '../logFile';
+import { columnsOf, NOT_FUEL, requireVolume, section, servicesIn, type Source } from '../logFile';
 
 const TITLE = /^[a-z ]+$/i;
 
@@ -30,7 +30,14 @@ export const roadTrip: Source = {
       vehicle: about.name(facts),
       distanceUnit: distanceUnitIn(column.odometer(table.header)),
       volumeUnits: volumeUnitsIn(units.join(' ')),
-      hasOtherRecords: section(rows, /^maintenance records$/i, TITLE).rows.length > 0,
+      services: servicesIn(section(rows, /^maintenance records$/i, TITLE), {
+        title: /^description$/i,
+        date: /^date$/i,
+        odometer: /^odometer/i,
+        cost: /^cost$/i,
+        note: /^note$/i,
+        vehicle: -1,
+      }),
       entriesOf(cells) {
         const unit = column.unit(cells);
         return [

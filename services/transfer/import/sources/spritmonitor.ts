@@ -1,3 +1,4 @@
+import { distanceUnitIn } from '../cells';
 import { columnsOf, NOT_FUEL, tableWith, type Source } from '../logFile';
 
 /** A driver's own sheet can begin with the same three headers, so the currency's is looked for too. */
@@ -33,6 +34,7 @@ export const spritmonitor: Source = {
     return {
       rows: table.rows,
       dateOrder: 'dayFirst',
+      likelyDistanceUnit: distanceUnitIn(column.odometer(table.header)),
       checksTrips: true,
       entriesOf: (cells) => [
         {

@@ -1,0 +1,194 @@
+import type { Day } from '@/services/domain/days';
+import { ascending, countLeading } from '@/services/domain/order';
+
+import { isFlag } from '../cells';
+import { fittingOrders, type DateCell } from '../dates';
+
+import type { Alternatives } from './meanings';
+import { agree, jitter, known, quotients, typical, type Profile } from './profile';
+
+/** Between two fill-ups, in kilometres or miles. Under `plain`, a column with no name could as well be money. */
+const TRIP = { least: 15, plain: 100, most: 3000 };
+/** Any column can rise fewer times than this by chance. */
+const FEWEST_TO_TELL = 8;
+const MOST_UNNAMED_VEHICLES = 12;
+
+/** For each order that the dates may have, each vehicle's rows from oldest to newest. */
+export type Timelines = readonly (readonly (readonly number[])[])[];
+
+export function timelinesOf(dates: readonly (DateCell | null)[], vehicle: Profile | undefined, today: Day): Timelines {
+  let name = '';
+  const names = dates.map((_, row) => (name = vehicle?.cells[row]?.toLowerCase() || name));
+  return fittingOrders(dates, today).map((order) => {
+    const dayOf = (row: number) => dates[row]?.[order] ?? '';
+    const isNewestFirst = dayOf(0) > dayOf(dates.length - 1);
+    const rows = [...dates.keys()].sort((a, b) => ascending(dayOf(a), dayOf(b)) || (isNewestFirst ? b - a : a - b));
+    return [...new Set(names)].map((one) => rows.filter((row) => names[row] === one));
+  });
+}
+
+function longestRise(values: readonly number[]): number {
+  const ends: number[] = [];
+  for (const value of values) ends[countLeading(ends, (end) => end < value)] = value;
+  return ends.length;
+}
+
+/** The share of a column's values that rise with the date, and each row's step from the one before. */
+export function riseOf({ readings }: Profile, timelines: Timelines): { share: number; steps: number[] } {
+  const rises = timelines.map((vehicles) => {
+    const steps = readings.map(() => NaN);
+    let rising = 0;
+    for (const rows of vehicles) {
+      rising += longestRise(known(rows.map((row) => readings[row]!)));
+      rows.slice(1).forEach((row, i) => (steps[row] = readings[row]! - readings[rows[i]!]!));
+    }
+    return { share: rising / known(readings).length, steps };
+  });
+  return rises.sort((a, b) => b.share - a.share)[0]!;
+}
+
+const namesNoDistance = (column: Profile) =>
+  column.suggests('economy', 'other', 'date') ||
+  (column.suggests('volume', 'money') && !column.suggests('odometer', 'trip', 'distance'));
+
+function couldBeOdometer(column: Profile, timelines: Timelines): boolean {
+  const { share, steps } = riseOf(column, timelines);
+  const [count, size] = [known(column.readings).length, typical(column.readings)];
+  if (column.distinct === 1 && count > 2) return false;
+  if (column.suggests('odometer') && !column.suggests('trip')) return share >= 0.5 || size > TRIP.most;
+  if (namesNoDistance(column)) return false;
+  if (column.suggests('distance') && size > TRIP.most) return true;
+  if (count < FEWEST_TO_TELL)
+    return share > 0.6 && typical(column.suggests('distance') ? column.readings : column.amounts) > TRIP.most / 3;
+  return share >= 0.7 && typical(steps) >= TRIP.least && typical(steps) <= 10 * TRIP.most;
+}
+
+/** One whose header says so, or a column of names within each of which the odometer rises as it does not across them. */
+export function vehicleColumn(
+  columns: readonly Profile[],
+  timelinesBy: (vehicle?: Profile) => Timelines,
+): Profile | undefined {
+  const names = columns.filter((column) => !column.suggests('other', 'note') || column.suggests('vehicle'));
+  const isAmount = (column: Profile) =>
+    column.isNumeric &&
+    (column.distinct === 1 ||
+      column.distinct > MOST_UNNAMED_VEHICLES ||
+      !known(column.amounts).every(Number.isInteger) ||
+      column.distinct === column.filled.length);
+  const labels = names.filter((column) => !isAmount(column) && !(column.filled.every(isFlag) && !column.isNumeric));
+  const named = labels.find(
+    (column) =>
+      column.suggests('vehicle') &&
+      !column.suggests('money', 'volume', 'odometer', 'economy') &&
+      (!column.suggests('other') || /\d/.test(column.filled[0]!)) &&
+      !column.filled.every(isFlag),
+  );
+  if (named) return named;
+
+  const ungrouped = timelinesBy();
+  const odometers = columns.filter(
+    (column) => column.isNumeric && !namesNoDistance(column) && typical(column.readings) > TRIP.most / 3,
+  );
+  const bestRise = (timelines: Timelines) => Math.max(0, ...odometers.map((column) => riseOf(column, timelines).share));
+  const before = bestRise(ungrouped);
+  const few = labels.filter(
+    ({ distinct, filled, isNumeric }) =>
+      !isNumeric && distinct > 1 && distinct <= Math.min(MOST_UNNAMED_VEHICLES, filled.length / 2),
+  );
+  return (
+    few.find((column) => before < 0.85 && bestRise(timelinesBy(column)) > Math.max(0.95, before + 0.15)) ??
+    labels.find((column) => column.suggests('model') && column.distinct === 1)
+  );
+}
+
+/** Whether a column holds the odometer's steps, times one of these. */
+export function repeatsSteps({ amounts }: Profile, steps: readonly number[], factors = [1, 1.609, 0.621]): boolean {
+  return factors.some((factor) =>
+    agree(
+      amounts,
+      steps.map((step) => step * factor),
+    ),
+  );
+}
+
+/** Of those whose headers say the most. */
+function bestNamed(columns: readonly Profile[], ...ranks: Parameters<Profile['suggests']>): readonly Profile[] {
+  return (
+    ranks.map((rank) => columns.filter((column) => column.suggests(rank))).find((some) => some.length > 0) ?? columns
+  );
+}
+
+/** The columns that could be the odometer or, failing that, the trip. */
+export function distanceReadings(numbers: readonly Profile[], timelines: Timelines): Alternatives {
+  const stepsOf = (column: Profile) => riseOf(column, timelines).steps;
+  const rising = numbers.filter((column) => couldBeOdometer(column, timelines));
+  const lengths = numbers.filter((column) => {
+    const size = typical(column.amounts);
+    const least = column.suggests('trip', 'distance', 'odometer') ? TRIP.least : TRIP.plain;
+    const isVaried = column.distinct > 1 || column.suggests('trip', 'distance');
+    return !rising.includes(column) && !namesNoDistance(column) && isVaried && size >= least && size <= TRIP.most;
+  });
+  // An economy is what a trip comes to, divided by another column.
+  const isEconomy = (column: Profile) =>
+    lengths.some(
+      (trip) =>
+        trip !== column &&
+        numbers.some(
+          (other) => typical(other.amounts) > 2 && agree(quotients(trip.amounts, other.amounts), column.amounts),
+        ),
+    );
+  const trips = bestNamed(
+    lengths.filter((column) => !isEconomy(column)),
+    'trip',
+    'distance',
+  );
+  const tripFor = (odometer: Profile) => lengths.find((trip) => repeatsSteps(trip, stepsOf(odometer), [1]));
+  const namedTripFor = (odometer: Profile) =>
+    lengths.find((trip) => trip.suggests('trip') && !repeatsSteps(trip, stepsOf(odometer)));
+
+  const isTripNamed = trips.some((trip) => trip.suggests('trip', 'distance'));
+  // With no name, it could be a running total of anything. And one that is a row behind another is each tank's start.
+  const named = bestNamed(rising, 'odometer', 'distance', 'trip').filter(
+    (column) =>
+      column.suggests('odometer', 'distance', 'trip') ||
+      !isTripNamed ||
+      tripFor(column) ||
+      typical(column.readings) > 10 * TRIP.most,
+  );
+  const odometers = named.filter(
+    (start) =>
+      !named.some(
+        (end) =>
+          end !== start &&
+          agree(
+            end.readings.map((reading, i) => reading - start.readings[i]!),
+            stepsOf(end),
+          ),
+      ),
+  );
+  if (odometers.length > 0) {
+    const readings = odometers.map((column) => ({
+      columns: { odometer: column.index, trip: (tripFor(column) ?? namedTripFor(column))?.index },
+    }));
+    return { readings, isSure: readings.length === 1 };
+  }
+  const asTrips = trips.map(({ index }) => ({ columns: { trip: index } }));
+  // A few low values that all rise may be a new vehicle's odometer. The tanks may tell.
+  const low = trips.find(
+    (column) => !column.suggests('trip') && known(column.readings).length > 2 && riseOf(column, timelines).share === 1,
+  );
+  if (!low)
+    return asTrips.length === 1
+      ? { readings: asTrips, isSure: true }
+      : { readings: [...asTrips, { columns: {} }], isSure: false };
+  const fuel = numbers.find((column) => column.suggests('volume') && !column.suggests('money'))?.amounts ?? [];
+  const [ifOdometer, ifTrip] = [stepsOf(low), low.amounts].map((distances) => jitter(quotients(distances, fuel))) as [
+    number,
+    number,
+  ];
+  const asOdometer = { columns: { odometer: low.index } };
+  if (3 * ifTrip < ifOdometer && asTrips.length === 1) return { readings: asTrips, isSure: true };
+  return 3 * ifOdometer < ifTrip
+    ? { readings: [asOdometer], isSure: true }
+    : { readings: [asOdometer, ...asTrips], isSure: false };
+}

@@ -1,0 +1,154 @@
+import type { Day } from '@/services/domain/days';
+import { add, exact, ONE, subtract, sum, type Exact } from '@/services/domain/decimal';
+import { ascending } from '@/services/domain/order';
+import { purchaseByMoney } from '@/services/domain/price';
+import { amountProblem, dayProblem } from '@/services/domain/validation';
+import { clip } from '@/utils/text';
+
+import { isBlank } from './cells';
+import type { Mend, ReadEntry } from './readEntries';
+
+// What one vehicle's rows lack, made good from the rows around them.
+
+export function mended(row: ReadEntry, change: Partial<ReadEntry>, mend: Mend): ReadEntry {
+  return { ...row, ...change, mends: [...row.mends, mend] };
+}
+
+export function unusable(what: string, cell: string | undefined): string {
+  return isBlank(cell) ? `No ${what}` : `“${clip(cell!, 24)}” is no usable ${what}`;
+}
+
+const originalOf = (what: string, cell: string | undefined) => (isBlank(cell) ? undefined : `${what} ${cell}`);
+
+/** A file's rows as it has them, turned round if it runs newest first. */
+function oldestRowFirst(entries: readonly ReadEntry[]): ReadEntry[] {
+  function trend(key: 'date' | 'odometer'): number {
+    const values = entries.flatMap((entry) => (entry.date && entry[key] !== null ? [entry[key]] : []));
+    return values.slice(1).reduce<number>((total, value, i) => total + ascending(value, values[i]!), 0);
+  }
+  return (trend('date') || trend('odometer')) < 0 ? [...entries].reverse() : [...entries];
+}
+
+/** Our own export repeats a row only where the driver paid the same twice. */
+function withoutRepeats(rows: readonly ReadEntry[]): ReadEntry[] {
+  const seen = new Set<string>();
+  return rows.filter(({ date, odometer, trip, volume, total, entry }) => {
+    const key = `${date} ${odometer ?? trip} ${volume} ${odometer === null && total}`;
+    return !volume || !date || entry.exported || entry.notFuel || (!seen.has(key) && seen.add(key));
+  });
+}
+
+/** Out of order with the rows either side, which agree with each other, while its reading is not. */
+function isAloneOutOfOrder(row: ReadEntry, before: ReadEntry, after: ReadEntry | undefined): boolean {
+  const isEarly = row.date! < before.date!;
+  if (after ? after.date! < before.date! || !(isEarly || row.date! > after.date!) : !isEarly || !row.odometer)
+    return false;
+  return !row.odometer || (row.odometer >= (before.odometer ?? 0) && row.odometer <= (after?.odometer || row.odometer));
+}
+
+/** A date that is missing, impossible or alone out of order becomes that of the row before. */
+function withDates(rows: readonly ReadEntry[], today: Day): ReadEntry[] {
+  const dated = rows.filter(({ date }) => date && !dayProblem(date, today));
+  const descents = dated.filter((row, i) => i > 0 && row.date! < dated[i - 1]!.date!).length;
+  const isSorted = descents <= Math.max(2, dated.length / 10) && !rows[0]?.entry.exported;
+  let [before, next]: [ReadEntry | undefined, number] = [undefined, 0];
+  return rows.map((row) => {
+    const isDated = row === dated[next] && ++next > 0;
+    if (isDated && !(isSorted && before && isAloneOutOfOrder(row, before, dated[next]))) return (before = row);
+    const date = (before ?? dated[0])?.date;
+    if (!date) return row;
+    const problem = isDated ? 'out of order' : row.date && dayProblem(row.date, today);
+    const why = problem ? `The date is ${problem}` : unusable('date', row.entry.date);
+    return mended(
+      row,
+      { date },
+      {
+        reason: `${why}, so it has that of the row ${before ? 'before' : 'after'}`,
+        original: originalOf('date', row.entry.date),
+      },
+    );
+  });
+}
+
+function withPurchase(row: ReadEntry): ReadEntry {
+  const { entry, volume, total, unitPrice } = row;
+  if (volume && !amountProblem(volume, 'volume')) {
+    const cell =
+      total === null && !isBlank(entry.total)
+        ? entry.total
+        : !total && unitPrice === null && !isBlank(entry.unitPrice) && entry.unitPrice;
+    return cell ? mended(row, {}, { reason: unusable('price', cell), original: `price ${cell}` }) : row;
+  }
+  const derived = total && unitPrice && !entry.notFuel ? exact(purchaseByMoney(total, unitPrice).volume) : 0;
+  if (amountProblem(derived, 'volume')) return { ...row, volume: null };
+  const reason = `${unusable('volume', entry.volume)}, so it is the total over the price`;
+  return isBlank(entry.volume)
+    ? { ...row, volume: derived }
+    : mended(row, { volume: derived }, { reason, original: `volume ${entry.volume}` });
+}
+
+/** In the order of their dates, each with a date and a volume if any can be had. */
+export function mendRows(rows: readonly ReadEntry[], today: Day): { rows: ReadEntry[]; repeats: number } {
+  const distinct = withoutRepeats(oldestRowFirst(rows));
+  const inOrder = withDates(distinct, today)
+    .map(withPurchase)
+    .sort((a, b) => ascending(a.date ?? '', b.date ?? ''));
+  return { rows: inOrder, repeats: rows.length - distinct.length };
+}
+
+/** Works each missing reading out from a neighbour's and the trip between them. */
+function fromTrips(rows: readonly ReadEntry[]): (Exact | null)[] {
+  const readings = rows.map(({ odometer }) => odometer);
+  for (let i = 1; i < rows.length; i++) {
+    const [before, { trip }] = [readings[i - 1]!, rows[i]!];
+    if (readings[i] === null && before !== null && trip) readings[i] = add(before, trip);
+  }
+  for (let i = rows.length - 2; i >= 0; i--) {
+    const [after, { trip }] = [readings[i + 1]!, rows[i + 1]!];
+    if (readings[i] === null && after !== null && trip && after >= trip) readings[i] = subtract(after, trip);
+  }
+  return readings;
+}
+
+/** The most that a log's second reading can be, if a first one of 0 is real and not a blank. */
+const AFTER_ZERO = 3000 * ONE;
+
+/** For a file with an odometer. A blank or unusable reading comes from the trip, and is otherwise left out. */
+export function withReadings(all: readonly ReadEntry[]): ReadEntry[] {
+  const rows = all.map((row, i) => {
+    const isRealZero =
+      row.entry.exported || (i === 0 && (all[1]?.odometer ?? 0) <= AFTER_ZERO && all[1]?.odometer !== 0);
+    const isUsable =
+      row.odometer !== null && !amountProblem(row.odometer, 'odometer') && (row.odometer > 0 || isRealZero);
+    return isUsable ? row : { ...row, odometer: null };
+  });
+  const readings = fromTrips(rows);
+  return rows.map((row, i) => {
+    const { odometer: cell, exported } = row.entry;
+    if (row.odometer !== null || cell === undefined || exported) return row;
+    const reason = `${unusable('odometer', cell)}, so it ${readings[i] === null ? 'has no reading' : 'comes from the trip'}`;
+    return mended(row, { odometer: readings[i] }, { reason, original: originalOf('odometer', cell) });
+  });
+}
+
+/** Stands for a distance that nobody knows. It only keeps two readings apart, in a tank that is dropped. */
+const UNKNOWN_TRIP = ONE / 10;
+
+/** For a file with only trips. A blank one drops its tank. `least` is the lowest last reading that keeps the first from going below 0. */
+export function withTrips(all: readonly ReadEntry[]): { rows: ReadEntry[]; least: Exact } {
+  const rows = all.map((row, i) => {
+    if (i === 0 || (row.trip && !amountProblem(row.trip, 'odometer'))) return row;
+    const change = { trip: UNKNOWN_TRIP, entry: { ...row.entry, missedBefore: true } };
+    return mended(row, change, {
+      reason: `${unusable('trip', row.entry.trip)}, so its tank gives no figure`,
+      original: originalOf('trip', row.entry.trip),
+    });
+  });
+  return { rows, least: sum(rows.slice(1).map(({ trip }) => trip!)) };
+}
+
+/** Counts a trips-only file's readings on and back from those that are known. */
+export function countedFrom(rows: readonly ReadEntry[], known: ReadonlyMap<ReadEntry, Exact>): ReadEntry[] {
+  const readings = fromTrips(rows.map((row) => ({ ...row, odometer: known.get(row) ?? null })));
+  return rows.map((row, i) => ({ ...row, odometer: readings[i]! }));
+}
