@@ -4,6 +4,7 @@ import { Busy } from '@/components/base/Busy';
 import { Button } from '@/components/base/Button';
 import { Panel } from '@/components/base/Panel';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { PreviewLine } from '@/components/form/PreviewLine';
 import { ImportedPart } from '@/components/transfer/ImportedPart';
 import { useImport } from '@/hooks/useImport';
 import { FIXED_TEXT_SCALE } from '@/theme';
@@ -28,6 +29,9 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
       footer={
         <>
           <Busy text={busyWith} />
+          {preview && !preview.additions && !refusal && (
+            <PreviewLine testID="import-waiting" text="Something above needs an answer" />
+          )}
           <Button label="Import" look="primary" maxScale={FIXED_TEXT_SCALE} disabled={!canImport} onPress={carryOut} />
         </>
       }

@@ -5,6 +5,15 @@ import { failNextCommit } from './fixtures';
 
 const LONG_NAME = 'The old blue estate with the dented door';
 const SHEET = 'Date,Trip,Fuel,Paid\n03/01/2026,0,40,72\n03/02/2026,500,30,54\n03/03/2026,500,x,54\n';
+/** The first has one fill-up that differs from the log's, and the second leaves its columns open. */
+const TWO_TABLES = `Date,Odometer,Gallons
+2026-03-10,1230000.5,30.125
+2026-03-14,1230500.5,31.125
+2026-03-18,1231000.5,3.125
+Day,Reading,A,B
+2026-03-10,5000,40,72
+2026-03-20,5500,30,54
+`;
 const UNBROKEN = 'W'.repeat(40);
 
 /** The longest names, notes and figures that a driver is likely to have. */
@@ -73,7 +82,11 @@ export async function tour(app, look) {
   await app.page.getByTestId('import-left-out').scrollIntoViewIfNeeded();
   await see('import preview');
   await see('column sheet', 'Paid: Total cost');
-  await see('export', 'Close', 'Back', 'Export spreadsheet');
+  await app.press('Close', 'Back');
+  await app.chooseFile('Import a file', TWO_TABLES);
+  await app.page.getByTestId('import-changed').waitFor();
+  await see('import of two tables');
+  await see('export', 'Back', 'Export spreadsheet');
   await see('Log', 'Back', 'Save backup', 'Back');
   await see('doubts', /to check$/);
   await see('year sheet', 'Back', /^March 2026/);
@@ -122,8 +135,10 @@ export async function tour(app, look) {
   await see('service editor', 'Edit');
   await see('reminder editor', 'Back', new RegExp(`^${LONG_NAME}, OK`));
   await see('reminder editor with errors', 'Back', 'Add reminder', 'Save');
-  await see('reminder with nothing to count from', 'Last done is not known');
-  await see('reminder with a fixed date', 'Renews on a fixed date');
+  await app.toggle('Last done is not known').click();
+  await see('reminder with nothing to count from');
+  await app.toggle('Renews on a fixed date').click();
+  await see('reminder with a fixed date');
   await see('service history', 'Back', 'Discard', 'Service history');
   await see('new service', 'Add service', UNBROKEN);
   await app.field('Cost').fill('12500000');

@@ -100,7 +100,7 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
 const useStyles = themedStyles(({ tint }) => ({
   card: { gap: space.sm, paddingBottom: space.md },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
-  interval: { flexGrow: 1, flexShrink: 1, flexBasis: 140, textAlign: 'right' },
+  interval: { flexGrow: 1, flexShrink: 1, flexBasis: 140, maxWidth: '100%', textAlign: 'right' },
   summary: { gap: space.sm },
   track: { height: 8, borderRadius: radius.round, backgroundColor: tint.detail },
   bar: { height: 8, borderRadius: radius.round },

@@ -49,4 +49,4 @@ export function ServiceRow({ service, readings, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, maxWidth: '100%' } });

@@ -1,9 +1,14 @@
-import { AppText } from '@/components/base/AppText';
-import { ChoiceChips } from '@/components/base/ChoiceChips';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Detail } from '@/components/base/AppText';
+import { Icon } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
+import { Touchable } from '@/components/base/Touchable';
 import { keyOf, type Meaning, type Reading } from '@/services/transfer/import/columns/meanings';
 import type { ColumnQuestion, Topic } from '@/services/transfer/import/columns/proposeColumns';
 import type { Table } from '@/services/transfer/import/logFile';
+import { space } from '@/theme';
 import { clip } from '@/utils/text';
 
 import { columnName, MEANING_LABELS, samplesOf } from './columnText';
@@ -27,12 +32,11 @@ function describe({ columns, partialValues }: Reading, topic: Topic, table: Tabl
   if (used.length === 0) return WITH_NO_COLUMN[topic];
   const values = partialValues?.map((value) => (value ? `“${clip(value, 20)}”` : 'blank')).join(' or ');
   if (values) return `Where “${columnName(table, used[0]![1])}” is ${values}`;
-  return used
-    .map(
-      ([meaning, index]) =>
-        `${MEANING_LABELS[meaning]} is “${columnName(table, index)}” (${samplesOf(table, index).join(' · ')})`,
-    )
-    .join('\n');
+  const lines = used.map(
+    ([meaning, index]) =>
+      `${MEANING_LABELS[meaning]} is “${columnName(table, index)}”: ${samplesOf(table, index).slice(0, 2).join(' · ')}`,
+  );
+  return [...lines, ...(topic === 'purchase' && used.length === 1 ? ['No prices'] : [])].join('\n');
 }
 
 interface Props {
@@ -48,14 +52,29 @@ export function ColumnQuestions({ table, questions, onChoose }: Props) {
       <AppText weight="semibold" tone={chosen ? 'text' : 'caution'}>
         {readings.length === 1 ? 'No odometer or trip was found. Choose its column below, or:' : TITLES[topic]}
       </AppText>
-      <ChoiceChips
-        label={TITLES[topic]}
-        choices={readings.map((reading) => ({
-          label: describe(reading, topic, table),
-          isChosen: reading === chosen,
-          onPress: () => onChoose(topic, keyOf(reading)),
-        }))}
-      />
+      <View role="radiogroup" aria-label={TITLES[topic]} style={layout.lines}>
+        {readings.map((reading) => {
+          const [key, text, isChosen] = [keyOf(reading), describe(reading, topic, table), reading === chosen];
+          return (
+            <Touchable
+              key={key}
+              role="radio"
+              label={text}
+              aria-checked={isChosen}
+              onPress={() => onChoose(topic, key)}
+              style={[layout.row, styles.choice]}
+            >
+              <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} tone={isChosen ? 'accent' : 'muted'} />
+              <AppText size="sm" weight={isChosen ? 'semibold' : 'regular'} style={layout.fill}>
+                {text}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      {!chosen && <Detail tone="muted">If none is right, set the columns below.</Detail>}
     </Panel>
   ));
 }
+
+const styles = StyleSheet.create({ choice: { paddingVertical: space.xs } });

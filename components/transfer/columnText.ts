@@ -7,6 +7,7 @@ export const MEANING_LABELS: Record<Meaning, string> = {
   odometer: 'Odometer',
   trip: 'Trip distance',
   volume: 'Volume',
+  secondVolume: 'Volume, where the other is blank',
   total: 'Total cost',
   unitPrice: 'Price per unit',
   hundredthsPrice: 'Pence or cents per unit',

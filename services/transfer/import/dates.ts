@@ -29,6 +29,8 @@ const TIME =
 const NUMBERS = /^(\d{1,4}) ?[-/.年] ?(\d{1,2}) ?[-/.月] ?(\d{1,4})[.日]?$/;
 const WEEKDAY = /^[a-zà-ÿ]{2,12}\.?,? +(?=\d+[-/.]\d)/i;
 const WITH_STRAY_LETTER = /^[a-z]?(\d+[-/.]\d+[-/.]\d+)(?:[a-z]| ?г\.?)?$/i;
+/** Thai sheets count years from this much earlier. */
+const BUDDHIST_ERA = 543;
 /** Excel counts days from the end of 1899. */
 const EXCEL_EPOCH = -25_569;
 
@@ -39,7 +41,7 @@ export function withoutAccents(text: string): string {
 function dayFrom(year: string, month: number, date: string): Day | undefined {
   if (date.length > 2 || (year.length !== 2 && year.length !== 4)) return undefined;
   const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
-  const text = writeDay(century + Number(year), month, Number(date));
+  const text = writeDay(century + Number(year) - (/^2[56]\d\d$/.test(year) ? BUDDHIST_ERA : 0), month, Number(date));
   return isDay(text) ? text : undefined;
 }
 

@@ -1,17 +1,14 @@
-import { convertPurchase } from '@/services/domain/conversion';
-import type { Day } from '@/services/domain/days';
-import { ONE } from '@/services/domain/decimal';
+import { convertFillUp } from '@/services/domain/conversion';
+import { dayNumber } from '@/services/domain/days';
 import { jumpBetween } from '@/services/domain/doubts';
 import { buildHistory } from '@/services/domain/history';
-import { approximate } from '@/services/domain/ratio';
 import { byId, isSameText, ofVehicle, type Records, type Vehicle } from '@/services/domain/records';
 import { pairPurchases } from '@/services/domain/samePurchase';
-import { convert, DISTANCE_UNITS, VOLUME_UNITS, type Units } from '@/services/domain/units';
+import { DISTANCE_UNITS, VOLUME_UNITS, type Units } from '@/services/domain/units';
 import { byDate, contradicts, TEXT_LIMITS } from '@/services/domain/validation';
 import { vehicleNames } from '@/utils/labels';
 
 import { isGarbled } from './cells';
-import { typical } from './columns/profile';
 import type { ReadEntry } from './readEntries';
 import { toFillUp } from './toFillUp';
 
@@ -37,7 +34,7 @@ export function proposedName(label: string, fileName: string): string {
   return Array.from(name.replace(/\s+/g, ' ')).slice(0, TEXT_LIMITS.name).join('').trim() || 'My vehicle';
 }
 
-/** Rows that pair with a vehicle's fill-ups by date and volume, and the units that make them do so. */
+/** Rows that pair with a vehicle's fill-ups and have their volumes, and the units that make them do so. */
 export interface Overlap {
   readonly vehicle: Vehicle;
   readonly pairs: number;
@@ -49,25 +46,24 @@ const SEVERAL_PAIRS = 2;
 
 export function overlapWith(vehicle: Vehicle, rows: readonly ReadEntry[], records: Records): Overlap {
   const held = ofVehicle(records.fillUps, vehicle.id);
-  const days = new Set<Day | null>(held.map(({ date }) => date));
-  const sample = rows.filter(({ date, volume }) => volume && days.has(date)).slice(0, MOST_ROWS_COMPARED);
-  const tries = VOLUME_UNITS.map((volumeUnit) => {
-    const asHeld = (row: ReadEntry) =>
-      convertPurchase(toFillUp({ ...row, odometer: null }, vehicle, vehicle.id), volumeUnit, vehicle.volumeUnit);
-    const rowOf = new Map(sample.map((row) => [asHeld(row), row]));
-    const pairs =
-      sample.length > 0 ? pairPurchases(held, [...rowOf.keys()]).filter(({ likeness }) => likeness === 'same') : [];
-    const factor = typical(
-      pairs.map(
-        (pair) => Number(pair.held.odometer ?? NaN) / (Number(rowOf.get(pair.incoming)!.odometer ?? NaN) / ONE),
-      ),
-    );
-    const distanceUnit = DISTANCE_UNITS.find(
-      (unit) => Math.abs(approximate(convert(ONE, unit, vehicle.distanceUnit)) / factor - 1) < 0.01,
-    );
-    return { vehicle, pairs: pairs.length, units: pairs.length > 0 ? { volumeUnit, distanceUnit } : {} };
-  });
-  return tries.sort((a, b) => b.pairs - a.pairs)[0]!;
+  const days = new Set(held.flatMap(({ date }) => [-2, -1, 0, 1, 2].map((apart) => dayNumber(date) + apart)));
+  const near = held.length > 0 ? rows.filter(({ date, volume }) => volume && date && days.has(dayNumber(date))) : [];
+  const sample = near.slice(0, MOST_ROWS_COMPARED).map((row) => toFillUp(row, vehicle, vehicle.id));
+  const hasReadings = sample.some(({ odometer }) => odometer !== null);
+  const tries = DISTANCE_UNITS.flatMap((distanceUnit) =>
+    VOLUME_UNITS.map((volumeUnit) => {
+      const incoming = sample.map((row) => convertFillUp(row, { distanceUnit, volumeUnit }, vehicle));
+      const all = sample.length > 0 ? pairPurchases(held, incoming) : [];
+      const pairs = all.filter((pair) => Math.abs(Number(pair.held.volume) / Number(pair.incoming.volume) - 1) < 0.02);
+      const same = pairs.filter(({ likeness }) => likeness === 'same').length;
+      const units = {
+        volumeUnit: pairs.length > 0 ? volumeUnit : undefined,
+        distanceUnit: same > 0 && hasReadings ? distanceUnit : undefined,
+      };
+      return { vehicle, pairs: pairs.length, same, units };
+    }),
+  );
+  return tries.sort((a, b) => b.pairs - a.pairs || b.same - a.same)[0]!;
 }
 
 /** The largest first. */

@@ -7,12 +7,13 @@ export const SUGGESTS = {
   trip: /trip|driven|travel|since|delta|diff|strecke|gefahren|teil|parcour|trajet|recorrid|percors|\bdist/,
   distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen|\bmill(as|a)\b|milhas|км/,
   volume: /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|ilosc|литр|объем|給油量/,
+  fuel: /fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|paliw|filled|pumped/,
   economy:
     /mpg|kpl|(mi\w*|km\w*) ?(per|\/) ?(gal|l)|расход|燃費|kmpl|km ?\/ ?l|l ?\/? ?100|100 ?km|econom|efficien|verbrauch|verbruik|\bconso|average|\bavg|mo?yenne|schnitt|(per|\/|pro) ?(km|mi)|\bcp[mk]\b|\bppm\b/,
   money:
     /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£¥฿\u20A0-\u20BF]|gasto|tutar|fiyat|hinta|harga|biaya|цена|сумма|стоимость|金額|単価|\bpp[lg]\b|pence|cents/,
   total:
-    /cost|paid|spen[dt]|total|gasto|tutar|сумма|金額|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
+    /cost|paid|spen[dt]|total|gross|brutto|invoice|\bbill\b|gasto|tutar|сумма|金額|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
   amount: /amount/,
   paid: /paid|bezahlt|\bpaye|pagad|pagat|betaald/,
   perUnit:
@@ -20,13 +21,13 @@ export const SUGGESTS = {
   hundredths: /\bppl\b|pence|cents?\b|\b(p|c|ct) ?\/ ?l|\bp$|¢/,
   runningTotal: /cumul|running|to date|kumul|ytd|so far/,
   other:
-    /\b(id|no|nr|num|year|month|week|days?|zip|lat|lon|octane|capacity|speed|temp|percent|grade|rating|left|remaining|level|range|adblue|def|oil|wash|stop|park|parking|pressure|psi|ethanol|co2|discount|points|tax|vat|toll)\b|%|#|latitude|longitude/,
+    /\b(id|no|nr|num|year|month|week|days?|zip|lat|lon|octane|capacity|speed|temp|percent|grade|rating|left|remaining|level|range|adblue|def|oil|wash|stop|park|parking|pressure|psi|ethanol|co2|points|toll)\b|^(fuel |sales )?(tax|vat|discount)\b|%|#|latitude|longitude/,
   full: /full|\bfill|complet|\bvoll?\b|voll?ge|volltank|plein|lleno|pieno|cheio|pełn|topped|the top|brim|tays|tayt|penuh|полн|満タン/,
   partial:
     /partial|\bpart\b|incomplet|unvoll|\bhal[fb]|неполн|teil|partiel|parcial|parzial|\btop ?up|\b(not?|non|nicht|niet|pas) (full|vol|plein|lleno|pieno)/,
   missed: /miss(ed|ing)|skip|^reset|forgot|vergessen|verpasst|oubli|manqu/,
   vehicle:
-    /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen|veiculo|carro|pojazd|arac|kendaraan)\b|авто|машина/,
+    /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen|veiculo|carro|pojazd|arac|kendaraan)\b|^unit ?(#|no\b|num)|авто|машина/,
   model: /\b(model|modell|name)\b/,
   note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description/,
 } as const;

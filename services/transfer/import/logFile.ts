@@ -136,6 +136,7 @@ export function requireVolume(unitText: string): void {
 
 export const NOT_FUEL = {
   expense: 'A service or expense',
+  footer: 'A line under the table, with no date or reading',
   adBlue: 'AdBlue',
   electricity: 'Electricity',
   otherUnit: 'A second fuel in another unit',

@@ -6,6 +6,7 @@ import { amountProblem, dayProblem } from '@/services/domain/validation';
 import { clip } from '@/utils/text';
 
 import { isBlank } from './cells';
+import { NOT_FUEL } from './logFile';
 import type { Mend, ReadEntry } from './readEntries';
 
 // What one vehicle's rows lack, made good from the rows around them.
@@ -55,6 +56,9 @@ function withDates(rows: readonly ReadEntry[], today: Day): ReadEntry[] {
   return rows.map((row) => {
     const isDated = row === dated[next] && ++next > 0;
     if (isDated && !(isSorted && before && isAloneOutOfOrder(row, before, dated[next]))) return (before = row);
+    const isFooter =
+      before && next === dated.length && !row.odometer && /^\D{2,}$/.test(row.entry.date) && !isBlank(row.entry.date);
+    if (isFooter) return { ...row, entry: { ...row.entry, notFuel: NOT_FUEL.footer } };
     const date = (before ?? dated[0])?.date;
     if (!date) return row;
     const problem = isDated ? 'out of order' : row.date && dayProblem(row.date, today);

@@ -1,8 +1,8 @@
 import { convertFillUp, convertOdometer, convertUnitPrice, haveSameUnits } from '@/services/domain/conversion';
 import type { Day } from '@/services/domain/days';
-import { exact, subtract, sum, type Exact } from '@/services/domain/decimal';
+import { exact, sum, type Exact } from '@/services/domain/decimal';
 import { keepPositive } from '@/services/domain/price';
-import { compare, ratio, ratioOf } from '@/services/domain/ratio';
+import { ratioOf } from '@/services/domain/ratio';
 import type { FillUp, Identity, Vehicle } from '@/services/domain/records';
 import { pairPurchases } from '@/services/domain/samePurchase';
 import { odometerOf } from '@/services/domain/stops';
@@ -13,6 +13,7 @@ import { clip, dotted } from '@/utils/text';
 import { isBlank } from './cells';
 import { contradicting } from './contradictions';
 import type { LogFile } from './logFile';
+import { markGaps, type Arrival } from './markGaps';
 import { mended } from './mendRows';
 import { eachWithProgress, type Progress } from './progress';
 import type { ReadEntry } from './readEntries';
@@ -61,17 +62,7 @@ export interface PlanOptions {
   readonly today: Day;
 }
 
-/** A row on its way in. One with no `fillUp` is a purchase that cannot be stored. */
-interface Arrival {
-  row: ReadEntry;
-  fillUp?: FillUp;
-  /** The stored fill-up that it is. */
-  twin?: FillUp;
-}
-
-const LONGEST_STEP_PER_TRIP = ratio(3, 2);
-
-export function listedRow({ line, entry }: ReadEntry, reason: string): ListedRow {
+function listedRow({ line, entry }: ReadEntry, reason: string): ListedRow {
   const cells = [entry.date, entry.odometer || entry.trip, entry.volume, entry.total || entry.unitPrice];
   return { line, values: dotted(...cells.map((cell) => cell && clip(cell, 24))), reason };
 }
@@ -145,40 +136,6 @@ function dropContradictions(arrivals: readonly Arrival[], held: readonly FillUp[
     arrival.fillUp = fillUpOf(arrival.row, arrival.fillUp, options);
   }
   return all.length;
-}
-
-/** Marks the fill-up after each gap, whether new or stored, so that no false tank appears. */
-function markGaps(arrivals: readonly Arrival[], updated: Map<string, FillUp>, { logFile, held }: PlanOptions): void {
-  const heldDays = new Set(held.map(({ date }) => date));
-  const twins = new Set(arrivals.map(({ twin }) => twin));
-  const unpaired = held.filter((row) => !twins.has(row)).sort((a, b) => (a.date < b.date ? -1 : 1));
-  const markStored = (row: FillUp) =>
-    row.missedBefore || updated.set(row.id, { ...(updated.get(row.id) ?? row), missedBefore: true });
-  let gapOn: Day | null = null;
-  let previous: Exact | null = null;
-  let hasStarted = false;
-  for (const arrival of [...arrivals, undefined]) {
-    const storedNext = gapOn && unpaired.find(({ date }) => date > gapOn! && (!arrival || date < arrival.row.date!));
-    if (storedNext && (hasStarted || storedNext !== unpaired[0])) markStored(storedNext);
-    if (storedNext) gapOn = null;
-    if (!arrival) break;
-
-    const { row, fillUp, twin } = arrival;
-    if (!fillUp) {
-      // The driver may have logged that purchase by hand.
-      if (row.date && !(heldDays.has(row.date) && unpaired.some(({ date }) => date === row.date))) gapOn = row.date;
-      continue;
-    }
-    const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);
-    const outrunsTrip =
-      !!logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
-    // Nothing can be missing before the start of a log.
-    const startsLog = !hasStarted && !row.entry.exported && !unpaired.some(({ date }) => date <= fillUp.date);
-    const missedBefore = !startsLog && (fillUp.missedBefore || gapOn !== null || outrunsTrip);
-    if (twin && gapOn && !startsLog) markStored(twin);
-    if (!twin && missedBefore !== fillUp.missedBefore) arrival.fillUp = { ...fillUp, missedBefore };
-    [gapOn, previous, hasStarted] = [null, row.odometer, true];
-  }
 }
 
 /** Whether a row that cannot be stored was a purchase of fuel all the same. */

@@ -6,8 +6,9 @@ import type { Locale } from '@/utils/locale';
 
 import { withAdditions } from './additions';
 import { missingMeanings, type Columns } from './columns/meanings';
+import { sampleOf } from './columns/profile';
 import { proposeColumns, type Choices, type ColumnQuestion } from './columns/proposeColumns';
-import type { DateOrder } from './dates';
+import { parseKnownDate, type DateOrder } from './dates';
 import { groupByVehicle, likelyVehicle, overlapWith, proposedName } from './destination';
 import { unitsOf, type FileUnits } from './fileUnits';
 import { NOT_FUEL, requireVolume, type LogFile } from './logFile';
@@ -55,6 +56,13 @@ export interface PartContext {
 
 const MOST_VEHICLES = 50;
 
+/** A table with a row for the first of each month sums up another. */
+function isMonthly(part: Part, dateColumn = -1): boolean {
+  const dates =
+    part.source === null ? sampleOf(part.table, dateColumn).flatMap((cell) => parseKnownDate(cell) ?? []) : [];
+  return dates.length > 1 && dates.every((days) => Object.values(days).some((day) => day?.endsWith('-01')));
+}
+
 function destinationsOf(
   part: Part,
   logFile: LogFile,
@@ -98,7 +106,7 @@ export async function previewPart(
   const questions = isReadable ? (proposal?.questions ?? []) : [];
   // Among several, a table with no fuel or no distance is about something else.
   const isLog = isReadable && !questions.some(({ topic, readings }) => topic === 'distance' && readings.length === 1);
-  const isWanted = answers.isWanted ?? (isOnlyPart || isLog);
+  const isWanted = answers.isWanted ?? (isOnlyPart || (isLog && !isMonthly(part, proposal?.columns.date)));
   const unread: PartPreview = {
     isWanted,
     columns: proposal?.columns ?? null,

@@ -7,6 +7,7 @@ import { isInHundredths, parseAmount, parseMoney } from './cells';
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from './dates';
 import type { Entry, LogFile } from './logFile';
 import { eachWithProgress, partOf, type Progress } from './progress';
+import { totalsFinder } from './totalsRows';
 
 export type DecimalMark = '.' | ',';
 
@@ -45,30 +46,6 @@ export interface OpenReadings {
     readonly cell: string;
     readonly amounts: readonly { mark: DecimalMark; amount: Exact }[];
   } | null;
-}
-
-const TOTALS =
-  /^(grand |sub ?)?(totals?|totale|totaal|sum|summe|summa|somme|gesamt|zwischensumme|average|avg|mean|moyenne|min|max|toplam)\b|^итого|^合計/i;
-
-const volumeOf = ({ volume }: Pick<Parsed, 'volume'>) => (volume ? Number(`${volume.integer}.${volume.fraction}`) : 0);
-
-/** Gives a test, for each row in turn, of whether it adds up others: it says so, or its volume is the sum of those above it. */
-function totalsFinder() {
-  let [all, sinceLast, count] = [0, 0, 0];
-  return (row: Parsed, cells: readonly string[]): boolean => {
-    const { date, odometer, entry } = row;
-    const volume = volumeOf(row);
-    const isSum = count > 0 && volume > 0 && [all, sinceLast].some((sum) => Math.abs(sum - volume) <= 0.06);
-    const isLabelled = () => cells.some((cell) => cell !== entry.note && TOTALS.test(cell));
-    const isTotals = date
-      ? isSum && count > 1 && !odometer && (entry.odometer !== undefined || cells.some((cell) => TOTALS.test(cell)))
-      : TOTALS.test(entry.date) ||
-        (!odometer && isLabelled()) ||
-        (isSum && (count > 1 ? !odometer || isLabelled() : !odometer && entry.date !== ''));
-    if (isTotals) sinceLast = 0;
-    else if (volume > 0) [all, sinceLast, count] = [all + volume, sinceLast + volume, count + 1];
-    return isTotals;
-  };
 }
 
 async function parseEntries({ rows, entriesOf }: LogFile, progress: Progress): Promise<Parsed[]> {

@@ -30,12 +30,13 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     const label = labelIn(cell);
     return ((label && volumeUnitsIn(label)?.[0]) || headerUnit) === 'L' ? 'L' : undefined;
   }
+  const volumeIn = (cells: readonly string[]) =>
+    (!isSet(column.volume(cells)) && column.secondVolume(cells)) || column.volume(cells);
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
   const isExpense = (cells: readonly string[]) =>
-    (Number(parseAmount(column.volume(cells))?.integer ?? 0) > 0 || column.unitPrice(cells)
-      ? [kind(cells)]
-      : cells
-    ).some((cell) => ROW_KINDS.other.test(plain(cell)));
+    (Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells) ? [kind(cells)] : cells).some(
+      (cell) => ROW_KINDS.other.test(plain(cell)),
+    );
   return {
     rows: table.rows,
     distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
@@ -49,8 +50,8 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
         date: column.date(cells),
         odometer: columns.odometer === undefined ? undefined : column.odometer(cells),
         trip: column.trip(cells),
-        volume: column.volume(cells),
-        volumeUnit: volumeUnitOf(column.volume(cells)),
+        volume: volumeIn(cells),
+        volumeUnit: volumeUnitOf(volumeIn(cells)),
         total: column.total(cells),
         unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
         currency: currencyIn(`${column.total(cells)} ${column.unitPrice(cells)}`) ?? headerCurrency,

@@ -78,7 +78,8 @@ export function partialReadings(
     const isDoubted = !!tanks && tanks.rows >= 3 && tanks.share > 1.2;
     const isMostlyBlank = !!column && partialValues.includes('') && column.filled.length < column.cells.length / 4;
     const proposed = partialValues.length > 0 ? { columns: { [meaning]: index }, partialValues } : none;
-    const isSure = ![...said.values()].includes(undefined) && !isDoubted && !isMostlyBlank;
+    const isSure =
+      ![...said.values()].includes(undefined) && !isDoubted && !isMostlyBlank && partialValues.length < said.size;
     return { readings: [proposed, ...eachValue(meaning, index), none], isSure };
   }
 

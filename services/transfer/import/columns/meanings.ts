@@ -3,6 +3,7 @@ export const MEANINGS = [
   'odometer',
   'trip',
   'volume',
+  'secondVolume',
   'total',
   'unitPrice',
   'hundredthsPrice',

@@ -9,7 +9,7 @@ import { distanceReadings, repeatsSteps, riseOf, timelinesOf, vehicleColumn } fr
 import { flagColumns, partialReadings } from './flags';
 import { keyOf, type Alternatives, type Columns, type Reading } from './meanings';
 import { profilesOf, quotients, sampleOf, type Profile } from './profile';
-import { purchaseReadings } from './purchase';
+import { purchaseReadings, secondVolumeAmong } from './purchase';
 
 export type Topic = 'distance' | 'purchase' | 'partial';
 
@@ -103,15 +103,11 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
     column.suggests('economy', 'runningTotal', 'other', 'date') ||
     (!column.suggests('money', 'volume') &&
       (column.suggests('odometer', 'trip', 'distance') || repeatsSteps(column, distances)));
-  if (!given)
-    settle(
-      'purchase',
-      purchaseReadings(
-        numbers().filter((column) => !isSomethingElse(column)),
-        distances,
-        hasPriceCeiling,
-      ),
-    );
+  if (!given) {
+    const amounts = () => numbers().filter((column) => !isSomethingElse(column));
+    columns = { ...columns, secondVolume: secondVolumeAmong(amounts())?.index };
+    settle('purchase', purchaseReadings(amounts(), distances, hasPriceCeiling));
+  }
 
   const fuelPerDistance = quotients(at(columns.volume)?.amounts ?? [], distances);
   const { partialValues = [] } = settle('partial', partialReadings(table, profiles, columns, fuelPerDistance));

@@ -86,7 +86,7 @@ function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): P
   const total = {
     volume,
     total: money,
-    proof: Number(!(asTotal > STEADY) && (isNamed || ((moves || isRound) && asTotal > 0.001))),
+    proof: Number(!(asTotal > STEADY) && (isNamed || (isTelling && (asTotal < asPrice || isRound) && asTotal > 0.001))),
   };
   const price = { volume, price: money, proof: Number(isNamed && !(asPrice > STEADY)) };
   const mayBeHundredths = isWithin(size, POSSIBLE.hundredths) && hasPriceCeiling;
@@ -111,8 +111,13 @@ function wordsFor({ volume, total, price }: Purchase): number {
   return [volume.suggests('volume'), total && namesMoney(total), price && namesMoney(price)].filter(Boolean).length;
 }
 
+/** "Fuel" heads money too, so it only decides what is offered first. */
+const namesFuel = ({ volume }: Purchase) => Number(volume.suggests('fuel'));
+
 /** By more proof or, with as much, by having twice the rows or tanks that are twice as steady. */
 function checksBetter(a: Purchase, b: Purchase, distances: readonly number[]): boolean {
+  // Volume and money rise and fall together, so only a product can tell which is which.
+  if (a.total === b.volume && a.proof < 2 && b.total) return false;
   if (a.proof !== b.proof || a.volume === b.volume) return a.proof > b.proof;
   const [rows, otherRows] = [a, b].map(({ volume }) => known(volume.amounts).length) as [number, number];
   if (rows >= 2 * otherRows || otherRows >= 2 * rows) return rows > otherRows;
@@ -136,6 +141,13 @@ function columnsFor({ volume, total, price, isInHundredths }: Purchase, money: r
     total: (paid ?? total)?.index,
     [isInHundredths || spare?.suggests('hundredths') ? 'hundredthsPrice' : 'unitPrice']: (price ?? spare)?.index,
   };
+}
+
+/** A column of volumes that is filled only where a fuller one is blank, as with two grades of fuel. */
+export function secondVolumeAmong(numbers: readonly Profile[]): Profile | undefined {
+  const volumes = numbers.filter((column) => column.suggests('volume') && !namesMoney(column));
+  const [first, ...rest] = volumes.sort((a, b) => known(b.amounts).length - known(a.amounts).length);
+  return rest.find(({ amounts }) => known(quotients(amounts, first!.amounts)).length === 0);
 }
 
 /** Lists the possible readings, and drops each that another beats on checks or on header words while losing on neither. */
@@ -166,7 +178,10 @@ export function purchaseReadings(
 
   const ranked = all
     .map((purchase) => ({ purchase, words: wordsFor(purchase) }))
-    .sort((a, b) => b.words - a.words || b.purchase.proof - a.purchase.proof);
+    .sort(
+      (a, b) =>
+        b.words - a.words || namesFuel(b.purchase) - namesFuel(a.purchase) || b.purchase.proof - a.purchase.proof,
+    );
   const beats = (a: (typeof ranked)[number], b: typeof a) =>
     a.words > b.words
       ? !checksBetter(b.purchase, a.purchase, distances)

@@ -1,0 +1,55 @@
+import type { Day } from '@/services/domain/days';
+import { subtract, type Exact } from '@/services/domain/decimal';
+import { compare, ratio } from '@/services/domain/ratio';
+import type { FillUp } from '@/services/domain/records';
+
+import type { LogFile } from './logFile';
+import type { ReadEntry } from './readEntries';
+
+/** A row on its way in. One with no `fillUp` is a purchase that cannot be stored. */
+export interface Arrival {
+  row: ReadEntry;
+  fillUp?: FillUp;
+  /** The stored fill-up that it is. */
+  twin?: FillUp;
+}
+
+const LONGEST_STEP_PER_TRIP = ratio(3, 2);
+
+/** Marks the fill-up after each gap, whether new or stored, so that no false tank appears. */
+export function markGaps(
+  arrivals: readonly Arrival[],
+  updated: Map<string, FillUp>,
+  { logFile, held }: { logFile: LogFile; held: readonly FillUp[] },
+): void {
+  const heldDays = new Set(held.map(({ date }) => date));
+  const twins = new Set(arrivals.map(({ twin }) => twin));
+  const unpaired = held.filter((row) => !twins.has(row)).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const markStored = (row: FillUp) =>
+    row.missedBefore || updated.set(row.id, { ...(updated.get(row.id) ?? row), missedBefore: true });
+  let gapOn: Day | null = null;
+  let previous: Exact | null = null;
+  let hasStarted = false;
+  for (const arrival of [...arrivals, undefined]) {
+    const storedNext = gapOn && unpaired.find(({ date }) => date > gapOn! && (!arrival || date < arrival.row.date!));
+    if (storedNext && (hasStarted || storedNext !== unpaired[0])) markStored(storedNext);
+    if (storedNext) gapOn = null;
+    if (!arrival) break;
+
+    const { row, fillUp, twin } = arrival;
+    if (!fillUp) {
+      // The driver may have logged that purchase by hand.
+      if (row.date && !(heldDays.has(row.date) && unpaired.some(({ date }) => date === row.date))) gapOn = row.date;
+      continue;
+    }
+    const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);
+    const outrunsTrip =
+      !!logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
+    // Nothing can be missing before the start of a log.
+    const startsLog = !hasStarted && !row.entry.exported && !unpaired.some(({ date }) => date <= fillUp.date);
+    const missedBefore = !startsLog && (fillUp.missedBefore || gapOn !== null || outrunsTrip);
+    if (twin && gapOn && !startsLog) markStored(twin);
+    if (!twin && missedBefore !== fillUp.missedBefore) arrival.fillUp = { ...fillUp, missedBefore };
+    [gapOn, previous, hasStarted] = [null, row.odometer, true];
+  }
+}
