@@ -9,6 +9,7 @@ export const MEANING_LABELS: Record<Meaning, string> = {
   volume: 'Volume',
   secondVolume: 'Volume, where the other is blank',
   total: 'Total cost',
+  secondTotal: 'Total, where the other is blank',
   unitPrice: 'Price per unit',
   hundredthsPrice: 'Pence or cents per unit',
   full: 'Filled to the top',

@@ -153,3 +153,9 @@ test.each(FILES)('%s’s export, cut off anywhere, gives a preview or a refusal'
     expect('vehicles' in outcome || outcome instanceof FileRefusedError).toBe(true);
   }
 });
+
+test('Km-Stand is proposed as kilometres and litres, even on a phone that uses miles', async () => {
+  const file = SPRITMONITOR.replace('Date;Odometer;Trip', 'Datum;Km-Stand;Teil-Km');
+  const { units } = await previewOf(file, { distanceUnit: undefined, volumeUnit: undefined });
+  expect(units).toMatchObject({ distanceUnit: 'km', volumeUnit: 'L' });
+});

@@ -3,7 +3,7 @@ import { flagValueOf } from './columns/flags';
 import { MEANINGS, type Columns, type Meaning, type Reading } from './columns/meanings';
 import { headingOf, sampleOf } from './columns/profile';
 import { ROW_KINDS } from './headerWords';
-import { columnsOf, NOT_FUEL, requireVolume, type LogFile, type Table } from './logFile';
+import { columnsOf, NOT_FUEL, requireVolume, type Column, type LogFile, type Table } from './logFile';
 
 /** The column that says of most rows that they are fuel, in a sheet that keeps other expenses too. */
 function kindColumn(table: Table, columns: Columns): number {
@@ -30,8 +30,9 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     const label = labelIn(cell);
     return ((label && volumeUnitsIn(label)?.[0]) || headerUnit) === 'L' ? 'L' : undefined;
   }
-  const volumeIn = (cells: readonly string[]) =>
-    (!isSet(column.volume(cells)) && column.secondVolume(cells)) || column.volume(cells);
+  const either = (first: Column, second: Column) => (cells: readonly string[]) =>
+    (!isSet(first(cells)) && second(cells)) || first(cells);
+  const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
   const isExpense = (cells: readonly string[]) =>
     (Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells) ? [kind(cells)] : cells).some(
@@ -52,9 +53,9 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
         trip: column.trip(cells),
         volume: volumeIn(cells),
         volumeUnit: volumeUnitOf(volumeIn(cells)),
-        total: column.total(cells),
+        total: totalIn(cells),
         unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
-        currency: currencyIn(`${column.total(cells)} ${column.unitPrice(cells)}`) ?? headerCurrency,
+        currency: currencyIn(`${totalIn(cells)} ${column.unitPrice(cells)}`) ?? headerCurrency,
         isPartial:
           partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),

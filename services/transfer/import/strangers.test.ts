@@ -132,6 +132,13 @@ describe('columns', () => {
     });
   });
 
+  test('cash and card are one total', async () => {
+    const paidBy = (isCash) => (row, i) => ((i % 4 === 0) === isCash ? row.totalCost : '');
+    const file = sheetOf([...USUAL.slice(0, 3), ['Cash', paidBy(true)], ['Card', paidBy(false)]]);
+    const choices = { purchase: keyOf({ columns: { volume: 2, total: 4 } }) };
+    expect(essence((await previewOf(file, { choices })).additions.fillUps)).toEqual(essence(LOG));
+  });
+
   test('a totals row does not hide a Missed column', async () => {
     const file = lines(
       `${HEADER},Missed`,

@@ -5,6 +5,7 @@ export const MEANINGS = [
   'volume',
   'secondVolume',
   'total',
+  'secondTotal',
   'unitPrice',
   'hundredthsPrice',
   'full',

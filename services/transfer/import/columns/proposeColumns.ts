@@ -9,7 +9,7 @@ import { distanceReadings, repeatsSteps, riseOf, timelinesOf, vehicleColumn } fr
 import { flagColumns, partialReadings } from './flags';
 import { keyOf, type Alternatives, type Columns, type Reading } from './meanings';
 import { profilesOf, quotients, sampleOf, type Profile } from './profile';
-import { purchaseReadings, secondVolumeAmong } from './purchase';
+import { purchaseReadings, secondTotalAmong, secondVolumeAmong } from './purchase';
 
 export type Topic = 'distance' | 'purchase' | 'partial';
 
@@ -107,6 +107,11 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
     const amounts = () => numbers().filter((column) => !isSomethingElse(column));
     columns = { ...columns, secondVolume: secondVolumeAmong(amounts())?.index };
     settle('purchase', purchaseReadings(amounts(), distances, hasPriceCeiling));
+    // It must have fuel beside it, unlike a column for other expenses.
+    const volumes = [columns.volume, columns.secondVolume].flatMap((index) => at(index) ?? []);
+    const isBesideFuel = ({ amounts }: Profile) =>
+      amounts.every((amount, row) => !amount || volumes.some((volume) => volume.amounts[row]));
+    columns = { ...columns, secondTotal: secondTotalAmong(amounts().filter(isBesideFuel), at(columns.total))?.index };
   }
 
   const fuelPerDistance = quotients(at(columns.volume)?.amounts ?? [], distances);

@@ -150,6 +150,16 @@ export function secondVolumeAmong(numbers: readonly Profile[]): Profile | undefi
   return rest.find(({ amounts }) => known(quotients(amounts, first!.amounts)).length === 0);
 }
 
+/** A column of like amounts that is filled only where the total is blank, as with cash and card. */
+export function secondTotalAmong(numbers: readonly Profile[], total: Profile | undefined): Profile | undefined {
+  const isAlike = ({ amounts }: Profile) => isWithin(typical(amounts) / typical(total!.amounts), [1 / 4, 4]);
+  const fillsGaps = ({ amounts }: Profile) => known(quotients(amounts, total!.amounts)).length === 0;
+  return (
+    total &&
+    numbers.find((column) => couldBeMoney(column) && !namesPrice(column) && fillsGaps(column) && isAlike(column))
+  );
+}
+
 /** Lists the possible readings, and drops each that another beats on checks or on header words while losing on neither. */
 export function purchaseReadings(
   numbers: readonly Profile[],
