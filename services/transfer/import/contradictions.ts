@@ -36,7 +36,12 @@ export function contradicting<Item extends Fuelled>(readings: readonly Item[]): 
   const kept = longestRise(inOrder);
   if (kept.size === inOrder.length) return [];
   const chain = inOrder.filter((item) => kept.has(item));
-  const usual = typical(chain.slice(1).map((item, i) => economyOf(chain[i], item)));
+  const usual = typical(
+    inOrder
+      .slice(1)
+      .map((item, i) => economyOf(inOrder[i], item))
+      .filter((economy) => economy > 0),
+  );
 
   return inOrder
     .filter((item) => !kept.has(item))

@@ -6,15 +6,16 @@ export const SUGGESTS = {
     /odo|clock|reading|stand\b|tacho|compteur|kilometrage|kilometraje|contachilometri|hodometro|matar|przebieg|mittari|пробег|одометр/,
   trip: /trip|driven|travel|since|delta|diff|strecke|gefahren|teil|parcour|trajet|recorrid|percors|\bdist/,
   distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen|\bmill(as|a)\b|milhas|км/,
-  volume: /\b(l|lt|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|ilosc|литр|объем|給油量/,
+  volume:
+    /\b(l|lt|lit|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|ilosc|литр|объем|給油量/,
   fuel: /fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|paliw|filled|pumped/,
   economy:
     /mpg|kpl|(mi\w*|km\w*) ?(per|\/) ?(gal|l)|расход|燃費|kmpl|km ?\/ ?l|l ?\/? ?100|100 ?km|econom|efficien|verbrauch|verbruik|\bconso|average|\bavg|mo?yenne|schnitt|(per|\/|pro) ?(km|mi)|\bcp[mk]\b|\bppm\b/,
   money:
-    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£¥฿\u20A0-\u20BF]|gasto|tutar|fiyat|hinta|harga|biaya|цена|сумма|стоимость|金額|単価|\bpp[lg]\b|pence|cents/,
+    /price|cost|paid|spen[dt]|total|preis|kosten|betrag|prix|cout|montant|precio|prezzo|preco|prijs|importe|valor|\bpris|\bcena|koszt|eur|usd|gbp|chf|\b(kr|kc)\b|zł|[$£¥฿\u20A0-\u20BF]|gasto|tutar|fiyat|hinta|harga|\btien\b|biaya|цена|сумма|стоимость|金額|単価|\bpp[lg]\b|pence|cents/,
   total:
     /cost|paid|spen[dt]|total|gross|brutto|invoice|\bbill\b|gasto|tutar|сумма|金額|\bsum|kosten|betrag|gesamt|cout|montant|importe|valor|bedrag|spesa|koszt/,
-  amount: /amount/,
+  amount: /amount|\bamt\b/,
   paid: /paid|bezahlt|\bpaye|pagad|pagat|betaald/,
   perUnit:
     /(\bper|\bpro|\bpar|\bpor|\bau|\bal|\bza|\/) ?(l\b|lit|gal|unit|g\b)|\bunit ?(price|cost)|unitai?r|\bpp[lg]\b|\bcp[lg]\b|\brate\b|liter ?pre?ij?s|lit\w* (price|fiyat)|цена за|単価/,

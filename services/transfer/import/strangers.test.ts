@@ -132,6 +132,35 @@ describe('columns', () => {
     });
   });
 
+  test('three steady prices that could be pence are asked about', async () => {
+    const file = lines(
+      'Date,Mileage,Litres,Price',
+      '2026-03-01,61804,41.96,158.5',
+      '2026-03-09,62300,30.8,159.1',
+      '2026-03-19,62850,38.1,160.4',
+    );
+    expect((await previewOf(file)).asked[0].readings).toContainEqual({ columns: { volume: 2, hundredthsPrice: 3 } });
+  });
+
+  test('a total and a price give the volume, once the driver agrees', async () => {
+    const file = lines('Date,Odometer,Spent,Price', '2026-03-01,61724,60,1.50', '2026-03-09,62300,50,1.25');
+    const purchase = keyOf((await previewOf(file)).asked[0].readings[0]);
+    expect(await rowsOf(file, { choices: { purchase } })).toEqual([
+      '2026-03-01 61724 40 60.00',
+      '2026-03-09 62300 40 50.00',
+    ]);
+  });
+
+  test('running totals are known by their steps', async () => {
+    const file = lines(
+      'Date,Odometer,Total litres,litres',
+      '2026-03-01,61724,40,40',
+      '2026-03-09,62300,79,39',
+      '2026-03-19,62850,120,41',
+    );
+    expect((await previewOf(file)).columns.volume).toBe(3);
+  });
+
   test('cash and card are one total', async () => {
     const paidBy = (isCash) => (row, i) => ((i % 4 === 0) === isCash ? row.totalCost : '');
     const file = sheetOf([...USUAL.slice(0, 3), ['Cash', paidBy(true)], ['Card', paidBy(false)]]);
@@ -193,6 +222,7 @@ describe('no fuel is lost', () => {
     const readings = async (...odometers) =>
       (await previewOf(file(...odometers))).additions.fillUps.map(({ odometer }) => odometer);
     expect(await readings(21210, 21830, 21460, 23060)).toEqual(['21210', '21830', null, '23060']);
+    expect(await readings(21210, 21830, 21460)).toEqual(['21210', '21830', null]);
     expect(await readings(21210, 22830, 22460, 23060)).toEqual(['21210', null, '22460', '23060']);
   });
 

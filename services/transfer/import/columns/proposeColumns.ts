@@ -8,7 +8,7 @@ import type { Table } from '../logFile';
 import { distanceReadings, repeatsSteps, riseOf, timelinesOf, vehicleColumn } from './distance';
 import { flagColumns, partialReadings } from './flags';
 import { keyOf, type Alternatives, type Columns, type Reading } from './meanings';
-import { profilesOf, quotients, sampleOf, type Profile } from './profile';
+import { known, profilesOf, quotients, sampleOf, type Profile } from './profile';
 import { purchaseReadings, secondTotalAmong, secondVolumeAmong } from './purchase';
 
 export type Topic = 'distance' | 'purchase' | 'partial';
@@ -99,7 +99,16 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
 
   const odometer = at(columns.odometer);
   const distances = odometer ? riseOf(odometer, timelines).steps : (at(columns.trip)?.amounts ?? []);
+  function addsUpAnother(column: Profile): boolean {
+    const { share, steps } = riseOf(column, timelines);
+    return (
+      share > 0.9 &&
+      known(steps).length > 1 &&
+      numbers().some((other) => other !== column && repeatsSteps(other, steps, [1]))
+    );
+  }
   const isSomethingElse = (column: Profile) =>
+    addsUpAnother(column) ||
     column.suggests('economy', 'runningTotal', 'other', 'date') ||
     (!column.suggests('money', 'volume') &&
       (column.suggests('odometer', 'trip', 'distance') || repeatsSteps(column, distances)));

@@ -58,6 +58,39 @@ function products(volume: Profile, money: readonly Profile[]): Purchase[] {
   });
 }
 
+/** Whether a price per unit is in pence or cents: one answer, or both if it could be either. */
+function scalesOf(price: Profile, hasPriceCeiling: boolean): boolean[] {
+  if (price.suggests('hundredths')) return [true];
+  return hasPriceCeiling && isWithin(typical(price.amounts), POSSIBLE.hundredths) ? [true, false] : [false];
+}
+
+/** With no volume, a total and a price per unit give one. Unless the price's header says that it is per unit, that is asked. */
+function byMoney(money: readonly Profile[], hasPriceCeiling: boolean): Alternatives {
+  const named = money.filter(namesMoney);
+  const prices = named.some(namesPrice)
+    ? named.filter(namesPrice)
+    : named.filter((column) => !column.suggests('total'));
+  const readings = prices.flatMap((price) =>
+    named
+      .filter(
+        (total) =>
+          total !== price &&
+          !namesPrice(total) &&
+          (namesPrice(price) || total.suggests('total') || typical(total.amounts) > typical(price.amounts)),
+      )
+      .flatMap((total) =>
+        scalesOf(price, hasPriceCeiling).map((isInHundredths) => ({
+          columns: { total: total.index, [isInHundredths ? 'hundredthsPrice' : 'unitPrice']: price.index },
+        })),
+      ),
+  );
+  const isSure = readings.length === 0 || (readings.length === 1 && named.some(namesPrice));
+  return {
+    readings: isSure && readings.length > 0 ? readings : [...readings.slice(0, MOST_OFFERED), { columns: {} }],
+    isSure,
+  };
+}
+
 /** A column of money as the total, as the price per unit, or as either. A total swings with the volume, and a price hardly moves. */
 function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): Purchase[] {
   const amounts = known(money.amounts);
@@ -77,7 +110,10 @@ function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): P
 
   const mayBeTotal =
     !namesPrice(money) && !stays && (typical(implied) >= POSSIBLE.leastPrice || moves) && (isNamed || asTotal < STEADY);
-  const isTooDear = hasPriceCeiling && size > POSSIBLE.mostStrongPrice;
+  const isTooDear =
+    hasPriceCeiling &&
+    size > POSSIBLE.mostStrongPrice &&
+    !(isWithin(size, POSSIBLE.hundredths) && asPrice * 2 < asTotal);
   const mayBePrice = isNamed
     ? !mayBeTotal || !(moves || isRound || isTooDear || money.suggests('total', 'amount'))
     : !moves && asPrice < STEADY && money.distinct > 1;
@@ -89,11 +125,9 @@ function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): P
     proof: Number(!(asTotal > STEADY) && (isNamed || (isTelling && (asTotal < asPrice || isRound) && asTotal > 0.001))),
   };
   const price = { volume, price: money, proof: Number(isNamed && !(asPrice > STEADY)) };
-  const mayBeHundredths = isWithin(size, POSSIBLE.hundredths) && hasPriceCeiling;
-  const scales = money.suggests('hundredths') ? [true] : mayBeHundredths ? [true, false] : [false];
   const [totals, prices] = [
     mayBeTotal ? [total] : [],
-    mayBePrice ? scales.map((isInHundredths) => ({ ...price, isInHundredths })) : [],
+    mayBePrice ? scalesOf(money, hasPriceCeiling).map((isInHundredths) => ({ ...price, isInHundredths })) : [],
   ];
   return typical(implied) < 0.5 ? [...prices, ...totals] : [...totals, ...prices];
 }
@@ -177,14 +211,7 @@ export function purchaseReadings(
         hasPriceCeiling,
       ),
     );
-  if (all.length === 0) {
-    const [total, price] = [
-      money.find((column) => column.suggests('total') && !namesPrice(column)),
-      money.find(namesPrice),
-    ];
-    const meaning = price?.suggests('hundredths') ? 'hundredthsPrice' : 'unitPrice';
-    return { readings: [{ columns: { total: total?.index, [meaning]: price?.index } }], isSure: true };
-  }
+  if (all.length === 0) return byMoney(money, hasPriceCeiling);
 
   const ranked = all
     .map((purchase) => ({ purchase, words: wordsFor(purchase) }))
