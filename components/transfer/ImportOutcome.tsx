@@ -25,9 +25,9 @@ export function ImportOutcome({ vehicle, result, fileUnits, formats }: Props) {
   const [first, last] = [fillUps[0], fillUps[fillUps.length - 1]];
   const some = (count: number, noun: string, rest = '') => count > 0 && `${formats.count(count, noun)}${rest}`;
   const marked = updated.length - changed.filter(({ keep }) => keep === 'file').length;
-  const isWholeLog = !!first && figures.totals.spend === spendOn(fillUps) && alreadyHeld + changed.length === 0;
-  const average = isWholeLog && (figures.lifetime ?? figures.estimate);
   const spend = spendOn(fillUps);
+  const isWholeLog = !!first && figures.totals.spend === spend && alreadyHeld + changed.length === 0;
+  const average = isWholeLog && (figures.lifetime ?? figures.estimate);
   const lines = [
     first &&
       (first.date === last!.date

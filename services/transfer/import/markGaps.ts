@@ -22,9 +22,9 @@ export function markGaps(
   updated: Map<string, FillUp>,
   { logFile, held }: { logFile: LogFile; held: readonly FillUp[] },
 ): void {
-  const heldDays = new Set(held.map(({ date }) => date));
   const twins = new Set(arrivals.map(({ twin }) => twin));
   const unpaired = held.filter((row) => !twins.has(row)).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const unpairedDays = new Set(unpaired.map(({ date }) => date));
   const markStored = (row: FillUp) =>
     row.missedBefore || updated.set(row.id, { ...(updated.get(row.id) ?? row), missedBefore: true });
   let gapOn: Day | null = null;
@@ -39,7 +39,7 @@ export function markGaps(
     const { row, fillUp, twin } = arrival;
     if (!fillUp) {
       // The driver may have logged that purchase by hand.
-      if (row.date && !(heldDays.has(row.date) && unpaired.some(({ date }) => date === row.date))) gapOn = row.date;
+      if (row.date && !unpairedDays.has(row.date)) gapOn = row.date;
       continue;
     }
     const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);

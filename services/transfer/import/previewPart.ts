@@ -15,7 +15,7 @@ import { NOT_FUEL, requireVolume, type LogFile } from './logFile';
 import type { Part } from './openFile';
 import { previewVehicle, type Destination, type VehicleAnswers, type VehiclePreview } from './previewVehicle';
 import { partOf, type Progress } from './progress';
-import { readEntries, type DecimalMark, type OpenReadings, type ReadEntry } from './readEntries';
+import { readEntries, type DecimalMark, type OpenReadings } from './readEntries';
 import { describeSpreadsheet } from './spreadsheet';
 
 /** What the driver has said about one part of a file. Whatever is absent is proposed, or asked if nothing can be. */
@@ -66,12 +66,11 @@ function isMonthly(part: Part, dateColumn = -1): boolean {
 function destinationsOf(
   part: Part,
   logFile: LogFile,
-  entries: readonly ReadEntry[],
+  groups: readonly Pick<Destination, 'label' | 'rows'>[],
   answers: Answers,
   context: PartContext,
 ): Destination[] {
   const { records, earlier, isOnlyPart } = context;
-  const groups = groupByVehicle(entries);
   return groups.map(({ label, rows }, i) => {
     const said = answers.vehicles?.get(label) ?? {};
     const named = label || logFile.vehicle || '';
@@ -130,11 +129,12 @@ export async function previewPart(
   );
   if (!entries || questions.some(({ chosen }) => !chosen)) return { ...unread, open };
   if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === NOT_FUEL.electricity)) requireVolume('kWh');
-  if (groupByVehicle(entries).length > MOST_VEHICLES) {
+  const groups = groupByVehicle(entries);
+  if (groups.length > MOST_VEHICLES) {
     return { ...unread, remarks: [`The file names over ${MOST_VEHICLES} vehicles, the limit for an import.`] };
   }
 
-  const destinations = destinationsOf(part, logFile, entries, answers, context);
+  const destinations = destinationsOf(part, logFile, groups, answers, context);
   const known = destinations.find(({ existing }) => existing);
   const shared = known ? overlapWith(known.existing!, known.rows, context.records).units : {};
   const units = unitsOf(logFile, answers, shared, known?.existing ?? context.earlier[0] ?? locale.newVehicle());

@@ -86,15 +86,10 @@ export function partialReadings(
   // An unused column is asked about if the tanks point to one of its values, or if it is yes and no and they cannot tell.
   const used = Object.values(columns);
   const suspects = profiles.flatMap((column) => {
-    const values = valuesIn(table, column.index);
-    if (
-      used.includes(column.index) ||
-      column.suggests('other', 'note', 'missed') ||
-      values.length < 2 ||
-      values.length > 3
-    )
-      return [];
+    if (used.includes(column.index) || column.suggests('other', 'note', 'missed')) return [];
     if (column.isNumeric && !isMostlyFlags(column)) return [];
+    const values = valuesIn(table, column.index);
+    if (values.length < 2 || values.length > 3) return [];
     const tanks = values.map((value) => shortfall(column, [value]));
     const isYesOrNo = column.filled.every(isFlag);
     const isShort = tanks.some(({ share, rows }) => share < 0.75 && rows >= (isYesOrNo ? 1 : 3));

@@ -6,7 +6,7 @@ import type { Table } from '../logFile';
 
 // Floats serve here, since all that they decide is a proposal that the driver sees and can change.
 
-export const SAMPLE_ROWS = 300;
+const SAMPLE_ROWS = 300;
 const MOST_COLUMNS = 60;
 
 /** A column's header and its first cells. */
@@ -33,7 +33,7 @@ export function headingOf(table: Table, index = -1): string {
   return [table.header[index] ?? '', ...labels].join(' ').trim();
 }
 
-export function profileOf(table: Table, index: number): Profile {
+function profileOf(table: Table, index: number): Profile {
   const cells = sampleOf(table, index);
   const words = withoutCounting(wordsOf(headingOf(table, index)));
   const suggests: Profile['suggests'] = (...meanings) => meanings.some((meaning) => SUGGESTS[meaning].test(words));
