@@ -4,13 +4,15 @@ import { Button } from '@/components/base/Button';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { DayPicker } from '@/components/form/DayPicker';
 import { Field } from '@/components/form/Field';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { useExport } from '@/hooks/useExport';
 import { FIXED_TEXT_SCALE } from '@/theme';
 
 export function ExportChoices() {
-  const { subtitle, kinds, vehicles, years, summary, warning, save } = useExport();
+  const { subtitle, kinds, vehicles, period, summary, warning, canSave, save } = useExport();
+  const { typed, setTyped } = period;
   return (
     <ScreenFrame
       header={<BackTitle title="Export" subtitle={subtitle} />}
@@ -18,7 +20,13 @@ export function ExportChoices() {
       footer={
         <>
           <PreviewLine testID="export-summary" text={summary} />
-          <Button label="Export spreadsheet" look="primary" maxScale={FIXED_TEXT_SCALE} onPress={save} />
+          <Button
+            label="Export spreadsheet"
+            look="primary"
+            maxScale={FIXED_TEXT_SCALE}
+            disabled={!canSave}
+            onPress={save}
+          />
         </>
       }
     >
@@ -31,9 +39,19 @@ export function ExportChoices() {
         <Field label="Vehicle">
           <ChoiceChips label="Vehicle" choices={vehicles} />
         </Field>
-        <Field label="Year">
-          <ChoiceChips label="Year" choices={years} />
+        <Field label="Dates">
+          <ChoiceChips label="Dates" choices={period.choices} />
         </Field>
+        {typed && (
+          <>
+            <Field label="First day">
+              <DayPicker label="First day" value={typed.from} onChange={(from) => setTyped({ ...typed, from })} />
+            </Field>
+            <Field label="Last day">
+              <DayPicker label="Last day" value={typed.to} onChange={(to) => setTyped({ ...typed, to })} />
+            </Field>
+          </>
+        )}
       </Panel>
       {warning && <Detail tone="danger">{warning}</Detail>}
     </ScreenFrame>

@@ -8,6 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { Routes } from '@/utils/routes';
 
+import { AllYears } from './AllYears';
 import { DoubtsReview } from './DoubtsReview';
 import { EarlierCopies } from './EarlierCopies';
 import { FillUpEditor } from './FillUpEditor';
@@ -16,6 +17,7 @@ import { ServiceEditor } from './ServiceEditor';
 import { ServiceHistory } from './ServiceHistory';
 import { SettingsMenu } from './SettingsMenu';
 import { Tabs } from './Tabs';
+import { VehicleComparison } from './VehicleComparison';
 import { VehicleEditor } from './VehicleEditor';
 import { VehicleList } from './VehicleList';
 
@@ -57,6 +59,8 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
           <Stack.Screen name="Doubts" component={DoubtsReview} />
           <Stack.Screen name="Vehicle" component={VehicleEditor} />
           <Stack.Screen name="Vehicles" component={VehicleList} />
+          <Stack.Screen name="Comparison" component={VehicleComparison} />
+          <Stack.Screen name="Years" component={AllYears} />
           <Stack.Screen name="Settings" component={SettingsMenu} />
           <Stack.Screen name="Copies" component={EarlierCopies} />
           <Stack.Screen name="Import" getComponent={loadImport} />

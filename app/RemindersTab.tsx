@@ -5,18 +5,34 @@ import { Button, FLOATING_CLEARANCE, FloatingAddButton } from '@/components/base
 import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useBringBack } from '@/hooks/useBringBack';
 import { useCountdowns } from '@/hooks/useCountdowns';
 import { useMarkDone } from '@/hooks/useMarkDone';
 import { useToday } from '@/hooks/useToday';
 
 export function RemindersTab() {
   const navigation = useNavigation();
+  const { vehicle } = useLogbook();
+  const bringBack = useBringBack();
   const today = useToday();
   const { rows, onDone, justDoneId } = useMarkDone(useCountdowns());
   const add = { label: 'Add reminder', onPress: () => navigation.navigate('Reminder', {}) };
 
   const history = <Button label="Service history" size="sm" onPress={() => navigation.navigate('Services')} />;
 
+  if (vehicle.isRetired) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title="This vehicle is retired"
+        text="Nothing falls due. Its reminders are kept, and return if you bring it back."
+      >
+        {history}
+        <Button {...bringBack} look="plain" size="sm" />
+      </EmptyState>
+    );
+  }
   if (rows.length === 0) {
     return (
       <EmptyState

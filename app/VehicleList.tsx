@@ -1,42 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
-import { Detail } from '@/components/base/AppText';
+import { Detail, Heading } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
-import { IconButton } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { Icon } from '@/components/base/Icon';
 import { MenuRow } from '@/components/base/MenuRow';
 import { usePanelStyles } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { VehicleIcon } from '@/components/vehicles/VehicleIcon';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { ofVehicle, oldestFirst } from '@/services/domain/records';
+import { useWrites } from '@/hooks/useWrites';
+import { inUse, ofVehicle, oldestFirst, type Vehicle } from '@/services/domain/records';
+import { chooseVehicle } from '@/services/store/edits/vehicles';
 import { shownVehicleNames, TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
+import { dotted } from '@/utils/text';
 
 export function VehicleList() {
   const navigation = useNavigation();
   const locale = useLocale();
   const { vehicles, fillUps } = useRecords();
-  const { panel } = usePanelStyles();
+  const { list, listRow } = usePanelStyles();
+  const { commit } = useWrites();
   const names = shownVehicleNames(vehicles);
+  const retired = oldestFirst(vehicles).filter(({ isRetired }) => isRetired);
+
+  async function openLog(id: string): Promise<void> {
+    if (await commit(chooseVehicle(id))) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
+  }
+  const rowOf = ({ id, type, distanceUnit }: Vehicle) => (
+    <MenuRow
+      title={names.get(id)!}
+      detail={dotted(
+        TYPE_LABELS[type],
+        UNIT_LABELS[distanceUnit],
+        locale.count(ofVehicle(fillUps, id).length, 'fill-up'),
+      )}
+      icon={<VehicleIcon type={type} />}
+      trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
+      onPress={() => navigation.navigate('Vehicle', { id })}
+      style={listRow}
+    />
+  );
   const add = <IconButton label="Add vehicle" icon="add" onPress={() => navigation.navigate('Vehicle', {})} />;
   return (
     <ScreenFrame header={<BackTitle title="Vehicles" />} action={add} body="scroll">
       {vehicles.length === 0 && <Detail>No vehicles yet. Tap + to add one.</Detail>}
-      {oldestFirst(vehicles).map(({ id, type, distanceUnit }) => (
-        <MenuRow
-          key={id}
-          title={names.get(id)!}
-          detail={[
-            TYPE_LABELS[type],
-            UNIT_LABELS[distanceUnit],
-            locale.count(ofVehicle(fillUps, id).length, 'fill-up'),
-          ].join(' · ')}
-          icon={<VehicleIcon type={type} />}
-          trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-          onPress={() => navigation.navigate('Vehicle', { id })}
-          style={panel}
-        />
+      {inUse(vehicles).map((vehicle) => (
+        <View key={vehicle.id} style={list}>
+          {rowOf(vehicle)}
+        </View>
+      ))}
+      {retired.length > 0 && <Heading>Retired</Heading>}
+      {retired.map((vehicle) => (
+        <PanelList key={vehicle.id}>
+          {rowOf(vehicle)}
+          <Button
+            label={`Open its log: ${names.get(vehicle.id)}`}
+            text="Open its log"
+            look="plain"
+            size="sm"
+            onPress={() => openLog(vehicle.id)}
+          />
+        </PanelList>
       ))}
     </ScreenFrame>
   );

@@ -3,7 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, Platform } from 'react-native';
 
-import { addFillUp, launch, pickDate, press, rows, settle, shows, stat, type } from '@/testing/phone';
+import { addFillUp, launch, logSummary, pickDate, press, rows, settle, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
 
 test('fulls and a partial give tanks, and editing or deleting one works them out again', async () => {
@@ -133,9 +133,8 @@ test('the Log has month headers with their spend, and says once that a run of ro
   const partials = [9700, 9800, 9900].map((odometer, i) => fillUp(`2026-02-1${i}`, odometer, 5, { isPartial: true }));
   await launch(records({ fillUps: [...partials, ...weekly(40, 30, 36)] }));
   expect(screen.getAllByTestId('month-header')).toHaveLength(2);
-  expect(['Latest 7.2 · Average 6.6', 'March 2026', '$190.80', 'February 2026', '$27.00'].map(shows)).not.toContain(
-    false,
-  );
+  expect(logSummary()).toBe('Latest 7.2 · Average 6.6');
+  expect(['March 2026', '$190.80', 'February 2026', '$27.00'].map(shows)).not.toContain(false);
   expect(screen.getAllByText(/^Not counted/)).toHaveLength(1);
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { NO_PRICE } from '@/services/domain/price';
-import { launch, press, rows, shows, stat, type } from '@/testing/phone';
+import { launch, logSummary, press, rows, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
 
 const liveLine = () => screen.getByTestId('live-line');
@@ -30,7 +30,7 @@ test('a reading can be added later, and clearing it again is an error, not a sil
   expect(shows('Enter a number')).toBe(true);
   await type({ Odometer: '11000' });
   await press('Save');
-  expect([database.records.fillUps[2].odometer, shows('Latest 6.6 · Average 6.3')]).toEqual(['11000', true]);
+  expect([database.records.fillUps[2].odometer, logSummary()]).toEqual(['11000', 'Latest 6.6 · Average 6.3']);
 });
 
 test('removing a reading merges two tanks, which the editor says and the working lists', async () => {
@@ -59,7 +59,7 @@ test('a rider who never fills up is told when one more fill-up brings an estimat
 
 test('the estimate outlives a first full tank, and Stats leads with it in every unit', async () => {
   await launch(records({ fillUps: [...partials(6), fillUp('2026-04-12', 13000, 30)] }));
-  expect([shows('Estimate: about 5.2'), shows(/Not counted|waiting/)]).toEqual([true, false]);
+  expect([logSummary(), shows(/Not counted|waiting/)]).toEqual(['Estimate: about 5.2', false]);
   await press('Stats', 'km/L');
   const ids = screen.getAllByTestId(/^stat-/).map(({ props }) => props.testID);
   expect(ids.slice(0, 3)).toEqual(['stat-estimate', 'stat-distance', 'stat-spend']);

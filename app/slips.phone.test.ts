@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addFillUp, launch, press, rows, shows, stat, type } from '@/testing/phone';
+import { addFillUp, launch, logSummary, press, rows, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
 const steady = (count) => weekly(...Array(count).fill(30));
@@ -135,9 +135,9 @@ test('a total in pence is offered in pounds', async () => {
 
 test('a driver who never fills to the top is not given an estimate that a deletion has spoilt', async () => {
   await launch(records({ fillUps: steady(8).map((row) => ({ ...row, isPartial: true })) }));
-  expect([shows('Estimate: about 6.0'), shows('Estimated from 3,500 km on 210 L')]).toEqual([true, true]);
+  expect([logSummary(), shows('Estimated from 3,500 km on 210 L')]).toEqual(['Estimate: about 6.0', true]);
   await press(/12,000 km/, 'Delete', 'Delete and mark as missed');
-  expect([shows('Estimate: about 6.0'), shows('Estimated from 2,500 km on 150 L')]).toEqual([true, true]);
+  expect([logSummary(), shows('Estimated from 2,500 km on 150 L')]).toEqual(['Estimate: about 6.0', true]);
 });
 
 test('the live line shows the tank that a marked fill-up closes once it has left its mark behind', async () => {

@@ -30,7 +30,7 @@ test('a spreadsheet asks only what it leaves open, stores nothing before Import,
   expect(database.records).toEqual(NO_RECORDS);
 
   await press('Import');
-  expect(rows()[0]).toHaveTextContent(/No price20,000 km · 36 L/);
+  expect(rows()[0]).toHaveTextContent(/No price20,000 km \(\+\d+\) · 36 L/);
   expect(database.records.vehicles).toMatchObject([{ name: 'Golf', distanceUnit: 'km', economyUnit: 'l100km' }]);
   await press('Undo');
   expect([database.records, shows('Start with your vehicle')]).toEqual([NO_RECORDS, true]);

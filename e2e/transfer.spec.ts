@@ -25,7 +25,7 @@ test('an app’s export goes from first run to the Log, which shows the slip tha
   );
   await app.press('Import', '1 fill-up to check', 'Mark as missed', 'Done');
   await page.reload();
-  await expect(page.getByTestId('log-summary')).toHaveText('Latest 30.0 · Average 30.0');
+  await expect(page.getByTestId('log-summary')).toHaveText('Latest 30.0Average 30.0');
 
   await app.press('Settings');
   await app.chooseFile('Import a file', FUELLY);

@@ -8,11 +8,12 @@ import { ofVehicle, type FillUp, type Service } from '@/services/domain/records'
 import { isAnyLeftOut } from '@/services/store/unreadable';
 import { exportFile } from '@/services/transfer/export/exportFile';
 import { servicesFile } from '@/services/transfer/export/servicesFile';
-import type { ExportScope } from '@/services/transfer/export/table';
+import { isInScope } from '@/services/transfer/export/table';
 import { today } from '@/utils/clock';
 import { shownVehicleNames } from '@/utils/labels';
 
 import { leftOutText } from './questions/backups';
+import { useExportPeriod } from './useExportPeriod';
 import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { explainFailure } from './useWrites';
@@ -28,8 +29,6 @@ const KINDS = {
 };
 type Kind = keyof typeof KINDS;
 
-const EVERYTHING = { vehicleId: null, year: null };
-
 /** What can be exported, as choices, and the export itself. */
 export function useExport() {
   const records = useRecords();
@@ -38,48 +37,47 @@ export function useExport() {
   const notify = useNotify();
   const files = useFiles();
   const { run } = useOneAtATime();
-  const [scope, setScope] = useState<ExportScope>(EVERYTHING);
+  const [vehicleId, setVehicleId] = useState<string | null>(null);
   const available = (Object.keys(KINDS) as Kind[]).filter((one) => records[one].length > 0);
   const [kind, setKind] = useState(available[0] ?? 'fillUps');
   const { noun, subtitle, write } = KINDS[kind];
   const all: readonly (FillUp | Service)[] = records[kind];
 
-  const named = [...shownVehicleNames(records.vehicles)].filter(([id]) => ofVehicle(all, id).length > 0);
-  const rows = scope.vehicleId === null ? all : ofVehicle(all, scope.vehicleId);
-  const logged = rows.map(({ date }) => yearOf(date));
-  const years = [...new Set(logged)].sort().reverse();
+  const named = [...shownVehicleNames(records.vehicles)].filter(
+    ([id]) => id === vehicleId || ofVehicle(all, id).length > 0,
+  );
+  const rows = vehicleId === null ? all : ofVehicle(all, vehicleId);
+  const period = useExportPeriod(rows.map(({ date }) => yearOf(date)));
+  const scope = { vehicleId, dates: period.dates };
+  const count = period.problem ? 0 : rows.filter((row) => isInScope(row, scope)).length;
 
   async function save(): Promise<void> {
     notify(null);
-    await files
-      .save(write(records, scope, locale.decimalMark, today()))
+    const file = write(records, scope, locale.decimalMark, today());
+    const outcome = await files
+      .save(file)
       .catch((error: unknown) =>
         notify({ tone: 'danger', text: "Couldn't save the spreadsheet — try again", detail: explainFailure(error) }),
       );
+    // A share sheet does not say what became of the file.
+    if (outcome)
+      notify({ tone: 'good', text: outcome === 'saved' ? 'Spreadsheet saved' : 'Spreadsheet made', detail: file.name });
   }
 
   return {
     subtitle,
-    kinds: available.map((one) => ({
-      label: KINDS[one].label,
-      isChosen: one === kind,
-      onPress() {
-        setKind(one);
-        setScope(EVERYTHING);
-      },
-    })),
-    vehicles: [[null, 'All vehicles'] as const, ...named].map(([vehicleId, label]) => ({
+    kinds: available.map((one) => ({ label: KINDS[one].label, isChosen: one === kind, onPress: () => setKind(one) })),
+    vehicles: [[null, 'All vehicles'] as const, ...named].map(([id, label]) => ({
       label,
-      isChosen: vehicleId === scope.vehicleId,
-      onPress: () => setScope({ vehicleId, year: null }),
+      isChosen: id === vehicleId,
+      onPress: () => setVehicleId(id),
     })),
-    years: [null, ...years].map((year) => ({
-      label: year === null ? 'All years' : locale.year(year),
-      isChosen: year === scope.year,
-      onPress: () => setScope({ ...scope, year }),
-    })),
-    summary: `${locale.count(logged.filter((year) => scope.year === null || year === scope.year).length, noun)}, as a CSV file`,
+    period,
+    summary:
+      period.problem ??
+      (count > 0 ? `${locale.count(count, noun)}, as a CSV file` : 'Nothing to export for this choice'),
     warning: isAnyLeftOut(leftOut) ? `It leaves out ${leftOutText(leftOut, locale)}.` : null,
+    canSave: count > 0,
     save: () => run(save),
   };
 }

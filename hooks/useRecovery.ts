@@ -48,6 +48,7 @@ export function useRecovery(reopen: () => void) {
         name: 'Rescued vehicle',
         type: 'car',
         tankCapacity: null,
+        isRetired: false,
       } as const;
       vehicles.push({ ...standIns, ...one.readable, ...units });
     }

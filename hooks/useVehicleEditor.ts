@@ -4,12 +4,13 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
 import { byId, ofVehicle, type Vehicle, type VehicleDraft } from '@/services/domain/records';
-import { deleteVehicle, saveVehicle } from '@/services/store/edits/vehicles';
+import { deleteVehicle, saveVehicle, setRetired } from '@/services/store/edits/vehicles';
 import { remainsOf } from '@/services/store/unreadable';
 import { createVehicleForm } from '@/utils/forms/vehicleForm';
 import { shownVehicleNames } from '@/utils/labels';
 
 import { unitChangeQuestion } from './questions/unitChange';
+import { retirementNotice } from './useBringBack';
 import { identityOf, useEditor, type Plan } from './useEditor';
 
 const UNIT_NOTICES = { convert: 'Units converted', reinterpret: 'Units changed' };
@@ -17,7 +18,7 @@ const UNIT_NOTICES = { convert: 'Units converted', reinterpret: 'Units changed' 
 export function useVehicleEditor(id: string | undefined) {
   const store = useStore();
   const locale = useLocale();
-  const { ask, confirm } = useOverlay();
+  const { ask } = useOverlay();
 
   const [{ stored, rules }] = useState(() => {
     const stored = byId(store.records.vehicles, id);
@@ -27,7 +28,8 @@ export function useVehicleEditor(id: string | undefined) {
 
   async function planSave(draft: VehicleDraft): Promise<Plan | null> {
     const question = stored && unitChangeQuestion(store.records, stored, draft, locale);
-    if (!question) return { edit: saveVehicle(draft, 'reinterpret') };
+    const notice = stored && stored.isRetired !== draft.isRetired ? retirementNotice(draft) : undefined;
+    if (!question) return { edit: saveVehicle(draft, 'reinterpret'), notice };
     const answer = await ask(question);
     return answer && { edit: saveVehicle(draft, answer), notice: UNIT_NOTICES[answer] };
   }
@@ -38,8 +40,22 @@ export function useVehicleEditor(id: string | undefined) {
     const contents = `${locale.count(ofVehicle(fillUps, vehicle.id).length, 'fill-up')} and ${locale.count(ofVehicle(reminders, vehicle.id).length, 'reminder')}`;
     const serviceCount = ofVehicle(services, vehicle.id).length;
     const history = serviceCount > 0 ? ` So will its history of ${locale.count(serviceCount, 'service')}.` : '';
-    const isSure = await confirm(`Delete ${name}?`, `Its ${contents} will also be deleted.${history}`, 'Delete');
-    return isSure ? { edit: deleteVehicle(vehicle.id), notice: `${name} deleted` } : null;
+    const mayRetire = !vehicle.isRetired && ofVehicle(fillUps, vehicle.id).length + serviceCount > 0;
+    const answer = await ask({
+      title: `Delete ${name}?`,
+      paragraphs: [
+        { text: `Its ${contents} will also be deleted.${history}` },
+        ...(mayRetire ? [{ text: 'If you have sold it, retiring it keeps its log and stops its reminders.' }] : []),
+      ],
+      answers: [
+        { key: 'delete', label: 'Delete', look: 'danger' },
+        ...(mayRetire ? [{ key: 'retire', label: 'Retire it instead' }] : []),
+      ],
+    });
+    if (answer === 'retire') {
+      return { edit: setRetired(vehicle.id, true), notice: retirementNotice({ ...vehicle, isRetired: true }) };
+    }
+    return answer ? { edit: deleteVehicle(vehicle.id), notice: `${name} deleted` } : null;
   }
 
   const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -72,9 +72,17 @@ export async function pickDate(moment, label = 'Date') {
     picker = open.mock.lastCall[0];
   } else {
     if (shows('Choose a date')) await press(label);
-    picker = screen.UNSAFE_getByProps({ display: 'compact' }).props;
+    picker = screen.UNSAFE_getByProps({ display: 'compact', accessibilityLabel: label }).props;
   }
   await act(async () => picker.onValueChange({}, moment));
   await settle();
   return picker;
+}
+
+/** What heads the Log, as in "Latest 6.0 · Average 6.3". */
+export function logSummary() {
+  const texts = within(screen.getByTestId('log-summary'))
+    .getAllByText(/./)
+    .map(({ children }) => children.join(''));
+  return texts.join('').replace(/(\d)([A-Z])/, '$1 · $2');
 }

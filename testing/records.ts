@@ -25,7 +25,15 @@ function identity(kind: string) {
 
 export function vehicle(fields: Plain<Vehicle> = {}): Vehicle {
   const usual = { name: 'Blue hatch', type: 'car', distanceUnit: 'km', volumeUnit: 'L', economyUnit: 'l100km' };
-  return { ...identity('vehicle'), id: 'car', ...usual, currency: '$', tankCapacity: null, ...fields } as Vehicle;
+  return {
+    ...identity('vehicle'),
+    id: 'car',
+    ...usual,
+    currency: '$',
+    tankCapacity: null,
+    isRetired: false,
+    ...fields,
+  } as Vehicle;
 }
 
 /** Give `pricePerUnit` or `totalCost`, as in the editor. With neither, it is 1.80 per unit. */

@@ -126,20 +126,55 @@ export function referenceFigures(log) {
   };
 }
 
-/** For a year such as "2026" or a month such as "2026-03". */
-export function referencePeriod(log, name) {
+function partsIn(log, name) {
   const { tanks, steps } = partsOf(log);
   const isWithin = ({ date }) => date.startsWith(name);
   const own = log.fillUps.filter(isWithin);
-  const closed = tanks.filter(({ end }) => isWithin(end));
   const ended = steps.filter(({ end }) => isWithin(end));
   const apart = ended.filter(({ isMissed, start }) => isMissed && !isWithin(start));
+  const distance = own.some(hasReading) ? subtract(total(ended, 'distance'), total(apart, 'distance')) : null;
+  return { own, closed: tanks.filter(({ end }) => isWithin(end)), apart, distance };
+}
+
+/** For a year such as "2026", a month such as "2026-03", or "" for all time. */
+export function referencePeriod(log, name) {
+  const { own, closed, apart, distance } = partsIn(log, name);
+  const highest = distance && [
+    own
+      .filter(hasReading)
+      .map(reading)
+      .reduce((a, b) => (a > b ? a : b)),
+    1_000_000n,
+  ];
   return {
+    volume: show(sum(own.map((row) => parse(row.volume))), 3),
+    readings: distance && [show(subtract(highest, distance), 2), show(highest, 2)],
     spend: spendOf(own) && show(spendOf(own), 3),
-    distance: own.some(hasReading) ? show(subtract(total(ended, 'distance'), total(apart, 'distance')), 2) : null,
+    distance: distance && show(distance, 2),
     notLogged: apart.length > 0 ? [show(total(apart, 'distance'), 2), apart[0].start.date] : null,
     average: averageOf(closed),
     costPerDistance: costPerDistanceOf(closed),
+  };
+}
+
+/** Several logs over one period and in one distance unit: each one's distance and cost per distance, and their wholes. */
+export function referenceVehicles(logs, name, unit) {
+  const each = logs.map((log) => {
+    const { own, closed, distance } = partsIn(log, name);
+    const priced = closed.filter(({ cost }) => cost);
+    return {
+      rows: own.map((row) => ({ ...row, currency: log.currency })),
+      distance: distance && divide(multiply(distance, parse(SIZE[log.distanceUnit])), parse(SIZE[unit])),
+      cost: priced.length > 0 ? divide(total(priced, 'cost'), divide(total(priced, 'km'), parse(SIZE[unit]))) : null,
+    };
+  });
+  const paid = each.flatMap(({ rows }) => rows).filter(hasPrice);
+  const driven = each.filter(({ distance }) => distance);
+  const spendIn = (symbol) => show(spendOf(paid.filter(({ currency }) => currency === symbol)), 3);
+  return {
+    each: each.map(({ distance, cost }) => [distance && show(distance, 6), cost && show(cost, 3)]),
+    distance: driven.length > 0 ? show(total(driven, 'distance'), 6) : null,
+    spend: Object.fromEntries(paid.map(({ currency }) => [currency, spendIn(currency)])),
   };
 }
 

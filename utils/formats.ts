@@ -42,8 +42,11 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
   const price = (value: Ratio, places: number, minPlaces: number) =>
     locale.withCurrency(locale.number(value, places, minPlaces), currency);
   // A distance that would read as 0 gets the odometer's second decimal.
-  const distanceValue = (amount: Exact) => locale.number(ratioOf(amount), amount < ONE / 20 ? 2 : 1);
-  const distance = (amount: Exact) => `${distanceValue(amount)} ${distanceUnit}`;
+  function distanceValue(amount: Exact | Ratio): string {
+    const value = typeof amount === 'object' ? amount : ratioOf(amount);
+    return locale.number(value, round(value, 1) === 0 ? 2 : 1);
+  }
+  const distance = (amount: Exact | Ratio) => `${distanceValue(amount)} ${distanceUnit}`;
   const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit}`;
   const priceValue = (value: Ratio) => price(value, 3, moneyPlaces);
 
@@ -55,6 +58,9 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     distance,
     reading: (odometer: Exact | null) => (odometer === null ? 'No reading' : distance(odometer)),
     volume,
+    /** Of many fill-ups, where a third decimal would be noise. */
+    volumeSum: (amount: Exact) =>
+      amount < 100 * ONE ? volume(amount) : `${locale.number(ratioOf(amount), 1)} ${volumeUnit}`,
     moneyPlaces,
     fuelUse: (fuelUse: FuelUse) => `${distance(fuelUse.distance)} on ${volume(fuelUse.volume)}`,
     /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
@@ -70,8 +76,12 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     unitPrice: (value: Ratio) => `${priceValue(value)} per ${volumeUnit}`,
     costPerDistance: (value: Ratio) => (isWhole ? price(value, 1, 1) : price(value, 3, 3)),
     percent: (value: Ratio) => `${locale.number(value, 1)}%`,
-    /** Unrounded, for a sum that the driver may check on a calculator. */
-    operand: (amount: Exact) => locale.number(ratioOf(amount), 6),
+    /** The amounts of a sum that the driver may check on a calculator: with 3 decimals, unless its answer needs them all. */
+    operands<const Amounts extends readonly Exact[]>(amounts: Amounts, answer: (amounts: Amounts) => string) {
+      const short = amounts.map((amount) => round(ratioOf(amount), 3) || amount) as unknown as Amounts;
+      const shown = answer(short) === answer(amounts) ? short : amounts;
+      return shown.map((amount) => locale.number(ratioOf(amount), 6)) as { [Index in keyof Amounts]: string };
+    },
     moneyOperand: (amount: Exact) => locale.number(ratioOf(amount), 6, moneyPlaces),
     economy(fuelUse: FuelUse, unit: EconomyUnit): EconomyText {
       const value = locale.number(economy(fuelUse, vehicle, unit), 1, 1);

@@ -16,6 +16,8 @@ export type Routes = {
   Services: undefined;
   Vehicle: { id?: string };
   Vehicles: undefined;
+  Comparison: undefined;
+  Years: undefined;
   Doubts: undefined;
   Settings: undefined;
   Copies: undefined;

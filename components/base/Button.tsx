@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const TONES = { primary: 'onAccent', danger: 'onAccent', quiet: 'accent', plain: 'accent' } as const;
+const TONES = { primary: 'onAccent', danger: 'onAccent', quiet: 'accent', plain: 'accent', outline: 'text' } as const;
 
 export interface ButtonProps extends TouchableProps {
   /** What is written on it, if not the label. */
@@ -60,6 +60,7 @@ const useStyles = themedStyles(({ color, shadow, tint }) => ({
   primary: { backgroundColor: color.accent },
   danger: { backgroundColor: color.danger },
   quiet: { backgroundColor: tint.accent },
+  outline: { borderColor: color.inputBorder },
   plain: { paddingHorizontal: space.sm },
   label: { textAlign: 'center', maxWidth: '100%' },
   floating: {

@@ -19,9 +19,9 @@ export function ChoiceChips({ label, choices }: { label?: string; choices: reado
           key={i}
           {...choice}
           {...(label && { role: 'radio', 'aria-checked': isChosen })}
-          look={isChosen ? 'primary' : 'quiet'}
+          look={isChosen ? 'primary' : 'outline'}
           size="sm"
-          style={styles.chip}
+          style={[styles.chip, isChosen && styles.chosen]}
         />
       ))}
     </View>
@@ -30,5 +30,12 @@ export function ChoiceChips({ label, choices }: { label?: string; choices: reado
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: { borderRadius: radius.sheet, paddingHorizontal: space.md, paddingVertical: space.sm, maxWidth: '100%' },
+  chosen: { borderColor: 'transparent' },
+  chip: {
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    maxWidth: '100%',
+  },
 });

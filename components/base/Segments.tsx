@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { PANEL_PADDING } from './Panel';
 import { Touchable } from './Touchable';
 
+const CHOSEN_TONES = { bold: 'onAccent', quiet: 'accent', tabs: 'accent' } as const;
+
 export interface SegmentsProps<Option extends string> {
   label: string;
   options: readonly Option[];
@@ -17,8 +19,8 @@ export interface SegmentsProps<Option extends string> {
   /** Undefined while the driver has yet to choose. */
   value: Option | undefined;
   onChange(option: Option): void;
-  /** `quiet` is for a choice that is seldom changed. */
-  look?: 'bold' | 'quiet';
+  /** `quiet` is for a choice that should not draw the eye from the figures, and `tabs` for what a screen shows. */
+  look?: keyof typeof CHOSEN_TONES;
   /** The room that it has. The inside of a card, unless given. */
   width?: number;
   size?: 'xs' | 'sm';
@@ -47,10 +49,9 @@ type SegmentProps<Option extends string> = Pick<
 };
 
 function Segment<Option extends string>(props: SegmentProps<Option>) {
-  const { option, label, hint, isChosen, onChange, columns, look, size, maxScale } = props;
+  const { option, label, hint, isChosen, onChange, columns, look = 'bold', size, maxScale } = props;
   const styles = useStyles();
   const isQuiet = look === 'quiet';
-  const chosenTone = isQuiet ? 'accent' : 'onAccent';
   return (
     <Touchable
       role="radio"
@@ -58,12 +59,17 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
       accessibilityHint={hint}
       aria-checked={isChosen}
       onPress={() => !isChosen && onChange(option)}
-      style={[styles.segment, { flexBasis: `${Math.floor(100 / columns)}%` }, isChosen && !isQuiet && styles.chosen]}
+      style={[
+        styles.segment,
+        { flexBasis: `${Math.floor(100 / columns)}%` },
+        look === 'tabs' && styles.tab,
+        isChosen && !isQuiet && styles[look],
+      ]}
     >
       <AppText
         size={size}
-        weight="medium"
-        tone={isChosen ? chosenTone : 'detail'}
+        weight={isChosen ? 'semibold' : 'medium'}
+        tone={isChosen ? CHOSEN_TONES[look] : 'detail'}
         maxScale={maxScale}
         style={[styles.text, isQuiet && styles.pill, isQuiet && isChosen && styles.chosenPill]}
       >
@@ -75,7 +81,7 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
 
 /** A row of choices of equal width. */
 export function Segments<Option extends string>(props: SegmentsProps<Option>) {
-  const { label, options, labels, hints, value, onChange, look, width, size = 'sm', maxScale, style } = props;
+  const { label, options, labels, hints, value, onChange, look = 'bold', width, size = 'sm', maxScale, style } = props;
   const styles = useStyles();
   const room = useBodyWidth() - 2 * PANEL_PADDING;
   const fontSize = typeSize[size] * Math.min(textScale(), maxScale ?? Infinity);
@@ -85,7 +91,7 @@ export function Segments<Option extends string>(props: SegmentsProps<Option>) {
     width ?? room,
   );
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, look !== 'quiet' && styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.row, look === 'bold' && styles.track, style]}>
       {options.map((option) => (
         <Segment
           key={option}
@@ -104,7 +110,9 @@ const useStyles = themedStyles(({ color, tint }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   track: { borderRadius: radius.input, backgroundColor: tint.detail },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
-  chosen: { backgroundColor: color.accent },
+  bold: { backgroundColor: color.accent },
+  tab: { borderRadius: 0, borderBottomWidth: 2, borderBottomColor: color.hairline },
+  tabs: { borderBottomColor: color.accent },
   text: { textAlign: 'center' },
   pill: { paddingVertical: space.xs + 2, borderRadius: radius.dialog, overflow: 'hidden' },
   chosenPill: { backgroundColor: tint.accent },

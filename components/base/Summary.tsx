@@ -16,10 +16,11 @@ export interface SummaryProps {
   value: string | null;
   missing?: string;
   unit?: string;
+  caption?: string;
   testID?: string;
 }
 
-export function Summary({ label, value, missing, unit, testID }: SummaryProps) {
+export function Summary({ label, value, missing, unit, caption, testID }: SummaryProps) {
   return (
     <View accessible style={[styles.cell, { minWidth: textScale() > 1.3 ? '100%' : '45%' }]}>
       <Detail>{label}</Detail>
@@ -30,6 +31,7 @@ export function Summary({ label, value, missing, unit, testID }: SummaryProps) {
         {value !== null && unit && <Detail weight="medium">{unit}</Detail>}
       </View>
       {value === null && missing && <Detail tone="muted">{missing}</Detail>}
+      {caption && <Detail tone="muted">{caption}</Detail>}
     </View>
   );
 }

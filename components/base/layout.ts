@@ -18,6 +18,8 @@ export const layout = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
+  /** The second of `ends`, which stays on the right when it wraps. */
+  end: { flexShrink: 1, minWidth: 0, marginLeft: 'auto' },
   /** Lines of text that belong together. */
   lines: { gap: space.xs },
   centredText: { textAlign: 'center', maxWidth: '100%' },

@@ -1,12 +1,11 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Segments } from '@/components/base/Segments';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import { themedStyles } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useWrites } from '@/hooks/useWrites';
 import { ECONOMY_UNITS } from '@/services/domain/units';
-import { radius, space } from '@/theme';
+import { space } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 /** The text size at which the four economy units share one line. */
@@ -14,9 +13,8 @@ export function useUnitSegmentSize(): 'xs' | 'sm' {
   return useWindowDimensions().width < 360 ? 'xs' : 'sm';
 }
 
-/** Stays above the scrolling content on Stats and Trend. */
+/** Stays above the scrolling content of a screen of economy figures. */
 export function UnitSwitch() {
-  const styles = useStyles();
   const unit = useEconomyUnit();
   const { switchEconomyUnit } = useWrites();
   const size = useUnitSegmentSize();
@@ -24,6 +22,7 @@ export function UnitSwitch() {
   return (
     <Segments
       label="Economy unit"
+      look="quiet"
       options={ECONOMY_UNITS}
       labels={UNIT_LABELS}
       hints={UNIT_WORDS}
@@ -37,13 +36,4 @@ export function UnitSwitch() {
   );
 }
 
-const useStyles = themedStyles(({ color, shadow }) => ({
-  control: {
-    marginHorizontal: space.lg,
-    marginVertical: space.xs,
-    padding: 3,
-    borderRadius: radius.card,
-    backgroundColor: color.card,
-    ...shadow.card,
-  },
-}));
+const styles = StyleSheet.create({ control: { marginHorizontal: space.lg } });

@@ -4,11 +4,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { Chip } from '@/components/base/Chip';
-import { FittedText } from '@/components/base/FittedText';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { DoubtChip, doubtLabel } from '@/components/doubts/DoubtChip';
+import { isRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
@@ -16,29 +16,12 @@ import { exact } from '@/services/domain/decimal';
 import { stopOf, tankClosedBy, type History } from '@/services/domain/history';
 import { totalOf, unitPriceOf } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
+import { stepTo } from '@/services/domain/steps';
 import type { Tank } from '@/services/domain/tanks';
-import { radius, space, textScale, typeSize } from '@/theme';
-import { UNIT_LABELS } from '@/utils/labels';
+import { radius, space } from '@/theme';
 import { clip, dotted } from '@/utils/text';
 
 import { reasonOf } from './rowReason';
-
-/** As wide in every unit, so that a switch rewraps no row and the list keeps its place. */
-const leadWidth = () => 60 * Math.min(textScale(), 2.4);
-
-function TankEconomy({ tank, isInDoubt }: { tank: Tank; isInDoubt: boolean }) {
-  const { formats } = useLogbook();
-  const unit = useEconomyUnit();
-  const tone = isInDoubt ? 'caution' : 'accent';
-  return (
-    <>
-      <FittedText size={typeSize.xl} width={leadWidth()} tone={tone}>
-        {formats.economy(tank, unit).value}
-      </FittedText>
-      <AppText size={11} weight="semibold" tone={tone}>{` ${UNIT_LABELS[unit]} `}</AppText>
-    </>
-  );
-}
 
 interface ButtonProps {
   id: string;
@@ -82,16 +65,31 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
 
   const date = formats.date(fillUp.date);
   const cost = total === null ? 'No price' : formats.money(total);
-  const amounts = dotted(formats.reading(stop.odometer), formats.volume(volume));
+  const reading = formats.reading(stop.odometer);
+  const step = fillUp === stop.newest ? stepTo(history, stop) : null;
+  const amounts = dotted(
+    step ? `${reading} (+${formats.distanceValue(step.distance)})` : reading,
+    formats.volume(volume),
+  );
   const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
   // A tank of one fill-up would only repeat the row's volume.
   const remark = tank
     ? tank.volume !== volume && `This tank: ${formats.fuelUse(tank)}`
-    : reasonOf(fillUp, history, figures);
+    : reasonOf(fillUp, history, figures, formats);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
   const marks = [fillUp.isPartial && 'Partial', showsMissed && 'Missed a fill-up', doubt && doubtLabel(doubt)];
-  const spoken = [date, amounts, cost, ...marks, clip(fillUp.note ?? '', 200), remark].filter(Boolean).join(', ');
-  const isStacked = textScale() > 1.3;
+  const spoken = [
+    date,
+    dotted(reading, formats.volume(volume)),
+    cost,
+    ...marks,
+    step && `${formats.distance(step.distance)} driven`,
+    clip(fillUp.note ?? '', 200),
+    remark,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const isStacked = isRowStacked();
 
   return (
     <RowButton
@@ -106,8 +104,8 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
         isHighlighted && styles.highlighted,
       ]}
     >
-      <View style={[styles.lead, { width: leadWidth() }]}>
-        {tank && <TankEconomy tank={tank} isInDoubt={!!tankDoubt} />}
+      <RowLead>
+        {tank && <LeadEconomy fuelUse={tank} formats={formats} isInDoubt={!!tankDoubt} />}
         {!tank && !fillUp.isPartial && (
           <Icon
             name={stop.role === 'closesTank' || stop.odometer === null ? 'link-outline' : 'flag'}
@@ -116,7 +114,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
           />
         )}
         {fillUp.isPartial && <Chip text="Partial" tone="detail" />}
-      </View>
+      </RowLead>
       <View style={[!isStacked && layout.fill, styles.lines]}>
         <View style={layout.ends}>
           <View style={styles.title}>
@@ -136,7 +134,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
         <View style={layout.ends}>
           <Detail style={layout.shrink}>{amounts}</Detail>
           {unitPrice && (
-            <Detail tone="muted" style={layout.shrink}>
+            <Detail tone="muted" style={layout.end}>
               {unitPrice}
             </Detail>
           )}
@@ -159,7 +157,6 @@ const useStyles = themedStyles(({ color, tint }) => ({
   joined: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.hairline },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   highlighted: { backgroundColor: tint.accent },
-  lead: { alignItems: 'center' },
   lines: { gap: 2 },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },

@@ -1,28 +1,49 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Detail } from '@/components/base/AppText';
+import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
 import { UnitChip } from '@/components/economy/UnitChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import type { FuelUse } from '@/services/domain/units';
-import { FIXED_TEXT_SCALE, space } from '@/theme';
-import { dotted } from '@/utils/text';
+import { FIXED_TEXT_SCALE, space, type ColorName } from '@/theme';
+
+const MOST_SCALE = 1.1;
+
+function Figure({ label, fuelUse, tone }: { label: string; fuelUse: FuelUse; tone: ColorName }) {
+  const { formats } = useLogbook();
+  const { value, spoken } = formats.economy(fuelUse, useEconomyUnit());
+  return (
+    <View accessible role="group" aria-label={`${label}, ${spoken}`} style={layout.shrink}>
+      <Detail size="xs" weight="medium" maxScale={MOST_SCALE}>{`${label} `}</Detail>
+      <AppText size="xxl" weight="bold" tone={tone} maxScale={MOST_SCALE} numberOfLines={1}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
 
 function LatestAndAverage() {
-  const { figures, history, formats } = useLogbook();
-  const unit = useEconomyUnit();
+  const { figures, history, doubts, formats } = useLogbook();
   const { lifetime, estimate } = figures;
-  const value = (fuelUse: FuelUse) => formats.economy(fuelUse, unit).value;
-  // An estimate is newer than the latest tank.
-  const newest = estimate ? `Estimate: about ${value(estimate)}` : lifetime && `Latest ${value(lifetime.latest)}`;
-  const text = newest
-    ? dotted(newest, lifetime && `Average ${value(lifetime)}`)
-    : formats.count(history.fillUps.length, 'fill-up');
   return (
-    <Detail testID="log-summary" weight="semibold" tone="text" maxScale={FIXED_TEXT_SCALE} style={layout.fill}>
-      {text}
-    </Detail>
+    <View testID="log-summary" style={styles.figures}>
+      {/* An estimate is newer than the latest tank. */}
+      {estimate ? (
+        <Figure label="Estimate: about" fuelUse={estimate} tone="accent" />
+      ) : lifetime ? (
+        <Figure
+          label="Latest"
+          fuelUse={lifetime.latest}
+          tone={doubts.tanks.has(lifetime.latest) ? 'caution' : 'accent'}
+        />
+      ) : (
+        <Detail weight="semibold" tone="text" maxScale={FIXED_TEXT_SCALE} style={layout.shrink}>
+          {formats.count(history.fillUps.length, 'fill-up')}
+        </Detail>
+      )}
+      {lifetime && <Figure label="Average" fuelUse={lifetime} tone={doubts.tanks.size > 0 ? 'caution' : 'text'} />}
+    </View>
   );
 }
 
@@ -37,5 +58,13 @@ export function LogSummary() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.xl, paddingRight: space.lg },
+  figures: { flex: 1, flexDirection: 'row', gap: space.xl },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.xl,
+    paddingRight: space.lg,
+    paddingBottom: space.xs,
+  },
 });

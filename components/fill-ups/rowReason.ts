@@ -3,7 +3,8 @@ import type { Figures } from '@/services/domain/figures';
 import { stopAfter, stopOf, type History } from '@/services/domain/history';
 import type { FillUp } from '@/services/domain/records';
 import type { Stop } from '@/services/domain/stops';
-import { boundsTank, type Role } from '@/services/domain/tanks';
+import { boundsTank, dateOf, type Role } from '@/services/domain/tanks';
+import type { Formats } from '@/utils/formats';
 
 const ROLE_TEXT: Partial<Record<Role, string>> = {
   baseline: 'Starting point',
@@ -13,7 +14,12 @@ const ROLE_TEXT: Partial<Record<Role, string>> = {
   inOpenTank: 'Counts toward the next full tank',
 };
 
-function reasonFor(stop: Stop, history: History, { estimate, fillUpsToEstimate }: Figures): string | undefined {
+function reasonFor(
+  stop: Stop,
+  history: History,
+  { estimate, fillUpsToEstimate }: Figures,
+  formats: Formats,
+): string | undefined {
   const isEstimating = estimate !== null || fillUpsToEstimate !== null;
   if (isEstimating && !stop.tank && !boundsTank(stop)) {
     if (stop === history.readings[0] && history.tanks.length === 0) return 'Starting point of the estimate';
@@ -21,16 +27,16 @@ function reasonFor(stop: Stop, history: History, { estimate, fillUpsToEstimate }
       return 'Counts toward the estimate';
     if (stop.missedBefore) return ROLE_TEXT.inDroppedTank;
   }
+  if (stop.role === 'inClosedTank') return `Counts in the tank of ${formats.date(dateOf(stop.tank!))}`;
   if (stop.odometer !== null) return ROLE_TEXT[stop.role];
-  if (stop.tank) return 'Counts in the next full tank';
   return stop.role === 'beforeBaseline' ? 'Counts in spend only' : ROLE_TEXT[stop.role];
 }
 
 /** Why a row shows no economy, where that needs saying. What holds for several rows together is said on the top one. */
-export function reasonOf(fillUp: FillUp, history: History, figures: Figures): string | undefined {
+export function reasonOf(fillUp: FillUp, history: History, figures: Figures, formats: Formats): string | undefined {
   const stop = stopOf(history, fillUp)!;
   if (fillUp !== stop.newest) return 'Same odometer as the row above';
-  const reason = reasonFor(stop, history, figures);
+  const reason = reasonFor(stop, history, figures, formats);
   const above = stopAfter(history, stop);
-  return boundsTank(stop) || !above || reasonFor(above, history, figures) !== reason ? reason : undefined;
+  return boundsTank(stop) || !above || reasonFor(above, history, figures, formats) !== reason ? reason : undefined;
 }

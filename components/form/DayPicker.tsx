@@ -20,7 +20,7 @@ export interface DayPickerProps {
   max?: string;
   onChange(day: string): void;
   /** Lets the form bring an invalid date into view. A phone's picker offers no invalid date. */
-  inputRef(input: unknown): void;
+  inputRef?(input: unknown): void;
 }
 
 export function DayPicker({ label, value, max, onChange }: DayPickerProps) {

@@ -9,7 +9,7 @@ import { PANEL_PADDING, usePanelStyles } from '@/components/base/Panel';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { typeSize } from '@/theme';
+import { space, typeSize } from '@/theme';
 
 import type { AmountStat, MissingFigure } from './stat';
 import { StatButton, type StatProps } from './StatButton';
@@ -17,12 +17,13 @@ import { NeedsMore } from './StatCard';
 import { titleOf } from './statCards';
 
 const ICON_ROOM = 52;
+const CHEVRON = 14;
 
 /** One of the rows under Costs. */
 export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | MissingFigure> & { icon: IconName }) {
   const { listRow } = usePanelStyles();
   const { formats } = useLogbook();
-  const width = useBodyWidth() - 2 * PANEL_PADDING - (hasRoomForIcon() ? ICON_ROOM : 0);
+  const width = useBodyWidth() - 2 * PANEL_PADDING - CHEVRON - space.md - (hasRoomForIcon() ? ICON_ROOM : 0);
   const { id } = button;
   const picture = hasRoomForIcon() && (
     <IconCircle tone="detail">
@@ -54,6 +55,7 @@ export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | Missin
         <Detail tone="muted">{stat.caption}</Detail>
         {stat.doubt && <DoubtChip doubt={stat.doubt} />}
       </View>
+      <Icon name={button.isOpen ? 'chevron-up' : 'chevron-down'} size={CHEVRON} tone="muted" />
     </StatButton>
   );
 }

@@ -7,8 +7,18 @@ import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { radius, space } from '@/theme';
 
-import { economySum } from './economySum';
 import type { Stat } from './stat';
+import { economySum } from './sums';
+
+/** To key into a calculator. */
+export function Sum({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <AppText size="sm" weight="medium" style={styles.sum}>
+      {text}
+    </AppText>
+  );
+}
 
 /** How a figure is worked out. */
 export function WorkingPanel({ stat, style, ...view }: ViewProps & { stat: Stat }) {
@@ -19,11 +29,7 @@ export function WorkingPanel({ stat, style, ...view }: ViewProps & { stat: Stat 
   return (
     <View testID="working" style={[styles.working, style]} {...view}>
       <AppText weight="semibold">{stat.summary}</AppText>
-      {sum && (
-        <AppText size="sm" weight="medium" style={styles.sum}>
-          {sum}
-        </AppText>
-      )}
+      {sum && <Sum text={sum} />}
       {stat.notes.map((note) => (
         <Detail key={note}>{note}</Detail>
       ))}

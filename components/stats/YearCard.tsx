@@ -1,35 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Detail, Heading } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
 import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { EconomySummary } from '@/components/economy/EconomySummary';
+import { periodNotes } from '@/components/periods/periodText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { monthOf } from '@/services/domain/days';
-import { periodFigures, yearsOf } from '@/services/domain/periods';
+import { doubtIn, yearsOf } from '@/services/domain/periods';
 import type { Service } from '@/services/domain/records';
 import { costOf, servicesByYear } from '@/services/domain/runningCosts';
+import { periodOf } from '@/services/store/derive';
 import { space } from '@/theme';
 
 import { MonthBars } from './MonthBars';
 
 /** One year's figures at a time, starting with the newest. `services` are left empty until one has a cost. */
 export function YearCard({ services }: { services: readonly Service[] }) {
-  const { history, months, doubts, locale, formats } = useLogbook();
+  const navigation = useNavigation();
+  const logbook = useLogbook();
+  const { history, months, doubts, locale, formats } = logbook;
   const paid = servicesByYear(services.filter(({ cost }) => cost !== null));
   const years = [...new Set([...yearsOf(months), ...paid.keys()])].sort();
   const [wanted, setWanted] = useState('');
   if (years.length === 0) return null;
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
-  const year = periodFigures(history, years[index]!);
-  const { spend, distance, notLogged } = year;
+  const year = periodOf(history, years[index]!);
+  const { spend, driven } = year;
   const noTank = 'No full-to-full tank';
   const priced = year.average?.priced;
-  const doubt = doubts.all.find(({ fillUp }) => fillUp.date.startsWith(year.name));
+  const doubt = doubtIn(doubts, year);
   return (
     <Panel testID="year-card" style={styles.card}>
       <Stepper noun="year" index={index} count={years.length} onChange={(chosen) => setWanted(years[chosen]!)}>
@@ -47,7 +52,7 @@ export function YearCard({ services }: { services: readonly Service[] }) {
         <Summary
           testID="stat-year-distance"
           label="Distance"
-          value={distance === null ? null : formats.distanceValue(distance)}
+          value={driven && formats.distanceValue(driven.distance)}
           missing="No readings"
           unit={formats.distanceUnit}
         />
@@ -66,16 +71,14 @@ export function YearCard({ services }: { services: readonly Service[] }) {
           />
         )}
       </Summaries>
-      {notLogged && (
-        <Detail tone="muted">
-          {`Plus ${formats.distance(notLogged.distance)} not logged since ${locale.month(monthOf(notLogged.since), 'long')}.`}
+      {periodNotes(logbook, year).map((note) => (
+        <Detail key={note} tone="muted">
+          {note}
         </Detail>
-      )}
-      {spend !== null && year.unpriced > 0 && (
-        <Detail tone="muted">Spend leaves out {formats.count(year.unpriced, 'fill-up')} with no price.</Detail>
-      )}
+      ))}
       {doubt && <DoubtChip doubt={doubt} />}
       {spend !== null && <MonthBars year={year.name} />}
+      {months.size > 0 && <Button label="All years" size="sm" onPress={() => navigation.navigate('Years')} />}
     </Panel>
   );
 }

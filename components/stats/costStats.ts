@@ -6,6 +6,7 @@ import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 
 import { leftOutNotes, needsTank, type AmountStat, type MissingFigure } from './stat';
+import { costPerDistanceSum } from './sums';
 
 export const bearsOnSpend = (doubt: Doubt) => isAboutPrice(doubt) || doubt.kind === 'duplicate';
 
@@ -43,7 +44,7 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
     caption: formats.count(tankCount, 'tank'),
     doubt: doubts.all.find(({ fillUp }) => tankHolding(history, fillUp)?.unpriced === 0),
     summary: `${formats.money(cost)} over ${formats.distance(distance)} in ${formats.count(tankCount, 'tank')}`,
-    sum: `${formats.moneyOperand(cost)} ÷ ${formats.operand(distance)} = ${value}`,
+    sum: costPerDistanceSum(lifetime.priced, formats),
     notes: [
       ...leftOutNotes(totals, 'cost', (part) => formats.money(part.cost)),
       ...(unpriced > 0 ? [`Left out: ${formats.count(unpriced, 'tank')} with a fill-up that has no price.`] : []),

@@ -10,6 +10,7 @@ import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 
 import { leftOutNotes, needsTank, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
+import { distanceSum } from './sums';
 
 const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
   `${formats.volume(fuelUse.volume)} over ${formats.distance(fuelUse.distance)}`;
@@ -90,7 +91,7 @@ export function distanceStat({ history, figures: { tracked }, doubts, formats }:
     caption: `since ${formats.date(from.date)}`,
     doubt: doubts.all.find(isAtAnEnd),
     summary: 'Your highest odometer reading minus your lowest',
-    sum: `${formats.operand(to.odometer)} − ${formats.operand(from.odometer)} = ${formats.distance(distance)}`,
+    sum: distanceSum(from, to, formats),
     notes: ['Partial and missed fill-ups make no difference here.'],
   };
 }

@@ -1,4 +1,5 @@
-import { subtract } from '@/services/domain/decimal';
+import { subtract, type Exact } from '@/services/domain/decimal';
+import { plus, ratio } from '@/services/domain/ratio';
 import { runningCosts, type RunningCosts } from '@/services/domain/runningCosts';
 import type { Readings } from '@/services/domain/serviceReadings';
 import type { Logbook } from '@/services/store/derive';
@@ -12,12 +13,14 @@ function perDistanceNotes({ perDistance, services: all }: RunningCosts, { figure
   if (!perDistance) return [`The cost per ${unit} needs a full-to-full tank with a price.`];
   const { total, services, distance, since } = perDistance;
   const fuel = figures.lifetime!.priced!;
-  const over = (cost: typeof services, length: typeof distance) =>
-    `${formats.moneyOperand(cost)} ÷ ${formats.operand(length)}`;
+  const lengths = formats.operands([fuel.distance, distance], ([ofTanks, ofServices]) =>
+    formats.costPerDistance(plus(ratio(fuel.cost, ofTanks), ratio(services, ofServices))),
+  );
+  const over = (cost: Exact, length: string) => `${formats.moneyOperand(cost)} ÷ ${length}`;
   const earlier = subtract(all, services);
   return [
     `Per ${unit}, it is the fuel in your tanks over their distance, plus the services over the distance since ${formats.date(since)}.`,
-    `${over(fuel.cost, fuel.distance)} + ${over(services, distance)} = ${formats.costPerDistance(total)}`,
+    `${over(fuel.cost, lengths[0])} + ${over(services, lengths[1])} = ${formats.costPerDistance(total)}`,
     ...(earlier > 0 ? [`Left out of that: ${formats.money(earlier)} of services from before your first reading.`] : []),
   ];
 }

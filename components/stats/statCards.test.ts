@@ -12,8 +12,8 @@ import { fillUp, weekly } from '@/testing/records';
 import { referenceFigures, seen } from '@/testing/reference';
 import { createLocale } from '@/utils/locale';
 
-import { economySum } from './economySum';
 import { describeStats } from './statCards';
+import { economySum } from './sums';
 
 /** Each card as it reads in one unit. */
 function statsIn(logbook, unit) {
@@ -241,4 +241,11 @@ test('whole money is not padded, and three-decimal money keeps its final zero', 
     yearly: { sum: '2,004 ÷ 14 × 365 = ￥52,247' },
   });
   expect(statsFor('en-KW', 'KWD', '1.125', '1.120', '1.005').spend.sum).toBe('1.125 + 2.125 = KWD\u00A03.250');
+});
+
+test('a working drops the tails that conversions have left, unless its answer needs them', () => {
+  const { vehicle, formats } = logbookWith([]);
+  const sumFor = (volume, distance) => economySum({ volume, distance }, vehicle, 'l100km', formats);
+  expect(sumFor(42_749_999, 590_000_001)).toBe('100 × 42.75 ÷ 590 = 7.2 L/100km');
+  expect(sumFor(30_249_999, 500_000_000)).toBe('100 × 30.249999 ÷ 500 = 6.0 L/100km');
 });

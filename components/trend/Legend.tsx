@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
+import { layout } from '@/components/base/layout';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
@@ -9,46 +10,64 @@ import { radius, space } from '@/theme';
 
 import type { Landmarks } from './landmarks';
 
-function Figure({ name, fuelUse }: { name: string; fuelUse: FuelUse }) {
+function Entry({ mark, isInDoubt, children }: { mark?: ViewStyle; isInDoubt?: boolean; children: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.entry}>
+      {mark && <View style={mark} />}
+      <Detail size="xs" tone={isInDoubt ? 'caution' : 'detail'} style={layout.shrink}>
+        {children}
+      </Detail>
+    </View>
+  );
+}
+
+function TankEntries({ landmarks: { best, worst, average, averageValue, hasDoubts } }: { landmarks: Landmarks }) {
+  const styles = useStyles();
   const { formats } = useLogbook();
   const unit = useEconomyUnit();
-  return <Detail size="xs">{`${name} ${formats.economy(fuelUse, unit).value}`}</Detail>;
+  const value = (fuelUse: FuelUse) => formats.economy(fuelUse, unit).value;
+  return (
+    <>
+      <Entry
+        mark={averageValue === null ? undefined : styles.average}
+        isInDoubt={hasDoubts}
+      >{`Average ${value(average)}`}</Entry>
+      <Entry
+        mark={best.isInDoubt ? styles.doubt : styles.best}
+        isInDoubt={best.isInDoubt}
+      >{`Best ${value(best.tank!)}`}</Entry>
+      <Entry
+        mark={worst.isInDoubt ? styles.doubt : styles.worst}
+        isInDoubt={worst.isInDoubt}
+      >{`Worst ${value(worst.tank!)}`}</Entry>
+    </>
+  );
+}
+
+interface Props {
+  /** Null for prices. */
+  landmarks: Landmarks | null;
+  hasDoubts: boolean;
+  /** Whether the chart has only the newest points, so that its figures are not those on Stats. */
+  isPart: boolean;
 }
 
 /** What the chart's marks mean. Each has a shape as well as a colour. */
-export function Legend({ landmarks: { best, worst, average, hasDoubts } }: { landmarks: Landmarks }) {
+export function Legend({ landmarks, hasDoubts, isPart }: Props) {
   const styles = useStyles();
   return (
     <View testID="trend-legend" style={styles.legend}>
-      <View style={styles.entry}>
-        <View style={styles.average} />
-        <Figure name="Average" fuelUse={average} />
-      </View>
-      {!best.isInDoubt && (
-        <>
-          <View style={styles.entry}>
-            <View style={styles.best} />
-            <Figure name="Best" fuelUse={best.tank!} />
-          </View>
-          <View style={styles.entry}>
-            <View style={styles.worst} />
-            <Figure name="Worst" fuelUse={worst.tank!} />
-          </View>
-        </>
-      )}
-      {hasDoubts && (
-        <View style={styles.entry}>
-          <View style={styles.doubt} />
-          <Detail size="xs">To check</Detail>
-        </View>
-      )}
+      {landmarks && isPart && <Entry>In this range:</Entry>}
+      {landmarks && <TankEntries landmarks={landmarks} />}
+      {hasDoubts && <Entry mark={styles.doubt}>To check</Entry>}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ color }) => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.md, rowGap: space.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   average: { width: 14, height: 1, backgroundColor: color.detail },
   best: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: color.good },
   worst: { width: 9, height: 9, backgroundColor: color.danger },

@@ -31,8 +31,12 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeWidth={isCrowded ? 4 : 7}
         strokeLinecap="round"
       />
-      {landmarks && plot.isOnScale(landmarks.averageValue) && (
-        <Path d={`M${frame.left} ${plot.yOf(landmarks.averageValue)}H${frame.right}`} stroke={color.detail} />
+      {landmarks?.averageValue && (
+        <Path
+          testID="trend-average"
+          d={`M${frame.left} ${plot.yOf(landmarks.averageValue)}H${frame.right}`}
+          stroke={color.detail}
+        />
       )}
       <Path
         testID="trend-line"
@@ -43,8 +47,12 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeLinejoin="round"
       />
       <Path testID="trend-arrows" d={plot.arrows} fill={color.detail} />
-      {landmarks && <Path d={dot(landmarks.worst)} stroke={color.danger} strokeWidth={9} strokeLinecap="square" />}
-      {landmarks && <Path d={dot(landmarks.best)} stroke={color.good} strokeWidth={11} strokeLinecap="round" />}
+      {landmarks && !landmarks.worst.isInDoubt && (
+        <Path d={dot(landmarks.worst)} stroke={color.danger} strokeWidth={9} strokeLinecap="square" />
+      )}
+      {landmarks && !landmarks.best.isInDoubt && (
+        <Path d={dot(landmarks.best)} stroke={color.good} strokeWidth={11} strokeLinecap="round" />
+      )}
       <Path testID="trend-doubts" d={plot.doubts} stroke={color.caution} strokeWidth={12} strokeLinecap="round" />
       <Path d={plot.doubts} stroke={color.card} strokeWidth={6} strokeLinecap="round" />
     </Layer>

@@ -15,16 +15,14 @@ import { ECONOMY_PARTS } from '@/services/domain/units';
 import { space } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
 
-import { ChangeSentence } from './ChangeSentence';
+import { Findings } from './Findings';
 import { landmarksOf } from './landmarks';
 import { Legend } from './Legend';
 import { Readout } from './Readout';
-import { pointsOf, tanksByDate, type Measure, type Point } from './series';
+import { daysOf, indexOfChosen, pointsOf, type Measure, type Point } from './series';
 import { TrendChart } from './TrendChart';
 
 const RANGE_LABELS: Record<Range, string> = { sixMonths: '6 months', year: '1 year', all: 'All' };
-const MEASURES = ['economy', 'price'] as const;
-const MEASURE_LABELS: Record<Measure, string> = { economy: 'Economy', price: 'Price' };
 const PADDING = space.md;
 
 function EconomyAxisName() {
@@ -35,15 +33,25 @@ function EconomyAxisName() {
 }
 
 /** The readout, and under it the chart that it follows. Needs at least one point. */
-function ScrubbedChart({ points, measure }: { points: readonly Point[]; measure: Measure }) {
+function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; measure: Measure; isPart: boolean }) {
   const { formats } = useLogbook();
   const width = useBodyWidth() - 2 * PADDING;
-  const height = Math.max(Math.min(useWindowDimensions().height - 600, 300), 160);
-  // A choice holds until the points change, and then the latest is chosen again.
+  const height = Math.max(Math.min(useWindowDimensions().height - 620, 300), 160);
+  // The latest, until the driver chooses. A choice then outlasts edits, and changes of range or measure.
   const [choice, setChoice] = useState<{ of: readonly Point[]; index: number }>();
-  const index = choice?.of === points ? choice.index : points.length - 1;
+  const index = !choice
+    ? points.length - 1
+    : choice.of === points
+      ? choice.index
+      : indexOfChosen(points, choice.of[choice.index]!);
   const select = (chosen: number) =>
-    setChoice((last) => (last?.of === points && last.index === chosen ? last : { of: points, index: chosen }));
+    setChoice((last) =>
+      chosen === points.length - 1
+        ? undefined
+        : last?.of === points && last.index === chosen
+          ? last
+          : { of: points, index: chosen },
+    );
 
   const landmarks = measure === 'economy' ? landmarksOf(points) : null;
   const frame = frameOf(width, height, landmarks ? '00.0' : `${Math.round(points[points.length - 1]!.value)}.000`);
@@ -54,32 +62,24 @@ function ScrubbedChart({ points, measure }: { points: readonly Point[]; measure:
       </Stepper>
       {landmarks ? <EconomyAxisName /> : <Detail size="xs">{`${formats.currency} per ${formats.volumeUnit}`}</Detail>}
       <TrendChart points={points} landmarks={landmarks} frame={frame} selected={points[index]!} onSelect={select} />
-      {landmarks && <Legend landmarks={landmarks} />}
+      <Legend landmarks={landmarks} hasDoubts={points.some(({ isInDoubt }) => isInDoubt)} isPart={isPart} />
     </>
   );
 }
 
-/** Needs two tanks. */
-export function TrendPanels() {
+/** Needs two points of the measure. */
+export function TrendPanels({ measure }: { measure: Measure }) {
   const logbook = useLogbook();
   const [wanted, setRange] = useState<Range>('all');
-  const [measure, setMeasure] = useState<Measure>('economy');
-  const tanks = tanksByDate(logbook);
-  const ranges = rangesOf(tanks);
+  const days = daysOf(pointsOf(logbook, measure, null));
+  const ranges = rangesOf(days);
   const range = ranges.includes(wanted) ? wanted : 'all';
-  const hasPrices = logbook.figures.totals.spend !== null;
-  const shown = hasPrices ? measure : 'economy';
-  const points = pointsOf(logbook, shown, startOfRange(tanks, range));
+  const points = pointsOf(logbook, measure, startOfRange(days, range));
 
   return (
     <ScrollView contentContainerStyle={layout.body}>
-      <ChangeSentence />
       <Panel style={styles.chart}>
-        {points.length > 0 ? (
-          <ScrubbedChart points={points} measure={shown} />
-        ) : (
-          <Detail>No fill-up in this range has a price.</Detail>
-        )}
+        <ScrubbedChart points={points} measure={measure} isPart={range !== 'all'} />
         {ranges.length > 1 && (
           <Segments
             label="Range"
@@ -91,16 +91,7 @@ export function TrendPanels() {
           />
         )}
       </Panel>
-      {hasPrices && (
-        <Segments
-          label="Chart of"
-          look="quiet"
-          options={MEASURES}
-          labels={MEASURE_LABELS}
-          value={shown}
-          onChange={setMeasure}
-        />
-      )}
+      <Findings measure={measure} />
     </ScrollView>
   );
 }

@@ -1,30 +1,33 @@
 import { bestAndWorst, sumOfTanks } from '@/services/domain/tanks';
-import { approximateFuelPerDistance, type FuelUse } from '@/services/domain/units';
+import { approximateFuelPerDistance, usesMoreFuel, type FuelUse } from '@/services/domain/units';
 import { memoize } from '@/utils/memoize';
 
-import type { Point } from './series';
+import { pointsOnScale, type Point } from './series';
 
 /** What a chart of tanks points out. */
 export interface Landmarks {
   readonly best: Point;
   readonly worst: Point;
   readonly average: FuelUse;
-  /** As a point's value. */
-  readonly averageValue: number;
+  /** As a point's value. Null if tanks in doubt have pulled it off the scale. */
+  readonly averageValue: number | null;
   readonly hasDoubts: boolean;
 }
 
-/** For tanks, of which there must be one. One in doubt has its own mark, and is never shown as the best or worst. */
+/** For tanks, of which there must be one. Over all time these are the figures on Stats, in doubt or not. */
 export const landmarksOf = memoize((points: readonly Point[]): Landmarks => {
-  const sound = points.filter(({ isInDoubt }) => !isInDoubt);
-  const rivals = sound.length > 0 ? sound : points;
-  const { best, worst } = bestAndWorst(rivals.map(({ tank }) => tank!));
-  const average = sumOfTanks(points.map(({ tank }) => tank!))!;
+  const tanks = points.map(({ tank }) => tank!);
+  const { best, worst } = bestAndWorst(tanks);
+  const average = sumOfTanks(tanks)!;
+  const onScale = pointsOnScale(points);
+  const isOnScale =
+    onScale.some(({ tank }) => !usesMoreFuel(tank!, average)) &&
+    onScale.some(({ tank }) => !usesMoreFuel(average, tank!));
   return {
-    best: points.find(({ tank }) => tank === best)!,
-    worst: points.find(({ tank }) => tank === worst)!,
+    best: points[tanks.indexOf(best)]!,
+    worst: points[tanks.indexOf(worst)]!,
     average,
-    averageValue: approximateFuelPerDistance(average),
-    hasDoubts: sound.length < points.length,
+    averageValue: isOnScale ? approximateFuelPerDistance(average) : null,
+    hasDoubts: points.some(({ isInDoubt }) => isInDoubt),
   };
 });

@@ -4,7 +4,7 @@ import { approximate } from '@/services/domain/ratio';
 import { economy, ECONOMY_PARTS, type EconomyUnit, type Units } from '@/services/domain/units';
 import { memoize } from '@/utils/memoize';
 
-import type { Point } from './series';
+import { pointsOnScale, type Point } from './series';
 
 /**
  * Points as paths. There are only two shapes for the four economy units: fuel per distance, and its inverse,
@@ -39,14 +39,14 @@ export function scaleOf(units: Units, unit: EconomyUnit): { isInverse: boolean; 
   return { isInverse: !ECONOMY_PARTS[unit].lowerIsBetter, factor };
 }
 
-/** For each point, the weighted average of those around it, leaving out the wild and any beyond a long gap. */
+/** For each point, the weighted average of those around it, leaving out those in doubt and any beyond a long gap. */
 function runningAverage(points: readonly Point[]): number[] {
   const reach = Math.max(2, Math.round(points.length / 30));
   const [sums, weights] = [[0], [0]];
   const starts: number[] = [];
-  points.forEach(({ value, weight, isWild, followsLongGap }, i) => {
-    sums.push(sums[i]! + (isWild ? 0 : value * weight));
-    weights.push(weights[i]! + (isWild ? 0 : weight));
+  points.forEach(({ value, weight, isInDoubt, followsLongGap }, i) => {
+    sums.push(sums[i]! + (isInDoubt ? 0 : value * weight));
+    weights.push(weights[i]! + (isInDoubt ? 0 : weight));
     starts.push(followsLongGap || i === 0 ? i : starts[i - 1]!);
   });
   const averages = new Array<number>(points.length);
@@ -59,9 +59,8 @@ function runningAverage(points: readonly Point[]): number[] {
 }
 
 function axisFor(points: readonly Point[], shape: (value: number) => number): { low: number; high: number } {
-  const tame = points.filter(({ isWild }) => !isWild);
   let [low, high] = [Infinity, 0];
-  for (const { value } of tame.length > 1 ? tame : points)
+  for (const { value } of pointsOnScale(points))
     [low, high] = [Math.min(low, shape(value)), Math.max(high, shape(value))];
   const margin = Math.max((high - low) * MARGIN, (high * LEAST_SPAN - (high - low)) / 2);
   return { low: Math.max(low - margin, 0), high: high + margin };

@@ -1,5 +1,4 @@
 import { dayNumber, type Day } from '@/services/domain/days';
-import { isAboutPrice } from '@/services/domain/doubts';
 import { LONG_GAP } from '@/services/domain/longGaps';
 import { ascending, countLeading } from '@/services/domain/order';
 import { approximateUnitPrice } from '@/services/domain/price';
@@ -23,8 +22,7 @@ export interface Point {
   readonly value: number;
   /** Its distance or its volume, for the running average. */
   readonly weight: number;
-  /** Far from its neighbours, whether or not the driver has confirmed it. It does not stretch the axis. */
-  readonly isWild: boolean;
+  /** Only such a point may lie off the scale. */
   readonly isInDoubt: boolean;
   readonly followsLongGap: boolean;
   readonly followsDroppedTank: boolean;
@@ -44,45 +42,41 @@ function placed(points: readonly Unplaced[]): Point[] {
   });
 }
 
-function wildIds({ allDoubts }: Logbook, measure: Measure): Set<string> {
-  const relevant = allDoubts.filter((doubt) => (measure === 'price' ? isAboutPrice(doubt) : 'tank' in doubt));
-  return new Set(relevant.map(({ fillUp }) => fillUp.id));
-}
-
 export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks));
 
-const economySeries = memoize((logbook: Logbook): Point[] => {
-  const wild = wildIds(logbook, 'economy');
-  return placed(
+export const pricesByDate = memoize(({ history }: Logbook) =>
+  fillUpsOf(history.stops)
+    .filter(({ totalCost }) => totalCost !== null)
+    .sort((a, b) => ascending(a.date, b.date)),
+);
+
+const economySeries = memoize((logbook: Logbook): Point[] =>
+  placed(
     tanksByDate(logbook).map((tank, i, tanks) => ({
       fillUp: tank.end.newest,
       tank,
       value: approximateFuelPerDistance(tank),
       weight: Number(tank.distance),
-      isWild: wild.has(tank.end.newest.id),
       isInDoubt: logbook.doubts.tanks.has(tank),
       followsDroppedTank: i > 0 && tanks[i - 1]!.end !== tank.start,
     })),
-  );
-});
+  ),
+);
 
-const priceSeries = memoize((logbook: Logbook): Point[] => {
-  const wild = wildIds(logbook, 'price');
-  const priced = fillUpsOf(logbook.history.stops).filter(({ totalCost }) => totalCost !== null);
-  return placed(
-    priced
-      .sort((a, b) => ascending(a.date, b.date))
-      .map((fillUp) => ({
-        fillUp,
-        tank: null,
-        value: approximateUnitPrice(fillUp),
-        weight: Number(fillUp.volume),
-        isWild: wild.has(fillUp.id),
-        isInDoubt: wild.has(fillUp.id) && !fillUp.isConfirmed,
-        followsDroppedTank: false,
-      })),
-  );
-});
+const priceSeries = memoize((logbook: Logbook): Point[] =>
+  placed(
+    pricesByDate(logbook).map((fillUp) => ({
+      fillUp,
+      tank: null,
+      value: approximateUnitPrice(fillUp),
+      weight: Number(fillUp.volume),
+      isInDoubt: logbook.doubts.prices.has(fillUp.id),
+      followsDroppedTank: false,
+    })),
+  ),
+);
+
+export const daysOf = memoize((points: readonly Point[]) => points.map(({ fillUp }) => fillUp.date));
 
 const slicesOf = memoize((_series: Point[]) => new Map<Day | null, Point[]>());
 
@@ -104,3 +98,16 @@ export function nearestInTime(points: readonly Point[], share: number): number {
   );
   return after > 0 && time - points[after - 1]!.time < points[after]!.time - time ? after - 1 : after;
 }
+
+/** Where a point that was chosen among others is now: its own fill-up, or else the first on or after its day. */
+export function indexOfChosen(points: readonly Point[], { fillUp: chosen }: Point): number {
+  const own = points.findIndex(({ fillUp }) => fillUp.id === chosen.id);
+  const next = countLeading(points, ({ fillUp }) => fillUp.date < chosen.date);
+  return own >= 0 ? own : Math.min(next, points.length - 1);
+}
+
+/** The points that the value axis must span: those that are not in doubt, if they make a line. */
+export const pointsOnScale = memoize((points: readonly Point[]) => {
+  const sound = points.filter(({ isInDoubt }) => !isInDoubt);
+  return sound.length > 1 ? sound : points;
+});

@@ -13,6 +13,7 @@ import { VehicleRows } from './VehicleRows';
 export function VehicleChoices() {
   const navigation = useNavigation();
   const activeId = useFromStore(({ records }) => records.activeVehicleId);
+  const hasSeveral = useFromStore(({ records }) => records.vehicles.length > 1);
   const { closeSheet } = useOverlay();
   const { commit } = useWrites();
 
@@ -21,14 +22,17 @@ export function VehicleChoices() {
     await commit(chooseVehicle(id));
     closeSheet();
   }
-  function manage() {
+  function open(screen: 'Comparison' | 'Vehicles') {
     closeSheet();
-    navigation.navigate('Vehicles');
+    navigation.navigate(screen);
   }
   return (
     <>
       <VehicleRows chosenId={activeId} onChoose={choose} />
-      <MenuRow title="Manage vehicles" icon={<Icon name="options-outline" />} onPress={manage} />
+      {hasSeveral && (
+        <MenuRow title="Compare vehicles" icon={<Icon name="podium-outline" />} onPress={() => open('Comparison')} />
+      )}
+      <MenuRow title="Manage vehicles" icon={<Icon name="options-outline" />} onPress={() => open('Vehicles')} />
     </>
   );
 }

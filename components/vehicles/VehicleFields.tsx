@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { Panel } from '@/components/base/Panel';
 import { useUnitSegmentSize } from '@/components/economy/UnitSwitch';
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
 import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
@@ -56,6 +57,15 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
         <TextField name="currency" label="Currency symbol" autoCapitalize="none" next="tankCapacity" />
         <CapacityField stored={stored} />
       </Panel>
+      {stored && (
+        <Panel>
+          <SwitchField
+            name="isRetired"
+            label="Retired"
+            helper="Sold or off the road. Its log is kept, and nothing falls due."
+          />
+        </Panel>
+      )}
     </>
   );
 }

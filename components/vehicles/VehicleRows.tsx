@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/base/MenuRow';
 import { DueDot } from '@/components/reminders/DueDot';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { oldestFirst } from '@/services/domain/records';
+import { inUse } from '@/services/domain/records';
 import { historyOf, urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
 import { today } from '@/utils/clock';
@@ -15,12 +15,12 @@ import { dotted } from '@/utils/text';
 
 import { VehicleIcon } from './VehicleIcon';
 
-/** The vehicles to choose from, each with its last reading. */
+/** The vehicles in use, to choose from, each with its last reading. */
 export function VehicleRows({ chosenId, onChoose }: { chosenId: string | null; onChoose(id: string): void }) {
   const locale = useLocale();
   const records = useRecords();
   const names = shownVehicleNames(records.vehicles);
-  return oldestFirst(records.vehicles).map((vehicle) => {
+  return inUse(records.vehicles).map((vehicle) => {
     const name = names.get(vehicle.id)!;
     const isChosen = vehicle.id === chosenId;
     const { stops, readings } = historyOf(records, vehicle.id);

@@ -5,7 +5,6 @@ import { fillUp, reminder, service } from '@/testing/records';
 
 import { convertFillUp, convertReminder, convertService, convertVolume } from './conversion';
 import { exact } from './decimal';
-import { ratioOf, round } from './ratio';
 
 const METRIC = { distanceUnit: 'km', volumeUnit: 'L' };
 const US = { distanceUnit: 'mi', volumeUnit: 'galUS' };
@@ -36,13 +35,11 @@ test('a volume never converts to zero', () => {
   expect(convertVolume('0.000001', 'L', 'galUK')).toBe('0.000001');
 });
 
-test('after ten conversions there and back, everything reads as it was typed', () => {
-  const read = (row) => [
-    row.odometer && round(ratioOf(exact(row.odometer)), 2),
-    round(ratioOf(exact(row.volume)), 3),
-    row.priceEntry === 'unit' && round(ratioOf(exact(row.pricePerUnit)), 3),
-    row.totalCost,
-  ];
+test('after ten conversions there and back, everything is exactly as it was typed', () => {
+  const read = (row) =>
+    [row.odometer, row.volume, row.priceEntry === 'unit' && row.pricePerUnit, row.totalCost].map(
+      (text) => text && exact(text),
+    );
   fc.assert(
     fc.property(histories, fc.shuffledSubarray([METRIC, US, UK], { minLength: 2 }), (typed, [home, away]) => {
       let rows = typed;

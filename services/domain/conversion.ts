@@ -1,15 +1,25 @@
-import { exact, ONE, PLACES, toDecimal, toMoney, whole, type Decimal } from './decimal';
-import { keepPositive, type Purchase } from './price';
-import { ratioOf, round, times, type Ratio } from './ratio';
+import { exact, ONE, PLACES, toDecimal, toMoney, whole, type Decimal, type Exact } from './decimal';
+import type { Purchase } from './price';
+import { dividedBy, ratioOf, round, times, type Ratio } from './ratio';
 import type { FillUp, Reminder, Service } from './records';
 import { convert, type Units, type VolumeUnit } from './units';
 
+/**
+ * An amount times a factor, with six decimals. If it could have come from one that a driver can type, it becomes that
+ * one, so that converting there and back changes nothing.
+ */
+function scaled(amount: Decimal, factor: Ratio): Exact {
+  const value = times(ratioOf(exact(amount)), factor);
+  const typed = round(value, 3);
+  return round(dividedBy(ratioOf(typed), factor), PLACES) === exact(amount) ? typed : round(value, PLACES);
+}
+
 export function convertOdometer(odometer: Decimal, from: Units, to: Units): Decimal {
-  return toDecimal(round(convert(exact(odometer), from.distanceUnit, to.distanceUnit), PLACES));
+  return toDecimal(scaled(odometer, convert(ONE, from.distanceUnit, to.distanceUnit)));
 }
 
 export function convertVolume(volume: Decimal, from: VolumeUnit, to: VolumeUnit): Decimal {
-  return toDecimal(keepPositive(convert(exact(volume), from, to)));
+  return toDecimal(scaled(volume, convert(ONE, from, to)) || 1);
 }
 
 export function haveSameUnits(a: Units, b: Units): boolean {
@@ -28,7 +38,7 @@ export function convertPurchase<Row extends Purchase>(purchase: Row, from: Volum
   return {
     ...purchase,
     volume: convertVolume(volume, from, to),
-    pricePerUnit: pricePerUnit && toMoney(keepPositive(convertUnitPrice(ratioOf(exact(pricePerUnit)), from, to))),
+    pricePerUnit: pricePerUnit && toMoney(scaled(pricePerUnit, convert(ONE, to, from)) || 1),
   };
 }
 

@@ -3,14 +3,16 @@ import * as fc from 'fast-check';
 import { histories, hugeHistories, partialHistories } from '@/testing/histories';
 import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, weekly } from '@/testing/records';
-import { referenceEstimate, referenceFigures, referencePeriod } from '@/testing/reference';
+import { referenceEstimate, referenceFigures, referencePeriod, referenceVehicles } from '@/testing/reference';
 
-import { sum, toDecimal, whole } from './decimal';
+import { monthOf, yearOf } from './days';
+import { exact, sum, toDecimal, whole } from './decimal';
 import { computeFigures } from './figures';
 import { buildHistory } from './history';
-import { monthsOf, periodFigures, yearsOf } from './periods';
+import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, yearsOf } from './periods';
 import { ratioOf, round } from './ratio';
 import { DISTANCE_UNITS, economy, ECONOMY_UNITS, VOLUME_UNITS } from './units';
+import { inDistanceUnit, vehiclesTogether } from './vehicleComparison';
 
 const figuresOf = (fillUps) => computeFigures(buildHistory(fillUps));
 const show = (value, places) => (value ? toDecimal(round(value, places), places) : null);
@@ -24,10 +26,12 @@ const logs = fc.record({
 const check = (test) => fc.assert(fc.property(logs, test), { seed: 10, numRuns: 900 });
 
 function periodOf(period, units) {
-  const { spend, distance, notLogged } = period;
+  const { spend, driven, notLogged } = period;
   return {
+    volume: show(ratioOf(period.volume), 3),
+    readings: driven && [driven.opening, driven.closing].map(({ odometer }) => show(ratioOf(odometer), 2)),
     spend: spend && show(ratioOf(spend), 3),
-    distance: distance === null ? null : show(ratioOf(distance), 2),
+    distance: driven && show(ratioOf(driven.distance), 2),
     notLogged: notLogged && [show(ratioOf(notLogged.distance), 2), notLogged.since],
     average: inAllUnits(period.average, units),
     costPerDistance: show(period.average?.priced?.costPerDistance, 3),
@@ -65,16 +69,44 @@ test('the estimate equals the reference', () => {
 test('years and months equal the reference, and add up to the lifetime', () => {
   check((log) => {
     const history = buildHistory(log.fillUps);
-    const months = monthsOf(history);
-    const { totals, tracked } = computeFigures(history);
-    for (const names of [yearsOf(months), [...months.keys()]]) {
-      const periods = names.map((name) => periodFigures(history, name));
+    const { lifetime, totals, tracked } = computeFigures(history);
+    for (const nameOf of [yearOf, monthOf, () => ALL_TIME]) {
+      const names = [...new Set(log.fillUps.map(({ date }) => nameOf(date)))];
+      const periods = names.map((name) => periodsOf(history, nameOf).get(name));
+      expect(sum(periods.map(({ volume }) => volume))).toBe(sum(log.fillUps.map(({ volume }) => exact(volume))));
+      expect(sum(periods.map(({ average }) => average?.volume ?? 0))).toBe(lifetime?.volume ?? 0);
       expect(periods.map((period) => periodOf(period, log))).toEqual(names.map((name) => referencePeriod(log, name)));
       expect(sum(periods.map(({ spend }) => spend ?? 0))).toBe(totals.spend ?? 0);
-      const distances = periods.flatMap(({ distance, notLogged }) => [distance ?? 0, notLogged?.distance ?? 0]);
+      const distances = periods.flatMap(({ driven, notLogged }) => [driven?.distance ?? 0, notLogged?.distance ?? 0]);
       expect(sum(distances)).toBe(tracked?.distance ?? 0);
     }
   });
+});
+
+test('vehicles in one unit equal the reference, and add up exactly, each currency by itself', () => {
+  const garages = fc.array(fc.tuple(logs, fc.constantFrom('$', '£')), { minLength: 2, maxLength: 5 });
+  const property = fc.property(
+    garages,
+    fc.constantFrom(...DISTANCE_UNITS),
+    fc.constantFrom('2026', '2027', ALL_TIME),
+    (garage, unit, name) => {
+      const vehicles = garage.map(([log, currency]) => ({ ...log, currency }));
+      const all = vehicles.map((vehicle) => ({
+        vehicle,
+        period:
+          periodsOf(buildHistory(vehicle.fillUps), (day) => day.slice(0, name.length)).get(name) ?? emptyPeriod(name),
+      }));
+      const together = vehiclesTogether(all, unit);
+      expect({
+        each: all
+          .map((one) => inDistanceUnit(one, unit))
+          .map((one) => [show(one.distance, 6), show(one.costPerDistance, 3)]),
+        distance: show(together.distance, 6),
+        spend: Object.fromEntries([...together.spend].map(([currency, spend]) => [currency, show(ratioOf(spend), 3)])),
+      }).toEqual(referenceVehicles(vehicles, name, unit));
+    },
+  );
+  fc.assert(property, { seed: 25, numRuns: 300 });
 });
 
 describe('a restored log with its dates out of order', () => {
@@ -95,10 +127,10 @@ describe('a restored log with its dates out of order', () => {
   });
 
   test('has months that still add up', () => {
-    expect(['2026-02', '2026-03', '2026-04'].map((name) => periodFigures(history, name))).toMatchObject([
-      { name: '2026-02', spend: whole(18), distance: whole(500) },
-      { name: '2026-03', spend: whole(36), distance: whole(500) },
-      { name: '2026-04', spend: whole(18), distance: whole(500) },
+    expect(['2026-02', '2026-03', '2026-04'].map((name) => periodsOf(history, monthOf).get(name))).toMatchObject([
+      { name: '2026-02', spend: whole(18), driven: { distance: whole(500) } },
+      { name: '2026-03', spend: whole(36), driven: { distance: whole(500) } },
+      { name: '2026-04', spend: whole(18), driven: { distance: whole(500) } },
     ]);
   });
 });
@@ -122,7 +154,7 @@ for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
     const history = buildHistory(fillUps);
     const months = monthsOf(history);
     for (const year of yearsOf(months)) {
-      expect(periodOf(periodFigures(history, year), log)).toEqual(referencePeriod({ ...log, fillUps }, year));
+      expect(periodOf(periodsOf(history, yearOf).get(year), log)).toEqual(referencePeriod({ ...log, fillUps }, year));
     }
   });
 }

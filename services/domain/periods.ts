@@ -1,21 +1,33 @@
 import { monthOf, yearOf, type Day } from './days';
 import type { Exact } from './decimal';
-import { fuelOf, totalFuel } from './fuel';
+import type { Doubt } from './doubts';
+import { fuelOf, totalFuel, type Fuel } from './fuel';
 import type { History } from './history';
+import type { OpenDoubts } from './openDoubts';
 import type { FillUp } from './records';
 import { stepsTo } from './steps';
-import { hasReading } from './stops';
-import { sumOfTanks, totalDistance, type TankSum } from './tanks';
+import { fillUpsAt, hasReading, type Stop, type StopWithReading } from './stops';
+import { dateOf, sumOfTanks, totalDistance, type TankSum } from './tanks';
 
-/** A month or a year. Spend belongs to the fill-up's date, and a tank or a step to the date that ends it. */
+/** The name of the period that holds every day. */
+export const ALL_TIME = '';
+
+/** Fuel and spend belong to the fill-up's date, and a tank or a step to the date that ends it. */
 export interface Period {
-  /** "2026-03" or "2026". */
+  /** How its days begin: "2026-03", "2026" or `ALL_TIME`. */
   readonly name: string;
+  readonly fillUpCount: number;
+  readonly volume: Exact;
   /** Null if none of its fill-ups has a price. */
   readonly spend: Exact | null;
   readonly unpriced: number;
   /** Null if it has no reading. With `notLogged`, periods add up to the lifetime. */
-  readonly distance: Exact | null;
+  readonly driven: {
+    readonly distance: Exact;
+    /** Usually the last reading before it. */
+    readonly opening: StopWithReading;
+    readonly closing: StopWithReading;
+  } | null;
   /** A missed step that began in an earlier period. Nobody knows how much of it was driven in this one. */
   readonly notLogged: { readonly distance: Exact; readonly since: Day } | null;
   readonly average: TankSum | null;
@@ -44,18 +56,52 @@ export function monthNamesOf(year: string): string[] {
   return Array.from({ length: 12 }, (_, i) => `${year}-${String(i + 1).padStart(2, '0')}`);
 }
 
-export function periodFigures(history: History, name: string): Period {
-  const isWithin = ({ date }: { date: Day }) => date.startsWith(name);
-  const { cost, unpriced } = totalFuel(history.fillUps.filter(isWithin).map(fuelOf));
-  const stops = history.stops.filter(isWithin);
-  const steps = stepsTo(history, stops);
+function figuresOf(history: History, name: string, stops: readonly Stop[], bought: readonly Fuel[]): Period {
+  const { volume, cost, unpriced } = totalFuel(bought);
+  const own = stops.filter(hasReading);
+  const steps = stepsTo(history, own);
   const gap = steps.find(({ isMissed, start }) => isMissed && start.date < name);
+  const counted = steps.filter((step) => step !== gap);
+  const closing = own[own.length - 1];
   return {
     name,
+    fillUpCount: bought.length,
+    volume,
     spend: cost || null,
     unpriced,
-    distance: stops.some(hasReading) ? totalDistance(steps.filter((step) => step !== gap)) : null,
+    driven: closing ? { distance: totalDistance(counted), opening: counted[0]?.start ?? closing, closing } : null,
     notLogged: gap ? { distance: gap.distance, since: gap.start.date } : null,
-    average: sumOfTanks(stops.flatMap(({ role, tank }) => (role === 'closesTank' ? [tank!] : []))),
+    average: sumOfTanks(own.filter(({ role }) => role === 'closesTank').map(({ tank }) => tank!)),
   };
+}
+
+/** For a period with no fill-up. */
+export function emptyPeriod(name: string): Period {
+  return { name, fillUpCount: 0, volume: 0, spend: null, unpriced: 0, driven: null, notLogged: null, average: null };
+}
+
+/** The periods that have fill-ups, by the name that `nameOf` gives their days. */
+export function periodsOf(history: History, nameOf: (day: Day) => string): ReadonlyMap<string, Period> {
+  const groups = new Map<string, { stops: Stop[]; bought: Fuel[] }>();
+  function groupOf(day: Day) {
+    const name = nameOf(day);
+    if (!groups.has(name)) groups.set(name, { stops: [], bought: [] });
+    return groups.get(name)!;
+  }
+  for (const stop of history.stops) {
+    const { stops, bought } = groupOf(stop.date);
+    stops.push(stop);
+    // The payments at one stop can have different dates.
+    if (stop.earlier.length === 0) bought.push(stop);
+    else for (const fillUp of fillUpsAt(stop)) groupOf(fillUp.date).bought.push(fuelOf(fillUp));
+  }
+  return new Map([...groups].map(([name, { stops, bought }]) => [name, figuresOf(history, name, stops, bought)]));
+}
+
+/** A doubt that a period's figures rest on: about one of its fill-ups, or a tank that closes in it. */
+export function doubtIn({ all, tanks }: OpenDoubts, { name }: Period): Doubt | undefined {
+  return (
+    all.find(({ fillUp }) => fillUp.date.startsWith(name)) ??
+    [...tanks].find(([tank]) => dateOf(tank).startsWith(name))?.[1]
+  );
 }

@@ -21,6 +21,8 @@ export interface Vehicle extends Identity, Units {
   readonly economyUnit: EconomyUnit;
   readonly currency: string;
   readonly tankCapacity: Decimal | null;
+  /** Sold or off the road. It leaves the picker, and nothing of its falls due. */
+  readonly isRetired: boolean;
 }
 
 /** A vehicle as its editor gives it. */
@@ -152,4 +154,9 @@ export function byAge(a: Identity, b: Identity): number {
 
 export function oldestFirst<Row extends Identity>(rows: readonly Row[]): Row[] {
   return [...rows].sort(byAge);
+}
+
+/** The vehicles that are not retired, oldest first. */
+export function inUse(vehicles: readonly Vehicle[]): Vehicle[] {
+  return oldestFirst(vehicles.filter(({ isRetired }) => !isRetired));
 }

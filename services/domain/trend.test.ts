@@ -17,7 +17,7 @@ test.each([
   [7, 80, ['sixMonths', 'year', 'all']],
   [200, 4, ['year', 'all']],
 ])('tanks %d days apart, %d of them, offer %j', (daysApart, count, ranges) => {
-  expect(rangesOf(tanksOf(daysApart, steady(count)))).toEqual(ranges);
+  expect(rangesOf(tanksOf(daysApart, steady(count)).map(({ end }) => end.date))).toEqual(ranges);
 });
 
 test('the last five are compared with the five before, once there are ten', () => {

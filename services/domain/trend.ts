@@ -1,7 +1,13 @@
 import { addMonths, dayFromNumber, dayNumber, type Day } from './days';
+import { fuelOf, totalFuel } from './fuel';
 import { ascending, countLeading } from './order';
+import { unitPriceOf } from './price';
+import { ratio, type Ratio } from './ratio';
+import type { FillUp } from './records';
 import { dateOf, sumOfTanks, type Tank } from './tanks';
-import { compareFuelUse, type Comparison } from './units';
+import { compareFuelUse, compareWith, type Comparison } from './units';
+
+// Tanks, fill-ups and days are given in date order. As everywhere, what is in doubt counts like the rest.
 
 export type Range = 'sixMonths' | 'year' | 'all';
 
@@ -11,50 +17,87 @@ export function inDateOrder(tanks: readonly Tank[]): Tank[] {
   return [...tanks].sort((a, b) => ascending(dateOf(a), dateOf(b)));
 }
 
-/** The day after which a range lies, counted back from the newest tank. Null for all time. Tanks are in date order. */
-export function startOfRange(tanks: readonly Tank[], range: Range): Day | null {
-  return range === 'all' ? null : addMonths(dateOf(tanks[tanks.length - 1]!), -MONTHS_IN[range]);
+/** The day after which a range lies, counted back from the newest day. Null for all time. */
+export function startOfRange(days: readonly Day[], range: Range): Day | null {
+  return range === 'all' ? null : addMonths(days[days.length - 1]!, -MONTHS_IN[range]);
 }
 
-function countUpTo(tanks: readonly Tank[], day: Day | null): number {
-  return day === null ? 0 : countLeading(tanks, (tank) => dateOf(tank) <= day);
-}
-
-/** The ranges that hold a line's worth of tanks and differ from one another, shortest first. */
-export function rangesOf(tanks: readonly Tank[]): Range[] {
-  const [sixMonths, year] = (['sixMonths', 'year'] as const).map(
-    (range) => tanks.length - countUpTo(tanks, startOfRange(tanks, range)),
-  ) as [number, number];
+/** The ranges that hold a line's worth of days and differ from one another, shortest first. */
+export function rangesOf(days: readonly Day[]): Range[] {
+  const [sixMonths, year] = (['sixMonths', 'year'] as const).map((range) => {
+    const start = startOfRange(days, range)!;
+    return days.length - countLeading(days, (day) => day <= start);
+  }) as [number, number];
   return [
-    ...(sixMonths >= 2 && sixMonths < tanks.length ? (['sixMonths'] as const) : []),
-    ...(year >= 2 && year > sixMonths && year < tanks.length ? (['year'] as const) : []),
+    ...(sixMonths >= 2 && sixMonths < days.length ? (['sixMonths'] as const) : []),
+    ...(year >= 2 && year > sixMonths && year < days.length ? (['year'] as const) : []),
     'all',
   ];
 }
 
-export interface RecentChange extends Comparison {
-  readonly against: 'yearBefore' | 'fiveBefore';
+const countUpTo = (tanks: readonly Tank[], day: Day) => countLeading(tanks, (tank) => dateOf(tank) <= day);
+const daysAfter = (day: Day, days: number) => dayFromNumber(dayNumber(day) + days);
+
+/** Some newer tanks against some older ones. */
+export interface Change extends Comparison {
+  readonly against: 'yearBefore' | 'fiveBefore' | 'firstYear';
+  readonly newer: readonly Tank[];
+  readonly older: readonly Tank[];
+}
+
+function changeOf(against: Change['against'], newer: readonly Tank[], older: readonly Tank[]): Change {
+  return { against, newer, older, ...compareFuelUse(sumOfTanks(newer)!, sumOfTanks(older)!) };
 }
 
 const RECENT = 5;
-const FEWEST_IN_SEASON = 3;
+const FEWEST_TO_COMPARE = 3;
 /** The season a year before is widened by this many days at each end. */
 const SEASON_MARGIN = 15;
 
-/** The last five tanks against the same season a year before, or else the five before them. Tanks are in date order. */
-export function recentChange(tanks: readonly Tank[]): RecentChange | null {
+/** The last five tanks against the same season a year before, or else the five before them. */
+export function recentChange(tanks: readonly Tank[]): Change | null {
   const recent = tanks.slice(-RECENT);
   const older = tanks.slice(0, -RECENT);
   if (older.length === 0) return null;
-  const yearBefore = (tank: Tank, margin: number) => dayFromNumber(dayNumber(addMonths(dateOf(tank), -12)) + margin);
+  const yearBefore = (tank: Tank, margin: number) => daysAfter(addMonths(dateOf(tank), -12), margin);
   const season = older.slice(
     countUpTo(older, yearBefore(recent[0]!, -SEASON_MARGIN - 1)),
     countUpTo(older, yearBefore(recent[RECENT - 1]!, SEASON_MARGIN)),
   );
-  const against = (kind: RecentChange['against'], reference: Tank[]) => ({
-    against: kind,
-    ...compareFuelUse(sumOfTanks(recent)!, sumOfTanks(reference)!),
-  });
-  if (season.length >= FEWEST_IN_SEASON) return against('yearBefore', season);
-  return older.length >= RECENT ? against('fiveBefore', older.slice(-RECENT)) : null;
+  if (season.length >= FEWEST_TO_COMPARE) return changeOf('yearBefore', recent, season);
+  return older.length >= RECENT ? changeOf('fiveBefore', recent, older.slice(-RECENT)) : null;
+}
+
+/** The last twelve months against the first twelve that hold three tanks. Null if they overlap or are alike. */
+export function longRunChange(tanks: readonly Tank[]): Change | null {
+  const lastStart = addMonths(dateOf(tanks[tanks.length - 1]!), -12);
+  const newer = tanks.slice(countUpTo(tanks, lastStart));
+  if (newer.length < FEWEST_TO_COMPARE) return null;
+  for (const [i, first] of tanks.entries()) {
+    const end = daysAfter(addMonths(dateOf(first), 12), -1);
+    if (end > lastStart) break;
+    const older = tanks.slice(i, countUpTo(tanks, end));
+    if (older.length < FEWEST_TO_COMPARE) continue;
+    const change = changeOf('firstYear', newer, older);
+    return change.verdict === 'similar' ? null : change;
+  }
+  return null;
+}
+
+export interface PriceChange extends Comparison {
+  readonly latest: Ratio;
+  /** What the others cost over their volume. */
+  readonly average: Ratio;
+  readonly fillUps: readonly FillUp[];
+}
+
+/** The last of some priced fill-ups against those of the twelve months before it. */
+export function priceChange(priced: readonly FillUp[]): PriceChange | null {
+  const last = priced[priced.length - 1]!;
+  const start = addMonths(last.date, -12);
+  const fillUps = priced.slice(countLeading(priced, ({ date }) => date <= start));
+  if (fillUps.length < 2) return null;
+  const { cost, volume } = totalFuel(fillUps.slice(0, -1).map(fuelOf));
+  const [latest, average] = [unitPriceOf(last)!, ratio(cost, volume)];
+  return { latest, average, fillUps, ...compareWith(latest, average) };
 }

@@ -83,13 +83,18 @@ export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
 
 export interface Comparison {
   readonly verdict: 'better' | 'worse' | 'similar';
-  /** How much less or more fuel per distance. */
+  /** How much less or more. */
   readonly percent: Ratio;
 }
 
 const SIMILAR_PERCENT = ratio(3, 1);
 
-export function compareFuelUse(fuelUse: FuelUse, reference: FuelUse): Comparison {
-  const { isLower, percent } = difference(fuelPerDistance(fuelUse), fuelPerDistance(reference));
+/** For an amount of which less is better. */
+export function compareWith(value: Ratio, reference: Ratio): Comparison {
+  const { isLower, percent } = difference(value, reference);
   return { verdict: compare(percent, SIMILAR_PERCENT) <= 0 ? 'similar' : isLower ? 'better' : 'worse', percent };
+}
+
+export function compareFuelUse(fuelUse: FuelUse, reference: FuelUse): Comparison {
+  return compareWith(fuelPerDistance(fuelUse), fuelPerDistance(reference));
 }

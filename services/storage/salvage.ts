@@ -22,6 +22,7 @@ interface Layout {
   readonly columns: readonly string[];
 }
 
+const VEHICLE_COLUMNS = 'id name type distanceUnit volumeUnit economyUnit currency tankCapacity createdAt';
 const FILL_UP_COLUMNS =
   'id vehicleId date odometer volume pricePerUnit totalCost priceEntry isPartial missedBefore note createdAt';
 const REMINDER_COLUMNS = 'id vehicleId title intervalDistance intervalMonths createdAt';
@@ -33,7 +34,8 @@ const layout = (table: TableName, version: number, columns: string) => ({
 
 /** Each table's columns in the order that they lie in the file. A row is known by them, since the schema may be what was lost. */
 export const LAYOUTS: readonly Layout[] = [
-  layout('vehicles', 1, 'id name type distanceUnit volumeUnit economyUnit currency tankCapacity createdAt'),
+  layout('vehicles', 1, VEHICLE_COLUMNS),
+  layout('vehicles', 3, `${VEHICLE_COLUMNS} isRetired`),
   layout('fillUps', 1, FILL_UP_COLUMNS),
   layout('fillUps', 2, `${FILL_UP_COLUMNS} isConfirmed`),
   layout('reminders', 1, 'id vehicleId title intervalDistance intervalMonths lastDoneDate lastDoneOdometer createdAt'),

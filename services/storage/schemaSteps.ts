@@ -6,6 +6,7 @@ import { TO_VERSION_2 } from './released/version2';
 export type SchemaSteps = readonly (readonly (string | ((db: Connection) => Promise<unknown>))[])[];
 
 const TO_VERSION_3 = [
+  'ALTER TABLE vehicles ADD COLUMN isRetired INTEGER NOT NULL DEFAULT 0',
   `CREATE TABLE newFillUps (
     id TEXT PRIMARY KEY NOT NULL,
     vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,

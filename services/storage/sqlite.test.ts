@@ -94,7 +94,7 @@ describe('a later migration', () => {
     openSqliteRepository((database ?? (await versionOne())).connection, [...SCHEMA_STEPS, steps]);
   const REBUILD = [
     `CREATE TABLE newVehicles (id TEXT PRIMARY KEY NOT NULL, name TEXT, type TEXT, distanceUnit TEXT, volumeUnit TEXT,
-      economyUnit TEXT, currency TEXT, tankCapacity TEXT, createdAt TEXT) STRICT`,
+      economyUnit TEXT, currency TEXT, tankCapacity TEXT, createdAt TEXT, isRetired INTEGER) STRICT`,
     'INSERT INTO newVehicles SELECT * FROM vehicles',
     'DROP TABLE vehicles',
     'ALTER TABLE newVehicles RENAME TO vehicles',

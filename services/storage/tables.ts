@@ -49,6 +49,7 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
       economyUnit: withStandIn(oneOf(ECONOMY_UNITS), 'l100km'),
       currency: withStandIn(TEXT, '¤'),
       tankCapacity: withStandIn(orNull(POSITIVE), null),
+      isRetired: withStandIn(FLAG, false),
       createdAt,
     },
   },

@@ -12,10 +12,11 @@ function fromVersion1({ fillUps, reminders, ...rest }: LooseTables): LooseTables
   };
 }
 
-function fromVersion2({ reminders, services, ...rest }: LooseTables): LooseTables {
+function fromVersion2({ vehicles, reminders, services, ...rest }: LooseTables): LooseTables {
   const owners = new Map(reminders?.map((row) => [row.id, row]));
   return {
     ...rest,
+    vehicles: vehicles?.map((row) => ({ ...row, isRetired: false })),
     reminders: reminders?.map((row) => ({ ...row, isFixedDate: false, firstDueDate: null, firstDueOdometer: null })),
     services: services?.map((row) => {
       const { vehicleId, title } = owners.get(row.reminderId) ?? {};

@@ -1,9 +1,9 @@
-import type { Day } from '@/services/domain/days';
+import { yearOf, type Day } from '@/services/domain/days';
 import { findDoubts, type Doubt } from '@/services/domain/doubts';
 import { computeFigures, type Figures } from '@/services/domain/figures';
 import { buildHistory, type History } from '@/services/domain/history';
 import { openDoubts, type OpenDoubts } from '@/services/domain/openDoubts';
-import { monthsOf, type Months } from '@/services/domain/periods';
+import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, type Months, type Period } from '@/services/domain/periods';
 import { currencyCodeOf } from '@/services/domain/price';
 import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/services/domain/records';
 import { countdowns, type Countdown, type CountdownContext, type ReminderStatus } from '@/services/domain/reminders';
@@ -78,8 +78,17 @@ export function logbookOf(records: Records, vehicleId: string | null, locale: Lo
   return logbook;
 }
 
+const yearsIn = memoize((history: History) => periodsOf(history, yearOf));
+const allTimeIn = memoize((history: History) => periodsOf(history, () => ALL_TIME));
+
+/** A year, or `ALL_TIME`. Every year is worked out in one pass, when the first is wanted. */
+export function periodOf(history: History, name: string): Period {
+  return (name === ALL_TIME ? allTimeIn : yearsIn)(history).get(name) ?? emptyPeriod(name);
+}
+
 type ReminderTables = Pick<Records, 'reminders' | 'services'>;
 type VehicleUnits = Pick<Vehicle, 'id' | 'distanceUnit'>;
+type RemindedVehicle = VehicleUnits & Pick<Vehicle, 'isRetired'>;
 
 const readingsIn = memoize((_table: readonly Service[]) => new WeakMap<History, Readings>());
 
@@ -96,13 +105,14 @@ export function countdownContextOf(records: Records, { id, distanceUnit }: Vehic
 
 const lastCountdowns = new WeakMap<Readings, { from: readonly unknown[]; result: readonly Countdown[] }>();
 
-/** Worked out once for the tab, its badge and the Log's line. */
+/** Worked out once for the tab, its badge and the Log's line. A retired vehicle has none. */
 export function countdownsOf(
   { reminders, services }: ReminderTables,
-  { id, distanceUnit }: VehicleUnits,
+  { id, distanceUnit, isRetired }: RemindedVehicle,
   history: History,
   today: Day,
 ): readonly Countdown[] {
+  if (isRetired) return [];
   const readings = serviceReadingsOf(services, id, history);
   const from = [reminders, distanceUnit, today];
   const last = lastCountdowns.get(readings);
@@ -113,7 +123,7 @@ export function countdownsOf(
 }
 
 /** The status of a vehicle's most urgent reminder. */
-export function urgencyOf(records: Records, vehicle: VehicleUnits, today: Day): ReminderStatus {
+export function urgencyOf(records: Records, vehicle: RemindedVehicle, today: Day): ReminderStatus {
   if (!records.reminders.some(({ vehicleId }) => vehicleId === vehicle.id)) return 'ok';
-  return countdownsOf(records, vehicle, historyOf(records, vehicle.id), today)[0]!.status;
+  return countdownsOf(records, vehicle, historyOf(records, vehicle.id), today)[0]?.status ?? 'ok';
 }

@@ -4,7 +4,7 @@ import { isAboutPrice, type Doubt } from '@/services/domain/doubts';
 import { likelyFixes, type Fix } from '@/services/domain/fixes';
 import { findClash, followsOn } from '@/services/domain/placement';
 import { ratioOf, round } from '@/services/domain/ratio';
-import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
+import { inUse, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
 import type { VolumeUnit } from '@/services/domain/units';
 import { amountProblem, type Reading } from '@/services/domain/validation';
 import { repeatedBy } from '@/services/domain/warnings';
@@ -79,7 +79,7 @@ export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject:
 
 /** The other vehicles whose logs a reading would follow on from. */
 export function vehiclesThatFit(records: Records, reading: Reading, otherThan: string): Vehicle[] {
-  return oldestFirst(records.vehicles).filter(
+  return inUse(records.vehicles).filter(
     ({ id, distanceUnit }) => id !== otherThan && followsOn(historyOf(records, id), reading, distanceUnit),
   );
 }

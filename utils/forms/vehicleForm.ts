@@ -24,6 +24,7 @@ export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> |
   const defaults: VehicleValues = {
     name: '',
     type: 'car',
+    isRetired: false,
     ...locale.newVehicle(),
     ...(stored && { distanceUnit: undefined, volumeUnit: undefined }),
     ...stored,

@@ -1,6 +1,14 @@
 import { convertFillUp, convertReminder, convertService, convertVolume } from '@/services/domain/conversion';
 import { ONE, toDecimal } from '@/services/domain/decimal';
-import { byId, ofVehicle, oldestFirst, type FillUp, type VehicleDraft } from '@/services/domain/records';
+import {
+  byId,
+  ofVehicle,
+  oldestFirst,
+  type FillUp,
+  type Records,
+  type Vehicle,
+  type VehicleDraft,
+} from '@/services/domain/records';
 import type { EconomyUnit, Units } from '@/services/domain/units';
 import { activate, patch, put, remove, type Change } from '@/services/storage/changes';
 
@@ -22,8 +30,8 @@ export function saveVehicle({ capacityTypedIn, ...draft }: VehicleDraft, amounts
     const converts = before && amounts === 'convert';
     const capacityUnit = capacityTypedIn ?? (converts ? before : draft).volumeUnit;
     const tankCapacity = draft.tankCapacity && convertVolume(draft.tankCapacity, capacityUnit, draft.volumeUnit);
-    const saved = put('vehicles', [{ ...draft, tankCapacity }]);
-    if (!converts) return before ? [saved] : [saved, activate(draft.id)];
+    const saved = [put('vehicles', [{ ...draft, tankCapacity }]), ...leavingRetired(records, draft)];
+    if (!converts) return before ? saved : [...saved, activate(draft.id)];
 
     const fillUps = ofVehicle(records.fillUps, draft.id).map((row) => convertFillUp(row, before, draft));
     const reminders = ofVehicle(records.reminders, draft.id).map((row) => convertReminder(row, before, draft));
@@ -32,16 +40,37 @@ export function saveVehicle({ capacityTypedIn, ...draft }: VehicleDraft, amounts
       const isOwn = row.table === 'fillUps' && !row.isShown && row.readable.vehicleId === draft.id;
       return isOwn ? convertRemains(row.readable, before, draft) : [];
     });
-    return [...damaged, saved, put('fillUps', fillUps), put('reminders', reminders), put('services', services)];
+    return [...damaged, ...saved, put('fillUps', fillUps), put('reminders', reminders), put('services', services)];
+  };
+}
+
+/** The other vehicles in the picker's order, starting after this one. */
+function othersAfter({ vehicles }: Records, id: string): Vehicle[] {
+  const all = oldestFirst(vehicles);
+  const at = all.findIndex((vehicle) => vehicle.id === id);
+  return [...all.slice(at + 1), ...all.slice(0, at)];
+}
+
+/** Retiring the active vehicle opens the next that is in use, if there is one. */
+function leavingRetired(records: Records, { id, isRetired }: Pick<Vehicle, 'id' | 'isRetired'>): Change[] {
+  const isLeaving = isRetired && records.activeVehicleId === id && !byId(records.vehicles, id)!.isRetired;
+  const next = isLeaving && othersAfter(records, id).find((other) => !other.isRetired);
+  return next ? [activate(next.id)] : [];
+}
+
+export function setRetired(id: string, isRetired: boolean): Edit {
+  return (records) => {
+    const vehicle = { ...byId(records.vehicles, id)!, isRetired };
+    return [put('vehicles', [vehicle]), ...leavingRetired(records, vehicle)];
   };
 }
 
 export function deleteVehicle(id: string): Edit {
   return (records) => {
     if (records.activeVehicleId !== id) return [remove('vehicles', id)];
-    const vehicles = oldestFirst(records.vehicles);
-    const next = vehicles[(vehicles.findIndex((vehicle) => vehicle.id === id) + 1) % vehicles.length]!;
-    return [remove('vehicles', id), activate(next.id === id ? null : next.id)];
+    const others = othersAfter(records, id);
+    const next = others.find(({ isRetired }) => !isRetired) ?? others[0];
+    return [remove('vehicles', id), activate(next?.id ?? null)];
   };
 }
 

@@ -14,15 +14,16 @@ import { deviceLocale } from '@/testing/locales';
 import { AWKWARD_TEXTS, fillUp, records, vehicle } from '@/testing/records';
 import { createLocale } from '@/utils/locale';
 
-import { writeExport } from './exportFile';
+import { exportFile, writeExport } from './exportFile';
+import { datesOfYear } from './table';
 
-const ALL = { vehicleId: null, year: null };
+const ALL = { vehicleId: null, dates: null };
 
 test('an export is one table with a byte-order mark, units in its headers, and each tank’s distance and economy', () => {
-  expect(writeExport(GARAGE, { vehicleId: 'car', year: '2026' }, ',').split('\r\n')).toEqual([
+  expect(writeExport(GARAGE, { vehicleId: 'car', dates: datesOfYear('2026') }, ',').split('\r\n')).toEqual([
     '\uFEFFVehicle;Date;Odometer (km);Volume (L);Price per L;Total;Currency;Partial;Missed a fill-up;Tank distance (km);Tank L/100km;Note;Price entered as;Confirmed;Vehicle type',
     'Blue hatch;2026-03-01;10000;40;1,80;72,00;€;No;No;;;;Per unit;No;Car',
-    'Blue hatch;2026-03-08;10200,5;10,25;1,756098;18,00;€;Yes;No;;;"It\'s ""só"" wet\ntoday";Total;No;Car',
+    'Blue hatch;2026-03-08;10200,5;10,25;1,7560;18,00;€;Yes;No;;;"It\'s ""só"" wet\ntoday";Total;No;Car',
     'Blue hatch;2026-03-15;10500;19,75;1,5090;29,80;€;No;No;500;6,0;;Per unit;No;Car',
     'Blue hatch;2026-04-05;11600;38;1,80;68,40;€;No;Yes;;;;Per unit;No;Car',
     '',
@@ -32,10 +33,31 @@ test('an export is one table with a byte-order mark, units in its headers, and e
 test('a year has its own fill-ups, and its first tank still has its figures', () => {
   const stored = records({ fillUps: [fillUp('2025-12-28', 1000, 40), fillUp('2026-01-04', 1500, 30)] });
   expect(
-    writeExport(stored, { ...ALL, year: '2026' }, '.')
+    writeExport(stored, { ...ALL, dates: datesOfYear('2026') }, '.')
       .split('\r\n')
       .slice(1),
   ).toEqual([expect.stringContaining('2026-01-04,1500,30,1.80,54.00,$,No,No,500,6.0'), '']);
+});
+
+test('any dates can be exported, both ends included, and the file is named for them', () => {
+  const days = ['2025-04-05', '2025-04-06', '2026-04-05', '2026-04-06'];
+  const stored = records({ fillUps: days.map((day, i) => fillUp(day, 500 * i, 30)) });
+  const file = exportFile(stored, { ...ALL, dates: { from: days[1], to: days[2] } }, '.', '2026-05-01');
+  expect([file.name, file.contents.match(/\d{4}-\d\d-\d\d/g)]).toEqual([
+    'fuel-log-2025-04-06-to-2026-04-05.csv',
+    [days[1], days[2]],
+  ]);
+});
+
+test('a price that was typed beside its total comes back as typed, and one that follows from it has no tail', async () => {
+  const fillUps = [
+    fillUp('2026-01-04', 0, '11.31', { totalCost: '37.89' }),
+    fillUp('2026-01-11', 500, '27.793', { totalCost: '50.00', pricePerUnit: '1.799' }),
+  ];
+  const file = writeExport(records({ fillUps }), ALL, '.');
+  expect(file).toMatch(/,3\.35,37\.89,.*,Total,[^]*,1\.7990,50\.00,.*,Both,/);
+  const { additions } = await previewOf(file);
+  expect(additions.fillUps.map(({ pricePerUnit }) => pricePerUnit)).toEqual(['3.350133', '1.799']);
 });
 
 test('text that starts like a formula stays text', () => {

@@ -1,4 +1,4 @@
-import { yearOf, type Day } from '@/services/domain/days';
+import type { Day } from '@/services/domain/days';
 import { toDecimal, type Exact } from '@/services/domain/decimal';
 import { tankClosedBy } from '@/services/domain/history';
 import { round } from '@/services/domain/ratio';
@@ -7,12 +7,13 @@ import { fillUpsOf } from '@/services/domain/stops';
 import type { Tank } from '@/services/domain/tanks';
 import { economy } from '@/services/domain/units';
 import { historyOf } from '@/services/store/derive';
-import { PRICE_ENTRY_LABELS, TYPE_LABELS, vehicleNames } from '@/utils/labels';
+import { vehicleNames } from '@/utils/labels';
 
 import type { OutgoingFile } from '../chosenFile';
 
-import { HEADERS, NO_READING } from './layout';
-import { csvFile, flag, tableOf, type Column, type ExportScope } from './table';
+import { flag, HEADERS, NO_READING, PRICE_ENTRIES, TYPES } from './layout';
+import { writtenPrice } from './prices';
+import { csvFile, isInScope, tableOf, type Column, type ExportScope } from './table';
 
 interface Line {
   readonly vehicle: Vehicle;
@@ -21,14 +22,14 @@ interface Line {
   readonly tank: Tank | null;
 }
 
-function linesToExport(records: Records, { vehicleId, year }: ExportScope): Line[] {
+function linesToExport(records: Records, scope: ExportScope): Line[] {
   return oldestFirst(records.vehicles)
-    .filter(({ id }) => vehicleId === null || id === vehicleId)
+    .filter(({ id }) => scope.vehicleId === null || id === scope.vehicleId)
     .flatMap((vehicle) => {
       const history = historyOf(records, vehicle.id);
       return fillUpsOf(history.stops).map((fillUp) => ({ vehicle, fillUp, tank: tankClosedBy(history, fillUp) }));
     })
-    .filter(({ fillUp }) => year === null || yearOf(fillUp.date) === year);
+    .filter(({ fillUp }) => isInScope(fillUp, scope));
 }
 
 export function writeExport(records: Records, scope: ExportScope, deviceDecimalMark: string): string {
@@ -40,7 +41,7 @@ export function writeExport(records: Records, scope: ExportScope, deviceDecimalM
     [HEADERS.date, ({ fillUp }) => fillUp.date],
     ...perUnit('distanceUnit', HEADERS.odometer, ({ fillUp }) => number(fillUp.odometer) || NO_READING),
     ...perUnit('volumeUnit', HEADERS.volume, ({ fillUp }) => number(fillUp.volume)),
-    ...perUnit('volumeUnit', HEADERS.unitPrice, ({ fillUp }) => number(fillUp.pricePerUnit)),
+    ...perUnit('volumeUnit', HEADERS.unitPrice, ({ fillUp }) => number(writtenPrice(fillUp).pricePerUnit)),
     [HEADERS.total, ({ fillUp }) => number(fillUp.totalCost)],
     [HEADERS.currency, ({ vehicle }) => vehicle.currency],
     [HEADERS.partial, ({ fillUp }) => flag(fillUp.isPartial)],
@@ -50,9 +51,9 @@ export function writeExport(records: Records, scope: ExportScope, deviceDecimalM
       number(tank && toDecimal(round(economy(tank, vehicle, vehicle.economyUnit), 1), 1)),
     ),
     [HEADERS.note, ({ fillUp }) => fillUp.note ?? ''],
-    [HEADERS.priceEntry, ({ fillUp }) => PRICE_ENTRY_LABELS[fillUp.priceEntry]],
+    [HEADERS.priceEntry, ({ fillUp }) => PRICE_ENTRIES[writtenPrice(fillUp).entry]],
     [HEADERS.confirmed, ({ fillUp }) => flag(fillUp.isConfirmed)],
-    [HEADERS.type, ({ vehicle }) => TYPE_LABELS[vehicle.type]],
+    [HEADERS.type, ({ vehicle }) => TYPES[vehicle.type]],
   ];
   return write(columns);
 }

@@ -1,19 +1,45 @@
+import type { VehicleType } from '@/services/domain/records';
 import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/services/domain/units';
-import { UNIT_LABELS } from '@/utils/labels';
+
+// An export is a stored format. Its words are the same in every language, and must never change.
+
+const UNITS: Record<DistanceUnit | VolumeUnit | EconomyUnit, string> = {
+  km: 'km',
+  mi: 'mi',
+  L: 'L',
+  galUS: 'US gal',
+  galUK: 'UK gal',
+  mpgUS: 'MPG (US)',
+  mpgUK: 'MPG (UK)',
+  l100km: 'L/100km',
+  kmL: 'km/L',
+};
+
+export const TYPES: Record<VehicleType, string> = {
+  car: 'Car',
+  motorcycle: 'Motorcycle',
+  scooter: 'Scooter',
+  other: 'Other',
+};
+
+/** `both` is a total whose price per unit was typed too. */
+export const PRICE_ENTRIES = { unit: 'Per unit', total: 'Total', both: 'Both' };
+
+export const flag = (isOn: boolean) => (isOn ? 'Yes' : 'No');
 
 /** An export's headers, by which an import knows it again. */
 export const HEADERS = {
   vehicle: 'Vehicle',
   date: 'Date',
-  odometer: (unit: DistanceUnit) => `Odometer (${UNIT_LABELS[unit]})`,
-  volume: (unit: VolumeUnit) => `Volume (${UNIT_LABELS[unit]})`,
-  unitPrice: (unit: VolumeUnit) => `Price per ${UNIT_LABELS[unit]}`,
+  odometer: (unit: DistanceUnit) => `Odometer (${UNITS[unit]})`,
+  volume: (unit: VolumeUnit) => `Volume (${UNITS[unit]})`,
+  unitPrice: (unit: VolumeUnit) => `Price per ${UNITS[unit]}`,
   total: 'Total',
   currency: 'Currency',
   partial: 'Partial',
   missed: 'Missed a fill-up',
-  tankDistance: (unit: DistanceUnit) => `Tank distance (${UNIT_LABELS[unit]})`,
-  economy: (unit: EconomyUnit) => `Tank ${UNIT_LABELS[unit]}`,
+  tankDistance: (unit: DistanceUnit) => `Tank distance (${UNITS[unit]})`,
+  economy: (unit: EconomyUnit) => `Tank ${UNITS[unit]}`,
   note: 'Note',
   priceEntry: 'Price entered as',
   confirmed: 'Confirmed',

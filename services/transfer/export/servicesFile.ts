@@ -8,8 +8,8 @@ import { vehicleNames } from '@/utils/labels';
 
 import type { OutgoingFile } from '../chosenFile';
 
-import { HEADERS, SERVICE_HEADERS } from './layout';
-import { csvFile, flag, isInScope, tableOf, type ExportScope } from './table';
+import { flag, HEADERS, SERVICE_HEADERS } from './layout';
+import { csvFile, isInScope, tableOf, type ExportScope } from './table';
 
 /** Each vehicle's services, oldest first. */
 export function servicesFile(records: Records, scope: ExportScope, decimalMark: string, today: Day): OutgoingFile {

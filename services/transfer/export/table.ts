@@ -13,16 +13,26 @@ import { FORMULA } from './layout';
 /** Null stands for all. */
 export interface ExportScope {
   readonly vehicleId: string | null;
-  readonly year: string | null;
+  /** Both days are included. */
+  readonly dates: { readonly from: Day; readonly to: Day } | null;
 }
 
-export function isInScope(row: { vehicleId: string; date: Day }, { vehicleId, year }: ExportScope): boolean {
-  return (vehicleId === null || row.vehicleId === vehicleId) && (year === null || yearOf(row.date) === year);
+export function datesOfYear(year: string): NonNullable<ExportScope['dates']> {
+  return { from: `${year}-01-01` as Day, to: `${year}-12-31` as Day };
+}
+
+export function isInScope(row: { vehicleId: string; date: Day }, { vehicleId, dates }: ExportScope): boolean {
+  return (
+    (vehicleId === null || row.vehicleId === vehicleId) && (!dates || (row.date >= dates.from && row.date <= dates.to))
+  );
+}
+
+function nameOfDates({ from, to }: NonNullable<ExportScope['dates']>): string {
+  const year = datesOfYear(yearOf(from));
+  return from === year.from && to === year.to ? yearOf(from) : `${from}-to-${to}`;
 }
 
 export type Column<Line> = [header: string, cell: (line: Line) => string];
-
-export const flag = (isOn: boolean) => (isOn ? 'Yes' : 'No');
 
 /** One table, with the separator and decimal mark that a spreadsheet expects on a device with this mark. */
 export function tableOf<Line extends { vehicle: Vehicle }>(lines: readonly Line[], deviceDecimalMark: string) {
@@ -59,7 +69,7 @@ export function csvFile(
       ?.name.slice(0, 40)
       .match(/[\p{L}\p{N}]+/gu) ?? [];
   return {
-    name: `${[prefix, ...name, scope.year ?? today].join('-')}.csv`,
+    name: `${[prefix, ...name, scope.dates ? nameOfDates(scope.dates) : today].join('-')}.csv`,
     contents,
     mimeType: 'text/csv',
     uti: 'public.comma-separated-values-text',

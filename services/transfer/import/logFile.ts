@@ -1,7 +1,8 @@
-import type { PriceEntry, VehicleType } from '@/services/domain/records';
+import type { VehicleType } from '@/services/domain/records';
 import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/services/domain/units';
 
 import { FileRefusedError } from '../chosenFile';
+import type { WrittenEntry } from '../export/prices';
 
 import { otherUnitIn } from './cells';
 import type { Row } from './csv';
@@ -25,7 +26,7 @@ export interface Entry {
   /** Why it is not this vehicle's fuel. It is left out, and leaves no gap. */
   readonly notFuel?: string;
   /** What only our own export has. */
-  readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type: VehicleType | undefined };
+  readonly exported?: { priceEntry: WrittenEntry; isConfirmed: boolean; type: VehicleType | undefined };
 }
 
 /** A service or an expense as another app's export has it. */

@@ -58,5 +58,6 @@ export function newVehicleFor(
     economyUnit: economyUnit ?? economyUnitFor(units, usual.economyUnit),
     currency: currency && currency.length <= 4 ? (exported ? currency : symbolFor(currency, locale)) : usual.currency,
     tankCapacity: null,
+    isRetired: false,
   };
 }

@@ -1,8 +1,10 @@
 import type { Day } from '@/services/domain/days';
-import { exact, toDecimal, toMoney, type Exact } from '@/services/domain/decimal';
+import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
 import { NO_PRICE, pricesFor, type Prices } from '@/services/domain/price';
 import type { FillUp, Identity } from '@/services/domain/records';
 import { amountProblem, dayProblem, TEXT_LIMITS } from '@/services/domain/validation';
+
+import { pricesReadBack } from '../export/prices';
 
 import { isGarbled } from './cells';
 import { lacksYear } from './dates';
@@ -24,9 +26,7 @@ const isPrice = (amount: Exact | null): amount is Exact => amount !== null && !a
 
 /** The total is kept when there is one, and otherwise the price per unit. Our own export has both as they were. */
 function pricesOf({ total, unitPrice, entry }: ReadEntry, volume: Exact): Prices {
-  if (entry.exported && total && unitPrice) {
-    return { priceEntry: entry.exported.priceEntry, pricePerUnit: toMoney(unitPrice), totalCost: toMoney(total) };
-  }
+  if (entry.exported && total && unitPrice) return pricesReadBack(entry.exported.priceEntry, total, unitPrice, volume);
   if (isPrice(total)) return pricesFor('total', total, volume);
   const prices = isPrice(unitPrice) && pricesFor('unit', unitPrice, volume);
   return prices && exact(prices.totalCost!) > 0 ? prices : NO_PRICE;

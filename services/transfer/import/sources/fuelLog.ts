@@ -1,7 +1,7 @@
-import { VEHICLE_TYPES } from '@/services/domain/records';
+import { isSameText, VEHICLE_TYPES } from '@/services/domain/records';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
 
-import { HEADERS, NO_READING, unescapeFormula } from '../../export/layout';
+import { HEADERS, NO_READING, PRICE_ENTRIES, unescapeFormula } from '../../export/layout';
 import { isSet } from '../cells';
 import { columnsOf, hasHeader, tableWith, type Source } from '../logFile';
 
@@ -53,7 +53,10 @@ export const fuelLog: Source = {
             missedBefore: isSet(column.missed(cells)),
             note: unescapeFormula(column.note(cells)),
             exported: {
-              priceEntry: /unit/i.test(column.priceEntry(cells)) ? 'unit' : 'total',
+              priceEntry:
+                (['unit', 'both'] as const).find((entry) =>
+                  isSameText(PRICE_ENTRIES[entry], column.priceEntry(cells)),
+                ) ?? 'total',
               isConfirmed: isSet(column.confirmed(cells)),
               type: VEHICLE_TYPES.find((type) => type === column.type(cells).toLowerCase()),
             },

@@ -1,0 +1,99 @@
+import { useDeferredValue, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Detail, Heading } from '@/components/base/AppText';
+import { layout } from '@/components/base/layout';
+import { Panel } from '@/components/base/Panel';
+import { PanelList } from '@/components/base/PanelList';
+import { Stepper } from '@/components/base/Stepper';
+import { Summaries, Summary } from '@/components/base/Summary';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useEconomyUnit, useFromStore } from '@/contexts/StoreContext';
+import { ALL_TIME, yearsOf } from '@/services/domain/periods';
+import { inUse, oldestFirst } from '@/services/domain/records';
+import { vehiclesTogether, type VehiclePeriod } from '@/services/domain/vehicleComparison';
+import { logbookOf, periodOf } from '@/services/store/derive';
+import { createFormats } from '@/utils/formats';
+import { shownVehicleNames } from '@/utils/labels';
+
+import { PeriodFigures } from './PeriodFigures';
+import { describePeriod, spokenPeriod, type PeriodText } from './periodText';
+
+function VehicleRow({ text }: { text: PeriodText }) {
+  const unit = useDeferredValue(useEconomyUnit());
+  return (
+    <View testID="compared-vehicle" accessible role="group" aria-label={spokenPeriod(text, unit)}>
+      <PeriodFigures text={text} />
+    </View>
+  );
+}
+
+function Together({ all }: { all: readonly VehiclePeriod[] }) {
+  const { vehicle, locale, formats } = useLogbook();
+  const { distance, spend } = vehiclesTogether(all, vehicle.distanceUnit);
+  return (
+    <Panel testID="vehicles-together">
+      <Heading>All vehicles</Heading>
+      <Summaries>
+        <Summary
+          label="Distance"
+          value={distance && formats.distanceValue(distance)}
+          unit={formats.distanceUnit}
+          missing="No readings"
+        />
+        {[...spend].map(([currency, amount]) => (
+          <Summary
+            key={currency}
+            label={spend.size > 1 ? `Spend in ${currency}` : 'Spend'}
+            value={createFormats(locale, { ...vehicle, currency }).money(amount)}
+          />
+        ))}
+      </Summaries>
+      {spend.size > 1 && <Detail tone="muted">Each currency is added up by itself.</Detail>}
+    </Panel>
+  );
+}
+
+/** Every vehicle over a year or all time, in the active one's units. The retired come last. */
+export function ComparedVehicles() {
+  const { vehicle: active, locale } = useLogbook();
+  const records = useFromStore((store) => store.records);
+  const [wanted, setWanted] = useState(ALL_TIME);
+  const vehicles = [...inUse(records.vehicles), ...oldestFirst(records.vehicles).filter(({ isRetired }) => isRetired)];
+  const logbooks = vehicles.map(({ id }) => logbookOf(records, id, locale)!);
+  const periods = [...[...new Set(logbooks.flatMap(({ months }) => yearsOf(months)))].sort(), ALL_TIME];
+  const name = periods.includes(wanted) ? wanted : ALL_TIME;
+  const all = logbooks.map((logbook) => ({
+    logbook,
+    vehicle: logbook.vehicle,
+    period: periodOf(logbook.history, name),
+  }));
+  const names = shownVehicleNames(records.vehicles);
+
+  return (
+    <ScrollView testID="vehicle-comparison" tabIndex={0} contentContainerStyle={layout.body}>
+      <PanelList>
+        <Stepper
+          noun="year"
+          index={periods.indexOf(name)}
+          count={periods.length}
+          onChange={(index) => setWanted(periods[index]!)}
+        >
+          <Heading testID="compared-period" size="lg" weight="bold" aria-live="polite" style={layout.centredText}>
+            {name === ALL_TIME ? 'All time' : locale.year(name)}
+          </Heading>
+        </Stepper>
+        {all.map(({ logbook, vehicle, period }) => {
+          const text = describePeriod(names.get(vehicle.id)!, logbook, period, active.distanceUnit);
+          return (
+            <VehicleRow
+              key={vehicle.id}
+              text={vehicle.isRetired ? { ...text, notes: ['Retired', ...text.notes] } : text}
+            />
+          );
+        })}
+      </PanelList>
+      <Together all={all} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,50 @@
+import { useDeferredValue, useState } from 'react';
+
+import { Icon } from '@/components/base/Icon';
+import { Touchable } from '@/components/base/Touchable';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { useEconomyUnit } from '@/contexts/StoreContext';
+import { ALL_TIME } from '@/services/domain/periods';
+import { periodOf } from '@/services/store/derive';
+import { dotted } from '@/utils/text';
+
+import { PeriodFigures } from './PeriodFigures';
+import { describePeriod, spokenPeriod } from './periodText';
+import { YearWorking } from './YearWorking';
+
+/** A year, or all of them together, which opens its working. */
+export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
+  const logbook = useLogbook();
+  const { vehicle, history, locale, formats } = logbook;
+  const unit = useDeferredValue(useEconomyUnit());
+  const [isOpen, setOpen] = useState(false);
+  const period = periodOf(history, name);
+  const described = describePeriod(
+    name === ALL_TIME ? 'All time' : locale.year(name),
+    logbook,
+    period,
+    vehicle.distanceUnit,
+  );
+  const text = { ...described, amounts: dotted(described.amounts, formats.volumeSum(period.volume)) };
+  function toggle() {
+    if (!isOpen) onOpen();
+    setOpen(!isOpen);
+  }
+  return (
+    <>
+      <Touchable
+        testID={name === ALL_TIME ? 'all-time-row' : 'year-row'}
+        label={spokenPeriod(text, unit)}
+        accessibilityHint="Shows how this is worked out"
+        aria-expanded={isOpen}
+        onPress={toggle}
+      >
+        <PeriodFigures
+          text={text}
+          mark={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />}
+        />
+      </Touchable>
+      {isOpen && <YearWorking period={period} />}
+    </>
+  );
+}

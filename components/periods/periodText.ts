@@ -1,0 +1,73 @@
+import { doubtLabel } from '@/components/doubts/DoubtChip';
+import { monthOf } from '@/services/domain/days';
+import type { Doubt } from '@/services/domain/doubts';
+import { doubtIn, type Period } from '@/services/domain/periods';
+import type { DistanceUnit, EconomyUnit, FuelUse } from '@/services/domain/units';
+import { inDistanceUnit } from '@/services/domain/vehicleComparison';
+import type { Logbook } from '@/services/store/derive';
+import { createFormats, type Formats } from '@/utils/formats';
+
+/** What a period's distance and spend leave out. */
+export function periodNotes(
+  { vehicle, locale }: Logbook,
+  period: Period,
+  distanceUnit = vehicle.distanceUnit,
+): string[] {
+  const formats = createFormats(locale, { ...vehicle, distanceUnit });
+  const { notLogged } = inDistanceUnit({ vehicle, period }, distanceUnit);
+  const notes = [];
+  if (notLogged) {
+    const [distance, month] = [formats.distance(notLogged), locale.month(monthOf(period.notLogged!.since), 'long')];
+    notes.push(`Plus ${distance} not logged since ${month}.`);
+  }
+  if (period.spend !== null && period.unpriced > 0) {
+    notes.push(`Spend leaves out ${formats.count(period.unpriced, 'fill-up')} with no price.`);
+  }
+  return notes;
+}
+
+/** A period of one vehicle, as a row writes it. */
+export interface PeriodText {
+  readonly title: string;
+  readonly amounts: string;
+  readonly spend: string | null;
+  readonly costPerDistance: string | null;
+  readonly notes: readonly string[];
+  readonly doubt: Doubt | undefined;
+  readonly average: FuelUse | null;
+  /** The vehicle's own, for its average. */
+  readonly formats: Formats;
+}
+
+export function describePeriod(
+  title: string,
+  logbook: Logbook,
+  period: Period,
+  distanceUnit: DistanceUnit,
+): PeriodText {
+  const { vehicle, locale, doubts } = logbook;
+  const formats = createFormats(locale, { ...vehicle, distanceUnit });
+  const { distance, costPerDistance } = inDistanceUnit({ vehicle, period }, distanceUnit);
+  const isEmpty = period.fillUpCount === 0;
+  return {
+    title,
+    amounts: distance ? formats.distance(distance) : isEmpty ? 'No fill-ups' : 'No readings',
+    spend: period.spend !== null ? formats.money(period.spend) : isEmpty ? null : 'No prices',
+    costPerDistance: costPerDistance && `${formats.costPerDistance(costPerDistance)}/${formats.distanceUnit}`,
+    notes: [
+      ...(isEmpty || period.average ? [] : ['No full-to-full tank']),
+      ...periodNotes(logbook, period, distanceUnit),
+    ],
+    doubt: doubtIn(doubts, period),
+    average: period.average,
+    formats: logbook.formats,
+  };
+}
+
+export function spokenPeriod(text: PeriodText, unit: EconomyUnit): string {
+  const { title, average, formats, amounts, spend, costPerDistance, notes, doubt } = text;
+  const economy = average && formats.economy(average, unit).spoken;
+  return [title, economy, amounts, spend, costPerDistance, ...notes, doubt && doubtLabel(doubt)]
+    .filter(Boolean)
+    .join(', ');
+}

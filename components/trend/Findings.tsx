@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { Icon } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
+import { Panel } from '@/components/base/Panel';
+import { VERDICT_LOOKS } from '@/components/stats/verdictLooks';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { space } from '@/theme';
+
+import { findingsOf } from './findingText';
+import type { Measure } from './series';
+
+const LOOKS = { ...VERDICT_LOOKS, inDoubt: { name: 'help-circle', tone: 'caution' } } as const;
+
+/** What the chart shows, in words, given enough history. */
+export function Findings({ measure }: { measure: Measure }) {
+  const findings = findingsOf(useLogbook(), measure);
+  if (findings.length === 0) return null;
+  return (
+    <Panel testID="trend-change" style={styles.panel}>
+      {findings.map(({ kind, text }) => (
+        <View key={text} style={layout.row}>
+          <Icon {...LOOKS[kind]} />
+          <AppText size="sm" weight="medium" style={layout.fill}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { padding: space.md } });

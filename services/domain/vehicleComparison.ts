@@ -1,0 +1,39 @@
+import { add, type Exact } from './decimal';
+import type { Period } from './periods';
+import { dividedBy, plus, ratio, ratioOf, type Ratio } from './ratio';
+import type { Vehicle } from './records';
+import { convert, type DistanceUnit } from './units';
+
+/** One vehicle's period, in its own units. */
+export interface VehiclePeriod {
+  readonly vehicle: Pick<Vehicle, 'distanceUnit' | 'currency'>;
+  readonly period: Period;
+}
+
+/** The figures of a period that rest on the distance unit, in any such unit and unrounded. */
+export function inDistanceUnit({ vehicle: { distanceUnit }, period }: VehiclePeriod, unit: DistanceUnit) {
+  const { driven, notLogged, average } = period;
+  const converted = (distance: Exact) => convert(distance, distanceUnit, unit);
+  const priced = average?.priced;
+  return {
+    distance: driven && converted(driven.distance),
+    notLogged: notLogged && converted(notLogged.distance),
+    costPerDistance: priced ? dividedBy(ratioOf(priced.cost), converted(priced.distance)) : null,
+  };
+}
+
+export interface VehiclesTogether {
+  /** Null if none has a reading. */
+  readonly distance: Ratio | null;
+  /** By currency symbol, since money adds up only within one. */
+  readonly spend: ReadonlyMap<string, Exact>;
+}
+
+export function vehiclesTogether(all: readonly VehiclePeriod[], unit: DistanceUnit): VehiclesTogether {
+  const distances = all.flatMap((one) => inDistanceUnit(one, unit).distance ?? []);
+  const spend = new Map<string, Exact>();
+  for (const { vehicle, period } of all) {
+    if (period.spend !== null) spend.set(vehicle.currency, add(spend.get(vehicle.currency) ?? 0, period.spend));
+  }
+  return { distance: distances.length > 0 ? distances.reduce(plus, ratio(0, 1)) : null, spend };
+}
