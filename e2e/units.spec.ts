@@ -22,7 +22,7 @@ test('after rapid taps the last wins and survives a restart, and what is in sigh
     const seen = new Set();
     let chosen;
     new MutationObserver(() => {
-      const control = inSight('[role="radio"][aria-checked="true"]')?.textContent ?? chosen;
+      const control = inSight('[aria-label="Economy unit"] [aria-checked="true"]')?.textContent ?? chosen;
       const places = [
         '[aria-label^="Latest"]',
         ...['working', 'trend-selection', 'fill-up-row'].map((id) => `[data-testid="${id}"]`),

@@ -18,3 +18,8 @@ export function listed(items: readonly string[]): string {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the whole sentences that are there into a paragraph. */
+export function sentences(...parts: (string | false | 0 | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}

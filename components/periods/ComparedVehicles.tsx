@@ -17,7 +17,7 @@ import { createFormats } from '@/utils/formats';
 import { shownVehicleNames } from '@/utils/labels';
 
 import { PeriodFigures } from './PeriodFigures';
-import { describePeriod, spokenPeriod, type PeriodText } from './periodText';
+import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from './periodText';
 
 function VehicleRow({ text }: { text: PeriodText }) {
   const unit = useDeferredValue(useEconomyUnit());
@@ -30,7 +30,7 @@ function VehicleRow({ text }: { text: PeriodText }) {
 
 function Together({ all }: { all: readonly VehiclePeriod[] }) {
   const { vehicle, locale, formats } = useLogbook();
-  const { distance, spend } = vehiclesTogether(all, vehicle.distanceUnit);
+  const { distance, notLogged, unpriced, spend } = vehiclesTogether(all, vehicle.distanceUnit);
   return (
     <Panel testID="vehicles-together">
       <Heading>All vehicles</Heading>
@@ -49,6 +49,8 @@ function Together({ all }: { all: readonly VehiclePeriod[] }) {
           />
         ))}
       </Summaries>
+      {notLogged && <Detail tone="muted">{`Plus ${formats.distance(notLogged)} not logged.`}</Detail>}
+      {spend.size > 0 && unpriced > 0 && <Detail tone="muted">{unpricedNote(unpriced, formats)}</Detail>}
       {spend.size > 1 && <Detail tone="muted">Each currency is added up by itself.</Detail>}
     </Panel>
   );

@@ -1,11 +1,15 @@
 import { doubtLabel } from '@/components/doubts/DoubtChip';
 import { monthOf } from '@/services/domain/days';
 import type { Doubt } from '@/services/domain/doubts';
-import { doubtIn, type Period } from '@/services/domain/periods';
+import { ALL_TIME, doubtIn, type Period } from '@/services/domain/periods';
 import type { DistanceUnit, EconomyUnit, FuelUse } from '@/services/domain/units';
 import { inDistanceUnit } from '@/services/domain/vehicleComparison';
 import type { Logbook } from '@/services/store/derive';
 import { createFormats, type Formats } from '@/utils/formats';
+
+export function unpricedNote(count: number, formats: Formats): string {
+  return `Spend leaves out ${formats.count(count, 'fill-up')} with no price.`;
+}
 
 /** What a period's distance and spend leave out. */
 export function periodNotes(
@@ -21,7 +25,7 @@ export function periodNotes(
     notes.push(`Plus ${distance} not logged since ${month}.`);
   }
   if (period.spend !== null && period.unpriced > 0) {
-    notes.push(`Spend leaves out ${formats.count(period.unpriced, 'fill-up')} with no price.`);
+    notes.push(unpricedNote(period.unpriced, formats));
   }
   return notes;
 }
@@ -48,6 +52,7 @@ export function describePeriod(
   const { vehicle, locale, doubts } = logbook;
   const formats = createFormats(locale, { ...vehicle, distanceUnit });
   const { distance, costPerDistance } = inDistanceUnit({ vehicle, period }, distanceUnit);
+  const estimate = period.name === ALL_TIME && !period.average ? logbook.figures.estimate : null;
   const isEmpty = period.fillUpCount === 0;
   return {
     title,
@@ -55,11 +60,11 @@ export function describePeriod(
     spend: period.spend !== null ? formats.money(period.spend) : isEmpty ? null : 'No prices',
     costPerDistance: costPerDistance && `${formats.costPerDistance(costPerDistance)}/${formats.distanceUnit}`,
     notes: [
-      ...(isEmpty || period.average ? [] : ['No full-to-full tank']),
+      ...(isEmpty || period.average ? [] : [estimate ? 'Estimated economy' : 'No full-to-full tank']),
       ...periodNotes(logbook, period, distanceUnit),
     ],
     doubt: doubtIn(doubts, period),
-    average: period.average,
+    average: period.average ?? estimate,
     formats: logbook.formats,
   };
 }

@@ -4,12 +4,12 @@ import { Field } from '@/components/form/Field';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { TextBox } from '@/components/form/TextBox';
 import { useLocale } from '@/contexts/LocaleContext';
-import { VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
+import { byId, VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
 import type { VehicleAnswers, VehiclePreview } from '@/services/transfer/import/previewVehicle';
 import { createFormats } from '@/utils/formats';
 import { shownVehicleNames, TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
-import { shortName } from '@/utils/text';
+import { dotted, shortName } from '@/utils/text';
 
 import { ImportedRows } from './ImportedRows';
 import { ImportOutcome } from './ImportOutcome';
@@ -59,7 +59,7 @@ export function ImportedVehicle(props: Props) {
   const { label, vehicle, isNew, needsLastOdometer, errors, result } = preview;
   const formats = createFormats(useLocale(), vehicle);
   const choices = [[null, 'New vehicle'] as const, ...shownVehicleNames(destinations)].map(([vehicleId, name]) => ({
-    label: name,
+    label: dotted(name, byId(destinations, vehicleId)?.isRetired && 'Retired'),
     isChosen: vehicleId === (isNew ? null : vehicle.id),
     onPress: () => onAnswer({ vehicleId }),
   }));

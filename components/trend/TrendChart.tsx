@@ -46,7 +46,7 @@ function Shapes({ frame, plot, landmarks }: { frame: Frame; plot: Plot; landmark
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      <Path testID="trend-arrows" d={plot.arrows} fill={color.detail} />
+      <Path testID="trend-arrows" d={plot.arrows} fill={color.caution} />
       {landmarks && !landmarks.worst.isInDoubt && (
         <Path d={dot(landmarks.worst)} stroke={color.danger} strokeWidth={9} strokeLinecap="square" />
       )}

@@ -1,8 +1,9 @@
 import { monthOf } from '@/services/domain/days';
 import { dateOf } from '@/services/domain/tanks';
-import { longRunChange, priceChange, recentChange, type Change } from '@/services/domain/trend';
+import { hiddenInAverage, longRunChange, priceChange, recentChange, type Change } from '@/services/domain/trend';
 import type { Comparison } from '@/services/domain/units';
 import type { Logbook } from '@/services/store/derive';
+import { sentences } from '@/utils/text';
 
 import { pricesByDate, tanksByDate, type Measure } from './series';
 
@@ -12,23 +13,45 @@ export interface Finding {
   readonly text: string;
 }
 
-function changeText({ verdict, percent, against, older }: Change, { locale, formats }: Logbook): string {
-  const fuel = `fuel per ${formats.distanceUnit}`;
-  const amount =
-    verdict === 'similar'
-      ? `about as much ${fuel} as`
-      : `${formats.percent(percent)} ${verdict === 'better' ? 'less' : 'more'} ${fuel} than`;
+function changeText({ verdict, against, ...change }: Change, { locale, formats }: Logbook): string {
+  const [percent, unit] = [formats.percent(change.percent), formats.distanceUnit];
+  const month = locale.month(monthOf(dateOf(change.older[0]!)), 'long');
   if (against === 'firstYear') {
-    return `Your last 12 months used ${amount} the 12 months from ${locale.month(monthOf(dateOf(older[0]!)), 'long')}.`;
+    return verdict === 'better'
+      ? `Your last 12 months used ${percent} less fuel per ${unit} than the 12 months from ${month}.`
+      : `Your last 12 months used ${percent} more fuel per ${unit} than the 12 months from ${month}.`;
   }
-  return `Your last five tanks used ${amount} ${against === 'yearBefore' ? 'in the same season a year before' : 'the five before them'}.`;
+  if (against === 'firstFive') {
+    return verdict === 'better'
+      ? `Your last five tanks used ${percent} less fuel per ${unit} than your first five.`
+      : `Your last five tanks used ${percent} more fuel per ${unit} than your first five.`;
+  }
+  return against === 'yearBefore'
+    ? {
+        better: `Your last five tanks used ${percent} less fuel per ${unit} than in the same season a year before.`,
+        worse: `Your last five tanks used ${percent} more fuel per ${unit} than in the same season a year before.`,
+        similar: `Your last five tanks used about as much fuel per ${unit} as in the same season a year before.`,
+      }[verdict]
+    : {
+        better: `Your last five tanks used ${percent} less fuel per ${unit} than the five before them.`,
+        worse: `Your last five tanks used ${percent} more fuel per ${unit} than the five before them.`,
+        similar: `Your last five tanks used about as much fuel per ${unit} as the five before them.`,
+      }[verdict];
+}
+
+function latestText(latest: Comparison, { formats }: Logbook): string {
+  const percent = formats.percent(latest.percent);
+  return latest.verdict === 'better'
+    ? `The latest alone used ${percent} less.`
+    : `The latest alone used ${percent} more.`;
 }
 
 function ofTanks(logbook: Logbook): Finding[] {
   const tanks = tanksByDate(logbook);
   return [recentChange(tanks), longRunChange(tanks)].flatMap((change): Finding[] => {
     if (!change) return [];
-    const text = changeText(change, logbook);
+    const latest = hiddenInAverage(change);
+    const text = sentences(changeText(change, logbook), latest && latestText(latest, logbook));
     const count = [...change.newer, ...change.older].filter((tank) => logbook.doubts.tanks.has(tank)).length;
     if (count === 0) return [{ kind: change.verdict, text }];
     return [{ kind: 'inDoubt', text: `${text} This rests on ${logbook.formats.count(count, 'tank')} to check.` }];
@@ -39,15 +62,15 @@ function ofPrices(logbook: Logbook): Finding[] {
   const { doubts, formats } = logbook;
   const change = priceChange(pricesByDate(logbook));
   if (!change) return [];
-  const { verdict } = change;
-  const [latest, average] = [formats.unitPrice(change.latest), formats.priceValue(change.average)];
-  const amount =
-    verdict === 'similar'
-      ? 'close to'
-      : `${formats.percent(change.percent)} ${verdict === 'better' ? 'below' : 'above'}`;
-  const text = `You last paid ${latest}, ${amount} your average of ${average} in the 12 months before.`;
+  const [price, average] = [formats.unitPrice(change.latest), formats.priceValue(change.average)];
+  const [percent, date] = [formats.percent(change.percent), formats.date(change.fillUps[0]!.date)];
+  const text = {
+    better: `You last paid ${price}, ${percent} below your average of ${average} since ${date}.`,
+    worse: `You last paid ${price}, ${percent} above your average of ${average} since ${date}.`,
+    similar: `You last paid ${price}, close to your average of ${average} since ${date}.`,
+  }[change.verdict];
   const count = change.fillUps.filter(({ id }) => doubts.prices.has(id)).length;
-  if (count === 0) return [{ kind: verdict, text }];
+  if (count === 0) return [{ kind: change.verdict, text }];
   return [{ kind: 'inDoubt', text: `${text} This rests on ${formats.count(count, 'price')} to check.` }];
 }
 

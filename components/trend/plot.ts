@@ -18,7 +18,7 @@ export interface Plot {
   readonly isCrowded: boolean;
   readonly dots: string;
   readonly doubts: string;
-  /** An arrowhead beside each point that is off the scale. */
+  /** An arrowhead in place of a ring, for each that is off the scale. */
   readonly arrows: string;
   readonly line: string;
   readonly fill: string;
@@ -63,7 +63,11 @@ function axisFor(points: readonly Point[], shape: (value: number) => number): { 
   for (const { value } of pointsOnScale(points))
     [low, high] = [Math.min(low, shape(value)), Math.max(high, shape(value))];
   const margin = Math.max((high - low) * MARGIN, (high * LEAST_SPAN - (high - low)) / 2);
-  return { low: Math.max(low - margin, 0), high: high + margin };
+  // Points that are off the scale stand well clear of the rest.
+  const gap = high - low + 2 * margin;
+  const below = points.some(({ value }) => shape(value) < low - margin) ? gap : margin;
+  const above = points.some(({ value }) => shape(value) > high + margin) ? gap : margin;
+  return { low: Math.max(low - below, 0), high: high + above };
 }
 
 function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot {
@@ -87,8 +91,8 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
     const spot = Math.round(x / spotSize) * 1e5 + Math.round(y / spotSize);
     if (!taken.has(spot)) dots.push(pointText(x, y));
     taken.add(spot);
-    if (point.isInDoubt) doubts.push(pointText(x, y));
     if (!isOnScale(point.value)) arrows.push(arrowPath(x, y, shape(point.value) > high));
+    else if (point.isInDoubt) doubts.push(pointText(x, y));
 
     const stretch = stretches[stretches.length - 1];
     if (!stretch || point.followsLongGap || point.followsDroppedTank) {

@@ -2,7 +2,7 @@ import { addMonths, dayFromNumber, dayNumber, type Day } from './days';
 import { fuelOf, totalFuel } from './fuel';
 import { ascending, countLeading } from './order';
 import { unitPriceOf } from './price';
-import { ratio, type Ratio } from './ratio';
+import { compare, ratio, type Ratio } from './ratio';
 import type { FillUp } from './records';
 import { dateOf, sumOfTanks, type Tank } from './tanks';
 import { compareFuelUse, compareWith, type Comparison } from './units';
@@ -40,7 +40,7 @@ const daysAfter = (day: Day, days: number) => dayFromNumber(dayNumber(day) + day
 
 /** Some newer tanks against some older ones. */
 export interface Change extends Comparison {
-  readonly against: 'yearBefore' | 'fiveBefore' | 'firstYear';
+  readonly against: 'yearBefore' | 'fiveBefore' | 'firstYear' | 'firstFive';
   readonly newer: readonly Tank[];
   readonly older: readonly Tank[];
 }
@@ -64,12 +64,13 @@ export function recentChange(tanks: readonly Tank[]): Change | null {
     countUpTo(older, yearBefore(recent[0]!, -SEASON_MARGIN - 1)),
     countUpTo(older, yearBefore(recent[RECENT - 1]!, SEASON_MARGIN)),
   );
-  if (season.length >= FEWEST_TO_COMPARE) return changeOf('yearBefore', recent, season);
+  const isOneSeason = yearBefore(recent[RECENT - 1]!, SEASON_MARGIN) < dateOf(recent[0]!);
+  if (isOneSeason && season.length >= FEWEST_TO_COMPARE) return changeOf('yearBefore', recent, season);
   return older.length >= RECENT ? changeOf('fiveBefore', recent, older.slice(-RECENT)) : null;
 }
 
-/** The last twelve months against the first twelve that hold three tanks. Null if they overlap or are alike. */
-export function longRunChange(tanks: readonly Tank[]): Change | null {
+/** The last twelve months against the first twelve that hold three tanks. Null if they overlap. */
+function yearsApart(tanks: readonly Tank[]): Change | null {
   const lastStart = addMonths(dateOf(tanks[tanks.length - 1]!), -12);
   const newer = tanks.slice(countUpTo(tanks, lastStart));
   if (newer.length < FEWEST_TO_COMPARE) return null;
@@ -77,11 +78,25 @@ export function longRunChange(tanks: readonly Tank[]): Change | null {
     const end = daysAfter(addMonths(dateOf(first), 12), -1);
     if (end > lastStart) break;
     const older = tanks.slice(i, countUpTo(tanks, end));
-    if (older.length < FEWEST_TO_COMPARE) continue;
-    const change = changeOf('firstYear', newer, older);
-    return change.verdict === 'similar' ? null : change;
+    if (older.length >= FEWEST_TO_COMPARE) return changeOf('firstYear', newer, older);
   }
   return null;
+}
+
+/** By whole years or, in a log with no earlier season to go by, the last five tanks against the first five. Null if alike. */
+export function longRunChange(tanks: readonly Tank[]): Change | null {
+  const isYoung = tanks.length >= 3 * RECENT && recentChange(tanks)?.against === 'fiveBefore';
+  const change =
+    yearsApart(tanks) ?? (isYoung ? changeOf('firstFive', tanks.slice(-RECENT), tanks.slice(0, RECENT)) : null);
+  return change?.verdict === 'similar' ? null : change;
+}
+
+const STANDS_OUT_PERCENT = ratio(15, 1);
+
+/** The latest tank against the older ones, if it stands out from them while the average that it is part of does not. */
+export function hiddenInAverage({ verdict, newer, older }: Change): Comparison | null {
+  const latest = compareFuelUse(newer[newer.length - 1]!, sumOfTanks(older)!);
+  return verdict === 'similar' && compare(latest.percent, STANDS_OUT_PERCENT) > 0 ? latest : null;
 }
 
 export interface PriceChange extends Comparison {

@@ -1,6 +1,6 @@
 import { add, type Exact } from './decimal';
 import type { Period } from './periods';
-import { dividedBy, plus, ratio, ratioOf, type Ratio } from './ratio';
+import { dividedBy, plus, ratioOf, type Ratio } from './ratio';
 import type { Vehicle } from './records';
 import { convert, type DistanceUnit } from './units';
 
@@ -25,15 +25,22 @@ export function inDistanceUnit({ vehicle: { distanceUnit }, period }: VehiclePer
 export interface VehiclesTogether {
   /** Null if none has a reading. */
   readonly distance: Ratio | null;
+  /** What the distance and the spend leave out. */
+  readonly notLogged: Ratio | null;
+  readonly unpriced: number;
   /** By currency symbol, since money adds up only within one. */
   readonly spend: ReadonlyMap<string, Exact>;
 }
 
 export function vehiclesTogether(all: readonly VehiclePeriod[], unit: DistanceUnit): VehiclesTogether {
-  const distances = all.flatMap((one) => inDistanceUnit(one, unit).distance ?? []);
+  function total(kind: 'distance' | 'notLogged'): Ratio | null {
+    const distances = all.flatMap((one) => inDistanceUnit(one, unit)[kind] ?? []);
+    return distances.length > 0 ? distances.reduce(plus) : null;
+  }
   const spend = new Map<string, Exact>();
   for (const { vehicle, period } of all) {
     if (period.spend !== null) spend.set(vehicle.currency, add(spend.get(vehicle.currency) ?? 0, period.spend));
   }
-  return { distance: distances.length > 0 ? distances.reduce(plus, ratio(0, 1)) : null, spend };
+  const unpriced = all.reduce((count, { period }) => count + period.unpriced, 0);
+  return { distance: total('distance'), notLogged: total('notLogged'), unpriced, spend };
 }
