@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
 
 /** From the top down. A layer may import only from its own and those below it. */
@@ -61,7 +62,33 @@ module.exports = defineConfig([
   {
     files: ['services/store/**', 'services/transfer/**', 'services/storage/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { name: 'react', message: 'Services hold no React.' }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react', message: 'Services hold no React.' },
+        { name: '@lingui/core/macro', message: 'Services give a code and its values. Words are chosen nearer the screen.' },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**', 'utils/**'],
+    ignores: [...TESTS, 'components/charts/paths.ts', 'components/charts/frame.ts', 'utils/typedNumber.ts'],
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // A name in code: one word with no capital at its start, or with only capitals.
+          ignore: ['^(?![A-Z])\\S*$', '^[A-Z]+$', '^[^A-Za-z]*$'],
+          ignoreNames: ['testID', 'name', 'screen', 'd', 'id', 'keyExtractor', 'boxShadow', 'font', 'border', 'padding'],
+          ignoreFunctions: ['*.navigate', 'StackActions.*', 'Error', 'console.*', '*.querySelector'],
+        },
+      ],
+      // The rule above would pass a lower-case word as a name in code.
+      'react/jsx-no-literals': ['error', { allowedStrings: ['–'] }],
+    },
   },
   {
     files: LAYERS.flat().map((folder) => `${folder}/**`),

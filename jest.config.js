@@ -5,25 +5,22 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // These packages are published only as ES modules or as source.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency|@exodus|@shopify))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency|@exodus|@shopify|@formatjs))',
   ],
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
 };
+
+const transformFor = (caller) => ({
+  '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'], caller }],
+  '\\.po$': '<rootDir>/testing/compileCatalogue.js',
+});
 
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.ts?(x)'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['expo/internal/babel-preset'],
-        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-      },
-    ],
-  },
+  transform: transformFor({ name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true }),
   // Metro takes the sheet from its source too. Its compiled form captures all of React Native in its worklets.
   moduleNameMapper: { ...shared.moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   resolver: 'react-native-worklets/jest/resolver.js',
@@ -38,7 +35,8 @@ module.exports = {
       ...shared,
       displayName: 'core',
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
+      transform: transformFor(),
+      setupFilesAfterEnv: ['<rootDir>/testing/englishSetup.ts'],
     },
     phone('ios'),
     phone('android'),

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { BackTitle } from '@/components/base/BackTitle';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { UnitSwitch } from '@/components/economy/UnitSwitch';
@@ -10,7 +12,7 @@ export function AllYears() {
   const name = useVehicleName();
   return (
     <LogbookProvider fallback={<Leave />}>
-      <ScreenFrame header={<BackTitle title="All years" subtitle={name} />} body="fixed">
+      <ScreenFrame header={<BackTitle title={t`All years`} subtitle={name} />} body="fixed">
         <UnitSwitch />
         <YearList />
       </ScreenFrame>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -21,16 +22,16 @@ function Review() {
   const [isOneByOne, setOneByOne] = useState(false);
   const all = [...doubts.byFillUp.values()];
   const index = Math.min(wanted, all.length - 1);
-  const header = <BackTitle title="Fill-ups to check" subtitle={useVehicleName(vehicle.id)} />;
+  const header = <BackTitle title={t`Fill-ups to check`} subtitle={useVehicleName(vehicle.id)} />;
 
   if (all.length === 0) {
     return (
       <ScreenFrame header={header} body="fixed">
         <EmptyState
           icon="checkmark-circle-outline"
-          title="Nothing left to check"
-          text="No figure rests on a doubt."
-          action={{ label: 'Done', onPress: () => navigation.goBack() }}
+          title={t`Nothing left to check`}
+          text={t`No figure rests on a doubt.`}
+          action={{ label: t`Done`, onPress: () => navigation.goBack() }}
         />
       </ScreenFrame>
     );
@@ -45,9 +46,9 @@ function Review() {
   return (
     <ScreenFrame header={header} body="scroll">
       {all.length > 1 && (
-        <Stepper noun="fill-up" index={index} count={all.length} onChange={setIndex}>
+        <Stepper noun="fillUp" index={index} count={all.length} onChange={setIndex}>
           <Detail weight="semibold" style={layout.centredText}>
-            {formats.digits(String(index + 1))} of {formats.digits(String(all.length))}
+            {t`${{ position: formats.integer(index + 1) }} of ${{ total: formats.integer(all.length) }}`}
           </Detail>
         </Stepper>
       )}

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { Detail, Heading } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Busy } from '@/components/base/Busy';
@@ -10,9 +12,10 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useCopyList } from '@/hooks/useCopyList';
 import { explainFailure } from '@/hooks/useWrites';
 import { dayOf } from '@/utils/clock';
-import { dotted } from '@/utils/text';
+import { dotted, sentences } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
-const REASONS = { changes: 'After that day’s changes', replace: 'Before a replace' };
+const REASONS = translated({ changes: msg`After that day’s changes`, replace: msg`Before a replace` });
 
 export function EarlierCopies() {
   const locale = useLocale();
@@ -20,19 +23,16 @@ export function EarlierCopies() {
   const row = { disabled: busyWith !== null, style: usePanelStyles().listRow };
   return (
     <ScreenFrame
-      header={<BackTitle title="Earlier copies" />}
+      header={<BackTitle title={t`Earlier copies`} />}
       body="scroll"
       footer={busyWith && <Busy text={busyWith} />}
     >
-      <Detail>
-        Fuel Log keeps up to ten copies of your log on this device, for 30 days. They are lost with the device, so save
-        a backup too.
-      </Detail>
+      <Detail>{t`Fuel Log keeps up to ten copies of your log on this device, for 30 days. They are lost with the device, so save a backup too.`}</Detail>
       {listed?.failure ? (
-        <Detail tone="danger">The last copy could not be made. {explainFailure(listed.failure)}</Detail>
+        <Detail tone="danger">{sentences(t`The last copy could not be made.`, explainFailure(listed.failure))}</Detail>
       ) : null}
       {listed?.copies.length === 0 && (
-        <Detail weight="semibold">No copies yet. One is made after each day’s changes.</Detail>
+        <Detail weight="semibold">{t`No copies yet. One is made after each day’s changes.`}</Detail>
       )}
       {!!listed?.copies.length && (
         <PanelList>
@@ -59,14 +59,14 @@ export function EarlierCopies() {
       )}
       {!!listed?.setAside.length && (
         <>
-          <Heading>Damaged files</Heading>
+          <Heading>{t`Damaged files`}</Heading>
           <PanelList>
             {listed.setAside.map((file) => (
               <MenuRow
                 {...row}
                 key={file.name}
-                title="Save the damaged file"
-                detail={`Set aside on ${locale.date(dayOf(new Date(file.time)))}`}
+                title={t`Save the damaged file`}
+                detail={t`Set aside on ${{ date: locale.date(dayOf(new Date(file.time))) }}`}
                 icon={<Icon name="share-outline" />}
                 onPress={() => save(file)}
               />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Detail } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Button } from '@/components/base/Button';
@@ -15,13 +17,13 @@ export function ExportChoices() {
   const { typed, setTyped } = period;
   return (
     <ScreenFrame
-      header={<BackTitle title="Export" subtitle={subtitle} />}
+      header={<BackTitle title={t`Export`} subtitle={subtitle} />}
       body="scroll"
       footer={
         <>
           <PreviewLine testID="export-summary" text={summary} />
           <Button
-            label="Export spreadsheet"
+            label={t`Export spreadsheet`}
             look="primary"
             maxScale={FIXED_TEXT_SCALE}
             disabled={!canSave}
@@ -32,23 +34,23 @@ export function ExportChoices() {
     >
       <Panel>
         {kinds.length > 1 && (
-          <Field label="Records">
-            <ChoiceChips label="Records" choices={kinds} />
+          <Field label={t`Records`}>
+            <ChoiceChips label={t`Records`} choices={kinds} />
           </Field>
         )}
-        <Field label="Vehicle">
-          <ChoiceChips label="Vehicle" choices={vehicles} />
+        <Field label={t`Vehicle`}>
+          <ChoiceChips label={t`Vehicle`} choices={vehicles} />
         </Field>
-        <Field label="Dates">
-          <ChoiceChips label="Dates" choices={period.choices} />
+        <Field label={t`Dates`}>
+          <ChoiceChips label={t`Dates`} choices={period.choices} />
         </Field>
         {typed && (
           <>
-            <Field label="First day">
-              <DayPicker label="First day" value={typed.from} onChange={(from) => setTyped({ ...typed, from })} />
+            <Field label={t`First day`}>
+              <DayPicker label={t`First day`} value={typed.from} onChange={(from) => setTyped({ ...typed, from })} />
             </Field>
-            <Field label="Last day">
-              <DayPicker label="Last day" value={typed.to} onChange={(to) => setTyped({ ...typed, to })} />
+            <Field label={t`Last day`}>
+              <DayPicker label={t`Last day`} value={typed.to} onChange={(to) => setTyped({ ...typed, to })} />
             </Field>
           </>
         )}

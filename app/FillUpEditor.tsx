@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { FillUpFields } from '@/components/fill-ups/FillUpFields';
 import { LiveLine } from '@/components/fill-ups/LiveLine';
 import { EditorFrame } from '@/components/form/EditorFrame';
@@ -14,7 +16,7 @@ function Editor({ id, onChangeVehicle }: { id: string | undefined; onChangeVehic
   const { editor, rules, changeVehicle } = useFillUpEditor(id, onChangeVehicle);
   return (
     <EditorFrame
-      title={rules.isNew ? 'New fill-up' : 'Edit fill-up'}
+      title={rules.isNew ? t`New fill-up` : t`Edit fill-up`}
       subtitle={useVehicleName(vehicle.id)}
       action={<ChangeVehicleButton vehicleId={vehicle.id} onChange={changeVehicle} />}
       editor={editor}

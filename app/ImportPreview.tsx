@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText, Detail } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Busy } from '@/components/base/Busy';
@@ -12,7 +14,7 @@ import type { ScreenProps } from '@/utils/routes';
 import { clip, dotted } from '@/utils/text';
 
 export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
-  const { file, preview, refusal, busyWith, answers, answer, canImport, carryOut } = useImport(
+  const { file, preview, refusal, busyWith, progress, answers, answer, canImport, carryOut } = useImport(
     params.name,
     params.texts,
   );
@@ -20,29 +22,33 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
     <ScreenFrame
       header={
         <BackTitle
-          title="Import"
-          subtitle={dotted(file && (file[0]!.source ?? 'Spreadsheet'), clip(params.name, 28))}
+          title={t`Import`}
+          subtitle={dotted(file && (file[0]!.source ?? t`Spreadsheet`), clip(params.name, 28))}
         />
       }
       body="scroll"
       undo="hidden"
       footer={
         <>
-          <Busy text={busyWith} />
+          <Busy text={busyWith} progress={progress} />
           {preview && !preview.additions && !refusal && (
-            <PreviewLine testID="import-waiting" text="Something above needs an answer" />
+            <PreviewLine testID="import-waiting" text={t`Something above needs an answer`} />
           )}
-          <Button label="Import" look="primary" maxScale={FIXED_TEXT_SCALE} disabled={!canImport} onPress={carryOut} />
+          <Button
+            label={t`Import`}
+            look="primary"
+            maxScale={FIXED_TEXT_SCALE}
+            disabled={!canImport}
+            onPress={carryOut}
+          />
         </>
       }
     >
       {refusal && (
         <Panel role="alert" tabIndex={0}>
-          <AppText weight="semibold" tone="danger">
-            Can’t import this file
-          </AppText>
+          <AppText weight="semibold" tone="danger">{t`Can’t import this file`}</AppText>
           <AppText tone="detail">{refusal}</AppText>
-          <Detail>Nothing has changed.</Detail>
+          <Detail>{t`Nothing has changed.`}</Detail>
         </Panel>
       )}
       {preview?.parts.map((one, i) => (

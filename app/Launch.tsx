@@ -9,6 +9,7 @@ import { SavedFillUpProvider } from '@/contexts/SavedFillUpContext';
 import { StoreContext } from '@/contexts/StoreContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useEarlierCopies } from '@/hooks/useEarlierCopies';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useOpenedStore } from '@/hooks/useOpenedStore';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { OpenRepository } from '@/services/storage/repository';
@@ -21,28 +22,30 @@ export interface Dependencies {
   adBanner: AdBanner;
 }
 
-/** Opens the database behind the splash screen, then shows the app or why it cannot. */
+/** Opens the database and loads the language behind the splash screen, then shows the app or why it cannot. */
 export function Launch({ openRepository, adBanner }: Dependencies) {
   const opening = useOpenedStore(openRepository);
   useEarlierCopies(opening && 'store' in opening ? opening.store : undefined);
+  const language = useLanguage();
   useEffect(() => {
-    if (opening) hideSplash();
-  }, [opening]);
+    if (opening && language) hideSplash();
+  }, [opening, language]);
   useEffect(() => {
     // The next launch tries again, and this must not keep the driver from the log.
     removeSharedCopies().catch((error: unknown) => console.warn('Shared copies were not removed', error));
   }, []);
 
-  if (!opening) return null;
+  if (!opening || !language) return null;
+  // Words are not watched for changes, so the screens start afresh in a new language.
   if ('error' in opening) {
     return (
-      <OverlayHost>
+      <OverlayHost key={language}>
         <OpenFailure {...opening} />
       </OverlayHost>
     );
   }
   return (
-    <CrashBoundary>
+    <CrashBoundary key={language}>
       <StoreContext value={opening}>
         <NoticeProvider>
           <SavedFillUpProvider>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,12 +27,12 @@ export function LogTab() {
           </View>
           <EmptyState
             icon="water-outline"
-            title="No fill-ups yet"
-            text="Fill the tank to the top and tap +. Your economy appears at the next full tank."
+            title={t`No fill-ups yet`}
+            text={t`Fill the tank to the top and tap +. Your economy appears at the next full tank.`}
           />
         </>
       )}
-      <FloatingAddButton label="Add fill-up" onPress={() => navigation.navigate('FillUp', {})} />
+      <FloatingAddButton label={t`Add fill-up`} onPress={() => navigation.navigate('FillUp', {})} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Heading } from '@/components/base/AppText';
 import { PanelList } from '@/components/base/PanelList';
 import { EditorFrame } from '@/components/form/EditorFrame';
@@ -20,7 +22,7 @@ function Editor({ id }: { id: string | undefined }) {
   const isNew = id === undefined;
   return (
     <EditorFrame
-      title={isNew ? 'New reminder' : 'Edit reminder'}
+      title={isNew ? t`New reminder` : t`Edit reminder`}
       subtitle={useVehicleName(vehicle.id)}
       editor={editor}
       aboveSave={<NextDueLine rules={rules} context={context} />}
@@ -28,7 +30,7 @@ function Editor({ id }: { id: string | undefined }) {
       <ReminderFields isNew={isNew} />
       {services.length > 0 && (
         <>
-          <Heading>Latest services</Heading>
+          <Heading>{t`Latest services`}</Heading>
           <PanelList>
             {services.slice(0, SERVICES_SHOWN).map((service) => (
               <ServiceRow key={service.id} service={service} readings={context} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 
@@ -17,16 +18,16 @@ export function RemindersTab() {
   const bringBack = useBringBack();
   const today = useToday();
   const { rows, onDone, justDoneId } = useMarkDone(useCountdowns());
-  const add = { label: 'Add reminder', onPress: () => navigation.navigate('Reminder', {}) };
+  const add = { label: t`Add reminder`, onPress: () => navigation.navigate('Reminder', {}) };
 
-  const history = <Button label="Service history" size="sm" onPress={() => navigation.navigate('Services')} />;
+  const history = <Button label={t`Service history`} size="sm" onPress={() => navigation.navigate('Services')} />;
 
   if (vehicle.isRetired) {
     return (
       <EmptyState
         icon="archive-outline"
-        title="This vehicle is retired"
-        text="Nothing falls due. Its reminders are kept, and return if you bring it back."
+        title={t`This vehicle is retired`}
+        text={t`Nothing falls due. Its reminders are kept, and return if you bring it back.`}
       >
         {history}
         <Button {...bringBack} look="plain" size="sm" />
@@ -37,8 +38,8 @@ export function RemindersTab() {
     return (
       <EmptyState
         icon="build-outline"
-        title="No reminders yet"
-        text="Count down to an oil change, an inspection or anything else, by distance or by time."
+        title={t`No reminders yet`}
+        text={t`Count down to an oil change, an inspection or anything else, by distance or by time.`}
         action={add}
       >
         {history}

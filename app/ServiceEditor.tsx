@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { RestartLine } from '@/components/service-book/RestartLine';
 import { ServiceFields } from '@/components/service-book/ServiceFields';
@@ -14,7 +16,7 @@ function Editor({ id }: { id: string | undefined }) {
   const isNew = id === undefined;
   return (
     <EditorFrame
-      title={isNew ? 'New service' : 'Edit service'}
+      title={isNew ? t`New service` : t`Edit service`}
       subtitle={useVehicleName(vehicle.id)}
       editor={editor}
       aboveSave={<RestartLine rules={rules} reminders={reminders} context={context} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { BackTitle } from '@/components/base/BackTitle';
@@ -14,14 +15,14 @@ function History() {
   const navigation = useNavigation();
   const { vehicle } = useLogbook();
   const readings = useServiceReadings();
-  const add = { label: 'Add service', onPress: () => navigation.navigate('Service', {}) };
+  const add = { label: t`Add service`, onPress: () => navigation.navigate('Service', {}) };
   return (
-    <ScreenFrame header={<BackTitle title="Service history" subtitle={useVehicleName(vehicle.id)} />} body="fixed">
+    <ScreenFrame header={<BackTitle title={t`Service history`} subtitle={useVehicleName(vehicle.id)} />} body="fixed">
       {readings.services.length === 0 ? (
         <EmptyState
           icon="receipt-outline"
-          title="No services yet"
-          text="Keep what was done and what it cost: an oil change, a repair or the insurance."
+          title={t`No services yet`}
+          text={t`Keep what was done and what it cost: an oil change, a repair or the insurance.`}
           action={add}
         />
       ) : (

@@ -1,12 +1,15 @@
+import { plural, t } from '@lingui/core/macro';
 import { BottomTabBar, createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
+import { layout } from '@/components/base/layout';
 import { STATUS_LOOKS } from '@/components/reminders/statusLooks';
 import { AdSlot } from '@/components/shell/AdSlot';
 import { TabButton } from '@/components/shell/TabButton';
 import { TabFrame } from '@/components/shell/TabFrame';
+import { useLocale } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useCountdowns } from '@/hooks/useCountdowns';
 import type { AdBanner } from '@/services/ads/adBanner';
@@ -27,7 +30,13 @@ function optionsFor(name: string, icon: IconName, hint?: string): BottomTabNavig
     tabBarButton: (stock) => <TabButton {...stock} hint={hint} />,
     tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'muted'} />,
     tabBarLabel: ({ focused }) => (
-      <AppText size="xs" weight={focused ? 'bold' : 'medium'} tone={focused ? 'accent' : 'muted'} maxScale={1.2}>
+      <AppText
+        size="xs"
+        weight={focused ? 'bold' : 'medium'}
+        tone={focused ? 'accent' : 'muted'}
+        maxScale={1.2}
+        style={layout.centredText}
+      >
         {name}
       </AppText>
     ),
@@ -44,6 +53,7 @@ function TabNavigator({
   urgency: ReminderStatus;
 }) {
   const { color } = useTheme();
+  const n = useLocale().integer(dueCount);
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -60,14 +70,18 @@ function TabNavigator({
         </>
       )}
     >
-      <Tab.Screen name="Log" component={LogTab} options={optionsFor('Log', 'list')} />
-      <Tab.Screen name="Stats" component={StatsTab} options={optionsFor('Stats', 'stats-chart')} />
-      <Tab.Screen name="Trend" component={TrendTab} options={optionsFor('Trend', 'analytics')} />
+      <Tab.Screen name="Log" component={LogTab} options={optionsFor(t`Log`, 'list')} />
+      <Tab.Screen name="Stats" component={StatsTab} options={optionsFor(t`Stats`, 'stats-chart')} />
+      <Tab.Screen name="Trend" component={TrendTab} options={optionsFor(t`Trend`, 'analytics')} />
       <Tab.Screen
         name="Reminders"
         component={RemindersTab}
         options={{
-          ...optionsFor('Reminders', 'build', dueCount > 0 ? `${dueCount} due` : undefined),
+          ...optionsFor(
+            t`Reminders`,
+            'build',
+            dueCount > 0 ? plural(dueCount, { one: `${n} due`, other: `${n} due` }) : undefined,
+          ),
           tabBarBadge: dueCount || undefined,
           tabBarBadgeStyle: { backgroundColor: color[STATUS_LOOKS[urgency].tone], color: color.onAccent },
         }}

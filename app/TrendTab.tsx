@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,24 +10,28 @@ import { TrendPanels } from '@/components/trend/TrendPanels';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { fullsNeededFor, hasDroppedTank } from '@/services/domain/history';
 import { space } from '@/theme';
+import { sentences } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
 /** A line needs two points. */
 const FEWEST_POINTS = 2;
 const MEASURES = ['economy', 'price'] as const;
-const MEASURE_LABELS: Record<Measure, string> = { economy: 'Economy', price: 'Price' };
+const MEASURE_LABELS: Record<Measure, string> = translated({ economy: msg`Economy`, price: msg`Price` });
 
 function TooFewTanks() {
   const { history, formats } = useLogbook();
+  const count = fullsNeededFor(history, FEWEST_POINTS);
+  const n = formats.integer(count);
   const texts = [
-    `You need ${formats.count(fullsNeededFor(history, FEWEST_POINTS), 'more full fill-up')}.`,
-    hasDroppedTank(history) && 'A tank with a missed fill-up does not count.',
-    history.noReadings.length > 0 && 'Only a fill-up with an odometer reading can end a tank.',
+    plural(count, { one: `You need ${n} more full fill-up.`, other: `You need ${n} more full fill-ups.` }),
+    hasDroppedTank(history) && t`A tank with a missed fill-up does not count.`,
+    history.noReadings.length > 0 && t`Only a fill-up with an odometer reading can end a tank.`,
   ];
   return (
     <EmptyState
       icon="analytics-outline"
-      title="Log at least three full fill-ups to see a trend"
-      text={texts.filter(Boolean).join(' ')}
+      title={t`Log at least three full fill-ups to see a trend`}
+      text={sentences(...texts)}
     />
   );
 }
@@ -41,7 +46,7 @@ export function TrendTab() {
     <>
       {hasPrices && (
         <Segments
-          label="Chart of"
+          label={t`Chart of`}
           look="tabs"
           options={MEASURES}
           labels={MEASURE_LABELS}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { BackTitle } from '@/components/base/BackTitle';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { UnitSwitch } from '@/components/economy/UnitSwitch';
@@ -8,7 +10,7 @@ import { LogbookProvider } from '@/contexts/LogbookContext';
 export function VehicleComparison() {
   return (
     <LogbookProvider fallback={<Leave />}>
-      <ScreenFrame header={<BackTitle title="Compare vehicles" />} body="fixed">
+      <ScreenFrame header={<BackTitle title={t`Compare vehicles`} />} body="fixed">
         <UnitSwitch />
         <ComparedVehicles />
       </ScreenFrame>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { VehicleFields } from '@/components/vehicles/VehicleFields';
 import { useVehicleEditor } from '@/hooks/useVehicleEditor';
@@ -6,7 +8,7 @@ import type { ScreenProps } from '@/utils/routes';
 export function VehicleEditor({ route }: ScreenProps<'Vehicle'>) {
   const { editor, stored } = useVehicleEditor(route.params.id);
   return (
-    <EditorFrame title={route.params.id ? 'Edit vehicle' : 'New vehicle'} editor={editor}>
+    <EditorFrame title={route.params.id ? t`Edit vehicle` : t`New vehicle`} editor={editor}>
       <VehicleFields stored={stored} />
     </EditorFrame>
   );

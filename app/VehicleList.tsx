@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -15,8 +16,9 @@ import { useRecords } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/useWrites';
 import { inUse, ofVehicle, oldestFirst, type Vehicle } from '@/services/domain/records';
 import { chooseVehicle } from '@/services/store/edits/vehicles';
-import { shownVehicleNames, TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
+import { TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
 import { dotted } from '@/utils/text';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 export function VehicleList() {
   const navigation = useNavigation();
@@ -44,22 +46,22 @@ export function VehicleList() {
       style={listRow}
     />
   );
-  const add = <IconButton label="Add vehicle" icon="add" onPress={() => navigation.navigate('Vehicle', {})} />;
+  const add = <IconButton label={t`Add vehicle`} icon="add" onPress={() => navigation.navigate('Vehicle', {})} />;
   return (
-    <ScreenFrame header={<BackTitle title="Vehicles" />} action={add} body="scroll">
-      {vehicles.length === 0 && <Detail>No vehicles yet. Tap + to add one.</Detail>}
+    <ScreenFrame header={<BackTitle title={t`Vehicles`} />} action={add} body="scroll">
+      {vehicles.length === 0 && <Detail>{t`No vehicles yet. Tap + to add one.`}</Detail>}
       {inUse(vehicles).map((vehicle) => (
         <View key={vehicle.id} style={list}>
           {rowOf(vehicle)}
         </View>
       ))}
-      {retired.length > 0 && <Heading>Retired</Heading>}
+      {retired.length > 0 && <Heading>{t`Retired`}</Heading>}
       {retired.map((vehicle) => (
         <PanelList key={vehicle.id}>
           {rowOf(vehicle)}
           <Button
-            label={`Open its log: ${names.get(vehicle.id)}`}
-            text="Open its log"
+            label={t`Open its log: ${{ name: names.get(vehicle.id)! }}`}
+            text={t`Open its log`}
             look="plain"
             size="sm"
             onPress={() => openLog(vehicle.id)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -58,7 +59,7 @@ function createActions(setShown: Dispatch<SetStateAction<Overlay | null>>): Over
     ask,
     confirm: async (title, text, label) =>
       (await ask({ title, paragraphs: [{ text }], answers: [{ key: 'yes', label, look: 'danger' }] })) !== null,
-    tell: (title, ...texts) => ask({ title, paragraphs: texts.map((text) => ({ text })), answers: [], dismiss: 'OK' }),
+    tell: (title, ...texts) => ask({ title, paragraphs: texts.map((text) => ({ text })), answers: [], dismiss: t`OK` }),
     openSheet: (title, content) => setShown({ kind: 'sheet', title, content }),
     closeSheet: () => setShown((current) => (current?.kind === 'sheet' ? null : current)),
   };

@@ -214,7 +214,9 @@ test.describe('in Germany', () => {
     await app.enterFillUp({ date: '2026-03-08', odometer: '10.250,4', volume: '15,65', pricePerUnit: '1.799' });
     await expect(app.text(/^Total 28,15/)).toBeVisible();
     await app.finish('Save');
-    await expect(app.rows.first()).toContainText('6,3 L/100km 8. März 202628,15 €10.250,4 km (+250,4) · 15,65 L1,799 €/L');
+    await expect(app.rows.first()).toContainText(
+      '6,3 L/100km 8. März 202628,15 €10.250,4 km (+250,4) · 15,65 L1,799 €/L',
+    );
     await app.rows.first().click();
     await expect(app.field('Price')).toHaveValue('1,799');
   });

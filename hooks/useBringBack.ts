@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useLogbook } from '@/contexts/LogbookContext';
 import type { Vehicle } from '@/services/domain/records';
 import { setRetired } from '@/services/store/edits/vehicles';
@@ -7,7 +9,7 @@ import { useWrites } from './useWrites';
 
 export function retirementNotice(vehicle: Pick<Vehicle, 'name' | 'isRetired'>): string {
   const name = shortName(vehicle.name);
-  return vehicle.isRetired ? `“${name}” retired` : `“${name}” is back in use`;
+  return vehicle.isRetired ? t`“${name}” retired` : t`“${name}” is back in use`;
 }
 
 /** The button that puts a retired vehicle back in use. */
@@ -18,5 +20,5 @@ export function useBringBack() {
     const stored = await commit(setRetired(vehicle.id, false));
     if (stored) offerUndo(retirementNotice({ ...vehicle, isRetired: false }), stored);
   }
-  return { label: 'Bring back', onPress };
+  return { label: t`Bring back`, onPress };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
 import { useOverlay } from '@/contexts/OverlayContext';
@@ -41,7 +42,7 @@ export function useCopyList() {
   const guarded = (action: () => Promise<unknown>) =>
     run(() =>
       action()
-        .catch((error: unknown) => tell('That didn’t work', explainFailure(error), 'Nothing has changed.'))
+        .catch((error: unknown) => tell(t`That didn’t work`, explainFailure(error), t`Nothing has changed.`))
         .finally(() => setAttempts((count) => count + 1)),
     );
 
@@ -50,7 +51,7 @@ export function useCopyList() {
     busyWith,
     restore: (copy: EarlierCopy) =>
       guarded(async () =>
-        restore(await whileBusy('Checking the copy…', current(copy).then(readCopy)), { isSaved: false }),
+        restore(await whileBusy(t`Checking the copy…`, current(copy).then(readCopy)), { isSaved: false }),
       ),
     save: ({ name, time }: SetAside) =>
       guarded(async () => files.save(damagedFile(await readSetAside(name), dayOf(new Date(time))))),

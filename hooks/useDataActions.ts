@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocale } from '@/contexts/LocaleContext';
@@ -10,12 +11,12 @@ import { readBackup } from '@/services/transfer/backup/read';
 import type { ChosenFile } from '@/services/transfer/chosenFile';
 import { removeSharedCopies } from '@/services/transfer/files';
 
-import { contentsOf, LAST_CHANCE } from './questions/backups';
+import { contentsOf, lastChanceQuestion } from './questions/backups';
 import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { useRestore } from './useRestore';
 import { useSaveBackup } from './useSaveBackup';
-import { explainFailure, UNCHANGED, useWrites } from './useWrites';
+import { explainFailure, unchanged, useWrites } from './useWrites';
 
 const ignore = () => undefined;
 
@@ -39,28 +40,28 @@ export function useDataActions() {
   const restore = useRestore(whileBusy);
 
   async function restoreBackup(): Promise<void> {
-    const backup = await files.open('restore', (file) => whileBusy('Checking the backup…', readBackup(file)));
+    const backup = await files.open('restore', (file) => whileBusy(t`Checking the backup…`, readBackup(file)));
     if (backup) await restore(backup, { isSaved: true });
   }
 
   async function importFile(): Promise<void> {
-    const file = await files.open('import', (chosen) => whileBusy('Reading the file…', readForImport(chosen)));
+    const file = await files.open('import', (chosen) => whileBusy(t`Reading the file…`, readForImport(chosen)));
     if (file) navigation.navigate('Import', file);
   }
 
   async function deleteAll(): Promise<void> {
-    const text = `This deletes ${contentsOf(store.records, locale)}.`;
-    const isSure = (await confirm('Delete all data?', text, 'Delete')) && (await ask(LAST_CHANCE));
+    const text = t`This deletes ${{ records: contentsOf(store.records, locale) }}.`;
+    const isSure = (await confirm(t`Delete all data?`, text, t`Delete`)) && (await ask(lastChanceQuestion()));
     if (!isSure) return;
     // The copies go first too, so that closing the app half-way leaves none behind a log that looks deleted.
     const copiesGone = removePrivateFiles().then(ignore, ignore);
-    if (!(await whileBusy('Deleting…', commit(deleteEverything, UNCHANGED, copiesGone)))) return;
+    if (!(await whileBusy(t`Deleting…`, commit(deleteEverything, unchanged(), copiesGone)))) return;
     await Promise.all([removeSharedCopies(), removePrivateFiles()]).then(
-      () => notify({ tone: 'good', text: 'All data deleted' }),
+      () => notify({ tone: 'good', text: t`All data deleted` }),
       (error: unknown) =>
         notify({
           tone: 'danger',
-          text: 'Your log is deleted, but a copy of it could not be — try again',
+          text: t`Your log is deleted, but a copy of it could not be — try again`,
           detail: explainFailure(error),
         }),
     );

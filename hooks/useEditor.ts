@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
@@ -10,7 +11,7 @@ import type { Edit } from '@/services/store/edit';
 import { formSchema, type FormReader } from '@/utils/forms/fields';
 
 import { useUnloadGuard } from './useUnloadGuard';
-import { UNCHANGED, useWrites } from './useWrites';
+import { unchanged, useWrites } from './useWrites';
 
 /** A new record gets its id when the editor opens, so saving it twice could only store it once. */
 export function identityOf(stored?: Partial<Identity>): Identity {
@@ -62,10 +63,10 @@ export function useEditor<Values extends FieldValues, Result>({
     const mayLeave =
       phase.current === 'done' ||
       (await ask({
-        title: 'Discard changes?',
-        paragraphs: [{ text: 'What you entered has not been saved.' }],
-        answers: [{ key: 'discard', label: 'Discard', look: 'danger' }],
-        dismiss: 'Keep editing',
+        title: t`Discard changes?`,
+        paragraphs: [{ text: t`What you entered has not been saved.` }],
+        answers: [{ key: 'discard', label: t`Discard`, look: 'danger' }],
+        dismiss: t`Keep editing`,
       }));
     if (mayLeave) navigation.dispatch(data.action);
   });
@@ -90,6 +91,6 @@ export function useEditor<Values extends FieldValues, Result>({
   return {
     form,
     save: () => finish(form.handleSubmit((result) => planSave(result, form))),
-    remove: planDelete && (() => finish(planDelete, UNCHANGED)),
+    remove: planDelete && (() => finish(planDelete, unchanged())),
   };
 }

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
@@ -10,7 +11,8 @@ import { exportFile } from '@/services/transfer/export/exportFile';
 import { servicesFile } from '@/services/transfer/export/servicesFile';
 import { isInScope } from '@/services/transfer/export/table';
 import { today } from '@/utils/clock';
-import { shownVehicleNames } from '@/utils/labels';
+import { translated } from '@/utils/translated';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { leftOutText } from './questions/backups';
 import { useExportPeriod } from './useExportPeriod';
@@ -18,16 +20,14 @@ import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { explainFailure } from './useWrites';
 
-const KINDS = {
-  fillUps: { label: 'Fill-ups', noun: 'fill-up', subtitle: 'Each fill-up, with its tank’s economy', write: exportFile },
-  services: {
-    label: 'Service history',
-    noun: 'service',
-    subtitle: 'What was done, and what it cost',
-    write: servicesFile,
-  },
-};
-type Kind = keyof typeof KINDS;
+const WRITERS = { fillUps: exportFile, services: servicesFile };
+type Kind = keyof typeof WRITERS;
+
+const LABELS = translated({ fillUps: msg`Fill-ups`, services: msg`Service history` });
+const SUBTITLES = translated({
+  fillUps: msg`Each fill-up, with its tank’s economy`,
+  services: msg`What was done, and what it cost`,
+});
 
 /** What can be exported, as choices, and the export itself. */
 export function useExport() {
@@ -38,9 +38,8 @@ export function useExport() {
   const files = useFiles();
   const { run } = useOneAtATime();
   const [vehicleId, setVehicleId] = useState<string | null>(null);
-  const available = (Object.keys(KINDS) as Kind[]).filter((one) => records[one].length > 0);
+  const available = (Object.keys(WRITERS) as Kind[]).filter((one) => records[one].length > 0);
   const [kind, setKind] = useState(available[0] ?? 'fillUps');
-  const { noun, subtitle, write } = KINDS[kind];
   const all: readonly (FillUp | Service)[] = records[kind];
 
   const named = [...shownVehicleNames(records.vehicles)].filter(
@@ -53,21 +52,25 @@ export function useExport() {
 
   async function save(): Promise<void> {
     notify(null);
-    const file = write(records, scope, locale.decimalMark, today());
+    const file = WRITERS[kind](records, scope, locale.decimalMark, today());
     const outcome = await files
       .save(file)
       .catch((error: unknown) =>
-        notify({ tone: 'danger', text: "Couldn't save the spreadsheet — try again", detail: explainFailure(error) }),
+        notify({ tone: 'danger', text: t`Couldn't save the spreadsheet — try again`, detail: explainFailure(error) }),
       );
     // A share sheet does not say what became of the file.
     if (outcome)
-      notify({ tone: 'good', text: outcome === 'saved' ? 'Spreadsheet saved' : 'Spreadsheet made', detail: file.name });
+      notify({
+        tone: 'good',
+        text: outcome === 'saved' ? t`Spreadsheet saved` : t`Spreadsheet made`,
+        detail: file.name,
+      });
   }
 
   return {
-    subtitle,
-    kinds: available.map((one) => ({ label: KINDS[one].label, isChosen: one === kind, onPress: () => setKind(one) })),
-    vehicles: [[null, 'All vehicles'] as const, ...named].map(([id, label]) => ({
+    subtitle: SUBTITLES[kind],
+    kinds: available.map((one) => ({ label: LABELS[one], isChosen: one === kind, onPress: () => setKind(one) })),
+    vehicles: [[null, t`All vehicles`] as const, ...named].map(([id, label]) => ({
       label,
       isChosen: id === vehicleId,
       onPress: () => setVehicleId(id),
@@ -75,8 +78,12 @@ export function useExport() {
     period,
     summary:
       period.problem ??
-      (count > 0 ? `${locale.count(count, noun)}, as a CSV file` : 'Nothing to export for this choice'),
-    warning: isAnyLeftOut(leftOut) ? `It leaves out ${leftOutText(leftOut, locale)}.` : null,
+      (count > 0
+        ? t`${{ records: locale.count(count, kind === 'fillUps' ? 'fill-up' : 'service') }}, as a CSV file`
+        : t`Nothing to export for this choice`),
+    warning: isAnyLeftOut(leftOut)
+      ? t`It leaves out ${{ records: leftOutText(leftOut, locale) }} that can’t be read.`
+      : null,
     canSave: count > 0,
     save: () => run(save),
   };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
@@ -12,8 +13,8 @@ export interface TypedDates {
 }
 
 function problemWith({ from, to }: TypedDates): string | null {
-  if (!isDay(from) || !isDay(to)) return 'Enter both dates';
-  return from > to ? 'The first date is after the last' : null;
+  if (!isDay(from) || !isDay(to)) return t`Enter both dates`;
+  return from > to ? t`The first date is after the last` : null;
 }
 
 /** The days to export: all, one of the years that have records, or any others. It stays as chosen whatever else changes. */
@@ -29,8 +30,8 @@ export function useExportPeriod(years: readonly string[]) {
     setPeriod(typed ?? { from, to });
   }
   const choices = [
-    { label: 'All years', isChosen: period === null, onPress: () => setPeriod(null) },
-    { label: 'Choose dates', isChosen: typed !== null, onPress: startTyping },
+    { label: t`All years`, isChosen: period === null, onPress: () => setPeriod(null) },
+    { label: t`Choose dates`, isChosen: typed !== null, onPress: startTyping },
     // The years make way for the pickers.
     ...(typed ? [] : listed).map((one) => ({
       label: locale.year(one),

@@ -1,27 +1,33 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
+import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay, type Question } from '@/contexts/OverlayContext';
-import { FileRefusedError, type ChosenFile, type OutgoingFile } from '@/services/transfer/chosenFile';
+import type { ChosenFile, OutgoingFile } from '@/services/transfer/chosenFile';
 import { NEEDS_FOLDER_CHOICE, saveToFolder, shareFile, withChosenFile } from '@/services/transfer/files';
+import { FileRefusedError } from '@/services/transfer/refusal';
+import { sentences } from '@/utils/text';
 
+import { fileRefusalText } from './questions/refusals';
 import { explainFailure } from './useWrites';
 
-const WHERE: Question<'folder' | 'share'> = {
-  title: 'Where should it go?',
-  paragraphs: [{ text: 'Keep it in a folder on this phone or a drive, or send it with another app.' }],
+const whereQuestion = (): Question<'folder' | 'share'> => ({
+  title: t`Where should it go?`,
+  paragraphs: [{ text: t`Keep it in a folder on this phone or a drive, or send it with another app.` }],
   answers: [
-    { key: 'folder', label: 'Save to a folder', look: 'primary' },
-    { key: 'share', label: 'Send with another app' },
+    { key: 'folder', label: t`Save to a folder`, look: 'primary' },
+    { key: 'share', label: t`Send with another app` },
   ],
-};
+});
 
 /** Files on their way out of the app and into it, with the questions that go with them. */
 export function useFiles() {
+  const locale = useLocale();
   const { ask, tell } = useOverlay();
 
   /** Resolves to null if the driver cancels, and rejects if it fails. A share sheet does not tell which of those happened. */
   async function save(file: OutgoingFile): Promise<'saved' | 'shared' | null> {
-    const where = NEEDS_FOLDER_CHOICE ? await ask(WHERE) : 'share';
+    const where = NEEDS_FOLDER_CHOICE ? await ask(whereQuestion()) : 'share';
     if (where === 'share') return shareFile(file).then(() => (Platform.OS === 'web' ? 'saved' : 'shared'));
     return where && (await saveToFolder(file)) ? 'saved' : null;
   }
@@ -33,8 +39,14 @@ export function useFiles() {
   ): Promise<Result | null> {
     return withChosenFile(read).catch(async (error: unknown) => {
       const text =
-        error instanceof FileRefusedError ? error.message : `The file couldn’t be read. ${explainFailure(error)}`;
-      await tell(`Can’t ${verb} this file`, text, 'Nothing has changed.');
+        error instanceof FileRefusedError
+          ? fileRefusalText(error.refusal, locale)
+          : sentences(t`The file couldn’t be read.`, explainFailure(error));
+      await tell(
+        verb === 'restore' ? t`Can’t restore this file` : t`Can’t import this file`,
+        text,
+        t`Nothing has changed.`,
+      );
       return null;
     });
   }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -50,7 +51,9 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
     const before = stateOf(store.records, fillUp.vehicleId, logbook.locale);
     const subject = { fillUp, formats: before.logbook.formats, unit: store.economyUnit(fillUp.vehicleId) };
     const answer = await ask(deleteQuestion(reviewRemoval(before, fillUp), subject));
-    return answer && { edit: deleteFillUp(fillUp.id, { leavesGap: answer === 'leaveGap' }), notice: 'Fill-up deleted' };
+    return (
+      answer && { edit: deleteFillUp(fillUp.id, { leavesGap: answer === 'leaveGap' }), notice: t`Fill-up deleted` }
+    );
   }
 
   const editor = useEditor<FillUpValues, FillUpDraft>({ rules, planSave, planDelete: stored && planDelete });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -17,7 +18,7 @@ import { applyFix, fixesThatFit, vehiclesThatFit } from '@/services/store/fittin
 import { reviewRemoval, reviewSave, stateAfter, stateOf, type Review } from '@/services/store/review';
 import { ignoreErrors, setValues } from '@/utils/forms/fields';
 import type { FillUpDraft, FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
-import { shownVehicleNames } from '@/utils/labels';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { clearMarkQuestion, leavingGapQuestion, saveQuestion } from './questions/fillUps';
 import type { Plan } from './useEditor';
@@ -63,11 +64,11 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
     const stored = byId(store.records.fillUps, fillUp.id);
     const isMoved = stored && stored.vehicleId !== vehicle.id;
     const fixed = otherFixes.some(({ kind }) => kind === 'delete')
-      ? 'Kept one of the two'
-      : 'Saved, and the other fill-up mended';
+      ? t`Kept one of the two`
+      : t`Saved, and the other fill-up mended`;
     return {
       edit: store.records.activeVehicleId === vehicle.id ? edit : followedBy(edit, chooseVehicle(vehicle.id)),
-      notice: isMoved ? `Moved to ${nameOf(vehicle.id)}` : otherFixes.length > 0 ? fixed : undefined,
+      notice: isMoved ? t`Moved to ${{ name: nameOf(vehicle.id) }}` : otherFixes.length > 0 ? fixed : undefined,
       onStored: () => setSavedId(fillUp.id),
     };
   }

@@ -1,26 +1,31 @@
+import { plural, t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStore } from '@/contexts/StoreContext';
+import { ratio } from '@/services/domain/ratio';
 import { addImported } from '@/services/store/edits/everything';
-import { FileRefusedError } from '@/services/transfer/chosenFile';
 import type { FileText } from '@/services/transfer/import/files/readTexts';
 import { openFile, type Part } from '@/services/transfer/import/openFile';
 import { previewImport, type Preview } from '@/services/transfer/import/preview';
 import type { Answers } from '@/services/transfer/import/previewPart';
 import type { Progress } from '@/services/transfer/import/progress';
+import { FileRefusedError } from '@/services/transfer/refusal';
 import { today } from '@/utils/clock';
-import { listed, shortName } from '@/utils/text';
+import { listed } from '@/utils/labels';
+import type { Locale } from '@/utils/locale';
+import { dotted, shortName } from '@/utils/text';
 
+import { fileRefusalText } from './questions/refusals';
 import { identityOf } from './useEditor';
 import { useOneAtATime } from './useOneAtATime';
-import { explainFailure, UNCHANGED, useWrites } from './useWrites';
+import { explainFailure, unchanged, useWrites } from './useWrites';
 
 interface Outcome<Result> {
   /** The last result, which stays while the next is worked out. */
   readonly result?: Result;
-  readonly refusal?: string;
+  readonly failure?: { readonly error: unknown };
   /** Set while work that is long enough to report is under way. */
   readonly share?: number;
   readonly of?: unknown;
@@ -38,14 +43,16 @@ function useWork<Result>(work: ((progress: Progress) => Promise<Result>) | undef
     }
     work?.(progress).then(
       (result) => isWanted && setOutcome({ result, of: work }),
-      (error: unknown) => {
-        const refusal = error instanceof FileRefusedError ? error.message : explainFailure(error);
-        if (isWanted) setOutcome((last) => ({ result: last.result, refusal }));
-      },
+      (error: unknown) => isWanted && setOutcome((last) => ({ result: last.result, failure: { error } })),
     );
     return () => void (isWanted = false);
   }, [work]);
   return { ...outcome, isCurrent: work !== undefined && outcome.of === work };
+}
+
+function toCheckText(name: string, count: number, locale: Locale): string {
+  const n = locale.integer(count);
+  return plural(count, { one: `${name} has ${n} fill-up to check`, other: `${name} has ${n} fill-ups to check` });
 }
 
 /** Reads a file, and previews its import afresh with each answer. Nothing is stored until `carryOut`. */
@@ -74,8 +81,8 @@ export function useImport(name: string, texts: readonly FileText[]) {
     if (!additions) return;
     const { vehicles, fillUps, updated, services } = additions;
     const stored = await whileBusy(
-      'Importing…',
-      commit(addImported(vehicles, [...fillUps, ...updated], services), UNCHANGED),
+      t`Importing…`,
+      commit(addImported(vehicles, [...fillUps, ...updated], services), unchanged()),
     );
     if (!stored) return;
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
@@ -88,19 +95,24 @@ export function useImport(name: string, texts: readonly FileText[]) {
       .result!.parts.flatMap((part) => part.vehicles)
       .flatMap(({ vehicle, result }) =>
         result?.toCheck && vehicle.id !== store.records.activeVehicleId
-          ? [`${shortName(vehicle.name)} has ${locale.count(result.toCheck, 'fill-up')} to check`]
+          ? [toCheckText(shortName(vehicle.name), result.toCheck, locale)]
           : [],
       );
-    offerUndo([`Imported ${listed(counts)}`, ...toCheck.slice(0, 3)].join('. '), stored);
+    offerUndo(dotted(t`Imported ${{ records: listed(counts) }}`, ...toCheck.slice(0, 3)), stored);
   }
 
+  const failure = opening.failure ?? previewing.failure;
   const share = file ? previewing.share : opening.share;
   return {
     file,
     preview: previewing.result,
-    refusal: opening.refusal ?? previewing.refusal,
-    busyWith:
-      busyWith ?? (share === undefined ? null : `${file ? 'Checking' : 'Reading'} rows: ${Math.round(share * 100)}%`),
+    refusal:
+      failure &&
+      (failure.error instanceof FileRefusedError
+        ? fileRefusalText(failure.error.refusal, locale)
+        : explainFailure(failure.error)),
+    busyWith: busyWith ?? (share === undefined ? null : file ? t`Checking rows…` : t`Reading rows…`),
+    progress: busyWith || share === undefined ? undefined : locale.percent(ratio(Math.round(share * 100), 1)),
     answers,
     answer: (part: number, more: Answers) =>
       setAnswers((given) => Object.assign([...given], { [part]: { ...given[part], ...more } })),

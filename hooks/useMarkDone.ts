@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -33,7 +34,7 @@ export function useMarkDone(countdowns: readonly Countdown[]) {
   const rows = [...countdowns].sort((a, b) => placeOf(a) - placeOf(b));
 
   async function onDone(reminder: Reminder): Promise<void> {
-    const { id: reminderId, title } = reminder;
+    const { id: reminderId } = reminder;
     setHeld({ order: rows.map(({ reminder }) => reminder.id), doneId: reminderId });
     const identity = identityOf();
     const stored = await commit(markDone(identity, reminderId, today()));
@@ -41,12 +42,14 @@ export function useMarkDone(countdowns: readonly Countdown[]) {
     const { records } = store;
     const context = countdownContextOf(records, vehicle, today());
     const reading = odometerAt(byId(records.services, identity.id)!, context);
-    const where = reading === null ? ', with no reading yet' : ` at ${formats.distance(reading)}`;
-    const outcome = reminder.isFixedDate
-      ? `, next due ${formats.date(nextRenewal(reminder, context.services))}`
-      : where;
-    const edit = { label: 'Edit', onPress: () => navigation.navigate('Service', { id: identity.id }) };
-    offerUndo(`${shortName(title)} done today${outcome}`, stored, edit);
+    const title = shortName(reminder.title);
+    const notice = reminder.isFixedDate
+      ? t`${title} done today, next due ${{ date: formats.date(nextRenewal(reminder, context.services)) }}`
+      : reading === null
+        ? t`${title} done today, with no reading yet`
+        : t`${title} done today at ${{ reading: formats.distance(reading) }}`;
+    const edit = { label: t`Edit`, onPress: () => navigation.navigate('Service', { id: identity.id }) };
+    offerUndo(notice, stored, edit);
   }
 
   return { rows, onDone, justDoneId: held?.doneId };

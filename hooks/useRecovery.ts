@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { NO_RECORDS, type Records, type Vehicle } from '@/services/domain/records';
@@ -17,8 +19,6 @@ import { useFiles } from './useFiles';
 import { useOneAtATime } from './useOneAtATime';
 import { explainFailure } from './useWrites';
 
-const SET_ASIDE = 'The damaged file is set aside, untouched. You can save it from “Earlier copies” in Settings.';
-
 /** The ways out of a damaged database. None of them writes to its file. */
 export function useRecovery(reopen: () => void) {
   const locale = useLocale();
@@ -27,12 +27,13 @@ export function useRecovery(reopen: () => void) {
   const { busyWith, run, whileBusy } = useOneAtATime();
 
   async function agrees(title: string, texts: string[], label: string): Promise<boolean> {
-    const paragraphs = [...texts, SET_ASIDE].map((text) => ({ text }));
+    const setAside = t`The damaged file is set aside, untouched. You can save it from “Earlier copies” in Settings.`;
+    const paragraphs = [...texts, setAside].map((text) => ({ text }));
     return (await ask({ title, paragraphs, answers: [{ key: true, label, look: 'primary' }] })) ?? false;
   }
 
   async function startWith(records: Records, isNewestLost: boolean): Promise<void> {
-    await whileBusy('Making a new log…', stageRecoveredLog(records, isNewestLost));
+    await whileBusy(t`Making a new log…`, stageRecoveredLog(records, isNewestLost));
     reopen();
   }
 
@@ -45,7 +46,7 @@ export function useRecovery(reopen: () => void) {
       const standIns = {
         ...identityOf(),
         ...locale.newVehicle(),
-        name: 'Rescued vehicle',
+        name: t`Rescued vehicle`,
         type: 'car',
         tankCapacity: null,
         isRetired: false,
@@ -57,41 +58,44 @@ export function useRecovery(reopen: () => void) {
 
   async function rescue(): Promise<unknown> {
     const [found, copy] = await whileBusy(
-      'Reading…',
+      t`Reading…`,
       Promise.all([readDatabaseFile().then(salvage), readNewestCopy()]),
     );
     const copied = copy?.records ?? null;
     const named = await describeVehicles(lostVehicles(found, copied));
     if (!named) return;
     const rescued = rescueLog(found, copied, named);
-    if (rescued.records.vehicles.length === 0) return tell('Nothing can be read', 'Restore a backup, or start afresh.');
-    if (!(await agrees('Keep what can be read?', describeRescue(rescued, copy?.savedOn ?? null, locale), 'Keep these')))
+    if (rescued.records.vehicles.length === 0)
+      return tell(t`Nothing can be read`, t`Restore a backup, or start afresh.`);
+    if (
+      !(await agrees(t`Keep what can be read?`, describeRescue(rescued, copy?.savedOn ?? null, locale), t`Keep these`))
+    )
       return;
     return startWith(rescued.records, rescued.isNewestLost);
   }
 
   async function restore(): Promise<void> {
-    const backup = await files.open('restore', (file) => whileBusy('Checking the backup…', readBackup(file)));
-    if (!backup || !(await agrees('Restore this backup?', [describeBackup(backup, locale)], 'Restore'))) return;
+    const backup = await files.open('restore', (file) => whileBusy(t`Checking the backup…`, readBackup(file)));
+    if (!backup || !(await agrees(t`Restore this backup?`, [describeBackup(backup, locale)], t`Restore`))) return;
     await startWith(backup.records, false);
   }
 
   async function startAfresh(): Promise<void> {
-    if (await agrees('Start afresh?', ['The app will open with an empty log.'], 'Start afresh'))
+    if (await agrees(t`Start afresh?`, [t`The app will open with an empty log.`], t`Start afresh`))
       await startWith(NO_RECORDS, false);
   }
 
   const saveFile = async () => files.save(damagedFile(await readDatabaseFile(), today()));
   const guarded = (action: () => Promise<unknown>) => () =>
-    run(() => action().catch((error: unknown) => tell('That didn’t work', explainFailure(error))));
+    run(() => action().catch((error: unknown) => tell(t`That didn’t work`, explainFailure(error))));
 
   return {
     busyWith,
-    lead: { label: 'Rescue what can be read', onPress: guarded(rescue) },
+    lead: { label: t`Rescue what can be read`, onPress: guarded(rescue) },
     others: [
-      { label: 'Restore backup', onPress: guarded(restore) },
-      { label: 'Save a copy of the file', onPress: guarded(saveFile) },
-      { label: 'Start afresh', onPress: guarded(startAfresh) },
+      { label: t`Restore backup`, onPress: guarded(restore) },
+      { label: t`Save a copy of the file`, onPress: guarded(saveFile) },
+      { label: t`Start afresh`, onPress: guarded(startAfresh) },
     ],
   };
 }

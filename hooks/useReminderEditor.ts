@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -53,7 +54,7 @@ export function useReminderEditor(id: string | undefined) {
     if (doubt && !(await ask(doubtQuestion(doubt, formats)))) return null;
     if (services.length === 0) return { edit: saveReminder(draft) };
     const answer = await ask(forgetServicesQuestion(services.length, formats));
-    return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: 'Last done is now not known' };
+    return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: t`Last done is now not known` };
   }
 
   /** What was typed over the last service, as a service of its own. What was left as it stood is not the new one's. */
@@ -77,8 +78,8 @@ export function useReminderEditor(id: string | undefined) {
 
   function noticeFor(saved: Service): string | undefined {
     if (!last) return undefined;
-    if (saved.id !== last.id) return 'Service added';
-    return saved.date !== last.date || saved.odometer !== last.odometer ? 'Last service corrected' : undefined;
+    if (saved.id !== last.id) return t`Service added`;
+    return saved.date !== last.date || saved.odometer !== last.odometer ? t`Last service corrected` : undefined;
   }
 
   async function planSave(draft: ReminderDraft): Promise<Plan | null> {
@@ -100,10 +101,10 @@ export function useReminderEditor(id: string | undefined) {
   }
 
   async function planDelete(reminder: Reminder): Promise<Plan | null> {
-    const title = `“${shortName(reminder.title)}”`;
-    const text = services.length > 0 ? 'Its services stay in the service history.' : 'It has no services.';
-    const isSure = await confirm(`Delete ${title}?`, text, 'Delete');
-    return isSure ? { edit: deleteReminder(reminder.id), notice: `${title} deleted` } : null;
+    const title = shortName(reminder.title);
+    const text = services.length > 0 ? t`Its services stay in the service history.` : t`It has no services.`;
+    const isSure = await confirm(t`Delete “${{ name: title }}”?`, text, t`Delete`);
+    return isSure ? { edit: deleteReminder(reminder.id), notice: t`“${{ name: title }}” deleted` } : null;
   }
 
   const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { useLocale } from '@/contexts/LocaleContext';
 import { useNotify } from '@/contexts/NoticeContext';
 import { useOverlay } from '@/contexts/OverlayContext';
@@ -10,7 +12,7 @@ import { today } from '@/utils/clock';
 
 import { contentsOf, countsText, restoreQuestion } from './questions/backups';
 import type { WhileBusy } from './useOneAtATime';
-import { UNCHANGED, useWrites } from './useWrites';
+import { unchanged, useWrites } from './useWrites';
 
 /** Gives a function that asks whether a backup or an earlier copy is to be added or to replace the log, and does that. */
 export function useRestore(whileBusy: WhileBusy) {
@@ -27,19 +29,23 @@ export function useRestore(whileBusy: WhileBusy) {
     if (answer === 'replace') {
       const copied = keepCopy(() => records, 'replace', today());
       const stored = await whileBusy(
-        'Restoring…',
-        commit(replaceEverything(backup.records, source), UNCHANGED, copied),
+        t`Restoring…`,
+        commit(replaceEverything(backup.records, source), unchanged(), copied),
       );
-      if (stored) offerUndo(`Restored ${contentsOf(backup.records, locale)}`, stored);
+      if (stored) offerUndo(t`Restored ${{ records: contentsOf(backup.records, locale) }}`, stored);
     }
     if (answer !== 'add') return;
     const added = countsText((table) => difference.onlyThere[table].length, locale);
-    const why =
-      difference.differing > 0
-        ? `your version of ${locale.count(difference.differing, 'record')} was kept`
-        : 'your log already has it all';
-    if (!added) return notify({ tone: 'good', text: `Restored nothing new: ${why}` });
-    const stored = await whileBusy('Adding…', commit(addToLog(backup.records, source), UNCHANGED));
-    if (stored) offerUndo(`Restored ${added}, added to your log`, stored);
+    const [count, n] = [difference.differing, locale.integer(difference.differing)];
+    const nothingNew =
+      count > 0
+        ? plural(count, {
+            one: `Restored nothing new: your version of ${n} record was kept`,
+            other: `Restored nothing new: your version of ${n} records was kept`,
+          })
+        : t`Restored nothing new: your log already has it all`;
+    if (!added) return notify({ tone: 'good', text: nothingNew });
+    const stored = await whileBusy(t`Adding…`, commit(addToLog(backup.records, source), unchanged()));
+    if (stored) offerUndo(t`Restored ${{ records: added }}, added to your log`, stored);
   };
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useLocale } from '@/contexts/LocaleContext';
 import { useNotify } from '@/contexts/NoticeContext';
 import { useStore } from '@/contexts/StoreContext';
@@ -21,14 +23,18 @@ export function useSaveBackup() {
     notify(null);
     const { records, leftOut } = store;
     const outcome = await files.save(backupFile(records, today())).catch((error: unknown) => {
-      notify({ tone: 'danger', text: "Couldn't save the backup — try again", detail: explainFailure(error) });
+      notify({ tone: 'danger', text: t`Couldn't save the backup — try again`, detail: explainFailure(error) });
     });
-    if (!outcome || !(await commit(noteBackup(today()), 'The backup itself was made.'))) return;
+    if (!outcome || !(await commit(noteBackup(today()), t`The backup itself was made.`))) return;
     // A share sheet does not say whether it was cancelled, so the driver can.
     const actions =
-      outcome === 'shared' ? [{ label: 'I didn’t save it', onPress: () => void commit(forgetBackup(records)) }] : [];
+      outcome === 'shared' ? [{ label: t`I didn’t save it`, onPress: () => void commit(forgetBackup(records)) }] : [];
     if (isAnyLeftOut(leftOut))
-      notify({ tone: 'danger', text: `The backup leaves out ${leftOutText(leftOut, locale)}`, actions });
-    else if (outcome === 'shared') notify({ tone: 'good', text: 'Backup made', actions });
+      notify({
+        tone: 'danger',
+        text: t`The backup leaves out ${{ records: leftOutText(leftOut, locale) }} that can’t be read`,
+        actions,
+      });
+    else if (outcome === 'shared') notify({ tone: 'good', text: t`Backup made`, actions });
   };
 }

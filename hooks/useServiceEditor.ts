@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -9,7 +10,7 @@ import { countdownContextOf } from '@/services/store/derive';
 import { blankService, deleteService, saveService } from '@/services/store/edits/reminders';
 import { today } from '@/utils/clock';
 import { createServiceForm } from '@/utils/forms/serviceForm';
-import { shortName } from '@/utils/text';
+import { sentences, shortName } from '@/utils/text';
 
 import { checkedService } from './questions/services';
 import { identityOf, useEditor, type Plan } from './useEditor';
@@ -31,14 +32,17 @@ export function useServiceEditor(id: string | undefined) {
 
   async function planSave(edited: Service): Promise<Plan | null> {
     const checked = await checkedService(edited, doubtAboutService(edited, reminders, context), formats, ask);
-    return checked && { edit: saveService(checked), notice: stored ? 'Service changed' : 'Service added' };
+    return checked && { edit: saveService(checked), notice: stored ? t`Service changed` : t`Service added` };
   }
 
   async function planDelete(service: Service): Promise<Plan | null> {
-    const effect = service.reminderId === null ? '' : ' Its reminder no longer counts from it.';
-    const text = `“${shortName(service.title)}”, ${formats.date(service.date)}.${effect}`;
-    const isSure = await confirm('Delete this service?', text, 'Delete');
-    return isSure ? { edit: deleteService(service.id), notice: 'Service deleted' } : null;
+    const effect = service.reminderId !== null && t`Its reminder no longer counts from it.`;
+    const text = sentences(
+      t`“${{ title: shortName(service.title) }}”, ${{ date: formats.date(service.date) }}.`,
+      effect,
+    );
+    const isSure = await confirm(t`Delete this service?`, text, t`Delete`);
+    return isSure ? { edit: deleteService(service.id), notice: t`Service deleted` } : null;
   }
 
   const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -30,6 +31,6 @@ export function useShownNotice(manner: UndoManner): (Notice & { dismiss(): void 
     if (manner === 'closes') navigation.goBack();
     if (await commit(offer!.undo)) setOffer(null);
   }
-  const actions = [{ label: 'Undo', onPress: () => void undo() }, ...(manner === 'stays' ? offer.actions : [])];
+  const actions = [{ label: t`Undo`, onPress: () => void undo() }, ...(manner === 'stays' ? offer.actions : [])];
   return { tone: 'good', text: offer.text, actions, dismiss: () => setOffer(null) };
 }

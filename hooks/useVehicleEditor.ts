@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
@@ -7,13 +8,15 @@ import { byId, ofVehicle, type Vehicle, type VehicleDraft } from '@/services/dom
 import { deleteVehicle, saveVehicle, setRetired } from '@/services/store/edits/vehicles';
 import { remainsOf } from '@/services/store/unreadable';
 import { createVehicleForm } from '@/utils/forms/vehicleForm';
-import { shownVehicleNames } from '@/utils/labels';
+import { sentences } from '@/utils/text';
+import { translated } from '@/utils/translated';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { unitChangeQuestion } from './questions/unitChange';
 import { retirementNotice } from './useBringBack';
 import { identityOf, useEditor, type Plan } from './useEditor';
 
-const UNIT_NOTICES = { convert: 'Units converted', reinterpret: 'Units changed' };
+const UNIT_NOTICES = translated({ convert: msg`Units converted`, reinterpret: msg`Units changed` });
 
 export function useVehicleEditor(id: string | undefined) {
   const store = useStore();
@@ -36,26 +39,32 @@ export function useVehicleEditor(id: string | undefined) {
 
   async function planDelete(vehicle: Vehicle): Promise<Plan | null> {
     const { vehicles, fillUps, reminders, services } = store.records;
-    const name = `“${shownVehicleNames(vehicles).get(vehicle.id)}”`;
-    const contents = `${locale.count(ofVehicle(fillUps, vehicle.id).length, 'fill-up')} and ${locale.count(ofVehicle(reminders, vehicle.id).length, 'reminder')}`;
-    const serviceCount = ofVehicle(services, vehicle.id).length;
-    const history = serviceCount > 0 ? ` So will its history of ${locale.count(serviceCount, 'service')}.` : '';
-    const mayRetire = !vehicle.isRetired && ofVehicle(fillUps, vehicle.id).length + serviceCount > 0;
+    const name = shownVehicleNames(vehicles).get(vehicle.id)!;
+    const fillUpsText = locale.count(ofVehicle(fillUps, vehicle.id).length, 'fill-up');
+    const remindersText = locale.count(ofVehicle(reminders, vehicle.id).length, 'reminder');
+    const count = ofVehicle(services, vehicle.id).length;
+    const n = locale.integer(count);
+    const losses = sentences(
+      t`Its ${{ fillUps: fillUpsText }} and ${{ reminders: remindersText }} will also be deleted.`,
+      count > 0 &&
+        plural(count, { one: `So will its history of ${n} service.`, other: `So will its history of ${n} services.` }),
+    );
+    const mayRetire = !vehicle.isRetired && ofVehicle(fillUps, vehicle.id).length + count > 0;
     const answer = await ask({
-      title: `Delete ${name}?`,
+      title: t`Delete “${name}”?`,
       paragraphs: [
-        { text: `Its ${contents} will also be deleted.${history}` },
-        ...(mayRetire ? [{ text: 'If you have sold it, retiring it keeps its log and stops its reminders.' }] : []),
+        { text: losses },
+        ...(mayRetire ? [{ text: t`If you have sold it, retiring it keeps its log and stops its reminders.` }] : []),
       ],
       answers: [
-        { key: 'delete', label: 'Delete', look: 'danger' },
-        ...(mayRetire ? [{ key: 'retire', label: 'Retire it instead' }] : []),
+        { key: 'delete', label: t`Delete`, look: 'danger' },
+        ...(mayRetire ? [{ key: 'retire', label: t`Retire it instead` }] : []),
       ],
     });
     if (answer === 'retire') {
       return { edit: setRetired(vehicle.id, true), notice: retirementNotice({ ...vehicle, isRetired: true }) };
     }
-    return answer ? { edit: deleteVehicle(vehicle.id), notice: `${name} deleted` } : null;
+    return answer ? { edit: deleteVehicle(vehicle.id), notice: t`“${name}” deleted` } : null;
   }
 
   const editor = useEditor({ rules, planSave, planDelete: stored && (() => planDelete(stored)) });

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useNotify, type Notice, type NoticeAction } from '@/contexts/NoticeContext';
 import { useProvided } from '@/contexts/provided';
 import { StoreContext } from '@/contexts/StoreContext';
@@ -5,21 +7,20 @@ import { useSetUndoOffer } from '@/contexts/UndoContext';
 import type { EconomyUnit } from '@/services/domain/units';
 import { causeOf, messageOf } from '@/services/storage/failures';
 import { EditRefusedError, type Edit } from '@/services/store/edit';
-import { clip } from '@/utils/text';
+import { clip, sentences } from '@/utils/text';
+
+import { editRefusalText } from './questions/refusals';
 
 export interface Stored {
   readonly undo: Edit | null;
   readonly revision: number;
 }
 
-const SAVE_FAILED = "Couldn't save — try again";
-const AFTER_REPAIR = 'Repair closes this screen, so note down anything that you have typed.';
-
 /** Why something failed, for a driver where the cause is known, and otherwise as it was reported. */
 export function explainFailure(error: unknown): string {
   const cause = causeOf(error);
-  if (cause === 'damaged') return 'The log’s file is damaged.';
-  return cause === 'full' ? 'The device is out of space.' : `Cause: ${clip(messageOf(error), 120)}`;
+  if (cause === 'damaged') return t`The log’s file is damaged.`;
+  return cause === 'full' ? t`The device is out of space.` : t`Cause: ${{ cause: clip(messageOf(error), 120) }}`;
 }
 
 /** The screens' only way to write, so that every failure is shown. */
@@ -29,13 +30,18 @@ export function useWrites() {
   const setUndoOffer = useSetUndoOffer();
 
   function noticeOf(error: unknown, reassurance: string | undefined): Notice {
-    if (error instanceof EditRefusedError) return { tone: 'danger', text: error.message, detail: reassurance };
+    if (error instanceof EditRefusedError)
+      return { tone: 'danger', text: editRefusalText(error.refusal), detail: reassurance };
     const isDamaged = causeOf(error) === 'damaged';
-    const actions = isDamaged ? [{ label: 'Repair', onPress: () => abandon(error) }] : [];
+    const actions = isDamaged ? [{ label: t`Repair`, onPress: () => abandon(error) }] : [];
     return {
       tone: 'danger',
-      text: SAVE_FAILED,
-      detail: [reassurance, explainFailure(error), isDamaged ? AFTER_REPAIR : ''].join(' ').trim(),
+      text: t`Couldn't save — try again`,
+      detail: sentences(
+        reassurance,
+        explainFailure(error),
+        isDamaged && t`Repair closes this screen, so note down anything that you have typed.`,
+      ),
       actions,
     };
   }
@@ -65,4 +71,4 @@ export function useWrites() {
   return { commit, offerUndo, switchEconomyUnit };
 }
 
-export const UNCHANGED = 'Your data is unchanged.';
+export const unchanged = () => t`Your data is unchanged.`;

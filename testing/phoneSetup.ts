@@ -17,9 +17,11 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
 jest.mock('expo-localization', () => {
-  const locales = [require('./locales').deviceLocale('en-US')];
-  return { useLocales: () => locales, getCalendars: jest.fn() };
+  return { useLocales: jest.fn(), getCalendars: jest.fn() };
 });
+
+// Hermes has none of these.
+for (const name of ['PluralRules', 'Locale', 'ListFormat', 'RelativeTimeFormat']) delete Intl[name];
 
 // A phone has no Buffer. Seeing Node's, the decoders would take Expo's UTF-8-only TextDecoder for a full one.
 const { Buffer } = globalThis;
@@ -33,6 +35,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-05-02T02:00:00Z') });
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
+  require('expo-localization').useLocales.mockReturnValue([require('./locales').deviceLocale('en-US')]);
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
   require('expo-localization').getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
   require('./fakeFileSystem').disk.clear();

@@ -1,74 +1,89 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { exact } from '@/services/domain/decimal';
 import type { Doubt } from '@/services/domain/doubts';
 import type { Fix } from '@/services/domain/fixes';
 import { totalOf, unitPriceOf, wasByMoney } from '@/services/domain/price';
 import type { FillUp } from '@/services/domain/records';
+import { odometerOf } from '@/services/domain/stops';
 import type { EconomyUnit } from '@/services/domain/units';
 
 import type { Formats } from './formats';
+import { sentences } from './text';
+import { translated } from './translated';
 
-export const DOUBT_TITLES: Record<Doubt['kind'], string> = {
-  jump: 'Odometer jump',
-  duplicate: 'Possible duplicate',
-  longGap: 'Long gap',
-  impossibleTank: 'Impossible tank',
-  unusualTank: 'Unusual tank',
-  impossiblePrice: 'Impossible price',
-  unusualPrice: 'Unusual price',
-};
+export const DOUBT_TITLES: Record<Doubt['kind'], string> = translated({
+  jump: msg`Odometer jump`,
+  duplicate: msg`Possible duplicate`,
+  longGap: msg`Long gap`,
+  impossibleTank: msg`Impossible tank`,
+  unusualTank: msg`Unusual tank`,
+  impossiblePrice: msg`Impossible price`,
+  unusualPrice: msg`Unusual price`,
+});
 
-export const WIDESPREAD_TITLES = { prices: 'Most prices look wrong', tanks: 'Most tanks look wrong' };
+export const WIDESPREAD_TITLES = translated({ prices: msg`Most prices look wrong`, tanks: msg`Most tanks look wrong` });
+
+export const readingOf = (fillUp: FillUp, formats: Formats) => formats.reading(odometerOf(fillUp));
 
 /** "Mar 8, 2026, at 10,500 km", or "Mar 8, 2026, with no reading" */
 export function nameFillUp(fillUp: FillUp, formats: Formats): string {
-  return `${formats.date(fillUp.date)}, ${placeText(fillUp, formats)}`;
-}
-
-/** "at 10,500 km" */
-export function placeText({ odometer }: FillUp, formats: Formats): string {
-  return odometer === null ? 'with no reading' : `at ${formats.distance(exact(odometer))}`;
+  const [date, reading] = [formats.date(fillUp.date), readingOf(fillUp, formats)];
+  return fillUp.odometer === null ? t`${date}, with no reading` : t`${date}, at ${reading}`;
 }
 
 /** "$54.00, $1.80 per L" */
 export function pricesText(fillUp: FillUp, formats: Formats): string {
   const total = totalOf(fillUp);
-  return total === null ? 'No price' : `${formats.money(total)}, ${formats.unitPrice(unitPriceOf(fillUp)!)}`;
+  return total === null ? t`No price` : `${formats.money(total)}, ${formats.unitPrice(unitPriceOf(fillUp)!)}`;
 }
 
-const TOO_GOOD =
-  'A fill-up before it may not have been logged, this one may have been partial, or a number has a typo.';
-const TOO_BAD = 'The previous fill-up may have been partial, or an odometer reading or volume has a typo.';
-const PRICE_CAUSES = 'Check the decimal mark, and whether it is a price per unit or a total.';
+const CAUSES = translated({
+  typo: msg`Nobody drives that far in the time, so one of the two readings has a digit too many or too few.`,
+  jump: msg`Either some fill-ups in between were not logged, or one of the two readings has a typo.`,
+  tooGood: msg`A fill-up before it may not have been logged, this one may have been partial, or a number has a typo.`,
+  tooBad: msg`The previous fill-up may have been partial, or an odometer reading or volume has a typo.`,
+  price: msg`Check the decimal mark, and whether it is a price per unit or a total.`,
+});
 
 /** What is odd, and its likely cause. */
 export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, beingSaved?: FillUp): string {
-  const nameOther = (other: FillUp) =>
-    other.id === beingSaved?.id ? 'this one' : `the fill-up of ${nameFillUp(other, formats)}`;
   switch (doubt.kind) {
     case 'jump': {
-      const cause = doubt.isTypo
-        ? 'Nobody drives that far in the time, so one of the two readings has a digit too many or too few.'
-        : 'Either some fill-ups in between were not logged, or one of the two readings has a typo.';
-      return `It is ${formats.distance(doubt.distance)} past the fill-up at ${formats.distance(doubt.from.odometer)}. ${cause}`;
+      const [distance, reading] = [formats.distance(doubt.distance), formats.distance(doubt.from.odometer)];
+      return sentences(t`It is ${distance} past the fill-up at ${reading}.`, doubt.isTypo ? CAUSES.typo : CAUSES.jump);
     }
     case 'duplicate':
-      return `It has the same volume and total as ${nameOther(doubt.twin)}. If both are one purchase, its fuel counts twice.`;
-    case 'longGap':
-      return `Nothing is logged for the ${formats.count(doubt.days, 'day')} from ${formats.date(doubt.from.date)} to ${formats.date(doubt.to.date)}, which lowers your projected cost. A date may be wrong, or fill-ups in between not logged.`;
-    case 'impossibleTank':
-      return `${formats.fuelUse(doubt.tank)} is ${formats.economy(doubt.tank, unit).text}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
+      return doubt.twin.id === beingSaved?.id
+        ? t`It has the same volume and total as this one. If both are one purchase, its fuel counts twice.`
+        : t`It has the same volume and total as the fill-up of ${{ dateAndReading: nameFillUp(doubt.twin, formats) }}. If both are one purchase, its fuel counts twice.`;
+    case 'longGap': {
+      const [dayCount, from, to] = [
+        formats.integer(doubt.days),
+        formats.date(doubt.from.date),
+        formats.date(doubt.to.date),
+      ];
+      return t`Nothing is logged for the ${dayCount} days from ${from} to ${to}, which lowers your projected cost. A date may be wrong, or fill-ups in between not logged.`;
+    }
+    case 'impossibleTank': {
+      const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
+      return t`${distanceOnVolume} is ${economy}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
+    }
     case 'unusualTank': {
-      const [tank, usual] = [doubt.tank, doubt.usual].map((fuelUse) => formats.economy(fuelUse, unit).text);
-      const verdict = doubt.isTooGood ? 'better' : 'worse';
-      return `${formats.fuelUse(doubt.tank)} is ${tank}, far ${verdict} than your usual ${usual}. ${doubt.isTooGood ? TOO_GOOD : TOO_BAD}`;
+      const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
+      const usual = formats.economy(doubt.usual, unit).text;
+      return doubt.isTooGood
+        ? sentences(t`${distanceOnVolume} is ${economy}, far better than your usual ${usual}.`, CAUSES.tooGood)
+        : sentences(t`${distanceOnVolume} is ${economy}, far worse than your usual ${usual}.`, CAUSES.tooBad);
     }
     case 'impossiblePrice':
-      return `No fuel costs ${formats.unitPrice(doubt.price)}. ${PRICE_CAUSES}`;
+      return sentences(t`No fuel costs ${{ price: formats.unitPrice(doubt.price) }}.`, CAUSES.price);
     case 'unusualPrice': {
-      const [price, other] = [formats.unitPrice(doubt.price), formats.unitPrice(doubt.other)];
-      return doubt.isUsual
-        ? `${price} is far from your usual ${other}. ${PRICE_CAUSES}`
-        : `It cost ${price}, against ${other} elsewhere in the log. One of them is probably wrong. ${PRICE_CAUSES}`;
+      const [price, otherPrice] = [formats.unitPrice(doubt.price), formats.unitPrice(doubt.other)];
+      const oddity = doubt.isUsual
+        ? t`${price} is far from your usual ${otherPrice}.`
+        : t`It cost ${price}, against ${otherPrice} elsewhere in the log. One of them is probably wrong.`;
+      return sentences(oddity, CAUSES.price);
     }
   }
 }
@@ -78,15 +93,14 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
   const isOwn = fix.fillUp.id === subject.id;
   if (fix.kind === 'delete') {
     return fix.fillUp.odometer === null && fix.twin.odometer !== null
-      ? 'Keep only the one with a reading'
-      : 'Keep only one of the two';
+      ? t`Keep only the one with a reading`
+      : t`Keep only one of the two`;
   }
-  const name = nameFillUp(fix.fillUp, formats);
-  if (fix.kind === 'partial' || fix.kind === 'missed') {
-    return isOwn ? `Mark as ${fix.kind}` : `Mark ${name}, as ${fix.kind}`;
-  }
+  const dateAndReading = nameFillUp(fix.fillUp, formats);
+  if (fix.kind === 'partial') return isOwn ? t`Mark as partial` : t`Mark ${dateAndReading}, as partial`;
+  if (fix.kind === 'missed') return isOwn ? t`Mark as missed` : t`Mark ${dateAndReading}, as missed`;
   const mended = { ...fix.fillUp, ...fix.fields };
-  const was = (amount: string) => `It was ${amount}`;
+  const was = (amount: string) => t`It was ${amount}`;
   switch (fix.kind) {
     case 'odometer':
       return was(formats.distance(exact(mended.odometer!)));
@@ -95,10 +109,8 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
     case 'volumeUnit':
       return was(formats.inUnit(fix.unit).volume(exact(fix.fillUp.volume)));
     case 'price':
-      return was(
-        mended.priceEntry === 'total' && !wasByMoney(fix.fillUp)
-          ? `${formats.money(totalOf(mended)!)} in total`
-          : formats.unitPrice(unitPriceOf(mended)!),
-      );
+      return mended.priceEntry === 'total' && !wasByMoney(fix.fillUp)
+        ? t`It was ${{ amount: formats.money(totalOf(mended)!) }} in total`
+        : was(formats.unitPrice(unitPriceOf(mended)!));
   }
 }

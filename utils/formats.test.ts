@@ -3,8 +3,8 @@ import { deviceLocale, metric } from '@/testing/locales';
 import { vehicle } from '@/testing/records';
 
 import { createFormats } from './formats';
-import { vehicleNames } from './labels';
 import { createLocale } from './locale';
+import { vehicleNames } from './vehicleNames';
 
 test.each([
   ['en-US', '$', '63', '$63.00'],

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { addMonths, wholeMonthsBetween, daysBetween, type Day } from '@/services/domain/days';
 import { ONE, type Exact } from '@/services/domain/decimal';
 import { ratioOf, round, type Ratio } from '@/services/domain/ratio';
@@ -29,13 +31,14 @@ function spanText(from: Day, to: Day, { count }: Locale): string {
   if (months <= MOST_MONTHS) return count(months, 'month');
   const years = Math.floor(months / 12);
   const rest = wholeMonthsBetween(addMonths(from, years * 12), to);
-  return rest > 0 ? `${count(years, 'year')} ${count(rest, 'month')}` : count(years, 'year');
+  return rest > 0 ? t`${{ years: count(years, 'year') }} ${{ months: count(rest, 'month') }}` : count(years, 'year');
 }
 
 /** Writes one vehicle's amounts. The number of decimals for each kind of amount is decided here. */
 function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
-  const distanceUnit = UNIT_LABELS[vehicle.distanceUnit];
-  const volumeUnit = UNIT_LABELS[vehicle.volumeUnit];
+  // These outlive a change of language, so they hold no words.
+  const distanceUnit = () => UNIT_LABELS[vehicle.distanceUnit];
+  const volumeUnit = () => UNIT_LABELS[vehicle.volumeUnit];
   const currency = clip(vehicle.currency, 6);
   const moneyPlaces = vehicle.currency === locale.currency.symbol ? locale.currency.places : 2;
   const isWhole = moneyPlaces === 0;
@@ -46,23 +49,28 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     const value = typeof amount === 'object' ? amount : ratioOf(amount);
     return locale.number(value, round(value, 1) === 0 ? 2 : 1);
   }
-  const distance = (amount: Exact | Ratio) => `${distanceValue(amount)} ${distanceUnit}`;
-  const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit}`;
+  const distance = (amount: Exact | Ratio) => `${distanceValue(amount)} ${distanceUnit()}`;
+  const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit()}`;
   const priceValue = (value: Ratio) => price(value, 3, moneyPlaces);
 
   return {
-    distanceUnit,
-    volumeUnit,
+    get distanceUnit() {
+      return distanceUnit();
+    },
+    get volumeUnit() {
+      return volumeUnit();
+    },
     currency,
     distanceValue,
     distance,
-    reading: (odometer: Exact | null) => (odometer === null ? 'No reading' : distance(odometer)),
+    reading: (odometer: Exact | null) => (odometer === null ? t`No reading` : distance(odometer)),
     volume,
     /** Of many fill-ups, where a third decimal would be noise. */
     volumeSum: (amount: Exact) =>
-      amount < 100 * ONE ? volume(amount) : `${locale.number(ratioOf(amount), 1)} ${volumeUnit}`,
+      amount < 100 * ONE ? volume(amount) : `${locale.number(ratioOf(amount), 1)} ${volumeUnit()}`,
     moneyPlaces,
-    fuelUse: (fuelUse: FuelUse) => `${distance(fuelUse.distance)} on ${volume(fuelUse.volume)}`,
+    fuelUse: (fuelUse: FuelUse) =>
+      t`${{ distance: distance(fuelUse.distance) }} on ${{ volume: volume(fuelUse.volume) }}`,
     /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
     money(amount: Exact): string {
       const value = ratioOf(amount);
@@ -73,9 +81,9 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     priceValue,
     /** As it would be typed. */
     typedPrice: (value: Ratio) => locale.typed(value, 3, moneyPlaces),
-    unitPrice: (value: Ratio) => `${priceValue(value)} per ${volumeUnit}`,
+    unitPrice: (value: Ratio) => t`${{ price: priceValue(value) }} per ${{ unit: volumeUnit() }}`,
     costPerDistance: (value: Ratio) => (isWhole ? price(value, 1, 1) : price(value, 3, 3)),
-    percent: (value: Ratio) => `${locale.number(value, 1)}%`,
+    percent: locale.percent,
     /** The amounts of a sum that the driver may check on a calculator: with 3 decimals, unless its answer needs them all. */
     operands<const Amounts extends readonly Exact[]>(amounts: Amounts, answer: (amounts: Amounts) => string) {
       const short = amounts.map((amount) => round(ratioOf(amount), 3) || amount) as unknown as Amounts;
@@ -90,6 +98,7 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     span: (from: Day, to: Day) => spanText(from, to, locale),
     digits: locale.digits,
     date: locale.date,
+    integer: locale.integer,
     count: locale.count,
   };
 }
@@ -100,5 +109,7 @@ export interface Formats extends ReturnType<typeof formatsOf> {
 }
 
 export function createFormats(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>): Formats {
-  return { ...formatsOf(locale, vehicle), inUnit: (volumeUnit) => createFormats(locale, { ...vehicle, volumeUnit }) };
+  return Object.assign(formatsOf(locale, vehicle), {
+    inUnit: (volumeUnit: VolumeUnit) => createFormats(locale, { ...vehicle, volumeUnit }),
+  });
 }

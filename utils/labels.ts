@@ -1,64 +1,67 @@
-import { oldestFirst, type PriceEntry, type Vehicle, type VehicleType } from '@/services/domain/records';
+import { msg, t } from '@lingui/core/macro';
+
+import type { PriceEntry, TableName, VehicleType } from '@/services/domain/records';
 import type { ReminderStatus } from '@/services/domain/reminders';
-import type { EconomyUnit, Unit, VolumeUnit } from '@/services/domain/units';
+import type { EconomyUnit, Unit, Units } from '@/services/domain/units';
 
-import { memoize } from './memoize';
-import { shortName } from './text';
+import { translated } from './translated';
 
-export const UNIT_LABELS: Record<Unit | EconomyUnit, string> = {
-  km: 'km',
-  mi: 'mi',
-  L: 'L',
-  galUS: 'US gal',
-  galUK: 'UK gal',
-  mpgUS: 'MPG (US)',
-  mpgUK: 'MPG (UK)',
-  l100km: 'L/100km',
-  kmL: 'km/L',
-};
+export const UNIT_LABELS: Record<Unit | EconomyUnit, string> = translated({
+  km: msg({ message: 'km', context: 'unit' }),
+  mi: msg({ message: 'mi', context: 'unit' }),
+  L: msg({ message: 'L', context: 'unit' }),
+  galUS: msg({ message: 'US gal', context: 'unit' }),
+  galUK: msg({ message: 'UK gal', context: 'unit' }),
+  mpgUS: msg({ message: 'MPG (US)', context: 'unit' }),
+  mpgUK: msg({ message: 'MPG (UK)', context: 'unit' }),
+  l100km: msg({ message: 'L/100km', context: 'unit' }),
+  kmL: msg({ message: 'km/L', context: 'unit' }),
+});
 
 /** For screen readers, which would spell the labels out. */
-export const UNIT_WORDS: Record<EconomyUnit, string> = {
-  mpgUS: 'miles per US gallon',
-  mpgUK: 'miles per UK gallon',
-  l100km: 'litres per 100 kilometres',
-  kmL: 'kilometres per litre',
-};
+export const UNIT_WORDS: Record<EconomyUnit, string> = translated({
+  mpgUS: msg`miles per US gallon`,
+  mpgUK: msg`miles per UK gallon`,
+  l100km: msg`litres per 100 kilometres`,
+  kmL: msg`kilometres per litre`,
+});
 
-export const TYPE_LABELS: Record<VehicleType, string> = {
-  car: 'Car',
-  motorcycle: 'Motorcycle',
-  scooter: 'Scooter',
-  other: 'Other',
-};
+export const TYPE_LABELS: Record<VehicleType, string> = translated({
+  car: msg`Car`,
+  motorcycle: msg`Motorcycle`,
+  scooter: msg`Scooter`,
+  other: msg`Other`,
+});
 
-export const PRICE_ENTRY_LABELS: Record<PriceEntry, string> = { unit: 'Per unit', total: 'Total' };
-
-/** As in "142.9p a litre". */
-export const VOLUME_NOUNS: Record<VolumeUnit, string> = { L: 'litre', galUS: 'gallon', galUK: 'gallon' };
+export const PRICE_ENTRY_LABELS: Record<PriceEntry, string> = translated({ unit: msg`Per unit`, total: msg`Total` });
 
 export function hundredthsSign(currencyCode: string | null): string {
   return currencyCode === 'GBP' ? 'p' : currencyCode === 'USD' || currencyCode === 'CAD' ? '¢' : 'c';
 }
 
-/** Each vehicle's name by its id. Of several with one name, all but the oldest are numbered. */
-export function vehicleNames(vehicles: readonly Vehicle[]): Map<string, string> {
-  const taken = new Set<string>();
-  return new Map(
-    oldestFirst(vehicles).map(({ id, name }) => {
-      let label = name;
-      for (let number = 2; taken.has(label.toLowerCase()); number++) label = `${name} (${number})`;
-      taken.add(label.toLowerCase());
-      return [id, label];
-    }),
-  );
+export const STATUS_LABELS: Record<ReminderStatus, string> = translated({
+  overdue: msg`Overdue`,
+  dueSoon: msg`Due soon`,
+  ok: msg({ message: 'OK', context: 'status of a reminder' }),
+});
+
+export const RECORD_LABELS: Record<TableName, string> = translated({
+  vehicles: msg`Vehicle`,
+  fillUps: msg`Fill-up`,
+  reminders: msg`Reminder`,
+  services: msg`Service`,
+});
+
+export const importableFiles = () =>
+  t`A spreadsheet, or an export from Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip or LubeLogger`;
+
+/** "a", "a and b", "a, b and c" */
+export function listed(items: readonly string[]): string {
+  if (items.length < 2) return items[0] ?? '';
+  const others = items.slice(0, -1).reduce((first, second) => t`${first}, ${second}`);
+  return t`${others} and ${{ last: items[items.length - 1]! }}`;
 }
 
-/** As `vehicleNames`, shortened to fit a title. */
-export const shownVehicleNames = memoize((vehicles: readonly Vehicle[]) =>
-  vehicleNames(vehicles.map((vehicle) => ({ ...vehicle, name: shortName(vehicle.name) }))),
-);
-
-export const STATUS_LABELS: Record<ReminderStatus, string> = { overdue: 'Overdue', dueSoon: 'Due soon', ok: 'OK' };
-
-export const APPS_UNDERSTOOD = 'Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip or LubeLogger';
+/** "km and L" */
+export const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
+  listed([UNIT_LABELS[distanceUnit], UNIT_LABELS[volumeUnit]]);

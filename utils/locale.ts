@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import countryToCurrency from 'country-to-currency';
 import type { Locale as DeviceLocale } from 'expo-localization';
 
@@ -6,6 +7,8 @@ import { toDecimal } from '@/services/domain/decimal';
 import type { DeviceCurrency } from '@/services/domain/price';
 import { round, type Ratio } from '@/services/domain/ratio';
 import type { Vehicle } from '@/services/domain/records';
+
+import { countText, type Noun } from './counts';
 
 /** How this device writes things. */
 export interface Locale {
@@ -21,8 +24,11 @@ export interface Locale {
   number(value: Ratio, places: number, minPlaces?: number): string;
   /** As `number`, but as it would be typed: plain digits, no grouping. */
   typed(value: Ratio, places: number, minPlaces?: number): string;
-  /** "1 tank", "1,200 tanks". */
-  count(count: number, noun: string): string;
+  /** "1,200" */
+  integer(count: number): string;
+  /** "1 tank", "1,200 tanks", for a caption or a list. A sentence has a plural of its own. */
+  count(count: number, noun: Noun): string;
+  percent(value: Ratio): string;
   withCurrency(amount: string, symbol: string): string;
   /** Dates are in the Gregorian calendar, as the periods and Android's date picker are. */
   date(day: Day): string;
@@ -64,7 +70,7 @@ function numberPattern(tag: string, device: DeviceLocale) {
   };
 }
 
-/** Keeps Arabic or Hebrew digits, dates and symbols from reordering the English sentence or the sum around them. */
+/** Keeps Arabic or Hebrew digits, dates and symbols from reordering the sentence or the sum around them. */
 function isolated(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u200E\u2068${text}\u2069\u200E` : text;
 }
@@ -103,6 +109,14 @@ function dayWriter(tag: string, options: Intl.DateTimeFormatOptions): (day: Day)
   };
 }
 
+/** A language that was chosen for this app alone may have no region, and so no currency. It takes those of the first that has. */
+export function withRegion(locales: readonly [DeviceLocale, ...DeviceLocale[]]): DeviceLocale {
+  const [first] = locales;
+  const regional = locales.find(({ regionCode }) => regionCode) ?? first;
+  if (regional === first) return first;
+  return { ...regional, languageTag: `${first.languageTag.split('-')[0]}-${regional.regionCode}` };
+}
+
 export function createLocale(device: DeviceLocale): Locale {
   // Chromium on Linux can report "en-US@posix", which Intl rejects.
   const tag = device.languageTag.split('@')[0]!;
@@ -124,15 +138,20 @@ export function createLocale(device: DeviceLocale): Locale {
     return inLocalDigits(fraction ? grouped + decimalMark + fraction : grouped);
   }
 
+  const number: Locale['number'] = (value, places, minPlaces = 0) => digits(toDecimal(round(value, places), minPlaces));
+  const integer = (count: number) => digits(String(count));
+
   return {
     decimalMark,
     groupMark,
     currency,
     language: tag.split('-u-')[0]!,
     digits,
-    number: (value, places, minPlaces = 0) => digits(toDecimal(round(value, places), minPlaces)),
+    number,
+    integer,
     typed: (value, places, minPlaces = 0) => toDecimal(round(value, places), minPlaces).replace('.', decimalMark),
-    count: (count, noun) => `${digits(String(count))} ${noun}${count === 1 ? '' : 's'}`,
+    count: (count, noun) => countText(count, integer(count), noun),
+    percent: (value) => t`${{ number: number(value, 1) }}%`,
     withCurrency: (amount, symbol) =>
       symbolFollows
         ? amount + symbolGap + isolated(symbol)

@@ -9,11 +9,6 @@ export function shortName(name: string): string {
   return clip(name, 60).replace(/\s+/g, ' ');
 }
 
-/** "a", "a and b", "a, b and c" */
-export function listed(items: readonly string[]): string {
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}` : (items[0] ?? '');
-}
-
 /** Joins the parts that are there with dots. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

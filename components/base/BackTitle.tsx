@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ export function BackTitle({ title, subtitle }: { title: string; subtitle?: strin
   const navigation = useNavigation();
   return (
     <>
-      <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
+      <IconButton label={t`Back`} icon="chevron-back" onPress={() => navigation.goBack()} />
       <View style={layout.fill}>
         <AppText role="heading" aria-level={1} size={subtitle ? 'xl' : 'xxl'} weight="bold" maxScale={1.1}>
           {title}

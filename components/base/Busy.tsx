@@ -7,15 +7,15 @@ import { AppText } from './AppText';
 import { layout } from './layout';
 
 /** Says what is being waited for, if anything is. */
-export function Busy({ text }: { text: string | null }) {
+export function Busy({ text, progress }: { text: string | null; progress?: string }) {
   const { color } = useTheme();
   if (!text) return null;
   return (
     // A percentage that keeps changing is shown, but not said again.
-    <Announced message={text.split(':')[0]!} style={layout.row}>
+    <Announced message={text} style={layout.row}>
       <ActivityIndicator aria-hidden color={color.accent} />
       <AppText weight="semibold" style={layout.fill}>
-        {text}
+        {progress ? `${text} ${progress}` : text}
       </AppText>
     </Announced>
   );

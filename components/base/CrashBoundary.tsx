@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { Component, type PropsWithChildren } from 'react';
 
 import { explainFailure } from '@/hooks/useWrites';
+import { sentences } from '@/utils/text';
 
 import { EmptyState } from './EmptyState';
 
@@ -17,9 +19,9 @@ export class CrashBoundary extends Component<PropsWithChildren, { cause: string 
     return (
       <EmptyState
         icon="alert-circle-outline"
-        title="Something went wrong"
-        text={`Everything you saved is safe. ${this.state.cause}`}
-        action={{ label: 'Try again', onPress: () => this.setState({ cause: null }) }}
+        title={t`Something went wrong`}
+        text={sentences(t`Everything you saved is safe.`, this.state.cause)}
+        action={{ label: t`Try again`, onPress: () => this.setState({ cause: null }) }}
       />
     );
   }

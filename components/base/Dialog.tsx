@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,11 +12,11 @@ import { layout } from './layout';
 import { ModalLayer } from './ModalLayer';
 
 export function Dialog({ question, settle }: { question: Question; settle(key: unknown): void }) {
-  const { title, paragraphs, answers, dismiss = 'Cancel', isDismissFirst } = question;
+  const { title, paragraphs, answers, dismiss, isDismissFirst } = question;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const look = answers.some((answer) => answer.look) ? 'quiet' : 'primary';
-  const dismissal = <Button label={dismiss} look={look} onPress={() => settle(null)} />;
+  const dismissal = <Button label={dismiss ?? t`Cancel`} look={look} onPress={() => settle(null)} />;
   return (
     <ModalLayer label={title} onDismiss={() => settle(null)}>
       <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>

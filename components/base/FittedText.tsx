@@ -3,8 +3,16 @@ import { AppText, type AppTextProps } from './AppText';
 /** A bold digit in the system fonts is under 0.6 em wide. Commas are narrower, and pay for a symbol's letters. */
 const EM_PER_CHARACTER = 0.64;
 
+/** Chinese, Japanese and Korean characters are square. */
+const SQUARE = /[\u2E80-\uD7FF\uFF00-\uFFE6]/g;
+
+export function emsOf(text: string): number {
+  const squares = text.match(SQUARE)?.length ?? 0;
+  return squares + (text.length - squares) * EM_PER_CHARACTER;
+}
+
 export function widthOfFigure(text: string, fontSize: number): number {
-  return text.length * fontSize * EM_PER_CHARACTER;
+  return emsOf(text) * fontSize;
 }
 
 interface Props extends Omit<AppTextProps, 'size' | 'maxScale' | 'children'> {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -31,7 +32,7 @@ export function NoticeBar({ undo }: { undo: UndoManner }) {
         {actions.map((action) => (
           <Button key={action.label} look="plain" size="sm" maxScale={FIXED_TEXT_SCALE} {...action} />
         ))}
-        <IconButton label="Dismiss" icon="close" tone={tone} onPress={dismiss} />
+        <IconButton label={t`Dismiss`} icon="close" tone={tone} onPress={dismiss} />
       </View>
     </Announced>
   );

@@ -1,13 +1,14 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { radius, space, textScale, typeSize } from '@/theme';
 
 import { AppText } from './AppText';
-import { PANEL_PADDING } from './Panel';
 import { Touchable } from './Touchable';
 
+const PILL_PADDING = space.xs + 2;
 const CHOSEN_TONES = { bold: 'onAccent', quiet: 'accent', tabs: 'accent' } as const;
 
 export interface SegmentsProps<Option extends string> {
@@ -21,21 +22,21 @@ export interface SegmentsProps<Option extends string> {
   onChange(option: Option): void;
   /** `quiet` is for a choice that should not draw the eye from the figures, and `tabs` for what a screen shows. */
   look?: keyof typeof CHOSEN_TONES;
-  /** The room that it has. The inside of a card, unless given. */
-  width?: number;
+  /** Each is only as wide as its label. */
+  isCompact?: boolean;
   size?: 'xs' | 'sm';
   maxScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-const EM_PER_LETTER = 0.54;
+/** No script's single line is this many times its font size, and two lines of any are more. */
+const TWO_LINES = 2;
 
-/** As many to a line as fit the longest label, and fill every line. */
-function columnsFor(texts: readonly string[], fontSize: number, width: number): number {
-  const widest = Math.max(...texts.map(({ length }) => length)) * fontSize * EM_PER_LETTER + space.xs;
-  let columns = texts.length;
-  while (columns > 1 && (columns * widest > width || texts.length % columns > 0)) columns--;
-  return columns;
+/** The next fewer to a line that fill every line. */
+function fewerThan(columns: number, count: number): number {
+  let fewer = Math.max(columns - 1, 1);
+  while (count % fewer > 0) fewer--;
+  return fewer;
 }
 
 type SegmentProps<Option extends string> = Pick<
@@ -45,13 +46,30 @@ type SegmentProps<Option extends string> = Pick<
   option: Option;
   hint: string | undefined;
   isChosen: boolean;
-  columns: number;
+  /** Null if it is only as wide as its label. */
+  columns: number | null;
+  onWrap(columns: number): void;
 };
 
 function Segment<Option extends string>(props: SegmentProps<Option>) {
-  const { option, label, hint, isChosen, onChange, columns, look = 'bold', size, maxScale } = props;
+  const {
+    option,
+    label,
+    hint,
+    isChosen,
+    onChange,
+    columns,
+    onWrap,
+    look = 'bold',
+    size = 'sm',
+    maxScale = Infinity,
+  } = props;
   const styles = useStyles();
   const isQuiet = look === 'quiet';
+  function checkFit({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const fontSize = typeSize[size] * Math.min(textScale(), maxScale);
+    if (columns && layout.height - 2 * PILL_PADDING > TWO_LINES * fontSize) onWrap(columns);
+  }
   return (
     <Touchable
       role="radio"
@@ -61,7 +79,7 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
       onPress={() => !isChosen && onChange(option)}
       style={[
         styles.segment,
-        { flexBasis: `${Math.floor(100 / columns)}%` },
+        columns === null ? styles.compact : { flexBasis: `${Math.floor(100 / columns)}%` },
         look === 'tabs' && styles.tab,
         isChosen && !isQuiet && styles[look],
       ]}
@@ -70,8 +88,9 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
         size={size}
         weight={isChosen ? 'semibold' : 'medium'}
         tone={isChosen ? CHOSEN_TONES[look] : 'detail'}
-        maxScale={maxScale}
-        style={[styles.text, isQuiet && styles.pill, isQuiet && isChosen && styles.chosenPill]}
+        maxScale={props.maxScale}
+        onLayout={checkFit}
+        style={[styles.text, columns === null && styles.compactText, isQuiet && isChosen && styles.chosenPill]}
       >
         {label}
       </AppText>
@@ -79,17 +98,14 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
   );
 }
 
-/** A row of choices of equal width. */
+/** A row of choices of equal width. If a label is seen to wrap, fewer share a line. */
 export function Segments<Option extends string>(props: SegmentsProps<Option>) {
-  const { label, options, labels, hints, value, onChange, look = 'bold', width, size = 'sm', maxScale, style } = props;
+  const { label, options, labels, hints, value, onChange, look = 'bold', isCompact, size, maxScale, style } = props;
   const styles = useStyles();
-  const room = useBodyWidth() - 2 * PANEL_PADDING;
-  const fontSize = typeSize[size] * Math.min(textScale(), maxScale ?? Infinity);
-  const columns = columnsFor(
-    options.map((option) => labels[option]),
-    fontSize,
-    width ?? room,
-  );
+  const room = useBodyWidth() / textScale();
+  const [fit, setFit] = useState({ room, columns: options.length });
+  const columns = fit.room === room ? fit.columns : options.length;
+  const onWrap = (tooMany: number) => tooMany > 1 && setFit({ room, columns: fewerThan(tooMany, options.length) });
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, look === 'bold' && styles.track, style]}>
       {options.map((option) => (
@@ -99,7 +115,8 @@ export function Segments<Option extends string>(props: SegmentsProps<Option>) {
           label={labels[option]}
           hint={hints?.[option]}
           isChosen={option === value}
-          {...{ onChange, columns, look, size, maxScale }}
+          columns={isCompact ? null : columns}
+          {...{ onChange, onWrap, look, size, maxScale }}
         />
       ))}
     </View>
@@ -113,7 +130,8 @@ const useStyles = themedStyles(({ color, tint }) => ({
   bold: { backgroundColor: color.accent },
   tab: { borderRadius: 0, borderBottomWidth: 2, borderBottomColor: color.hairline },
   tabs: { borderBottomColor: color.accent },
-  text: { textAlign: 'center' },
-  pill: { paddingVertical: space.xs + 2, borderRadius: radius.dialog, overflow: 'hidden' },
+  compact: { flexGrow: 0, maxWidth: '100%' },
+  compactText: { paddingHorizontal: space.md },
+  text: { textAlign: 'center', paddingVertical: PILL_PADDING, borderRadius: radius.dialog, overflow: 'hidden' },
   chosenPill: { backgroundColor: tint.accent },
 }));

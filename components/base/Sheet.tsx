@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,7 +55,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
               >
                 {title}
               </AppText>
-              <IconButton label="Close" icon="close" tone="detail" onPress={onClose} />
+              <IconButton label={t`Close`} icon="close" tone="detail" onPress={onClose} />
             </View>
             {children}
           </BottomSheetScrollView>

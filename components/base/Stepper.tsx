@@ -1,12 +1,28 @@
+import { msg } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { translated } from '@/utils/translated';
 
 import { IconButton } from './Button';
 import { layout } from './layout';
 
+const PREVIOUS = translated({
+  year: msg`Previous year`,
+  tank: msg`Previous tank`,
+  price: msg`Previous price`,
+  fillUp: msg`Previous fill-up`,
+});
+const NEXT = translated({
+  year: msg`Next year`,
+  tank: msg`Next tank`,
+  price: msg`Next price`,
+  fillUp: msg`Next fill-up`,
+});
+
 interface Props {
-  /** As in "Previous year". */
-  noun: string;
+  /** What it is a series of. */
+  noun: keyof typeof NEXT;
   index: number;
   count: number;
   onChange(index: number): void;
@@ -17,7 +33,7 @@ export function Stepper({ noun, index, count, onChange, children }: PropsWithChi
   return (
     <View style={styles.row}>
       <IconButton
-        label={`Previous ${noun}`}
+        label={PREVIOUS[noun]}
         icon="chevron-back"
         repeats
         disabled={index === 0}
@@ -25,7 +41,7 @@ export function Stepper({ noun, index, count, onChange, children }: PropsWithChi
       />
       <View style={layout.fill}>{children}</View>
       <IconButton
-        label={`Next ${noun}`}
+        label={NEXT[noun]}
         icon="chevron-forward"
         repeats
         disabled={index === count - 1}

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { AlertLine } from '@/components/base/AlertLine';
@@ -29,10 +30,14 @@ export function UnreadableLine() {
 
   const [first] = unreadable;
   if (!first) return null;
-  const hidden =
+  const [count, n] = [unreadable.length, locale.integer(unreadable.length)];
+  const hidden = locale.count(leftOut.fillUps, 'fill-up');
+  const label =
     first.table === 'vehicles' && leftOut.fillUps > 0
-      ? `, which hides ${locale.count(leftOut.fillUps, 'fill-up')}`
-      : '';
-  const label = `${locale.count(unreadable.length, 'record')} can’t be read${hidden}`;
+      ? plural(count, {
+          one: `${n} record can’t be read, which hides ${hidden}`,
+          other: `${n} records can’t be read, which hides ${hidden}`,
+        })
+      : plural(count, { one: `${n} record can’t be read`, other: `${n} records can’t be read` });
   return <AlertLine testID="unreadable" tone="danger" icon="warning" label={label} onPress={() => settle(first)} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,7 @@ import { confirmFillUps } from '@/services/store/edits/fillUps';
 import { applyFix, fixesThatFit } from '@/services/store/fittingFixes';
 import { stateOf } from '@/services/store/review';
 import { space } from '@/theme';
-import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, placeText, pricesText } from '@/utils/doubtText';
+import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, pricesText, readingOf } from '@/utils/doubtText';
 import { dotted } from '@/utils/text';
 
 /** One fill-up's doubts, with the ways to settle them. */
@@ -30,9 +31,15 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
   const fixes = fixesThatFit(stateOf(records, vehicle.id, locale), doubts, fillUp);
   const [earlier] = doubts.flatMap((doubt) => otherEndOf(doubt) ?? []);
 
-  async function settle(edit: Edit, { date }: FillUp, outcome: string) {
+  async function settle(edit: Edit, settled: FillUp, outcome: 'deleted' | 'mended' | 'confirmed') {
+    const date = formats.date(settled.date);
+    const notices = {
+      deleted: t`Fill-up of ${date} deleted`,
+      mended: t`Fill-up of ${date} mended`,
+      confirmed: t`Fill-up of ${date} confirmed`,
+    };
     const stored = await commit(edit);
-    if (stored) offerUndo(`Fill-up of ${formats.date(date)} ${outcome}`, stored);
+    if (stored) offerUndo(notices[outcome], stored);
   }
   const open = (id: string) => () => navigation.navigate('FillUp', { id });
 
@@ -58,9 +65,18 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
             onPress={() => settle(applyFix(fix), fix.fillUp, fix.kind === 'delete' ? 'deleted' : 'mended')}
           />
         ))}
-        <Button label="Edit this fill-up" onPress={open(fillUp.id)} />
-        {earlier && <Button label={`Edit the one ${placeText(earlier, formats)}`} onPress={open(earlier.id)} />}
-        <Button label="It's right" onPress={() => settle(confirmFillUps([fillUp]), fillUp, 'confirmed')} />
+        <Button label={t`Edit this fill-up`} onPress={open(fillUp.id)} />
+        {earlier && (
+          <Button
+            label={
+              earlier.odometer === null
+                ? t`Edit the one with no reading`
+                : t`Edit the one at ${{ reading: readingOf(earlier, formats) }}`
+            }
+            onPress={open(earlier.id)}
+          />
+        )}
+        <Button label={t`It's right`} onPress={() => settle(confirmFillUps([fillUp]), fillUp, 'confirmed')} />
       </View>
     </Panel>
   );

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { AlertLine } from '@/components/base/AlertLine';
@@ -10,9 +11,10 @@ export function DoubtsLine({ testID = 'doubts' }: { testID?: string }) {
   const navigation = useNavigation();
   const { doubts, formats } = useLogbook();
   if (doubts.byFillUp.size === 0) return null;
+  const [count, n] = [doubts.single.size, formats.integer(doubts.single.size)];
   const label = dotted(
     ...doubts.widespread.map(({ about }) => WIDESPREAD_TITLES[about]),
-    doubts.single.size > 0 && `${formats.count(doubts.single.size, 'fill-up')} to check`,
+    count > 0 && plural(count, { one: `${n} fill-up to check`, other: `${n} fill-ups to check` }),
   );
   return (
     <AlertLine

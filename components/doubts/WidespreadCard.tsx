@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Panel } from '@/components/base/Panel';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit, useRecords } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/useWrites';
+import type { Doubt } from '@/services/domain/doubts';
 import type { Widespread } from '@/services/domain/openDoubts';
 import type { EconomyUnit } from '@/services/domain/units';
 import { commonFixes, type CommonFix } from '@/services/store/commonCauses';
@@ -17,15 +19,17 @@ import { space } from '@/theme';
 import { WIDESPREAD_TITLES } from '@/utils/doubtText';
 import type { Formats } from '@/utils/formats';
 import { UNIT_LABELS } from '@/utils/labels';
+import { sentences } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
-const FIX_LABELS = {
-  hundredths: 'They are in pence or cents',
-  otherSide: 'Totals and prices per unit are swapped',
-  partial: 'Mark them all as partial',
-};
+const FIX_LABELS = translated({
+  hundredths: msg`They are in pence or cents`,
+  otherSide: msg`Totals and prices per unit are swapped`,
+  partial: msg`Mark them all as partial`,
+});
 
 const labelOf = (fix: CommonFix) =>
-  fix.kind === 'unit' ? `The log is in ${UNIT_LABELS[fix.unit]}` : FIX_LABELS[fix.kind];
+  fix.kind === 'unit' ? t`The log is in ${{ unit: UNIT_LABELS[fix.unit] }}` : FIX_LABELS[fix.kind];
 
 function explain(
   { doubts, outOf }: Widespread,
@@ -34,15 +38,15 @@ function explain(
   unit: EconomyUnit,
 ): string {
   const example = doubts[doubts.length - 1]!;
-  const share = (noun: string) => `${formats.digits(String(doubts.length))} of ${formats.count(outOf, noun)}`;
+  const [some, all] = [formats.integer(doubts.length), formats.integer(outOf)];
   if ('price' in example) {
-    return `${share('price')} are in doubt, such as ${formats.unitPrice(example.price)}. The vehicle’s currency or unit is probably not the one that you paid in.`;
+    return t`${some} of ${all} prices are in doubt, such as ${{ price: formats.unitPrice(example.price) }}. The vehicle’s currency or unit is probably not the one that you paid in.`;
   }
-  const figure = 'tank' in example ? `, such as ${formats.economy(example.tank, unit).text}` : '';
+  const economy = formats.economy((example as Extract<Doubt, { tank: unknown }>).tank, unit).text;
   const cause = fixes.some(({ kind }) => kind === 'partial')
-    ? 'Probably many fill-ups were not to the top. As partials they give an estimate, and you can still mark the full ones.'
-    : 'The vehicle’s units are probably not the ones that the log was kept in.';
-  return `${share('tank')} are in doubt${figure}. ${cause}`;
+    ? t`Probably many fill-ups were not to the top. As partials they give an estimate, and you can still mark the full ones.`
+    : t`The vehicle’s units are probably not the ones that the log was kept in.`;
+  return sentences(t`${some} of ${all} tanks are in doubt, such as ${economy}.`, cause);
 }
 
 /** One question for doubts that cover most of a vehicle's prices or tanks. */
@@ -57,6 +61,7 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
   const onlyThese = widespread.doubts
     .map(({ fillUp }) => fillUp)
     .filter(({ id }) => doubts.byFillUp.get(id)!.length === 1);
+  const [count, n] = [onlyThese.length, formats.integer(onlyThese.length)];
 
   async function settle(edit: Edit, outcome: string) {
     const stored = await commit(edit);
@@ -69,16 +74,21 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
       <AppText tone="detail">{explain(widespread, fixes, formats, unit)}</AppText>
       <View style={styles.buttons}>
         {widespread.about === 'prices' && (
-          <Button label="Change the currency" onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })} />
+          <Button label={t`Change the currency`} onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })} />
         )}
         {fixes.map((fix) => (
-          <Button key={labelOf(fix)} label={labelOf(fix)} onPress={() => settle(fix.edit, 'The log is mended')} />
+          <Button key={labelOf(fix)} label={labelOf(fix)} onPress={() => settle(fix.edit, t`The log is mended`)} />
         ))}
-        <Button label="Check them one by one" onPress={onOneByOne} />
+        <Button label={t`Check them one by one`} onPress={onOneByOne} />
         {onlyThese.length > 0 && (
           <Button
-            label="They are all right"
-            onPress={() => settle(confirmFillUps(onlyThese), `${formats.count(onlyThese.length, 'fill-up')} confirmed`)}
+            label={t`They are all right`}
+            onPress={() =>
+              settle(
+                confirmFillUps(onlyThese),
+                plural(count, { one: `${n} fill-up confirmed`, other: `${n} fill-ups confirmed` }),
+              )
+            }
           />
         )}
       </View>

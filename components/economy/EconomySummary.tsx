@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Summary, type SummaryProps } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
@@ -13,7 +15,7 @@ export function EconomySummary({ fuelUse, ...rest }: Props) {
   return (
     <Summary
       {...rest}
-      label="Average"
+      label={t`Average`}
       value={fuelUse && formats.economy(fuelUse, unit).value}
       unit={UNIT_LABELS[unit]}
     />

@@ -17,7 +17,7 @@ export const isRowStacked = () => textScale() > 1.3;
 
 /** The start of a row, where other lists have an icon. */
 export function RowLead({ children }: PropsWithChildren) {
-  return <View style={[styles.lead, { width: leadWidth() }]}>{children}</View>;
+  return <View style={[styles.lead, { minWidth: leadWidth() }]}>{children}</View>;
 }
 
 /** An economy in a `RowLead`. `formats` are those of the vehicle that it is from. */
@@ -42,4 +42,4 @@ export function LeadEconomy({
   );
 }
 
-const styles = StyleSheet.create({ lead: { alignItems: 'center' } });
+const styles = StyleSheet.create({ lead: { alignItems: 'center', maxWidth: '100%' } });

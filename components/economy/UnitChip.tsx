@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
@@ -18,8 +19,8 @@ export function UnitChip() {
   const styles = useStyles();
   return (
     <Touchable
-      label={`Economy unit: ${UNIT_WORDS[unit]}`}
-      onPress={() => openSheet('Economy unit', <UnitChoices />)}
+      label={t`Economy unit: ${{ unitWords: UNIT_WORDS[unit] }}`}
+      onPress={() => openSheet(t`Economy unit`, <UnitChoices />)}
       style={styles.target}
     >
       <View style={styles.chip}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -64,9 +65,9 @@ export function UnitChoices() {
   return (
     <>
       <Detail>
-        {lifetime ? 'Your lifetime average in each unit' : 'Your average appears after two full fill-ups'}
+        {lifetime ? t`Your lifetime average in each unit` : t`Your average appears after two full fill-ups`}
       </Detail>
-      <View role="radiogroup" aria-label="Economy unit" style={styles.tiles}>
+      <View role="radiogroup" aria-label={t`Economy unit`} style={styles.tiles}>
         {ECONOMY_UNITS.map((unit) => (
           <Tile key={unit} unit={unit} isChosen={unit === current} width={width} onPick={pick} />
         ))}

@@ -1,8 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Segments } from '@/components/base/Segments';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useWrites } from '@/hooks/useWrites';
 import { ECONOMY_UNITS } from '@/services/domain/units';
 import { space } from '@/theme';
@@ -18,17 +18,15 @@ export function UnitSwitch() {
   const unit = useEconomyUnit();
   const { switchEconomyUnit } = useWrites();
   const size = useUnitSegmentSize();
-  const width = useBodyWidth();
   return (
     <Segments
-      label="Economy unit"
+      label={t`Economy unit`}
       look="quiet"
       options={ECONOMY_UNITS}
       labels={UNIT_LABELS}
       hints={UNIT_WORDS}
       value={unit}
       onChange={switchEconomyUnit}
-      width={width}
       size={size}
       maxScale={1.15}
       style={styles.control}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertLine } from '@/components/base/AlertLine';
@@ -20,19 +21,20 @@ export function BackupLine() {
   const { run } = useOneAtATime();
   const count = backupReminderOf({ fillUps, backedUpUntil, backedUpBeyond, backupReminderFrom });
   if (count === null) return null;
+  const n = locale.integer(count);
   return (
     <View style={styles.row}>
       <AlertLine
         testID="backup-reminder"
         tone="accent"
         icon="share-outline"
-        label={`${locale.count(count, 'fill-up')} are in no backup`}
-        accessibilityHint="Saves a backup"
+        label={plural(count, { one: `${n} fill-up is in no backup`, other: `${n} fill-ups are in no backup` })}
+        accessibilityHint={t`Saves a backup`}
         onPress={() => run(saveBackup)}
         style={layout.fill}
       />
       <IconButton
-        label="Dismiss the backup reminder"
+        label={t`Dismiss the backup reminder`}
         icon="close"
         tone="detail"
         onPress={() => commit(dismissBackupReminder)}

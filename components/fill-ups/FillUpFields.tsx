@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { Panel } from '@/components/base/Panel';
@@ -13,22 +14,22 @@ import { VolumeField } from './VolumeField';
 
 /** The first card holds all that a usual fill-up needs, and fits above a keypad. */
 export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
-  const partialHelper = rules.startsPartial ? 'Starts on, like most recent ones' : 'Not filled to the top';
+  const partialHelper = rules.startsPartial ? t`Starts on, like most recent ones` : t`Not filled to the top`;
   const missedHelper = rules.startsMissed
-    ? 'Starts on: the rescue may have lost your newest'
-    : 'One before this was not logged';
+    ? t`Starts on: the rescue may have lost your newest`
+    : t`One before this was not logged`;
   return (
     <>
       <Panel style={styles.numbers}>
         <OdometerField rules={rules} onChangeVehicle={onChangeVehicle} />
         <VolumeField rules={rules.purchase} />
         <PriceField rules={rules.purchase} />
-        <SwitchField name="isPartial" label="Partial" helper={partialHelper} />
+        <SwitchField name="isPartial" label={t`Partial`} helper={partialHelper} />
       </Panel>
       <Panel>
-        <SwitchField name="missedBefore" label="Missed a fill-up" helper={missedHelper} />
-        <DateField name="date" label="Date" />
-        <TextField name="note" label="Note" placeholder="Optional" multiline />
+        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={missedHelper} />
+        <DateField name="date" label={t`Date`} />
+        <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />
       </Panel>
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
@@ -59,7 +60,7 @@ export function FillUpList() {
   }
   function chooseYear() {
     const choices = years.map((year) => ({ label: locale.year(year), onPress: () => goTo(year) }));
-    openSheet('Go to a year', <ChoiceChips choices={choices} />);
+    openSheet(t`Go to a year`, <ChoiceChips choices={choices} />);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -64,7 +65,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   const volume = exact(fillUp.volume);
 
   const date = formats.date(fillUp.date);
-  const cost = total === null ? 'No price' : formats.money(total);
+  const cost = total === null ? t`No price` : formats.money(total);
   const reading = formats.reading(stop.odometer);
   const step = fillUp === stop.newest ? stepTo(history, stop) : null;
   const amounts = dotted(
@@ -74,16 +75,16 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
   // A tank of one fill-up would only repeat the row's volume.
   const remark = tank
-    ? tank.volume !== volume && `This tank: ${formats.fuelUse(tank)}`
+    ? tank.volume !== volume && t`This tank: ${{ distanceOnVolume: formats.fuelUse(tank) }}`
     : reasonOf(fillUp, history, figures, formats);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
-  const marks = [fillUp.isPartial && 'Partial', showsMissed && 'Missed a fill-up', doubt && doubtLabel(doubt)];
+  const marks = [fillUp.isPartial && t`Partial`, showsMissed && t`Missed a fill-up`, doubt && doubtLabel(doubt)];
   const spoken = [
     date,
     dotted(reading, formats.volume(volume)),
     cost,
     ...marks,
-    step && `${formats.distance(step.distance)} driven`,
+    step && t`${{ distance: formats.distance(step.distance) }} driven`,
     clip(fillUp.note ?? '', 200),
     remark,
   ]
@@ -113,7 +114,9 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
             tone="muted"
           />
         )}
-        {fillUp.isPartial && <Chip text="Partial" tone="detail" />}
+        {fillUp.isPartial && (
+          <Chip text={t({ message: 'Partial', context: 'small chip on a row, at most 8 characters' })} tone="detail" />
+        )}
       </RowLead>
       <View style={[!isStacked && layout.fill, styles.lines]}>
         <View style={layout.ends}>
@@ -142,7 +145,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
         {remark && <Detail tone="muted">{remark}</Detail>}
         {(showsMissed || doubt) && (
           <View style={styles.chips}>
-            {showsMissed && <Chip text="Missed a fill-up" tone="detail" />}
+            {showsMissed && <Chip text={t`Missed a fill-up`} tone="detail" />}
             {doubt && <DoubtChip doubt={doubt} />}
           </View>
         )}

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
 import { PreviewLine } from '@/components/form/PreviewLine';
@@ -9,20 +10,21 @@ import { leavingMarkBehind } from '@/services/domain/marks';
 import { previewAround } from '@/services/domain/placement';
 import { boundsTank, dateOf, type Role } from '@/services/domain/tanks';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
+import { translated } from '@/utils/translated';
 
-const NO_TANK: Partial<Record<Role, string>> = {
-  baseline: 'Starting point: economy shows at the next full tank',
-  baselineAfterMissed: 'Starting point after a missed fill-up',
-  beforeBaseline: 'Economy is measured from your first full tank',
-  inDroppedTank: 'Economy starts again at the next full tank',
-  inOpenTank: 'A partial counts toward the next full tank',
-};
+const NO_TANK: Partial<Record<Role, string>> = translated({
+  baseline: msg`Starting point: economy shows at the next full tank`,
+  baselineAfterMissed: msg`Starting point after a missed fill-up`,
+  beforeBaseline: msg`Economy is measured from your first full tank`,
+  inDroppedTank: msg`Economy starts again at the next full tank`,
+  inOpenTank: msg`A partial counts toward the next full tank`,
+});
 
-const NO_READING: Partial<Record<Role, string>> = {
-  beforeBaseline: 'With no reading, it counts in spend only',
-  inDroppedTank: 'Its tank has a missed fill-up, so it counts in spend only',
-  inOpenTank: 'With no reading, its fuel counts toward the next full tank',
-};
+const NO_READING: Partial<Record<Role, string>> = translated({
+  beforeBaseline: msg`With no reading, it counts in spend only`,
+  inDroppedTank: msg`Its tank has a missed fill-up, so it counts in spend only`,
+  inOpenTank: msg`With no reading, its fuel counts toward the next full tank`,
+});
 
 /** Says what saving will do, as the driver types. */
 export function LiveLine({ rules }: { rules: FillUpForm }) {
@@ -32,8 +34,10 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
   const draft = rules.readUnpriced(values);
   if (!draft) {
     const isTyped = (values.odometer || values.hasNoReading) && values.volume;
-    const wanted = values.hasNoReading ? 'volume' : 'odometer and volume';
-    const text = isTyped ? 'Check the odometer, volume and date' : `Enter the ${wanted} to see this tank`;
+    const wanted = values.hasNoReading
+      ? t`Enter the volume to see this tank`
+      : t`Enter the odometer and volume to see this tank`;
+    const text = isTyped ? t`Check the odometer, volume and date` : wanted;
     return <PreviewLine testID="live-line" text={text} />;
   }
 
@@ -45,15 +49,15 @@ export function LiveLine({ rules }: { rules: FillUpForm }) {
     const isEstimating = estimate ? draft.date >= estimate.from.date : role === 'beforeBaseline' && !figures.lifetime;
     const isEstimated = isEstimating && !boundsTank(stop) && isInEstimate(nearby, stop);
     const inEstimate = countsInEstimate(nearby, stop)
-      ? 'Counts toward the estimate'
-      : 'Left out of the estimate: a fill-up was missed';
+      ? t`Counts toward the estimate`
+      : t`Left out of the estimate: a fill-up was missed`;
     const text = isEstimated ? inEstimate : (draft.odometer === null ? NO_READING : NO_TANK)[role]!;
     return <PreviewLine testID="live-line" text={text} />;
   }
   const { text, spoken } = formats.economy(tank, unit);
   const line = (economy: string, separator: string) =>
     role === 'closesTank'
-      ? `This tank: ${economy}${separator}${formats.fuelUse(tank)}`
-      : `Counts in the tank of ${formats.date(dateOf(tank))}: ${economy}`;
+      ? [t`This tank: ${economy}`, formats.fuelUse(tank)].join(separator)
+      : t`Counts in the tank of ${{ date: formats.date(dateOf(tank)) }}: ${economy}`;
   return <PreviewLine testID="live-line" isResult text={line(text, ' · ')} spoken={line(spoken, ', ')} />;
 }

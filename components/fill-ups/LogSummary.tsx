@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -30,10 +31,14 @@ function LatestAndAverage() {
     <View testID="log-summary" style={styles.figures}>
       {/* An estimate is newer than the latest tank. */}
       {estimate ? (
-        <Figure label="Estimate: about" fuelUse={estimate} tone="accent" />
+        <Figure
+          label={t({ message: 'Estimate: about', comment: 'A small label above a figure. Keep it short.' })}
+          fuelUse={estimate}
+          tone="accent"
+        />
       ) : lifetime ? (
         <Figure
-          label="Latest"
+          label={t`Latest`}
           fuelUse={lifetime.latest}
           tone={doubts.tanks.has(lifetime.latest) ? 'caution' : 'accent'}
         />
@@ -42,7 +47,7 @@ function LatestAndAverage() {
           {formats.count(history.fillUps.length, 'fill-up')}
         </Detail>
       )}
-      {lifetime && <Figure label="Average" fuelUse={lifetime} tone={doubts.tanks.size > 0 ? 'caution' : 'text'} />}
+      {lifetime && <Figure label={t`Average`} fuelUse={lifetime} tone={doubts.tanks.size > 0 ? 'caution' : 'text'} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -30,7 +31,7 @@ export function MonthHeader({ month, onPress }: { month: string; onPress: (() =>
     <Touchable
       testID="month-header"
       label={`${name}, ${total}`}
-      accessibilityHint="Goes to another year"
+      accessibilityHint={t`Goes to another year`}
       onPress={onPress}
       style={[layout.ends, styles.header]}
     >

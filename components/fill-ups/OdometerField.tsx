@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -10,7 +11,7 @@ import { useProvided } from '@/contexts/provided';
 import { useRecords } from '@/contexts/StoreContext';
 import { vehiclesThatFit } from '@/services/store/fittingFixes';
 import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
-import { shownVehicleNames } from '@/utils/labels';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 /** The odometer, with the previous reading and the ways out of one that does not fit. */
 export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
@@ -30,7 +31,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
   const choices: Choice[] = [];
   for (const { id } of misfit ? vehiclesThatFit(records, misfit, vehicle.id) : []) {
     choices.push({
-      label: `It’s for ${shownVehicleNames(records.vehicles).get(id)}`,
+      label: t`It’s for ${{ name: shownVehicleNames(records.vehicles).get(id)! }}`,
       onPress: () => onChangeVehicle(id),
     });
   }
@@ -38,7 +39,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
   if (clash && fieldState.invalid) {
     // Pushed, so that this form waits underneath.
     const onPress = () => navigation.dispatch(StackActions.push('FillUp', { id: clash.id }));
-    choices.push({ label: 'Edit that fill-up', onPress });
+    choices.push({ label: t`Edit that fill-up`, onPress });
   }
 
   function goWithoutReading() {
@@ -51,21 +52,21 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
     <>
       <TextField
         name="odometer"
-        label="Odometer"
+        label={t`Odometer`}
         isInline
         isLarge
         inputMode="decimal"
         unit={formats.distanceUnit}
-        placeholder={noReading.value ? 'No reading' : undefined}
-        button={offersNoReading ? { label: 'No reading', onPress: goWithoutReading } : undefined}
+        placeholder={noReading.value ? t`No reading` : undefined}
+        button={offersNoReading ? { label: t`No reading`, onPress: goWithoutReading } : undefined}
         onType={() => noReading.value && noReading.onChange(false)}
         autoFocus={rules.isNew}
         next="volume"
         onFocusChange={setTyping}
         helper={
           previous
-            ? `Previous: ${formats.distance(previous.odometer)} on ${formats.date(previous.date)}`
-            : 'No earlier reading'
+            ? t`Previous: ${{ distance: formats.distance(previous.odometer) }} on ${{ date: formats.date(previous.date) }}`
+            : t`No earlier reading`
         }
       />
       {choices.length > 0 && <ChoiceChips choices={choices} />}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,17 +13,14 @@ import { exact, type Exact } from '@/services/domain/decimal';
 import { totalOf, unitPriceOf, type Purchase } from '@/services/domain/price';
 import { ratioOf } from '@/services/domain/ratio';
 import { PRICE_ENTRIES, type PriceEntry } from '@/services/domain/records';
-import { textScale } from '@/theme';
 import type { Formats } from '@/utils/formats';
 import { ignoreErrors } from '@/utils/forms/fields';
 import type { PurchaseChoice, PurchaseRules, PurchaseValues } from '@/utils/forms/purchaseRules';
 import { PRICE_ENTRY_LABELS } from '@/utils/labels';
 import { dotted } from '@/utils/text';
 
-const TOGGLE_WIDTH = 140;
-
 function writePrice(entry: PriceEntry, amount: Exact, formats: Formats): string {
-  return entry === 'total' ? `Total ${formats.money(amount)}` : formats.unitPrice(ratioOf(amount));
+  return entry === 'total' ? t`Total ${{ amount: formats.money(amount) }}` : formats.unitPrice(ratioOf(amount));
 }
 
 /** The price that the field is not showing. */
@@ -60,8 +58,8 @@ function UnitPriceField({ rules }: { rules: PurchaseRules }) {
     <>
       <TextField
         name="unitPrice"
-        label="Price per unit"
-        caption={`Per ${formats.volumeUnit}`}
+        label={t`Price per unit`}
+        caption={t`Per ${{ unit: formats.volumeUnit }}`}
         isInline
         inputMode="decimal"
         unit={`${formats.currency}/${formats.volumeUnit}`}
@@ -96,20 +94,19 @@ export function PriceField({ rules }: { rules: PurchaseRules }) {
   const choices = isLooking ? [] : rules.choicesFor('price', values);
   const isByMoney = rules.isByMoney(values) && !isLooking;
   const purchase = rules.readAsTyped(values, ignoreErrors);
-  const buys = purchase ? `Buys ${formats.volume(exact(purchase.volume))}` : 'This gives the volume:';
+  const buys = purchase ? t`Buys ${{ volume: formats.volume(exact(purchase.volume)) }}` : t`This gives the volume:`;
   const derived = dotted(
     amount && (isReread || (isLooking && !purchase)) ? writePrice(priceEntry, amount, formats) : null,
     isByMoney ? buys : otherPrice(purchase, shown, formats),
   );
   const lastPrice = rules.lastPriceText(values);
-  const toggleWidth = TOGGLE_WIDTH * Math.min(textScale(), 1.8);
 
   return (
     <>
       <View>
         <TextField
           name="price"
-          label="Price"
+          label={t`Price`}
           isInline
           isLarge
           inputMode="decimal"
@@ -119,27 +116,27 @@ export function PriceField({ rules }: { rules: PurchaseRules }) {
         />
         <View style={layout.ends}>
           <Segments
-            label="Entered as"
+            label={t`Entered as`}
             look="quiet"
             options={PRICE_ENTRIES}
             labels={PRICE_ENTRY_LABELS}
             value={shown}
             onChange={toggle}
-            width={toggleWidth}
+            isCompact
             maxScale={1.8}
-            style={{ width: toggleWidth }}
+            style={layout.shrink}
           />
           {price === '' && lastPrice ? (
             <Button
-              label={`Last ${lastPrice}`}
-              accessibilityHint="Uses the last price per unit"
+              label={t`Last ${{ price: lastPrice }}`}
+              accessibilityHint={t`Uses the last price per unit`}
               look="plain"
               size="sm"
               onPress={() => enter({ priceEntry: 'unit', price: lastPrice })}
             />
           ) : (
             <Detail weight="medium" style={styles.derived}>
-              {derived || (choices.length > 0 ? 'Which do you mean?' : !amount && !problem && 'No price')}
+              {derived || (choices.length > 0 ? t`Which do you mean?` : !amount && !problem && t`No price`)}
             </Detail>
           )}
         </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,14 +38,16 @@ export function TankFillUps({ tank }: { tank: Tank }) {
         const title = `${formats.date(fillUp.date)} · ${formats.reading(odometerOf(fillUp))}`;
         const volume = formats.volume(exact(fillUp.volume));
         const detail = fillUpsAt(tank.start).includes(fillUp)
-          ? `Start of the tank. Its ${volume} is not part of it.`
-          : `${volume}, ${fillUp.isPartial ? 'partial' : 'full'}`;
+          ? t`Start of the tank. Its ${volume} is not part of it.`
+          : fillUp.isPartial
+            ? t`${volume}, partial`
+            : t`${volume}, full`;
         return (
           <Touchable
             key={fillUp.id}
             testID="tank-fill-up"
             label={`${title}, ${detail}`}
-            accessibilityHint="Opens this fill-up"
+            accessibilityHint={t`Opens this fill-up`}
             onPress={() => open(fillUp.id)}
             style={[layout.row, divided, styles.fillUp]}
           >
@@ -58,7 +61,7 @@ export function TankFillUps({ tank }: { tank: Tank }) {
           </Touchable>
         );
       })}
-      {rows.length > limit && <Button label="Show more" onPress={() => setLimit(limit + ROWS_AT_A_TIME)} />}
+      {rows.length > limit && <Button label={t`Show more`} onPress={() => setLimit(limit + ROWS_AT_A_TIME)} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Segments } from '@/components/base/Segments';
@@ -29,24 +30,24 @@ export function VolumeField({ rules }: { rules: PurchaseRules }) {
     <>
       <TextField
         name="volume"
-        label="Volume"
+        label={t`Volume`}
         isInline
         isLarge
         inputMode="decimal"
         placeholder={derived}
         value={values.volume && (derived ?? values.volume)}
         button={{
-          label: 'Volume unit',
+          label: t`Volume unit`,
           text: UNIT_LABELS[unit],
           accessibilityHint: UNIT_LABELS[unit],
           'aria-expanded': isChoosing,
           onPress: () => setChoosing(!isChoosing),
         }}
-        helper={converted ? `Saved as ${formats.volume(exact(converted.volume))}` : undefined}
+        helper={converted ? t`Saved as ${{ volume: formats.volume(exact(converted.volume)) }}` : undefined}
         next="price"
       />
       {isChoosing && (
-        <Segments label="Bought in" options={VOLUME_UNITS} labels={UNIT_LABELS} value={unit} onChange={choose} />
+        <Segments label={t`Bought in`} options={VOLUME_UNITS} labels={UNIT_LABELS} value={unit} onChange={choose} />
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { countsInEstimate } from '@/services/domain/estimate';
 import type { Figures } from '@/services/domain/figures';
 import { stopAfter, stopOf, type History } from '@/services/domain/history';
@@ -5,14 +7,15 @@ import type { FillUp } from '@/services/domain/records';
 import type { Stop } from '@/services/domain/stops';
 import { boundsTank, dateOf, type Role } from '@/services/domain/tanks';
 import type { Formats } from '@/utils/formats';
+import { translated } from '@/utils/translated';
 
-const ROLE_TEXT: Partial<Record<Role, string>> = {
-  baseline: 'Starting point',
-  baselineAfterMissed: 'Starting point after a missed fill-up',
-  beforeBaseline: 'Not counted: before the first full tank',
-  inDroppedTank: 'Not counted: missed fill-up',
-  inOpenTank: 'Counts toward the next full tank',
-};
+const ROLE_TEXT: Partial<Record<Role, string>> = translated({
+  baseline: msg`Starting point`,
+  baselineAfterMissed: msg`Starting point after a missed fill-up`,
+  beforeBaseline: msg`Not counted: before the first full tank`,
+  inDroppedTank: msg`Not counted: missed fill-up`,
+  inOpenTank: msg`Counts toward the next full tank`,
+});
 
 function reasonFor(
   stop: Stop,
@@ -22,20 +25,20 @@ function reasonFor(
 ): string | undefined {
   const isEstimating = estimate !== null || fillUpsToEstimate !== null;
   if (isEstimating && !stop.tank && !boundsTank(stop)) {
-    if (stop === history.readings[0] && history.tanks.length === 0) return 'Starting point of the estimate';
+    if (stop === history.readings[0] && history.tanks.length === 0) return t`Starting point of the estimate`;
     if (countsInEstimate(history, stop) && (estimate || stop.role !== 'inOpenTank'))
-      return 'Counts toward the estimate';
+      return t`Counts toward the estimate`;
     if (stop.missedBefore) return ROLE_TEXT.inDroppedTank;
   }
-  if (stop.role === 'inClosedTank') return `Counts in the tank of ${formats.date(dateOf(stop.tank!))}`;
+  if (stop.role === 'inClosedTank') return t`Counts in the tank of ${{ date: formats.date(dateOf(stop.tank!)) }}`;
   if (stop.odometer !== null) return ROLE_TEXT[stop.role];
-  return stop.role === 'beforeBaseline' ? 'Counts in spend only' : ROLE_TEXT[stop.role];
+  return stop.role === 'beforeBaseline' ? t`Counts in spend only` : ROLE_TEXT[stop.role];
 }
 
 /** Why a row shows no economy, where that needs saying. What holds for several rows together is said on the top one. */
 export function reasonOf(fillUp: FillUp, history: History, figures: Figures, formats: Formats): string | undefined {
   const stop = stopOf(history, fillUp)!;
-  if (fillUp !== stop.newest) return 'Same odometer as the row above';
+  if (fillUp !== stop.newest) return t`Same odometer as the row above`;
   const reason = reasonFor(stop, history, figures, formats);
   const above = stopAfter(history, stop);
   return boundsTank(stop) || !above || reasonFor(above, history, figures, formats) !== reason ? reason : undefined;

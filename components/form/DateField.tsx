@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/base/Button';
@@ -32,12 +33,12 @@ export function DueDateField({ name, label, isOptional }: { name: string; label:
     <Field
       name={name}
       label={label}
-      helper={isOptional && !value ? 'Optional' : undefined}
+      helper={isOptional && !value ? t`Optional` : undefined}
       error={fieldState.error?.message}
     >
       <DayPicker label={label} value={value} onChange={onChange} inputRef={ref} />
       {isOptional && value !== '' && (
-        <Button label="Clear the date" look="plain" size="sm" onPress={() => onChange('')} />
+        <Button label={t`Clear the date`} look="plain" size="sm" onPress={() => onChange('')} />
       )}
     </Field>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
@@ -47,7 +48,7 @@ export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
       />
     );
   }
-  const text = value ? locale.date(value as Day) : 'Choose a date';
+  const text = value ? locale.date(value as Day) : t`Choose a date`;
   function open() {
     Keyboard.dismiss();
     // The picker of iOS cannot be blank, so it appears once there is a day to start from.

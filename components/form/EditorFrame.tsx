@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -48,7 +49,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
         action={
           <>
             {action}
-            {remove && <IconButton label="Delete" icon="trash-outline" tone="danger" onPress={remove} />}
+            {remove && <IconButton label={t`Delete`} icon="trash-outline" tone="danger" onPress={remove} />}
           </>
         }
         body="scroll"
@@ -57,7 +58,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
         footer={
           <>
             {aboveSave}
-            <Button label="Save" look="primary" maxScale={FIXED_TEXT_SCALE} onPress={save} />
+            <Button label={t`Save`} look="primary" maxScale={FIXED_TEXT_SCALE} onPress={save} />
           </>
         }
       >

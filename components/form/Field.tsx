@@ -62,7 +62,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: 80 },
+  label: { minWidth: 80, maxWidth: '40%', paddingRight: space.xs },
   atEnd: { textAlign: 'right' },
 });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -64,7 +65,7 @@ export function TextBox(props: TextBoxProps) {
           onBlur={() => changeFocus(false)}
           returnKeyType={input.multiline ? undefined : onNext ? 'next' : 'done'}
           // iOS's number pads have no return key, so React Native puts this one on a bar above them.
-          inputAccessoryViewButtonLabel={onNext ? 'Next' : 'Done'}
+          inputAccessoryViewButtonLabel={onNext ? t`Next` : t`Done`}
           onSubmitEditing={onNext}
           // react-native-web reads only this prop, and React Native maps it to `submitBehavior`.
           blurOnSubmit={!onNext && !input.multiline}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { inUse, oldestFirst } from '@/services/domain/records';
 import { vehiclesTogether, type VehiclePeriod } from '@/services/domain/vehicleComparison';
 import { logbookOf, periodOf } from '@/services/store/derive';
 import { createFormats } from '@/utils/formats';
-import { shownVehicleNames } from '@/utils/labels';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { PeriodFigures } from './PeriodFigures';
 import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from './periodText';
@@ -33,25 +34,25 @@ function Together({ all }: { all: readonly VehiclePeriod[] }) {
   const { distance, notLogged, unpriced, spend } = vehiclesTogether(all, vehicle.distanceUnit);
   return (
     <Panel testID="vehicles-together">
-      <Heading>All vehicles</Heading>
+      <Heading>{t`All vehicles`}</Heading>
       <Summaries>
         <Summary
-          label="Distance"
+          label={t`Distance`}
           value={distance && formats.distanceValue(distance)}
           unit={formats.distanceUnit}
-          missing="No readings"
+          missing={t`No readings`}
         />
         {[...spend].map(([currency, amount]) => (
           <Summary
             key={currency}
-            label={spend.size > 1 ? `Spend in ${currency}` : 'Spend'}
+            label={spend.size > 1 ? t`Spend in ${currency}` : t`Spend`}
             value={createFormats(locale, { ...vehicle, currency }).money(amount)}
           />
         ))}
       </Summaries>
-      {notLogged && <Detail tone="muted">{`Plus ${formats.distance(notLogged)} not logged.`}</Detail>}
+      {notLogged && <Detail tone="muted">{t`Plus ${{ distance: formats.distance(notLogged) }} not logged.`}</Detail>}
       {spend.size > 0 && unpriced > 0 && <Detail tone="muted">{unpricedNote(unpriced, formats)}</Detail>}
-      {spend.size > 1 && <Detail tone="muted">Each currency is added up by itself.</Detail>}
+      {spend.size > 1 && <Detail tone="muted">{t`Each currency is added up by itself.`}</Detail>}
     </Panel>
   );
 }
@@ -82,7 +83,7 @@ export function ComparedVehicles() {
           onChange={(index) => setWanted(periods[index]!)}
         >
           <Heading testID="compared-period" size="lg" weight="bold" aria-live="polite" style={layout.centredText}>
-            {name === ALL_TIME ? 'All time' : locale.year(name)}
+            {name === ALL_TIME ? t`All time` : locale.year(name)}
           </Heading>
         </Stepper>
         {all.map(({ logbook, vehicle, period }) => {
@@ -90,7 +91,7 @@ export function ComparedVehicles() {
           return (
             <VehicleRow
               key={vehicle.id}
-              text={vehicle.isRetired ? { ...text, notes: ['Retired', ...text.notes] } : text}
+              text={vehicle.isRetired ? { ...text, notes: [t`Retired`, ...text.notes] } : text}
             />
           );
         })}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDeferredValue, useState } from 'react';
 
 import { Icon } from '@/components/base/Icon';
@@ -20,7 +21,7 @@ export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
   const [isOpen, setOpen] = useState(false);
   const period = periodOf(history, name);
   const described = describePeriod(
-    name === ALL_TIME ? 'All time' : locale.year(name),
+    name === ALL_TIME ? t`All time` : locale.year(name),
     logbook,
     period,
     vehicle.distanceUnit,
@@ -35,7 +36,7 @@ export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
       <Touchable
         testID={name === ALL_TIME ? 'all-time-row' : 'year-row'}
         label={spokenPeriod(text, unit)}
-        accessibilityHint="Shows how this is worked out"
+        accessibilityHint={t`Shows how this is worked out`}
         aria-expanded={isOpen}
         onPress={toggle}
       >

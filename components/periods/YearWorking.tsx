@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -8,7 +9,37 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { subtract } from '@/services/domain/decimal';
 import type { Period } from '@/services/domain/periods';
+import type { TankSum } from '@/services/domain/tanks';
 import { space } from '@/theme';
+import type { Formats } from '@/utils/formats';
+
+function boughtText({ fillUpCount: count, ...period }: Period, formats: Formats): string {
+  const [n, volume] = [formats.integer(count), formats.volume(period.volume)];
+  return plural(count, {
+    one: `You bought ${volume} in ${n} fill-up.`,
+    other: `You bought ${volume} in ${n} fill-ups.`,
+  });
+}
+
+function averageText(average: TankSum, formats: Formats): string {
+  const [count, n, distanceOnVolume] = [
+    average.tankCount,
+    formats.integer(average.tankCount),
+    formats.fuelUse(average),
+  ];
+  return plural(count, {
+    one: `The average is of ${n} tank: ${distanceOnVolume}.`,
+    other: `The average is of ${n} tanks: ${distanceOnVolume}.`,
+  });
+}
+
+function pricedText(count: number, formats: Formats): string {
+  const [n, unit] = [formats.integer(count), formats.distanceUnit];
+  return plural(count, {
+    one: `The cost per ${unit} is of ${n} tank with prices.`,
+    other: `The cost per ${unit} is of ${n} tanks with prices.`,
+  });
+}
 
 function Readings({ driven: { opening, closing, distance } }: { driven: NonNullable<Period['driven']> }) {
   const { formats } = useLogbook();
@@ -16,13 +47,13 @@ function Readings({ driven: { opening, closing, distance } }: { driven: NonNulla
     <>
       <Summaries>
         <Summary
-          label="Opening reading"
+          label={t`Opening reading`}
           value={formats.distanceValue(opening.odometer)}
           unit={formats.distanceUnit}
           caption={formats.date(opening.date)}
         />
         <Summary
-          label="Closing reading"
+          label={t`Closing reading`}
           value={formats.distanceValue(closing.odometer)}
           unit={formats.distanceUnit}
           caption={formats.date(closing.date)}
@@ -31,30 +62,31 @@ function Readings({ driven: { opening, closing, distance } }: { driven: NonNulla
       {subtract(closing.odometer, opening.odometer) === distance ? (
         <Sum text={distanceSum(opening, closing, formats)} />
       ) : (
-        <Detail>Some fill-ups between these two are dated in other years, and their distance counts there.</Detail>
+        <Detail>{t`Some fill-ups between these two are dated in other years, and their distance counts there.`}</Detail>
       )}
     </>
   );
 }
 
 /** How a year's figures are worked out. */
-export function YearWorking({ period: { driven, average, fillUpCount, volume } }: { period: Period }) {
+export function YearWorking({ period }: { period: Period }) {
+  const { driven, average } = period;
   const { vehicle, formats } = useLogbook();
   const unit = useEconomyUnit();
   const priced = average?.priced;
   return (
     <View testID="year-working" style={styles.working}>
       {driven && <Readings driven={driven} />}
-      <Detail>{`You bought ${formats.volume(volume)} in ${formats.count(fillUpCount, 'fill-up')}.`}</Detail>
+      <Detail>{boughtText(period, formats)}</Detail>
       {average && (
         <>
-          <Detail>{`The average is of ${formats.count(average.tankCount, 'tank')}: ${formats.fuelUse(average)}.`}</Detail>
+          <Detail>{averageText(average, formats)}</Detail>
           <Sum text={economySum(average, vehicle, unit, formats)} />
         </>
       )}
       {priced && (
         <>
-          <Detail>{`The cost per ${formats.distanceUnit} is of ${formats.count(priced.tankCount, 'tank')} with prices.`}</Detail>
+          <Detail>{pricedText(priced.tankCount, formats)}</Detail>
           <Sum text={costPerDistanceSum(priced, formats)} />
         </>
       )}

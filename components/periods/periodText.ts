@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { doubtLabel } from '@/components/doubts/DoubtChip';
 import { monthOf } from '@/services/domain/days';
 import type { Doubt } from '@/services/domain/doubts';
@@ -8,7 +10,11 @@ import type { Logbook } from '@/services/store/derive';
 import { createFormats, type Formats } from '@/utils/formats';
 
 export function unpricedNote(count: number, formats: Formats): string {
-  return `Spend leaves out ${formats.count(count, 'fill-up')} with no price.`;
+  const n = formats.integer(count);
+  return plural(count, {
+    one: `Spend leaves out ${n} fill-up with no price.`,
+    other: `Spend leaves out ${n} fill-ups with no price.`,
+  });
 }
 
 /** What a period's distance and spend leave out. */
@@ -22,7 +28,7 @@ export function periodNotes(
   const notes = [];
   if (notLogged) {
     const [distance, month] = [formats.distance(notLogged), locale.month(monthOf(period.notLogged!.since), 'long')];
-    notes.push(`Plus ${distance} not logged since ${month}.`);
+    notes.push(t`Plus ${distance} not logged since ${month}.`);
   }
   if (period.spend !== null && period.unpriced > 0) {
     notes.push(unpricedNote(period.unpriced, formats));
@@ -56,11 +62,11 @@ export function describePeriod(
   const isEmpty = period.fillUpCount === 0;
   return {
     title,
-    amounts: distance ? formats.distance(distance) : isEmpty ? 'No fill-ups' : 'No readings',
-    spend: period.spend !== null ? formats.money(period.spend) : isEmpty ? null : 'No prices',
+    amounts: distance ? formats.distance(distance) : isEmpty ? t`No fill-ups` : t`No readings`,
+    spend: period.spend !== null ? formats.money(period.spend) : isEmpty ? null : t`No prices`,
     costPerDistance: costPerDistance && `${formats.costPerDistance(costPerDistance)}/${formats.distanceUnit}`,
     notes: [
-      ...(isEmpty || period.average ? [] : [estimate ? 'Estimated economy' : 'No full-to-full tank']),
+      ...(isEmpty || period.average ? [] : [estimate ? t`Estimated economy` : t`No full-to-full tank`]),
       ...periodNotes(logbook, period, distanceUnit),
     ],
     doubt: doubtIn(doubts, period),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
 import { PreviewLine } from '@/components/form/PreviewLine';
@@ -17,8 +18,11 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
   const draft = rules.read({ ...values, title: '-' }, ignoreErrors);
   if (!draft) {
     const isTyped = values.intervalDistance || values.intervalMonths;
-    const when = values.isFixedDate || values.isUnknown ? 'is next due' : 'was last done';
-    const text = isTyped ? `Check the interval, and when it ${when}` : 'Give a distance, months or both';
+    const check =
+      values.isFixedDate || values.isUnknown
+        ? t`Check the interval, and when it is next due`
+        : t`Check the interval, and when it was last done`;
+    const text = isTyped ? check : t`Give a distance, months or both`;
     return <PreviewLine testID="next-due" text={text} />;
   }
   const { reminder, lastDone, keepsRenewals } = draft;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ChoiceChips } from '@/components/base/ChoiceChips';
@@ -8,12 +9,16 @@ import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { asksWhenLastDone, type ReminderValues } from '@/utils/forms/reminderForm';
 
-const TITLES = ['Oil change', 'Tires', 'Brakes', 'Inspection'];
-
 function TitleSuggestions() {
   const { vehicle } = useLogbook();
   const { field } = useController<ReminderValues>({ name: 'title' });
-  const titles = vehicle.type === 'motorcycle' ? [...TITLES, 'Chain'] : TITLES;
+  const titles = [
+    t`Oil change`,
+    t`Tires`,
+    t`Brakes`,
+    t`Inspection`,
+    ...(vehicle.type === 'motorcycle' ? [t`Chain`] : []),
+  ];
   return (
     <ChoiceChips
       choices={titles.map((label) => ({
@@ -34,16 +39,16 @@ function LastDoneFields({ isNew }: { isNew: boolean }) {
   const reading = { inputMode: 'decimal', unit: formats.distanceUnit } as const;
   const helper =
     isNew && history.readings.length === 0
-      ? 'No reading is logged yet, so a reminder by distance needs this one.'
+      ? t`No reading is logged yet, so a reminder by distance needs this one.`
       : undefined;
   return (
     <Panel>
-      <SwitchField name="isUnknown" label="Last done is not known" helper="As with a used car" />
-      {!isUnknown && <DateField name="date" label="Last done date" />}
-      {!isUnknown && <TextField name="odometer" label="Last done odometer" helper={helper} {...reading} />}
-      {isUnknown && !isFixedDate && <DueDateField name="firstDueDate" label="Next due date" isOptional />}
+      <SwitchField name="isUnknown" label={t`Last done is not known`} helper={t`As with a used car`} />
+      {!isUnknown && <DateField name="date" label={t`Last done date`} />}
+      {!isUnknown && <TextField name="odometer" label={t`Last done odometer`} helper={helper} {...reading} />}
+      {isUnknown && !isFixedDate && <DueDateField name="firstDueDate" label={t`Next due date`} isOptional />}
       {isUnknown && intervalDistance.trim() !== '' && (
-        <TextField name="firstDueOdometer" label="Next due odometer" placeholder="Optional" {...reading} />
+        <TextField name="firstDueOdometer" label={t`Next due odometer`} placeholder={t`Optional`} {...reading} />
       )}
     </Panel>
   );
@@ -55,14 +60,14 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
   return (
     <>
       <Panel>
-        <TextField name="title" label="Title" next="intervalDistance" />
+        <TextField name="title" label={t`Title`} next="intervalDistance" />
         {isNew && <TitleSuggestions />}
       </Panel>
       <Panel>
         <TextField
           name="intervalDistance"
-          label="Interval distance"
-          caption="Every"
+          label={t`Interval distance`}
+          caption={t`Every`}
           isInline
           inputMode="numeric"
           unit={formats.distanceUnit}
@@ -70,14 +75,14 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
         />
         <TextField
           name="intervalMonths"
-          label="Interval months"
-          caption="or every"
+          label={t`Interval months`}
+          caption={t`or every`}
           isInline
           inputMode="numeric"
-          unit="months"
+          unit={t`months`}
         />
-        <SwitchField name="isFixedDate" label="Renews on a fixed date" helper="As with insurance or road tax" />
-        {isFixedDate && <DueDateField name="renewalDate" label="Next due date" />}
+        <SwitchField name="isFixedDate" label={t`Renews on a fixed date`} helper={t`As with insurance or road tax`} />
+        {isFixedDate && <DueDateField name="renewalDate" label={t`Next due date`} />}
       </Panel>
       <LastDoneFields isNew={isNew} />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -75,14 +76,14 @@ export function ReminderRow({ countdown, today, isJustDone, onDone }: Props) {
         <AlertLine
           tone="caution"
           icon="help-circle"
-          label={`Check: a service is ${formats.distance(doubt.distance)} past your last fill-up`}
+          label={t`Check: a service is ${{ distance: formats.distance(doubt.distance) }} past your last fill-up`}
           onPress={() => navigation.navigate('Service', { id: doubt.service.id })}
         />
       )}
       {/* On the left, where the floating button never covers it. */}
       <View style={styles.foot}>
         <Button
-          label="Mark done"
+          label={t`Mark done`}
           look={status === 'ok' ? 'plain' : 'quiet'}
           size="sm"
           accessibilityHint={title}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
 import { PreviewLine } from '@/components/form/PreviewLine';
@@ -24,7 +25,7 @@ export function RestartLine({ rules, reminders, context }: Props) {
   const reminder = byId(reminders, service?.reminderId);
   const former = byId(reminders, rules.defaults.chosenId);
   if (service && !reminder && former)
-    return <PreviewLine testID="next-due" text={`It no longer restarts “${shortName(former.title)}”`} />;
+    return <PreviewLine testID="next-due" text={t`It no longer restarts “${{ title: shortName(former.title) }}”`} />;
   if (!service || !reminder) return null;
   const text = nextDueText(countdownOf(reminder, withService(context, service)), formats);
   return <PreviewLine testID="next-due" isResult text={text} />;

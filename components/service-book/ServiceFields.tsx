@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { ChoiceChips } from '@/components/base/ChoiceChips';
@@ -11,8 +12,6 @@ import { setValues } from '@/utils/forms/fields';
 import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
 import { shortName } from '@/utils/text';
 
-const TITLES = ['Repair', 'Insurance', 'Oil change', 'Tires'];
-
 interface Props {
   rules: ServiceForm;
   reminders: readonly Reminder[];
@@ -23,11 +22,12 @@ function TitleFields({ rules, reminders, isNew }: Props) {
   const form = useFormContext<ServiceValues>();
   const [title, chosenId] = useWatch<ServiceValues, ['title', 'chosenId']>({ name: ['title', 'chosenId'] });
   const reminder = rules.reminderNamedBy({ title, chosenId });
-  const others = TITLES.filter((other) => !reminders.some((one) => isSameText(one.title, other)));
+  const titles = [t({ message: 'Repair', context: 'title of a service' }), t`Insurance`, t`Oil change`, t`Tires`];
+  const others = titles.filter((other) => !reminders.some((one) => isSameText(one.title, other)));
   const suggestions = [...reminders, ...others.map((other) => ({ id: '', title: other }))];
   return (
     <Panel>
-      <TextField name="title" label="Title" next="odometer" />
+      <TextField name="title" label={t`Title`} next="odometer" />
       {isNew && (
         <ChoiceChips
           choices={suggestions.map((one) => ({
@@ -38,7 +38,7 @@ function TitleFields({ rules, reminders, isNew }: Props) {
         />
       )}
       {reminder && (
-        <SwitchField name="restartsReminder" label="Restarts its reminder" helper={shortName(reminder.title)} />
+        <SwitchField name="restartsReminder" label={t`Restarts its reminder`} helper={shortName(reminder.title)} />
       )}
     </Panel>
   );
@@ -50,11 +50,11 @@ export function ServiceFields(props: Props) {
     <>
       <TitleFields {...props} />
       <Panel>
-        <DateField name="date" label="Date" />
+        <DateField name="date" label={t`Date`} />
         <TextField
           name="odometer"
-          label="Odometer"
-          placeholder="Optional"
+          label={t`Odometer`}
+          placeholder={t`Optional`}
           isInline
           inputMode="decimal"
           unit={formats.distanceUnit}
@@ -62,14 +62,14 @@ export function ServiceFields(props: Props) {
         />
         <TextField
           name="cost"
-          label="Cost"
-          placeholder="Optional"
+          label={t`Cost`}
+          placeholder={t`Optional`}
           isInline
           inputMode="decimal"
           unit={formats.currency}
           next="note"
         />
-        <TextField name="note" label="Note" placeholder="Optional" multiline />
+        <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />
       </Panel>
     </>
   );

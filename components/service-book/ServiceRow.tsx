@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -25,7 +26,9 @@ export function ServiceRow({ service, readings, style }: Props) {
   const reading = odometerAt(service, readings);
   const title = shortName(service.title);
   const cost = service.cost && formats.money(exact(service.cost));
-  const where = reading !== null && `${service.odometer === null ? 'about ' : ''}${formats.distance(reading)}`;
+  const where =
+    reading !== null &&
+    (service.odometer === null ? t`about ${{ distance: formats.distance(reading) }}` : formats.distance(reading));
   const detail = dotted(formats.date(service.date), where, clip(service.note ?? '', 200));
   return (
     <Touchable

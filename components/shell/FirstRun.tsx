@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Detail } from '@/components/base/AppText';
@@ -7,7 +8,7 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
 import { UnreadableLine } from '@/components/damage/UnreadableLine';
 import { useDataActions } from '@/hooks/useDataActions';
-import { APPS_UNDERSTOOD } from '@/utils/labels';
+import { importableFiles } from '@/utils/labels';
 
 /** Every tab, until there is a vehicle. */
 export function FirstRun() {
@@ -16,15 +17,15 @@ export function FirstRun() {
   return (
     <EmptyState
       icon="speedometer-outline"
-      title="Start with your vehicle"
-      text="Log each fill-up and see your true fuel economy, costs and service reminders. It all stays on this device."
-      action={{ label: 'Add vehicle', onPress: () => navigation.navigate('Vehicle', {}) }}
+      title={t`Start with your vehicle`}
+      text={t`Log each fill-up and see your true fuel economy, costs and service reminders. It all stays on this device.`}
+      action={{ label: t`Add vehicle`, onPress: () => navigation.navigate('Vehicle', {}) }}
     >
-      <Button label="Import a file" look="plain" onPress={importFile} />
+      <Button label={t`Import a file`} look="plain" onPress={importFile} />
       <Detail tone="muted" style={layout.centredText}>
-        A spreadsheet, or an export from {APPS_UNDERSTOOD}
+        {importableFiles()}
       </Detail>
-      <Button label="Restore backup" look="plain" onPress={restoreBackup} />
+      <Button label={t`Restore backup`} look="plain" onPress={restoreBackup} />
       <Busy text={busyWith} />
       <UnreadableLine />
     </EmptyState>

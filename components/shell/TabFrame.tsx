@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
@@ -15,7 +16,9 @@ export function TabFrame({ children }: PropsWithChildren) {
   return (
     <ScreenFrame
       header={<VehiclePicker />}
-      action={<IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate('Settings')} />}
+      action={
+        <IconButton label={t`Settings`} icon="settings-outline" onPress={() => navigation.navigate('Settings')} />
+      }
       body="fixed"
       isAboveTabBar
     >

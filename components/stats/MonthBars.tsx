@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -13,6 +14,7 @@ import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { ONE } from '@/services/domain/decimal';
 import { spendOn } from '@/services/domain/fuel';
 import { monthNamesOf } from '@/services/domain/periods';
+import { sentences } from '@/utils/text';
 
 const HEIGHT = 130;
 const MONTHS = 12;
@@ -39,7 +41,7 @@ export function MonthBars({ year }: { year: string }) {
   };
   function figureOf(i: number): string {
     const spend = spends[i];
-    return spend ? formats.money(spend) : months.has(names[i]!) ? 'no price' : 'no fill-ups';
+    return spend ? formats.money(spend) : months.has(names[i]!) ? t`no price` : t`no fill-ups`;
   }
 
   return (
@@ -50,7 +52,10 @@ export function MonthBars({ year }: { year: string }) {
       <ChartFrame
         testID="months"
         frame={frame}
-        label={`Spend by month. ${names.map((name, i) => `${locale.month(name, 'short')}: ${figureOf(i)}`).join(', ')}`}
+        label={sentences(
+          t`Spend by month.`,
+          names.map((name, i) => `${locale.month(name, 'short')}: ${figureOf(i)}`).join(', '),
+        )}
         timeTicks={names.map((name, i) => ({
           share: (i + 0.5) / MONTHS,
           label: locale.month(name, 'narrow').replace(/(\d)\D+$/, '$1'),

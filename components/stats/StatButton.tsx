@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDeferredValue, type PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -36,7 +37,7 @@ export function StatButton({
       label={[titleOf(id, formats), figure, stat.caption, verdict, stat.doubt && doubtLabel(stat.doubt)]
         .filter(Boolean)
         .join(', ')}
-      accessibilityHint="Shows how this is worked out"
+      accessibilityHint={t`Shows how this is worked out`}
       aria-expanded={isOpen}
       onPress={() => onToggle(id)}
       style={style}

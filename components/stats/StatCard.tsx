@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -58,9 +59,7 @@ export function NeedsMore({ id, missing }: { id: StatId; missing: MissingFigure 
   return (
     <>
       <Detail weight="medium">{titleOf(id, formats)}</Detail>
-      <AppText testID={`stat-${id}`} weight="semibold" tone="muted">
-        Needs more fill-ups
-      </AppText>
+      <AppText testID={`stat-${id}`} weight="semibold" tone="muted">{t`Needs more fill-ups`}</AppText>
       <Detail tone="muted">{missing.needs}</Detail>
     </>
   );
@@ -91,7 +90,9 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
       </View>
       <View style={layout.ends}>
         <View style={styles.figure}>
-          {id === 'estimate' && <Detail size="md">about</Detail>}
+          {id === 'estimate' && (
+            <Detail size="md">{t({ message: 'about', comment: 'Stands before an estimated figure.' })}</Detail>
+          )}
           {'fuelUse' in stat ? (
             <EconomyFigure {...figure} fuelUse={stat.fuelUse} />
           ) : (

@@ -1,8 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText, Detail, Heading } from '@/components/base/AppText';
-import { widthOfFigure } from '@/components/base/FittedText';
 import { layout } from '@/components/base/layout';
 import { Panel, usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
@@ -10,7 +10,7 @@ import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useServiceReadings } from '@/hooks/useServiceReadings';
-import { space, textScale, typeSize } from '@/theme';
+import { space, textScale } from '@/theme';
 
 import { CostRow } from './CostRow';
 import { runningCostsStat } from './runningCostsStat';
@@ -20,6 +20,9 @@ import { describeStats } from './statCards';
 import { useReveal } from './useReveal';
 import { WorkingPanel } from './WorkingPanel';
 import { YearCard } from './YearCard';
+
+/** Inside its padding, at the usual text size. */
+const NARROWEST_CARD = 92;
 
 type Rows = StatId[][];
 
@@ -56,7 +59,7 @@ export function StatGrid() {
   const fullWidth = useBodyWidth();
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
   // Two cards share a row unless enlarged text needs the whole width.
-  const fitsTwo = widthOfFigure('Lifetime', typeSize.lg * textScale()) <= innerWidth(2);
+  const fitsTwo = innerWidth(2) >= NARROWEST_CARD * textScale();
   const { lifetime, estimate, fillUpsToEstimate } = logbook.figures;
   const isEstimating = !lifetime && (estimate !== null || fillUpsToEstimate !== null);
   const { above, below } = LAYOUTS[isEstimating ? 'estimate' : 'tanks'];
@@ -96,17 +99,17 @@ export function StatGrid() {
     <ScrollView ref={scrollRef} tabIndex={0} scrollEventThrottle={50} onScroll={onScroll} onLayout={onLayout}>
       <View ref={contentRef} collapsable={false} style={layout.body}>
         <DoubtsLine testID="stats-doubts" />
-        <Heading>Economy</Heading>
+        <Heading>{t`Economy`}</Heading>
         {isEstimating && fillUpsToEstimate && (
           <Panel testID="estimate-ahead" accessible style={layout.lines}>
             <AppText weight="semibold" tone="accent">
               {bringsEstimate(fillUpsToEstimate, logbook)}
             </AppText>
-            <Detail>It needs no full tank, only the odometer and the fuel that you buy.</Detail>
+            <Detail>{t`It needs no full tank, only the odometer and the fuel that you buy.`}</Detail>
           </Panel>
         )}
         {cards(above)}
-        <Heading>Costs</Heading>
+        <Heading>{t`Costs`}</Heading>
         <PanelList>
           {COSTS.filter(([id]) => stats[id]).map(([id, icon]) => (
             <Fragment key={id}>
@@ -115,7 +118,7 @@ export function StatGrid() {
             </Fragment>
           ))}
         </PanelList>
-        {below.length > 0 && <Heading>From full tanks</Heading>}
+        {below.length > 0 && <Heading>{t`From full tanks`}</Heading>}
         {cards(below)}
         <YearCard services={stats['running-costs'] ? readings.services : []} />
       </View>

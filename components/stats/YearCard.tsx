@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -32,7 +33,7 @@ export function YearCard({ services }: { services: readonly Service[] }) {
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
   const year = periodOf(history, years[index]!);
   const { spend, driven } = year;
-  const noTank = 'No full-to-full tank';
+  const noTank = t`No full-to-full tank`;
   const priced = year.average?.priced;
   const doubt = doubtIn(doubts, year);
   return (
@@ -45,28 +46,28 @@ export function YearCard({ services }: { services: readonly Service[] }) {
       <Summaries>
         <Summary
           testID="stat-year-spend"
-          label={paid.size > 0 ? 'Fuel' : 'Spend'}
+          label={paid.size > 0 ? t`Fuel` : t`Spend`}
           value={spend === null ? null : formats.money(spend)}
-          missing={year.unpriced > 0 ? 'No prices' : 'No fill-ups'}
+          missing={year.unpriced > 0 ? t`No prices` : t`No fill-ups`}
         />
         <Summary
           testID="stat-year-distance"
-          label="Distance"
+          label={t`Distance`}
           value={driven && formats.distanceValue(driven.distance)}
-          missing="No readings"
+          missing={t`No readings`}
           unit={formats.distanceUnit}
         />
         <EconomySummary testID="stat-year-average" fuelUse={year.average} missing={noTank} />
         <Summary
           testID="stat-year-cost-per-distance"
-          label={`Cost per ${formats.distanceUnit}`}
+          label={t`Cost per ${{ unit: formats.distanceUnit }}`}
           value={priced ? formats.costPerDistance(priced.costPerDistance) : null}
-          missing={year.average ? 'No tank with a price' : noTank}
+          missing={year.average ? t`No tank with a price` : noTank}
         />
         {paid.size > 0 && (
           <Summary
             testID="stat-year-services"
-            label="Services"
+            label={t`Services`}
             value={formats.money(costOf(paid.get(year.name) ?? []) ?? 0)}
           />
         )}
@@ -78,7 +79,7 @@ export function YearCard({ services }: { services: readonly Service[] }) {
       ))}
       {doubt && <DoubtChip doubt={doubt} />}
       {spend !== null && <MonthBars year={year.name} />}
-      {months.size > 0 && <Button label="All years" size="sm" onPress={() => navigation.navigate('Years')} />}
+      {months.size > 0 && <Button label={t`All years`} size="sm" onPress={() => navigation.navigate('Years')} />}
     </Panel>
   );
 }

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import type { Doubt } from '@/services/domain/doubts';
 import { isInEstimate } from '@/services/domain/estimate';
 import type { Lifetime } from '@/services/domain/figures';
@@ -9,19 +11,23 @@ import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 
-import { leftOutNotes, needsTank, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
+import { leftOutNotes, needsTank, overTanksText, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
 import { distanceSum } from './sums';
 
 const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
-  `${formats.volume(fuelUse.volume)} over ${formats.distance(fuelUse.distance)}`;
+  t`${{ volume: formats.volume(fuelUse.volume) }} over ${{ distance: formats.distance(fuelUse.distance) }}`;
 
 /** None with one tank, which is the average. None either while any tank, and so the average, is in doubt. */
 function verdictOn(lifetime: Lifetime, { doubts, formats }: Logbook): EconomyStat['verdict'] {
   if (lifetime.tankCount < 2 || doubts.tanks.size > 0) return undefined;
-  const { verdict: kind, percent } = compareFuelUse(lifetime.latest, lifetime);
-  if (kind === 'similar') return { kind, text: 'About average' };
-  const [word, amount] = kind === 'better' ? ['Better', 'less'] : ['Worse', 'more'];
-  return { kind, text: `${word} than average: ${formats.percent(percent)} ${amount} fuel per ${formats.distanceUnit}` };
+  const { verdict: kind, ...comparison } = compareFuelUse(lifetime.latest, lifetime);
+  if (kind === 'similar') return { kind, text: t`About average` };
+  const [percent, unit] = [formats.percent(comparison.percent), formats.distanceUnit];
+  const text =
+    kind === 'better'
+      ? t`Better than average: ${percent} less fuel per ${unit}`
+      : t`Worse than average: ${percent} more fuel per ${unit}`;
+  return { kind, text };
 }
 
 export function tankStats(
@@ -44,13 +50,13 @@ export function tankStats(
   const tanks = formats.count(lifetime.tankCount, 'tank');
   return {
     latest: { ...ofTank(lifetime.latest), verdict: verdictOn(lifetime, logbook) },
-    best: ofTank(lifetime.best, 'This tank used the least fuel per distance.'),
-    worst: ofTank(lifetime.worst, 'This tank used the most fuel per distance.'),
+    best: ofTank(lifetime.best, t`This tank used the least fuel per distance.`),
+    worst: ofTank(lifetime.worst, t`This tank used the most fuel per distance.`),
     average: {
       fuelUse: lifetime,
       caption: tanks,
       doubt: [...doubts.tanks.values()][0],
-      summary: `${fuelOverDistance(lifetime, formats)} in ${tanks}`,
+      summary: overTanksText(formats.volume(lifetime.volume), lifetime.distance, lifetime.tankCount, formats),
       notes: leftOutNotes(totals, 'volume', ({ volume }) => formats.volume(volume)),
     },
   };
@@ -58,40 +64,45 @@ export function tankStats(
 
 export function estimateStat({ history, figures: { estimate }, doubts, formats }: Logbook): EconomyStat | null {
   if (!estimate) return null;
-  const { from, fillUpCount, missed, costPerDistance } = estimate;
-  const cost = costPerDistance && `About ${formats.costPerDistance(costPerDistance)} per ${formats.distanceUnit}`;
+  const { from, fillUpCount: count, missed, costPerDistance } = estimate;
+  const n = formats.integer(count);
+  const cost =
+    costPerDistance &&
+    t`About ${{ price: formats.costPerDistance(costPerDistance) }} per ${{ unit: formats.distanceUnit }}`;
   const lastReading = history.readings[history.readings.length - 1]!;
   const isWaiting = history.stops[history.stops.length - 1] !== lastReading;
   return {
     fuelUse: estimate,
-    caption: dotted(cost, `An estimate from ${formats.count(fillUpCount, 'fill-up')}`),
+    caption: dotted(
+      cost,
+      plural(count, { one: `An estimate from ${n} fill-up`, other: `An estimate from ${n} fill-ups` }),
+    ),
     doubt: doubts.all.find(({ fillUp }) => isInEstimate(history, stopOf(history, fillUp)!)),
-    summary: `${fuelOverDistance(estimate, formats)} since ${formats.date(from.date)}`,
+    summary: t`${{ volume: formats.volume(estimate.volume) }} over ${{ distance: formats.distance(estimate.distance) }} since ${{ date: formats.date(from.date) }}`,
     notes: [
       missed.length > 0 &&
-        `Left out: ${formats.distance(totalDistance(missed))} and ${formats.volume(totalFuel(missed).volume)}, where a fill-up was missed.`,
-      isWaiting && 'Left out: fuel bought since your last reading, which counts at the next one.',
-      'It is only an estimate, because the tank may be fuller or emptier now than it was then. No other figure uses it.',
+        t`Left out: ${{ distance: formats.distance(totalDistance(missed)) }} and ${{ volume: formats.volume(totalFuel(missed).volume) }}, where a fill-up was missed.`,
+      isWaiting && t`Left out: fuel bought since your last reading, which counts at the next one.`,
+      t`It is only an estimate, because the tank may be fuller or emptier now than it was then. No other figure uses it.`,
     ].filter((note) => note !== false),
   };
 }
 
 export function distanceStat({ history, figures: { tracked }, doubts, formats }: Logbook): AmountStat | MissingFigure {
   if (!tracked) {
-    const withReading = history.noReadings.length > 0 ? ' with a reading' : '';
-    return {
-      needs: history.readings.length > 0 ? `One more fill-up${withReading}, further on` : `Two fill-ups${withReading}`,
-    };
+    const hasOne = history.readings.length > 0;
+    if (history.noReadings.length === 0) return { needs: hasOne ? t`One more fill-up, further on` : t`Two fill-ups` };
+    return { needs: hasOne ? t`One more fill-up with a reading, further on` : t`Two fill-ups with a reading` };
   }
   const { distance, from, to } = tracked;
   const isAtAnEnd = (doubt: Doubt) => doubt.kind === 'jump' && (doubt.from === from || doubt.fillUp === to.newest);
   return {
     value: formats.distanceValue(distance),
     unit: formats.distanceUnit,
-    caption: `since ${formats.date(from.date)}`,
+    caption: t`since ${{ date: formats.date(from.date) }}`,
     doubt: doubts.all.find(isAtAnEnd),
-    summary: 'Your highest odometer reading minus your lowest',
+    summary: t`Your highest odometer reading minus your lowest`,
     sum: distanceSum(from, to, formats),
-    notes: ['Partial and missed fill-ups make no difference here.'],
+    notes: [t`Partial and missed fill-ups make no difference here.`],
   };
 }

@@ -1,3 +1,6 @@
+import { msg, plural, t } from '@lingui/core/macro';
+
+import type { Exact } from '@/services/domain/decimal';
 import type { Doubt } from '@/services/domain/doubts';
 import type { Totals } from '@/services/domain/figures';
 import type { Fuel } from '@/services/domain/fuel';
@@ -5,21 +8,22 @@ import type { History } from '@/services/domain/history';
 import type { Tank } from '@/services/domain/tanks';
 import type { Comparison, FuelUse } from '@/services/domain/units';
 import type { Logbook } from '@/services/store/derive';
+import type { Formats } from '@/utils/formats';
+import { translated } from '@/utils/translated';
 
-export const STAT_TITLES = {
-  latest: 'Latest tank',
-  average: 'Lifetime average',
-  best: 'Best tank',
-  worst: 'Worst tank',
-  distance: 'Distance tracked',
-  estimate: 'Estimated economy',
-  spend: 'Total spend',
-  'cost-per-distance': 'Cost per distance',
-  yearly: 'Projected yearly cost',
-  'running-costs': 'Running costs',
-} as const;
+export const STAT_TITLES = translated({
+  latest: msg`Latest tank`,
+  average: msg`Lifetime average`,
+  best: msg`Best tank`,
+  worst: msg`Worst tank`,
+  distance: msg`Distance tracked`,
+  estimate: msg`Estimated economy`,
+  spend: msg`Total spend`,
+  yearly: msg`Projected yearly cost`,
+  'running-costs': msg`Running costs`,
+});
 
-export type StatId = keyof typeof STAT_TITLES;
+export type StatId = keyof typeof STAT_TITLES | 'cost-per-distance';
 
 interface Explained {
   caption: string;
@@ -52,26 +56,41 @@ export interface MissingFigure {
 export type Stat = EconomyStat | AmountStat;
 
 const LEFT_OUT = {
-  baseline: 'up to and including the starting point, which paid for driving before the log began',
-  missed: 'in tanks with a missed fill-up, whose true amount of fuel is unknown',
-  open: 'since the last full tank, which counts at the next one',
-} as const;
+  baseline: (amount: string) =>
+    t`Left out: ${amount} up to and including the starting point, which paid for driving before the log began.`,
+  missed: (amount: string) =>
+    t`Left out: ${amount} in tanks with a missed fill-up, whose true amount of fuel is unknown.`,
+  open: (amount: string) => t`Left out: ${amount} since the last full tank, which counts at the next one.`,
+};
 
 export function leftOutNotes({ leftOut }: Totals, of: keyof Fuel, write: (part: Fuel) => string): string[] {
   return (['baseline', 'missed', 'open'] as const)
     .filter((kind) => leftOut[kind][of] > 0)
-    .map((kind) => `Left out: ${write(leftOut[kind])} ${LEFT_OUT[kind]}.`);
+    .map((kind) => LEFT_OUT[kind](write(leftOut[kind])));
 }
 
 /** What would close a first tank. */
 export function needsTank({ baseline, noReadings }: History): MissingFigure {
-  const withReading = noReadings.length > 0 ? ' with a reading' : '';
-  return { needs: `${baseline ? 'One more full tank' : 'Two full tanks'}${withReading}` };
+  if (noReadings.length > 0)
+    return { needs: baseline ? t`One more full tank with a reading` : t`Two full tanks with a reading` };
+  return { needs: baseline ? t`One more full tank` : t`Two full tanks` };
 }
 
-export function bringsEstimate(fillUpCount: number, { history, formats }: Logbook): string {
-  const withReading = history.noReadings.length > 0 ? ' with a reading' : '';
-  return fillUpCount === 1
-    ? `One more fill-up${withReading} brings an estimate`
-    : `${formats.count(fillUpCount, 'more fill-up')}${withReading} bring an estimate`;
+export function bringsEstimate(count: number, { history, formats }: Logbook): string {
+  const n = formats.integer(count);
+  return history.noReadings.length > 0
+    ? plural(count, {
+        one: `One more fill-up with a reading brings an estimate.`,
+        other: `${n} more fill-ups with a reading bring an estimate.`,
+      })
+    : plural(count, { one: `One more fill-up brings an estimate.`, other: `${n} more fill-ups bring an estimate.` });
+}
+
+/** Of money or fuel. */
+export function overTanksText(amount: string, length: Exact, count: number, formats: Formats): string {
+  const [distance, n] = [formats.distance(length), formats.integer(count)];
+  return plural(count, {
+    one: `${amount} over ${distance} in ${n} tank`,
+    other: `${amount} over ${distance} in ${n} tanks`,
+  });
 }

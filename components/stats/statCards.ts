@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 
@@ -18,5 +20,5 @@ export function describeStats(logbook: Logbook) {
 }
 
 export function titleOf(id: StatId, { distanceUnit }: Formats): string {
-  return id === 'cost-per-distance' ? `Cost per ${distanceUnit}` : STAT_TITLES[id];
+  return id === 'cost-per-distance' ? t`Cost per ${{ unit: distanceUnit }}` : STAT_TITLES[id];
 }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,14 +10,13 @@ import { layout } from '@/components/base/layout';
 import { usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { Touchable } from '@/components/base/Touchable';
+import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { MEANINGS, missingMeanings, withMeaning, type Columns } from '@/services/transfer/import/columns/meanings';
 import type { Table } from '@/services/transfer/import/logFile';
-import { listed } from '@/utils/text';
 
 import { columnName, MEANING_LABELS, samplesOf } from './columnText';
 
-const UNUSED = 'Not used';
 const MOST_COLUMNS = 100;
 
 interface Props {
@@ -39,10 +39,12 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
   }));
   const shown = all.filter(({ meaning }) => showsAll || meaning);
   const unused = all.filter(({ meaning, samples }) => !meaning && samples.length > 0).map(({ name }) => name);
+  const count = all.length - shown.length;
+  const n = useLocale().integer(count);
 
   function choose({ index, name, meaning }: (typeof all)[number]) {
     const choices = [...MEANINGS, null].map((option) => ({
-      label: option ? MEANING_LABELS[option] : UNUSED,
+      label: option ? MEANING_LABELS[option] : t`Not used`,
       isChosen: option === meaning,
       onPress() {
         closeSheet();
@@ -50,20 +52,24 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
         onChange(withMeaning(columns, index, option));
       },
     }));
-    openSheet(`What is in “${name}”?`, <ChoiceChips label="Column" choices={choices} />);
+    openSheet(t`What is in “${name}”?`, <ChoiceChips label={t`Column`} choices={choices} />);
   }
 
   return (
     <>
-      <Heading>Columns</Heading>
+      <Heading>{t`Columns`}</Heading>
       {missing.length > 0 && (
         <AppText tone="caution" weight="semibold">
-          Choose a column for the {listed(missing)}.
+          {missing.length > 1
+            ? t`Choose a column for the date and volume.`
+            : missing[0] === 'date'
+              ? t`Choose a column for the date.`
+              : t`Choose a column for the volume.`}
         </AppText>
       )}
       <PanelList>
         {shown.map((column) => {
-          const meaning = column.meaning ? MEANING_LABELS[column.meaning] : UNUSED;
+          const meaning = column.meaning ? MEANING_LABELS[column.meaning] : t`Not used`;
           return (
             <Touchable
               key={column.index}
@@ -81,7 +87,7 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
                     {meaning}
                   </Detail>
                 </View>
-                <Detail tone="muted">{column.samples.join(' · ') || 'Empty'}</Detail>
+                <Detail tone="muted">{column.samples.join(' · ') || t`Empty`}</Detail>
               </View>
               <Icon name="chevron-down" size={16} tone="muted" />
             </Touchable>
@@ -91,7 +97,12 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
           <Button
             look="plain"
             size="sm"
-            label={`Show ${all.length - shown.length} not used${unused.length > 0 ? `: ${unused.slice(0, 12).join(', ')}` : ''}`}
+            label={[
+              plural(count, { one: `Show ${n} not used`, other: `Show ${n} not used` }),
+              unused.slice(0, 12).join(', '),
+            ]
+              .filter(Boolean)
+              .join(': ')}
             onPress={() => setShowsAll(true)}
           />
         )}

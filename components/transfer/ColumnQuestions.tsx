@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -10,33 +11,37 @@ import type { ColumnQuestion, Topic } from '@/services/transfer/import/columns/p
 import type { Table } from '@/services/transfer/import/logFile';
 import { space } from '@/theme';
 import { clip } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
 import { columnName, MEANING_LABELS, samplesOf } from './columnText';
 
-const TITLES: Record<Topic, string> = {
-  distance: 'Which column is the odometer or the trip?',
-  purchase: 'Which columns are the fuel and the money?',
-  partial: 'Which fill-ups are partial?',
-};
+const TITLES: Record<Topic, string> = translated({
+  distance: msg`Which column is the odometer or the trip?`,
+  purchase: msg`Which columns are the fuel and the money?`,
+  partial: msg`Which fill-ups are partial?`,
+});
 
-const WITH_NO_COLUMN: Record<Topic, string> = {
-  distance: 'None: import with no readings',
-  purchase: 'None',
-  partial: 'None: all are full',
-};
+const WITH_NO_COLUMN: Record<Topic, string> = translated({
+  distance: msg`None: import with no readings`,
+  purchase: msg`None`,
+  partial: msg`None: all are full`,
+});
 
 function describe({ columns, partialValues }: Reading, topic: Topic, table: Table): string {
   const used = (Object.entries(columns) as [Meaning, number | undefined][]).filter(
     (entry): entry is [Meaning, number] => entry[1] !== undefined,
   );
   if (used.length === 0) return WITH_NO_COLUMN[topic];
-  const values = partialValues?.map((value) => (value ? `“${clip(value, 20)}”` : 'blank')).join(' or ');
-  if (values) return `Where “${columnName(table, used[0]![1])}” is ${values}`;
+  const values = partialValues?.map((value) => (value ? t`“${{ text: clip(value, 20) }}”` : t`blank`));
+  if (values?.length) {
+    const value = values.reduce((first, second) => t`${first} or ${second}`);
+    return t`Where “${{ column: columnName(table, used[0]![1]) }}” is ${value}`;
+  }
   const lines = used.map(
     ([meaning, index]) =>
-      `${MEANING_LABELS[meaning]} is “${columnName(table, index)}”: ${samplesOf(table, index).slice(0, 2).join(' · ')}`,
+      t`${{ meaning: MEANING_LABELS[meaning] }} is “${{ column: columnName(table, index) }}”: ${{ samples: samplesOf(table, index).slice(0, 2).join('\u00A0·\u00A0') }}`,
   );
-  return [...lines, ...(topic === 'purchase' && used.length === 1 ? ['No prices'] : [])].join('\n');
+  return [...lines, ...(topic === 'purchase' && used.length === 1 ? [t`No prices`] : [])].join('\n');
 }
 
 interface Props {
@@ -50,7 +55,7 @@ export function ColumnQuestions({ table, questions, onChoose }: Props) {
   return questions.map(({ topic, readings, chosen }) => (
     <Panel key={topic} testID="import-question">
       <AppText weight="semibold" tone={chosen ? 'text' : 'caution'}>
-        {readings.length === 1 ? 'No odometer or trip was found. Choose its column below, or:' : TITLES[topic]}
+        {readings.length === 1 ? t`No odometer or trip was found. Choose its column below, or:` : TITLES[topic]}
       </AppText>
       <View role="radiogroup" aria-label={TITLES[topic]} style={layout.lines}>
         {readings.map((reading) => {
@@ -72,7 +77,7 @@ export function ColumnQuestions({ table, questions, onChoose }: Props) {
           );
         })}
       </View>
-      {!chosen && <Detail tone="muted">If none is right, set the columns below.</Detail>}
+      {!chosen && <Detail tone="muted">{t`If none is right, set the columns below.`}</Detail>}
     </Panel>
   ));
 }

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Detail, Heading } from '@/components/base/AppText';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { haveSameUnits } from '@/services/domain/conversion';
@@ -5,12 +7,25 @@ import { spendOn } from '@/services/domain/fuel';
 import type { Vehicle } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
 import type { VehicleResult } from '@/services/transfer/import/previewVehicle';
+import type { Noun } from '@/utils/counts';
 import type { Formats } from '@/utils/formats';
-import { UNIT_LABELS } from '@/utils/labels';
+import { UNIT_LABELS, unitsText } from '@/utils/labels';
 import { dotted } from '@/utils/text';
 
-const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
-  `${UNIT_LABELS[distanceUnit]} and ${UNIT_LABELS[volumeUnit]}`;
+const COUNTS = {
+  unpriced: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up without a price`, other: `${n} fill-ups without a price` }),
+  held: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up already in your log`, other: `${n} fill-ups already in your log` }),
+  repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
+  marked: (count: number, n: string) =>
+    plural(count, {
+      one: `${n} fill-up in your log will be marked as following a missed one`,
+      other: `${n} fill-ups in your log will be marked as following a missed one`,
+    }),
+  toCheck: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up to check afterwards`, other: `${n} fill-ups to check afterwards` }),
+};
 
 interface Props {
   vehicle: Vehicle;
@@ -23,7 +38,8 @@ interface Props {
 export function ImportOutcome({ vehicle, result, fileUnits, formats }: Props) {
   const { fillUps, services, repeats, alreadyHeld, changed, updated, toCheck, figures } = result;
   const [first, last] = [fillUps[0], fillUps[fillUps.length - 1]];
-  const some = (count: number, noun: string, rest = '') => count > 0 && `${formats.count(count, noun)}${rest}`;
+  const some = (count: number, noun: Noun) => count > 0 && formats.count(count, noun);
+  const say = (count: number, what: keyof typeof COUNTS) => count > 0 && COUNTS[what](count, formats.integer(count));
   const marked = updated.length - changed.filter(({ keep }) => keep === 'file').length;
   const spend = spendOn(fillUps);
   const isWholeLog = !!first && figures.totals.spend === spend && alreadyHeld + changed.length === 0;
@@ -32,17 +48,17 @@ export function ImportOutcome({ vehicle, result, fileUnits, formats }: Props) {
     first &&
       (first.date === last!.date
         ? formats.date(first.date)
-        : `${formats.date(first.date)} to ${formats.date(last!.date)}`),
+        : t`${{ firstDate: formats.date(first.date) }} to ${{ lastDate: formats.date(last!.date) }}`),
     dotted(
       some(fillUps.filter(({ isPartial }) => isPartial).length, 'partial'),
-      some(fillUps.filter(({ totalCost }) => totalCost === null).length, 'fill-up', ' without a price'),
+      say(fillUps.filter(({ totalCost }) => totalCost === null).length, 'unpriced'),
       some(services.length, 'service'),
     ),
-    dotted(some(alreadyHeld, 'fill-up', ' already in your log'), some(repeats, 'repeat', ' skipped')),
-    some(marked, 'fill-up', ' in your log will be marked as following a missed one'),
+    dotted(say(alreadyHeld, 'held'), say(repeats, 'repeats')),
+    say(marked, 'marked'),
     fileUnits && !haveSameUnits(fileUnits, vehicle)
-      ? `Converted from ${unitsText(fileUnits)} to ${unitsText(vehicle)}`
-      : `In ${unitsText(vehicle)}`,
+      ? t`Converted from ${{ fileUnits: unitsText(fileUnits) }} to ${{ units: unitsText(vehicle) }}`
+      : t`In ${{ units: unitsText(vehicle) }}`,
   ];
   return (
     <>
@@ -50,23 +66,25 @@ export function ImportOutcome({ vehicle, result, fileUnits, formats }: Props) {
         {first
           ? formats.count(fillUps.length, 'fill-up')
           : alreadyHeld + changed.length > 0
-            ? 'Nothing new'
-            : 'No row can be imported'}
+            ? t`Nothing new`
+            : t`No row can be imported`}
       </Heading>
       <Detail>{lines.filter(Boolean).join('\n')}</Detail>
       {toCheck > 0 && (
-        <Detail tone="caution" weight="semibold">{`${formats.count(toCheck, 'fill-up')} to check afterwards`}</Detail>
+        <Detail tone="caution" weight="semibold">
+          {say(toCheck, 'toCheck')}
+        </Detail>
       )}
       <Summaries>
         {average && (
           <Summary
             testID="import-average"
-            label={figures.lifetime ? 'Economy' : 'Estimated economy'}
+            label={figures.lifetime ? t`Economy` : t`Estimated economy`}
             value={formats.economy(average, vehicle.economyUnit).value}
             unit={UNIT_LABELS[vehicle.economyUnit]}
           />
         )}
-        {spend !== null && <Summary testID="import-spend" label="Spent on these" value={formats.money(spend)} />}
+        {spend !== null && <Summary testID="import-spend" label={t`Spent on these`} value={formats.money(spend)} />}
       </Summaries>
     </>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Detail } from '@/components/base/AppText';
 import { Panel } from '@/components/base/Panel';
 import { SwitchRow } from '@/components/form/SwitchField';
@@ -8,6 +10,7 @@ import { shortName } from '@/utils/text';
 
 import { ColumnChoices } from './ColumnChoices';
 import { ColumnQuestions } from './ColumnQuestions';
+import { remarkText } from './findingText';
 import { ImportedVehicle } from './ImportedVehicle';
 import { OpenQuestions } from './OpenQuestions';
 
@@ -47,7 +50,7 @@ function Outcome({ part, preview, answers, onAnswer }: Props) {
           />
         );
       })}
-      {preview.remarks.map((remark) => (
+      {[...new Set(preview.remarks.map(remarkText))].map((remark) => (
         <Detail key={remark}>{remark}</Detail>
       ))}
     </>
@@ -65,7 +68,7 @@ export function ImportedPart(props: Props) {
       {!isAlone && (
         <Panel>
           <SwitchRow
-            label={`Import “${shortName(part.name)}”`}
+            label={t`Import “${{ name: shortName(part.name) }}”`}
             helper={locale.count(rows.length, 'row')}
             isOn={isWanted}
             onChange={(isOn) => onAnswer({ isWanted: isOn })}

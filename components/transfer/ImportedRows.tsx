@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -9,21 +10,35 @@ import { odometerOf } from '@/services/domain/stops';
 import type { Keep, ListedRow } from '@/services/transfer/import/planVehicle';
 import type { VehicleResult } from '@/services/transfer/import/previewVehicle';
 import type { Formats } from '@/utils/formats';
-import { dotted } from '@/utils/text';
+import { dotted, sentences } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
+import { findingText } from './findingText';
 import { RowList } from './RowList';
 
-const KEEP_LABELS: Record<Keep, string> = { mine: 'Keep mine', file: 'Use the file’s', both: 'Keep both' };
+const KEEP_LABELS: Record<Keep, string> = translated({
+  mine: msg`Keep mine`,
+  file: msg`Use the file’s`,
+  both: msg`Keep both`,
+});
 
 const byLine = (rows: readonly ListedRow[]) => [...rows].sort((a, b) => a.line - b.line);
 
-function listed({ line, values, reason }: ListedRow, index: number) {
-  return (
-    <View key={index}>
-      <Detail weight="semibold">{values}</Detail>
-      <Detail>{`Line ${line}: ${reason}`}</Detail>
-    </View>
-  );
+function changedTitle(count: number, n: string): string {
+  return plural(count, { one: `${n} fill-up not as in your log`, other: `${n} fill-ups not as in your log` });
+}
+
+function leftOutTitle(count: number, n: string, amount: string | null): string {
+  return amount
+    ? plural(count, {
+        one: `${n} row left out, with ${amount} of fuel`,
+        other: `${n} rows left out, with ${amount} of fuel`,
+      })
+    : plural(count, { one: `${n} row left out`, other: `${n} rows left out` });
+}
+
+function mendedTitle(count: number, n: string): string {
+  return plural(count, { one: `${n} row imported with a change`, other: `${n} rows imported with a change` });
 }
 
 interface Props {
@@ -42,20 +57,28 @@ export function ImportedRows({ result, formats, onKeep }: Props) {
       formats.volume(exact(row.volume)),
       row.totalCost && formats.money(exact(row.totalCost)),
     );
-  const money = leftOutMoney > 0 ? `, with ${formats.money(leftOutMoney)} of fuel` : '';
+  const listed = ({ line, values, findings }: ListedRow, index: number) => (
+    <View key={index}>
+      <Detail weight="semibold">{values}</Detail>
+      <Detail>{t`Line ${line}: ${{ sentences: sentences(...findings.map((one) => findingText(one, formats))) }}`}</Detail>
+    </View>
+  );
+  const money = leftOutMoney > 0 ? formats.money(leftOutMoney) : null;
   return (
     <>
       <RowList
         testID="import-changed"
-        title={`${formats.count(changed.length, 'fill-up')} not as in your log`}
+        title={changedTitle(changed.length, formats.integer(changed.length))}
         isWarning
         rows={changed}
       >
         {({ line, mine, theirs, keep }, i) => (
           <View key={i} style={layout.lines}>
-            <Detail>{`Yours: ${describe(mine)}\nThe file’s: ${describe(theirs)}`}</Detail>
+            <Detail>
+              {[t`Yours: ${{ fillUp: describe(mine) }}`, t`The file’s: ${{ fillUp: describe(theirs) }}`].join('\n')}
+            </Detail>
             <ChoiceChips
-              label={`Fill-up of ${formats.date(mine.date)}`}
+              label={t`Fill-up of ${{ date: formats.date(mine.date) }}`}
               choices={(Object.keys(KEEP_LABELS) as Keep[]).map((one) => ({
                 label: KEEP_LABELS[one],
                 isChosen: one === keep,
@@ -67,7 +90,7 @@ export function ImportedRows({ result, formats, onKeep }: Props) {
       </RowList>
       <RowList
         testID="import-left-out"
-        title={`${formats.count(leftOut.length, 'row')} left out${money}`}
+        title={leftOutTitle(leftOut.length, formats.integer(leftOut.length), money)}
         isWarning
         rows={byLine(leftOut)}
       >
@@ -75,13 +98,13 @@ export function ImportedRows({ result, formats, onKeep }: Props) {
       </RowList>
       <RowList
         testID="import-mended"
-        title={`${formats.count(mended.length, 'row')} imported with a change`}
+        title={mendedTitle(mended.length, formats.integer(mended.length))}
         isWarning
         rows={byLine(mended)}
       >
         {listed}
       </RowList>
-      <RowList testID="import-new" title="New to your log" rows={alreadyHeld + changed.length > 0 ? fillUps : []}>
+      <RowList testID="import-new" title={t`New to your log`} rows={alreadyHeld + changed.length > 0 ? fillUps : []}>
         {(row) => <Detail key={row.id}>{describe(row)}</Detail>}
       </RowList>
     </>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
 import { Field } from '@/components/form/Field';
@@ -8,9 +10,11 @@ import { byId, VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
 import type { VehicleAnswers, VehiclePreview } from '@/services/transfer/import/previewVehicle';
 import { createFormats } from '@/utils/formats';
-import { shownVehicleNames, TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
+import { TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
 import { dotted, shortName } from '@/utils/text';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
+import { errorText } from './findingText';
 import { ImportedRows } from './ImportedRows';
 import { ImportOutcome } from './ImportOutcome';
 
@@ -23,17 +27,18 @@ interface Props {
 }
 
 function NewVehicleFields({ preview: { vehicle, errors }, answers, onAnswer }: Props) {
+  const formats = createFormats(useLocale(), vehicle);
   return (
     <>
       <TextBox
-        label="Name"
-        caption="Name of the new vehicle"
+        label={t`Name`}
+        caption={t`Name of the new vehicle`}
         value={answers.name ?? vehicle.name}
-        error={errors.name}
+        error={errorText(errors.name, formats)}
         onChangeText={(name) => onAnswer({ name })}
       />
       <ChoiceChips
-        label="Type"
+        label={t`Type`}
         choices={VEHICLE_TYPES.map((type) => ({
           label: TYPE_LABELS[type],
           isChosen: type === vehicle.type,
@@ -41,12 +46,12 @@ function NewVehicleFields({ preview: { vehicle, errors }, answers, onAnswer }: P
         }))}
       />
       <TextBox
-        label="Currency symbol"
-        caption="Currency"
+        label={t`Currency symbol`}
+        caption={t`Currency`}
         isInline
         autoCapitalize="none"
         value={answers.currency ?? (errors.currency ? '' : vehicle.currency)}
-        error={errors.currency}
+        error={errorText(errors.currency, formats)}
         onChangeText={(currency) => onAnswer({ currency })}
       />
     </>
@@ -58,8 +63,8 @@ export function ImportedVehicle(props: Props) {
   const { preview, destinations, fileUnits, answers, onAnswer } = props;
   const { label, vehicle, isNew, needsLastOdometer, errors, result } = preview;
   const formats = createFormats(useLocale(), vehicle);
-  const choices = [[null, 'New vehicle'] as const, ...shownVehicleNames(destinations)].map(([vehicleId, name]) => ({
-    label: dotted(name, byId(destinations, vehicleId)?.isRetired && 'Retired'),
+  const choices = [[null, t`New vehicle`] as const, ...shownVehicleNames(destinations)].map(([vehicleId, name]) => ({
+    label: dotted(name, byId(destinations, vehicleId)?.isRetired && t`Retired`),
     isChosen: vehicleId === (isNew ? null : vehicle.id),
     onPress: () => onAnswer({ vehicleId }),
   }));
@@ -67,27 +72,27 @@ export function ImportedVehicle(props: Props) {
     <>
       <Panel testID="import-vehicle">
         {destinations.length > 0 && (
-          <Field label={label ? `Add “${shortName(label)}” to` : 'Add to'}>
-            <ChoiceChips label="Vehicle" choices={choices} />
+          <Field label={label ? t`Add “${{ name: shortName(label) }}” to` : t`Add to`}>
+            <ChoiceChips label={t`Vehicle`} choices={choices} />
           </Field>
         )}
         {isNew && <NewVehicleFields {...props} />}
         {needsLastOdometer && (
           <TextBox
-            label="Odometer at the last fill-up"
+            label={t`Odometer at the last fill-up`}
             inputMode="decimal"
             unit={UNIT_LABELS[(fileUnits ?? vehicle).distanceUnit]}
-            helper="The file has only trips, so the readings are counted back from this one."
+            helper={t`The file has only trips, so the readings are counted back from this one.`}
             value={answers.lastOdometer ?? ''}
-            error={errors.lastOdometer}
+            error={errorText(errors.lastOdometer, formats)}
             onChangeText={(lastOdometer) => onAnswer({ lastOdometer })}
           />
         )}
         {result && <ImportOutcome vehicle={vehicle} result={result} fileUnits={fileUnits} formats={formats} />}
         {result?.isPoor && (
           <SwitchRow
-            label="Import anyway"
-            helper="Most rows are left out or look wrong. Check the vehicle, the units and the columns first."
+            label={t`Import anyway`}
+            helper={t`Most rows are left out or look wrong. Check the vehicle, the units and the columns first.`}
             isOn={answers.acceptsLosses ?? false}
             onChange={(acceptsLosses) => onAnswer({ acceptsLosses })}
           />

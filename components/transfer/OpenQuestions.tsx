@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
 import { Segments } from '@/components/base/Segments';
@@ -7,8 +9,9 @@ import { PLACES } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
 import type { Answers, PartPreview } from '@/services/transfer/import/previewPart';
 import { UNIT_LABELS } from '@/utils/labels';
+import { translated } from '@/utils/translated';
 
-const ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
+const ORDER_LABELS = translated({ dayFirst: msg`Day first`, monthFirst: msg`Month first`, yearFirst: msg`Year first` });
 
 interface Props {
   preview: PartPreview;
@@ -26,9 +29,9 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
   return (
     <Panel>
       {date && (
-        <Field label={`Which day is ${date.cell}?`}>
+        <Field label={t`Which day is ${{ cell: date.cell }}?`}>
           <ChoiceChips
-            label="Date order"
+            label={t`Date order`}
             choices={date.days.map(({ order, day }) => ({
               label: `${ORDER_LABELS[order]}: ${locale.date(day)}`,
               isChosen: order === answers.dateOrder,
@@ -38,9 +41,9 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
         </Field>
       )}
       {decimalMark && (
-        <Field label={`How much is ${decimalMark.cell}?`}>
+        <Field label={t`How much is ${{ cell: decimalMark.cell }}?`}>
           <ChoiceChips
-            label="Decimal mark"
+            label={t`Decimal mark`}
             choices={decimalMark.amounts.map(({ mark, amount }) => ({
               label: locale.typed(ratioOf(amount), PLACES),
               isChosen: mark === answers.decimalMark,
@@ -50,9 +53,9 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
         </Field>
       )}
       {asksDistance && (
-        <Field label="The file’s distances are in">
+        <Field label={t`The file’s distances are in`}>
           <Segments
-            label="Distance unit"
+            label={t`Distance unit`}
             options={units.distanceUnits}
             labels={UNIT_LABELS}
             value={units.distanceUnit}
@@ -61,9 +64,9 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
         </Field>
       )}
       {asksVolume && (
-        <Field label="The file’s volumes are in">
+        <Field label={t`The file’s volumes are in`}>
           <Segments
-            label="Volume unit"
+            label={t`Volume unit`}
             options={units.volumeUnits}
             labels={UNIT_LABELS}
             value={units.volumeUnit}

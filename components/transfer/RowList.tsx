@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 
 import { Heading } from '@/components/base/AppText';
@@ -23,7 +24,7 @@ export function RowList<Row>({ testID, title, isWarning, rows, children }: Props
     <Panel testID={testID}>
       <Heading tone={isWarning ? 'caution' : 'text'}>{title}</Heading>
       {rows.slice(0, limit).map(children)}
-      {rows.length > limit && <Button label="Show more" onPress={() => setLimit(limit + AT_A_TIME)} />}
+      {rows.length > limit && <Button label={t`Show more`} onPress={() => setLimit(limit + AT_A_TIME)} />}
     </Panel>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View, type ViewStyle } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -32,15 +33,15 @@ function TankEntries({ landmarks: { best, worst, average, averageValue, hasDoubt
       <Entry
         mark={averageValue === null ? undefined : styles.average}
         isInDoubt={hasDoubts}
-      >{`Average ${value(average)}`}</Entry>
+      >{t`Average ${{ economy: value(average) }}`}</Entry>
       <Entry
         mark={best.isInDoubt ? styles.doubt : styles.best}
         isInDoubt={best.isInDoubt}
-      >{`Best ${value(best.tank!)}`}</Entry>
+      >{t`Best ${{ economy: value(best.tank!) }}`}</Entry>
       <Entry
         mark={worst.isInDoubt ? styles.doubt : styles.worst}
         isInDoubt={worst.isInDoubt}
-      >{`Worst ${value(worst.tank!)}`}</Entry>
+      >{t`Worst ${{ economy: value(worst.tank!) }}`}</Entry>
     </>
   );
 }
@@ -58,9 +59,9 @@ export function Legend({ landmarks, hasDoubts, isPart }: Props) {
   const styles = useStyles();
   return (
     <View testID="trend-legend" style={styles.legend}>
-      {landmarks && isPart && <Entry>In this range:</Entry>}
+      {landmarks && isPart && <Entry>{t`In this range:`}</Entry>}
       {landmarks && <TankEntries landmarks={landmarks} />}
-      {hasDoubts && <Entry mark={styles.doubt}>To check</Entry>}
+      {hasDoubts && <Entry mark={styles.doubt}>{t`To check`}</Entry>}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -23,16 +24,16 @@ export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }
   const date = formats.date(fillUp.date);
   const price = tank ? '' : formats.unitPrice(unitPriceOf(fillUp)!);
   const { text, spoken } = tank ? formats.economy(tank, unit) : { text: price, spoken: price };
-  const detail = dotted(date, isInDoubt && 'to check');
+  const detail = dotted(date, isInDoubt && t`to check`);
   function open() {
-    if (tank) openSheet(`Tank of ${date}`, <TankFillUps tank={tank} />);
+    if (tank) openSheet(t`Tank of ${date}`, <TankFillUps tank={tank} />);
     else navigation.navigate('FillUp', { id: fillUp.id });
   }
   return (
     <Touchable
       testID="trend-selection"
       label={`${detail}, ${spoken}`}
-      accessibilityHint={tank ? 'Shows its fill-ups' : 'Opens this fill-up'}
+      accessibilityHint={tank ? t`Shows its fill-ups` : t`Opens this fill-up`}
       aria-live="polite"
       onPress={open}
       style={styles.readout}

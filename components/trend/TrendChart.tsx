@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
@@ -105,9 +106,10 @@ export function TrendChart({ points, landmarks, frame, selected, onSelect }: Pro
 
   const mostTicks = Math.floor((frame.right - frame.left) / WIDTH_PER_TICK) + 1;
   const ticks = timeTicks(points[0]!.time, points[points.length - 1]!.time, mostTicks, locale);
+  const [count, n, unitWords] = [points.length, formats.integer(points.length), UNIT_WORDS[unit]];
   const label = landmarks
-    ? `Chart of ${formats.count(points.length, 'tank')} in ${UNIT_WORDS[unit]}`
-    : `Chart of ${formats.count(points.length, 'price')}`;
+    ? plural(count, { one: `Chart of ${n} tank in ${unitWords}`, other: `Chart of ${n} tanks in ${unitWords}` })
+    : plural(count, { one: `Chart of ${n} price`, other: `Chart of ${n} prices` });
   return (
     <ChartFrame
       testID="trend"

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -14,6 +15,7 @@ import { rangesOf, startOfRange, type Range } from '@/services/domain/trend';
 import { ECONOMY_PARTS } from '@/services/domain/units';
 import { space } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
+import { translated } from '@/utils/translated';
 
 import { Findings } from './Findings';
 import { landmarksOf } from './landmarks';
@@ -22,13 +24,17 @@ import { Readout } from './Readout';
 import { daysOf, indexOfChosen, pointsOf, type Measure, type Point } from './series';
 import { TrendChart } from './TrendChart';
 
-const RANGE_LABELS: Record<Range, string> = { sixMonths: '6 months', year: '1 year', all: 'All' };
+const RANGE_LABELS: Record<Range, string> = translated({ sixMonths: msg`6 months`, year: msg`1 year`, all: msg`All` });
 const PADDING = space.md;
 
 function EconomyAxisName() {
   const unit = useEconomyUnit();
   return (
-    <Detail size="xs">{`${UNIT_LABELS[unit]}, ${ECONOMY_PARTS[unit].lowerIsBetter ? 'lower' : 'higher'} is better`}</Detail>
+    <Detail size="xs">
+      {ECONOMY_PARTS[unit].lowerIsBetter
+        ? t`${{ unit: UNIT_LABELS[unit] }}, lower is better`
+        : t`${{ unit: UNIT_LABELS[unit] }}, higher is better`}
+    </Detail>
   );
 }
 
@@ -60,7 +66,11 @@ function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; 
       <Stepper noun={landmarks ? 'tank' : 'price'} index={index} count={points.length} onChange={select}>
         <Readout point={points[index]!} />
       </Stepper>
-      {landmarks ? <EconomyAxisName /> : <Detail size="xs">{`${formats.currency} per ${formats.volumeUnit}`}</Detail>}
+      {landmarks ? (
+        <EconomyAxisName />
+      ) : (
+        <Detail size="xs">{t`${{ price: formats.currency }} per ${{ unit: formats.volumeUnit }}`}</Detail>
+      )}
       <TrendChart points={points} landmarks={landmarks} frame={frame} selected={points[index]!} onSelect={select} />
       <Legend landmarks={landmarks} hasDoubts={points.some(({ isInDoubt }) => isInDoubt)} isPart={isPart} />
     </>
@@ -82,7 +92,7 @@ export function TrendPanels({ measure }: { measure: Measure }) {
         <ScrubbedChart points={points} measure={measure} isPart={range !== 'all'} />
         {ranges.length > 1 && (
           <Segments
-            label="Range"
+            label={t`Range`}
             look="quiet"
             options={ranges}
             labels={RANGE_LABELS}

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { monthOf } from '@/services/domain/days';
 import { dateOf } from '@/services/domain/tanks';
 import { hiddenInAverage, longRunChange, priceChange, recentChange, type Change } from '@/services/domain/trend';
@@ -18,32 +20,32 @@ function changeText({ verdict, against, ...change }: Change, { locale, formats }
   const month = locale.month(monthOf(dateOf(change.older[0]!)), 'long');
   if (against === 'firstYear') {
     return verdict === 'better'
-      ? `Your last 12 months used ${percent} less fuel per ${unit} than the 12 months from ${month}.`
-      : `Your last 12 months used ${percent} more fuel per ${unit} than the 12 months from ${month}.`;
+      ? t`Your last 12 months used ${percent} less fuel per ${unit} than the 12 months from ${month}.`
+      : t`Your last 12 months used ${percent} more fuel per ${unit} than the 12 months from ${month}.`;
   }
   if (against === 'firstFive') {
     return verdict === 'better'
-      ? `Your last five tanks used ${percent} less fuel per ${unit} than your first five.`
-      : `Your last five tanks used ${percent} more fuel per ${unit} than your first five.`;
+      ? t`Your last five tanks used ${percent} less fuel per ${unit} than your first five.`
+      : t`Your last five tanks used ${percent} more fuel per ${unit} than your first five.`;
   }
   return against === 'yearBefore'
     ? {
-        better: `Your last five tanks used ${percent} less fuel per ${unit} than in the same season a year before.`,
-        worse: `Your last five tanks used ${percent} more fuel per ${unit} than in the same season a year before.`,
-        similar: `Your last five tanks used about as much fuel per ${unit} as in the same season a year before.`,
+        better: t`Your last five tanks used ${percent} less fuel per ${unit} than in the same season a year before.`,
+        worse: t`Your last five tanks used ${percent} more fuel per ${unit} than in the same season a year before.`,
+        similar: t`Your last five tanks used about as much fuel per ${unit} as in the same season a year before.`,
       }[verdict]
     : {
-        better: `Your last five tanks used ${percent} less fuel per ${unit} than the five before them.`,
-        worse: `Your last five tanks used ${percent} more fuel per ${unit} than the five before them.`,
-        similar: `Your last five tanks used about as much fuel per ${unit} as the five before them.`,
+        better: t`Your last five tanks used ${percent} less fuel per ${unit} than the five before them.`,
+        worse: t`Your last five tanks used ${percent} more fuel per ${unit} than the five before them.`,
+        similar: t`Your last five tanks used about as much fuel per ${unit} as the five before them.`,
       }[verdict];
 }
 
 function latestText(latest: Comparison, { formats }: Logbook): string {
   const percent = formats.percent(latest.percent);
   return latest.verdict === 'better'
-    ? `The latest alone used ${percent} less.`
-    : `The latest alone used ${percent} more.`;
+    ? t`The latest alone used ${percent} less.`
+    : t`The latest alone used ${percent} more.`;
 }
 
 function ofTanks(logbook: Logbook): Finding[] {
@@ -54,7 +56,16 @@ function ofTanks(logbook: Logbook): Finding[] {
     const text = sentences(changeText(change, logbook), latest && latestText(latest, logbook));
     const count = [...change.newer, ...change.older].filter((tank) => logbook.doubts.tanks.has(tank)).length;
     if (count === 0) return [{ kind: change.verdict, text }];
-    return [{ kind: 'inDoubt', text: `${text} This rests on ${logbook.formats.count(count, 'tank')} to check.` }];
+    const n = logbook.formats.integer(count);
+    return [
+      {
+        kind: 'inDoubt',
+        text: sentences(
+          text,
+          plural(count, { one: `This rests on ${n} tank to check.`, other: `This rests on ${n} tanks to check.` }),
+        ),
+      },
+    ];
   });
 }
 
@@ -65,13 +76,22 @@ function ofPrices(logbook: Logbook): Finding[] {
   const [price, average] = [formats.unitPrice(change.latest), formats.priceValue(change.average)];
   const [percent, date] = [formats.percent(change.percent), formats.date(change.fillUps[0]!.date)];
   const text = {
-    better: `You last paid ${price}, ${percent} below your average of ${average} since ${date}.`,
-    worse: `You last paid ${price}, ${percent} above your average of ${average} since ${date}.`,
-    similar: `You last paid ${price}, close to your average of ${average} since ${date}.`,
+    better: t`You last paid ${price}, ${percent} below your average of ${average} since ${date}.`,
+    worse: t`You last paid ${price}, ${percent} above your average of ${average} since ${date}.`,
+    similar: t`You last paid ${price}, close to your average of ${average} since ${date}.`,
   }[change.verdict];
   const count = change.fillUps.filter(({ id }) => doubts.prices.has(id)).length;
   if (count === 0) return [{ kind: change.verdict, text }];
-  return [{ kind: 'inDoubt', text: `${text} This rests on ${formats.count(count, 'price')} to check.` }];
+  const n = formats.integer(count);
+  return [
+    {
+      kind: 'inDoubt',
+      text: sentences(
+        text,
+        plural(count, { one: `This rests on ${n} price to check.`, other: `This rests on ${n} prices to check.` }),
+      ),
+    },
+  ];
 }
 
 /** For a measure that has a chart. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/base/Button';
@@ -18,7 +19,7 @@ export function ChangeVehicleButton({ vehicleId, onChange }: { vehicleId: string
   }
   function open() {
     Keyboard.dismiss();
-    openSheet('Which vehicle is it for?', <VehicleRows chosenId={vehicleId} onChoose={choose} />);
+    openSheet(t`Which vehicle is it for?`, <VehicleRows chosenId={vehicleId} onChoose={choose} />);
   }
-  return <IconButton label="Change vehicle" icon="swap-horizontal" onPress={open} />;
+  return <IconButton label={t`Change vehicle`} icon="swap-horizontal" onPress={open} />;
 }

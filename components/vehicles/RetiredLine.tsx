@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -15,9 +16,7 @@ export function RetiredLine() {
   return (
     <View testID="retired" style={[layout.row, styles.line]}>
       <Icon name="archive-outline" size={18} tone="detail" />
-      <Detail weight="semibold" maxScale={FIXED_TEXT_SCALE} style={layout.fill}>
-        This vehicle is retired
-      </Detail>
+      <Detail weight="semibold" maxScale={FIXED_TEXT_SCALE} style={layout.fill}>{t`This vehicle is retired`}</Detail>
       <Button {...bringBack} look="plain" size="sm" maxScale={FIXED_TEXT_SCALE} style={layout.shrink} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Icon } from '@/components/base/Icon';
@@ -30,9 +31,9 @@ export function VehicleChoices() {
     <>
       <VehicleRows chosenId={activeId} onChoose={choose} />
       {hasSeveral && (
-        <MenuRow title="Compare vehicles" icon={<Icon name="podium-outline" />} onPress={() => open('Comparison')} />
+        <MenuRow title={t`Compare vehicles`} icon={<Icon name="podium-outline" />} onPress={() => open('Comparison')} />
       )}
-      <MenuRow title="Manage vehicles" icon={<Icon name="options-outline" />} onPress={() => open('Vehicles')} />
+      <MenuRow title={t`Manage vehicles`} icon={<Icon name="options-outline" />} onPress={() => open('Vehicles')} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 
 import { Panel } from '@/components/base/Panel';
@@ -20,14 +21,16 @@ function CapacityField({ stored }: { stored: Vehicle | undefined }) {
   return (
     <TextField
       name="tankCapacity"
-      label="Tank capacity"
+      label={t`Tank capacity`}
       inputMode="decimal"
       unit={unit && UNIT_LABELS[unit]}
       onType={() => typedIn.onChange(volumeUnit ?? null)}
       helper={
         unit === volumeUnit || !volumeUnit
-          ? 'Optional. Warns you when a fill-up is too large.'
-          : `Saving ${typedIn.value ? 'converts' : 'offers to convert'} this. Or type it in ${UNIT_LABELS[volumeUnit]}.`
+          ? t`Optional. Warns you when a fill-up is too large.`
+          : typedIn.value
+            ? t`Saving converts this. Or type it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
+            : t`Saving offers to convert this. Or type it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
       }
     />
   );
@@ -38,15 +41,15 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
   return (
     <>
       <Panel>
-        <TextField name="name" label="Name" autoFocus={!stored} />
-        <ChoiceField name="type" label="Type" options={VEHICLE_TYPES} labels={TYPE_LABELS} />
+        <TextField name="name" label={t`Name`} autoFocus={!stored} />
+        <ChoiceField name="type" label={t`Type`} options={VEHICLE_TYPES} labels={TYPE_LABELS} />
       </Panel>
       <Panel>
-        <ChoiceField name="distanceUnit" label="Distance unit" options={DISTANCE_UNITS} labels={UNIT_LABELS} />
-        <ChoiceField name="volumeUnit" label="Volume unit" options={VOLUME_UNITS} labels={UNIT_LABELS} />
+        <ChoiceField name="distanceUnit" label={t`Distance unit`} options={DISTANCE_UNITS} labels={UNIT_LABELS} />
+        <ChoiceField name="volumeUnit" label={t`Volume unit`} options={VOLUME_UNITS} labels={UNIT_LABELS} />
         <ChoiceField
           name="economyUnit"
-          label="Economy unit"
+          label={t`Economy unit`}
           options={ECONOMY_UNITS}
           labels={UNIT_LABELS}
           hints={UNIT_WORDS}
@@ -54,15 +57,15 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
         />
       </Panel>
       <Panel>
-        <TextField name="currency" label="Currency symbol" autoCapitalize="none" next="tankCapacity" />
+        <TextField name="currency" label={t`Currency symbol`} autoCapitalize="none" next="tankCapacity" />
         <CapacityField stored={stored} />
       </Panel>
       {stored && (
         <Panel>
           <SwitchField
             name="isRetired"
-            label="Retired"
-            helper="Sold or off the road. Its log is kept, and nothing falls due."
+            label={t`Retired`}
+            helper={t`Sold or off the road. Its log is kept, and nothing falls due.`}
           />
         </Panel>
       )}

@@ -1,6 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
+import appConfig from '@/app.json';
 import { AppText } from '@/components/base/AppText';
+import { emsOf } from '@/components/base/FittedText';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
@@ -31,10 +34,10 @@ function OthersDue() {
 export function VehiclePicker() {
   const { openSheet } = useOverlay();
   const type = useFromStore(({ records }) => byId(records.vehicles, records.activeVehicleId)?.type);
-  const name = useVehicleName() ?? 'Fuel Log';
+  const name = useVehicleName() ?? appConfig.expo.name;
   const title = (
     <AppText
-      size={name.length > 20 ? 'md' : name.length > 12 ? 'xl' : 'xxl'}
+      size={emsOf(name) > 13 ? 'md' : emsOf(name) > 8 ? 'xl' : 'xxl'}
       weight="bold"
       maxScale={1.1}
       style={layout.shrink}
@@ -46,8 +49,8 @@ export function VehiclePicker() {
     <View role="heading" aria-level={1} style={styles.heading}>
       {type ? (
         <Touchable
-          label={`${name}, switch vehicle`}
-          onPress={() => openSheet('Vehicles', <VehicleChoices />)}
+          label={t`${name}, switch vehicle`}
+          onPress={() => openSheet(t`Vehicles`, <VehicleChoices />)}
           style={styles.picker}
         >
           <VehicleIcon type={type} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/base/Icon';
@@ -10,8 +11,8 @@ import { historyOf, urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
 import { today } from '@/utils/clock';
 import { createFormats } from '@/utils/formats';
-import { STATUS_LABELS, shownVehicleNames } from '@/utils/labels';
 import { dotted } from '@/utils/text';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { VehicleIcon } from './VehicleIcon';
 
@@ -26,13 +27,16 @@ export function VehicleRows({ chosenId, onChoose }: { chosenId: string | null; o
     const { stops, readings } = historyOf(records, vehicle.id);
     const last = readings[readings.length - 1] ?? stops[0];
     const urgency = urgencyOf(records, vehicle, today());
-    const reading = last ? createFormats(locale, vehicle).reading(last.odometer) : 'No fill-ups yet';
+    const reading = last ? createFormats(locale, vehicle).reading(last.odometer) : t`No fill-ups yet`;
     return (
       <MenuRow
         key={vehicle.id}
         title={name}
-        detail={dotted(reading, urgency !== 'ok' && `Reminder ${STATUS_LABELS[urgency].toLowerCase()}`)}
-        label={isChosen ? `${name}, selected` : name}
+        detail={dotted(
+          reading,
+          urgency !== 'ok' && (urgency === 'overdue' ? t`Reminder overdue` : t`Reminder due soon`),
+        )}
+        label={isChosen ? t`${name}, selected` : name}
         icon={<VehicleIcon type={vehicle.type} />}
         trailing={
           <View style={styles.marks}>

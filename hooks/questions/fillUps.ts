@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Answer, Paragraph, Question } from '@/contexts/OverlayContext';
 import { otherEndOf, unusualBeside, type Doubt } from '@/services/domain/doubts';
 import type { Fix } from '@/services/domain/fixes';
@@ -5,8 +7,9 @@ import type { FillUp } from '@/services/domain/records';
 import type { EconomyUnit, FuelUse } from '@/services/domain/units';
 import type { Warning } from '@/services/domain/warnings';
 import type { Removal, Review } from '@/services/store/review';
-import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, placeText } from '@/utils/doubtText';
+import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, readingOf } from '@/utils/doubtText';
 import type { Formats } from '@/utils/formats';
+import { sentences } from '@/utils/text';
 
 /** The fill-up being saved or deleted, and how to write about it. */
 export interface Subject {
@@ -17,23 +20,24 @@ export interface Subject {
 
 function warningParagraph(warning: Warning, formats: Formats): Paragraph {
   if (warning.kind === 'overCapacity') {
-    const text = `${formats.volume(warning.volume)} is more than the tank’s ${formats.volume(warning.capacity)}.`;
-    return { heading: 'Over tank capacity', text };
+    const text = t`${{ volume: formats.volume(warning.volume) }} is more than the tank’s ${{ capacity: formats.volume(warning.capacity) }}.`;
+    return { heading: t`Over tank capacity`, text };
   }
-  const where = placeText(warning.other, formats);
+  const reading = readingOf(warning.other, formats);
   if (warning.kind === 'belowSameDay') {
-    const text = `Another fill-up that day is ${where}. If this one came first, save it anyway. If not, one of the two readings has a typo.`;
-    return { heading: `Did it come before the one ${where}?`, text };
+    const text = t`Another fill-up that day is at ${reading}. If this one came first, save it anyway. If not, one of the two readings has a typo.`;
+    return { heading: t`Did it come before the one at ${reading}?`, text };
   }
   const text = warning.isRepeat
-    ? `Another fill-up that day, ${where}, has the same volume. If both are one purchase, its fuel counts twice.`
-    : `Another fill-up is ${where}. The two will count as one.`;
-  return { heading: 'Possible duplicate', text };
+    ? t`Another fill-up that day, at ${reading}, has the same volume. If both are one purchase, its fuel counts twice.`
+    : t`Another fill-up is at ${reading}. The two will count as one.`;
+  return { heading: t`Possible duplicate`, text };
 }
 
 function doubtParagraph(doubt: Doubt, { fillUp, formats, unit }: Subject): Paragraph {
-  const where = doubt.fillUp.id === fillUp.id ? '' : `The fill-up of ${nameFillUp(doubt.fillUp, formats)}: `;
-  return { heading: DOUBT_TITLES[doubt.kind], text: where + explainDoubt(doubt, formats, unit, fillUp) };
+  const where =
+    doubt.fillUp.id !== fillUp.id && t`The fill-up of ${{ dateAndReading: nameFillUp(doubt.fillUp, formats) }}:`;
+  return { heading: DOUBT_TITLES[doubt.kind], text: sentences(where, explainDoubt(doubt, formats, unit, fillUp)) };
 }
 
 export type SaveAnswer =
@@ -65,25 +69,28 @@ export function saveQuestion(review: Review, offers: Offers, subject: Subject): 
   const { fillUp, formats } = subject;
   const { fixes, typedFormats, vehicles } = offers;
   const answers: Answer<SaveAnswer>[] = [
-    ...vehicles.map(({ id, name }) => ({ key: { kind: 'changeVehicle', id } as const, label: `It’s for ${name}` })),
+    ...vehicles.map(({ id, name }) => ({ key: { kind: 'changeVehicle', id } as const, label: t`It’s for ${name}` })),
     ...fixes.map((fix) => ({
       key: { kind: 'fix', fix } as const,
       label: labelFix(fix, fillUp, fix.fillUp.id === fillUp.id ? typedFormats : formats),
     })),
     ...othersIn(review, fixes, fillUp).map((other) => ({
       key: { kind: 'open', id: other.id } as const,
-      label: `Open the one ${placeText(other, formats)}`,
+      label:
+        other.odometer === null
+          ? t`Open the one with no reading`
+          : t`Open the one at ${{ reading: readingOf(other, formats) }}`,
     })),
-    { key: { kind: 'save' }, label: 'Save anyway' },
+    { key: { kind: 'save' }, label: t`Save anyway` },
   ];
   return {
-    title: 'Check this fill-up',
+    title: t`Check this fill-up`,
     paragraphs: [
       ...review.warnings.map((warning) => warningParagraph(warning, formats)),
       ...review.doubts.map((doubt) => doubtParagraph(doubt, subject)),
     ],
     answers,
-    dismiss: 'Go back',
+    dismiss: t`Go back`,
   };
 }
 
@@ -101,14 +108,14 @@ export function clearMarkQuestion(
   const [first, ...others] = marked.map((row) => nameFillUp(row, subject.formats));
   const ownSide = own && ofMarked && unusualBeside(own, ofMarked);
   const texts = [
-    `The fill-up of ${first} is marked “Missed a fill-up”.`,
-    ...others.map((other) => `So is the one of ${other}.`),
-    `If nothing else is missing, clear ${others.length > 0 ? 'them' : 'the mark'}.`,
-    ofMarked && `Its tank then counts as ${describeTank(ofMarked, subject)}.`,
+    t`The fill-up of ${{ dateAndReading: first! }} is marked “Missed a fill-up”.`,
+    ...others.map((dateAndReading) => t`So is the one of ${dateAndReading}.`),
+    others.length > 0 ? t`If nothing else is missing, clear them.` : t`If nothing else is missing, clear the mark.`,
+    ofMarked && t`Its tank then counts as ${{ tankFigures: describeTank(ofMarked, subject) }}.`,
   ];
-  const clear: Answer<MarkAnswer> = { key: 'clear', label: 'Clear the mark' };
-  const keep: Answer<MarkAnswer> = { key: 'keep', label: 'Keep the mark' };
-  const move: Answer<MarkAnswer> = { key: 'move', label: 'Move the mark to this one' };
+  const clear: Answer<MarkAnswer> = { key: 'clear', label: t`Clear the mark` };
+  const keep: Answer<MarkAnswer> = { key: 'keep', label: t`Keep the mark` };
+  const move: Answer<MarkAnswer> = { key: 'move', label: t`Move the mark to this one` };
   const [lead, ...rest] = ownSide
     ? ownSide === 'high'
       ? [move, keep, clear]
@@ -116,12 +123,14 @@ export function clearMarkQuestion(
     : [clear, keep, ...(own ? [move] : [])];
   const evidence =
     ownSide &&
-    `This one’s tank would be ${describeTank(own, subject)}, so another seems to be missing ${ownSide === 'high' ? 'before' : 'after'} it.`;
+    (ownSide === 'high'
+      ? t`This one’s tank would be ${{ tankFigures: describeTank(own, subject) }}, so another seems to be missing before it.`
+      : t`This one’s tank would be ${{ tankFigures: describeTank(own, subject) }}, so another seems to be missing after it.`);
   return {
-    title: 'Is this the missed fill-up?',
-    paragraphs: [{ text: texts.filter(Boolean).join(' ') }, ...(evidence ? [{ text: evidence }] : [])],
+    title: t`Is this the missed fill-up?`,
+    paragraphs: [{ text: sentences(...texts) }, ...(evidence ? [{ text: evidence }] : [])],
     answers: [{ ...lead!, look: 'primary' }, ...rest],
-    dismiss: 'Go back',
+    dismiss: t`Go back`,
   };
 }
 
@@ -129,22 +138,21 @@ export function deleteQuestion(deletion: Removal, subject: Subject): Question<'d
   const { leavesGap, hasSuccessor, remaining, doubts, looksMissed } = deletion;
   const { fillUp, formats } = subject;
   const mark = hasSuccessor
-    ? 'Its missed mark passes to the next fill-up.'
-    : 'Turn on “Missed a fill-up” again when you log the next one.';
+    ? t`Its missed mark passes to the next fill-up.`
+    : t`Turn on “Missed a fill-up” again when you log the next one.`;
   const texts = [
-    `${nameFillUp(fillUp, formats)}.`,
+    t`${{ dateAndReading: nameFillUp(fillUp, formats) }}.`,
     fillUp.missedBefore && mark,
-    leavesGap && remaining && `Without it, the tank would be ${describeTank(remaining, subject)}.`,
+    leavesGap && remaining && t`Without it, the tank would be ${{ tankFigures: describeTank(remaining, subject) }}.`,
   ];
-  const advice =
-    'Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.';
-  const plain: Answer<'delete'> = { key: 'delete', label: 'Delete' };
-  const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: 'Delete and mark as missed' };
+  const advice = t`Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.`;
+  const plain: Answer<'delete'> = { key: 'delete', label: t`Delete` };
+  const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: t`Delete and mark as missed` };
   const [lead, ...others] = !leavesGap ? [plain] : looksMissed ? [marking, plain] : [plain, marking];
   return {
-    title: 'Delete this fill-up?',
+    title: t`Delete this fill-up?`,
     paragraphs: [
-      { text: texts.filter(Boolean).join(' ') },
+      { text: sentences(...texts) },
       ...doubts.map((doubt) => doubtParagraph(doubt, subject)),
       ...(leavesGap ? [{ text: advice }] : []),
     ],
@@ -159,15 +167,15 @@ export function leavingGapQuestion(
   subject: Subject,
 ): Question<'move' | 'leaveGap'> {
   return {
-    title: `Is one missing from ${vehicleName}?`,
+    title: t`Is one missing from ${vehicleName}?`,
     paragraphs: [
       {
-        text: `Without this fill-up, its tank there would be ${describeTank(remaining, subject)}. Marked as missed, that tank is left out of your economy.`,
+        text: t`Without this fill-up, its tank there would be ${{ tankFigures: describeTank(remaining, subject) }}. Marked as missed, that tank is left out of your economy.`,
       },
     ],
     answers: [
-      { key: 'leaveGap', label: 'Move and mark as missed', look: 'primary' },
-      { key: 'move', label: 'Move' },
+      { key: 'leaveGap', label: t`Move and mark as missed`, look: 'primary' },
+      { key: 'move', label: t`Move` },
     ],
   };
 }

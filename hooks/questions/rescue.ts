@@ -1,12 +1,15 @@
+import { msg, plural, t } from '@lingui/core/macro';
+
 import type { Question } from '@/contexts/OverlayContext';
 import type { Day } from '@/services/domain/days';
 import { DISTANCE_UNITS, VOLUME_UNITS, type Units } from '@/services/domain/units';
 import { DAY, READING } from '@/services/storage/fields';
-import { TABLES } from '@/services/storage/tables';
 import type { LostVehicle, Rescue } from '@/services/store/rescue';
-import { UNIT_LABELS } from '@/utils/labels';
+import { unitsText } from '@/utils/labels';
+import { listed } from '@/utils/labels';
 import type { Locale } from '@/utils/locale';
-import { listed, shortName } from '@/utils/text';
+import { sentences, shortName } from '@/utils/text';
+import { translated } from '@/utils/translated';
 
 import { countsText } from './backups';
 
@@ -15,21 +18,30 @@ export function lostUnitsQuestion({ readable, fillUps }: LostVehicle, locale: Lo
   const last = fillUps
     .filter(({ date, odometer, volume }) => DAY.isValid(date) && READING.isValid(odometer) && READING.isValid(volume))
     .pop();
-  const which = readable.name ? `“${shortName(readable.name)}”` : 'A vehicle';
+  const [count, n, name] = [fillUps.length, locale.integer(fillUps.length), shortName(readable.name ?? '')];
+  const loss = name
+    ? plural(count, {
+        one: `“${name}” has lost its details, but not its ${n} fill-up.`,
+        other: `“${name}” has lost its details, but not its ${n} fill-ups.`,
+      })
+    : plural(count, {
+        one: `A vehicle has lost its details, but not its ${n} fill-up.`,
+        other: `A vehicle has lost its details, but not its ${n} fill-ups.`,
+      });
   const example =
     last &&
-    ` The last, on ${locale.date(last.date!)}, is at ${locale.digits(last.odometer!)} with a volume of ${locale.digits(last.volume!)}.`;
+    t`The last, on ${{ date: locale.date(last.date!) }}, is at ${{ reading: locale.digits(last.odometer!) }} with a volume of ${{ volume: locale.digits(last.volume!) }}.`;
   const answers = (readable.distanceUnit ? [readable.distanceUnit] : DISTANCE_UNITS).flatMap((distanceUnit) =>
     (readable.volumeUnit ? [readable.volumeUnit] : VOLUME_UNITS).map((volumeUnit) => ({
       key: { distanceUnit, volumeUnit },
-      label: `${UNIT_LABELS[distanceUnit]} and ${UNIT_LABELS[volumeUnit]}`,
+      label: unitsText({ distanceUnit, volumeUnit }),
     })),
   );
   return {
-    title: 'Which units did it use?',
+    title: t`Which units did it use?`,
     paragraphs: [
       {
-        text: `${which} has lost its details, but not its ${locale.count(fillUps.length, 'fill-up')}.${example ?? ''} You can set its name and currency afterwards.`,
+        text: sentences(loss, example, t`You can set its name and currency afterwards.`),
       },
     ],
     answers,
@@ -38,9 +50,17 @@ export function lostUnitsQuestion({ readable, fillUps }: LostVehicle, locale: Lo
 
 const MOST_GAPS_NAMED = 3;
 
+const KINDS = translated({
+  vehicles: msg`vehicles`,
+  fillUps: msg`fill-ups`,
+  reminders: msg`reminders`,
+  services: msg`services`,
+});
+
 function gapText({ after, before }: Rescue['gaps'][number], locale: Locale): string {
   const [from, to] = [after, before].map((day) => day && locale.date(day as Day));
-  return from && to ? `between ${from} and ${to}` : from ? `after ${from}` : `before ${to}`;
+  if (!from) return t`Look for fill-ups before ${{ date: to! }}.`;
+  return to ? t`Look for fill-ups between ${from} and ${to}.` : t`Look for fill-ups after ${{ date: from }}.`;
 }
 
 /** What a rescue holds, and what may be missing from it. */
@@ -51,19 +71,23 @@ export function describeRescue(
 ): string[] {
   const contents = countsText((table) => records[table].length, locale);
   const holds = copiedOn
-    ? `The copy of ${locale.date(copiedOn)}, with what can still be read, gives ${contents}.`
-    : `${contents} can still be read.`;
-  if (mayBeMissing.length === 0) return [holds, 'Nothing seems to be missing.'];
-  const nouns = listed(mayBeMissing.map((table) => `${TABLES[table].noun.toLowerCase()}s`));
+    ? t`The copy of ${{ date: locale.date(copiedOn) }}, with what can still be read, gives ${{ records: contents }}.`
+    : t`${{ records: contents }} can still be read.`;
+  if (mayBeMissing.length === 0) return [holds, t`Nothing seems to be missing.`];
+  const kindsOfRecord = listed(mayBeMissing.map((table) => KINDS[table]));
+  const missing = copiedOn
+    ? t`Some ${kindsOfRecord} from after that copy may be missing.`
+    : t`Some ${kindsOfRecord} may be missing.`;
+  if (!mayBeMissing.includes('fillUps')) return [holds, missing];
   const places = [...new Set(gaps.map((gap) => gapText(gap, locale)))];
-  const where = places.length > MOST_GAPS_NAMED ? `in ${locale.count(places.length, 'place')}` : listed(places);
+  const [count, n] = [places.length, locale.integer(places.length)];
+  const where =
+    count > MOST_GAPS_NAMED
+      ? [plural(count, { one: `Look for fill-ups in ${n} place.`, other: `Look for fill-ups in ${n} places.` })]
+      : places;
   return [
     holds,
-    `Some ${nouns} ${copiedOn ? 'from after that copy ' : ''}may be missing.`,
-    ...(mayBeMissing.includes('fillUps')
-      ? [
-          `${where ? `Look for fill-ups ${where}. ` : ''}A tank with a possible gap is marked as missed, and left out of your economy.`,
-        ]
-      : []),
+    missing,
+    sentences(...where, t`A tank with a possible gap is marked as missed, and left out of your economy.`),
   ];
 }

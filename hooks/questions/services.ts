@@ -1,52 +1,63 @@
+import { plural, t } from '@lingui/core/macro';
+
 import type { Paragraph, Question } from '@/contexts/OverlayContext';
 import { exact } from '@/services/domain/decimal';
 import type { Service } from '@/services/domain/records';
+import type { Countdown } from '@/services/domain/reminders';
 import type { ServiceDoubt } from '@/services/domain/serviceDoubts';
 import type { Formats } from '@/utils/formats';
-import { shortName } from '@/utils/text';
+import { sentences, shortName } from '@/utils/text';
+
+function overdueText(countdown: Countdown, formats: Formats): string {
+  const title = shortName(countdown.reminder.title);
+  const distance = countdown.distance && countdown.distance.left < 0 && formats.distance(-countdown.distance.left);
+  const date = countdown.time && countdown.time.left < 0 ? formats.date(countdown.time.dueOn) : '';
+  if (!distance) return t`“${title}” would be overdue since ${date}.`;
+  return date
+    ? t`“${title}” would be overdue by ${distance}, and since ${date}.`
+    : t`“${title}” would be overdue by ${distance}.`;
+}
 
 function explain(doubt: ServiceDoubt, formats: Formats): Paragraph {
   switch (doubt.kind) {
     case 'jump': {
-      const from = doubt.from ? `the service of ${formats.date(doubt.from.date)}` : 'your last fill-up';
+      const distance = formats.distance(doubt.distance);
       return {
-        heading: 'Odometer jump',
-        text: `It is ${formats.distance(doubt.distance)} past ${from}, and every reminder would count from it. Check for an extra digit.`,
+        heading: t`Odometer jump`,
+        text: doubt.from
+          ? t`It is ${distance} past the service of ${{ date: formats.date(doubt.from.date) }}, and every reminder would count from it. Check for an extra digit.`
+          : t`It is ${distance} past your last fill-up, and every reminder would count from it. Check for an extra digit.`,
       };
     }
     case 'clash': {
-      const { odometer, date, service } = doubt.other;
-      const what = service ? `, for “${shortName(service.title)}”` : '';
+      const { other } = doubt;
+      const [reading, date] = [formats.distance(other.odometer), formats.date(other.date)];
       return {
-        heading: 'Odometer must increase with date',
-        text: `Your log has ${formats.distance(odometer)} on ${formats.date(date)}${what}. Check this service’s date and reading.`,
+        heading: t`Odometer must increase with date`,
+        text: other.service
+          ? t`Your log has ${reading} on ${date}, for “${{ title: shortName(other.service.title) }}”. Check this service’s date and reading.`
+          : t`Your log has ${reading} on ${date}. Check this service’s date and reading.`,
       };
     }
     case 'farOff':
       return {
-        heading: 'More than a whole interval away',
-        text: `It is ${formats.distance(doubt.distance)} past the current odometer. Check for an extra digit.`,
+        heading: t`More than a whole interval away`,
+        text: t`It is ${{ distance: formats.distance(doubt.distance) }} past the current odometer. Check for an extra digit.`,
       };
-    case 'longOverdue': {
-      const { reminder, distance, time } = doubt.countdown;
-      const late = [
-        distance && distance.left < 0 && `by ${formats.distance(-distance.left)}`,
-        time && time.left < 0 && `since ${formats.date(time.dueOn)}`,
-      ];
+    case 'longOverdue':
       return {
-        heading: 'Overdue by more than a whole interval',
-        text: `“${shortName(reminder.title)}” would be overdue ${late.filter(Boolean).join(', and ')}. Check each digit of the date and the reading.`,
+        heading: t`Overdue by more than a whole interval`,
+        text: sentences(overdueText(doubt.countdown, formats), t`Check each digit of the date and the reading.`),
       };
-    }
   }
 }
 
-export function doubtQuestion(doubt: ServiceDoubt, formats: Formats, title = 'Check this reading'): Question<'save'> {
+export function doubtQuestion(doubt: ServiceDoubt, formats: Formats, title = t`Check this reading`): Question<'save'> {
   return {
     title,
     paragraphs: [explain(doubt, formats)],
-    answers: [{ key: 'save', label: 'Save anyway' }],
-    dismiss: 'Go back',
+    answers: [{ key: 'save', label: t`Save anyway` }],
+    dismiss: t`Go back`,
   };
 }
 
@@ -58,12 +69,14 @@ export async function checkedService(
   ask: (question: Question<'save'>) => Promise<'save' | null>,
 ): Promise<Service | null> {
   if (!doubt) return service;
-  const answer = await ask(doubtQuestion(doubt, formats, service.odometer === null ? 'Check this date' : undefined));
+  const answer = await ask(doubtQuestion(doubt, formats, service.odometer === null ? t`Check this date` : undefined));
   return answer && { ...service, isConfirmed: true };
 }
 
 function whenDone({ date, odometer }: Service, formats: Formats): string {
-  return `${formats.date(date)}${odometer === null ? '' : ` at ${formats.distance(exact(odometer))}`}`;
+  return odometer === null
+    ? formats.date(date)
+    : t`${{ date: formats.date(date) }} at ${{ reading: formats.distance(exact(odometer)) }}`;
 }
 
 export function newOrCorrectionQuestion(
@@ -72,43 +85,55 @@ export function newOrCorrectionQuestion(
   formats: Formats,
 ): Question<'add' | 'correct'> {
   return {
-    title: 'A new service, or a correction?',
+    title: t`A new service, or a correction?`,
     paragraphs: [
-      { text: `The last one is ${whenDone(stored, formats)}.` },
-      { text: `A new service keeps it, and adds one on ${whenDone(added, formats)}. A correction changes it.` },
+      { text: t`The last one is ${{ dateAndReading: whenDone(stored, formats) }}.` },
+      {
+        text: t`A new service keeps it, and adds one on ${{ dateAndReading: whenDone(added, formats) }}. A correction changes it.`,
+      },
     ],
     answers: [
-      { key: 'add', label: 'New service', look: 'primary' },
-      { key: 'correct', label: 'Correction' },
+      { key: 'add', label: t`New service`, look: 'primary' },
+      { key: 'correct', label: t`Correction` },
     ],
-    dismiss: 'Go back',
+    dismiss: t`Go back`,
   };
 }
 
 /** For a reminder whose title is already in the service history. */
 export function countFromQuestion(service: Service, formats: Formats): Question<'earlier' | 'today'> {
   return {
-    title: 'When was it last done?',
-    paragraphs: [{ text: `Your history has “${shortName(service.title)}” on ${whenDone(service, formats)}.` }],
-    answers: [
-      { key: 'earlier', label: 'Count from that', look: 'primary' },
-      { key: 'today', label: 'It was done today' },
+    title: t`When was it last done?`,
+    paragraphs: [
+      {
+        text: t`Your history has “${{ title: shortName(service.title) }}” on ${{ dateAndReading: whenDone(service, formats) }}.`,
+      },
     ],
-    dismiss: 'Go back',
+    answers: [
+      { key: 'earlier', label: t`Count from that`, look: 'primary' },
+      { key: 'today', label: t`It was done today` },
+    ],
+    dismiss: t`Go back`,
   };
 }
 
 /** For a reminder that has services, when "Last done" is set to not known. */
 export function forgetServicesQuestion(count: number, formats: Formats): Question<'keep' | 'delete'> {
+  const n = formats.integer(count);
   return {
-    title: 'Stop counting from its services?',
+    title: t`Stop counting from its services?`,
     paragraphs: [
-      { text: `It has ${formats.count(count, 'service')}. What was really done can stay in the service history.` },
+      {
+        text: plural(count, {
+          one: `It has ${n} service. What was really done can stay in the service history.`,
+          other: `It has ${n} services. What was really done can stay in the service history.`,
+        }),
+      },
     ],
     answers: [
-      { key: 'keep', label: 'Keep in the history', look: 'primary' },
-      { key: 'delete', label: 'Delete from the history', look: 'danger' },
+      { key: 'keep', label: t`Keep in the history`, look: 'primary' },
+      { key: 'delete', label: t`Delete from the history`, look: 'danger' },
     ],
-    dismiss: 'Go back',
+    dismiss: t`Go back`,
   };
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Question } from '@/contexts/OverlayContext';
 import { convertOdometer, convertVolume } from '@/services/domain/conversion';
 import { exact, toDecimal, whole, type Decimal } from '@/services/domain/decimal';
@@ -5,6 +7,7 @@ import { ofVehicle, type Records, type Vehicle, type VehicleDraft } from '@/serv
 import { historyOf } from '@/services/store/derive';
 import { createFormats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
+import { sentences } from '@/utils/text';
 
 /** Stored amounts to show the effect on. Each is absent if the vehicle has no amount of that kind. */
 function samplesOf(records: Records, before: Vehicle, after: VehicleDraft) {
@@ -45,19 +48,22 @@ export function unitChangeQuestion(
   if (effects.length === 0) return null;
 
   const outcome = (key: 'converted' | 'reread') =>
-    effects.map((effect) => `${effect.was} becomes ${effect[key]}`).join(', and ');
+    effects.map(({ was, [key]: becomes }) => t`${{ before: was }} becomes ${{ after: becomes }}.`);
   return {
-    title: 'Convert what you have logged?',
+    title: t`Convert what you have logged?`,
     paragraphs: [
       {
-        heading: 'Convert the numbers',
-        text: `${outcome('converted')}. Your economy and what you paid stay the same.`,
+        heading: t`Convert the numbers`,
+        text: sentences(...outcome('converted'), t`Your economy and what you paid stay the same.`),
       },
-      { heading: 'Reinterpret them', text: `${outcome('reread')}. Choose this if the unit was wrong all along.` },
+      {
+        heading: t`Reinterpret them`,
+        text: sentences(...outcome('reread'), t`Choose this if the unit was wrong all along.`),
+      },
     ],
     answers: [
-      { key: 'convert', label: 'Convert', look: 'primary' },
-      { key: 'reinterpret', label: 'Reinterpret' },
+      { key: 'convert', label: t`Convert`, look: 'primary' },
+      { key: 'reinterpret', label: t`Reinterpret` },
     ],
   };
 }

@@ -2,9 +2,15 @@ import { DAY_PATTERN } from '@/services/domain/days';
 
 // The kinds of value that can be stored.
 
+/** What a value must be. */
+export type Rule =
+  | { readonly code: 'reading' | 'positive' | 'text' | 'flag' | 'id' | 'day' | 'moment' }
+  | { readonly code: 'bothPrices' | 'someInterval' | 'list' | 'record' }
+  | { readonly code: 'oneOf'; readonly options: readonly unknown[] }
+  | { readonly code: 'count'; readonly most: number };
+
 export interface Field {
-  /** Completes the sentence "<field> must be …". */
-  readonly rule: string;
+  readonly rule: Rule;
   isValid(value: unknown): boolean;
   /** For text of a fixed form: the source of its regular expression. */
   readonly pattern?: string;
@@ -14,17 +20,20 @@ export interface Field {
   readonly standIn?: unknown;
 }
 
-function matching(pattern: string, rule: string): Field {
+function matching(pattern: string, rule: Rule): Field {
   const whole = new RegExp(`^(?:${pattern})$`);
   return { rule, pattern, isValid: (value) => typeof value === 'string' && whole.test(value) };
 }
 
 export function oneOf(options: readonly unknown[]): Field {
-  return { rule: `one of ${options.join(', ')}`, isValid: (value) => options.includes(value) };
+  return { rule: { code: 'oneOf', options }, isValid: (value) => options.includes(value) };
 }
 
-export function countUpTo(most: number, rule: string): Field {
-  return { rule, isValid: (value) => Number.isInteger(value) && (value as number) > 0 && (value as number) <= most };
+export function countUpTo(most: number): Field {
+  return {
+    rule: { code: 'count', most },
+    isValid: (value) => Number.isInteger(value) && (value as number) > 0 && (value as number) <= most,
+  };
 }
 
 export function orNull({ rule, pattern, isValid }: Field): Field {
@@ -34,18 +43,17 @@ export function orNull({ rule, pattern, isValid }: Field): Field {
 export const withStandIn = (field: Field, standIn: unknown): Field => ({ ...field, standIn });
 
 const DECIMAL = /\d{1,40}(?:\.\d{1,6})?/.source;
-const DECIMAL_FORM = 'in quotes, with at most 40 digits before a point and 6 after it, such as "41.37"';
 
-export const READING = matching(DECIMAL, `a number of 0 or more ${DECIMAL_FORM}`);
-export const POSITIVE = matching(`(?=[0.]*[1-9])${DECIMAL}`, `a number above 0 ${DECIMAL_FORM}`);
-export const TEXT: Field = { rule: 'text', isValid: (value) => typeof value === 'string' };
-export const FLAG: Field = { rule: 'true or false', isValid: (value) => typeof value === 'boolean', isFlag: true };
-export const ID: Field = { rule: 'text that is not empty', isValid: (value) => typeof value === 'string' && !!value };
-export const DAY = matching(DAY_PATTERN, 'a date such as "2026-03-31"');
+export const READING = matching(DECIMAL, { code: 'reading' });
+export const POSITIVE = matching(`(?=[0.]*[1-9])${DECIMAL}`, { code: 'positive' });
+export const TEXT: Field = { rule: { code: 'text' }, isValid: (value) => typeof value === 'string' };
+export const FLAG: Field = { rule: { code: 'flag' }, isValid: (value) => typeof value === 'boolean', isFlag: true };
+export const ID: Field = { rule: { code: 'id' }, isValid: (value) => typeof value === 'string' && !!value };
+export const DAY = matching(DAY_PATTERN, { code: 'day' });
 export const MOMENT = matching(
   /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)/
     .source,
-  'a date and time such as "2026-03-31T08:00:00Z"',
+  { code: 'moment' },
 );
 
 /** A longer list could use up the engine's room for backtracking. */

@@ -15,6 +15,7 @@ import {
   TEXT,
   withStandIn,
   type Field,
+  type Rule,
 } from './fields';
 
 // What can be stored. The SQL, the cascades, the backup and the checks on every way in all follow from this.
@@ -25,7 +26,6 @@ const isConfirmed = withStandIn(FLAG, false);
 const createdAt = withStandIn(MOMENT, '1970-01-01T00:00:00.000Z');
 
 interface Table<Row> {
-  readonly noun: string;
   /** Deleting the row that this field names deletes this row too. */
   readonly parent?: { readonly field: keyof Row & string; readonly table: TableName };
   /** Deleting the row that this field names only empties the field. */
@@ -33,13 +33,12 @@ interface Table<Row> {
   /** A field that is added to a record does not compile until it is here too. */
   readonly fields: { readonly [Name in keyof Row]-?: Field };
   /** A rule between fields, blamed on one of them. */
-  readonly together?: { readonly field: keyof Row & string; readonly rule: string; holds(row: Row): boolean };
+  readonly together?: { readonly field: keyof Row & string; readonly rule: Rule; holds(row: Row): boolean };
 }
 
 /** A parent comes before its children. */
 export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
   vehicles: {
-    noun: 'Vehicle',
     fields: {
       id: ID,
       name: withStandIn(TEXT, 'Vehicle'),
@@ -54,7 +53,6 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
     },
   },
   fillUps: {
-    noun: 'Fill-up',
     parent: { field: 'vehicleId', table: 'vehicles' },
     fields: {
       id: ID,
@@ -73,19 +71,18 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
     },
     together: {
       field: 'totalCost',
-      rule: 'null exactly when pricePerUnit is',
+      rule: { code: 'bothPrices' },
       holds: (row) => (row.totalCost === null) === (row.pricePerUnit === null),
     },
   },
   reminders: {
-    noun: 'Reminder',
     parent: { field: 'vehicleId', table: 'vehicles' },
     fields: {
       id: ID,
       vehicleId: ID,
       title: withStandIn(TEXT, 'Reminder'),
-      intervalDistance: orNull(countUpTo(Number.MAX_SAFE_INTEGER, 'a whole number above 0 and below 2^53')),
-      intervalMonths: orNull(countUpTo(12_000, 'a whole number above 0 and at most 12000')),
+      intervalDistance: orNull(countUpTo(Number.MAX_SAFE_INTEGER)),
+      intervalMonths: orNull(countUpTo(12_000)),
       isFixedDate: FLAG,
       firstDueDate: orNull(DAY),
       firstDueOdometer: orNull(READING),
@@ -93,13 +90,12 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
     },
     together: {
       field: 'intervalMonths',
-      rule: 'set when there is no intervalDistance, and together with firstDueDate when isFixedDate is true',
+      rule: { code: 'someInterval' },
       holds: ({ isFixedDate, firstDueDate, intervalDistance, intervalMonths }) =>
         isFixedDate ? !!firstDueDate && !!intervalMonths : !!intervalDistance || !!intervalMonths,
     },
   },
   services: {
-    noun: 'Service',
     parent: { field: 'vehicleId', table: 'vehicles' },
     link: { field: 'reminderId', table: 'reminders' },
     fields: {
@@ -141,7 +137,7 @@ export function fieldNamesOf(table: TableName): string[] {
 
 export interface Fault {
   readonly field: string;
-  readonly rule: string;
+  readonly rule: Rule;
 }
 
 /** The first thing wrong with one of a table's rows. */

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import type { Records } from '@/services/domain/records';
 import type { Change } from '@/services/storage/changes';
-import { areSound, faultIn, fieldNamesOf, TABLES, type LooseRow } from '@/services/storage/tables';
+import { areSound, faultIn, fieldNamesOf, type LooseRow } from '@/services/storage/tables';
 import { MAX_BACKUP_MB, writeBackup } from '@/services/transfer/backup/write';
 import { memoize } from '@/utils/memoize';
 
@@ -18,7 +18,7 @@ function checkRows(changes: readonly Change[]): void {
     const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];
     for (const row of rows) {
       const fault = !isSound && faultIn(table, row);
-      if (fault) throw new EditRefusedError(`${TABLES[table].noun}: ${fault.field} must be ${fault.rule}.`);
+      if (fault) throw new EditRefusedError({ code: 'invalid', table, field: fault.field, rule: fault.rule });
       if (Object.keys(row).length > names.length) {
         throw new Error(`${table} has no column ${Object.keys(row).find((name) => !names.includes(name))}`);
       }
@@ -55,6 +55,6 @@ export function checkLimits(changes: readonly Change[], before: Records, after: 
   if (mostBytesIn(after) <= limit) return;
   const bytes = bytesIn(after);
   if (bytes > limit && bytes > bytesIn(before)) {
-    throw new EditRefusedError(`That would take your log past ${MAX_BACKUP_MB} MB, the most that a backup can hold.`);
+    throw new EditRefusedError({ code: 'logTooLarge', megabytes: MAX_BACKUP_MB });
   }
 }

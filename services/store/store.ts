@@ -111,8 +111,7 @@ export class Store {
   private undoOf(changes: readonly Change[], before: Checked): Edit {
     const { state: after, revision } = this;
     return (now) => {
-      if (this.revision !== revision)
-        throw new EditRefusedError('That can no longer be undone: the log has changed since.');
+      if (this.revision !== revision) throw new EditRefusedError({ code: 'undoLapsed' });
       return undoing(changes, before, after, now);
     };
   }

@@ -1,12 +1,11 @@
+import { FileRefusedError, type FileKind } from './refusal';
+
 /** A file that the user chose. Nothing is read until `bytes` is called. */
 export interface ChosenFile {
   readonly name: string;
   readonly size: number;
   bytes(): Promise<Uint8Array>;
 }
-
-/** Its message tells the user why a file was refused. */
-export class FileRefusedError extends Error {}
 
 export interface OutgoingFile {
   readonly name: string;
@@ -16,13 +15,11 @@ export interface OutgoingFile {
   readonly uti: string;
 }
 
-export function refuseIfLarger(file: ChosenFile, megabytes: number, what: string): void {
-  if (file.size > megabytes * 1_000_000) {
-    throw new FileRefusedError(`This file is over ${megabytes} MB, the limit for ${what}.`);
-  }
+export function refuseIfLarger(file: ChosenFile, megabytes: number, code: 'backupTooLarge' | 'importTooLarge'): void {
+  if (file.size > megabytes * 1_000_000) throw new FileRefusedError({ code, megabytes });
 }
 
-const SIGNATURES = {
+const SIGNATURES: Record<FileKind, RegExp> = {
   zip: /^PK[\x03\x05]/,
   oldWorkbook: /^\xD0\xCF\x11\xE0/,
   pdf: /^%PDF/,
@@ -31,19 +28,7 @@ const SIGNATURES = {
   archive: /^(\x1F\x8B|Rar!|7z\xBC\xAF)/,
 };
 
-export type FileKind = keyof typeof SIGNATURES;
-
-/** What a file's first bytes say that it is. A workbook is a ZIP. */
 export function kindOf(bytes: Uint8Array): FileKind | undefined {
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   return (Object.keys(SIGNATURES) as FileKind[]).find((kind) => SIGNATURES[kind].test(start));
 }
-
-export const KIND_NAMES: Record<FileKind, string> = {
-  zip: 'a workbook or a ZIP',
-  oldWorkbook: 'an older or password-protected Excel workbook',
-  pdf: 'a PDF',
-  photo: 'a photo or a video',
-  database: 'a database',
-  archive: 'a compressed file that is not a ZIP',
-};

@@ -1,3 +1,4 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -6,6 +7,7 @@ import type { Exact } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
 import { dayProblem, LIMITS, wellFormed, type AmountKind } from '@/services/domain/validation';
 import type { Locale } from '@/utils/locale';
+import { translated } from '@/utils/translated';
 import { readTypedNumber, TYPING_RULES, type TypedNumber } from '@/utils/typedNumber';
 
 /** Reports a field's error. It returns nothing, so that a reader can return it in place of a value. */
@@ -39,27 +41,32 @@ export function setValues<Values extends FieldValues>(
   for (const [name, value] of Object.entries(values)) setValue(name as Path<Values>, value, { shouldDirty: true });
 }
 
-export const CHOOSE_ONE = 'Choose which of these you mean';
+export const chooseOne = () => t`Choose which of these you mean`;
+
+export function tooManyDecimals(count: number, locale: Locale): string {
+  const n = locale.integer(count);
+  return plural(count, { one: `Use at most ${n} decimal`, other: `Use at most ${n} decimals` });
+}
 
 export function numberProblem(typed: Exclude<TypedNumber, { value: Exact }>, kind: AmountKind, locale: Locale): string {
-  if ('ask' in typed) return CHOOSE_ONE;
+  if ('ask' in typed) return chooseOne();
   const { min, max } = LIMITS[kind];
   const { places } = TYPING_RULES[kind];
   switch (typed.error) {
     case 'required':
-      return 'Enter a number';
+      return t`Enter a number`;
     case 'not a number':
       return typed.stray
-        ? `Not a number: remove “${typed.stray}”`
-        : 'Not a number: check its spaces, commas and points';
+        ? t`Not a number: remove “${{ character: typed.stray }}”`
+        : t`Not a number: check its spaces, commas and points`;
     case 'too small':
-      return min === 0 ? 'Can’t be negative' : 'Must be more than 0';
+      return min === 0 ? t`Can’t be negative` : t`Must be more than 0`;
     case 'too large':
-      return `Can’t be more than ${locale.number(ratioOf(max), 0)}`;
+      return t`Can’t be more than ${{ limit: locale.number(ratioOf(max), 0) }}`;
     case 'too many decimals':
-      return places === 0 ? 'Use a whole number' : `Use at most ${places} decimals`;
+      return places === 0 ? t`Use a whole number` : tooManyDecimals(places, locale);
     case 'hundredths in a total':
-      return 'Pence and cents are for a price per unit. Choose “Per unit”, or enter the total.';
+      return t`Pence and cents are for a price per unit. Choose “Per unit”, or enter the total.`;
   }
 }
 
@@ -101,15 +108,18 @@ export function readText(
   const trimmed = wellFormed(text.trim());
   if (trimmed === '' && whenBlank) return report(whenBlank);
   const { length } = Array.from(trimmed);
-  return length > max ? report(`Use at most ${max} characters. This has ${length}.`) : trimmed;
+  return length > max ? report(t`Use at most ${max} characters. This has ${length}.`) : trimmed;
 }
 
-const DAY_PROBLEMS = { 'in the future': 'Date can’t be in the future', 'too early': 'Check the year' };
+const DAY_PROBLEMS = translated({
+  'in the future': msg`Date can’t be in the future`,
+  'too early': msg`Check the year`,
+});
 
 /** A stored date is kept even if it is still tomorrow here, as after travelling west. */
 export function readDay(text: string, today: Day, report: ReportError, stored?: Day): Day | undefined {
   if (text === stored) return stored;
-  if (!isDay(text)) return report('Enter a whole date');
+  if (!isDay(text)) return report(t`Enter a whole date`);
   const problem = dayProblem(text, today);
   return problem ? report(DAY_PROBLEMS[problem]) : text;
 }
@@ -121,6 +131,6 @@ const MOST_MONTHS_AHEAD = 120;
 export function readDueDay(text: string, today: Day, report: ReportError, stored?: string): Day | null | undefined {
   if (text === '') return null;
   if (text === stored) return text as Day;
-  if (!isDay(text)) return report('Enter a whole date');
-  return dayProblem(text, addMonths(today, MOST_MONTHS_AHEAD)) ? report('Check the year') : text;
+  if (!isDay(text)) return report(t`Enter a whole date`);
+  return dayProblem(text, addMonths(today, MOST_MONTHS_AHEAD)) ? report(t`Check the year`) : text;
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { countEnteredAfter } from '@/services/domain/backupNeed';
 import { isDay, type Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
@@ -81,7 +83,8 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
   };
 
   function readOdometer(text: string, report: ReportError): Exact | undefined {
-    if (text.trim() === '') return report('Enter a number\nIf you don’t have it, choose “No reading”.');
+    if (text.trim() === '')
+      return report([t`Enter a number`, t`If you don’t have it, choose “No reading”.`].join('\n'));
     const typed = readNumber(text, 'odometer', locale, report, shownOdometer);
     return typed === undefined || text === shownOdometer?.text ? typed : matchConvertedOdometer(history, typed);
   }
@@ -99,8 +102,8 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
     const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
     const clash = clashAt(date, odometer);
     if (clash) {
-      const other = `The fill-up on ${formats.date(clash.date)} is at ${formats.distance(exact(clash.odometer!))}.`;
-      return errorOn('odometer')(`Odometer must increase with date\n${other}`);
+      const other = t`The fill-up on ${{ date: formats.date(clash.date) }} is at ${{ distance: formats.distance(exact(clash.odometer!)) }}.`;
+      return errorOn('odometer')([t`Odometer must increase with date`, other].join('\n'));
     }
     if (!date || odometer === undefined) return undefined;
     return {
@@ -144,7 +147,7 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
       clash,
       misfit: isOdd ? { date, odometer } : undefined,
       trip: afterTrip && {
-        label: `Trip of ${formats.distance(odometer)}: ${formats.distanceValue(afterTrip)}`,
+        label: t`Trip of ${{ distance: formats.distance(odometer) }}: ${{ reading: formats.distanceValue(afterTrip) }}`,
         odometer: shownAs(afterTrip, 'odometer', locale).text,
       },
     };

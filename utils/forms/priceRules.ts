@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
+
 import { PLACES, type Exact } from '@/services/domain/decimal';
 import { isInHundredths, readPrice, type PriceContext, type PriceReading } from '@/services/domain/priceReadings';
 import { ratioOf } from '@/services/domain/ratio';
 import type { PriceEntry } from '@/services/domain/records';
+import type { VolumeUnit } from '@/services/domain/units';
 import type { Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { readTypedPrice } from '@/utils/typedNumber';
 
-import { CHOOSE_ONE, numberProblem } from './fields';
+import { chooseOne, numberProblem } from './fields';
 
 /** A price field's text, with the side of the toggle that it is under. */
 export interface PriceText {
@@ -34,19 +37,20 @@ export interface PriceWords {
   readonly symbol: string;
   /** As in "142.9p a litre". */
   readonly hundredthsSign: string;
-  readonly volumeNoun: string;
+  readonly volumeUnit: VolumeUnit;
   readonly locale: Locale;
   readonly formats: Formats;
 }
 
-function choiceFor(reading: PriceReading, { locale, formats, hundredthsSign, volumeNoun }: PriceWords): PriceChoice {
+function choiceFor(reading: PriceReading, { locale, formats, hundredthsSign, volumeUnit }: PriceWords): PriceChoice {
   const { entry, amount, number } = reading;
+  const each = (price: string) => (volumeUnit === 'L' ? t`${price} a litre` : t`${price} a gallon`);
   if (isInHundredths(reading)) {
     const text = locale.typed(ratioOf(number), PLACES) + hundredthsSign;
-    return { entry, text, label: `${text} a ${volumeNoun}` };
+    return { entry, text, label: each(text) };
   }
   const label =
-    entry === 'total' ? `${formats.money(amount)} in total` : `${formats.priceValue(ratioOf(amount))} a ${volumeNoun}`;
+    entry === 'total' ? t`${{ amount: formats.money(amount) }} in total` : each(formats.priceValue(ratioOf(amount)));
   return { entry, text: formats.typedPrice(ratioOf(amount)), label };
 }
 
@@ -76,6 +80,6 @@ export function understandPrice(
     const bare = isInHundredths(reading) ? choice.text : locale.typed(ratioOf(reading.number), PLACES);
     return { ...choice, text: bare, label: bare };
   });
-  if (!isChosen) return { problem: CHOOSE_ONE, choices };
+  if (!isChosen) return { problem: chooseOne(), choices };
   return { amount: asTyped.amount, choices, isMeant: verdict.because !== 'mark' };
 }

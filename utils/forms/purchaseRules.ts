@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { convertPurchase, convertUnitPrice } from '@/services/domain/conversion';
 import { isDay, type Day } from '@/services/domain/days';
 import { exact, toDecimal, type Exact } from '@/services/domain/decimal';
@@ -19,7 +21,7 @@ import { ratioOf, type Ratio } from '@/services/domain/ratio';
 import type { FillUp, PriceEntry } from '@/services/domain/records';
 import { VOLUME_UNITS, type VolumeUnit } from '@/services/domain/units';
 import { amountProblem } from '@/services/domain/validation';
-import { hundredthsSign, VOLUME_NOUNS } from '@/utils/labels';
+import { hundredthsSign } from '@/utils/labels';
 
 import { readNumber, shownAs, type FormReader, type ReportError } from './fields';
 import type { FormLogbook } from './fillUpForm';
@@ -133,7 +135,7 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
       {
         symbol: vehicle.currency,
         hundredthsSign: hundredthsSign(currencyCode),
-        volumeNoun: VOLUME_NOUNS[unit],
+        volumeUnit: unit,
         locale,
         formats,
       },
@@ -190,15 +192,13 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
     const purchase = purchaseByMoney(total, unitPrice);
     const volume = exact(purchase.volume);
     if (!amountProblem(volume, 'volume')) return purchase;
-    return errorOn('unitPrice')(`That comes to ${formatsFor(values).volume(volume)}. Check both prices.`);
+    return errorOn('unitPrice')(t`That comes to ${{ volume: formatsFor(values).volume(volume) }}. Check both prices.`);
   };
 
   const readByVolume: FormReader<PurchaseValues, Purchase> = (values, errorOn) => {
-    const hint =
-      values.volume.trim() === '' && values.priceEntry === 'unit' && !storedAmount
-        ? '\nOr choose “Total”, and enter only what you paid.'
-        : '';
-    const volume = typedVolume(values, (problem) => errorOn('volume')(problem + hint));
+    const mayBeByMoney = values.volume.trim() === '' && values.priceEntry === 'unit' && !storedAmount;
+    const hints = mayBeByMoney ? [t`Or choose “Total”, and enter only what you paid.`] : [];
+    const volume = typedVolume(values, (problem) => errorOn('volume')([problem, ...hints].join('\n')));
     const amount = amountOf('price', values, errorOn('price'));
     if (volume === undefined) return undefined;
     const withVolume = (prices: Prices) => ({ volume: toDecimal(volume), ...prices });
@@ -206,7 +206,7 @@ export function createPurchaseRules({ id, start, logbook, today }: Options) {
     if (amount === undefined) return isPriceUntouched(values) ? withVolume(NO_PRICE) : undefined;
     const prices = pricesFor(values.priceEntry, amount, volume);
     if (exact(prices.totalCost!) > 0) return withVolume(prices);
-    return errorOn('price')(`Too small: the total comes to ${formats.money(0)}`);
+    return errorOn('price')(t`Too small: the total comes to ${{ amount: formats.money(0) }}`);
   };
 
   /** In the unit that the form is in. */

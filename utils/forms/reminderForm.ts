@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { exact, ONE, toDecimal, whole, type Exact } from '@/services/domain/decimal';
 import { type Identity, type Reminder, type Service } from '@/services/domain/records';
 import { countdownOf, type CountdownContext } from '@/services/domain/reminders';
@@ -80,7 +82,7 @@ export function createReminderForm({ identity, stored, ...options }: Options) {
     if (!values.isFixedDate && !values.isUnknown) return null;
     const field = values.isFixedDate ? 'renewalDate' : 'firstDueDate';
     const day = readDueDay(values[field], today(), errorOn(field), defaults[field]);
-    return day === null && values.isFixedDate ? errorOn(field)('Enter the date when it is next due') : day;
+    return day === null && values.isFixedDate ? errorOn(field)(t`Enter the date when it is next due`) : day;
   };
 
   const readLastDone: FormReader<ReminderValues, ReminderDraft['lastDone']> = (values, errorOn) => {
@@ -89,12 +91,12 @@ export function createReminderForm({ identity, stored, ...options }: Options) {
     const needsReading = values.intervalDistance.trim() !== '';
     const service = whenDone.reader(needsReading)(values, errorOn);
     const lacksReading = needsReading && service?.odometer === null && !service.borrowsOdometer;
-    return lacksReading ? errorOn('odometer')('Enter the reading when this was done') : service;
+    return lacksReading ? errorOn('odometer')(t`Enter the reading when this was done`) : service;
   };
 
   const read: FormReader<ReminderValues, ReminderDraft> = (values, errorOn) => {
     const { isFixedDate } = values;
-    const titleRules = { max: TEXT_LIMITS.name, whenBlank: 'Enter a title', stored: stored?.title };
+    const titleRules = { max: TEXT_LIMITS.name, whenBlank: t`Enter a title`, stored: stored?.title };
     const title = readText(values.title, titleRules, errorOn('title'));
     const [onDistance, onMonths] = [errorOn('intervalDistance'), errorOn('intervalMonths')];
     const distance = readOptionalNumber(values.intervalDistance, 'interval', locale, onDistance, shown.distance);
@@ -103,8 +105,8 @@ export function createReminderForm({ identity, stored, ...options }: Options) {
     const lastDone = readLastDone(values, errorOn);
     const dueText = values.isUnknown && distance !== null ? values.firstDueOdometer : '';
     const dueAt = readOptionalNumber(dueText, 'odometer', locale, errorOn('firstDueOdometer'), shown.dueOdometer);
-    if (isFixedDate && months === null) return onMonths('Enter how many months lie between renewals');
-    if (distance === null && months === null) return onDistance('Enter a distance, a number of months, or both');
+    if (isFixedDate && months === null) return onMonths(t`Enter how many months lie between renewals`);
+    if (distance === null && months === null) return onDistance(t`Enter a distance, a number of months, or both`);
     if (title === undefined || distance === undefined || months === undefined) return undefined;
     if (firstDueDate === undefined || dueAt === undefined || lastDone === undefined) return undefined;
 

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { exact, toMoney, type Money } from '@/services/domain/decimal';
 import { ratioOf, round } from '@/services/domain/ratio';
 import { byId, isSameText, type Reminder, type Service } from '@/services/domain/records';
@@ -6,7 +8,7 @@ import { TEXT_LIMITS } from '@/services/domain/validation';
 import type { Formats } from '@/utils/formats';
 import { readTypedPrice } from '@/utils/typedNumber';
 
-import { numberProblem, readText, type FormReader, type ReportError } from './fields';
+import { numberProblem, readText, tooManyDecimals, type FormReader, type ReportError } from './fields';
 import { borrowingIfBlank, whenDoneFields, type WhenDoneOptions, type WhenDoneValues } from './whenDone';
 
 export interface ServiceValues extends WhenDoneValues {
@@ -59,19 +61,21 @@ export function createServiceForm({ reminders, formats, ...options }: Options) {
     const typed = readTypedPrice(text, { symbol: formats.currency, isPerUnit: false, kind: 'cost' }, locale);
     if ('error' in typed) {
       return report(
-        typed.error === 'hundredths in a total' ? 'Enter the whole cost' : numberProblem(typed, 'cost', locale),
+        typed.error === 'hundredths in a total' ? t`Enter the whole cost` : numberProblem(typed, 'cost', locale),
       );
     }
     const places = Math.max(formats.moneyPlaces, 2);
     if (typed.otherValue !== null && (typed.isMarkOpen || typed.otherValue > typed.value) && places < 3) {
-      return report(`For ${formats.money(typed.otherValue)}, type only the digits. Otherwise use at most 2 decimals.`);
+      return report(
+        t`For ${{ amount: formats.money(typed.otherValue) }}, type only the digits. Otherwise use at most 2 decimals.`,
+      );
     }
     const isTooFine = round(ratioOf(typed.value), places) !== typed.value;
-    return isTooFine ? report(`Use at most ${places} decimals`) : toMoney(typed.value);
+    return isTooFine ? report(tooManyDecimals(places, locale)) : toMoney(typed.value);
   }
 
   const read: FormReader<ServiceValues, Service> = (values, errorOn) => {
-    const titleRules = { max: TEXT_LIMITS.name, whenBlank: 'Enter a title', stored: stored?.title };
+    const titleRules = { max: TEXT_LIMITS.name, whenBlank: t`Enter a title`, stored: stored?.title };
     const title = readText(values.title, titleRules, errorOn('title'));
     const reminder = values.restartsReminder ? reminderNamedBy(values) : undefined;
     const needsReading = !!reminder?.intervalDistance;

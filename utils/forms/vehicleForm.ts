@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { exact, toDecimal } from '@/services/domain/decimal';
 import type { Identity, Vehicle, VehicleDraft } from '@/services/domain/records';
 import type { Units } from '@/services/domain/units';
@@ -11,11 +13,11 @@ export type VehicleValues = Omit<VehicleDraft, keyof Identity | keyof Units | 't
   Partial<Units> & { tankCapacity: string };
 
 export function readVehicleName(text: string, report: ReportError, stored?: string): string | undefined {
-  return readText(text, { max: TEXT_LIMITS.name, whenBlank: 'Enter a name', stored }, report);
+  return readText(text, { max: TEXT_LIMITS.name, whenBlank: t`Enter a name`, stored }, report);
 }
 
 export function readCurrency(text: string, report: ReportError, stored?: string): string | undefined {
-  return readText(text, { max: TEXT_LIMITS.currency, whenBlank: 'Enter a symbol, such as $ or EUR', stored }, report);
+  return readText(text, { max: TEXT_LIMITS.currency, whenBlank: t`Enter a symbol, such as $ or EUR`, stored }, report);
 }
 
 /** The Vehicle editor's rules: what its fields start as, and how they are read. */
@@ -37,7 +39,7 @@ export function createVehicleForm(identity: Identity, stored: Partial<Vehicle> |
     const currency = readCurrency(values.currency, errorOn('currency'), stored?.currency);
     const amount = readOptionalNumber(values.tankCapacity, 'volume', locale, errorOn('tankCapacity'), capacity);
     const chosen = <Name extends keyof Units>(field: Name) =>
-      values[field] ?? errorOn(field)('Choose the unit that its fill-ups are in');
+      values[field] ?? errorOn(field)(t`Choose the unit that its fill-ups are in`);
     const [distanceUnit, volumeUnit] = [chosen('distanceUnit'), chosen('volumeUnit')];
     if (!distanceUnit || !volumeUnit || name === undefined || currency === undefined || amount === undefined)
       return undefined;

@@ -7,7 +7,7 @@ import { fillUpsOf } from '@/services/domain/stops';
 import type { Tank } from '@/services/domain/tanks';
 import { economy } from '@/services/domain/units';
 import { historyOf } from '@/services/store/derive';
-import { vehicleNames } from '@/utils/labels';
+import { vehicleNames } from '@/utils/vehicleNames';
 
 import type { OutgoingFile } from '../chosenFile';
 

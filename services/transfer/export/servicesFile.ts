@@ -4,7 +4,7 @@ import { ratioOf, round } from '@/services/domain/ratio';
 import { oldestFirst, type Records } from '@/services/domain/records';
 import { odometerAt } from '@/services/domain/serviceReadings';
 import { historyOf, serviceReadingsOf } from '@/services/store/derive';
-import { vehicleNames } from '@/utils/labels';
+import { vehicleNames } from '@/utils/vehicleNames';
 
 import type { OutgoingFile } from '../chosenFile';
 

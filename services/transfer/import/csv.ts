@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { FileRefusedError } from '../chosenFile';
+import { FileRefusedError } from '../refusal';
 
 import { parseAmount } from './cells';
 import { parseDate } from './dates';
@@ -21,9 +21,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const HEAD = { rows: 80, characters: 100_000 };
 
 export function tooManyRows(): FileRefusedError {
-  return new FileRefusedError(
-    'This file has over 100,000 rows, the limit for an import. Split it, and import each part.',
-  );
+  return new FileRefusedError({ code: 'tooManyRows', most: MAX_ROWS });
 }
 
 export function withUnixLineEnds(text: string): string {

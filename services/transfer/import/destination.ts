@@ -6,7 +6,7 @@ import { byId, isSameText, ofVehicle, type Records, type Vehicle } from '@/servi
 import { pairPurchases } from '@/services/domain/samePurchase';
 import { DISTANCE_UNITS, VOLUME_UNITS, type Units } from '@/services/domain/units';
 import { byDate, contradicts, TEXT_LIMITS } from '@/services/domain/validation';
-import { vehicleNames } from '@/utils/labels';
+import { vehicleNames } from '@/utils/vehicleNames';
 
 import { isGarbled } from './cells';
 import type { ReadEntry } from './readEntries';

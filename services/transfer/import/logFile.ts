@@ -1,12 +1,13 @@
 import type { VehicleType } from '@/services/domain/records';
 import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/services/domain/units';
 
-import { FileRefusedError } from '../chosenFile';
 import type { WrittenEntry } from '../export/prices';
+import { FileRefusedError } from '../refusal';
 
 import { otherUnitIn } from './cells';
 import type { Row } from './csv';
 import type { DateOrder } from './dates';
+import type { NotFuel } from './findings';
 
 /** A fill-up as a file has it. Dates and amounts are still text, since they are settled over whole columns. */
 export interface Entry {
@@ -24,7 +25,7 @@ export interface Entry {
   readonly distanceUnit?: DistanceUnit;
   readonly volumeUnit?: VolumeUnit;
   /** Why it is not this vehicle's fuel. It is left out, and leaves no gap. */
-  readonly notFuel?: string;
+  readonly notFuel?: NotFuel;
   /** What only our own export has. */
   readonly exported?: { priceEntry: WrittenEntry; isConfirmed: boolean; type: VehicleType | undefined };
 }
@@ -132,16 +133,8 @@ export function servicesIn(
 export function requireVolume(unitText: string): void {
   const unit = otherUnitIn(unitText);
   if (!unit) return;
-  throw new FileRefusedError(`This vehicle’s fuel is measured in ${unit}. Fuel Log works in litres and gallons only.`);
+  throw new FileRefusedError({ code: 'notVolume', unit });
 }
-
-export const NOT_FUEL = {
-  expense: 'A service or expense',
-  footer: 'A line under the table, with no date or reading',
-  adBlue: 'AdBlue',
-  electricity: 'Electricity',
-  otherUnit: 'A second fuel in another unit',
-};
 
 export function joinNotes(...notes: (string | false)[]): string {
   return notes.filter(Boolean).join('. ');

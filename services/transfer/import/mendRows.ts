@@ -3,20 +3,15 @@ import { add, exact, ONE, subtract, sum, type Exact } from '@/services/domain/de
 import { ascending } from '@/services/domain/order';
 import { purchaseByMoney } from '@/services/domain/price';
 import { amountProblem, dayProblem } from '@/services/domain/validation';
-import { clip } from '@/utils/text';
 
 import { isBlank } from './cells';
-import { NOT_FUEL } from './logFile';
+import { badDate, unusable, type RowFinding } from './findings';
 import type { Mend, ReadEntry } from './readEntries';
 
 // What one vehicle's rows lack, made good from the rows around them.
 
 export function mended(row: ReadEntry, change: Partial<ReadEntry>, mend: Mend): ReadEntry {
   return { ...row, ...change, mends: [...row.mends, mend] };
-}
-
-export function unusable(what: string, cell: string | undefined): string {
-  return isBlank(cell) ? `No ${what}` : `“${clip(cell!, 24)}” is no usable ${what}`;
 }
 
 const originalOf = (what: string, cell: string | undefined) => (isBlank(cell) ? undefined : `${what} ${cell}`);
@@ -58,16 +53,20 @@ function withDates(rows: readonly ReadEntry[], today: Day): ReadEntry[] {
     if (isDated && !(isSorted && before && isAloneOutOfOrder(row, before, dated[next]))) return (before = row);
     const isFooter =
       before && next === dated.length && !row.odometer && /^\D{2,}$/.test(row.entry.date) && !isBlank(row.entry.date);
-    if (isFooter) return { ...row, entry: { ...row.entry, notFuel: NOT_FUEL.footer } };
+    if (isFooter) return { ...row, entry: { ...row.entry, notFuel: 'footer' as const } };
     const date = (before ?? dated[0])?.date;
     if (!date) return row;
-    const problem = isDated ? 'out of order' : row.date && dayProblem(row.date, today);
-    const why = problem ? `The date is ${problem}` : unusable('date', row.entry.date);
+    const problem = row.date && dayProblem(row.date, today);
+    const why: RowFinding = isDated
+      ? { code: 'dateOutOfOrder' }
+      : problem
+        ? badDate(problem)
+        : unusable('date', row.entry.date);
     return mended(
       row,
       { date },
       {
-        reason: `${why}, so it has that of the row ${before ? 'before' : 'after'}`,
+        findings: [why, { code: before ? 'dateFromBefore' : 'dateFromAfter' }],
         original: originalOf('date', row.entry.date),
       },
     );
@@ -81,14 +80,14 @@ function withPurchase(row: ReadEntry): ReadEntry {
       total === null && !isBlank(entry.total)
         ? entry.total
         : !total && unitPrice === null && !isBlank(entry.unitPrice) && entry.unitPrice;
-    return cell ? mended(row, {}, { reason: unusable('price', cell), original: `price ${cell}` }) : row;
+    return cell ? mended(row, {}, { findings: [unusable('price', cell)], original: `price ${cell}` }) : row;
   }
   const derived = total && unitPrice && !entry.notFuel ? exact(purchaseByMoney(total, unitPrice).volume) : 0;
   if (amountProblem(derived, 'volume')) return { ...row, volume: null };
-  const reason = `${unusable('volume', entry.volume)}, so it is the total over the price`;
+  const findings: RowFinding[] = [unusable('volume', entry.volume), { code: 'volumeFromPrices' }];
   return isBlank(entry.volume)
     ? { ...row, volume: derived }
-    : mended(row, { volume: derived }, { reason, original: `volume ${entry.volume}` });
+    : mended(row, { volume: derived }, { findings, original: `volume ${entry.volume}` });
 }
 
 /** In the order of their dates, each with a date and a volume if any can be had. */
@@ -130,8 +129,11 @@ export function withReadings(all: readonly ReadEntry[]): ReadEntry[] {
   return rows.map((row, i) => {
     const { odometer: cell, exported } = row.entry;
     if (row.odometer !== null || cell === undefined || exported) return row;
-    const reason = `${unusable('odometer', cell)}, so it ${readings[i] === null ? 'has no reading' : 'comes from the trip'}`;
-    return mended(row, { odometer: readings[i] }, { reason, original: originalOf('odometer', cell) });
+    const findings: RowFinding[] = [
+      unusable('odometer', cell),
+      { code: readings[i] === null ? 'noReading' : 'readingFromTrip' },
+    ];
+    return mended(row, { odometer: readings[i] }, { findings, original: originalOf('odometer', cell) });
   });
 }
 
@@ -144,7 +146,7 @@ export function withTrips(all: readonly ReadEntry[]): { rows: ReadEntry[]; least
     if (i === 0 || (row.trip && !amountProblem(row.trip, 'odometer'))) return row;
     const change = { trip: UNKNOWN_TRIP, entry: { ...row.entry, missedBefore: true } };
     return mended(row, change, {
-      reason: `${unusable('trip', row.entry.trip)}, so its tank gives no figure`,
+      findings: [unusable('trip', row.entry.trip), { code: 'tankDropped' }],
       original: originalOf('trip', row.entry.trip),
     });
   });

@@ -1,4 +1,4 @@
-import { FileRefusedError } from '../chosenFile';
+import { FileRefusedError } from '../refusal';
 
 import { MAX_ROWS, parseHead, parseRows, tooManyRows, withLinesUnwrapped, withUnixLineEnds } from './csv';
 import { withoutExtension } from './destination';
@@ -45,12 +45,9 @@ export async function openFile(name: string, texts: readonly FileText[], progres
     const found = await partsIn(text, partOf(progress, i / texts.length, (i + 1) / texts.length));
     parts.push(...found.filter((part) => rowsIn(part) > 0));
     if (parts.reduce((total, part) => total + rowsIn(part), 0) > MAX_ROWS) throw tooManyRows();
-    if (parts.length > MAX_PARTS)
-      throw new FileRefusedError(`This file has over ${MAX_PARTS} tables, the limit for an import.`);
+    if (parts.length > MAX_PARTS) throw new FileRefusedError({ code: 'tooManyTables', most: MAX_PARTS });
   }
   // A lone sheet is seldom named, whereas its workbook is.
   if (parts.length > 0) return parts.length === 1 ? [{ ...parts[0]!, name }] : parts;
-  throw new FileRefusedError(
-    'No fill-ups were found. A table needs a row for each, with a date, an odometer reading or a trip, and a volume.',
-  );
+  throw new FileRefusedError({ code: 'noFillUps' });
 }

@@ -11,8 +11,8 @@ import { clip, dotted } from '@/utils/text';
 
 import { isBlank, isGarbled, parseAmount } from './cells';
 import { parseKnownDate, type DateOrder } from './dates';
+import { badDate, unusable, type RowFinding } from './findings';
 import type { ServiceEntry } from './logFile';
-import { unusable } from './mendRows';
 import type { ListedRow, PlanOptions } from './planVehicle';
 
 /** Neither a reading nor a cost has three decimals. Null for a blank or a 0, which the apps write for none. */
@@ -44,15 +44,15 @@ export function planServices(entries: readonly ServiceEntry[], options: Options)
   const services: Service[] = [];
   const [leftOut, mended]: [ListedRow[], ListedRow[]] = [[], []];
   for (const entry of entries) {
-    const listed = (reason: string) => ({
+    const listed = (finding: RowFinding) => ({
       line: entry.line,
       values: dotted(...[entry.date, entry.title, entry.cost].map((cell) => clip(cell, 24))),
-      reason,
+      findings: [finding],
     });
     const date = parseKnownDate(entry.date)?.[dateOrder];
     const problem = date ? dayProblem(date, today) : null;
     if (!date || problem) {
-      leftOut.push(listed(problem ? `The date is ${problem}` : unusable('date', entry.date)));
+      leftOut.push(listed(problem ? badDate(problem) : unusable('date', entry.date)));
       continue;
     }
     const [odometer, cost] = [amountIn(entry.odometer, 'odometer'), amountIn(entry.cost, 'cost')];
@@ -73,8 +73,7 @@ export function planServices(entries: readonly ServiceEntry[], options: Options)
     const reading = enteredFor(service);
     const jump = reading && last && jumpBetween(last, reading, vehicle.distanceUnit);
     const isTooHigh = jump && (jump.isTypo || date <= last.date);
-    if (isTooHigh)
-      mended.push(listed(`Its odometer, ${entry.odometer}, is far past the fill-ups’, so it has no reading`));
+    if (isTooHigh) mended.push(listed({ code: 'farOdometer', cell: entry.odometer }));
     if (!parseAmount(entry.cost) && !isBlank(entry.cost)) mended.push(listed(unusable('cost', entry.cost)));
     services.push(isTooHigh ? { ...service, odometer: null } : service);
   }

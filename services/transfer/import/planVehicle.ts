@@ -12,11 +12,12 @@ import { clip, dotted } from '@/utils/text';
 
 import { isBlank } from './cells';
 import { contradicting } from './contradictions';
+import type { RowFinding } from './findings';
 import type { LogFile } from './logFile';
 import { markGaps, type Arrival } from './markGaps';
 import { mended } from './mendRows';
 import { eachWithProgress, type Progress } from './progress';
-import type { ReadEntry } from './readEntries';
+import type { Mend, ReadEntry } from './readEntries';
 import { problemWith, problemWithNote, toFillUp } from './toFillUp';
 
 /** A row that the preview names. */
@@ -24,7 +25,7 @@ export interface ListedRow {
   readonly line: number;
   /** Its date and amounts, as the file has them. */
   readonly values: string;
-  readonly reason: string;
+  readonly findings: readonly RowFinding[];
 }
 
 /** Which version of a changed fill-up the log is to have. */
@@ -62,9 +63,9 @@ export interface PlanOptions {
   readonly today: Day;
 }
 
-function listedRow({ line, entry }: ReadEntry, reason: string): ListedRow {
+function listedRow({ line, entry }: ReadEntry, findings: readonly RowFinding[]): ListedRow {
   const cells = [entry.date, entry.odometer || entry.trip, entry.volume, entry.total || entry.unitPrice];
-  return { line, values: dotted(...cells.map((cell) => cell && clip(cell, 24))), reason };
+  return { line, values: dotted(...cells.map((cell) => cell && clip(cell, 24))), findings };
 }
 
 /** In the vehicle's units. */
@@ -126,10 +127,9 @@ function dropContradictions(arrivals: readonly Arrival[], held: readonly FillUp[
   const all = [...clashing, ...contradicting(readings.filter((reading) => !clashing.has(reading)))];
   for (const reading of all) {
     const { arrival } = reading;
-    const what = clashing.has(reading) ? 'a fill-up that the vehicle already has' : 'the rows around it';
     const cell = arrival.row.entry.odometer;
-    const mend = {
-      reason: `Its odometer contradicts ${what}, so it has no reading`,
+    const mend: Mend = {
+      findings: [{ code: clashing.has(reading) ? 'clashesWithLog' : 'clashesWithRows' }],
       original: cell && `odometer ${cell}`,
     };
     arrival.row = mended(arrival.row, { odometer: null }, mend);
@@ -154,8 +154,8 @@ export async function planVehicle(
   const leftOut: ListedRow[] = [];
   const arrivals: Arrival[] = [];
   await eachWithProgress(rows, progress, (row) => {
-    const problem = row.entry.notFuel ?? problemWith(row, options.today);
-    if (problem) leftOut.push(listedRow(row, problem));
+    const problem = row.entry.notFuel ? { code: row.entry.notFuel } : problemWith(row, options.today);
+    if (problem) leftOut.push(listedRow(row, [problem]));
     if (!problem) arrivals.push({ row, fillUp: fillUpOf(row, options.nextIdentity(), options) });
     else if (wasPurchase(row)) arrivals.push({ row });
   });
@@ -177,8 +177,8 @@ export async function planVehicle(
     leftOut,
     leftOutMoney: sum(lost.map(({ row }) => row.total ?? 0)),
     mended: added.flatMap(({ row }) => {
-      const reasons = [...row.mends.map(({ reason }) => reason), problemWithNote(row)].filter(Boolean);
-      return reasons.length > 0 ? [listedRow(row, reasons.join('. '))] : [];
+      const findings = row.mends.flatMap((mend) => mend.findings).concat(problemWithNote(row) ?? []);
+      return findings.length > 0 ? [listedRow(row, findings)] : [];
     }),
     losses: lost.length + contradictions,
   };

@@ -11,7 +11,8 @@ import { proposeColumns, type Choices, type ColumnQuestion } from './columns/pro
 import { parseKnownDate, type DateOrder } from './dates';
 import { groupByVehicle, likelyVehicle, overlapWith, proposedName } from './destination';
 import { unitsOf, type FileUnits } from './fileUnits';
-import { NOT_FUEL, requireVolume, type LogFile } from './logFile';
+import type { Remark } from './findings';
+import { requireVolume, type LogFile } from './logFile';
 import type { Part } from './openFile';
 import { previewVehicle, type Destination, type VehicleAnswers, type VehiclePreview } from './previewVehicle';
 import { partOf, type Progress } from './progress';
@@ -40,7 +41,7 @@ export interface PartPreview {
   /** The vehicles that it can go into, with those that the file's earlier parts make. */
   readonly destinations: readonly Vehicle[];
   readonly vehicles: readonly VehiclePreview[];
-  readonly remarks: readonly string[];
+  readonly remarks: readonly Remark[];
   readonly isReady: boolean;
 }
 
@@ -128,10 +129,10 @@ export async function previewPart(
     partOf(progress, 0, 0.5),
   );
   if (!entries || questions.some(({ chosen }) => !chosen)) return { ...unread, open };
-  if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === NOT_FUEL.electricity)) requireVolume('kWh');
+  if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === 'electricity')) requireVolume('kWh');
   const groups = groupByVehicle(entries);
   if (groups.length > MOST_VEHICLES) {
-    return { ...unread, remarks: [`The file names over ${MOST_VEHICLES} vehicles, the limit for an import.`] };
+    return { ...unread, remarks: [{ code: 'tooManyVehicles', most: MOST_VEHICLES }] };
   }
 
   const destinations = destinationsOf(part, logFile, groups, answers, context);
@@ -157,7 +158,7 @@ export async function previewPart(
     open,
     units: entries[0]?.entry.exported ? null : units,
     vehicles,
-    remarks: [...new Set(vehicles.flatMap(({ remarks }) => remarks))],
+    remarks: vehicles.flatMap(({ remarks }) => remarks),
     isReady: vehicles.every(({ isReady }) => isReady),
   };
 }

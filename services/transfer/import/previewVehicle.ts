@@ -4,7 +4,6 @@ import { computeFigures, type Figures } from '@/services/domain/figures';
 import { buildHistory } from '@/services/domain/history';
 import { openDoubts } from '@/services/domain/openDoubts';
 import { currencyCodeOf } from '@/services/domain/price';
-import { ratioOf } from '@/services/domain/ratio';
 import {
   ofVehicle,
   type Identity,
@@ -18,10 +17,10 @@ import { LIMITS } from '@/services/domain/validation';
 import { readNumber } from '@/utils/forms/fields';
 import { readCurrency, readVehicleName } from '@/utils/forms/vehicleForm';
 import type { Locale } from '@/utils/locale';
-import { listed, shortName } from '@/utils/text';
 
 import type { DateOrder } from './dates';
 import { vehicleHolding } from './destination';
+import type { Objection, Remark } from './findings';
 import type { LogFile, ServiceEntry } from './logFile';
 import { countedFrom, mendRows, withReadings, withTrips } from './mendRows';
 import { currenciesIn, newVehicleFor, symbolFor } from './newVehicle';
@@ -58,8 +57,9 @@ export interface VehiclePreview {
   readonly vehicle: Vehicle;
   readonly isNew: boolean;
   readonly needsLastOdometer: boolean;
-  readonly errors: { name?: string; currency?: string; lastOdometer?: string };
-  readonly remarks: readonly string[];
+  /** Text is from the reader that the field shares with an editor. */
+  readonly errors: Partial<Record<'name' | 'currency' | 'lastOdometer', string | Objection>>;
+  readonly remarks: readonly Remark[];
   /** Null until its readings can be worked out. */
   readonly result: VehicleResult | null;
   readonly isReady: boolean;
@@ -120,17 +120,15 @@ function fromTrips(
   const report = reportTo(errors, 'lastOdometer');
   const last = typed.trim() === '' ? undefined : readNumber(typed, 'odometer', locale, report);
   const isTooLow = last !== undefined && last < least && least <= LIMITS.odometer.max;
-  if (isTooLow) report(`The trips add up to ${locale.number(ratioOf(least), 1)}, so the reading is at least that`);
+  if (isTooLow) errors.lastOdometer = { code: 'belowTrips', least };
   const counted = last === undefined || isTooLow ? null : countedFrom(rows, new Map([[rows[rows.length - 1]!, last]]));
   return { rows: counted, needsLastOdometer: true };
 }
 
-function currencyRemarks(rows: readonly ReadEntry[], vehicle: Vehicle, locale: Locale): string[] {
+function currencyRemarks(rows: readonly ReadEntry[], vehicle: Vehicle, locale: Locale): Remark[] {
   const currencies = currenciesIn(rows);
   if (currencies.every((currency) => [currency, symbolFor(currency, locale)].includes(vehicle.currency))) return [];
-  return [
-    `Prices are in ${listed(currencies.slice(0, 5))}. They are not converted, and will all show as ${vehicle.currency}.`,
-  ];
+  return [{ code: 'otherCurrencies', currencies, shownAs: vehicle.currency }];
 }
 
 /** The vehicle as the plan would leave it, and what would be in doubt among the new fill-ups. */
@@ -171,9 +169,7 @@ export async function previewVehicle(
     ? fromTrips(driven, said.lastOdometer ?? '', options, locale, errors)
     : { rows: withReadings(driven), needsLastOdometer: false };
   const holder = !existing && vehicleHolding(rows, records);
-  const elsewhere = holder
-    ? [`“${shortName(holder.name)}” already has some of these fill-ups. If it is the same vehicle, add to it instead.`]
-    : [];
+  const elsewhere: Remark[] = holder ? [{ code: 'heldElsewhere', vehicleName: holder.name }] : [];
   const about = {
     label,
     vehicle,
@@ -187,7 +183,7 @@ export async function previewVehicle(
   const plan = await planVehicle([...placed.rows, ...others], options, progress);
   const { history, toCheck, oddTanks, hasImpossiblePrices } = outcomeOf(plan, options, locale);
   if (hasImpossiblePrices && !existing && said.currency === undefined && !rows[0]?.entry.exported) {
-    errors.currency = `Most prices would be impossible in ${vehicle.currency}. Which currency are they in?`;
+    errors.currency = { code: 'impossiblePrices' };
   }
   const heldServices = ofVehicle(records.services, vehicle.id);
   const book = planServices(destination.services, { ...options, heldServices, dateOrder, history });

@@ -5,6 +5,7 @@ import { asDecimal, asThousands, type Digits } from '@/utils/digits';
 
 import { isInHundredths, parseAmount, parseMoney } from './cells';
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from './dates';
+import type { RowFinding } from './findings';
 import type { Entry, LogFile } from './logFile';
 import { eachWithProgress, partOf, type Progress } from './progress';
 import { totalsFinder } from './totalsRows';
@@ -22,7 +23,7 @@ interface Parsed extends Record<AmountName, Digits | null> {
 }
 
 export interface Mend {
-  readonly reason: string;
+  readonly findings: readonly RowFinding[];
   /** The file's own value, for the fill-up's note. */
   readonly original?: string;
 }

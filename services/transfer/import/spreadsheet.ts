@@ -3,7 +3,7 @@ import { flagValueOf } from './columns/flags';
 import { MEANINGS, type Columns, type Meaning, type Reading } from './columns/meanings';
 import { headingOf, sampleOf } from './columns/profile';
 import { ROW_KINDS } from './headerWords';
-import { columnsOf, NOT_FUEL, requireVolume, type Column, type LogFile, type Table } from './logFile';
+import { columnsOf, requireVolume, type Column, type LogFile, type Table } from './logFile';
 
 /** The column that says of most rows that they are fuel, in a sheet that keeps other expenses too. */
 function kindColumn(table: Table, columns: Columns): number {
@@ -60,7 +60,7 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
           partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
-        notFuel: isExpense(cells) ? NOT_FUEL.expense : undefined,
+        notFuel: isExpense(cells) ? 'expense' : undefined,
       },
     ],
   };

@@ -8,17 +8,17 @@ import { pricesReadBack } from '../export/prices';
 
 import { isGarbled } from './cells';
 import { lacksYear } from './dates';
+import { badDate, unusable, type RowFinding } from './findings';
 import { joinNotes } from './logFile';
-import { unusable } from './mendRows';
 import type { ReadEntry } from './readEntries';
 
 /** Why a row cannot be a fill-up. */
-export function problemWith({ entry, date, volume, isCutOff }: ReadEntry, today: Day): string | undefined {
-  if (isCutOff) return 'The file stops in the middle of this row';
-  if (!date && lacksYear(entry.date)) return `“${entry.date}” has no year. Show years in the sheet, and save it again`;
+export function problemWith({ entry, date, volume, isCutOff }: ReadEntry, today: Day): RowFinding | undefined {
+  if (isCutOff) return { code: 'cutOff' };
+  if (!date && lacksYear(entry.date)) return { code: 'noYear', cell: entry.date };
   if (!date) return unusable('date', entry.date);
   const dateProblem = dayProblem(date, today);
-  if (dateProblem) return `The date is ${dateProblem}`;
+  if (dateProblem) return badDate(dateProblem);
   return volume === null ? unusable('volume', entry.volume) : undefined;
 }
 
@@ -33,12 +33,12 @@ function pricesOf({ total, unitPrice, entry }: ReadEntry, volume: Exact): Prices
 }
 
 /** Why a row's note cannot come along. */
-export function problemWithNote({ entry: { note = '', exported } }: ReadEntry): string | undefined {
-  if (note.length > TEXT_LIMITS.importedNote) return 'Its note is left out, being over 10,000 characters';
-  const garbled = 'Its note is left out, being garbled. Save the file as “CSV UTF-8” to keep it';
-  return note && !exported && isGarbled(note) ? garbled : undefined;
+export function problemWithNote({ entry: { note = '', exported } }: ReadEntry): RowFinding | undefined {
+  if (note.length > TEXT_LIMITS.importedNote) return { code: 'noteTooLong', most: TEXT_LIMITS.importedNote };
+  return note && !exported && isGarbled(note) ? { code: 'noteGarbled' } : undefined;
 }
 
+/** It is stored, so its words are the same in every language. */
 function noteOf(row: ReadEntry): string | null {
   const originals = row.mends.flatMap(({ original }) =>
     original && !isGarbled(original) ? [original.slice(0, 80)] : [],

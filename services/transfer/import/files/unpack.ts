@@ -1,13 +1,12 @@
 import { unzipSync, type Unzipped } from 'fflate';
 
-import { FileRefusedError } from '../../chosenFile';
+import { FileRefusedError } from '../../refusal';
 
 function unzip(...args: Parameters<typeof unzipSync>): Unzipped {
   try {
     return unzipSync(...args);
   } catch (cause) {
-    const message = 'This workbook or ZIP is cut short, damaged or locked with a password. Save it again.';
-    throw new FileRefusedError(message, { cause });
+    throw new FileRefusedError({ code: 'damagedZip' }, { cause });
   }
 }
 
@@ -23,7 +22,7 @@ export function unpack(bytes: Uint8Array, wanted: RegExp, megabytes: number) {
     },
   });
   if (total > megabytes * 1_000_000) {
-    throw new FileRefusedError(`Unpacked, this file is over ${megabytes} MB, the limit for an import.`);
+    throw new FileRefusedError({ code: 'unpacksTooLarge', megabytes });
   }
   return { names, files: unzip(bytes, { filter: ({ name }) => wanted.test(name) }) };
 }

@@ -2,7 +2,7 @@ import { strFromU8, zipSync, type Unzipped } from 'fflate';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 
-import { FileRefusedError } from '../../chosenFile';
+import { FileRefusedError } from '../../refusal';
 import { plainNumber } from '../cells';
 
 const CONTENTS = 'xl/workbook.xml';
@@ -25,7 +25,7 @@ export async function sheetsOf(files: Unzipped): Promise<{ name: string; text: s
   // The library would start a Worker, which Hermes lacks, to unpack a large sheet. So it is given nothing to unpack.
   const stored = zipSync(files, { level: 0 }).buffer as ArrayBuffer;
   const sheets = await readExcelFile(stored).catch((cause: unknown) => {
-    throw new FileRefusedError('This workbook can’t be read. Save it again, or as “CSV UTF-8”.', { cause });
+    throw new FileRefusedError({ code: 'damagedWorkbook' }, { cause });
   });
   const isHidden = hiddenFlags(files);
   // A sheet that is only a chart has no data.

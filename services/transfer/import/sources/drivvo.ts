@@ -1,15 +1,6 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
 import { parseDate } from '../dates';
-import {
-  hasHeader,
-  joinNotes,
-  NOT_FUEL,
-  requireVolume,
-  section,
-  servicesIn,
-  type Entry,
-  type Source,
-} from '../logFile';
+import { hasHeader, joinNotes, requireVolume, section, servicesIn, type Entry, type Source } from '../logFile';
 
 // Headers and values are translated, so everything is read by position.
 
@@ -70,11 +61,7 @@ export const drivvo: Source = {
               unitPrice,
               isPartial: slot > 0 || full === wordForNo || !isSet(full),
               note: slot > 0 ? joinNotes('Second tank', fuel) : note,
-              notFuel: /adblue|arla/i.test(fuel)
-                ? NOT_FUEL.adBlue
-                : /^el[eé][ck]?tr/i.test(fuel)
-                  ? NOT_FUEL.electricity
-                  : undefined,
+              notFuel: /adblue|arla/i.test(fuel) ? 'adBlue' : /^el[eé][ck]?tr/i.test(fuel) ? 'electricity' : undefined,
             },
           ];
         });

@@ -1,9 +1,9 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '../cells';
+import type { NotFuel } from '../findings';
 import {
   columnsOf,
   hasHeader,
   joinNotes,
-  NOT_FUEL,
   requireVolume,
   section,
   servicesIn,
@@ -18,8 +18,8 @@ const DISTANCE_CODES = ['km', 'mi'] as const;
 const FUEL_CODES = ['litres', 'US gallons', 'UK gallons', '', 'kg'];
 const ECONOMY_CODES = ['l100km', 'mpgUS', 'mpgUK', 'kmL'] as const;
 
-function notFuel(fuelType: string): string | undefined {
-  return /^21[67]$/.test(fuelType) ? NOT_FUEL.adBlue : /^6\d\d$/.test(fuelType) ? NOT_FUEL.electricity : undefined;
+function notFuel(fuelType: string): NotFuel | undefined {
+  return /^21[67]$/.test(fuelType) ? 'adBlue' : /^6\d\d$/.test(fuelType) ? 'electricity' : undefined;
 }
 
 function costsIn(table: Table) {
@@ -100,7 +100,7 @@ export const fuelio: Source = {
             isPartial: isSecondTank || column.full(cells) === '2' || !isSet(column.full(cells)),
             missedBefore: isSet(column.missed(cells)),
             note: joinNotes(isSecondTank && 'Second tank', column.note(cells)),
-            notFuel: notFuel(column.fuelType(cells)) ?? (isSecondTank && !hasOneUnit ? NOT_FUEL.otherUnit : undefined),
+            notFuel: notFuel(column.fuelType(cells)) ?? (isSecondTank && !hasOneUnit ? 'otherUnit' : undefined),
           },
         ];
       },

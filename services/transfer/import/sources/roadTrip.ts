@@ -1,5 +1,5 @@
 import { distanceUnitIn, isSet, otherUnitIn, volumeUnitsIn } from '../cells';
-import { columnsOf, NOT_FUEL, requireVolume, section, servicesIn, type Source } from '../logFile';
+import { columnsOf, requireVolume, section, servicesIn, type Source } from '../logFile';
 
 const TITLE = /^[a-z ]+$/i;
 
@@ -52,7 +52,7 @@ export const roadTrip: Source = {
             isPartial: isSet(column.partial(cells)),
             missedBefore: isSet(column.reset(cells)),
             note: column.note(cells),
-            notFuel: otherUnitIn(unit) && NOT_FUEL.otherUnit,
+            notFuel: otherUnitIn(unit) ? 'otherUnit' : undefined,
           },
         ];
       },

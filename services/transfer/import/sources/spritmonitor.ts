@@ -1,5 +1,6 @@
 import { distanceUnitIn } from '../cells';
-import { columnsOf, NOT_FUEL, tableWith, type Source } from '../logFile';
+import type { NotFuel } from '../findings';
+import { columnsOf, tableWith, type Source } from '../logFile';
 
 /** A driver's own sheet can begin with the same three headers, so the currency's is looked for too. */
 const HEADER = [/^(datum|date)$/i, /^(km-stand|odometer)$/i, /^(teil-km|trip)$/i, /^(w.+hrung|currency)$/i];
@@ -7,10 +8,10 @@ const FEWEST_COLUMNS = 12;
 const PARTIAL = '2';
 /** An invalid fill-up, and a first one. */
 const FRESH_STARTS = ['0', '3'];
-const OTHER_FUELS = new Map([
-  ['21', NOT_FUEL.adBlue],
-  ['19', NOT_FUEL.electricity],
-  ['24', NOT_FUEL.electricity],
+const OTHER_FUELS = new Map<string, NotFuel>([
+  ['21', 'adBlue'],
+  ['19', 'electricity'],
+  ['24', 'electricity'],
 ]);
 
 export const spritmonitor: Source = {

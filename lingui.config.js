@@ -1,0 +1,10 @@
+const { formatter } = require('@lingui/format-po');
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en', 'en-GB', 'de', 'es', 'fr', 'id', 'ja', 'pt-BR'],
+  catalogs: [{ path: 'locales/{locale}', include: ['app', 'components', 'hooks', 'utils'], exclude: ['**/*.test.*'] }],
+  // Without line numbers, a catalogue changes only when its messages do.
+  format: formatter({ lineNumbers: false }),
+  orderBy: 'message',
+};

@@ -1,0 +1,38 @@
+import type { Exact } from '@/services/domain/decimal';
+import { clip } from '@/utils/text';
+
+import { isBlank } from './cells';
+
+// What an import has to tell the driver, as codes and their values.
+
+/** Why a row is not this vehicle's fuel. */
+export type NotFuel = 'expense' | 'footer' | 'adBlue' | 'electricity' | 'otherUnit';
+
+export type CellName = 'date' | 'volume' | 'price' | 'odometer' | 'trip' | 'cost';
+
+/** What is wrong with a row, or what was done about it. */
+export type RowFinding =
+  /** `cell` is null if it is blank. */
+  | { readonly code: 'unusable'; readonly what: CellName; readonly cell: string | null }
+  | { readonly code: 'noYear' | 'farOdometer'; readonly cell: string }
+  | { readonly code: 'noteTooLong'; readonly most: number }
+  | { readonly code: NotFuel | 'cutOff' | 'noteGarbled' | 'clashesWithLog' | 'clashesWithRows' }
+  | { readonly code: 'futureDate' | 'earlyDate' | 'dateOutOfOrder' | 'dateFromBefore' | 'dateFromAfter' }
+  | { readonly code: 'volumeFromPrices' | 'noReading' | 'readingFromTrip' | 'tankDropped' };
+
+export function unusable(what: CellName, cell: string | undefined): RowFinding {
+  return { code: 'unusable', what, cell: isBlank(cell) ? null : clip(cell!, 24) };
+}
+
+export function badDate(problem: 'in the future' | 'too early'): RowFinding {
+  return { code: problem === 'too early' ? 'earlyDate' : 'futureDate' };
+}
+
+/** About a whole table. */
+export type Remark =
+  | { readonly code: 'tooManyVehicles'; readonly most: number }
+  | { readonly code: 'otherCurrencies'; readonly currencies: readonly string[]; readonly shownAs: string }
+  | { readonly code: 'heldElsewhere'; readonly vehicleName: string };
+
+/** Why an answer about a vehicle will not do, beyond what its field would say in an editor. */
+export type Objection = { readonly code: 'impossiblePrices' } | { readonly code: 'belowTrips'; readonly least: Exact };

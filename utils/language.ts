@@ -1,0 +1,38 @@
+// Hermes has no plural rules. Every platform gets these, so that the tests run what a phone does.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+
+import { i18n } from '@lingui/core';
+
+/** Each language's messages and plural rules, which are loaded only if it is used. */
+const LANGUAGES = {
+  en: () => [import('@/locales/en.po'), import('@formatjs/intl-pluralrules/locale-data/en.js')] as const,
+  'en-GB': () => [import('@/locales/en-GB.po'), import('@formatjs/intl-pluralrules/locale-data/en.js')] as const,
+  de: () => [import('@/locales/de.po'), import('@formatjs/intl-pluralrules/locale-data/de.js')] as const,
+  es: () => [import('@/locales/es.po'), import('@formatjs/intl-pluralrules/locale-data/es.js')] as const,
+  fr: () => [import('@/locales/fr.po'), import('@formatjs/intl-pluralrules/locale-data/fr.js')] as const,
+  id: () => [import('@/locales/id.po'), import('@formatjs/intl-pluralrules/locale-data/id.js')] as const,
+  ja: () => [import('@/locales/ja.po'), import('@formatjs/intl-pluralrules/locale-data/ja.js')] as const,
+  'pt-BR': () => [import('@/locales/pt-BR.po'), import('@formatjs/intl-pluralrules/locale-data/pt.js')] as const,
+};
+
+export type Language = keyof typeof LANGUAGES;
+
+const BRITISH_SPELLING = /-(GB|IE|AU|NZ|IN|ZA|SG)\b/;
+
+const baseOf = (tag: string) => tag.split(/[-@]/)[0]!;
+
+/** The first of the device's languages that the app speaks, or else English. */
+export function languageFor(tags: readonly string[]): Language {
+  for (const tag of tags) {
+    const language = (Object.keys(LANGUAGES) as Language[]).find((one) => baseOf(one) === baseOf(tag));
+    if (language) return language === 'en' && BRITISH_SPELLING.test(tag) ? 'en-GB' : language;
+  }
+  return 'en';
+}
+
+/** Gives a function that puts the language in use. */
+export async function loadLanguage(language: Language): Promise<() => void> {
+  const [{ messages }] = await Promise.all(LANGUAGES[language]());
+  // Plural rules are asked for by the bare language, since matching a region would need `Intl.Locale`.
+  return () => i18n.loadAndActivate({ locale: language, locales: [baseOf(language)], messages });
+}
