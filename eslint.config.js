@@ -66,7 +66,10 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'react', message: 'Services hold no React.' },
-        { name: '@lingui/core/macro', message: 'Services give a code and its values. Words are chosen nearer the screen.' },
+        {
+          name: '@lingui/core/macro',
+          message: 'Services give a code and its values. Words are chosen nearer the screen.',
+        },
       ],
     },
   },
@@ -82,7 +85,18 @@ module.exports = defineConfig([
         {
           // A name in code: one word with no capital at its start, or with only capitals.
           ignore: ['^(?![A-Z])\\S*$', '^[A-Z]+$', '^[^A-Za-z]*$'],
-          ignoreNames: ['testID', 'name', 'screen', 'd', 'id', 'keyExtractor', 'boxShadow', 'font', 'border', 'padding'],
+          ignoreNames: [
+            'testID',
+            'name',
+            'screen',
+            'd',
+            'id',
+            'keyExtractor',
+            'boxShadow',
+            'font',
+            'border',
+            'padding',
+          ],
           ignoreFunctions: ['*.navigate', 'StackActions.*', 'Error', 'console.*', '*.querySelector'],
         },
       ],

@@ -70,7 +70,7 @@ test('an unreadable odometer is reported, gives no false tank, and can be entere
   await press('Stats');
   expect(stat('best')).toHaveTextContent('6.0');
   await press('Log', '1 record can’t be read');
-  expect(shows('Fill-up of Mar 15, 2026: its odometer is stored as “11z00”.')).toBe(true);
+  expect(['Fill-up · Mar 15, 2026', 'Odometer is stored as “11z00”.'].map(shows)).toEqual([true, true]);
   await press('Enter it again');
   await type({ Odometer: '11000' });
   await press('Save');

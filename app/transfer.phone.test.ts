@@ -21,7 +21,7 @@ test('a spreadsheet asks only what it leaves open, stores nothing before Import,
   await type({ 'Odometer at the last fill-up': '900' });
   expect(shows(/trips add up to 1,500/)).toBe(true);
   await type({ 'Odometer at the last fill-up': '20000' });
-  expect(['3 fill-ups', 'Line 4: “x” is no usable volume', /1 fill-up without a price/, 'US gal'].map(shows)).toEqual([
+  expect(['3 fill-ups', 'Line 4: “x” is no usable volume.', /1 fill-up without a price/, 'US gal'].map(shows)).toEqual([
     true,
     true,
     true,
@@ -30,7 +30,7 @@ test('a spreadsheet asks only what it leaves open, stores nothing before Import,
   expect(database.records).toEqual(NO_RECORDS);
 
   await press('Import');
-  expect(rows()[0]).toHaveTextContent(/No price20,000 km \(\+\d+\) · 36 L/);
+  expect(rows()[0]).toHaveTextContent(/No price20,000 km \(\+1,000\) · 36 L/);
   expect(database.records.vehicles).toMatchObject([{ name: 'Golf', distanceUnit: 'km', economyUnit: 'l100km' }]);
   await press('Undo');
   expect([database.records, shows('Start with your vehicle')]).toEqual([NO_RECORDS, true]);
@@ -98,6 +98,6 @@ test('a long workbook is read with no Worker, and a second vehicle’s slips are
   await press('Import a file');
   await settle(5000);
   await press('Import');
-  expect(shows('Imported 3,502 fill-ups. Van has 1 fill-up to check')).toBe(true);
+  expect(shows('Imported 3,502 fill-ups · Van has 1 fill-up to check')).toBe(true);
   expect(database.records.activeVehicleId).toBe(database.records.vehicles[0].id);
 });

@@ -57,8 +57,8 @@ test.each([
 ])('changing units and choosing %s', async (answer, first, tankCapacity, intervalDistance) => {
   const database = await launch(GARAGE);
   await press(...MANAGE, 'Blue hatch', 'mi', 'US gal', 'Save');
-  expect(shows(/^11,600 km becomes 7,207.9 mi, and 38 L becomes 10.039 US gal/)).toBe(true);
-  expect(shows(/^11,600 km becomes 11,600 mi, and 38 L becomes 38 US gal/)).toBe(true);
+  expect(shows(/^11,600 km becomes 7,207.9 mi. 38 L becomes 10.039 US gal/)).toBe(true);
+  expect(shows(/^11,600 km becomes 11,600 mi. 38 L becomes 38 US gal/)).toBe(true);
   await press(answer);
   const { vehicles, fillUps, reminders } = database.records;
   expect([vehicles[0], fillUps[0], reminders[0]]).toMatchObject([

@@ -25,12 +25,17 @@ export function backupOf(records: Records): string {
 export class Driver {
   constructor(readonly page: Page) {}
 
+  /** What the screen calls something. */
+  protected say(name: string | RegExp): string | RegExp {
+    return name;
+  }
+
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.page.getByRole('button', { name: this.say(name), exact: true });
   }
 
   field(name: string) {
-    return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+    return this.page.getByLabel(this.say(name), { exact: true }).filter({ visible: true });
   }
 
   /** Screens behind the one in front are still in the page. */
@@ -51,11 +56,11 @@ export class Driver {
   }
 
   radio(name: string) {
-    return this.page.getByRole('radio', { name, exact: true });
+    return this.page.getByRole('radio', { name: this.say(name), exact: true });
   }
 
   toggle(name: string) {
-    return this.page.getByRole('switch', { name, exact: true });
+    return this.page.getByRole('switch', { name: this.say(name), exact: true });
   }
 
   async press(...names: (string | RegExp)[]) {
@@ -67,13 +72,13 @@ export class Driver {
   }
 
   async tab(name: string) {
-    await this.page.getByRole('tab', { name }).click();
+    await this.page.getByRole('tab', { name: this.say(name) }).click();
   }
 
   /** Presses the buttons that end an editor, and waits until it has closed. */
   async finish(...names: string[]) {
     await this.press(...names);
-    await this.page.getByLabel('Save', { exact: true }).waitFor({ state: 'detached' });
+    await this.page.getByLabel(this.say('Save'), { exact: true }).waitFor({ state: 'detached' });
   }
 
   async addVehicle(name: string, ...segments: string[]) {

@@ -32,7 +32,7 @@ export const test = base.extend({
     if (now) await page.clock.install({ time: new Date(now) });
     await page.goto(url);
     const app = new Driver(page);
-    await app.button('Add vehicle').waitFor();
+    await page.getByRole('tab').first().waitFor();
     await provide(app);
     expect(problems).toEqual([]);
   },

@@ -85,7 +85,7 @@ export function useReminderEditor(id: string | undefined) {
   async function planSave(draft: ReminderDraft): Promise<Plan | null> {
     const { reminder, lastDone } = draft;
     if (lastDone === null) return { edit: saveReminder(draft) };
-    if (lastDone === 'not known') return planForgetting(draft);
+    if (lastDone === 'unknown') return planForgetting(draft);
     const earlier = context.services.filter((row) => row.reminderId === null && isSameText(row.title, reminder.title));
     if (!last && earlier[0] && lastDone.date === service.date && lastDone.odometer === service.odometer) {
       const answer = await ask(countFromQuestion(earlier[0], formats));

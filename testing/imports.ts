@@ -1,3 +1,4 @@
+import { findingText, remarkText } from '@/components/transfer/findingText';
 import { NO_RECORDS, type Records } from '@/services/domain/records';
 import type { ChosenFile } from '@/services/transfer/chosenFile';
 import { readTexts } from '@/services/transfer/import/files/readTexts';
@@ -6,6 +7,7 @@ import { previewImport } from '@/services/transfer/import/preview';
 import type { Answers } from '@/services/transfer/import/previewPart';
 
 import { english } from './locales';
+import { worded } from './refusals';
 
 export function chosen(contents: string | Uint8Array, name = 'log.csv'): ChosenFile {
   const bytes = typeof contents === 'string' ? Buffer.from(contents) : contents;
@@ -20,14 +22,17 @@ export async function previewOf(
   answers: Answers = {},
   { records = NO_RECORDS as Records, locale = english, name = 'log.csv', progress = async () => undefined } = {},
 ) {
-  const file = await openFile(name, await readTexts(chosen(contents, name)), progress);
+  const file = await worded(readTexts(chosen(contents, name)).then((texts) => openFile(name, texts, progress)));
   const identity = { id: `import-${++imports}`, createdAt: '2027-01-01T00:00:00.000Z' };
   const context = { records, locale, today: '2030-01-01', identity };
   const given = file.map(() => ({ distanceUnit: 'km', volumeUnit: 'L', ...answers }) as Answers);
-  const { parts, additions } = await previewImport(file, given, context, progress);
+  const { parts, additions } = await worded(previewImport(file, given, context, progress));
   const vehicles = parts.flatMap((part) => part.vehicles);
   const listed = (list: 'leftOut' | 'mended') =>
-    vehicles.flatMap(({ result }) => result?.[list] ?? []).sort((a, b) => a.line - b.line);
+    vehicles
+      .flatMap(({ result }) => result?.[list] ?? [])
+      .sort((a, b) => a.line - b.line)
+      .map(({ findings, ...row }) => ({ ...row, reason: findings.map((one) => findingText(one, english)).join(' ') }));
   const asked = parts.flatMap(({ questions }) => questions.filter(({ chosen }) => !chosen));
   return {
     source: file[0]!.source,
@@ -36,6 +41,7 @@ export async function previewOf(
     vehicles,
     additions,
     asked,
+    remarks: parts[0]!.remarks.map(remarkText),
     leftOut: listed('leftOut'),
     mended: listed('mended'),
   };

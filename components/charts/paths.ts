@@ -18,3 +18,7 @@ export function arrowPath(x: number, y: number, isUp: boolean): string {
   const rise = isUp ? 9 : -9;
   return `${linePath([pointText(x - 9, y + rise * 0.7), pointText(x, y - rise), pointText(x + 9, y + rise * 0.7)])}Z`;
 }
+
+export function barPath(left: number, right: number, bottom: number, top: number): string {
+  return `M${left} ${bottom}V${top}H${right}V${bottom}Z`;
+}

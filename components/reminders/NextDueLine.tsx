@@ -26,8 +26,8 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
     return <PreviewLine testID="next-due" text={text} />;
   }
   const { reminder, lastDone, keepsRenewals } = draft;
-  const edited = lastDone && lastDone !== 'not known' ? withService(context, lastDone) : context;
-  const counted = edited.services.filter(({ reminderId }) => lastDone !== 'not known' || reminderId !== reminder.id);
+  const edited = lastDone && lastDone !== 'unknown' ? withService(context, lastDone) : context;
+  const counted = edited.services.filter(({ reminderId }) => lastDone !== 'unknown' || reminderId !== reminder.id);
   const services = keepsRenewals
     ? counted
     : counted.map((row) => (row.renewedUntil ? { ...row, renewedUntil: null } : row));

@@ -8,6 +8,7 @@ import { PANEL_PADDING } from '@/components/base/Panel';
 import { valueTicks } from '@/components/charts/axes';
 import { ChartFrame, frameOf, Layer, ValueLabels } from '@/components/charts/ChartFrame';
 import { gridPath, xAt, yAt } from '@/components/charts/frame';
+import { barPath } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
@@ -37,7 +38,7 @@ export function MonthBars({ year }: { year: string }) {
   const frame = frameOf(width, HEIGHT, ticks[ticks.length - 1]!.label);
   const bar = (i: number) => {
     const [left, right] = [-1, 1].map((side) => xAt(frame, (i + 0.5 + (side * BAR_SHARE) / 2) / MONTHS));
-    return `M${left} ${frame.bottom}V${yAt(frame, heights[i]! / top)}H${right}V${frame.bottom}Z`;
+    return barPath(left!, right!, frame.bottom, yAt(frame, heights[i]! / top));
   };
   function figureOf(i: number): string {
     const spend = spends[i];

@@ -23,17 +23,19 @@ export function VehicleChoices() {
     await commit(chooseVehicle(id));
     closeSheet();
   }
-  function open(screen: 'Comparison' | 'Vehicles') {
+  function compare() {
     closeSheet();
-    navigation.navigate(screen);
+    navigation.navigate('Comparison');
+  }
+  function manage() {
+    closeSheet();
+    navigation.navigate('Vehicles');
   }
   return (
     <>
       <VehicleRows chosenId={activeId} onChoose={choose} />
-      {hasSeveral && (
-        <MenuRow title={t`Compare vehicles`} icon={<Icon name="podium-outline" />} onPress={() => open('Comparison')} />
-      )}
-      <MenuRow title={t`Manage vehicles`} icon={<Icon name="options-outline" />} onPress={() => open('Vehicles')} />
+      {hasSeveral && <MenuRow title={t`Compare vehicles`} icon={<Icon name="podium-outline" />} onPress={compare} />}
+      <MenuRow title={t`Manage vehicles`} icon={<Icon name="options-outline" />} onPress={manage} />
     </>
   );
 }

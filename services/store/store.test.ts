@@ -155,10 +155,10 @@ describe('undo', () => {
     const undoDeletion = await store.commit(edits.deleteFillUp('f1'));
     const undoConversion = await store.commit(edits.saveVehicle(inMiles, 'convert'));
     const converted = store.records;
-    await expect(store.commit(undoDeletion)).rejects.toThrow('can no longer be undone');
+    await expect(store.commit(undoDeletion)).rejects.toMatchObject({ refusal: { code: 'undoLapsed' } });
     expect(store.records).toBe(converted);
     await store.commit(undoConversion);
-    await expect(store.commit(undoConversion)).rejects.toThrow('can no longer be undone');
+    await expect(store.commit(undoConversion)).rejects.toMatchObject({ refusal: { code: 'undoLapsed' } });
   });
 
   test('outlasts a change of vehicle or economy unit and a backup, which it leaves as they are', async () => {
@@ -203,9 +203,9 @@ describe('what could not be restored is not stored', () => {
   test('such as an amount that a conversion takes past 40 digits', async () => {
     const stored = records({ vehicles: [inMiles], fillUps: [fillUp('2026-03-01', '9'.repeat(40), 1)] });
     const { store, database } = await storeWith(stored);
-    await expect(store.commit(edits.saveVehicle(car, 'convert'))).rejects.toThrow(
-      'odometer must be a number of 0 or more',
-    );
+    await expect(store.commit(edits.saveVehicle(car, 'convert'))).rejects.toMatchObject({
+      refusal: { code: 'invalid', field: 'odometer', rule: { code: 'reading' } },
+    });
     expect(database.records).toBe(stored);
   });
 
@@ -219,7 +219,9 @@ describe('what could not be restored is not stored', () => {
   test('such as more than a backup can hold, though what is there can still be deleted', async () => {
     const noted = (count) => weekly(...Array(count).fill(30)).map((row) => ({ ...row, note: '⛽'.repeat(10_000_000) }));
     const { store } = await storeWith(records());
-    await expect(store.commit(edits.addImported([], noted(4)))).rejects.toThrow('past 100 MB');
+    await expect(store.commit(edits.addImported([], noted(4)))).rejects.toMatchObject({
+      refusal: { code: 'logTooLarge', megabytes: 100 },
+    });
     const full = (await storeWith(records({ fillUps: noted(5) }))).store;
     await full.commit(edits.deleteFillUp(full.records.fillUps[0].id));
     expect(full.records.fillUps).toHaveLength(4);

@@ -23,7 +23,7 @@ export interface ReminderValues extends WhenDoneValues {
 export interface ReminderDraft {
   readonly reminder: Reminder;
   /** Its last service as the fields give it. Null where they are not shown. */
-  readonly lastDone: Service | 'not known' | null;
+  readonly lastDone: Service | 'unknown' | null;
   /** Whether the services that have moved its fixed date on still do. Otherwise the date was given afresh. */
   readonly keepsRenewals: boolean;
 }
@@ -37,7 +37,7 @@ interface Options extends WhenDoneOptions {
 const countOf = (amount: Exact | null) => (amount === null ? null : Number(BigInt(amount) / BigInt(ONE)));
 
 function linked(lastDone: ReminderDraft['lastDone'], { id, title }: Reminder): ReminderDraft['lastDone'] {
-  return lastDone && lastDone !== 'not known'
+  return lastDone && lastDone !== 'unknown'
     ? { ...lastDone, reminderId: id, title: lastDone.title || title }
     : lastDone;
 }
@@ -87,7 +87,7 @@ export function createReminderForm({ identity, stored, ...options }: Options) {
 
   const readLastDone: FormReader<ReminderValues, ReminderDraft['lastDone']> = (values, errorOn) => {
     if (!asksWhenLastDone(values)) return null;
-    if (values.isUnknown) return 'not known';
+    if (values.isUnknown) return 'unknown';
     const needsReading = values.intervalDistance.trim() !== '';
     const service = whenDone.reader(needsReading)(values, errorOn);
     const lacksReading = needsReading && service?.odometer === null && !service.borrowsOdometer;

@@ -4,8 +4,9 @@ import { convertFillUp } from '@/services/domain/conversion';
 import { GARAGE, GARAGE_2 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { asBackup, AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
+import { worded } from '@/testing/refusals';
 
-import { FileRefusedError } from '../chosenFile';
+import { FileRefusedError } from '../refusal';
 
 import { readBackup } from './read';
 import { backupFile, writeBackup } from './write';
@@ -14,7 +15,7 @@ const VERSION_1 = readFileSync(require.resolve('./fixtures/version-1.json'), 'ut
 
 async function read(contents) {
   const bytes = Buffer.from(contents);
-  return (await readBackup({ size: bytes.length, bytes: async () => bytes })).records;
+  return (await worded(readBackup({ size: bytes.length, bytes: async () => bytes }))).records;
 }
 
 function edited(change) {
@@ -68,7 +69,11 @@ test.each([
   ['in another encoding', Buffer.from(VERSION_1, 'latin1'), /isn’t UTF-8/],
   ['newer', edited((file) => (file.formatVersion = 4)), /newer Fuel Log \(format 4\)/],
   ['without a version', edited((file) => delete file.formatVersion), /^formatVersion is missing/],
-  ['with its version as text', edited((file) => (file.formatVersion = '1')), /must be a number from 1 to 3. It is "1"/],
+  [
+    'with its version as text',
+    edited((file) => (file.formatVersion = '1')),
+    /must be a whole number above 0 and at most 3. It is "1"/,
+  ],
   ['without a list', edited((file) => delete file.fillUps), /^fillUps is missing/],
   ['with a hole', edited((file) => (file.reminders[1] = null)), /^Reminder 2 must be a record/],
   ['repeating an id', edited((file) => (file.fillUps[2].id = 'f1')), /^Fill-up 3 \(id "f1"\) repeats/],
@@ -111,7 +116,7 @@ test.each([
 
 test('a file over 100 MB is refused before it is read', async () => {
   const bytes = jest.fn();
-  await expect(readBackup({ size: 100_000_001, bytes })).rejects.toThrow('over 100 MB');
+  await expect(worded(readBackup({ size: 100_000_001, bytes }))).rejects.toThrow('over 100 MB');
   expect(bytes).not.toHaveBeenCalled();
 });
 

@@ -1,6 +1,6 @@
 import { previewOf, rowsOf } from '@/testing/imports';
 
-import { FileRefusedError } from '../chosenFile';
+import { FileRefusedError } from '../refusal';
 
 const FUELIO = `"## Vehicle"
 "Name","DistUnit","FuelUnit","ConsumptionUnit","ImportCSVDateFormat","FuelUnitTank2"
@@ -136,7 +136,7 @@ test('notes and expenses come along and places do not, and the preview says what
     ['one\n\nVEHICLE\n\ntwo'],
   ]);
   expect(await previewOf(FUELIO)).toMatchObject({
-    leftOut: [{ line: 7, reason: 'AdBlue' }],
+    leftOut: [{ line: 7, reason: 'AdBlue.' }],
     additions: { services: [{ title: 'Wash', date: '2026-04-01', odometer: null, cost: '8.50' }] },
   });
   expect((await previewOf(SPRITMONITOR)).remarks).toEqual([expect.stringContaining('EUR and CHF')]);

@@ -4,7 +4,7 @@ import { NOTHING, previewOf, rowsOf } from '@/testing/imports';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
-import { FileRefusedError } from '../chosenFile';
+import { FileRefusedError } from '../refusal';
 
 import { keyOf } from './columns/meanings';
 
@@ -46,7 +46,7 @@ describe('shapes that break other importers', () => {
   test('a first row with volume 0 is left out, and spoils nothing', async () => {
     const file = lines(HEADER, '2026-03-01,1000,0,0', '2026-03-08,1500,30,54', '2026-03-15,2000,31,55');
     expect([await leftOutOf(file), await rowsOf(file)]).toEqual([
-      ['2: “0” is no usable volume'],
+      ['2: “0” is no usable volume.'],
       ['2026-03-08 1500 30 54.00', '2026-03-15 2000 31 55.00'],
     ]);
   });
@@ -136,7 +136,7 @@ describe('a file as people save it', () => {
   });
 
   test('cut off in its last row leaves that row out', async () => {
-    expect(await leftOutOf(saved().slice(0, -20))).toEqual(['4: The file stops in the middle of this row']);
+    expect(await leftOutOf(saved().slice(0, -20))).toEqual(['4: The file stops in the middle of this row.']);
   });
 
   test('with a stray quote, or two, keeps every row', async () => {
@@ -233,12 +233,12 @@ describe('rows', () => {
       '2026-04-05,3500,30,NULL,',
     );
     expect(await mendedOf(file)).toEqual([
-      '4: “soon” is no usable date, so it has that of the row before',
-      '5: No odometer, so it has no reading',
-      '6: The date is in the future, so it has that of the row before',
+      '4: “soon” is no usable date. It takes the date of the row before.',
+      '5: No odometer. It has no reading.',
+      '6: The date is in the future. It takes the date of the row before.',
     ]);
     expect((await previewOf(file)).leftOut).toEqual([
-      { line: 7, values: '2026-03-29 · 3000 · 4O · 54', reason: '“4O” is no usable volume' },
+      { line: 7, values: '2026-03-29 · 3000 · 4O · 54', reason: '“4O” is no usable volume.' },
     ]);
     expect(await rowsOf(file)).toEqual([
       '2026-03-01 1000 30 54.00',
@@ -399,19 +399,19 @@ describe('a driver’s own ways of keeping a sheet', () => {
 
   test('a dated remark under the header is no line of units', async () => {
     const file = lines(`${HEADER},Where`, '2025-01-01,,,,Bought the car', `${DAYS[0]},38,66,Depot`);
-    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38 66.00'], ['2: No volume']]);
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38 66.00'], ['2: No volume.']]);
   });
 
   test('an oil change among the fill-ups is no fuel, and leaves no gap', async () => {
     const file = sheet('Type,Quantity', 'Fuel,38', 'Oil change,4.5', 'Fuel,41');
-    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense']]);
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense.']]);
   });
 
   test('a date with no year, or a rough odometer, is listed by name', async () => {
     expect(await leftOutOf(lines(HEADER, '14-Jan,45210,38.5,66.60'))).toEqual([expect.stringContaining('has no year')]);
     expect(
       await mendedOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
-    ).toEqual(['2: “45.2k” is no usable odometer, so it has no reading']);
+    ).toEqual(['2: “45.2k” is no usable odometer. It has no reading.']);
   });
 
   test('a file that was converted on its way in is known again', async () => {
