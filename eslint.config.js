@@ -74,7 +74,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['app/**', 'components/**', 'hooks/**', 'utils/**'],
+    files: ['app/**', 'components/**', 'contexts/**', 'hooks/**', 'utils/**'],
     ignores: [...TESTS, 'components/charts/paths.ts', 'components/charts/frame.ts', 'utils/typedNumber.ts'],
     plugins: { lingui },
     rules: {

@@ -3,7 +3,13 @@ const { formatter } = require('@lingui/format-po');
 module.exports = {
   sourceLocale: 'en',
   locales: ['en', 'en-GB', 'de', 'es', 'fr', 'id', 'ja', 'pt-BR'],
-  catalogs: [{ path: 'locales/{locale}', include: ['app', 'components', 'hooks', 'utils'], exclude: ['**/*.test.*'] }],
+  catalogs: [
+    {
+      path: 'locales/{locale}',
+      include: ['app', 'components', 'contexts', 'hooks', 'utils'],
+      exclude: ['**/*.test.*'],
+    },
+  ],
   // Without line numbers, a catalogue changes only when its messages do.
   format: formatter({ lineNumbers: false }),
   orderBy: 'message',

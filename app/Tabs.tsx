@@ -92,5 +92,5 @@ function TabNavigator({
 
 export function Tabs({ adBanner }: { adBanner: AdBanner }) {
   const due = useCountdowns().filter(({ status }) => status !== 'ok');
-  return <TabNavigator adBanner={adBanner} dueCount={due.length} urgency={due[0]?.status ?? 'ok'} />;
+  return <TabNavigator adBanner={adBanner} dueCount={due.length} urgency={due[0]?.status ?? 'dueSoon'} />;
 }

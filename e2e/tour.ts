@@ -160,7 +160,9 @@ export async function tour(app, look) {
   await app.button('Mark done').first().click();
   await see('notice');
   await see('service editor', 'Edit');
-  await see('reminder editor', 'Back', `${LONG_NAME}, …`);
+  await app.press('Back');
+  await app.page.getByTestId('reminder-row').getByText(LONG_NAME).click();
+  await see('reminder editor');
   await see('reminder editor with errors', 'Back', 'Add reminder', 'Save');
   await app.toggle('Last done is not known').click();
   await see('reminder with nothing to count from');

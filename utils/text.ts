@@ -14,7 +14,10 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Joins the whole sentences that are there into a paragraph. */
+/** Joins the whole sentences that are there into a paragraph. A Japanese stop brings its own space. */
 export function sentences(...parts: (string | false | 0 | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' ');
+  return parts
+    .filter(Boolean)
+    .join(' ')
+    .replace(/([。？！：]) /g, '$1');
 }

@@ -17,7 +17,7 @@ export function PeriodFigures({ text, mark }: { text: PeriodText; mark?: ReactNo
     <View style={[styles.row, !isStacked && layout.row]}>
       <RowLead>
         {average ? (
-          <LeadEconomy fuelUse={average} formats={formats} isInDoubt={!!doubt} />
+          <LeadEconomy fuelUse={average} formats={formats} isInDoubt={text.isAverageInDoubt} />
         ) : (
           <Detail size="lg" tone="muted">
             –

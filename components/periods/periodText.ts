@@ -3,7 +3,7 @@ import { plural, t } from '@lingui/core/macro';
 import { doubtLabel } from '@/components/doubts/DoubtChip';
 import { monthOf } from '@/services/domain/days';
 import type { Doubt } from '@/services/domain/doubts';
-import { ALL_TIME, doubtIn, type Period } from '@/services/domain/periods';
+import { ALL_TIME, doubtIn, tankDoubtIn, type Period } from '@/services/domain/periods';
 import type { DistanceUnit, EconomyUnit, FuelUse } from '@/services/domain/units';
 import { inDistanceUnit } from '@/services/domain/vehicleComparison';
 import type { Logbook } from '@/services/store/derive';
@@ -45,6 +45,7 @@ export interface PeriodText {
   readonly notes: readonly string[];
   readonly doubt: Doubt | undefined;
   readonly average: FuelUse | null;
+  readonly isAverageInDoubt: boolean;
   /** The vehicle's own, for its average. */
   readonly formats: Formats;
 }
@@ -71,6 +72,7 @@ export function describePeriod(
     ],
     doubt: doubtIn(doubts, period),
     average: period.average ?? estimate,
+    isAverageInDoubt: tankDoubtIn(doubts, period) !== undefined,
     formats: logbook.formats,
   };
 }

@@ -98,10 +98,12 @@ export function periodsOf(history: History, nameOf: (day: Day) => string): Reado
   return new Map([...groups].map(([name, { stops, bought }]) => [name, figuresOf(history, name, stops, bought)]));
 }
 
-/** A doubt that a period's figures rest on: about one of its fill-ups, or a tank that closes in it. */
-export function doubtIn({ all, tanks }: OpenDoubts, { name }: Period): Doubt | undefined {
-  return (
-    all.find(({ fillUp }) => fillUp.date.startsWith(name)) ??
-    [...tanks].find(([tank]) => dateOf(tank).startsWith(name))?.[1]
-  );
+/** A doubt that a period's average rests on. */
+export function tankDoubtIn({ tanks }: OpenDoubts, { name }: Period): Doubt | undefined {
+  return [...tanks].find(([tank]) => dateOf(tank).startsWith(name))?.[1];
+}
+
+/** A doubt that any of a period's figures rests on. */
+export function doubtIn(doubts: OpenDoubts, period: Period): Doubt | undefined {
+  return doubts.all.find(({ fillUp }) => fillUp.date.startsWith(period.name)) ?? tankDoubtIn(doubts, period);
 }

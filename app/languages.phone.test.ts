@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
+import { useSyncExternalStore } from 'react';
 
 import { writeExport } from '@/services/transfer/export/exportFile';
 import { deviceLocale } from '@/testing/locales';
@@ -7,11 +8,20 @@ import { madeUpLog } from '@/testing/madeUpLog';
 import { launch, press, settle, shows } from '@/testing/phone';
 import { records, reminder, weekly } from '@/testing/records';
 
-import { App } from './App';
-
 // As on Hermes, `Intl` here has neither PluralRules nor Locale of its own.
 
-const speak = (...tags) => useLocales.mockReturnValue(tags.map((tag) => deviceLocale(tag)));
+let locales;
+const listeners = new Set();
+const subscribe = (listener) => (listeners.add(listener), () => listeners.delete(listener));
+
+function speak(...tags) {
+  locales = tags.map((tag) => deviceLocale(tag));
+  useLocales.mockImplementation(function useDeviceLocales() {
+    return useSyncExternalStore(subscribe, () => locales);
+  });
+  act(() => listeners.forEach((listener) => listener()));
+}
+
 const withFillUps = (count) =>
   records({ fillUps: madeUpLog(count, 1).map((row) => ({ ...row, isPartial: true, odometer: null })) });
 
@@ -61,11 +71,11 @@ test('a language chosen for the app alone keeps the region’s currency and unit
 test('a change of language while the app is open reaches every screen, and no export', async () => {
   const stored = records({ fillUps: weekly(40, 30) });
   const exported = () => writeExport(stored, { vehicleId: null, dates: null }, '.');
-  const database = await launch(stored);
+  speak('en-US');
+  await launch(stored);
   const inEnglish = exported();
   await press('Stats');
   speak('de-DE');
-  screen.rerender(<App openRepository={database.open} />);
   await settle();
   await press('Statistik');
   expect([shows(/Latest|Lifetime|Cost per/), shows('Verbrauch')]).toEqual([false, true]);
