@@ -55,7 +55,7 @@ export function VehicleList() {
           {rowOf(vehicle)}
         </View>
       ))}
-      {retired.length > 0 && <Heading>{t`Retired`}</Heading>}
+      {retired.length > 0 && <Heading>{t`Retired vehicles`}</Heading>}
       {retired.map((vehicle) => (
         <PanelList key={vehicle.id}>
           {rowOf(vehicle)}

@@ -52,6 +52,6 @@ export class Speaker extends Driver {
     const patterns = [...this.catalogue.values()]
       .filter(({ message }) => message === english)
       .map(({ tokens }) => patternOf(tokens));
-    return new RegExp(`^(${patterns.join('|') || escaped(english)})${english === name ? '$' : '[,:] '}`);
+    return new RegExp(`^(${patterns.join('|') || escaped(english)})${english === name ? '$' : '\\s?[,:：]'}`);
   }
 }

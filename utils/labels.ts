@@ -65,3 +65,5 @@ export function listed(items: readonly string[]): string {
 /** "km and L" */
 export const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
   listed([UNIT_LABELS[distanceUnit], UNIT_LABELS[volumeUnit]]);
+
+export const labelled = (label: string, value: string) => t`${label}: ${value}`;

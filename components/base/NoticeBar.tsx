@@ -39,14 +39,16 @@ export function NoticeBar({ undo }: { undo: UndoManner }) {
 }
 
 const styles = StyleSheet.create({
+  // Long actions go under the text.
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginHorizontal: space.lg,
     marginVertical: space.xs,
     paddingLeft: space.md,
     borderRadius: radius.card,
   },
-  texts: { flex: 1, paddingVertical: space.sm },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0, paddingVertical: space.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AlertLine } from '@/components/base/AlertLine';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useCountdowns } from '@/hooks/useCountdowns';
-import { STATUS_LABELS } from '@/utils/labels';
+import { labelled, STATUS_LABELS } from '@/utils/labels';
 import { shortName } from '@/utils/text';
 
 import { STATUS_LOOKS } from './statusLooks';
@@ -16,7 +16,7 @@ export function DueLine() {
   const [first, ...others] = useCountdowns().filter(({ status }) => status !== 'ok');
   if (!first) return null;
   const [count, n] = [others.length, locale.integer(others.length)];
-  const reminder = `${STATUS_LABELS[first.status]}: ${shortName(first.reminder.title)}`;
+  const reminder = labelled(STATUS_LABELS[first.status], shortName(first.reminder.title));
   return (
     <AlertLine
       testID="due-reminders"

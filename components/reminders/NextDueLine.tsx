@@ -22,7 +22,11 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
       values.isFixedDate || values.isUnknown
         ? t`Check the interval, and when it is next due`
         : t`Check the interval, and when it was last done`;
-    const text = isTyped ? check : t`Give a distance, months or both`;
+    const text = isTyped
+      ? check
+      : values.isFixedDate
+        ? t`Enter how many months lie between renewals`
+        : t`Give a distance, months or both`;
     return <PreviewLine testID="next-due" text={text} />;
   }
   const { reminder, lastDone, keepsRenewals } = draft;

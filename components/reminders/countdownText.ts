@@ -43,7 +43,7 @@ function target({ distance, time }: Countdown, formats: Formats): string | null 
   if (distance?.dueAt === null) return t`counts from your next fill-up`;
   if (time && (!distance || compare(time.inDays, distance.inDays) <= 0))
     return t`due ${{ date: formats.date(time.dueOn) }}`;
-  return distance && t`due at ${{ reading: formats.distanceValue(distance.dueAt!) }}`;
+  return distance && t`due at ${{ reading: formats.distance(distance.dueAt!) }}`;
 }
 
 function intervalText({ intervalDistance, intervalMonths: count }: Reminder, formats: Formats): string {
@@ -55,7 +55,7 @@ function intervalText({ intervalDistance, intervalMonths: count }: Reminder, for
     : plural(count, { one: `Every month`, other: `Every ${n} months` });
 }
 
-/** "Every 10,000 km or 12 months" and "due at 70,660". */
+/** "Every 10,000 km or 12 months" and "due at 70,660 km". */
 export function intervalLines(countdown: Countdown, formats: Formats): string[] {
   return [intervalText(countdown.reminder, formats), target(countdown, formats)].filter((line) => line !== null);
 }

@@ -15,6 +15,7 @@ import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { ONE } from '@/services/domain/decimal';
 import { spendOn } from '@/services/domain/fuel';
 import { monthNamesOf } from '@/services/domain/periods';
+import { labelled } from '@/utils/labels';
 import { sentences } from '@/utils/text';
 
 const HEIGHT = 130;
@@ -48,7 +49,7 @@ export function MonthBars({ year }: { year: string }) {
   return (
     <>
       <Detail testID="month-spend" weight="semibold" tone="accent" aria-live="polite" style={layout.centredText}>
-        {`${locale.month(names[chosen]!, 'long')}: ${figureOf(chosen)}`}
+        {labelled(locale.month(names[chosen]!, 'long'), figureOf(chosen))}
       </Detail>
       <ChartFrame
         testID="months"

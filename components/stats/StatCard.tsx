@@ -116,7 +116,7 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
 }
 
 const useStyles = themedStyles(({ color }) => ({
-  card: { flex: 1, gap: space.xs, padding: STAT_PADDING },
+  card: { flex: 1, minWidth: 0, gap: space.xs, padding: STAT_PADDING },
   open: { boxShadow: `0 0 0 2px ${color.accent}` },
   iconLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs, maxWidth: '100%' },

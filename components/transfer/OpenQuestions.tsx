@@ -8,7 +8,7 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { PLACES } from '@/services/domain/decimal';
 import { ratioOf } from '@/services/domain/ratio';
 import type { Answers, PartPreview } from '@/services/transfer/import/previewPart';
-import { UNIT_LABELS } from '@/utils/labels';
+import { labelled, UNIT_LABELS } from '@/utils/labels';
 import { translated } from '@/utils/translated';
 
 const ORDER_LABELS = translated({ dayFirst: msg`Day first`, monthFirst: msg`Month first`, yearFirst: msg`Year first` });
@@ -33,7 +33,7 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
           <ChoiceChips
             label={t`Date order`}
             choices={date.days.map(({ order, day }) => ({
-              label: `${ORDER_LABELS[order]}: ${locale.date(day)}`,
+              label: labelled(ORDER_LABELS[order], locale.date(day)),
               isChosen: order === answers.dateOrder,
               onPress: () => onAnswer({ dateOrder: order }),
             }))}
