@@ -12,7 +12,21 @@ test('the day is the one in the device’s zone, as that changes', () => {
   expect(['America/Chicago', 'Asia/Tokyo', null].map(dayIn)).toEqual(['2026-05-01', '2026-05-02', '2026-05-01']);
 });
 
-test.each(['America/Chicago', 'Etc/GMT+12', 'Pacific/Auckland', 'Pacific/Kiritimati', 'America/Santiago'])(
+test.each([
+  ['GMT+08:00', '2026-05-01T16:00:00Z'],
+  ['GMT+5:30', '2026-05-01T18:30:00Z'],
+  ['GMT-03:30', '2026-05-02T03:30:00Z'],
+  ['GMT+0545', '2026-05-01T18:15:00Z'],
+  ['GMT-8', '2026-05-02T08:00:00Z'],
+])('in %s, which Hermes does not know, 2 May starts at %s', (zone, midnight) => {
+  const format = jest.spyOn(Intl, 'DateTimeFormat');
+  travelTo(zone);
+  expect([-1, 0].map((ms) => dayOf(new Date(Date.parse(midnight) + ms)))).toEqual(['2026-05-01', '2026-05-02']);
+  expect(format.mock.calls.map(([, { timeZone }]) => timeZone)).toEqual(['UTC']);
+  format.mockRestore();
+});
+
+test.each(['GMT+08:00', 'America/Chicago', 'Etc/GMT+12', 'Pacific/Auckland', 'Pacific/Kiritimati', 'America/Santiago'])(
   'a day survives the date picker in %s',
   (zone) => {
     travelTo(zone);

@@ -5,17 +5,34 @@ import { DAY_MS, utcMidnight, writeDay, type Day } from '@/services/domain/days'
 // Hermes keeps the time zone that it started in, so Date's local methods are a day off after travel.
 // The zone is asked of the device each time instead.
 
-let clock: { zone: string | null; format: Intl.DateTimeFormat } | undefined;
+const FIELDS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+  hourCycle: 'h23',
+} as const;
+/** Android names a zone like this when its network gives only an offset, and Hermes knows no such zone. */
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
+
+function clockFor(zone: string | null) {
+  const [, sign, hours = 0, minutes = 0] = FIXED_OFFSET.exec(zone ?? '') ?? [];
+  return {
+    zone,
+    shiftMs: (sign === '-' ? -60_000 : 60_000) * (Number(hours) * 60 + Number(minutes)),
+    format: new Intl.DateTimeFormat('en-US', { ...FIELDS, timeZone: sign ? 'UTC' : (zone ?? undefined) }),
+  };
+}
+
+let clock: ReturnType<typeof clockFor> | undefined;
 
 function wallClockAt(moment: Date): { day: Day; msIntoDay: number } {
   const zone = getCalendars()[0].timeZone;
-  if (clock?.zone !== zone) {
-    const date = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-    const time = { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' } as const;
-    clock = { zone, format: new Intl.DateTimeFormat('en-US', { ...date, ...time, timeZone: zone ?? undefined }) };
-  }
+  if (clock?.zone !== zone) clock = clockFor(zone);
   const [month = 1, date = 1, year = 0, hours = 0, minutes = 0, seconds = 0] = clock.format
-    .format(moment)
+    .format(moment.getTime() + clock.shiftMs)
     .match(/\d+/g)!
     .map(Number);
   const msIntoDay = ((hours * 60 + minutes) * 60 + seconds) * 1000 + moment.getUTCMilliseconds();
