@@ -58,3 +58,44 @@ export const GARAGE_2 = {
     service({ ...at('s2', 12), reminderId: 'r1', date: '2026-04-20', odometer: null, borrowsOdometer: true }),
   ],
 };
+
+/** With every field that version 3 adds. Its database fixture holds exactly this, and its backup all but the settings. */
+export const GARAGE_3 = {
+  ...GARAGE_2,
+  vehicles: [...GARAGE_2.vehicles, vehicle({ ...at('sold', 13), name: '軽トラ', currency: '¥', isRetired: true })],
+  fillUps: [
+    ...GARAGE_2.fillUps,
+    fillUp('2026-04-22', null, '8.5', at('f8', 14)),
+    fillUp('2024-06-01', 88000, 20, { ...at('f9', 15), vehicleId: 'sold', totalCost: '3500' }),
+  ],
+  reminders: [
+    ...GARAGE_2.reminders,
+    reminder({
+      ...at('r3', 16),
+      title: 'Insurance',
+      intervalDistance: null,
+      intervalMonths: 12,
+      isFixedDate: true,
+      firstDueDate: '2026-04-30',
+    }),
+    reminder({ ...at('r4', 17), title: 'Timing belt', intervalDistance: 100000, firstDueOdometer: '90000' }),
+  ],
+  services: [
+    ...GARAGE_2.services,
+    service({
+      ...at('s3', 18),
+      reminderId: 'r3',
+      title: 'Insurance',
+      date: '2026-04-23',
+      odometer: null,
+      cost: '412.50',
+      renewedUntil: '2027-04-30',
+    }),
+    service({ ...at('s4', 19), vehicleId: 'bike', title: 'Chain', date: '2026-04-24', odometer: '6300', cost: '0' }),
+  ],
+  lastBackupDate: '2026-04-21',
+  backedUpUntil: '2026-03-01T08:20:00.000Z',
+  backedUpBeyond: 1,
+  backupReminderFrom: 20,
+  newestLostAt: '2026-04-25T09:00:00.000Z',
+};

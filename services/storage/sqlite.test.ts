@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { NO_RECORDS } from '@/services/domain/records';
-import { GARAGE, GARAGE_2 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { fillUp } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
@@ -87,6 +87,11 @@ test('a version 2 database opens whole', async () => {
     lastBackupDate: '2026-04-21',
     backedUpUntil: '2026-04-21T00:00:00.000Z',
   });
+});
+
+test('a version 3 database opens whole', async () => {
+  const { connection } = await sqlJsDatabase(new Uint8Array(readFileSync(require.resolve('./fixtures/version-3.db'))));
+  expect(await readRecords(await openSqliteRepository(connection))).toEqual(GARAGE_3);
 });
 
 describe('a later migration', () => {
@@ -177,6 +182,7 @@ test('a database from version 2 takes a fill-up with no reading', async () => {
 test.each([
   ['version1', '551432f439ced97b'],
   ['version2', '1d2e737fdb9a825b'],
+  ['version3', '2d6e6ab5b59b9226'],
 ])('the released steps of %s are as they were, and import no code', (name, digest) => {
   const source = readFileSync(require.resolve(`./released/${name}`), 'utf8');
   expect(source).not.toMatch(/^import (?!type )/m);

@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 
+import { NO_SETTINGS } from '@/services/domain/records';
 import { salvage } from '@/services/storage/salvage';
 import { openSqliteRepository } from '@/services/storage/sqlite';
 import { readBackup } from '@/services/transfer/backup/read';
 import { writeBackup } from '@/services/transfer/backup/write';
-import { GARAGE, GARAGE_2 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
 import { chosen } from '@/testing/imports';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { AWKWARD_TEXTS, fillUp, inIdOrder, records, reminder, vehicle } from '@/testing/records';
@@ -42,7 +43,10 @@ const tanksOf = (log) =>
   log.vehicles.flatMap(({ id }) =>
     historyOf(log, id).tanks.map(({ start, end, volume }) => `${id} ${start.odometer} ${end.odometer} ${volume}`),
   );
-const falseTanks = (rescued, sound) => tanksOf(rescued).filter((tank) => !tanksOf(sound).includes(tank));
+function falseTanks(rescued, sound) {
+  const real = new Set(tanksOf(sound));
+  return tanksOf(rescued).filter((tank) => !real.has(tank));
+}
 
 const [CAR, VAN] = [madeUpLog(200, 4), madeUpLog(200, 5, undefined, 'van')];
 const IN_TURN = CAR.flatMap((row, i) => [row, VAN[i]]);
@@ -52,10 +56,12 @@ const garageOf = (fillUps) =>
 test('with a copy at hand, no page costs anything older than the copy or makes a false tank', async () => {
   const stored = garageOf(IN_TURN);
   const copy = { ...stored, fillUps: IN_TURN.slice(0, 300) };
+  const copied = new Set(copy.fillUps.map(({ id }) => id));
   const sound = await fileOf(stored);
   for (const page of pagesOf(sound)) {
     const { records: rescued } = rescue(withoutPage(sound, page), copy);
-    expect(inIdOrder(rescued)).toMatchObject({ ...inIdOrder(copy), fillUps: expect.arrayContaining(copy.fillUps) });
+    const fromCopy = rescued.fillUps.filter(({ id }) => copied.has(id));
+    expect(inIdOrder({ ...rescued, fillUps: fromCopy })).toMatchObject(inIdOrder(copy));
     expect(rescued.fillUps.length).toBeGreaterThan(360);
     expect(falseTanks(rescued, stored)).toEqual([]);
   }
@@ -134,6 +140,7 @@ test('text of any length is read as it was stored', async () => {
 test.each([
   ['version-1', GARAGE],
   ['version-2', GARAGE_2],
+  ['version-3', { ...GARAGE_3, ...NO_SETTINGS }],
 ])('a %s file is read even without its schema', (name, expected) => {
   const bytes = withoutPage(readFileSync(require.resolve(`../storage/fixtures/${name}.db`)), 0);
   expect(inIdOrder(rescue(bytes).records)).toEqual(inIdOrder({ ...expected, activeVehicleId: 'car' }));

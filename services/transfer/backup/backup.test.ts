@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { convertFillUp } from '@/services/domain/conversion';
-import { GARAGE, GARAGE_2 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { asBackup, AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
 import { worded } from '@/testing/refusals';
@@ -122,6 +122,10 @@ test('a file over 100 MB is refused before it is read', async () => {
 
 test('a version 2 backup restores whole', async () => {
   expect(await read(readFileSync(require.resolve('./fixtures/version-2.json')))).toEqual(GARAGE_2);
+});
+
+test('a version 3 backup restores whole', async () => {
+  expect(asBackup(await read(readFileSync(require.resolve('./fixtures/version-3.json'))))).toEqual(asBackup(GARAGE_3));
 });
 
 test('a backup comes back out no larger than a tenth over the most compact version 1 file', async () => {
