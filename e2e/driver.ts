@@ -17,6 +17,18 @@ export interface Entry {
   note?: string;
 }
 
+export const UNIT_LABELS = {
+  km: 'km',
+  mi: 'mi',
+  L: 'L',
+  galUS: 'US gal',
+  galUK: 'UK gal',
+  mpgUS: 'MPG (US)',
+  mpgUK: 'MPG (UK)',
+  l100km: 'L/100km',
+  kmL: 'km/L',
+};
+
 export function backupOf(records: Records): string {
   return JSON.stringify({ app: 'fuel-log', formatVersion: FORMAT_VERSION, ...records });
 }

@@ -2,8 +2,8 @@ import { GARAGE } from '@/testing/garage';
 import { importFiles } from '@/testing/logFiles';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
 import { referenceFigures } from '@/testing/reference';
-import { UNIT_LABELS } from '@/utils/labels';
 
+import { UNIT_LABELS } from './driver';
 import { expect, test } from './fixtures';
 
 const FUELLY = `car_name, model, mpg, odometer, miles, gallons, price, fuelup_date, notes, missed_fuelup, partial_fuelup

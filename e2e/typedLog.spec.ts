@@ -1,8 +1,8 @@
 import { logsNamedBy } from '@/testing/logFiles';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { referenceFigures } from '@/testing/reference';
-import { UNIT_LABELS } from '@/utils/labels';
 
+import { UNIT_LABELS } from './driver';
 import { expect, test } from './fixtures';
 
 function ownLog() {

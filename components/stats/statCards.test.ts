@@ -34,8 +34,9 @@ const byUnit = (valueIn) => Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit
 /** What Stats and the Log display, in the shape of a case's `expected`. */
 function displayed({ fillUps, distanceUnit, volumeUnit }) {
   const logbook = logbookWith(fillUps, { distanceUnit, volumeUnit });
-  const stats = statsIn(logbook, 'kmL');
-  const economy = (id) => (stats[id].needs ? null : byUnit((unit) => statsIn(logbook, unit)[id].value));
+  const inUnit = Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit, statsIn(logbook, unit)]));
+  const stats = inUnit.kmL;
+  const economy = (id) => (stats[id].needs ? null : byUnit((unit) => inUnit[unit][id].value));
   return {
     latest: economy('latest'),
     average: economy('average'),
