@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +9,7 @@ import { TapShield } from '@/components/base/TapShield';
 import { LastTapProvider } from '@/contexts/LastTapContext';
 import { LocaleProvider } from '@/contexts/LocaleContext';
 import { OverlayProvider } from '@/contexts/OverlayContext';
+import { TextScaleProvider } from '@/contexts/TextScaleContext';
 import { themedStyles, ThemeProvider } from '@/contexts/ThemeContext';
 import { noAds } from '@/services/ads/adBanner';
 import { openDeviceRepository } from '@/services/storage/deviceDatabase';
@@ -22,6 +24,7 @@ function Window(dependencies: Dependencies) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
+          <NavigationBar style="auto" />
           <View role="main" style={styles.column}>
             <Launch {...dependencies} />
           </View>
@@ -36,13 +39,15 @@ function Window(dependencies: Dependencies) {
 export function App({ openRepository = openDeviceRepository, adBanner = noAds }: Partial<Dependencies>) {
   return (
     <ThemeProvider>
-      <LocaleProvider>
-        <LastTapProvider>
-          <OverlayProvider>
-            <Window openRepository={openRepository} adBanner={adBanner} />
-          </OverlayProvider>
-        </LastTapProvider>
-      </LocaleProvider>
+      <TextScaleProvider>
+        <LocaleProvider>
+          <LastTapProvider>
+            <OverlayProvider>
+              <Window openRepository={openRepository} adBanner={adBanner} />
+            </OverlayProvider>
+          </LastTapProvider>
+        </LocaleProvider>
+      </TextScaleProvider>
     </ThemeProvider>
   );
 }

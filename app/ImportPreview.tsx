@@ -1,15 +1,17 @@
 import { t } from '@lingui/core/macro';
 
+import { Announced } from '@/components/base/Announced';
 import { AppText, Detail } from '@/components/base/AppText';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Busy } from '@/components/base/Busy';
 import { Button } from '@/components/base/Button';
-import { Panel } from '@/components/base/Panel';
+import { usePanelStyles } from '@/components/base/Panel';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { ImportedPart } from '@/components/transfer/ImportedPart';
 import { useImport } from '@/hooks/useImport';
 import { FIXED_TEXT_SCALE } from '@/theme';
+import { labelled } from '@/utils/labels';
 import type { ScreenProps } from '@/utils/routes';
 import { clip, dotted } from '@/utils/text';
 
@@ -18,6 +20,7 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
     params.name,
     params.texts,
   );
+  const { panel } = usePanelStyles();
   return (
     <ScreenFrame
       header={
@@ -45,11 +48,11 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
       }
     >
       {refusal && (
-        <Panel role="alert" tabIndex={0}>
+        <Announced message={labelled(t`Can’t import this file`, refusal)} tabIndex={0} style={panel}>
           <AppText weight="semibold" tone="danger">{t`Can’t import this file`}</AppText>
           <AppText tone="detail">{refusal}</AppText>
           <Detail>{t`Nothing has changed.`}</Detail>
-        </Panel>
+        </Announced>
       )}
       {preview?.parts.map((one, i) => (
         <ImportedPart

@@ -8,7 +8,14 @@ import { FillUpList } from '@/components/fill-ups/FillUpList';
 import { LogLines } from '@/components/fill-ups/LogLines';
 import { LogSummary } from '@/components/fill-ups/LogSummary';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useTabsAhead } from '@/hooks/useTabsAhead';
 import { space } from '@/theme';
+
+/** By itself, so that its watch on the focus renders nothing else. */
+function TabsAhead() {
+  useTabsAhead();
+  return null;
+}
 
 export function LogTab() {
   const navigation = useNavigation();
@@ -32,6 +39,7 @@ export function LogTab() {
           />
         </>
       )}
+      <TabsAhead />
       <FloatingAddButton label={t`Add fill-up`} onPress={() => navigation.navigate('FillUp', {})} />
     </>
   );

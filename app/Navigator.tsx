@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
 import { OverlayHost } from '@/components/shell/OverlayHost';
+import { StackScreenUpdates } from '@/components/shell/ScreenUpdates';
 import { WriteShield } from '@/components/shell/WriteShield';
 import { useTheme } from '@/contexts/ThemeContext';
+import { TodayProvider } from '@/contexts/TodayContext';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { Routes } from '@/utils/routes';
 
@@ -49,25 +51,30 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
       theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
       documentTitle={{ enabled: false }}
     >
-      <OverlayHost>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
-          <Stack.Screen name="FillUp" component={FillUpEditor} />
-          <Stack.Screen name="Reminder" component={ReminderEditor} />
-          <Stack.Screen name="Service" component={ServiceEditor} />
-          <Stack.Screen name="Services" component={ServiceHistory} />
-          <Stack.Screen name="Doubts" component={DoubtsReview} />
-          <Stack.Screen name="Vehicle" component={VehicleEditor} />
-          <Stack.Screen name="Vehicles" component={VehicleList} />
-          <Stack.Screen name="Comparison" component={VehicleComparison} />
-          <Stack.Screen name="Years" component={AllYears} />
-          <Stack.Screen name="Settings" component={SettingsMenu} />
-          <Stack.Screen name="Copies" component={EarlierCopies} />
-          <Stack.Screen name="Import" getComponent={loadImport} />
-          <Stack.Screen name="Export" getComponent={loadExport} />
-        </Stack.Navigator>
-        <WriteShield />
-      </OverlayHost>
+      <TodayProvider>
+        <OverlayHost>
+          <Stack.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={({ children }) => <StackScreenUpdates>{children}</StackScreenUpdates>}
+          >
+            <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
+            <Stack.Screen name="FillUp" component={FillUpEditor} />
+            <Stack.Screen name="Reminder" component={ReminderEditor} />
+            <Stack.Screen name="Service" component={ServiceEditor} />
+            <Stack.Screen name="Services" component={ServiceHistory} />
+            <Stack.Screen name="Doubts" component={DoubtsReview} />
+            <Stack.Screen name="Vehicle" component={VehicleEditor} />
+            <Stack.Screen name="Vehicles" component={VehicleList} />
+            <Stack.Screen name="Comparison" component={VehicleComparison} />
+            <Stack.Screen name="Years" component={AllYears} />
+            <Stack.Screen name="Settings" component={SettingsMenu} />
+            <Stack.Screen name="Copies" component={EarlierCopies} />
+            <Stack.Screen name="Import" getComponent={loadImport} />
+            <Stack.Screen name="Export" getComponent={loadExport} />
+          </Stack.Navigator>
+          <WriteShield />
+        </OverlayHost>
+      </TodayProvider>
     </NavigationContainer>
   );
 }

@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useToday } from '@/contexts/TodayContext';
 import { useBringBack } from '@/hooks/useBringBack';
 import { useCountdowns } from '@/hooks/useCountdowns';
 import { useMarkDone } from '@/hooks/useMarkDone';
-import { useToday } from '@/hooks/useToday';
 
 export function RemindersTab() {
   const navigation = useNavigation();

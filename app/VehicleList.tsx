@@ -15,7 +15,6 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/useWrites';
 import { inUse, ofVehicle, oldestFirst, type Vehicle } from '@/services/domain/records';
-import { chooseVehicle } from '@/services/store/edits/vehicles';
 import { TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
 import { dotted } from '@/utils/text';
 import { shownVehicleNames } from '@/utils/vehicleNames';
@@ -25,12 +24,13 @@ export function VehicleList() {
   const locale = useLocale();
   const { vehicles, fillUps } = useRecords();
   const { list, listRow } = usePanelStyles();
-  const { commit } = useWrites();
+  const { switchVehicle } = useWrites();
   const names = shownVehicleNames(vehicles);
   const retired = oldestFirst(vehicles).filter(({ isRetired }) => isRetired);
 
-  async function openLog(id: string): Promise<void> {
-    if (await commit(chooseVehicle(id))) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
+  function openLog(id: string) {
+    switchVehicle(id);
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
   }
   const rowOf = ({ id, type, distanceUnit }: Vehicle) => (
     <MenuRow

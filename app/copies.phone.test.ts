@@ -146,17 +146,19 @@ describe('while a slow write is under way', () => {
     expect(screen.queryByTestId('write-shield')).toBeNull();
   });
 
-  test('a row that a screen reader opens all the same stays with its own vehicle', async () => {
+  test('the vehicle that is chosen shows at once, and a fill-up added meanwhile is its own', async () => {
     const database = await launchSlow();
-    await press(/switch vehicle/, /^Roter Blitz/, 'Close', /11,600 km/);
-    await settle(10_000);
-    await type({ Note: 'Mine' });
+    await press(/switch vehicle/, /^Roter Blitz/);
+    expect([shows(/11,600 km/), database.records.activeVehicleId]).toEqual([false, 'car']);
+    await press('Add fill-up', 'No reading');
+    await type({ Volume: '2', Price: '8.20', Note: 'Mine' });
     await press('Save');
-    await settle(10_000);
-    expect(database.records.fillUps[3]).toMatchObject({ vehicleId: 'car', note: 'Mine' });
+    await settle(30_000);
+    expect(database.records.fillUps.find(({ note }) => note === 'Mine').vehicleId).toBe('bike');
+    expect(database.records.activeVehicleId).toBe('bike');
   });
 
-  test('and an editor whose vehicle is then deleted closes', async () => {
+  test('an editor whose vehicle is then deleted closes', async () => {
     await launchSlow();
     await press('Settings', 'Delete all data', 'Delete', 'Delete everything', 'Back', 'Add fill-up');
     await settle(10_000);

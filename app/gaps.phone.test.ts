@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { NO_PRICE } from '@/services/domain/price';
-import { launch, logSummary, press, rows, shows, stat, type } from '@/testing/phone';
+import { launch, logSummary, press, rows, shows, stat, textOf, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
 
 const liveLine = () => screen.getByTestId('live-line');
@@ -40,7 +40,7 @@ test('removing a reading merges two tanks, which the editor says and the working
   await press('No reading');
   expect(liveLine()).toHaveTextContent('Counts in the tank of Mar 15, 2026: 6.5 L/100km');
   await press('Save', 'Stats', /^Latest tank/, 'km/L');
-  expect([stat('latest').props.children, shows('Mar 8, 2026 · No reading')]).toEqual(['15.4', true]);
+  expect([textOf(stat('latest')), shows('Mar 8, 2026 · No reading')]).toEqual(['15.4', true]);
 });
 
 test('a possible duplicate can be dropped from the list of fill-ups to check', async () => {

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import appConfig from '@/app.json';
 import { NO_RECORDS } from '@/services/domain/records';
 import { writeBackup } from '@/services/transfer/backup/write';
-import { Directory, disk } from '@/testing/fakeFileSystem';
+import { disk } from '@/testing/fakeFileSystem';
+import { saveDialog } from '@/testing/fakeSaveDialog';
 import { GARAGE } from '@/testing/garage';
 import { launch, press, share, shows, willPick } from '@/testing/phone';
 import { asBackup, records } from '@/testing/records';
@@ -86,18 +87,32 @@ test('restoring on first run does not speak of replacing anything', async () => 
 });
 
 if (Platform.OS === 'android') {
-  test('a backup can be saved to a folder, and cancelling is no error', async () => {
+  test('a backup can be saved with the system’s dialog, which leaves no copy, and cancelling is no error', async () => {
     const database = await launch(GARAGE);
-    Directory.pickDirectoryAsync.mockRejectedValueOnce(
-      Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }),
+    const files = () => [...disk.keys()].filter((uri) => uri.endsWith('fuel-log-2026-05-01.json'));
+    saveDialog.saveDocument.mockRejectedValueOnce(
+      Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' }),
     );
     await press('Settings', 'Save backup', 'Save to a folder');
-    expect([shows(/Couldn't/), database.records.lastBackupDate]).toEqual([false, null]);
+    expect([shows(/Couldn't/), database.records.lastBackupDate, files()]).toEqual([false, null, []]);
 
-    disk.set('content://Documents', null);
-    Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory('content://Documents'));
     await press('Save backup', 'Save to a folder');
-    expect(JSON.parse(disk.get('content://Documents/fuel-log-2026-05-01.json')).fillUps).toEqual(GARAGE.fillUps);
+    expect(files()).toEqual(['content://Download/fuel-log-2026-05-01.json']);
+    expect(JSON.parse(disk.get(files()[0])).fillUps).toEqual(GARAGE.fillUps);
     expect(database.records.lastBackupDate).toBe('2026-05-01');
+  });
+
+  test('a file that the dialog could not write is no backup', async () => {
+    const database = await launch(GARAGE);
+    saveDialog.writeDocuments.mockResolvedValueOnce([{ uri: 'content://Drive/1', name: null, error: 'No connection' }]);
+    await press('Settings', 'Save backup', 'Save to a folder');
+    expect([shows(/No connection/), database.records.lastBackupDate]).toEqual([true, null]);
+  });
+
+  test('Expo Go, which lacks the dialog, goes straight to the share sheet', async () => {
+    delete NativeModules.RNDocumentPicker;
+    await launch(GARAGE);
+    await press('Settings', 'Save backup');
+    expect([shareAsync.mock.calls.length, shows('Save to a folder')]).toEqual([1, false]);
   });
 }

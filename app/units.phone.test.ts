@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as tanks from '@/services/domain/history';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
-import { launch, press, rows, settle, shows, stat } from '@/testing/phone';
+import { launch, press, rows, settle, shows, stat, textOf, touchChart } from '@/testing/phone';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
 jest.mock('@/services/domain/history', () => {
@@ -70,12 +70,12 @@ test('the chart’s tanks are reached by pressing and by its buttons', async () 
   await press('Trend');
   const selection = () => screen.getByTestId('trend-selection');
   expect(shows('L/100km, lower is better')).toBe(true);
-  fireEvent(screen.getByTestId('trend-touch'), 'responderGrant', { nativeEvent: { locationX: 30, locationY: 300 } });
+  touchChart('trend', 30);
   expect(selection()).toHaveTextContent(/6\.0 L\/100kmMar 8, 2026/);
   await press('Next tank');
   expect(selection()).toHaveTextContent(/7\.5 L\/100kmMar 15, 2026/);
   expect(screen.getByRole('button', { name: 'Next tank' })).toBeDisabled();
-  fireEvent(screen.getByTestId('trend-touch'), 'responderMove', { nativeEvent: { locationX: 60 } });
+  touchChart('trend', 600, 300, 60);
   await press(/^Mar 8, 2026, 6.0/, /^Mar 8, 2026 · 10,500 km/);
   expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('10500');
 });
@@ -91,11 +91,9 @@ test('the year card opens on the newest year, steps back, and gives a month’s 
   await launch(records({ fillUps: dates.map((date, i) => fillUp(date, i * 500, [40, 30, 35, 25][i])) }));
   await press('Stats');
   const year = () =>
-    ['year', 'year-spend', 'year-distance', 'year-average', 'year-cost-per-distance'].map(
-      (id) => stat(id).props.children,
-    );
+    ['year', 'year-spend', 'year-distance', 'year-average', 'year-cost-per-distance'].map((id) => textOf(stat(id)));
   expect(year()).toEqual(['2026', '$108.00', '1,000', '6.0', '$0.108']);
-  fireEvent(screen.getByTestId('months-touch'), 'responderGrant', { nativeEvent: { locationX: 0 } });
+  touchChart('months', 0);
   expect(shows('January 2026: $63.00')).toBe(true);
   await press('Previous year');
   expect(year()).toEqual(['2024', '$126.00', '500', '6.0', '$0.108']);
@@ -104,7 +102,7 @@ test('the year card opens on the newest year, steps back, and gives a month’s 
 test('a driver who never fills to the top gets an estimate, and an editor that starts on Partial', async () => {
   await launch(records({ fillUps: weekly(9, 30, 32, 28, 31, 34).map((row) => ({ ...row, isPartial: true })) }));
   await press('Stats');
-  expect([stat('estimate').props.children, stat('average').props.children]).toEqual(['6.2', 'Needs more fill-ups']);
+  expect([stat('estimate'), stat('average')].map(textOf)).toEqual(['6.2', 'Needs more fill-ups']);
   expect(shows('About $0.112 per km · An estimate from 5 fill-ups')).toBe(true);
   await press('Log', 'Add fill-up');
   expect(screen.getByRole('switch', { name: 'Partial' })).toBeChecked();

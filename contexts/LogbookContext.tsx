@@ -16,19 +16,15 @@ export function useLogbookOf(vehicleId?: string): Logbook | null {
 
 interface Props {
   fallback?: ReactNode;
-  /** For a screen that stays mounted as it changes vehicle. */
+  /** The active vehicle, unless given. */
   vehicleId?: string;
 }
 
-/** Around a screen or sheet about a vehicle. One about the active vehicle is mounted afresh for each. */
+/** Around a screen or sheet about a vehicle. It stays mounted as the vehicle changes. */
 export function LogbookProvider({ children, fallback, vehicleId }: PropsWithChildren<Props>) {
   const logbook = useLogbookOf(vehicleId);
   if (!logbook) return fallback;
-  return (
-    <LogbookContext key={vehicleId ? undefined : logbook.vehicle.id} value={logbook}>
-      {children}
-    </LogbookContext>
-  );
+  return <LogbookContext value={logbook}>{children}</LogbookContext>;
 }
 
 export function useLogbook(): Logbook {

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext, startTransition, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { Records } from '@/services/domain/records';
 import type { EconomyUnit } from '@/services/domain/units';
@@ -15,19 +14,22 @@ export interface OpenStore {
 
 export const StoreContext = createContext<OpenStore | null>(null);
 
+/** How a screen hears of the store's changes, which is not at all while it is out of sight. */
+export const UpdatesContext = createContext<Store['subscribe'] | null>(null);
+
 export function useStore(): Store {
   return useProvided(StoreContext).store;
 }
 
-const ignoreChanges = () => () => undefined;
+export function useSubscribe(): Store['subscribe'] {
+  const store = useStore();
+  return useContext(UpdatesContext) ?? store.subscribe;
+}
 
-/**
- * Renders again when the selected part changes, so `select` must not build a new object. A screen that is out of
- * sight takes no part in a save or a unit switch, and catches up in the frame that brings it back.
- */
+/** Renders again when the selected part changes, so `select` must not build a new object. */
 export function useFromStore<Part>(select: (store: Store) => Part): Part {
   const store = useStore();
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : ignoreChanges, () => select(store));
+  return useSyncExternalStore(useSubscribe(), () => select(store));
 }
 
 export function useRecords(): Records {
@@ -37,4 +39,16 @@ export function useRecords(): Records {
 /** The active vehicle's, unless another is named. A switch renders only the components that call this. */
 export function useEconomyUnit(vehicleId?: string): EconomyUnit {
   return useFromStore((store) => store.economyUnit(vehicleId));
+}
+
+/** For what only a screen reader says. It follows a switch after the frame that draws it. */
+export function useSpokenEconomyUnit(): EconomyUnit {
+  const [store, subscribe] = [useStore(), useSubscribe()];
+  const [unit, setUnit] = useState(() => store.economyUnit());
+  useEffect(() => {
+    const follow = () => startTransition(() => setUnit(store.economyUnit()));
+    follow();
+    return subscribe(follow);
+  }, [store, subscribe]);
+  return unit;
 }

@@ -1,5 +1,5 @@
 import { madeUpLog } from '@/testing/madeUpLog';
-import { records } from '@/testing/records';
+import { records, vehicle } from '@/testing/records';
 
 import { expect, test } from './fixtures';
 
@@ -39,4 +39,42 @@ test('fast scrolling meets no false end, and leaves the rows in reading order', 
   const tops = await app.rows.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
   expect(tops).toEqual([...tops].sort((a, b) => a - b));
   expect(tops.length).toBeLessThan(A_SCREENFUL);
+});
+
+test('scrolling up from an old year moves the rows by just as much, while new ones are measured', async ({
+  app,
+  page,
+}) => {
+  await goToYear(app, '1990');
+  await page.waitForTimeout(300);
+  const slips = await app.rows.first().evaluate(async (first) => {
+    let list = first;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    const tops = () =>
+      new Map(
+        [...list.querySelectorAll('[data-testid="fill-up-row"]')].map((row) => [
+          row.ariaLabel,
+          row.getBoundingClientRect().top,
+        ]),
+      );
+    const found = [];
+    for (let step = 0; step < 60; step++) {
+      const [label, top] = [...tops()].find(([, y]) => y > 300 && y < 600);
+      list.scrollTop -= 40;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      found.push(Math.abs(tops().get(label) - top - 40));
+    }
+    return found.filter((slip) => !(slip <= 1));
+  });
+  expect(slips).toEqual([]);
+});
+
+test('another vehicle’s log starts at its top', async ({ app }) => {
+  const van = madeUpLog(300, 7).map((row) => ({ ...row, id: `van-${row.id}`, vehicleId: 'van' }));
+  await app.load(records({ vehicles: [vehicle(), vehicle({ id: 'van', name: 'Van' })], fillUps: [...LOG, ...van] }));
+  await goToYear(app, '1990');
+  await app.pickFromVehicleSheet('Van');
+  const newest = Number(van.at(-1).odometer).toLocaleString('en-US');
+  await expect(app.rows.first()).toContainText(newest);
+  await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
 });

@@ -1,9 +1,8 @@
 import { useLogbookOf } from '@/contexts/LogbookContext';
 import { useFromStore } from '@/contexts/StoreContext';
+import { useToday } from '@/contexts/TodayContext';
 import type { Countdown } from '@/services/domain/reminders';
 import { countdownsOf } from '@/services/store/derive';
-
-import { useToday } from './useToday';
 
 /** The active vehicle's reminders, most urgent first. */
 export function useCountdowns(): readonly Countdown[] {

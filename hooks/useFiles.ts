@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay, type Question } from '@/contexts/OverlayContext';
 import type { ChosenFile, OutgoingFile } from '@/services/transfer/chosenFile';
-import { NEEDS_FOLDER_CHOICE, saveToFolder, shareFile, withChosenFile } from '@/services/transfer/files';
+import { hasSaveDialog, saveWithDialog, shareFile, withChosenFile } from '@/services/transfer/files';
 import { FileRefusedError } from '@/services/transfer/refusal';
 import { sentences } from '@/utils/text';
 
@@ -27,9 +27,9 @@ export function useFiles() {
 
   /** Resolves to null if the driver cancels, and rejects if it fails. A share sheet does not tell which of those happened. */
   async function save(file: OutgoingFile): Promise<'saved' | 'shared' | null> {
-    const where = NEEDS_FOLDER_CHOICE ? await ask(whereQuestion()) : 'share';
+    const where = hasSaveDialog() ? await ask(whereQuestion()) : 'share';
     if (where === 'share') return shareFile(file).then(() => (Platform.OS === 'web' ? 'saved' : 'shared'));
-    return where && (await saveToFolder(file)) ? 'saved' : null;
+    return where && (await saveWithDialog(file)) ? 'saved' : null;
   }
 
   /** Lets the driver choose a file for `read`. Null if they cancel or it is refused, which is explained. */

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecords } from '@/contexts/StoreContext';
+import { useToday } from '@/contexts/TodayContext';
 import { byId, isSameText, ofVehicle, servicesOf, type Reminder, type Service } from '@/services/domain/records';
 import { lastServiceOf } from '@/services/domain/reminders';
 import { renewalBy } from '@/services/domain/renewals';
@@ -36,7 +37,7 @@ export function useReminderEditor(id: string | undefined) {
   const records = useRecords();
   const { vehicle, locale, formats } = useLogbook();
   const { ask, confirm } = useOverlay();
-  const context = countdownContextOf(records, vehicle, today());
+  const context = countdownContextOf(records, vehicle, useToday());
 
   const [{ stored, identity, blank }] = useState(() => {
     const stored = byId(records.reminders, id);

@@ -5,7 +5,7 @@ import { useProvided } from '@/contexts/provided';
 import { StoreContext } from '@/contexts/StoreContext';
 import { useSetUndoOffer } from '@/contexts/UndoContext';
 import type { EconomyUnit } from '@/services/domain/units';
-import { causeOf, messageOf } from '@/services/storage/failures';
+import { causeOf, rootMessageOf } from '@/services/storage/failures';
 import { EditRefusedError, type Edit } from '@/services/store/edit';
 import { clip, sentences } from '@/utils/text';
 
@@ -20,7 +20,7 @@ export interface Stored {
 export function explainFailure(error: unknown): string {
   const cause = causeOf(error);
   if (cause === 'damaged') return t`The log’s file is damaged.`;
-  return cause === 'full' ? t`The device is out of space.` : t`Cause: ${{ cause: clip(messageOf(error), 120) }}`;
+  return cause === 'full' ? t`The device is out of space.` : t`Cause: ${{ cause: clip(rootMessageOf(error), 120) }}`;
 }
 
 /** The screens' only way to write, so that every failure is shown. */
@@ -61,14 +61,19 @@ export function useWrites() {
     else notify({ tone: 'good', text, actions });
   }
 
-  function switchEconomyUnit(unit: EconomyUnit): void {
+  /** For a choice that is shown first. Its write starts once the frame has been drawn. */
+  function choose(show: (after: Promise<void>) => Promise<void>): void {
     notify(null);
-    store
-      .switchEconomyUnit(store.records.activeVehicleId!, unit)
-      .catch((error: unknown) => notify(noticeOf(error, undefined)));
+    show(new Promise((resolve) => setTimeout(resolve))).catch((error: unknown) => notify(noticeOf(error, undefined)));
   }
 
-  return { commit, offerUndo, switchEconomyUnit };
+  return {
+    commit,
+    offerUndo,
+    switchEconomyUnit: (unit: EconomyUnit) =>
+      choose((after) => store.switchEconomyUnit(store.records.activeVehicleId!, unit, after)),
+    switchVehicle: (id: string) => choose((after) => store.switchVehicle(id, after)),
+  };
 }
 
 export const unchanged = () => t`Your data is unchanged.`;

@@ -3,6 +3,8 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { THEMES } from '@/theme/palettes';
+
 // Generates the native projects from Expo's template, in a scratch folder. Nothing is built.
 
 const root = process.cwd();
@@ -79,6 +81,18 @@ test('both follow the system into the dark, from the splash screen on', () => {
   expect(generated('ios/FuelLog/Info.plist')).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   expect(generated('android/app/src/main/res/values-night/colors.xml')).toMatch(/splashscreen_background">#0F0F16/i);
   expect(generated('android/app/src/main/res/values/styles.xml')).toContain('DayNight');
+});
+
+test('Android’s date dialog has the app’s accent in both themes', () => {
+  const resource = (file) => generated(`android/app/src/main/res/${file}`);
+  expect(resource('values/styles.xml')).toContain('android:datePickerDialogTheme');
+  expect(resource('values/colors.xml')).toContain(`datePicker_colorAccent">${THEMES.light.color.accent}`);
+  expect(resource('values-night/colors.xml')).toContain(`datePicker_colorAccent">${THEMES.dark.color.accent}`);
+});
+
+test('both offer the app’s languages in the system’s settings', () => {
+  expect(generated('android/app/src/main/res/xml/locales_config.xml')).toMatch(/"de"[^]*"ja"[^]*"pt-BR"/);
+  expect(generated('ios/FuelLog/Info.plist')).toMatch(/CFBundleLocalizations[^]*>de<[^]*>ja<[^]*>pt-BR</);
 });
 
 test('Reanimated is past the version that could revert a finished animation', () => {

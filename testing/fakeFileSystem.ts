@@ -26,15 +26,9 @@ class Entry {
 }
 
 export class Directory extends Entry {
-  static pickDirectoryAsync = jest.fn();
-
   list() {
     const inside = [...disk.keys()].filter((uri) => uri.replace(/\/[^/]*$/, '') === this.uri);
     return inside.map((uri) => new File(uri));
-  }
-
-  createFile(name) {
-    return new File(this, name);
   }
 
   create({ idempotent } = {}) {

@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
@@ -54,6 +56,20 @@ export async function addFillUp(Odometer, Volume, ...switches) {
 }
 
 export const stat = (id) => screen.getByTestId(`stat-${id}`);
+export const textOf = (element) => (typeof element === 'string' ? element : element.children.map(textOf).join(''));
+
+/** Presses a chart this far from its left edge, or drags across it through several places. */
+export function touchChart(chart, x, ...further) {
+  const moves = further.map((place) => ({ state: State.ACTIVE, x: place }));
+  const gesture = getByGestureTestId(`${chart}-${further.length > 0 ? 'drag' : 'tap'}`);
+  act(() => fireGestureHandler(gesture, [{ state: State.BEGAN, x }, { state: State.ACTIVE, x }, ...moves]));
+}
+
+/** What a screen reader has been asked to say since the last call, each after the one before. */
+export function said() {
+  const { calls } = AccessibilityInfo.announceForAccessibilityWithOptions.mock;
+  return calls.splice(0).map(([message, { queue }]) => (queue ? message : `Interrupting: ${message}`));
+}
 
 function topOf(element) {
   return StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
@@ -81,8 +97,6 @@ export async function pickDate(moment, label = 'Date') {
 
 /** What heads the Log, as in "Latest 6.0 · Average 6.3". */
 export function logSummary() {
-  const texts = within(screen.getByTestId('log-summary'))
-    .getAllByText(/./)
-    .map(({ children }) => children.join(''));
+  const texts = within(screen.getByTestId('log-summary')).getAllByText(/./).map(textOf);
   return texts.join('').replace(/(\d)([A-Z])/, '$1 · $2');
 }

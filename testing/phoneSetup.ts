@@ -38,6 +38,7 @@ beforeEach(() => {
   require('expo-localization').useLocales.mockReturnValue([require('./locales').deviceLocale('en-US')]);
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
   require('expo-localization').getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
+  require('react-native').NativeModules.RNDocumentPicker = require('./fakeSaveDialog').saveDialog;
   require('./fakeFileSystem').disk.clear();
   require('./fakeFileSystem').beforeStep.mockReset();
 });

@@ -1,5 +1,5 @@
 export { THEMES, type ColorName, type Theme, type Tone } from './palettes';
-export { systemTextScale, textScale } from './textScale';
+export { EXTRA_TEXT_SCALE } from './extraTextScale';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { input: 6, card: 10, dialog: 14, sheet: 20, round: 999 } as const;

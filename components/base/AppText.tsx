@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { systemTextScale, textScale, typeSize, type ColorName } from '@/theme';
+import { EXTRA_TEXT_SCALE, typeSize, type ColorName } from '@/theme';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
@@ -15,7 +15,7 @@ export interface AppTextProps extends TextProps {
 
 /** The font size to give the platform, so that text ends up at `size` times the user's setting, up to `maxScale`. */
 export function scaledFontSize(size: number, maxScale = Infinity): number {
-  return (size * Math.min(textScale(), maxScale)) / Math.min(systemTextScale(), maxScale);
+  return size * Math.min(EXTRA_TEXT_SCALE, maxScale);
 }
 
 export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxScale, style, ...rest }: AppTextProps) {

@@ -6,12 +6,18 @@ import { sentences } from '@/utils/text';
 
 import { EmptyState } from './EmptyState';
 
-/** Shows a way back when rendering fails. Trying again mounts its children afresh. */
-export class CrashBoundary extends Component<PropsWithChildren, { cause: string | null }> {
+type Props = PropsWithChildren<{ resetBy?: string }>;
+
+/** Shows a way back when rendering fails. Trying again, or a change of `resetBy`, mounts its children afresh. */
+export class CrashBoundary extends Component<Props, { cause: string | null }> {
   override state: { cause: string | null } = { cause: null };
 
   static getDerivedStateFromError(error: unknown) {
     return { cause: explainFailure(error) };
+  }
+
+  override componentDidUpdate({ resetBy }: Props) {
+    if (resetBy !== this.props.resetBy && this.state.cause !== null) this.setState({ cause: null });
   }
 
   override render() {

@@ -15,16 +15,17 @@ export function widthOfFigure(text: string, fontSize: number): number {
   return emsOf(text) * fontSize;
 }
 
-interface Props extends Omit<AppTextProps, 'size' | 'maxScale' | 'children'> {
-  children: string;
+export interface FittedTextProps extends Omit<AppTextProps, 'size' | 'maxScale'> {
+  /** The most that it will show, if its children are not plain text. */
+  longest?: string;
   size: number;
   width: number;
   mostScale?: number;
 }
 
 /** A figure that stays on one line: it shrinks, or stops growing with the user's text size, to fit `width`. */
-export function FittedText({ children, size, width, mostScale = Infinity, ...rest }: Props) {
-  const room = width / widthOfFigure(children, size);
+export function FittedText({ children, longest, size, width, mostScale = Infinity, ...rest }: FittedTextProps) {
+  const room = width / widthOfFigure(longest ?? String(children), size);
   return (
     <AppText weight="bold" size={size * Math.min(room, 1)} maxScale={Math.min(Math.max(room, 1), mostScale)} {...rest}>
       {children}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { textScale } from '@/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 
 import { AppText, Detail } from './AppText';
 import { IconCircle } from './Icon';
@@ -19,14 +19,15 @@ interface Props extends Omit<TouchableProps, 'label' | 'children'> {
 }
 
 /** With very large text, a row needs the width more than it needs its picture. */
-export function hasRoomForIcon(): boolean {
-  return textScale() < 1.6;
+export function useHasRoomForIcon(): boolean {
+  return useTextScale() < 1.6;
 }
 
 export function MenuRow({ title, detail, icon, isDangerous, trailing, label, style, ...rest }: Props) {
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Touchable label={label ?? title} accessibilityHint={detail} style={[style, layout.row]} {...rest}>
-      {hasRoomForIcon() && <IconCircle tone={isDangerous ? 'danger' : 'accent'}>{icon}</IconCircle>}
+      {hasRoomForIcon && <IconCircle tone={isDangerous ? 'danger' : 'accent'}>{icon}</IconCircle>}
       <View style={[layout.fill, layout.lines]}>
         <AppText weight="semibold" tone={isDangerous ? 'danger' : 'text'}>
           {title}

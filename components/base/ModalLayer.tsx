@@ -1,5 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import { announce } from '@/utils/announce';
 
 export type ModalLayerProps = PropsWithChildren<{ label: string; onDismiss(): void }>;
 
@@ -17,7 +19,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
     return () => subscription.remove();
   }, [onDismiss]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
+    announce(label);
   }, [label]);
 
   return (

@@ -17,7 +17,10 @@ export function NoticeBar({ undo }: { undo: UndoManner }) {
 
   const { tone, text, detail, actions = [], dismiss } = notice;
   return (
-    <Announced message={text} style={[styles.bar, { backgroundColor: tint[tone] }]}>
+    <Announced
+      message={[text, detail, ...actions.map(({ label }) => label)].filter(Boolean).join(', ')}
+      style={[styles.bar, { backgroundColor: tint[tone] }]}
+    >
       <View style={styles.texts}>
         <AppText size="sm" weight="semibold" tone={tone} maxScale={FIXED_TEXT_SCALE}>
           {text}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { radius, space, textScale, typeSize } from '@/theme';
+import { radius, space, typeSize } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -66,8 +67,8 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
   } = props;
   const styles = useStyles();
   const isQuiet = look === 'quiet';
+  const fontSize = typeSize[size] * Math.min(useTextScale(), maxScale);
   function checkFit({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const fontSize = typeSize[size] * Math.min(textScale(), maxScale);
     if (columns && layout.height - 2 * PILL_PADDING > TWO_LINES * fontSize) onWrap(columns);
   }
   return (
@@ -102,7 +103,7 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
 export function Segments<Option extends string>(props: SegmentsProps<Option>) {
   const { label, options, labels, hints, value, onChange, look = 'bold', isCompact, size, maxScale, style } = props;
   const styles = useStyles();
-  const room = useBodyWidth() / textScale();
+  const room = useBodyWidth() / useTextScale();
   const [fit, setFit] = useState({ room, columns: options.length });
   const columns = fit.room === room ? fit.columns : options.length;
   const onWrap = (tooMany: number) => tooMany > 1 && setFit({ room, columns: fewerThan(tooMany, options.length) });

@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space, textScale } from '@/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
+import { space } from '@/theme';
 
 import { AppText, Detail } from './AppText';
 
@@ -13,16 +14,17 @@ export function Summaries({ children }: PropsWithChildren) {
 export interface SummaryProps {
   label: string;
   /** Null shows a dash, and under it what is `missing`. */
-  value: string | null;
+  value: ReactNode;
   missing?: string;
-  unit?: string;
+  unit?: ReactNode;
   caption?: string;
   testID?: string;
 }
 
 export function Summary({ label, value, missing, unit, caption, testID }: SummaryProps) {
+  const isStacked = useTextScale() > 1.3;
   return (
-    <View accessible style={[styles.cell, { minWidth: textScale() > 1.3 ? '100%' : '45%' }]}>
+    <View accessible style={[styles.cell, { minWidth: isStacked ? '100%' : '45%' }]}>
       <Detail>{label}</Detail>
       <View style={styles.figure}>
         <AppText testID={testID} size="lg" weight="bold" maxScale={1.6} style={styles.value}>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/base/AppText';
 import { FittedText, widthOfFigure } from '@/components/base/FittedText';
-import { FIXED_TEXT_SCALE, space, textScale, typeSize } from '@/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
+import { FIXED_TEXT_SCALE, space, typeSize } from '@/theme';
 
 import type { Tick } from './axes';
 import { xAt, yAt, type Frame } from './frame';
@@ -13,11 +15,14 @@ import { xAt, yAt, type Frame } from './frame';
 const INSET = 10;
 const LABEL_HEIGHT = 20;
 const MOST_LABEL_WIDTH = 120;
+/** How far a finger moves before its direction counts. */
+const [SIDEWAYS, UP_OR_DOWN] = [4, 12];
+const LONGEST_PRESS_MS = 10_000;
 
 /** Leaves room on the left for a label as long as this one. */
-export function frameOf(width: number, height: number, longestLabel: string): Frame {
+export function useFrame(width: number, height: number, longestLabel: string): Frame {
   const gutter = Math.min(
-    widthOfFigure(longestLabel, typeSize.xs * Math.min(textScale(), FIXED_TEXT_SCALE)),
+    widthOfFigure(longestLabel, typeSize.xs * Math.min(useTextScale(), FIXED_TEXT_SCALE)),
     width / 3,
   );
   return { width, height, left: Math.round(gutter) + INSET, right: width - INSET, top: INSET, bottom: height - INSET };
@@ -91,8 +96,21 @@ interface Props {
 
 /** What every chart has: time along the bottom, and one surface to press or drag on. */
 export function ChartFrame({ frame, label, timeTicks, onPoint, testID, children }: Props) {
-  const point = ({ nativeEvent }: GestureResponderEvent) =>
-    onPoint((nativeEvent.locationX - frame.left) / (frame.right - frame.left));
+  const point = ({ x }: { x: number }) => onPoint((x - frame.left) / (frame.right - frame.left));
+  // A drag that starts sideways is the chart's, wherever it then drifts. One that starts up or down scrolls the screen.
+  const drag = Gesture.Pan()
+    .withTestId(`${testID}-drag`)
+    .activeOffsetX([-SIDEWAYS, SIDEWAYS])
+    .failOffsetY([-UP_OR_DOWN, UP_OR_DOWN])
+    .runOnJS(true)
+    .onStart(point)
+    .onUpdate(point);
+  const tap = Gesture.Tap()
+    .withTestId(`${testID}-tap`)
+    .maxDuration(LONGEST_PRESS_MS)
+    .maxDistance(UP_OR_DOWN)
+    .runOnJS(true)
+    .onStart(point);
   return (
     <View
       testID={`${testID}-chart`}
@@ -103,13 +121,9 @@ export function ChartFrame({ frame, label, timeTicks, onPoint, testID, children 
     >
       {children}
       <TimeLabels frame={frame} ticks={timeTicks} />
-      <View
-        testID={`${testID}-touch`}
-        style={styles.touch}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={point}
-        onResponderMove={point}
-      />
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View testID={`${testID}-touch`} collapsable={false} style={styles.touch} />
+      </GestureDetector>
     </View>
   );
 }

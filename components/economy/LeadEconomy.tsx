@@ -2,23 +2,26 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
-import { FittedText } from '@/components/base/FittedText';
-import { useEconomyUnit } from '@/contexts/StoreContext';
-import type { FuelUse } from '@/services/domain/units';
-import { textScale, typeSize } from '@/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
+import type { EconomyUnit, FuelUse } from '@/services/domain/units';
+import { typeSize } from '@/theme';
 import type { Formats } from '@/utils/formats';
 import { UNIT_LABELS } from '@/utils/labels';
 
+import { EconomyValue, InUnit } from './EconomyText';
+
 /** As wide in every unit, so that a switch rewraps no row and the list keeps its place. */
-const leadWidth = () => 60 * Math.min(textScale(), 2.4);
+const useLeadWidth = () => 60 * Math.min(useTextScale(), 2.4);
 
 /** With large text, a row's lead stands above the rest. */
-export const isRowStacked = () => textScale() > 1.3;
+export const useIsRowStacked = () => useTextScale() > 1.3;
 
 /** The start of a row, where other lists have an icon. */
 export function RowLead({ children }: PropsWithChildren) {
-  return <View style={[styles.lead, { minWidth: leadWidth() }]}>{children}</View>;
+  return <View style={[styles.lead, { minWidth: useLeadWidth() }]}>{children}</View>;
 }
+
+const spacedLabel = (unit: EconomyUnit) => ` ${UNIT_LABELS[unit]} `;
 
 /** An economy in a `RowLead`. `formats` are those of the vehicle that it is from. */
 export function LeadEconomy({
@@ -30,14 +33,13 @@ export function LeadEconomy({
   formats: Formats;
   isInDoubt: boolean;
 }) {
-  const unit = useEconomyUnit();
   const tone = isInDoubt ? 'caution' : 'accent';
   return (
     <>
-      <FittedText size={typeSize.lg} width={leadWidth()} tone={tone}>
-        {formats.economy(fuelUse, unit).value}
-      </FittedText>
-      <AppText size={11} weight="semibold" tone={tone}>{` ${UNIT_LABELS[unit]} `}</AppText>
+      <EconomyValue fuelUse={fuelUse} formats={formats} size={typeSize.lg} width={useLeadWidth()} tone={tone} />
+      <AppText size={11} weight="semibold" tone={tone}>
+        <InUnit>{spacedLabel}</InUnit>
+      </AppText>
     </>
   );
 }

@@ -5,16 +5,17 @@ import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
-import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+import { UNIT_WORDS } from '@/utils/labels';
 
+import { UnitLabel } from './EconomyText';
 import { UnitChoices } from './UnitChoices';
 
 /** On the Log: names the economy unit, and opens the sheet that changes it. */
 export function UnitChip() {
-  const unit = useEconomyUnit();
+  const unit = useSpokenEconomyUnit();
   const { openSheet } = useOverlay();
   const styles = useStyles();
   return (
@@ -25,7 +26,7 @@ export function UnitChip() {
     >
       <View style={styles.chip}>
         <AppText size="sm" weight="semibold" tone="accent" maxScale={FIXED_TEXT_SCALE}>
-          {UNIT_LABELS[unit]}
+          <UnitLabel />
         </AppText>
         <Icon name="chevron-down" size={14} />
       </View>

@@ -7,11 +7,12 @@ import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useWrites } from '@/hooks/useWrites';
 import { ECONOMY_UNITS, type EconomyUnit } from '@/services/domain/units';
-import { radius, space, textScale, typeSize } from '@/theme';
+import { radius, space, typeSize } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
 
 /** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
@@ -54,7 +55,7 @@ export function UnitChoices() {
   const { closeSheet } = useOverlay();
   const current = useEconomyUnit();
   const { switchEconomyUnit } = useWrites();
-  const columns = textScale() > 1.1 ? 2 : 4;
+  const columns = useTextScale() > 1.1 ? 2 : 4;
   const fullWidth = useBodyWidth();
   const width = Math.floor((fullWidth + space.sm) / columns) - space.sm;
 

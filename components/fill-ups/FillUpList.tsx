@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_CLEARANCE } from '@/components/base/Button';
@@ -20,26 +20,32 @@ import { restoreReadingOrder } from './readingOrder';
 
 const HIGHLIGHT_MS = 2000;
 const NEAR_THE_TOP = 3;
-/** Otherwise a new first row would be added above what is in sight. */
-const FOLLOWS_NO_ROW = { disabled: true };
+/** FlashList draws two rows at a time at first, and measures after each. */
+const FIRST_DRAWING = { initialDrawBatchSize: 16 };
 
-const keyOf = (item: LogItem) => item.id;
+/** The list keeps whichever item is first in sight in its place. At the top that is always this one, so a new row shows. */
+const keyOf = (item: LogItem, index: number) => (index === 0 ? 'top' : item.id);
 const isRow = (item: LogItem | undefined) => item !== undefined && !('month' in item);
 const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
 
+const scrollToTop = (list: FlashListRef<LogItem> | null) =>
+  list?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+
 function reveal(list: FlashListRef<LogItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index <= NEAR_THE_TOP) list.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+  if (index <= NEAR_THE_TOP) scrollToTop(list);
   else if (index < startIndex || index >= endIndex)
     void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
 }
 
 export function FillUpList() {
-  const { history, months, locale } = useLogbook();
+  const { vehicle, history, months, locale } = useLogbook();
   const { openSheet, closeSheet } = useOverlay();
   const list = useRef<FlashListRef<LogItem>>(null);
   useScrollToTop(list as never);
   const items = logItemsOf(history);
+  // Another vehicle's log takes over the rows that are mounted, and starts at its top.
+  useLayoutEffect(() => scrollToTop(list.current), [vehicle.id]);
 
   const savedId = useSavedFillUpId();
   const setSavedId = useSetSavedFillUpId();
@@ -71,7 +77,11 @@ export function FillUpList() {
       getItemType={typeOf}
       renderItem={({ item, index }) =>
         'month' in item ? (
-          <MonthHeader month={item.month} onPress={years.length > 1 ? chooseYear : undefined} />
+          <MonthHeader
+            month={item.month}
+            fillUps={months.get(item.month)!}
+            onPress={years.length > 1 ? chooseYear : undefined}
+          />
         ) : (
           <FillUpRow
             fillUp={item}
@@ -86,7 +96,7 @@ export function FillUpList() {
       // Every mounted row takes part in a unit switch, so few are kept beyond the screen.
       drawDistance={120}
       maxItemsInRecyclePool={4}
-      maintainVisibleContentPosition={FOLLOWS_NO_ROW}
+      overrideProps={FIRST_DRAWING}
       onCommitLayoutEffect={() => restoreReadingOrder(list.current)}
       contentContainerStyle={styles.content}
     />

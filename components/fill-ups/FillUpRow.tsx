@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -9,9 +9,9 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { DoubtChip, doubtLabel } from '@/components/doubts/DoubtChip';
-import { isRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
+import { useIsRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { exact } from '@/services/domain/decimal';
 import { stopOf, tankClosedBy, type History } from '@/services/domain/history';
@@ -34,8 +34,7 @@ interface ButtonProps {
 function RowButton({ id, tank, spoken, style, children }: PropsWithChildren<ButtonProps>) {
   const navigation = useNavigation();
   const { formats } = useLogbook();
-  // A switch draws the figure at once. The row's name for screen readers follows after that frame.
-  const unit = useDeferredValue(useEconomyUnit());
+  const unit = useSpokenEconomyUnit();
   const label = tank ? `${spoken}, ${formats.economy(tank, unit).spoken}` : spoken;
   return (
     <Touchable testID="fill-up-row" label={label} onPress={() => navigation.navigate('FillUp', { id })} style={style}>
@@ -90,7 +89,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   ]
     .filter(Boolean)
     .join(', ');
-  const isStacked = isRowStacked();
+  const isStacked = useIsRowStacked();
 
   return (
     <RowButton

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
+import { InUnit } from '@/components/economy/EconomyText';
 import { UnitChip } from '@/components/economy/UnitChip';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import type { FuelUse } from '@/services/domain/units';
 import { FIXED_TEXT_SCALE, space, type ColorName } from '@/theme';
 
@@ -13,12 +14,12 @@ const MOST_SCALE = 1.1;
 
 function Figure({ label, fuelUse, tone }: { label: string; fuelUse: FuelUse; tone: ColorName }) {
   const { formats } = useLogbook();
-  const { value, spoken } = formats.economy(fuelUse, useEconomyUnit());
+  const { spoken } = formats.economy(fuelUse, useSpokenEconomyUnit());
   return (
     <View accessible role="group" aria-label={`${label}, ${spoken}`} style={layout.shrink}>
       <Detail size="xs" weight="medium" maxScale={MOST_SCALE}>{`${label} `}</Detail>
       <AppText size="xxl" weight="bold" tone={tone} maxScale={MOST_SCALE} numberOfLines={1}>
-        {value}
+        <InUnit>{(unit) => formats.economy(fuelUse, unit).value}</InUnit>
       </AppText>
     </View>
   );

@@ -7,12 +7,19 @@ import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { spendOn } from '@/services/domain/fuel';
+import type { FillUp } from '@/services/domain/records';
 import { space, TARGET } from '@/theme';
 
+interface Props {
+  month: string;
+  fillUps: readonly FillUp[];
+  onPress: (() => void) | undefined;
+}
+
 /** A month and its spend. In a log of several years, it opens the list of them. */
-export function MonthHeader({ month, onPress }: { month: string; onPress: (() => void) | undefined }) {
-  const { months, locale, formats } = useLogbook();
-  const spend = spendOn(months.get(month)!);
+export function MonthHeader({ month, fillUps, onPress }: Props) {
+  const { locale, formats } = useLogbook();
+  const spend = spendOn(fillUps);
   const [name, total] = [locale.month(month, 'long'), spend === null ? '' : formats.money(spend)];
   const content = (
     <>

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/base/Button';
-import { today } from '@/utils/clock';
+import { useToday } from '@/contexts/TodayContext';
 
 import { DayPicker } from './DayPicker';
 import { Field } from './Field';
@@ -13,9 +13,10 @@ export function DateField({ name, label }: { name: string; label: string }) {
     fieldState,
     formState,
   } = useController<Record<string, string>>({ name });
+  const today = useToday();
   // A day stored in a zone further east can still be tomorrow here, and iOS would show the limit in its place.
   const initial = formState.defaultValues?.[name] ?? '';
-  const max = initial > today() ? initial : today();
+  const max = initial > today ? initial : today;
   return (
     <Field name={name} label={label} error={fieldState.error?.message}>
       <DayPicker label={label} value={value} max={max} onChange={onChange} inputRef={ref} />

@@ -8,9 +8,10 @@ import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useToday } from '@/contexts/TodayContext';
 import type { Day } from '@/services/domain/days';
 import { TARGET } from '@/theme';
-import { dayOf, momentOn, today } from '@/utils/clock';
+import { dayOf, momentOn } from '@/utils/clock';
 
 import { useInputStyles } from './Field';
 
@@ -27,10 +28,11 @@ export interface DayPickerProps {
 export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
   const locale = useLocale();
   const { color, scheme } = useTheme();
+  const today = useToday();
   const inputStyles = useInputStyles();
   const picker = {
     mode: 'date',
-    value: momentOn((value || today()) as Day),
+    value: momentOn((value || today) as Day),
     maximumDate: max ? momentOn(max as Day) : undefined,
     onValueChange: (_event: unknown, moment: Date) => onChange(dayOf(moment)),
   } as const;
@@ -52,7 +54,7 @@ export function DayPicker({ label, value, max, onChange }: DayPickerProps) {
   function open() {
     Keyboard.dismiss();
     // The picker of iOS cannot be blank, so it appears once there is a day to start from.
-    if (Platform.OS === 'ios') onChange(today());
+    if (Platform.OS === 'ios') onChange(today);
     else DateTimePickerAndroid.open(picker);
   }
   return (

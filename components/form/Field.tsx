@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/base/Announced';
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { radius, space, TARGET, textScale } from '@/theme';
+import { radius, space, TARGET } from '@/theme';
 
 import { FormViewsContext } from './FormViewsContext';
 
@@ -32,7 +33,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const views = useContext(FormViewsContext);
-  const isBeside = isInline && textScale() <= 1.15;
+  const isBeside = useTextScale() <= 1.15 && isInline;
   return (
     <View ref={(view) => void (name && views?.fields.set(name, view))} style={layout.lines}>
       <View style={isBeside ? styles.beside : layout.lines}>

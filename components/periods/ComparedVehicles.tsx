@@ -1,15 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Detail, Heading } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
+import { LiveText } from '@/components/base/LiveText';
 import { Panel } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit, useFromStore } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit, useFromStore } from '@/contexts/StoreContext';
 import { ALL_TIME, yearsOf } from '@/services/domain/periods';
 import { inUse, oldestFirst } from '@/services/domain/records';
 import { vehiclesTogether, type VehiclePeriod } from '@/services/domain/vehicleComparison';
@@ -21,7 +22,7 @@ import { PeriodFigures } from './PeriodFigures';
 import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from './periodText';
 
 function VehicleRow({ text }: { text: PeriodText }) {
-  const unit = useDeferredValue(useEconomyUnit());
+  const unit = useSpokenEconomyUnit();
   return (
     <View testID="compared-vehicle" accessible role="group" aria-label={spokenPeriod(text, unit)}>
       <PeriodFigures text={text} />
@@ -82,9 +83,9 @@ export function ComparedVehicles() {
           count={periods.length}
           onChange={(index) => setWanted(periods[index]!)}
         >
-          <Heading testID="compared-period" size="lg" weight="bold" aria-live="polite" style={layout.centredText}>
+          <LiveText testID="compared-period" role="heading" aria-level={2} size="lg" weight="bold">
             {name === ALL_TIME ? t`All time` : locale.year(name)}
-          </Heading>
+          </LiveText>
         </Stepper>
         {all.map(({ logbook, vehicle, period }) => {
           const text = describePeriod(names.get(vehicle.id)!, logbook, period, active.distanceUnit);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
-import { isRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
+import { useIsRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
 import { space } from '@/theme';
 
 import type { PeriodText } from './periodText';
@@ -12,7 +12,7 @@ import type { PeriodText } from './periodText';
 /** Laid out as a fill-up is: the economy leads, the distance is under the title, and money is on the right. */
 export function PeriodFigures({ text, mark }: { text: PeriodText; mark?: ReactNode }) {
   const { title, average, formats, amounts, spend, costPerDistance, notes, doubt } = text;
-  const isStacked = isRowStacked();
+  const isStacked = useIsRowStacked();
   return (
     <View style={[styles.row, !isStacked && layout.row]}>
       <RowLead>

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { ALL_TIME } from '@/services/domain/periods';
 import { periodOf } from '@/services/store/derive';
 import { dotted } from '@/utils/text';
@@ -17,7 +17,7 @@ import { YearWorking } from './YearWorking';
 export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
   const logbook = useLogbook();
   const { vehicle, history, locale, formats } = logbook;
-  const unit = useDeferredValue(useEconomyUnit());
+  const unit = useSpokenEconomyUnit();
   const [isOpen, setOpen] = useState(false);
   const period = periodOf(history, name);
   const described = describePeriod(

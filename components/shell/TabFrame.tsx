@@ -1,17 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 
 import { IconButton } from '@/components/base/Button';
 import { CrashBoundary } from '@/components/base/CrashBoundary';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { VehiclePicker } from '@/components/vehicles/VehiclePicker';
-import { LogbookProvider } from '@/contexts/LogbookContext';
+import { LogbookProvider, useLogbook } from '@/contexts/LogbookContext';
 
 import { FirstRun } from './FirstRun';
+import { TabUpdates, useIsChosenTab } from './ScreenUpdates';
 
-/** Around every tab. Its children are mounted only while there is a vehicle, and afresh for each one. */
-export function TabFrame({ children }: PropsWithChildren) {
+function Content({ children }: PropsWithChildren) {
+  return <CrashBoundary resetBy={useLogbook().vehicle.id}>{children}</CrashBoundary>;
+}
+
+function Frame({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   return (
     <ScreenFrame
@@ -23,8 +27,15 @@ export function TabFrame({ children }: PropsWithChildren) {
       isAboveTabBar
     >
       <LogbookProvider fallback={<FirstRun />}>
-        <CrashBoundary>{children}</CrashBoundary>
+        <Content>{children}</Content>
       </LogbookProvider>
     </ScreenFrame>
   );
+}
+
+/** Around every tab. Its children are mounted only while there is a vehicle. A tab that is mounted ahead gives way to any tap. */
+export function TabFrame({ children }: PropsWithChildren) {
+  const isChosen = useIsChosenTab();
+  const isMounted = useDeferredValue(true, isChosen) || isChosen;
+  return <TabUpdates>{isMounted && <Frame>{children}</Frame>}</TabUpdates>;
 }

@@ -4,7 +4,7 @@ import { AppText, Detail } from '@/components/base/AppText';
 import { FittedText } from '@/components/base/FittedText';
 import { Icon, IconCircle, type IconName } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
-import { hasRoomForIcon } from '@/components/base/MenuRow';
+import { useHasRoomForIcon } from '@/components/base/MenuRow';
 import { PANEL_PADDING, usePanelStyles } from '@/components/base/Panel';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -23,9 +23,10 @@ const CHEVRON = 14;
 export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | MissingFigure> & { icon: IconName }) {
   const { listRow } = usePanelStyles();
   const { formats } = useLogbook();
-  const width = useBodyWidth() - 2 * PANEL_PADDING - CHEVRON - space.md - (hasRoomForIcon() ? ICON_ROOM : 0);
+  const hasRoomForIcon = useHasRoomForIcon();
+  const width = useBodyWidth() - 2 * PANEL_PADDING - CHEVRON - space.md - (hasRoomForIcon ? ICON_ROOM : 0);
   const { id } = button;
-  const picture = hasRoomForIcon() && (
+  const picture = hasRoomForIcon && (
     <IconCircle tone="detail">
       <Icon name={icon} size={20} tone="detail" />
     </IconCircle>

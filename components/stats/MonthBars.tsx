@@ -2,11 +2,10 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Path } from 'react-native-svg';
 
-import { Detail } from '@/components/base/AppText';
-import { layout } from '@/components/base/layout';
+import { LiveText } from '@/components/base/LiveText';
 import { PANEL_PADDING } from '@/components/base/Panel';
 import { valueTicks } from '@/components/charts/axes';
-import { ChartFrame, frameOf, Layer, ValueLabels } from '@/components/charts/ChartFrame';
+import { ChartFrame, useFrame, Layer, ValueLabels } from '@/components/charts/ChartFrame';
 import { gridPath, xAt, yAt } from '@/components/charts/frame';
 import { barPath } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
@@ -36,7 +35,7 @@ export function MonthBars({ year }: { year: string }) {
   const heights = spends.map((spend) => Number(spend ?? 0) / ONE);
   const top = Math.max(...heights, 1);
   const ticks = valueTicks(0, top, 0, locale);
-  const frame = frameOf(width, HEIGHT, ticks[ticks.length - 1]!.label);
+  const frame = useFrame(width, HEIGHT, ticks[ticks.length - 1]!.label);
   const bar = (i: number) => {
     const [left, right] = [-1, 1].map((side) => xAt(frame, (i + 0.5 + (side * BAR_SHARE) / 2) / MONTHS));
     return barPath(left!, right!, frame.bottom, yAt(frame, heights[i]! / top));
@@ -48,9 +47,9 @@ export function MonthBars({ year }: { year: string }) {
 
   return (
     <>
-      <Detail testID="month-spend" weight="semibold" tone="accent" aria-live="polite" style={layout.centredText}>
+      <LiveText testID="month-spend" size="sm" weight="semibold" tone="accent">
         {labelled(locale.month(names[chosen]!, 'long'), figureOf(chosen))}
-      </Detail>
+      </LiveText>
       <ChartFrame
         testID="months"
         frame={frame}

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/base/Touchable';
 import { doubtLabel } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useFromStore } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 
 import type { Stat, StatId } from './stat';
 import { titleOf } from './statCards';
@@ -27,10 +27,9 @@ export function StatButton({
   children,
 }: PropsWithChildren<StatProps & { style: StyleProp<ViewStyle> }>) {
   const { formats } = useLogbook();
-  // A switch draws the figure at once. The card's name for screen readers follows after that frame.
-  const unit = useDeferredValue(useFromStore((store) => ('fuelUse' in stat ? store.economyUnit() : null)));
+  const unit = useSpokenEconomyUnit();
   const figure =
-    'fuelUse' in stat ? unit && formats.economy(stat.fuelUse, unit).spoken : [stat.value, stat.unit].join(' ').trim();
+    'fuelUse' in stat ? formats.economy(stat.fuelUse, unit).spoken : [stat.value, stat.unit].join(' ').trim();
   const verdict = 'fuelUse' in stat && stat.verdict?.text;
   return (
     <Touchable

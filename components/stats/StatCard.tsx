@@ -7,12 +7,10 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { usePanelStyles } from '@/components/base/Panel';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
+import { EconomyValue, UnitLabel } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { FuelUse } from '@/services/domain/units';
 import { space, typeSize } from '@/theme';
-import { UNIT_LABELS } from '@/utils/labels';
 
 import { Sparkline } from './Sparkline';
 import type { MissingFigure, Stat, StatId } from './stat';
@@ -22,36 +20,24 @@ import { VERDICT_LOOKS } from './verdictLooks';
 
 export const STAT_PADDING = space.md;
 
-interface FigureProps {
-  id: StatId;
-  /** The width inside the card. */
-  width: number;
-  isInDoubt: boolean;
-}
-
-function Figure({ id, width, isInDoubt, value, unit }: FigureProps & { value: string; unit: string | undefined }) {
+/** `width` is that inside the card. */
+function Figure({ id, stat, width }: { id: StatId; stat: Stat; width: number }) {
+  const { formats } = useLogbook();
   const isLead = id === 'latest' || id === 'estimate';
+  const tone = stat.doubt ? 'caution' : isLead ? 'accent' : 'text';
+  const look = { testID: `stat-${id}`, size: isLead ? 40 : typeSize.xxl, width, tone } as const;
   return (
     <>
-      <FittedText
-        testID={`stat-${id}`}
-        size={isLead ? 40 : typeSize.xxl}
-        width={width}
-        tone={isInDoubt ? 'caution' : isLead ? 'accent' : 'text'}
-      >
-        {value}
-      </FittedText>
+      {'fuelUse' in stat ? (
+        <EconomyValue {...look} fuelUse={stat.fuelUse} formats={formats} />
+      ) : (
+        <FittedText {...look}>{stat.value}</FittedText>
+      )}
       <Detail size={isLead ? 'md' : 'sm'} weight="medium">
-        {unit}
+        {'fuelUse' in stat ? <UnitLabel /> : stat.unit}
       </Detail>
     </>
   );
-}
-
-function EconomyFigure({ fuelUse, ...figure }: FigureProps & { fuelUse: FuelUse }) {
-  const { formats } = useLogbook();
-  const unit = useEconomyUnit();
-  return <Figure {...figure} value={formats.economy(fuelUse, unit).value} unit={UNIT_LABELS[unit]} />;
 }
 
 export function NeedsMore({ id, missing }: { id: StatId; missing: MissingFigure }) {
@@ -78,7 +64,6 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
       </View>
     );
   }
-  const figure = { id, width, isInDoubt: stat.doubt !== undefined };
   const verdict = 'fuelUse' in stat && stat.verdict;
   return (
     <StatButton {...button} stat={stat} style={[panel, styles.card, isOpen && styles.open]}>
@@ -93,11 +78,7 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
           {id === 'estimate' && (
             <Detail size="md">{t({ message: 'about', comment: 'Stands before an estimated figure.' })}</Detail>
           )}
-          {'fuelUse' in stat ? (
-            <EconomyFigure {...figure} fuelUse={stat.fuelUse} />
-          ) : (
-            <Figure {...figure} value={stat.value} unit={stat.unit} />
-          )}
+          <Figure id={id} stat={stat} width={width} />
         </View>
         {id === 'latest' && <Sparkline />}
       </View>

@@ -8,9 +8,10 @@ import { Panel, usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { DoubtsLine } from '@/components/doubts/DoubtsLine';
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { useServiceReadings } from '@/hooks/useServiceReadings';
-import { space, textScale } from '@/theme';
+import { space } from '@/theme';
 
 import { CostRow } from './CostRow';
 import { runningCostsStat } from './runningCostsStat';
@@ -59,7 +60,7 @@ export function StatGrid() {
   const fullWidth = useBodyWidth();
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
   // Two cards share a row unless enlarged text needs the whole width.
-  const fitsTwo = innerWidth(2) >= NARROWEST_CARD * textScale();
+  const fitsTwo = innerWidth(2) >= NARROWEST_CARD * useTextScale();
   const { lifetime, estimate, fillUpsToEstimate } = logbook.figures;
   const isEstimating = !lifetime && (estimate !== null || fillUpsToEstimate !== null);
   const { above, below } = LAYOUTS[isEstimating ? 'estimate' : 'tanks'];

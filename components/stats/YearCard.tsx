@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Detail, Heading } from '@/components/base/AppText';
+import { Detail } from '@/components/base/AppText';
 import { Button } from '@/components/base/Button';
-import { layout } from '@/components/base/layout';
+import { LiveText } from '@/components/base/LiveText';
 import { Panel } from '@/components/base/Panel';
 import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
@@ -39,9 +39,9 @@ export function YearCard({ services }: { services: readonly Service[] }) {
   return (
     <Panel testID="year-card" style={styles.card}>
       <Stepper noun="year" index={index} count={years.length} onChange={(chosen) => setWanted(years[chosen]!)}>
-        <Heading testID="stat-year" size="lg" weight="bold" aria-live="polite" style={layout.centredText}>
+        <LiveText testID="stat-year" role="heading" aria-level={2} size="lg" weight="bold">
           {locale.year(year.name)}
-        </Heading>
+        </LiveText>
       </Stepper>
       <Summaries>
         <Summary

@@ -1,17 +1,18 @@
 import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
+import { InUnit } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import type { FuelUse } from '@/services/domain/units';
 import { radius, space } from '@/theme';
 
 import type { Landmarks } from './landmarks';
 
-function Entry({ mark, isInDoubt, children }: { mark?: ViewStyle; isInDoubt?: boolean; children: string }) {
+function Entry({ mark, isInDoubt, children }: { mark?: ViewStyle; isInDoubt?: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.entry}>
@@ -26,22 +27,20 @@ function Entry({ mark, isInDoubt, children }: { mark?: ViewStyle; isInDoubt?: bo
 function TankEntries({ landmarks: { best, worst, average, averageValue, hasDoubts } }: { landmarks: Landmarks }) {
   const styles = useStyles();
   const { formats } = useLogbook();
-  const unit = useEconomyUnit();
-  const value = (fuelUse: FuelUse) => formats.economy(fuelUse, unit).value;
+  const figure = (fuelUse: FuelUse, say: (economy: string) => string) => (
+    <InUnit>{(unit) => say(formats.economy(fuelUse, unit).value)}</InUnit>
+  );
   return (
     <>
-      <Entry
-        mark={averageValue === null ? undefined : styles.average}
-        isInDoubt={hasDoubts}
-      >{t`Average ${{ economy: value(average) }}`}</Entry>
-      <Entry
-        mark={best.isInDoubt ? styles.doubt : styles.best}
-        isInDoubt={best.isInDoubt}
-      >{t`Best ${{ economy: value(best.tank!) }}`}</Entry>
-      <Entry
-        mark={worst.isInDoubt ? styles.doubt : styles.worst}
-        isInDoubt={worst.isInDoubt}
-      >{t`Worst ${{ economy: value(worst.tank!) }}`}</Entry>
+      <Entry mark={averageValue === null ? undefined : styles.average} isInDoubt={hasDoubts}>
+        {figure(average, (economy) => t`Average ${economy}`)}
+      </Entry>
+      <Entry mark={best.isInDoubt ? styles.doubt : styles.best} isInDoubt={best.isInDoubt}>
+        {figure(best.tank!, (economy) => t`Best ${economy}`)}
+      </Entry>
+      <Entry mark={worst.isInDoubt ? styles.doubt : styles.worst} isInDoubt={worst.isInDoubt}>
+        {figure(worst.tank!, (economy) => t`Worst ${economy}`)}
+      </Entry>
     </>
   );
 }

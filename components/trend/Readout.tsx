@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
+import { InUnit } from '@/components/economy/EconomyText';
 import { TankFillUps } from '@/components/fill-ups/TankFillUps';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
+import { useSaidOnChange } from '@/hooks/useSaidOnChange';
 import { exact } from '@/services/domain/decimal';
 import { unitPriceOf } from '@/services/domain/price';
 import { dotted } from '@/utils/text';
@@ -20,11 +22,13 @@ export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }
   const navigation = useNavigation();
   const { formats } = useLogbook();
   const { openSheet } = useOverlay();
-  const unit = useEconomyUnit();
+  const unit = useSpokenEconomyUnit();
   const date = formats.date(fillUp.date);
   const price = tank ? '' : formats.unitPrice(unitPriceOf(fillUp)!);
-  const { text, spoken } = tank ? formats.economy(tank, unit) : { text: price, spoken: price };
+
   const detail = dotted(date, isInDoubt && t`to check`);
+  const label = `${detail}, ${tank ? formats.economy(tank, unit).spoken : price}`;
+  useSaidOnChange(label);
   function open() {
     if (tank) openSheet(t`Tank of ${date}`, <TankFillUps tank={tank} />);
     else navigation.navigate('FillUp', { id: fillUp.id });
@@ -32,14 +36,14 @@ export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }
   return (
     <Touchable
       testID="trend-selection"
-      label={`${detail}, ${spoken}`}
+      label={label}
       accessibilityHint={tank ? t`Shows its fill-ups` : t`Opens this fill-up`}
       aria-live="polite"
       onPress={open}
       style={styles.readout}
     >
       <AppText size="xl" weight="bold" tone={isInDoubt ? 'caution' : 'accent'} style={layout.centredText}>
-        {text}
+        {tank ? <InUnit>{(shown) => formats.economy(tank, shown).text}</InUnit> : price}
       </AppText>
       <Detail style={layout.centredText}>{detail}</Detail>
       <Detail tone="muted" style={layout.centredText}>

@@ -7,7 +7,7 @@ import { ChartFrame, Layer, ValueLabels } from '@/components/charts/ChartFrame';
 import { gridPath, type Frame } from '@/components/charts/frame';
 import { dotsPath, pointText } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
+import { useEconomyUnit, useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { UNIT_WORDS } from '@/utils/labels';
 
@@ -106,7 +106,7 @@ export function TrendChart({ points, landmarks, frame, selected, onSelect }: Pro
 
   const mostTicks = Math.floor((frame.right - frame.left) / WIDTH_PER_TICK) + 1;
   const ticks = timeTicks(points[0]!.time, points[points.length - 1]!.time, mostTicks, locale);
-  const [count, n, unitWords] = [points.length, formats.integer(points.length), UNIT_WORDS[unit]];
+  const [count, n, unitWords] = [points.length, formats.integer(points.length), UNIT_WORDS[useSpokenEconomyUnit()]];
   const label = landmarks
     ? plural(count, { one: `Chart of ${n} tank in ${unitWords}`, other: `Chart of ${n} tanks in ${unitWords}` })
     : plural(count, { one: `Chart of ${n} price`, other: `Chart of ${n} prices` });

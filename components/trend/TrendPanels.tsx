@@ -7,12 +7,12 @@ import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Segments } from '@/components/base/Segments';
 import { Stepper } from '@/components/base/Stepper';
-import { frameOf } from '@/components/charts/ChartFrame';
+import { useFrame } from '@/components/charts/ChartFrame';
+import { InUnit } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useEconomyUnit } from '@/contexts/StoreContext';
 import { useBodyWidth } from '@/hooks/useBodyWidth';
 import { rangesOf, startOfRange, type Range } from '@/services/domain/trend';
-import { ECONOMY_PARTS } from '@/services/domain/units';
+import { ECONOMY_PARTS, type EconomyUnit } from '@/services/domain/units';
 import { space } from '@/theme';
 import { UNIT_LABELS } from '@/utils/labels';
 import { translated } from '@/utils/translated';
@@ -27,29 +27,24 @@ import { TrendChart } from './TrendChart';
 const RANGE_LABELS: Record<Range, string> = translated({ sixMonths: msg`6 months`, year: msg`1 year`, all: msg`All` });
 const PADDING = space.md;
 
-function EconomyAxisName() {
-  const unit = useEconomyUnit();
-  return (
-    <Detail size="xs">
-      {ECONOMY_PARTS[unit].lowerIsBetter
-        ? t`${{ unit: UNIT_LABELS[unit] }}, lower is better`
-        : t`${{ unit: UNIT_LABELS[unit] }}, higher is better`}
-    </Detail>
-  );
+function economyAxisName(economyUnit: EconomyUnit): string {
+  const unit = UNIT_LABELS[economyUnit];
+  return ECONOMY_PARTS[economyUnit].lowerIsBetter ? t`${unit}, lower is better` : t`${unit}, higher is better`;
 }
 
 /** The readout, and under it the chart that it follows. Needs at least one point. */
 function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; measure: Measure; isPart: boolean }) {
-  const { formats } = useLogbook();
+  const { vehicle, formats } = useLogbook();
   const width = useBodyWidth() - 2 * PADDING;
   const height = Math.max(Math.min(useWindowDimensions().height - 620, 300), 160);
   // The latest, until the driver chooses. A choice then outlasts edits, and changes of range or measure.
   const [choice, setChoice] = useState<{ of: readonly Point[]; index: number }>();
-  const index = !choice
-    ? points.length - 1
-    : choice.of === points
-      ? choice.index
-      : indexOfChosen(points, choice.of[choice.index]!);
+  const index =
+    !choice || choice.of[0]!.fillUp.vehicleId !== vehicle.id
+      ? points.length - 1
+      : choice.of === points
+        ? choice.index
+        : indexOfChosen(points, choice.of[choice.index]!);
   const select = (chosen: number) =>
     setChoice((last) =>
       chosen === points.length - 1
@@ -60,14 +55,16 @@ function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; 
     );
 
   const landmarks = measure === 'economy' ? landmarksOf(points) : null;
-  const frame = frameOf(width, height, landmarks ? '00.0' : `${Math.round(points[points.length - 1]!.value)}.000`);
+  const frame = useFrame(width, height, landmarks ? '00.0' : `${Math.round(points[points.length - 1]!.value)}.000`);
   return (
     <>
       <Stepper noun={landmarks ? 'tank' : 'price'} index={index} count={points.length} onChange={select}>
         <Readout point={points[index]!} />
       </Stepper>
       {landmarks ? (
-        <EconomyAxisName />
+        <Detail size="xs">
+          <InUnit>{economyAxisName}</InUnit>
+        </Detail>
       ) : (
         <Detail size="xs">{t`${{ price: formats.currency }} per ${{ unit: formats.volumeUnit }}`}</Detail>
       )}

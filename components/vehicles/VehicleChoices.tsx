@@ -6,7 +6,6 @@ import { MenuRow } from '@/components/base/MenuRow';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/useWrites';
-import { chooseVehicle } from '@/services/store/edits/vehicles';
 
 import { VehicleRows } from './VehicleRows';
 
@@ -16,11 +15,10 @@ export function VehicleChoices() {
   const activeId = useFromStore(({ records }) => records.activeVehicleId);
   const hasSeveral = useFromStore(({ records }) => records.vehicles.length > 1);
   const { closeSheet } = useOverlay();
-  const { commit } = useWrites();
+  const { switchVehicle } = useWrites();
 
-  async function choose(id: string) {
-    // The sheet stays until the choice is stored, or a quick "+" would open the editor on the vehicle before.
-    await commit(chooseVehicle(id));
+  function choose(id: string) {
+    switchVehicle(id);
     closeSheet();
   }
   function compare() {

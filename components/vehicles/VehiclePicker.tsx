@@ -10,7 +10,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { DueDot } from '@/components/reminders/DueDot';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useFromStore } from '@/contexts/StoreContext';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/contexts/TodayContext';
 import { useVehicleName } from '@/hooks/useVehicleName';
 import { byId } from '@/services/domain/records';
 import { mostUrgent } from '@/services/domain/reminders';

@@ -6,10 +6,10 @@ import { MenuRow } from '@/components/base/MenuRow';
 import { DueDot } from '@/components/reminders/DueDot';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
+import { useToday } from '@/contexts/TodayContext';
 import { inUse } from '@/services/domain/records';
 import { historyOf, urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
-import { today } from '@/utils/clock';
 import { createFormats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 import { shownVehicleNames } from '@/utils/vehicleNames';
@@ -20,13 +20,14 @@ import { VehicleIcon } from './VehicleIcon';
 export function VehicleRows({ chosenId, onChoose }: { chosenId: string | null; onChoose(id: string): void }) {
   const locale = useLocale();
   const records = useRecords();
+  const today = useToday();
   const names = shownVehicleNames(records.vehicles);
   return inUse(records.vehicles).map((vehicle) => {
     const name = names.get(vehicle.id)!;
     const isChosen = vehicle.id === chosenId;
     const { stops, readings } = historyOf(records, vehicle.id);
     const last = readings[readings.length - 1] ?? stops[0];
-    const urgency = urgencyOf(records, vehicle, today());
+    const urgency = urgencyOf(records, vehicle, today);
     const reading = last ? createFormats(locale, vehicle).reading(last.odometer) : t`No fill-ups yet`;
     return (
       <MenuRow

@@ -9,6 +9,12 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** Expo wraps a native error in "Call to function … has been rejected. → Caused by: java.io.IOException: …". */
+export function rootMessageOf(error: unknown): string {
+  const root = messageOf(error).split('→ Caused by:').pop()!;
+  return root.trim().replace(/^(?:[\w$]+\.)+[\w$]+: /, '');
+}
+
 /** expo-sqlite passes on SQLite's own wording, and no code that all platforms share. */
 export function causeOf(error: unknown): FailureCause {
   if (error instanceof NewerDatabaseError) return 'newer';

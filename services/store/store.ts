@@ -3,9 +3,10 @@ import type { EconomyUnit } from '@/services/domain/units';
 import { applyChanges, ERASE, isEmpty, type Change } from '@/services/storage/changes';
 import { createQueue } from '@/services/storage/queue';
 import { readRecords, type Repository } from '@/services/storage/repository';
+import { memoize } from '@/utils/memoize';
 
 import { EditRefusedError, type Edit } from './edit';
-import { saveEconomyUnit } from './edits/vehicles';
+import { chooseVehicle, saveEconomyUnit } from './edits/vehicles';
 import { checkLimits } from './limits';
 import { undoing } from './undo';
 import { checkStored, type Checked, type LeftOut, type Unreadable } from './unreadable';
@@ -21,6 +22,15 @@ function leavesLogAlone(change: Change, { records, damaged }: Checked): boolean 
   return !damaged && change.rows.length === 1 && isHeld(change.rows[0]!);
 }
 
+/** A choice that is on screen already. */
+interface ShownChoice {
+  /** Storing it waits for this. */
+  readonly after: Promise<void> | undefined;
+  /** Whether no later choice has taken its place. */
+  isLast(): boolean;
+  forget(): void;
+}
+
 /** The stored records, read once and then kept equal to the database. */
 export class Store {
   /** An edit waits here, so that it is planned only once the one before it is stored. */
@@ -28,6 +38,9 @@ export class Store {
   private readonly listeners = new Set<() => void>();
   /** By vehicle, the economy unit that is on screen but not yet stored. */
   private readonly unsavedUnits = new Map<string, { unit: EconomyUnit }>();
+
+  /** Makes active the vehicle that is on screen but not yet stored. */
+  private withUnsavedVehicle: ((records: Records) => Records) | null = null;
 
   private changeCount = 0;
   private editsUnderWay = 0;
@@ -48,7 +61,7 @@ export class Store {
   }
 
   get records(): Records {
-    return this.state.records;
+    return this.withUnsavedVehicle?.(this.state.records) ?? this.state.records;
   }
 
   get unreadable(): readonly Unreadable[] {
@@ -125,17 +138,36 @@ export class Store {
     this.unsavedUnits.get(vehicleId ?? '')?.unit ?? byId(this.records.vehicles, vehicleId)?.economyUnit ?? 'l100km';
 
   /** Shows the unit at once and stores it afterwards. Rejects, back on the stored unit, if the last choice fails. */
-  async switchEconomyUnit(vehicleId: string, unit: EconomyUnit): Promise<void> {
+  switchEconomyUnit(vehicleId: string, unit: EconomyUnit, after?: Promise<void>): Promise<void> {
     const choice = { unit };
-    const isLast = () => this.unsavedUnits.get(vehicleId) === choice;
     this.unsavedUnits.set(vehicleId, choice);
+    const isLast = () => this.unsavedUnits.get(vehicleId) === choice;
+    return this.storeShown(saveEconomyUnit(vehicleId, unit), {
+      after,
+      isLast,
+      forget: () => this.unsavedUnits.delete(vehicleId),
+    });
+  }
+
+  /** As `switchEconomyUnit`, for the active vehicle. */
+  switchVehicle(id: string, after?: Promise<void>): Promise<void> {
+    const choice = memoize((records: Records) => ({ ...records, activeVehicleId: id }));
+    this.withUnsavedVehicle = choice;
+    const isLast = () => this.withUnsavedVehicle === choice;
+    return this.storeShown(chooseVehicle(id), { after, isLast, forget: () => (this.withUnsavedVehicle = null) });
+  }
+
+  private async storeShown(edit: Edit, { after, isLast, forget }: ShownChoice): Promise<void> {
     this.announce();
     try {
-      await this.inTurn(() => this.write((records) => (isLast() ? saveEconomyUnit(vehicleId, unit)(records) : [])));
+      await this.inTurn(async () => {
+        await after;
+        if (isLast()) await this.write(edit);
+      });
     } catch (error) {
       if (isLast()) throw error;
     } finally {
-      if (isLast()) this.unsavedUnits.delete(vehicleId);
+      if (isLast()) forget();
       this.announce();
     }
   }

@@ -1,34 +1,46 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 
 import type { ChosenFile, OutgoingFile } from './chosenFile';
 
-/** iOS's share sheet can save to Files, but Android's often has nowhere to save. */
-export const NEEDS_FOLDER_CHOICE = Platform.OS === 'android';
+/** iOS's share sheet can save to Files, but Android's often has nowhere to save. Expo Go lacks the module for its dialog. */
+export const hasSaveDialog = () => Platform.OS === 'android' && TurboModuleRegistry.get('RNDocumentPicker') !== null;
 
 const outbox = () => new Directory(Paths.cache, 'backups');
 
-/** The copy stays until the next launch: on Android, the receiving app may read it after the sheet has closed. */
-export async function shareFile({ name, contents, mimeType, uti }: OutgoingFile): Promise<void> {
+function inOutbox({ name, contents }: OutgoingFile): File {
   outbox().create({ idempotent: true });
   const file = new File(outbox(), name);
   file.write(contents);
-  await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+  return file;
 }
 
-/** False if the user cancels. Android gives the file another name if the folder already has this one. */
-export async function saveToFolder({ name, contents, mimeType }: OutgoingFile): Promise<boolean> {
-  let folder: Directory;
+/** The copy stays until the next launch: on Android, the receiving app may read it after the sheet has closed. */
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  await shareAsync(inOutbox(file).uri, { mimeType: file.mimeType, UTI: file.uti, dialogTitle: file.name });
+}
+
+/** By the system's create-document dialog, which gives access to that one file and no lasting permission. False if the user cancels. */
+export async function saveWithDialog(file: OutgoingFile): Promise<boolean> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws as it loads if its native module is missing
+  const picker: typeof import('@react-native-documents/picker') = require('@react-native-documents/picker');
+  const copy = inOutbox(file);
   try {
-    folder = await Directory.pickDirectoryAsync();
+    const [saved] = await picker.saveDocuments({
+      sourceUris: [copy.uri],
+      fileName: file.name,
+      mimeType: file.mimeType,
+    });
+    if (saved.error) throw new Error(saved.error);
+    return true;
   } catch (error) {
-    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return false;
+    if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) return false;
     throw error;
+  } finally {
+    copy.delete();
   }
-  folder.createFile(name, mimeType).write(contents);
-  return true;
 }
 
 export async function removeSharedCopies(): Promise<void> {

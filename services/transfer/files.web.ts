@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { ChosenFile, OutgoingFile } from './chosenFile';
 
-export const NEEDS_FOLDER_CHOICE = false;
+export const hasSaveDialog = () => false;
 
 /** A download. */
 export async function shareFile({ name, contents, mimeType }: OutgoingFile): Promise<void> {
@@ -14,7 +14,7 @@ export async function shareFile({ name, contents, mimeType }: OutgoingFile): Pro
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
-export async function saveToFolder(file: OutgoingFile): Promise<boolean> {
+export async function saveWithDialog(file: OutgoingFile): Promise<boolean> {
   await shareFile(file);
   return true;
 }

@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
+
+import { GARAGE } from '@/testing/garage';
+import { launch, pickDate, press, rows, said, settle, shows, touchChart, willPick } from '@/testing/phone';
+import { records, weekly } from '@/testing/records';
+
+const mockNavigationBar = { setStyle: jest.fn(), setHidden: jest.fn() };
+jest.mock('../node_modules/expo-navigation-bar/src/ExpoNavigationBar', () => ({
+  __esModule: true,
+  get default() {
+    return mockNavigationBar;
+  },
+}));
+
+const TWO_TANKS = records({ fillUps: weekly(40, 30, 37.5) });
+
+describe('a screen reader', () => {
+  test('is told a notice’s cause and its Undo, and is not interrupted', async () => {
+    const database = await launch({ ...GARAGE, activeVehicleId: 'car' });
+    database.failNextWrite = new Error('database or disk is full');
+    await press('Reminders', 'Mark done');
+    expect(said()).toEqual(["Couldn't save — try again, The device is out of space."]);
+    await press('Mark done');
+    expect(said()).toEqual([expect.stringMatching(/^Oil change.*, Undo/)]);
+  });
+
+  test('is told why a file cannot be imported', async () => {
+    await launch(TWO_TANKS);
+    willPick('Date,Odometer,Volume (kWh)\n2026-01-01,100,30\n2026-01-08,400,32\n', 'car.csv');
+    await press('Settings', 'Import a file');
+    expect(said()).toEqual(['Reading the file…', expect.stringMatching(/^Can’t import this file.*kWh/)]);
+  });
+
+  test('is told where a drag on the chart came to rest: on iOS by a call, and on Android by the live region', async () => {
+    await launch(TWO_TANKS);
+    await press('Trend');
+    touchChart('trend', 0, 600, 0);
+    await settle();
+    const readout = 'Mar 8, 2026, 6.0 litres per 100 kilometres';
+    expect(screen.getByRole('button', { name: readout }).props.accessibilityLiveRegion).toBe('polite');
+    expect(said()).toEqual(Platform.OS === 'ios' ? [readout] : []);
+  });
+});
+
+test('a time zone that is only an offset gives the right day', async () => {
+  getCalendars.mockReturnValue([{ timeZone: 'GMT+08:00' }]);
+  await launch(TWO_TANKS);
+  await press('Add fill-up');
+  const { value } = await pickDate(new Date());
+  expect(new Date(value.getTime() + 8 * 3_600_000).toISOString()).toMatch(/^2026-05-02/);
+});
+
+test('an editor that is open at midnight allows the new day', async () => {
+  await launch(TWO_TANKS);
+  await press('Add fill-up');
+  await settle(4 * 3_600_000);
+  const { maximumDate } = await pickDate(new Date());
+  expect(maximumDate.toLocaleDateString('en-CA')).toBe('2026-05-02');
+});
+
+test('rows follow a change of text size while the app runs', async () => {
+  const before = { window: Dimensions.get('window'), screen: Dimensions.get('screen') };
+  const setScale = (fontScale) => act(() => Dimensions.set({ ...before, window: { ...before.window, fontScale } }));
+  const direction = () => StyleSheet.flatten(rows()[0].props.style).flexDirection;
+  setScale(1);
+  await launch(TWO_TANKS);
+  expect(direction()).toBe('row');
+  setScale(2);
+  expect(direction()).not.toBe('row');
+  act(() => Dimensions.set(before));
+});
+
+if (Platform.OS === 'android') {
+  test('the navigation bar’s buttons turn light in the dark', async () => {
+    const scheme = jest.spyOn(require('react-native').Appearance, 'getColorScheme').mockReturnValue('dark');
+    useColorScheme.mockReturnValue('dark');
+    await launch(TWO_TANKS);
+    expect(mockNavigationBar.setStyle).toHaveBeenLastCalledWith('light');
+    useColorScheme.mockReturnValue('light');
+    scheme.mockRestore();
+  });
+}
+
+test('a failure gives its cause without Android’s wrapping', async () => {
+  const database = await launch(TWO_TANKS);
+  database.failNextWrite = new Error(
+    "Call to function 'NativeStatement.finalizeAsync' has been rejected.\n→ Caused by: java.io.IOException: Read-only file system",
+  );
+  await press('Stats', 'km/L');
+  expect(shows('Cause: Read-only file system')).toBe(true);
+});

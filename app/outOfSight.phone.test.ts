@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { launch, press, settle, stat, textOf, type } from '@/testing/phone';
+import { fillUp, records, vehicle, weekly } from '@/testing/records';
+
+const VAN = vehicle({ id: 'van', name: 'Van' });
+const TWO_VEHICLES = records({
+  vehicles: [vehicle({ createdAt: '2020-01-01T00:00:00Z' }), VAN],
+  fillUps: [
+    ...weekly(40, 30, 37.5),
+    ...[0, 1, 2].map((i) => fillUp(`2025-0${i + 1}-01`, 400 * i, 40 + 4 * i, { vehicleId: 'van' })),
+  ],
+});
+const hidden = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
+const tap = (name) => act(() => fireEvent.press(screen.getByRole(/^(button|tab|radio)$/, { name })));
+
+test('Stats and Trend are mounted while the driver looks at the Log, and not at launch', async () => {
+  await launch(TWO_VEHICLES);
+  expect([hidden('stat-latest'), hidden('trend-chart')]).toEqual([null, null]);
+  await settle(2000);
+  expect([textOf(hidden('stat-latest')), screen.queryByTestId('stat-latest')]).toEqual(['7.5', null]);
+  expect(hidden('trend-chart')).not.toBeNull();
+});
+
+test('a hidden tab takes no part in a switch, and is up to date in the frame that shows it', async () => {
+  await launch(TWO_VEHICLES);
+  await press('Stats', 'Trend', 'km/L');
+  expect(textOf(hidden('stat-latest'))).toBe('7.5');
+  await press(/switch vehicle/, 'Van');
+  expect(textOf(hidden('stat-latest'))).toBe('7.5');
+  expect(screen.getByTestId('trend-selection')).toHaveTextContent(/12\.0 L\/100kmMar 1, 2025/);
+  tap('Stats');
+  expect([stat('latest'), stat('year')].map(textOf)).toEqual(['12.0', '2025']);
+});
+
+test('a covered screen catches up while it is still covered, so a swipe back shows nothing stale', async () => {
+  await launch(TWO_VEHICLES);
+  await press('Stats', /switch vehicle/, 'Manage vehicles', 'Blue hatch');
+  await type({ Name: 'Hatch' });
+  await press('MPG (UK)', 'Save');
+  expect([screen.queryByTestId('stat-latest'), textOf(hidden('stat-latest'))]).toEqual([null, '37.7']);
+});

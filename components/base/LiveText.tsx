@@ -1,0 +1,14 @@
+import { useSaidOnChange } from '@/hooks/useSaidOnChange';
+
+import { AppText, type AppTextProps } from './AppText';
+import { layout } from './layout';
+
+/** Centred text that a press elsewhere changes, and that screen readers then say. */
+export function LiveText({ children, ...text }: AppTextProps & { children: string }) {
+  useSaidOnChange(children);
+  return (
+    <AppText aria-live="polite" style={layout.centredText} {...text}>
+      {children}
+    </AppText>
+  );
+}
