@@ -93,8 +93,9 @@ interface Props {
   onSelect(index: number): void;
 }
 
-export function TrendChart({ points, landmarks, frame, selected, onSelect }: Props) {
-  const { vehicle, locale, formats } = useLogbook();
+/** All that a unit switch redraws, so that the frame and its gestures are left alone. */
+function Layers({ points, landmarks, frame, selected }: Omit<Props, 'onSelect'>) {
+  const { vehicle } = useLogbook();
   const unit = useEconomyUnit();
   const { isInverse, factor } = landmarks ? scaleOf(vehicle, unit) : { isInverse: false, factor: 1 };
   const plot = plotOf(points, frame, isInverse);
@@ -103,7 +104,17 @@ export function TrendChart({ points, landmarks, frame, selected, onSelect }: Pro
     const timer = landmarks && setTimeout(() => [true, false].map((inverse) => plotOf(points, frame, inverse)), 50);
     return () => clearTimeout(timer ?? undefined);
   }, [points, frame, landmarks]);
+  return (
+    <>
+      <ValueAxis frame={frame} plot={plot} factor={factor} places={landmarks ? 1 : 3} />
+      <Shapes frame={frame} plot={plot} landmarks={landmarks} />
+      <Marker frame={frame} x={plot.xOf(selected)} y={plot.yOf(selected.value)} />
+    </>
+  );
+}
 
+export function TrendChart({ points, landmarks, frame, selected, onSelect }: Props) {
+  const { locale, formats } = useLogbook();
   const mostTicks = Math.floor((frame.right - frame.left) / WIDTH_PER_TICK) + 1;
   const ticks = timeTicks(points[0]!.time, points[points.length - 1]!.time, mostTicks, locale);
   const [count, n, unitWords] = [points.length, formats.integer(points.length), UNIT_WORDS[useSpokenEconomyUnit()]];
@@ -118,9 +129,7 @@ export function TrendChart({ points, landmarks, frame, selected, onSelect }: Pro
       timeTicks={ticks}
       onPoint={(share) => onSelect(nearestInTime(points, share))}
     >
-      <ValueAxis frame={frame} plot={plot} factor={factor} places={landmarks ? 1 : 3} />
-      <Shapes frame={frame} plot={plot} landmarks={landmarks} />
-      <Marker frame={frame} x={plot.xOf(selected)} y={plot.yOf(selected.value)} />
+      <Layers points={points} landmarks={landmarks} frame={frame} selected={selected} />
     </ChartFrame>
   );
 }
