@@ -17,6 +17,11 @@ async function goToYear(app, year) {
 test('any year is a moment away, and a save from there shows the new row with a screenful mounted', async ({ app }) => {
   await goToYear(app, '1990');
   expect(await app.rows.count()).toBeLessThan(A_SCREENFUL);
+  // For 100 ms after a row is added, FlashList ignores scroll events. This makes sure that the save's falls in that time.
+  await app.page.evaluate(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (action, ms, ...rest) => wait(action, ms === 100 ? 1000 : ms, ...rest);
+  });
   await app.addFillUp({
     odometer: String(Math.round(LOG.at(-1).odometer) + 500),
     volume: '31',

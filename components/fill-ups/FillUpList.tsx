@@ -28,12 +28,11 @@ const keyOf = (item: LogItem, index: number) => (index === 0 ? 'top' : item.id);
 const isRow = (item: LogItem | undefined) => item !== undefined && !('month' in item);
 const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
 
-const scrollToTop = (list: FlashListRef<LogItem> | null) =>
-  list?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-
+/** By index, since just after a row is added the list ignores scroll events, and would draw nothing at a new offset. */
 function reveal(list: FlashListRef<LogItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index <= NEAR_THE_TOP) scrollToTop(list);
+  if (index <= NEAR_THE_TOP)
+    void list.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset(), animated: false });
   else if (index < startIndex || index >= endIndex)
     void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
 }
@@ -45,7 +44,7 @@ export function FillUpList() {
   useScrollToTop(list as never);
   const items = logItemsOf(history);
   // Another vehicle's log takes over the rows that are mounted, and starts at its top.
-  useLayoutEffect(() => scrollToTop(list.current), [vehicle.id]);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [vehicle.id]);
 
   const savedId = useSavedFillUpId();
   const setSavedId = useSetSavedFillUpId();
