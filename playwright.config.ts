@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { source as axeSource } from 'axe-core';
 
 import { Driver } from './driver';
 import { expect, test } from './fixtures';
@@ -9,7 +9,8 @@ import { tour } from './tour';
 test.describe.configure({ timeout: 300_000 });
 
 async function violations(page) {
-  const results = await new AxeBuilder({ page }).analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+  const results = await page.evaluate(() => window.axe.run({ reporter: 'no-passes' }));
   return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
