@@ -26,6 +26,25 @@ describe('a screen reader', () => {
     expect(said()).toEqual([expect.stringMatching(/^Oil change.*, Undo/)]);
   });
 
+  test('is told of an Undo once, though it stays on every screen', async () => {
+    await launch({ ...GARAGE, activeVehicleId: 'car' });
+    await press('Reminders', 'Mark done', 'Log', 'Settings');
+    expect([said(), shows('Undo')]).toEqual([[expect.stringMatching(/, Undo/)], true]);
+  });
+
+  test('is told why a file cannot be restored', async () => {
+    await launch(TWO_TANKS);
+    willPick('{}', 'other.json');
+    await press('Settings', 'Restore backup');
+    expect(said().at(-1)).toMatch(/^Can’t restore this file, .*not a Fuel Log backup/);
+  });
+
+  test('is told the year that was stepped to', async () => {
+    await launch(TWO_TANKS);
+    await press('Stats');
+    expect(screen.getByTestId('stat-year').props.accessibilityLiveRegion).toBe('polite');
+  });
+
   test('is told why a file cannot be imported', async () => {
     await launch(TWO_TANKS);
     willPick('Date,Odometer,Volume (kWh)\n2026-01-01,100,30\n2026-01-08,400,32\n', 'car.csv');
@@ -83,11 +102,13 @@ if (Platform.OS === 'android') {
   });
 }
 
-test('a failure gives its cause without Android’s wrapping', async () => {
+test.each([
+  "Call to function 'NativeStatement.finalizeAsync' has been rejected.\n→ Caused by: java.io.IOException: Read-only",
+  "Call to function 'NativeDatabase.execAsync' has been rejected.\n→ Caused by: Error code \b: Read-only",
+  "Calling the 'execAsync' function has failed\n→ Caused by: SQLiteErrorException: Error code 8: Read-only (at ExpoSQLite/SQLiteModule.swift:40)",
+])('a failure gives its cause without the system’s wrapping, %#', async (message) => {
   const database = await launch(TWO_TANKS);
-  database.failNextWrite = new Error(
-    "Call to function 'NativeStatement.finalizeAsync' has been rejected.\n→ Caused by: java.io.IOException: Read-only file system",
-  );
+  database.failNextWrite = new Error(message);
   await press('Stats', 'km/L');
-  expect(shows('Cause: Read-only file system')).toBe(true);
+  expect(shows(/^Cause: Read-only$/)).toBe(true);
 });

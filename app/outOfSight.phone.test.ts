@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { madeUpLog } from '@/testing/madeUpLog';
 import { launch, press, settle, stat, textOf, type } from '@/testing/phone';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
@@ -39,4 +41,19 @@ test('a covered screen catches up while it is still covered, so a swipe back sho
   await type({ Name: 'Hatch' });
   await press('MPG (UK)', 'Save');
   expect([screen.queryByTestId('stat-latest'), textOf(hidden('stat-latest'))]).toEqual([null, '37.7']);
+});
+
+test('once the Log is uncovered, its view is put where the list has drawn its rows', async () => {
+  await launch(records({ fillUps: madeUpLog(100, 1) }));
+  const size = { width: 400, height: 900 };
+  const nativeEvent = {
+    contentOffset: { x: 0, y: 2000 },
+    contentSize: { ...size, height: 12_000 },
+    layoutMeasurement: size,
+  };
+  fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView)[0], { nativeEvent });
+  await press('Settings', 'Back');
+  ScrollView.prototype.scrollTo.mockClear();
+  fireEvent(screen.getByTestId('log-summary'), 'appear');
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ x: 0, y: 2000, animated: false }]]);
 });

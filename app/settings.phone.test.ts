@@ -102,6 +102,14 @@ if (Platform.OS === 'android') {
     expect(database.records.lastBackupDate).toBe('2026-05-01');
   });
 
+  test('a backup that is saved over a longer file keeps nothing of it', async () => {
+    await launch(GARAGE);
+    const uri = 'content://Download/fuel-log-2026-05-01.json';
+    disk.set(uri, 'x'.repeat(100_000));
+    await press('Settings', 'Save backup', 'Save to a folder');
+    expect(JSON.parse(disk.get(uri)).fillUps).toEqual(GARAGE.fillUps);
+  });
+
   test('a file that the dialog could not write is no backup', async () => {
     const database = await launch(GARAGE);
     saveDialog.writeDocuments.mockResolvedValueOnce([{ uri: 'content://Drive/1', name: null, error: 'No connection' }]);

@@ -12,7 +12,7 @@ import { useWrites } from './useWrites';
 export type UndoManner = 'stays' | 'closes' | 'hidden';
 
 /** The notice for the screen in front: its own, or else the standing offer of Undo. */
-export function useShownNotice(manner: UndoManner): (Notice & { dismiss(): void }) | null {
+export function useShownNotice(manner: UndoManner): (Notice & { dismiss(): void; offer?: object }) | null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [latest, notify] = [useNotice(), useNotify()];
@@ -32,5 +32,5 @@ export function useShownNotice(manner: UndoManner): (Notice & { dismiss(): void 
     if (await commit(offer!.undo)) setOffer(null);
   }
   const actions = [{ label: t`Undo`, onPress: () => void undo() }, ...(manner === 'stays' ? offer.actions : [])];
-  return { tone: 'good', text: offer.text, actions, dismiss: () => setOffer(null) };
+  return { tone: 'good', text: offer.text, actions, offer, dismiss: () => setOffer(null) };
 }

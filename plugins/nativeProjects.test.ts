@@ -86,6 +86,7 @@ test('both follow the system into the dark, from the splash screen on', () => {
 test('Android’s date dialog has the app’s accent in both themes', () => {
   const resource = (file) => generated(`android/app/src/main/res/${file}`);
   expect(resource('values/styles.xml')).toContain('android:datePickerDialogTheme');
+  expect(resource('values/styles.xml')).toContain('"DatePickerDialogTheme" parent="Theme.AppCompat.DayNight.Dialog"');
   expect(resource('values/colors.xml')).toContain(`datePicker_colorAccent">${THEMES.light.color.accent}`);
   expect(resource('values-night/colors.xml')).toContain(`datePicker_colorAccent">${THEMES.dark.color.accent}`);
 });

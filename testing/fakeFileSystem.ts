@@ -3,6 +3,7 @@
 export const disk = new Map();
 /** Called before each change to the disk. A test makes it throw, as if the disk were full or the app killed. */
 export const beforeStep = jest.fn();
+export const FileMode = { Truncate: 'wt' };
 export const Paths = { cache: 'file:///cache' };
 
 class Entry {
@@ -42,6 +43,15 @@ export class File extends Entry {
     beforeStep();
     if (!disk.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
     disk.set(this.uri, text);
+  }
+
+  get size() {
+    return Buffer.byteLength(disk.get(this.uri));
+  }
+
+  open(mode) {
+    if (mode !== FileMode.Truncate) throw new Error('No other mode shortens a file');
+    return { writeBytes: (bytes) => disk.set(this.uri, Buffer.from(bytes).toString()), close() {} };
   }
 
   async move(destination) {

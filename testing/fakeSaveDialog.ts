@@ -9,7 +9,9 @@ export const saveDialog = {
     return { uri: `content://Download/${fileName}` };
   }),
   writeDocuments: jest.fn(async ({ uri }) => {
-    disk.set(uri, disk.get(sourceUri));
+    // It opens the file in a mode that does not shorten it.
+    const contents = disk.get(sourceUri);
+    disk.set(uri, disk.has(uri) ? contents + disk.get(uri).slice(contents.length) : contents);
     return [{ uri, name: uri.split('/').pop(), error: null }];
   }),
 };

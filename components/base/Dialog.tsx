@@ -18,7 +18,7 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
   const look = answers.some((answer) => answer.look) ? 'quiet' : 'primary';
   const dismissal = <Button label={dismiss ?? t`Cancel`} look={look} onPress={() => settle(null)} />;
   return (
-    <ModalLayer label={title} onDismiss={() => settle(null)}>
+    <ModalLayer label={title} detail={paragraphs.map(({ text }) => text).join(' ')} onDismiss={() => settle(null)}>
       <View style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}>
         <View style={styles.dialog}>
           {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}

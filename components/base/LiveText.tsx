@@ -7,7 +7,8 @@ import { layout } from './layout';
 export function LiveText({ children, ...text }: AppTextProps & { children: string }) {
   useSaidOnChange(children);
   return (
-    <AppText aria-live="polite" style={layout.centredText} {...text}>
+    // On Android, `Text` does not pass `aria-live` on.
+    <AppText accessibilityLiveRegion="polite" style={layout.centredText} {...text}>
       {children}
     </AppText>
   );

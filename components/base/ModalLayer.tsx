@@ -3,13 +3,18 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { announce } from '@/utils/announce';
 
-export type ModalLayerProps = PropsWithChildren<{ label: string; onDismiss(): void }>;
+export type ModalLayerProps = PropsWithChildren<{
+  label: string;
+  /** What a phone announces after the label. A browser reads what has the focus. */
+  detail?: string;
+  onDismiss(): void;
+}>;
 
 /**
  * Covers the app. It is a plain view because iOS refuses to present a `Modal` while
  * another is still leaving, as the file picker is when a restore asks its question.
  */
-export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
+export function ModalLayer({ label, detail, onDismiss, children }: ModalLayerProps) {
   useEffect(() => {
     // Android calls the newest listener first, so Back closes this and not the screen under it.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -19,8 +24,8 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
     return () => subscription.remove();
   }, [onDismiss]);
   useEffect(() => {
-    announce(label);
-  }, [label]);
+    announce(detail ? `${label}, ${detail}` : label);
+  }, [label, detail]);
 
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>

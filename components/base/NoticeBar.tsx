@@ -15,10 +15,11 @@ export function NoticeBar({ undo }: { undo: UndoManner }) {
   const notice = useShownNotice(undo);
   if (!notice) return null;
 
-  const { tone, text, detail, actions = [], dismiss } = notice;
+  const { tone, text, detail, actions = [], offer, dismiss } = notice;
   return (
     <Announced
       message={[text, detail, ...actions.map(({ label }) => label)].filter(Boolean).join(', ')}
+      subject={offer}
       style={[styles.bar, { backgroundColor: tint[tone] }]}
     >
       <View style={styles.texts}>

@@ -15,8 +15,8 @@ import { xAt, yAt, type Frame } from './frame';
 const INSET = 10;
 const LABEL_HEIGHT = 20;
 const MOST_LABEL_WIDTH = 120;
-/** How far a finger moves before its direction counts. */
-const [SIDEWAYS, UP_OR_DOWN] = [4, 12];
+/** How far a finger moves before its direction counts, as for a scrolling screen. */
+const SLACK = 8;
 const LONGEST_PRESS_MS = 10_000;
 
 /** Leaves room on the left for a label as long as this one. */
@@ -100,15 +100,15 @@ export function ChartFrame({ frame, label, timeTicks, onPoint, testID, children 
   // A drag that starts sideways is the chart's, wherever it then drifts. One that starts up or down scrolls the screen.
   const drag = Gesture.Pan()
     .withTestId(`${testID}-drag`)
-    .activeOffsetX([-SIDEWAYS, SIDEWAYS])
-    .failOffsetY([-UP_OR_DOWN, UP_OR_DOWN])
+    .activeOffsetX([-SLACK, SLACK])
+    .failOffsetY([-SLACK, SLACK])
     .runOnJS(true)
     .onStart(point)
     .onUpdate(point);
   const tap = Gesture.Tap()
     .withTestId(`${testID}-tap`)
     .maxDuration(LONGEST_PRESS_MS)
-    .maxDistance(UP_OR_DOWN)
+    .maxDistance(SLACK)
     .runOnJS(true)
     .onStart(point);
   return (

@@ -1,14 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_CLEARANCE } from '@/components/base/Button';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { useSavedFillUpId, useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { yearsOf } from '@/services/domain/periods';
 import { space } from '@/theme';
 
@@ -17,9 +14,8 @@ import { logItemsOf, type LogItem } from './logItems';
 import { LogLines } from './LogLines';
 import { MonthHeader } from './MonthHeader';
 import { restoreReadingOrder } from './readingOrder';
+import { useLogScroll } from './useLogScroll';
 
-const HIGHLIGHT_MS = 2000;
-const NEAR_THE_TOP = 3;
 /** FlashList draws two rows at a time at first, and measures after each. */
 const FIRST_DRAWING = { initialDrawBatchSize: 16 };
 
@@ -28,34 +24,11 @@ const keyOf = (item: LogItem, index: number) => (index === 0 ? 'top' : item.id);
 const isRow = (item: LogItem | undefined) => item !== undefined && !('month' in item);
 const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');
 
-/** By index, since just after a row is added the list ignores scroll events, and would draw nothing at a new offset. */
-function reveal(list: FlashListRef<LogItem>, index: number): void {
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index <= NEAR_THE_TOP)
-    void list.scrollToIndex({ index: 0, viewOffset: -list.getFirstItemOffset(), animated: false });
-  else if (index < startIndex || index >= endIndex)
-    void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
-}
-
 export function FillUpList() {
   const { vehicle, history, months, locale } = useLogbook();
   const { openSheet, closeSheet } = useOverlay();
-  const list = useRef<FlashListRef<LogItem>>(null);
-  useScrollToTop(list as never);
   const items = logItemsOf(history);
-  // Another vehicle's log takes over the rows that are mounted, and starts at its top.
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [vehicle.id]);
-
-  const savedId = useSavedFillUpId();
-  const setSavedId = useSetSavedFillUpId();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!savedId || !isFocused) return;
-    const index = items.findIndex(({ id }) => id === savedId);
-    if (list.current && index >= 0) reveal(list.current, index);
-    const timer = setTimeout(setSavedId, HIGHLIGHT_MS, null);
-    return () => clearTimeout(timer);
-  }, [savedId, setSavedId, items, isFocused]);
+  const { list, savedId } = useLogScroll(items, vehicle.id);
 
   const years = yearsOf(months).reverse();
   function goTo(year: string) {

@@ -9,10 +9,10 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-/** Expo wraps a native error in "Call to function … has been rejected. → Caused by: java.io.IOException: …". */
+/** Without the call, the class, SQLite's code and the line of source that Expo wraps a native error in. */
 export function rootMessageOf(error: unknown): string {
   const root = messageOf(error).split('→ Caused by:').pop()!;
-  return root.trim().replace(/^(?:[\w$]+\.)+[\w$]+: /, '');
+  return root.trim().replace(/^[\w$.]+Exception: |Error code [^:]*: | \(at \S+:\d+\)$/g, '');
 }
 
 /** expo-sqlite passes on SQLite's own wording, and no code that all platforms share. */

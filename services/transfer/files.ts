@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
@@ -22,6 +22,18 @@ export async function shareFile(file: OutgoingFile): Promise<void> {
   await shareAsync(inOutbox(file).uri, { mimeType: file.mimeType, UTI: file.uti, dialogTitle: file.name });
 }
 
+/** The dialog's library writes over a file without shortening it, so the end of a longer one would stay. */
+async function dropOldTail(saved: File, copy: File): Promise<void> {
+  if (saved.size <= copy.size) return;
+  const bytes = await copy.bytes();
+  const handle = saved.open(FileMode.Truncate);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 /** By the system's create-document dialog, which gives access to that one file and no lasting permission. False if the user cancels. */
 export async function saveWithDialog(file: OutgoingFile): Promise<boolean> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws as it loads if its native module is missing
@@ -34,6 +46,7 @@ export async function saveWithDialog(file: OutgoingFile): Promise<boolean> {
       mimeType: file.mimeType,
     });
     if (saved.error) throw new Error(saved.error);
+    await dropOldTail(new File(saved.uri), copy);
     return true;
   } catch (error) {
     if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) return false;
