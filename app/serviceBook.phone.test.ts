@@ -260,3 +260,13 @@ test('a service that is given another title no longer restarts its reminder, and
   await press('Save');
   expect(database.records.services[0].reminderId).toBeNull();
 });
+
+test('a service that is moved back past a fill-up says that it loses the reading that the log gave it', async () => {
+  const inspection = reminder({ intervalDistance: null, intervalMonths: 24, lastDone: { odometer: null } });
+  const database = await launch(records({ fillUps: AT_52000, reminders: [inspection] }));
+  await press('Reminders', 'Mark done', 'Edit');
+  await pickDate(day(4, 15));
+  expect(screen.getByTestId('next-due')).toHaveTextContent(/^No reading · .*Apr 15, 2028/);
+  await press('Save');
+  expect(database.records.services.at(-1)).toMatchObject({ date: '2026-04-15', odometer: null });
+});

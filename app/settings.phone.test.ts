@@ -49,7 +49,7 @@ test('restoring says what the backup holds, and removes only iOS’s copy of the
   const database = await launch(records());
   const picked = willPick(`\uFEFF${writeBackup(GARAGE)}`);
   await press('Settings', 'Restore backup');
-  expect(shows(/holds 2 vehicles, 5 fill-ups and 2 reminders/)).toBe(true);
+  expect(shows(/holds 2 vehicles, 5 fill-ups, 2 reminders and 2 services/)).toBe(true);
   await press('Replace my data');
   expect(asBackup(database.records)).toEqual(asBackup(GARAGE));
   expect(disk.has(picked)).toBe(Platform.OS === 'android');
@@ -81,7 +81,10 @@ test('restoring on first run does not speak of replacing anything', async () => 
   const database = await launch(NO_RECORDS);
   willPick(writeBackup(GARAGE));
   await press('Restore backup');
-  expect([shows(/^It holds 2 vehicles, 5 fill-ups and 2 reminders/), shows(/replac/i)]).toEqual([true, false]);
+  expect([shows(/^It holds 2 vehicles, 5 fill-ups, 2 reminders and 2 services/), shows(/replac/i)]).toEqual([
+    true,
+    false,
+  ]);
   await press('Restore');
   expect([asBackup(database.records), shows(/^Restored/)]).toEqual([asBackup(GARAGE), true]);
 });

@@ -17,7 +17,7 @@ test('a version 1 backup, resaved on Windows, restores whole and saves again und
 }) => {
   await app.press('Settings');
   await app.chooseBackup(`\uFEFF${VERSION_1.replaceAll('\n', '\r\n')}`);
-  await expect(app.dialog).toContainText('It holds 2 vehicles, 5 fill-ups and 2 reminders');
+  await expect(app.dialog).toContainText('It holds 2 vehicles, 5 fill-ups, 2 reminders and 2 services');
   await app.press('Restore');
   await expect(app.text(/^Restored/)).toBeVisible();
   await page.reload();

@@ -31,7 +31,7 @@ export function readTypedNumber(typed: string, kind: AmountKind, deviceDecimalMa
   const signed = simplify(typed);
   if (signed === '') return { error: 'required' };
   const text = signed.replace(/^[-\u2212]/, '');
-  const stray = /[^\d., ]/u.exec(text)?.[0];
+  const stray = /\p{L}{1,10}|[^\d., ]/u.exec(text)?.[0];
   if (stray) return { error: 'not a number', stray };
   const digits = splitDigits(text);
   if (!digits) return { error: 'not a number' };
@@ -62,9 +62,10 @@ export function readTypedPrice(
 ): TypedPrice | TypingError {
   const signed = simplify(typed);
   const bare = withoutSymbol(signed, symbol);
-  const inHundredths = /^(.*\d.?) ?[pc¢]$/i.exec(bare)?.[1];
+  const inHundredths = /^(.*\d.?) ?(?:[pc¢]|ct)$/i.exec(bare)?.[1];
   if (inHundredths !== undefined && !isPerUnit) return { error: 'hundredths in a total' };
-  const text = (inHundredths ?? bare).trim();
+  // "70,-" is how whole money is written in much of Europe.
+  const text = (inHundredths ?? bare).trim().replace(/(\d)[.,][-–]$/, '$1');
   const read = readTypedNumber(text, kind, decimalMark);
   if ('error' in read) return read;
 

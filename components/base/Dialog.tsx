@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/contexts/OverlayContext';
@@ -15,6 +16,8 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
   const { title, paragraphs, answers, dismiss, isDismissFirst } = question;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const [room, setRoom] = useState(Infinity);
+  const [height, setHeight] = useState(0);
   const look = answers.some((answer) => answer.look) ? 'quiet' : 'primary';
   const dismissal = <Button label={dismiss ?? t`Cancel`} look={look} onPress={() => settle(null)} />;
   return (
@@ -24,6 +27,9 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
           {/* Focusable, so that a browser's focus starts on the question and not on an answer. */}
           <ScrollView
             tabIndex={0}
+            persistentScrollbar
+            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, contentHeight) => setHeight(contentHeight)}
             style={styles.scroll}
             contentContainerStyle={[styles.content, !isDismissFirst && styles.aboveFoot]}
           >
@@ -43,8 +49,8 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
               ))}
             </View>
           </ScrollView>
-          {/* The way out stays in sight, however long the question. */}
-          {!isDismissFirst && <View style={styles.foot}>{dismissal}</View>}
+          {/* The way out stays in sight, however long the question. A line above it shows that the rest scrolls. */}
+          {!isDismissFirst && <View style={[styles.foot, height > room + 1 && styles.ruled]}>{dismissal}</View>}
         </View>
       </View>
     </ModalLayer>
@@ -64,6 +70,7 @@ const useStyles = themedStyles(({ color }) => ({
   scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   aboveFoot: { paddingBottom: 0 },
   foot: { padding: space.xl, paddingTop: space.sm },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.inputBorder },
   content: { padding: space.xl, gap: space.md },
   answers: { gap: space.sm, marginTop: space.xs },
 }));

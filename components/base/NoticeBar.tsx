@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     borderRadius: radius.card,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0, paddingVertical: space.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0, paddingVertical: space.sm },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

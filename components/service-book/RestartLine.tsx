@@ -9,7 +9,7 @@ import { countdownOf, type CountdownContext } from '@/services/domain/reminders'
 import { withService } from '@/services/domain/serviceReadings';
 import { ignoreErrors } from '@/utils/forms/fields';
 import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
-import { shortName } from '@/utils/text';
+import { dotted, shortName } from '@/utils/text';
 
 interface Props {
   rules: ServiceForm;
@@ -27,6 +27,11 @@ export function RestartLine({ rules, reminders, context }: Props) {
   if (service && !reminder && former)
     return <PreviewLine testID="next-due" text={t`It no longer restarts “${{ title: shortName(former.title) }}”`} />;
   if (!service || !reminder) return null;
-  const text = nextDueText(countdownOf(reminder, withService(context, service)), formats);
+  // A reading that came from the log goes when the date moves back past a fill-up.
+  const losesReading = values.odometer !== '' && service.odometer === null && !service.borrowsOdometer;
+  const text = dotted(
+    losesReading && formats.reading(null),
+    nextDueText(countdownOf(reminder, withService(context, service)), formats),
+  );
   return <PreviewLine testID="next-due" isResult text={text} />;
 }

@@ -42,7 +42,7 @@ const PLAIN_FINDINGS = translated({
   dateFromBefore: msg`It takes the date of the row before.`,
   dateFromAfter: msg`It takes the date of the row after.`,
   volumeFromPrices: msg`Its volume is the total over the price.`,
-  noReading: msg`It has no reading.`,
+  noReading: msg`It is imported with no reading.`,
   readingFromTrip: msg`Its reading comes from the trip.`,
   tankDropped: msg`Its tank gives no figure.`,
 });

@@ -17,10 +17,8 @@ export function countsText(countIn: (table: TableName) => number, { count }: Loc
   return listed(TABLE_NAMES.filter((table) => countIn(table) > 0).map((table) => count(countIn(table), NOUNS[table])));
 }
 
-export function contentsOf(tables: Tables, { count }: Locale): string {
-  return listed(
-    (['vehicles', 'fillUps', 'reminders'] as const).map((table) => count(tables[table].length, NOUNS[table])),
-  );
+export function contentsOf(tables: Tables, locale: Locale): string {
+  return countsText((table) => tables[table].length, locale) || locale.count(0, 'vehicle');
 }
 
 export const leftOutText = (leftOut: LeftOut, locale: Locale) => countsText((table) => leftOut[table], locale);

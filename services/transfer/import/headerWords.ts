@@ -41,7 +41,8 @@ export function withoutCounting(words: string): string {
 
 /** In a column that says what each row is. */
 export const ROW_KINDS = {
-  fuel: /^(fuel|gas(oline)?|petrol|diesel|fill.?up|refuel\w*|tanken|benzin|carburant|essence)$/,
+  fuel: /^(fuel|gas(oline)?|petrol|diesel|fill.?up|refuel\w*|tanken|benzin|super( ?(e\d+|plus))?|carburant|essence|gazole|gasolina|bensin|ガソリン)$/,
   other:
-    /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien|olwechsel|inspe[ck]t|vidange|aceite|\bmot\b|brakes?\b|batter|filter|wiper/,
+    /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien|olwechsel|inspe[ck]t|vidange|aceite|\bmot\b|brakes?\b|batter|filter|wiper|\b(tuv|hu)\b|repar|reifen|versicher|steuer\b|wasche|werkstatt|bremse|\bpneus?\b|neumatic|assurance|\bseguro\b|lava(ge|do)|revis[ai]|controle technique|\b(itv|ipva|oli|oleo|taller)\b|man(teni|uten)|servis|bengkel|pajak|asuransi|\bcuci\b|オイル|タイヤ|車検|点検|整備|修理|洗車|保険/,
+  electricity: /^(ele[ck]?tr|strom$|listrik$|電気$|充電$)/,
 } as const;

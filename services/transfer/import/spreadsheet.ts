@@ -60,7 +60,11 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
           partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
-        notFuel: isExpense(cells) ? 'expense' : undefined,
+        notFuel: ROW_KINDS.electricity.test(plain(kind(cells)))
+          ? 'electricity'
+          : isExpense(cells)
+            ? 'expense'
+            : undefined,
       },
     ],
   };

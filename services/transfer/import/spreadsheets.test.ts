@@ -234,7 +234,7 @@ describe('rows', () => {
     );
     expect(await mendedOf(file)).toEqual([
       '4: “soon” is no usable date. It takes the date of the row before.',
-      '5: No odometer. It has no reading.',
+      '5: No odometer. It is imported with no reading.',
       '6: The date is in the future. It takes the date of the row before.',
     ]);
     expect((await previewOf(file)).leftOut).toEqual([
@@ -407,11 +407,40 @@ describe('a driver’s own ways of keeping a sheet', () => {
     expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: A service or expense.']]);
   });
 
+  test.each(['Strom', 'Electricity', 'Électricité'])('%s in a column of fuels is no volume', async (name) => {
+    const file = sheet('Type,Quantity', 'Benzin,38', `${name},11.2`, 'Benzin,41');
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([['38', '41'], ['3: Electricity.']]);
+  });
+
+  test.each([
+    'TÜV',
+    'HU/AU',
+    'Winterreifen',
+    'Kfz-Steuer',
+    'Autowäsche',
+    'Réparation',
+    'Seguro',
+    'Revisão',
+    'Ganti oli',
+    '車検',
+  ])('money for %s leaves no gap', async (name) => {
+    const file = sheet('Litres,Total,Note', '38,66,', `,100,${name}`, '41,72,');
+    expect([await endsOf(file), await leftOutOf(file)]).toEqual([
+      ['38 66.00', '41 72.00'],
+      ['3: A service or expense.'],
+    ]);
+  });
+
+  test('whole money may be written with a dash', async () => {
+    const file = sheet('Litres,Total', '38,"66,- €"', '40,"70,-"', '41,"72,– EUR"');
+    expect(await endsOf(file)).toEqual(['38 66.00', '40 70.00', '41 72.00']);
+  });
+
   test('a date with no year, or a rough odometer, is listed by name', async () => {
     expect(await leftOutOf(lines(HEADER, '14-Jan,45210,38.5,66.60'))).toEqual([expect.stringContaining('has no year')]);
     expect(
       await mendedOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
-    ).toEqual(['2: “45.2k” is no usable odometer. It has no reading.']);
+    ).toEqual(['2: “45.2k” is no usable odometer. It is imported with no reading.']);
   });
 
   test('a file that was converted on its way in is known again', async () => {
