@@ -49,6 +49,8 @@ export function RemindersTab() {
   return (
     <>
       <FlatList
+        // Another vehicle's list starts at its top, with what is most due.
+        key={vehicle.id}
         data={rows}
         ListHeaderComponent={history}
         keyExtractor={({ reminder }) => reminder.id}

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { STATUS_LOOKS } from '@/components/reminders/statusLooks';
 import { AdSlot } from '@/components/shell/AdSlot';
+import { ChosenTabContext } from '@/components/shell/ScreenUpdates';
 import { TabButton } from '@/components/shell/TabButton';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useLocale } from '@/contexts/LocaleContext';
@@ -62,6 +63,9 @@ function TabNavigator({
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
+      layout={({ state, children }) => (
+        <ChosenTabContext value={state.routes[state.index]!.key}>{children}</ChosenTabContext>
+      )}
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       tabBar={(props) => (
         <>

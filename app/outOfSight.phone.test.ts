@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { madeUpLog } from '@/testing/madeUpLog';
-import { launch, press, settle, stat, textOf, type } from '@/testing/phone';
-import { fillUp, records, vehicle, weekly } from '@/testing/records';
+import { launch, press, rows, settle, stat, textOf, type, willPick } from '@/testing/phone';
+import { fillUp, records, reminder, vehicle, weekly } from '@/testing/records';
 
 const VAN = vehicle({ id: 'van', name: 'Van' });
 const TWO_VEHICLES = records({
@@ -33,6 +33,30 @@ test('a hidden tab takes no part in a switch, and is up to date in the frame tha
   expect(screen.getByTestId('trend-selection')).toHaveTextContent(/12\.0 L\/100kmMar 1, 2025/);
   tap('Stats');
   expect([stat('latest'), stat('year')].map(textOf)).toEqual(['12.0', '2025']);
+});
+
+describe('a tab that the app opens by itself is up to date, and stays so', () => {
+  test('Reminders, from the line on the Log', async () => {
+    const overdue = (fields) =>
+      reminder({ intervalMonths: 1, lastDone: { date: '2025-01-01', odometer: '0' }, ...fields });
+    const reminders = [overdue({ title: 'Hatch oil' }), overdue({ title: 'Van brakes', vehicleId: 'van' })];
+    const database = await launch(
+      records({ vehicles: TWO_VEHICLES.vehicles, fillUps: TWO_VEHICLES.fillUps, reminders }),
+    );
+    await press('Reminders', 'Log', /switch vehicle/, 'Van', /Van brakes/);
+    expect(screen.getByTestId('reminder-row')).toHaveTextContent(/Van brakes.*Overdue/);
+    await press('Mark done');
+    expect(database.records.services.at(-1)).toMatchObject({ vehicleId: 'van', date: '2026-05-01' });
+  });
+
+  test('the Log, after an import from another tab', async () => {
+    await launch(TWO_VEHICLES);
+    willPick('Date,Odometer (km),Litres,Total\n2024-01-14,70000,40,60\n2024-01-28,70500,45,67.50\n', 'Truck.csv');
+    await press('Stats', 'Settings', 'Import a file', 'Import');
+    expect(rows().map(textOf)).toEqual([expect.stringMatching(/^9\.0.*70,500/), expect.stringContaining('70,000')]);
+    await press(/switch vehicle/, 'Van');
+    expect(rows()[0]).toHaveTextContent(/^12\.0/);
+  });
 });
 
 test('a covered screen catches up while it is still covered, so a swipe back shows nothing stale', async () => {

@@ -22,7 +22,8 @@ function reveal(list: FlashListRef<LogItem>, index: number): void {
 /** Keeps the Log's list in its place, but for showing a fill-up that was just saved, or the top of another vehicle's. */
 export function useLogScroll(items: readonly LogItem[], vehicleId: string) {
   const list = useRef<FlashListRef<LogItem>>(null);
-  useScrollToTop(list as never);
+  // An animated scroll would be stopped by the first row that is measured on the way.
+  useScrollToTop(useRef({ scrollToTop: () => list.current && reveal(list.current, 0) }));
 
   const shownVehicleId = useRef(vehicleId);
   useLayoutEffect(() => {

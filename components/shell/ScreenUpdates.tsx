@@ -1,12 +1,6 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useNavigationState,
-  useRoute,
-  type ParamListBase,
-} from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
 
 import { UpdatesContext, useSubscribe } from '@/contexts/StoreContext';
 
@@ -71,10 +65,12 @@ export function StackScreenUpdates({ children }: PropsWithChildren) {
   return <UpdatesContext value={gate.subscribe}>{children}</UpdatesContext>;
 }
 
+/** The chosen tab's key, from the navigator as it renders. `useNavigationState` misses a tab that is chosen by `navigate`'s params. */
+export const ChosenTabContext = createContext('');
+
 /** Whether a tab is the chosen one, even if another screen covers the tabs. */
 export function useIsChosenTab(): boolean {
-  const { key } = useRoute();
-  return useNavigationState(({ routes, index }) => routes[index]!.key === key);
+  return useContext(ChosenTabContext) === useRoute().key;
 }
 
 export function TabUpdates({ children }: PropsWithChildren) {
