@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Icon } from '@/components/base/Icon';
 import { MenuRow } from '@/components/base/MenuRow';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/useWrites';
 
@@ -16,8 +17,11 @@ export function VehicleChoices() {
   const hasSeveral = useFromStore(({ records }) => records.vehicles.length > 1);
   const { closeSheet } = useOverlay();
   const { switchVehicle } = useWrites();
+  const setSavedId = useSetSavedFillUpId();
 
   function choose(id: string) {
+    // Or a quick switch back would lead to the fill-up that was last saved, and not to the top.
+    setSavedId(null);
     switchVehicle(id);
     closeSheet();
   }
