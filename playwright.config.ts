@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
@@ -6,7 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -52,10 +52,13 @@ export function useDataActions() {
   async function deleteAll(): Promise<void> {
     const text = t`This deletes ${{ records: contentsOf(store.records, locale) }}.`;
     const isSure = (await confirm(t`Delete all data?`, text, t`Delete`)) && (await ask(lastChanceQuestion()));
-    if (!isSure) return;
+    if (isSure) await whileBusy(t`Deleting…`, erase());
+  }
+
+  async function erase(): Promise<void> {
     // The copies go first too, so that closing the app half-way leaves none behind a log that looks deleted.
     const copiesGone = removePrivateFiles().then(ignore, ignore);
-    if (!(await whileBusy(t`Deleting…`, commit(deleteEverything, unchanged(), copiesGone)))) return;
+    if (!(await commit(deleteEverything, unchanged(), copiesGone))) return;
     await Promise.all([removeSharedCopies(), removePrivateFiles()]).then(
       () => notify({ tone: 'good', text: t`All data deleted` }),
       (error: unknown) =>
