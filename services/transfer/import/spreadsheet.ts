@@ -34,10 +34,12 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     (!isSet(first(cells)) && second(cells)) || first(cells);
   const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
-  const isExpense = (cells: readonly string[]) =>
-    (Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells) ? [kind(cells)] : cells).some(
-      (cell) => ROW_KINDS.other.test(plain(cell)),
-    );
+  function notFuelOf(cells: readonly string[]) {
+    if (ROW_KINDS.electricity.test(plain(kind(cells)))) return 'electricity';
+    const looksLikeFuel = Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells);
+    const telling = looksLikeFuel ? [kind(cells)] : cells;
+    return telling.some((cell) => ROW_KINDS.other.test(plain(cell))) ? 'expense' : undefined;
+  }
   return {
     rows: table.rows,
     distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
@@ -60,11 +62,7 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
           partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
-        notFuel: ROW_KINDS.electricity.test(plain(kind(cells)))
-          ? 'electricity'
-          : isExpense(cells)
-            ? 'expense'
-            : undefined,
+        notFuel: notFuelOf(cells),
       },
     ],
   };
