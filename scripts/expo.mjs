@@ -2,6 +2,7 @@
 import { createRequire } from 'node:module';
 
 Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' });
-// Expo Go runs the bundle from a file, and so could not fetch a language's catalogue later.
-process.env.EXPO_NO_METRO_LAZY = '1';
+// Expo Go runs the bundle from a file, so it needs every language in that one bundle.
+// A browser needs the opposite: SQLite's worker must be a bundle of its own.
+if (process.argv.includes('--go')) process.env.EXPO_NO_METRO_LAZY = '1';
 createRequire(import.meta.url)('expo/bin/cli');
