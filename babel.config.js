@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['expo/internal/babel-preset'],
-  plugins: ['@lingui/babel-plugin-lingui-macro'],
+  overrides: [{ exclude: (file) => file?.includes('node_modules'), plugins: ['@lingui/babel-plugin-lingui-macro'] }],
 };

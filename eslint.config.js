@@ -5,15 +5,26 @@ const globals = require('globals');
 
 /** From the top down. A layer may import only from its own and those below it. */
 const LAYERS = [
-  ['app'],
-  ['components'],
-  ['hooks'],
-  ['contexts'],
-  ['services/store', 'services/transfer'],
-  ['services/ads', 'services/storage'],
-  ['theme', 'utils'],
-  ['services/domain'],
+  'app',
+  'components',
+  'hooks',
+  'contexts',
+  'wording',
+  ...['forms', 'review', 'recovery', 'transfer', 'store', 'storage', 'ads'].map((name) => `services/${name}`),
+  'theme',
+  'utils',
+  ...['pairing', 'service-book', 'doubts', 'figures', 'log', 'numbers'].map((name) => `domain/${name}`),
 ];
+/** An import's steps, from the last to the first. None imports from a later one. */
+const IMPORT_STEPS = ['meeting', 'records', 'rows', 'columns', 'tables', 'bytes', 'cells'].map(
+  (name) => `services/transfer/import/${name}`,
+);
+const downwardsOnly = (folders) =>
+  folders.map((target, i) => ({
+    target,
+    from: ['testing', ...folders.slice(0, i)],
+    message: 'Imports run downwards only.',
+  }));
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**'];
 
 module.exports = defineConfig([
@@ -21,6 +32,8 @@ module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
   {
     rules: {
+      // It parses every library again, for what the type check already does.
+      'import/namespace': 'off',
       'import/order': [
         'error',
         {
@@ -33,39 +46,31 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
   },
   {
-    files: LAYERS.flat().map((folder) => `${folder}/**`),
+    files: LAYERS.map((folder) => `${folder}/**`),
     ignores: TESTS,
     rules: {
       'import/no-default-export': 'error',
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: LAYERS.map((target, i) => ({
-            target,
-            from: ['testing', ...LAYERS.slice(0, i).flat()],
-            message: 'Imports run downwards only.',
-          })),
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: [...downwardsOnly(LAYERS), ...downwardsOnly(IMPORT_STEPS)] }],
+      'no-restricted-syntax': ['error', { selector: 'CatchClause[param=null]', message: 'An error keeps its cause.' }],
     },
   },
   {
-    files: ['services/domain/**'],
+    files: ['domain/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\./)', message: 'The domain imports nothing.' }] },
+        { patterns: [{ regex: '^(?!\\./|@/domain/)', message: 'The domain imports nothing.' }] },
       ],
     },
   },
   {
-    files: ['services/store/**', 'services/transfer/**', 'services/storage/**'],
+    files: ['services/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react', message: 'Services hold no React.' },
+        { name: 'react', allowTypeImports: true, message: 'Services hold no React.' },
         {
           name: '@lingui/core/macro',
           message: 'Services give a code and its values. Words are chosen nearer the screen.',
@@ -74,8 +79,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['app/**', 'components/**', 'contexts/**', 'hooks/**', 'utils/**'],
-    ignores: [...TESTS, 'components/charts/paths.ts', 'components/charts/frame.ts', 'utils/typedNumber.ts'],
+    files: ['app/**', 'components/**', 'contexts/**', 'hooks/**', 'wording/**', 'utils/**'],
+    ignores: [
+      ...TESTS,
+      'components/charts/paths.ts',
+      'components/charts/frame.ts',
+      'components/vehicles/VehicleIcon.tsx',
+      'utils/typedNumber.ts',
+    ],
     plugins: { lingui },
     rules: {
       'lingui/t-call-in-function': 'error',
@@ -102,13 +113,6 @@ module.exports = defineConfig([
       ],
       // The rule above would pass a lower-case word as a name in code.
       'react/jsx-no-literals': ['error', { allowedStrings: ['–'] }],
-    },
-  },
-  {
-    files: LAYERS.flat().map((folder) => `${folder}/**`),
-    ignores: TESTS,
-    rules: {
-      'no-restricted-syntax': ['error', { selector: 'CatchClause[param=null]', message: 'An error keeps its cause.' }],
     },
   },
   { files: ['*.js', 'plugins/**', 'scripts/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },

@@ -6,7 +6,7 @@ module.exports = {
   catalogs: [
     {
       path: 'locales/{locale}',
-      include: ['app', 'components', 'contexts', 'hooks', 'utils'],
+      include: ['app', 'components', 'contexts', 'hooks', 'wording', 'utils'],
       exclude: ['**/*.test.*'],
     },
   ],

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions } from './scripts/chromium';
+import { launchOptions } from '@/scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -6,7 +6,7 @@ import { UnitSwitch } from '@/components/economy/UnitSwitch';
 import { YearList } from '@/components/periods/YearList';
 import { Leave } from '@/components/shell/VehicleScreen';
 import { LogbookProvider } from '@/contexts/LogbookContext';
-import { useVehicleName } from '@/hooks/useVehicleName';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 
 export function AllYears() {
   const name = useVehicleName();

@@ -1,11 +1,10 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/base/TapShield';
+import { DeviceRoot } from '@/components/shell/DeviceRoot';
 import { LastTapProvider } from '@/contexts/LastTapContext';
 import { LocaleProvider } from '@/contexts/LocaleContext';
 import { OverlayProvider } from '@/contexts/OverlayContext';
@@ -20,18 +19,16 @@ import { Launch, type Dependencies } from './Launch';
 function Window(dependencies: Dependencies) {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <DeviceRoot style={styles.window}>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="auto" />
-          <NavigationBar style="auto" />
-          <View role="main" style={styles.column}>
-            <Launch {...dependencies} />
-          </View>
-          <TapShield />
-        </KeyboardProvider>
+        <StatusBar style="auto" />
+        <NavigationBar style="auto" />
+        <View role="main" style={styles.column}>
+          <Launch {...dependencies} />
+        </View>
+        <TapShield />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </DeviceRoot>
   );
 }
 

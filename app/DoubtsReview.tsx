@@ -12,7 +12,7 @@ import { DoubtCard } from '@/components/doubts/DoubtCard';
 import { WidespreadCard } from '@/components/doubts/WidespreadCard';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useVehicleName } from '@/hooks/useVehicleName';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 
 /** Leads through the fill-ups in doubt, oldest first. What is wrong with most of them is asked once, before that. */
 function Review() {

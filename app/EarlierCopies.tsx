@@ -9,11 +9,11 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useCopyList } from '@/hooks/useCopyList';
-import { explainFailure } from '@/hooks/useWrites';
+import { useCopyList } from '@/hooks/recovery/useCopyList';
 import { dayOf } from '@/utils/clock';
 import { dotted, sentences } from '@/utils/text';
 import { translated } from '@/utils/translated';
+import { explainFailure } from '@/wording/failures';
 
 const REASONS = translated({ changes: msg`After that day’s changes`, replace: msg`Before a replace` });
 

@@ -9,7 +9,7 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { DayPicker } from '@/components/form/DayPicker';
 import { Field } from '@/components/form/Field';
 import { PreviewLine } from '@/components/form/PreviewLine';
-import { useExport } from '@/hooks/useExport';
+import { useExport } from '@/hooks/transfer/useExport';
 import { FIXED_TEXT_SCALE } from '@/theme';
 
 export function ExportChoices() {

@@ -6,9 +6,9 @@ import { EditorFrame } from '@/components/form/EditorFrame';
 import { Leave, useVehicleAtOpening } from '@/components/shell/VehicleScreen';
 import { ChangeVehicleButton } from '@/components/vehicles/ChangeVehicleButton';
 import { LogbookProvider, useLogbook } from '@/contexts/LogbookContext';
-import { useFillUpEditor } from '@/hooks/useFillUpEditor';
-import { useVehicleName } from '@/hooks/useVehicleName';
-import { byId } from '@/services/domain/records';
+import { byId } from '@/domain/log/records';
+import { useFillUpEditor } from '@/hooks/editors/useFillUpEditor';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 import type { ScreenProps } from '@/utils/routes';
 
 function Editor({ id, onChangeVehicle }: { id: string | undefined; onChangeVehicle(vehicleId: string): void }) {

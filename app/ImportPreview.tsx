@@ -9,11 +9,11 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { ImportedPart } from '@/components/transfer/ImportedPart';
-import { useImport } from '@/hooks/useImport';
+import { useImport } from '@/hooks/transfer/useImport';
 import { FIXED_TEXT_SCALE } from '@/theme';
-import { labelled } from '@/utils/labels';
 import type { ScreenProps } from '@/utils/routes';
 import { clip, dotted } from '@/utils/text';
+import { labelled } from '@/wording/labels';
 
 export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
   const { file, preview, refusal, busyWith, progress, answers, answer, canImport, carryOut } = useImport(

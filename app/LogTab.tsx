@@ -8,7 +8,7 @@ import { FillUpList } from '@/components/fill-ups/FillUpList';
 import { LogLines } from '@/components/fill-ups/LogLines';
 import { LogSummary } from '@/components/fill-ups/LogSummary';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useTabsAhead } from '@/hooks/useTabsAhead';
+import { useTabsAhead } from '@/hooks/shell/useTabsAhead';
 import { space } from '@/theme';
 
 /** By itself, so that its watch on the focus renders nothing else. */

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
+import { loadedLater } from '@/components/base/loadedLater';
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { StackScreenUpdates } from '@/components/shell/ScreenUpdates';
 import { WriteShield } from '@/components/shell/WriteShield';
@@ -32,10 +33,9 @@ const SCREEN_OPTIONS = {
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/* eslint-disable @typescript-eslint/no-require-imports -- these two, and their CSV libraries, load only when opened */
-const loadImport = () => (require('./ImportPreview') as typeof import('./ImportPreview')).ImportPreview;
-const loadExport = () => (require('./ExportChoices') as typeof import('./ExportChoices')).ExportChoices;
-/* eslint-enable @typescript-eslint/no-require-imports */
+// These two, and their CSV libraries, load only when opened.
+const ImportPreview = loadedLater(async () => (await import('./ImportPreview')).ImportPreview);
+const ExportChoices = loadedLater(async () => (await import('./ExportChoices')).ExportChoices);
 
 export function Navigator({ adBanner }: { adBanner: AdBanner }) {
   const { color, scheme } = useTheme();
@@ -69,8 +69,8 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
             <Stack.Screen name="Years" component={AllYears} />
             <Stack.Screen name="Settings" component={SettingsMenu} />
             <Stack.Screen name="Copies" component={EarlierCopies} />
-            <Stack.Screen name="Import" getComponent={loadImport} />
-            <Stack.Screen name="Export" getComponent={loadExport} />
+            <Stack.Screen name="Import" component={ImportPreview} />
+            <Stack.Screen name="Export" component={ExportChoices} />
           </Stack.Navigator>
           <WriteShield />
         </OverlayHost>

@@ -8,9 +8,9 @@ import { ReminderFields } from '@/components/reminders/ReminderFields';
 import { ServiceRow } from '@/components/service-book/ServiceRow';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useReminderEditor } from '@/hooks/useReminderEditor';
-import { useVehicleName } from '@/hooks/useVehicleName';
-import { byId } from '@/services/domain/records';
+import { byId } from '@/domain/log/records';
+import { useReminderEditor } from '@/hooks/editors/useReminderEditor';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 import type { ScreenProps } from '@/utils/routes';
 
 /** The rest are in the service history. */

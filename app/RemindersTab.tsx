@@ -8,9 +8,9 @@ import { layout } from '@/components/base/layout';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useToday } from '@/contexts/TodayContext';
-import { useBringBack } from '@/hooks/useBringBack';
-import { useCountdowns } from '@/hooks/useCountdowns';
-import { useMarkDone } from '@/hooks/useMarkDone';
+import { useBringBack } from '@/hooks/log/useBringBack';
+import { useCountdowns } from '@/hooks/log/useCountdowns';
+import { useMarkDone } from '@/hooks/log/useMarkDone';
 
 export function RemindersTab() {
   const navigation = useNavigation();

@@ -5,9 +5,9 @@ import { RestartLine } from '@/components/service-book/RestartLine';
 import { ServiceFields } from '@/components/service-book/ServiceFields';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useServiceEditor } from '@/hooks/useServiceEditor';
-import { useVehicleName } from '@/hooks/useVehicleName';
-import { byId } from '@/services/domain/records';
+import { byId } from '@/domain/log/records';
+import { useServiceEditor } from '@/hooks/editors/useServiceEditor';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 import type { ScreenProps } from '@/utils/routes';
 
 function Editor({ id }: { id: string | undefined }) {

@@ -8,8 +8,8 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { ServiceList } from '@/components/service-book/ServiceList';
 import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useServiceReadings } from '@/hooks/useServiceReadings';
-import { useVehicleName } from '@/hooks/useVehicleName';
+import { useServiceReadings } from '@/hooks/log/useServiceReadings';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 
 function History() {
   const navigation = useNavigation();

@@ -12,8 +12,8 @@ import { PanelList } from '@/components/base/PanelList';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { useDataActions } from '@/hooks/useDataActions';
-import { importableFiles } from '@/utils/labels';
+import { useDataActions } from '@/hooks/transfer/useDataActions';
+import { importableFiles } from '@/wording/labels';
 
 export function SettingsMenu() {
   const navigation = useNavigation();

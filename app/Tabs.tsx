@@ -12,9 +12,9 @@ import { TabButton } from '@/components/shell/TabButton';
 import { TabFrame } from '@/components/shell/TabFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useCountdowns } from '@/hooks/useCountdowns';
+import type { ReminderStatus } from '@/domain/service-book/reminders';
+import { useCountdowns } from '@/hooks/log/useCountdowns';
 import type { AdBanner } from '@/services/ads/adBanner';
-import type { ReminderStatus } from '@/services/domain/reminders';
 import type { TabRoutes } from '@/utils/routes';
 
 import { LogTab } from './LogTab';

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { VehicleFields } from '@/components/vehicles/VehicleFields';
-import { useVehicleEditor } from '@/hooks/useVehicleEditor';
+import { useVehicleEditor } from '@/hooks/editors/useVehicleEditor';
 import type { ScreenProps } from '@/utils/routes';
 
 export function VehicleEditor({ route }: ScreenProps<'Vehicle'>) {

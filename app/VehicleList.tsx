@@ -13,11 +13,12 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { VehicleIcon } from '@/components/vehicles/VehicleIcon';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { useWrites } from '@/hooks/useWrites';
-import { inUse, ofVehicle, oldestFirst, type Vehicle } from '@/services/domain/records';
-import { TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
+import { inUse, ofVehicle, oldestFirst, type Vehicle } from '@/domain/log/records';
+import { useWrites } from '@/hooks/log/useWrites';
 import { dotted } from '@/utils/text';
+import { UNIT_LABELS } from '@/utils/unitLabels';
 import { shownVehicleNames } from '@/utils/vehicleNames';
+import { TYPE_LABELS } from '@/wording/labels';
 
 export function VehicleList() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
-import { writeBackup } from '@/services/transfer/backup/write';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { beforeStep, disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
 import { addFillUp, launch, press, rows, settle, share, shows, type, willPick } from '@/testing/phone';

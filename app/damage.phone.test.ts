@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
+import { writeBackup } from '@/services/storage/backupFormat';
 import { NewerDatabaseError } from '@/services/storage/failures';
-import { writeBackup } from '@/services/transfer/backup/write';
 import { beforeStep, disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
 import { MemoryDatabase } from '@/testing/memoryDatabase';

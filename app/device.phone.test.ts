@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
 
 import { GARAGE } from '@/testing/garage';
-import { launch, pickDate, press, rows, said, settle, shows, touchChart, willPick } from '@/testing/phone';
+import { launch, pickDate, press, rows, said, settle, shows, touchChart, type, willPick } from '@/testing/phone';
 import { records, weekly } from '@/testing/records';
 
 const mockNavigationBar = { setStyle: jest.fn(), setHidden: jest.fn() };
@@ -111,4 +113,37 @@ test.each([
   database.failNextWrite = new Error(message);
   await press('Stats', 'km/L');
   expect(shows(/^Cause: Read-only$/)).toBe(true);
+});
+
+test('the dark palette follows the system into the window, the keyboard and the date picker', async () => {
+  const scheme = jest.spyOn(require('react-native'), 'useColorScheme').mockReturnValue('dark');
+  await launch(records());
+  await press('Add fill-up');
+  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0F0F16');
+  expect(screen.getByLabelText('Odometer').props.keyboardAppearance).toBe('dark');
+  const ownLook = { themeVariant: 'dark', locale: 'en-US@calendar=gregorian' };
+  expect(await pickDate(new Date(2026, 2, 4))).toMatchObject(Platform.OS === 'ios' ? ownLook : { mode: 'date' });
+  scheme.mockRestore();
+});
+
+test('a tab ticks under the finger, on Android in the way that needs no permission', async () => {
+  await launch(TWO_TANKS);
+  await press('Stats', 'Trend');
+  expect(Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+test('the date picker gives a fill-up any day up to today, and a due date any day at all', async () => {
+  const database = await launch(records());
+  await press('Add fill-up');
+  const { maximumDate } = await pickDate(new Date(2026, 2, 4, 23, 30));
+  await type({ Odometer: '100', Volume: '40', Price: '1.80' });
+  await press('Save', 'Reminders', 'Add reminder', 'Inspection', 'Renews on a fixed date');
+  await type({ 'Interval months': '12' });
+  const due = await pickDate(new Date(2027, 0, 31, 12), 'Next due date');
+  await press('Save');
+  expect([maximumDate.toLocaleDateString('en-CA'), due.maximumDate]).toEqual(['2026-05-01', undefined]);
+  expect(database.records).toMatchObject({
+    fillUps: [{ date: '2026-03-04' }],
+    reminders: [{ firstDueDate: '2027-01-31' }],
+  });
 });

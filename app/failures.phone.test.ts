@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import * as statCards from '@/components/stats/statCards';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { NewerDatabaseError } from '@/services/storage/failures';
-import { writeBackup } from '@/services/transfer/backup/write';
 import { GARAGE } from '@/testing/garage';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
 import { launch, press, rows, shows, stat, type, willPick } from '@/testing/phone';
 import { records } from '@/testing/records';
+import * as statCards from '@/wording/stats/statCards';
 
-jest.mock('@/components/stats/statCards', () => {
-  const actual = jest.requireActual('@/components/stats/statCards');
+jest.mock('@/wording/stats/statCards', () => {
+  const actual = jest.requireActual('@/wording/stats/statCards');
   return { ...actual, describeStats: jest.fn(actual.describeStats) };
 });
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { addFillUp, launch, logSummary, pickDate, press, rows, settle, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
@@ -143,15 +142,4 @@ test('after travel, today is the device’s and not the engine’s', async () =>
   getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
   await addFillUp('100', '30');
   expect(database.records.fillUps[0].date).toBe('2026-05-02');
-});
-
-test('the dark palette follows the system into the window, the keyboard and the date picker', async () => {
-  const scheme = jest.spyOn(require('react-native'), 'useColorScheme').mockReturnValue('dark');
-  await launch(records());
-  await press('Add fill-up');
-  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0F0F16');
-  expect(screen.getByLabelText('Odometer').props.keyboardAppearance).toBe('dark');
-  const ownLook = { themeVariant: 'dark', locale: 'en-US@calendar=gregorian' };
-  expect(await pickDate(new Date(2026, 2, 4))).toMatchObject(Platform.OS === 'ios' ? ownLook : { mode: 'date' });
-  scheme.mockRestore();
 });

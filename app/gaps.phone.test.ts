@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { NO_PRICE } from '@/services/domain/price';
+import { NO_PRICE } from '@/domain/log/price';
 import { launch, logSummary, press, rows, shows, stat, textOf, type } from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
 

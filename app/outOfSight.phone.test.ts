@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { madeUpLog } from '@/testing/madeUpLog';
-import { launch, press, rows, settle, stat, textOf, type, willPick } from '@/testing/phone';
+import { launch, press, rows, settle, stat, textOf, willPick } from '@/testing/phone';
 import { fillUp, records, reminder, vehicle, weekly } from '@/testing/records';
 
 const VAN = vehicle({ id: 'van', name: 'Van' });
@@ -59,12 +59,27 @@ describe('a tab that the app opens by itself is up to date, and stays so', () =>
   });
 });
 
-test('a covered screen catches up while it is still covered, so a swipe back shows nothing stale', async () => {
-  await launch(TWO_VEHICLES);
-  await press('Stats', /switch vehicle/, 'Manage vehicles', 'Blue hatch');
-  await type({ Name: 'Hatch' });
-  await press('MPG (UK)', 'Save');
-  expect([screen.queryByTestId('stat-latest'), textOf(hidden('stat-latest'))]).toEqual([null, '37.7']);
+describe('a covered screen takes no part in a change, yet a swipe back shows nothing stale', () => {
+  async function switchUnitOverStats() {
+    await launch(TWO_VEHICLES);
+    await press('Stats', 'All years');
+    tap('km/L');
+    await settle(100);
+    expect(textOf(hidden('stat-latest'))).toBe('7.5');
+  }
+
+  test('since it catches up a moment later', async () => {
+    await switchUnitOverStats();
+    await settle(300);
+    expect([screen.queryByTestId('stat-latest'), textOf(hidden('stat-latest'))]).toEqual([null, '13.3']);
+  });
+
+  test('or at once, if the swipe starts before then', async () => {
+    await switchUnitOverStats();
+    const screens = screen.UNSAFE_root.findAll(({ props }) => props.onWillAppear && props.screenId?.startsWith('Tabs'));
+    act(() => screens[0].props.onWillAppear());
+    expect([screen.queryByTestId('stat-latest'), textOf(hidden('stat-latest'))]).toEqual([null, '13.3']);
+  });
 });
 
 test('once the Log is uncovered, its view is put where the list has drawn its rows', async () => {

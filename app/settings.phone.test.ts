@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { NativeModules, Platform } from 'react-native';
 
 import appConfig from '@/app.json';
-import { NO_RECORDS } from '@/services/domain/records';
-import { writeBackup } from '@/services/transfer/backup/write';
+import { NO_RECORDS } from '@/domain/log/records';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { disk } from '@/testing/fakeFileSystem';
 import { saveDialog } from '@/testing/fakeSaveDialog';
 import { GARAGE } from '@/testing/garage';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
-import { NO_RECORDS } from '@/services/domain/records';
-import { writeBackup } from '@/services/transfer/backup/write';
+import { NO_RECORDS } from '@/domain/log/records';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';

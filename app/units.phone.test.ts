@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as tanks from '@/services/domain/history';
+import * as tanks from '@/domain/log/history';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
 import { launch, press, rows, settle, shows, stat, textOf, touchChart } from '@/testing/phone';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
-jest.mock('@/services/domain/history', () => {
-  const actual = jest.requireActual('@/services/domain/history');
+jest.mock('@/domain/log/history', () => {
+  const actual = jest.requireActual('@/domain/log/history');
   return { ...actual, buildHistory: jest.fn(actual.buildHistory) };
 });
 

@@ -1,7 +1,7 @@
 import { createContext, startTransition, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
-import type { Records } from '@/services/domain/records';
-import type { EconomyUnit } from '@/services/domain/units';
+import type { Records } from '@/domain/log/records';
+import type { EconomyUnit } from '@/domain/numbers/units';
 import type { Store } from '@/services/store/store';
 
 import { useProvided } from './provided';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
-import type { Day } from '@/services/domain/days';
+import type { Day } from '@/domain/numbers/days';
 import { msUntilNextLook, today } from '@/utils/clock';
 
 import { useProvided } from './provided';

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { NO_RECORDS, type Records } from '@/services/domain/records';
-import { FORMAT_VERSION } from '@/services/transfer/backup/write';
+import { NO_RECORDS, type Records } from '@/domain/log/records';
+import { FORMAT_VERSION } from '@/services/storage/backupFormat';
 
 export interface Entry {
   date?: string;

@@ -43,7 +43,7 @@ export class Speaker extends Driver {
   constructor(page, catalogue, locale = 'en-US') {
     super(page);
     this.catalogue = catalogue;
-    this.decimalMark = (0.5).toLocaleString(locale)[1];
+    this.decimalSeparator = (0.5).toLocaleString(locale)[1];
   }
 
   say(name) {

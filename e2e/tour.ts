@@ -1,7 +1,7 @@
 import { fillUp, records, reminder, vehicle } from '@/testing/records';
 
 import { backupOf } from './driver';
-import { failNextCommit } from './fixtures';
+import { failNextCommit, test } from './fixtures';
 
 const LONG_NAME = 'The old blue estate with the dented door';
 const SHEET = 'Date,Trip,Fuel,Paid\n03/01/2026,0,40,72\n03/02/2026,500,30,54\n03/03/2026,500,x,54\n';
@@ -59,6 +59,7 @@ export async function tour(app, look) {
     await app.press(...buttons);
     // A sheet is still sliding in.
     await app.page.waitForTimeout(name.endsWith('sheet') ? 600 : 100);
+    if (process.env.PICTURES) await app.page.screenshot({ path: test.info().outputPath(`${name}.png`) });
     await look(name);
   }
 
@@ -132,11 +133,15 @@ export async function tour(app, look) {
   await see('fill-up by money', 'Volume unit');
   await see('change vehicle sheet', 'Change vehicle');
   await app.press('Close', 'Back', 'Discard');
-  await app.enterFillUp({ odometer: '5', volume: '4o', pricePerUnit: app.decimalMark === '.' ? '83,480' : '83.480' });
+  await app.enterFillUp({
+    odometer: '5',
+    volume: '4o',
+    pricePerUnit: app.decimalSeparator === '.' ? '83,480' : '83.480',
+  });
   await see('fill-up editor with errors', 'Save');
   await app.field('Odometer').fill('1300000');
   await app.field('Volume').fill('90');
-  await see('warnings dialog', `83${app.decimalMark}48`, 'Save');
+  await see('warnings dialog', `83${app.decimalSeparator}48`, 'Save');
   await failNextCommit(app.page);
   await see('failed save', 'Save anyway');
   await app.press('Back', 'Discard');

@@ -1,6 +1,6 @@
 import { openSqliteRepository } from '@/services/storage/sqlite';
-import { MemoryDatabase } from '@/testing/memoryDatabase';
 
+import { MemoryDatabase } from './memoryDatabase';
 import { sqlJsDatabase } from './sqlJs';
 
 /** Both kinds of database, each empty and with the same controls. */

@@ -1,4 +1,4 @@
-import { NO_PRICE } from '@/services/domain/price';
+import { NO_PRICE } from '@/domain/log/price';
 
 import { fillUp, records, reminder, service, vehicle } from './records';
 

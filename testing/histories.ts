@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { NO_PRICE } from '@/services/domain/price';
+import { NO_PRICE } from '@/domain/log/price';
 
 import { fillUp } from './records';
 

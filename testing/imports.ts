@@ -1,10 +1,10 @@
-import { findingText, remarkText } from '@/components/transfer/findingText';
-import { NO_RECORDS, type Records } from '@/services/domain/records';
+import { NO_RECORDS, type Records } from '@/domain/log/records';
 import type { ChosenFile } from '@/services/transfer/chosenFile';
-import { readTexts } from '@/services/transfer/import/files/readTexts';
-import { openFile } from '@/services/transfer/import/openFile';
-import { previewImport } from '@/services/transfer/import/preview';
-import type { Answers } from '@/services/transfer/import/previewPart';
+import type { Answers } from '@/services/transfer/import/answers';
+import { readTexts } from '@/services/transfer/import/bytes/readTexts';
+import { previewImport } from '@/services/transfer/import/importFile';
+import { readParts } from '@/services/transfer/import/tables/readParts';
+import { findingText, remarkText } from '@/wording/import/findings';
 
 import { english } from './locales';
 import { worded } from './refusals';
@@ -22,7 +22,7 @@ export async function previewOf(
   answers: Answers = {},
   { records = NO_RECORDS as Records, locale = english, name = 'log.csv', progress = async () => undefined } = {},
 ) {
-  const file = await worded(readTexts(chosen(contents, name)).then((texts) => openFile(name, texts, progress)));
+  const file = await worded(readTexts(chosen(contents, name)).then((texts) => readParts(name, texts, progress)));
   const identity = { id: `import-${++imports}`, createdAt: '2027-01-01T00:00:00.000Z' };
   const context = { records, locale, today: '2030-01-01', identity };
   const given = file.map(() => ({ distanceUnit: 'km', volumeUnit: 'L', ...answers }) as Answers);

@@ -1,4 +1,4 @@
-import type { FillUp } from '@/services/domain/records';
+import type { FillUp } from '@/domain/log/records';
 
 import { fillUp } from './records';
 

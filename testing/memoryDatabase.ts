@@ -1,14 +1,14 @@
-import { NO_RECORDS, settingsOf, type Records } from '@/services/domain/records';
+import { NO_RECORDS, settingsOf, type Records } from '@/domain/log/records';
 import { applyChanges, type Change } from '@/services/storage/changes';
 import { createRepository, type Repository } from '@/services/storage/repository';
 import { SCHEMA_STEPS } from '@/services/storage/schemaSteps';
-import { looseTable } from '@/services/storage/tables';
+import { schemaOf } from '@/services/storage/tables';
 
 /** The rows that a change points at, as tables and their ids. */
 function referencesOf(change: Change) {
   if (change.kind === 'settings') return [{ table: 'vehicles', ids: [change.settings.activeVehicleId] }];
   if (change.kind !== 'put') return [];
-  const { parent, link } = looseTable(change.table);
+  const { parent, link } = schemaOf(change.table);
   return [parent, link]
     .filter(Boolean)
     .map(({ table, field }) => ({ table, ids: change.rows.map((row) => row[field]) }));

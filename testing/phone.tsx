@@ -6,9 +6,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
-import { MemoryDatabase } from '@/testing/memoryDatabase';
 
 import { disk } from './fakeFileSystem';
+import { MemoryDatabase } from './memoryDatabase';
 
 /** Lets promises, effects and animations run their course. */
 export const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -1,6 +1,4 @@
-import type { Day } from '@/services/domain/days';
-import { exact, type Decimal, type Money } from '@/services/domain/decimal';
-import { pricesFor } from '@/services/domain/price';
+import { pricesFor } from '@/domain/log/price';
 import {
   NO_RECORDS,
   type FillUp,
@@ -9,7 +7,9 @@ import {
   type Reminder,
   type Service,
   type Vehicle,
-} from '@/services/domain/records';
+} from '@/domain/log/records';
+import type { Day } from '@/domain/numbers/days';
+import { exact, type Decimal, type Money } from '@/domain/numbers/decimal';
 import { blankService } from '@/services/store/edits/reminders';
 
 /** A record's fields with plain strings for its days and amounts. */

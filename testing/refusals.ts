@@ -1,6 +1,6 @@
-import { editRefusalText, fileRefusalText } from '@/hooks/questions/refusals';
 import { EditRefusedError } from '@/services/store/edit';
 import { FileRefusedError } from '@/services/transfer/refusal';
+import { editRefusalText, fileRefusalText } from '@/wording/refusals';
 
 import { english } from './locales';
 

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { DAY_MS, utcMidnight, writeDay, type Day } from '@/services/domain/days';
+import { DAY_MS, utcMidnight, writeDay, type Day } from '@/domain/numbers/days';
 
 // Hermes keeps the time zone that it started in, so Date's local methods are a day off after travel.
 // The zone is asked of the device each time instead.

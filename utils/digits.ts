@@ -1,13 +1,13 @@
-import { exact, type Exact } from '@/services/domain/decimal';
-import { ratio, round } from '@/services/domain/ratio';
+import { exact, type Exact } from '@/domain/numbers/decimal';
+import { ratio, round } from '@/domain/numbers/ratio';
 
 /** A number as people write one, in an editor or in a spreadsheet. */
 export interface Digits {
   readonly integer: string;
   readonly fraction: string;
-  /** Its decimal mark or, if it has only grouping marks, the other one. Null if it has no point or comma. */
-  readonly mark: '.' | ',' | null;
-  /** Shaped like "1,234" or "1.234", so that the mark may group digits instead. */
+  /** Its decimal separator or, if it has only grouping separators, the other one. Null if it has no point or comma. */
+  readonly separator: '.' | ',' | null;
+  /** Shaped like "1,234" or "1.234", so that the separator may group digits instead. */
   readonly mayBeThousands: boolean;
 }
 
@@ -23,7 +23,7 @@ function digitValue(digit: string): string {
   return String(before % 10);
 }
 
-/** Reduces text to ASCII digits and marks, with a space for every character that can only group digits. */
+/** Reduces text to ASCII digits and separators, with a space for every character that can only group digits. */
 export function simplify(text: string): string {
   if (!/[^!-&(-~]/.test(text)) return text;
   return text
@@ -35,23 +35,23 @@ export function simplify(text: string): string {
     .replace(/[\s'\u2019\u066C]/g, ' ');
 }
 
-const ONE_MARK = /^(\d*)(?:([.,])(\d*))?$/;
+const ONE_SEPARATOR = /^(\d*)(?:([.,])(\d*))?$/;
 
-/** Takes simplified text apart. The last mark is the decimal mark, unless it is repeated. Null if it is no number. */
+/** Takes simplified text apart. The last separator is the decimal separator, unless it is repeated. Null if it is no number. */
 export function splitDigits(text: string): Digits | null {
-  const simple = ONE_MARK.exec(text);
+  const simple = ONE_SEPARATOR.exec(text);
   if (simple) {
-    const [integer, mark, fraction] = [simple[1]!, simple[2] as Digits['mark'] | undefined, simple[3] ?? ''];
+    const [integer, separator, fraction] = [simple[1]!, simple[2] as Digits['separator'] | undefined, simple[3] ?? ''];
     const mayBeThousands = fraction.length === 3 && THOUSAND_SHAPE.test(text);
-    return integer || fraction ? { integer, fraction, mark: mark ?? null, mayBeThousands } : null;
+    return integer || fraction ? { integer, fraction, separator: separator ?? null, mayBeThousands } : null;
   }
   const at = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
-  const last = text[at] as Digits['mark'] | undefined;
+  const last = text[at] as Digits['separator'] | undefined;
   const isDecimal = last && text.indexOf(last) === at;
   const [grouped, fraction] = isDecimal ? [text.slice(0, at), text.slice(at + 1)] : [text, ''];
   if (!WESTERN_OR_INDIAN_GROUPS.test(grouped) || /\D/.test(fraction)) return null;
-  const mark = isDecimal ? last : last ? (last === '.' ? ',' : '.') : null;
-  return { integer: grouped.replace(/\D/g, ''), fraction, mark, mayBeThousands: false };
+  const separator = isDecimal ? last : last ? (last === '.' ? ',' : '.') : null;
+  return { integer: grouped.replace(/\D/g, ''), fraction, separator, mayBeThousands: false };
 }
 
 export function asThousands({ integer, fraction }: Digits): Exact {

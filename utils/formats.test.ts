@@ -1,4 +1,4 @@
-import { exact } from '@/services/domain/decimal';
+import { exact } from '@/domain/numbers/decimal';
 import { deviceLocale, metric } from '@/testing/locales';
 import { vehicle } from '@/testing/records';
 

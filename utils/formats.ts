@@ -1,14 +1,14 @@
 import { t } from '@lingui/core/macro';
 
-import { addMonths, wholeMonthsBetween, daysBetween, type Day } from '@/services/domain/days';
-import { ONE, type Exact } from '@/services/domain/decimal';
-import { ratioOf, round, type Ratio } from '@/services/domain/ratio';
-import type { Vehicle } from '@/services/domain/records';
-import { economy, type EconomyUnit, type FuelUse, type Units, type VolumeUnit } from '@/services/domain/units';
+import type { Vehicle } from '@/domain/log/records';
+import { addMonths, daysBetween, wholeMonthsBetween, type Day } from '@/domain/numbers/days';
+import { ONE, type Exact } from '@/domain/numbers/decimal';
+import { ratioOf, round, type Ratio } from '@/domain/numbers/ratio';
+import { economy, type EconomyUnit, type FuelUse, type Units, type VolumeUnit } from '@/domain/numbers/units';
 
-import { UNIT_LABELS, UNIT_WORDS } from './labels';
 import type { Locale } from './locale';
 import { clip } from './text';
+import { UNIT_LABELS, UNIT_WORDS } from './unitLabels';
 
 export interface EconomyText {
   /** "6.0" */

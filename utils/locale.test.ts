@@ -1,4 +1,4 @@
-import { ratio } from '@/services/domain/ratio';
+import { ratio } from '@/domain/numbers/ratio';
 import { deviceLocale } from '@/testing/locales';
 
 import { createLocale } from './locale';
@@ -30,7 +30,7 @@ test.each(TAGS)('%s numbers are written as Intl writes them, and read back', (ta
     const value = ratio(BigInt(cents), 100n);
     expect(locale.number(value, 2, 2).replace(/\p{Cf}/gu, '')).toBe(intl.format(cents / 100));
     for (const text of [locale.number(value, 2, 2), locale.typed(value, 2)]) {
-      expect(readTypedNumber(text, 'price', locale.decimalMark)).toEqual({ value: cents * 10_000 });
+      expect(readTypedNumber(text, 'price', locale.decimalSeparator)).toEqual({ value: cents * 10_000 });
     }
   }
 });

@@ -2,23 +2,23 @@ import { t } from '@lingui/core/macro';
 import countryToCurrency from 'country-to-currency';
 import type { Locale as DeviceLocale } from 'expo-localization';
 
-import { firstOf, utcMidnight, type Day } from '@/services/domain/days';
-import { toDecimal } from '@/services/domain/decimal';
-import type { DeviceCurrency } from '@/services/domain/price';
-import { round, type Ratio } from '@/services/domain/ratio';
-import type { Vehicle } from '@/services/domain/records';
+import type { DeviceCurrency } from '@/domain/log/price';
+import type { Vehicle } from '@/domain/log/records';
+import { firstOf, utcMidnight, type Day } from '@/domain/numbers/days';
+import { toDecimal } from '@/domain/numbers/decimal';
+import { round, type Ratio } from '@/domain/numbers/ratio';
 
 import { countText, type Noun } from './counts';
 
 /** How this device writes things. */
 export interface Locale {
-  readonly decimalMark: string;
-  readonly groupMark: string;
+  readonly decimalSeparator: string;
+  readonly groupSeparator: string;
   /** `places` is 0 for yen, 2 for dollars and 3 for dinars. */
   readonly currency: DeviceCurrency & { readonly places: number };
   /** For a native date picker. */
   readonly language: string;
-  /** Rewrites plain digits, such as "1234.5", with the local marks. */
+  /** Rewrites plain digits, such as "1234.5", with the local separators. */
   digits(plain: string): string;
   /** Rounds once, half up, and drops trailing zeros down to `minPlaces`. */
   number(value: Ratio, places: number, minPlaces?: number): string;
@@ -56,15 +56,15 @@ function numberPattern(tag: string, device: DeviceLocale) {
   const intl = new Intl.NumberFormat(tag);
   const sample = Array.from(intl.format(1234567890.5));
   const digits = sample.filter((character) => DIGIT.test(character));
-  const marks = sample.filter((character) => !DIGIT.test(character));
-  const usualDecimal = marks[marks.length - 1]!;
-  const decimalMark = device.decimalSeparator ?? usualDecimal;
+  const separators = sample.filter((character) => !DIGIT.test(character));
+  const usualDecimal = separators[separators.length - 1]!;
+  const decimalSeparator = device.decimalSeparator ?? usualDecimal;
   // A phone's number format can be set apart from its language.
-  const groupMark = decimalMark === usualDecimal ? marks.slice(0, -1)[0] : device.digitGroupingSeparator;
+  const groupSeparator = decimalSeparator === usualDecimal ? separators.slice(0, -1)[0] : device.digitGroupingSeparator;
   return {
-    decimalMark,
-    groupMark: groupMark ?? '',
-    groups: marks.length > 4 ? /\B(?=(\d\d)*\d{3}$)/g : /\B(?=(\d{3})+$)/g,
+    decimalSeparator,
+    groupSeparator: groupSeparator ?? '',
+    groups: separators.length > 4 ? /\B(?=(\d\d)*\d{3}$)/g : /\B(?=(\d{3})+$)/g,
     longestUngrouped: Array.from(intl.format(1234)).length > 4 ? 3 : 4,
     localDigit: digits[0] === '1' ? null : (digit: string) => digits[(Number(digit) + 9) % 10]!,
   };
@@ -120,7 +120,7 @@ export function withRegion(locales: readonly [DeviceLocale, ...DeviceLocale[]]):
 export function createLocale(device: DeviceLocale): Locale {
   // Chromium on Linux can report "en-US@posix", which Intl rejects.
   const tag = device.languageTag.split('@')[0]!;
-  const { decimalMark, groupMark, groups, longestUngrouped, localDigit } = numberPattern(tag, device);
+  const { decimalSeparator, groupSeparator, groups, longestUngrouped, localDigit } = numberPattern(tag, device);
   const money = currencySample(tag, 'EUR');
   const symbolFollows = /^\p{Nd}/u.test(money);
   const symbolGap = /\s/.test(money) ? NO_BREAK : '';
@@ -134,22 +134,22 @@ export function createLocale(device: DeviceLocale): Locale {
 
   function digits(plain: string): string {
     const [integer = '', fraction] = plain.split('.');
-    const grouped = integer.length > longestUngrouped ? integer.replace(groups, groupMark) : integer;
-    return inLocalDigits(fraction ? grouped + decimalMark + fraction : grouped);
+    const grouped = integer.length > longestUngrouped ? integer.replace(groups, groupSeparator) : integer;
+    return inLocalDigits(fraction ? grouped + decimalSeparator + fraction : grouped);
   }
 
   const number: Locale['number'] = (value, places, minPlaces = 0) => digits(toDecimal(round(value, places), minPlaces));
   const integer = (count: number) => digits(String(count));
 
   return {
-    decimalMark,
-    groupMark,
+    decimalSeparator,
+    groupSeparator,
     currency,
     language: tag.split('-u-')[0]!,
     digits,
     number,
     integer,
-    typed: (value, places, minPlaces = 0) => toDecimal(round(value, places), minPlaces).replace('.', decimalMark),
+    typed: (value, places, minPlaces = 0) => toDecimal(round(value, places), minPlaces).replace('.', decimalSeparator),
     count: (count, noun) => countText(count, integer(count), noun),
     percent: (value) => t`${{ number: number(value, 1) }}%`,
     withCurrency: (amount, symbol) =>

@@ -1,4 +1,4 @@
-import { toDecimal } from '@/services/domain/decimal';
+import { toDecimal } from '@/domain/numbers/decimal';
 import cases from '@/testing/cases/typed-numbers.json';
 
 import { readTypedNumber, readTypedPrice } from './typedNumber';
@@ -69,5 +69,7 @@ test.each([
   ['5733p', '£', false, { error: 'hundredths in a total' }],
   ['€1.80', '£', true, { error: 'not a number', stray: '€' }],
 ])('the price %s where the symbol is %s', (text, symbol, isPerUnit, expected) => {
-  expect(readTypedPrice(text, { symbol, isPerUnit }, { decimalMark: '.', groupMark: ',' })).toMatchObject(expected);
+  expect(readTypedPrice(text, { symbol, isPerUnit }, { decimalSeparator: '.', groupSeparator: ',' })).toMatchObject(
+    expected,
+  );
 });

@@ -1,13 +1,13 @@
-import type { Exact } from '@/services/domain/decimal';
-import type { TypedPrice } from '@/services/domain/priceReadings';
-import { amountProblem, type AmountKind } from '@/services/domain/validation';
+import type { TypedPrice } from '@/domain/log/priceMeanings';
+import { amountProblem, type AmountKind } from '@/domain/log/validation';
+import type { Exact } from '@/domain/numbers/decimal';
 
 import { asDecimal, asThousands, simplify, splitDigits } from './digits';
 import type { Locale } from './locale';
 
 interface TypingRules {
   readonly places: number;
-  /** How "1,234" and "1.234" are read. `byDevice` trusts the device's decimal mark and asks about the other. */
+  /** How "1,234" and "1.234" are read. `byDevice` trusts the device's decimal separator and asks about the other. */
   readonly thousandShape: 'thousands' | 'decimals' | 'byDevice';
 }
 
@@ -26,7 +26,7 @@ export type TypingError =
 
 export type TypedNumber = { value: Exact } | { ask: [asDecimals: Exact, asThousands: Exact] } | TypingError;
 
-export function readTypedNumber(typed: string, kind: AmountKind, deviceDecimalMark: string): TypedNumber {
+export function readTypedNumber(typed: string, kind: AmountKind, deviceSeparator: string): TypedNumber {
   const { places, thousandShape } = TYPING_RULES[kind];
   const signed = simplify(typed);
   if (signed === '') return { error: 'required' };
@@ -37,7 +37,7 @@ export function readTypedNumber(typed: string, kind: AmountKind, deviceDecimalMa
   if (!digits) return { error: 'not a number' };
   if (text !== signed) return { error: 'too small' };
 
-  if (digits.mayBeThousands && thousandShape === 'byDevice' && digits.mark !== simplify(deviceDecimalMark)) {
+  if (digits.mayBeThousands && thousandShape === 'byDevice' && digits.separator !== simplify(deviceSeparator)) {
     return { ask: [asDecimal(digits, places), asThousands(digits)] };
   }
   const isThousands = digits.mayBeThousands && thousandShape === 'thousands';
@@ -58,7 +58,7 @@ function withoutSymbol(text: string, symbol: string): string {
 export function readTypedPrice(
   typed: string,
   { symbol, isPerUnit, kind = 'price' }: { symbol: string; isPerUnit: boolean; kind?: 'price' | 'cost' },
-  { decimalMark, groupMark }: Pick<Locale, 'decimalMark' | 'groupMark'>,
+  { decimalSeparator, groupSeparator }: Pick<Locale, 'decimalSeparator' | 'groupSeparator'>,
 ): TypedPrice | TypingError {
   const signed = simplify(typed);
   const bare = withoutSymbol(signed, symbol);
@@ -66,7 +66,7 @@ export function readTypedPrice(
   if (inHundredths !== undefined && !isPerUnit) return { error: 'hundredths in a total' };
   // "70,-" is how whole money is written in much of Europe.
   const text = (inHundredths ?? bare).trim().replace(/(\d)[.,][-–]$/, '$1');
-  const read = readTypedNumber(text, kind, decimalMark);
+  const read = readTypedNumber(text, kind, decimalSeparator);
   if ('error' in read) return read;
 
   const digits = splitDigits(text)!;
@@ -77,12 +77,12 @@ export function readTypedPrice(
       ...form,
       value: read.value,
       otherValue: digits.mayBeThousands ? asThousands(digits) : null,
-      isMarkOpen: false,
+      isSeparatorUnclear: false,
     };
   }
   const [decimal, thousands] = read.ask;
-  // A total has no third decimal to be taken for, so there the device's own grouping mark is trusted.
-  return !isPerUnit && digits.mark === simplify(groupMark)
-    ? { ...form, value: thousands, otherValue: decimal, isMarkOpen: false }
-    : { ...form, value: decimal, otherValue: thousands, isMarkOpen: true };
+  // A total has no third decimal to be taken for, so there the device's own grouping separator is trusted.
+  return !isPerUnit && digits.separator === simplify(groupSeparator)
+    ? { ...form, value: thousands, otherValue: decimal, isSeparatorUnclear: false }
+    : { ...form, value: decimal, otherValue: thousands, isSeparatorUnclear: true };
 }

@@ -1,4 +1,4 @@
-import { oldestFirst, type Vehicle } from '@/services/domain/records';
+import { oldestFirst, type Vehicle } from '@/domain/log/records';
 
 import { memoize } from './memoize';
 import { shortName } from './text';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { Component, type PropsWithChildren } from 'react';
 
-import { explainFailure } from '@/hooks/useWrites';
 import { sentences } from '@/utils/text';
+import { explainFailure } from '@/wording/failures';
 
 import { EmptyState } from './EmptyState';
 

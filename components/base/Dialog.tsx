@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Question } from '@/contexts/OverlayContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { radius, space } from '@/theme';
+import type { Question } from '@/wording/questions/question';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

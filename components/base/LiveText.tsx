@@ -1,4 +1,4 @@
-import { useSaidOnChange } from '@/hooks/useSaidOnChange';
+import { useSaidOnChange } from '@/hooks/shell/useSaidOnChange';
 
 import { AppText, type AppTextProps } from './AppText';
 import { layout } from './layout';

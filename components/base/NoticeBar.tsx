@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { useShownNotice, type UndoManner } from '@/hooks/useShownNotice';
+import { useShownNotice, type UndoManner } from '@/hooks/shell/useShownNotice';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
 
 import { Announced } from './Announced';

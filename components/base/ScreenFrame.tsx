@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, View, type ScrollView, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { UndoManner } from '@/hooks/useShownNotice';
+import type { UndoManner } from '@/hooks/shell/useShownNotice';
 import { space } from '@/theme';
 
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { layout } from './layout';
 import { NoticeBar } from './NoticeBar';
 import { Panel } from './Panel';

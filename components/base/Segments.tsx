@@ -3,7 +3,7 @@ import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 're
 
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { radius, space, typeSize } from '@/theme';
 
 import { AppText } from './AppText';

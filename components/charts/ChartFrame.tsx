@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/base/AppText';
 import { FittedText, widthOfFigure } from '@/components/base/FittedText';
+import { ChartTouch } from '@/components/gestures';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { FIXED_TEXT_SCALE, space, typeSize } from '@/theme';
 
@@ -15,9 +15,6 @@ import { xAt, yAt, type Frame } from './frame';
 const INSET = 10;
 const LABEL_HEIGHT = 20;
 const MOST_LABEL_WIDTH = 120;
-/** How far a finger moves before its direction counts, as for a scrolling screen. */
-const SLACK = 8;
-const LONGEST_PRESS_MS = 10_000;
 
 /** Leaves room on the left for a label as long as this one. */
 export function useFrame(width: number, height: number, longestLabel: string): Frame {
@@ -96,21 +93,7 @@ interface Props {
 
 /** What every chart has: time along the bottom, and one surface to press or drag on. */
 export function ChartFrame({ frame, label, timeTicks, onPoint, testID, children }: Props) {
-  const point = ({ x }: { x: number }) => onPoint((x - frame.left) / (frame.right - frame.left));
-  // A drag that starts sideways is the chart's, wherever it then drifts. One that starts up or down scrolls the screen.
-  const drag = Gesture.Pan()
-    .withTestId(`${testID}-drag`)
-    .activeOffsetX([-SLACK, SLACK])
-    .failOffsetY([-SLACK, SLACK])
-    .runOnJS(true)
-    .onStart(point)
-    .onUpdate(point);
-  const tap = Gesture.Tap()
-    .withTestId(`${testID}-tap`)
-    .maxDuration(LONGEST_PRESS_MS)
-    .maxDistance(SLACK)
-    .runOnJS(true)
-    .onStart(point);
+  const point = (x: number) => onPoint((x - frame.left) / (frame.right - frame.left));
   return (
     <View
       testID={`${testID}-chart`}
@@ -121,9 +104,7 @@ export function ChartFrame({ frame, label, timeTicks, onPoint, testID, children 
     >
       {children}
       <TimeLabels frame={frame} ticks={timeTicks} />
-      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-        <View testID={`${testID}-touch`} collapsable={false} style={styles.touch} />
-      </GestureDetector>
+      <ChartTouch testID={testID} onTouch={point} />
     </View>
   );
 }
@@ -132,5 +113,4 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0 },
   value: { position: 'absolute', left: 0, height: LABEL_HEIGHT, paddingTop: space.xs / 2, textAlign: 'right' },
   time: { position: 'absolute' },
-  touch: { position: 'absolute', inset: 0 },
 });

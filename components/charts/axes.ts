@@ -1,5 +1,5 @@
-import { addMonths, dayFromNumber, dayNumber, firstOf, monthOf, yearOf } from '@/services/domain/days';
-import { ratio } from '@/services/domain/ratio';
+import { addMonths, dayFromNumber, dayNumber, firstOf, monthOf, yearOf } from '@/domain/numbers/days';
+import { ratio } from '@/domain/numbers/ratio';
 import type { Locale } from '@/utils/locale';
 
 /** `share` runs from 0 at the left or bottom to 1 at the right or top. */

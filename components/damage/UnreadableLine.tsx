@@ -5,10 +5,11 @@ import { AlertLine } from '@/components/base/AlertLine';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useFromStore } from '@/contexts/StoreContext';
-import { unreadableQuestion } from '@/hooks/questions/unreadable';
-import { useWrites } from '@/hooks/useWrites';
+import { useWrites } from '@/hooks/log/useWrites';
+import { settleUnreadable } from '@/services/recovery/unreadable';
+import type { Unreadable } from '@/services/store/checkStored';
 import { chooseVehicle } from '@/services/store/edits/vehicles';
-import { settleUnreadable, type Unreadable } from '@/services/store/unreadable';
+import { unreadableQuestion } from '@/wording/questions/unreadable';
 
 /** Reports stored records that are damaged, and offers to settle the first. */
 export function UnreadableLine() {

@@ -8,17 +8,17 @@ import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit, useRecords } from '@/contexts/StoreContext';
-import { useWrites } from '@/hooks/useWrites';
-import { exact } from '@/services/domain/decimal';
-import { otherEndOf, type Doubt } from '@/services/domain/doubts';
-import type { FillUp } from '@/services/domain/records';
+import { otherEndOf, type Doubt } from '@/domain/doubts/doubts';
+import type { FillUp } from '@/domain/log/records';
+import { exact } from '@/domain/numbers/decimal';
+import { useWrites } from '@/hooks/log/useWrites';
+import { applyFix, fixesThatFit } from '@/services/review/fittingFixes';
+import { stateOf } from '@/services/review/review';
 import type { Edit } from '@/services/store/edit';
 import { confirmFillUps } from '@/services/store/edits/fillUps';
-import { applyFix, fixesThatFit } from '@/services/store/fittingFixes';
-import { stateOf } from '@/services/store/review';
 import { space } from '@/theme';
-import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, pricesText, readingOf } from '@/utils/doubtText';
 import { dotted } from '@/utils/text';
+import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, pricesText, readingOf } from '@/wording/doubts';
 
 /** One fill-up's doubts, with the ways to settle them. */
 export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AlertLine } from '@/components/base/AlertLine';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { WIDESPREAD_TITLES } from '@/utils/doubtText';
 import { dotted } from '@/utils/text';
+import { WIDESPREAD_TITLES } from '@/wording/widespreadDoubts';
 
 /** Counts the fill-ups in doubt and leads through them. With none, it is not there. */
 export function DoubtsLine({ testID = 'doubts' }: { testID?: string }) {

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { Summary, type SummaryProps } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { FuelUse } from '@/services/domain/units';
+import type { FuelUse } from '@/domain/numbers/units';
 
 import { InUnit, UnitLabel } from './EconomyText';
 

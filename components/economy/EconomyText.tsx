@@ -1,8 +1,8 @@
 import { FittedText, type FittedTextProps } from '@/components/base/FittedText';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import type { EconomyUnit, FuelUse } from '@/services/domain/units';
+import type { EconomyUnit, FuelUse } from '@/domain/numbers/units';
 import type { Formats } from '@/utils/formats';
-import { UNIT_LABELS } from '@/utils/labels';
+import { UNIT_LABELS } from '@/utils/unitLabels';
 
 /** Text in the chosen unit, to go inside a text component. A switch then renders only this, and not what is around it. */
 export function InUnit({ children }: { children(unit: EconomyUnit): string }) {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { useTextScale } from '@/contexts/TextScaleContext';
-import type { EconomyUnit, FuelUse } from '@/services/domain/units';
+import type { EconomyUnit, FuelUse } from '@/domain/numbers/units';
 import { typeSize } from '@/theme';
 import type { Formats } from '@/utils/formats';
-import { UNIT_LABELS } from '@/utils/labels';
+import { UNIT_LABELS } from '@/utils/unitLabels';
 
 import { EconomyValue, InUnit } from './EconomyText';
 

@@ -8,7 +8,7 @@ import { useOverlay } from '@/contexts/OverlayContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
-import { UNIT_WORDS } from '@/utils/labels';
+import { UNIT_WORDS } from '@/utils/unitLabels';
 
 import { UnitLabel } from './EconomyText';
 import { UnitChoices } from './UnitChoices';

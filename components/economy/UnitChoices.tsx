@@ -9,11 +9,11 @@ import { useOverlay } from '@/contexts/OverlayContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { useWrites } from '@/hooks/useWrites';
-import { ECONOMY_UNITS, type EconomyUnit } from '@/services/domain/units';
+import { ECONOMY_UNITS, type EconomyUnit } from '@/domain/numbers/units';
+import { useWrites } from '@/hooks/log/useWrites';
+import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { radius, space, typeSize } from '@/theme';
-import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+import { UNIT_LABELS, UNIT_WORDS } from '@/utils/unitLabels';
 
 /** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
 const LINGER_MS = 150;

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Segments } from '@/components/base/Segments';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import { useWrites } from '@/hooks/useWrites';
-import { ECONOMY_UNITS } from '@/services/domain/units';
+import { ECONOMY_UNITS } from '@/domain/numbers/units';
+import { useWrites } from '@/hooks/log/useWrites';
 import { space } from '@/theme';
-import { UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+import { UNIT_LABELS, UNIT_WORDS } from '@/utils/unitLabels';
 
 /** The text size at which the four economy units share one line. */
 export function useUnitSegmentSize(): 'xs' | 'sm' {

@@ -6,10 +6,10 @@ import { IconButton } from '@/components/base/Button';
 import { layout } from '@/components/base/layout';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { useSaveBackup } from '@/hooks/useSaveBackup';
-import { useWrites } from '@/hooks/useWrites';
-import { backupReminderOf } from '@/services/domain/backupNeed';
+import { backupReminderOf } from '@/domain/log/backupNeed';
+import { useWrites } from '@/hooks/log/useWrites';
+import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
+import { useSaveBackup } from '@/hooks/transfer/useSaveBackup';
 import { dismissBackupReminder } from '@/services/store/edits/everything';
 
 /** Says how many fill-ups are in no backup, once that is 20, and saves one when pressed. */

@@ -5,8 +5,8 @@ import { Panel } from '@/components/base/Panel';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import type { FillUpForm } from '@/services/forms/fillUpForm';
 import { space } from '@/theme';
-import type { FillUpForm } from '@/utils/forms/fillUpForm';
 
 import { OdometerField } from './OdometerField';
 import { PriceField } from './PriceField';

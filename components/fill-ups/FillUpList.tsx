@@ -6,14 +6,14 @@ import { FLOATING_CLEARANCE } from '@/components/base/Button';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { yearsOf } from '@/services/domain/periods';
+import { yearsOf } from '@/domain/figures/periods';
 import { space } from '@/theme';
 
 import { FillUpRow } from './FillUpRow';
+import { restoreFocusOrder } from './focusOrder';
 import { logItemsOf, type LogItem } from './logItems';
 import { LogLines } from './LogLines';
 import { MonthHeader } from './MonthHeader';
-import { restoreReadingOrder } from './readingOrder';
 import { useLogScroll } from './useLogScroll';
 
 /** FlashList draws two rows at a time at first, and measures after each. */
@@ -69,7 +69,7 @@ export function FillUpList() {
       drawDistance={120}
       maxItemsInRecyclePool={4}
       overrideProps={FIRST_DRAWING}
-      onCommitLayoutEffect={() => restoreReadingOrder(list.current)}
+      onCommitLayoutEffect={() => restoreFocusOrder(list.current)}
       contentContainerStyle={styles.content}
     />
   );

@@ -8,21 +8,21 @@ import { Chip } from '@/components/base/Chip';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
-import { DoubtChip, doubtLabel } from '@/components/doubts/DoubtChip';
-import { useIsRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
+import { DoubtChip } from '@/components/doubts/DoubtChip';
+import { LeadEconomy, RowLead, useIsRowStacked } from '@/components/economy/LeadEconomy';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { exact } from '@/services/domain/decimal';
-import { stopOf, tankClosedBy, type History } from '@/services/domain/history';
-import { totalOf, unitPriceOf } from '@/services/domain/price';
-import type { FillUp } from '@/services/domain/records';
-import { stepTo } from '@/services/domain/steps';
-import type { Tank } from '@/services/domain/tanks';
+import { stopOf, tankClosedBy, type History } from '@/domain/log/history';
+import { totalOf, unitPriceOf } from '@/domain/log/price';
+import type { FillUp } from '@/domain/log/records';
+import { stepTo } from '@/domain/log/steps';
+import type { Tank } from '@/domain/log/stops';
+import { exact } from '@/domain/numbers/decimal';
 import { radius, space } from '@/theme';
 import { clip, dotted } from '@/utils/text';
-
-import { reasonOf } from './rowReason';
+import { doubtLabel } from '@/wording/doubts';
+import { reasonOf } from '@/wording/log/rowReason';
 
 interface ButtonProps {
   id: string;
@@ -77,12 +77,12 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
     ? tank.volume !== volume && t`This tank: ${{ distanceOnVolume: formats.fuelUse(tank) }}`
     : reasonOf(fillUp, history, figures, formats);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
-  const marks = [fillUp.isPartial && t`Partial`, showsMissed && t`Missed a fill-up`, doubt && doubtLabel(doubt)];
+  const tags = [fillUp.isPartial && t`Partial`, showsMissed && t`Missed a fill-up`, doubt && doubtLabel(doubt)];
   const spoken = [
     date,
     dotted(reading, formats.volume(volume)),
     cost,
-    ...marks,
+    ...tags,
     step && t`${{ distance: formats.distance(step.distance) }} driven`,
     clip(fillUp.note ?? '', 200),
     remark,

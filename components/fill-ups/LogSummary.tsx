@@ -7,7 +7,7 @@ import { InUnit } from '@/components/economy/EconomyText';
 import { UnitChip } from '@/components/economy/UnitChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
-import type { FuelUse } from '@/services/domain/units';
+import type { FuelUse } from '@/domain/numbers/units';
 import { FIXED_TEXT_SCALE, space, type ColorName } from '@/theme';
 
 const MOST_SCALE = 1.1;

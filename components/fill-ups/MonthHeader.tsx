@@ -6,8 +6,8 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { spendOn } from '@/services/domain/fuel';
-import type { FillUp } from '@/services/domain/records';
+import { spendOn } from '@/domain/log/fuel';
+import type { FillUp } from '@/domain/log/records';
 import { space, TARGET } from '@/theme';
 
 interface Props {

@@ -9,8 +9,8 @@ import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useProvided } from '@/contexts/provided';
 import { useRecords } from '@/contexts/StoreContext';
-import { vehiclesThatFit } from '@/services/store/fittingFixes';
-import type { FillUpForm, FillUpValues } from '@/utils/forms/fillUpForm';
+import type { FillUpForm, FillUpValues } from '@/services/forms/fillUpForm';
+import { vehiclesThatFit } from '@/services/review/fittingFixes';
 import { shownVehicleNames } from '@/utils/vehicleNames';
 
 /** The odometer, with the previous reading and the ways out of one that does not fit. */
@@ -35,7 +35,10 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
       onPress: () => onChangeVehicle(id),
     });
   }
-  if (trip) choices.push({ label: trip.label, onPress: () => field.onChange(trip.odometer) });
+  if (trip) {
+    const label = t`Trip of ${{ distance: formats.distance(trip.distance) }}: ${{ reading: formats.distanceValue(trip.odometer) }}`;
+    choices.push({ label, onPress: () => field.onChange(trip.text) });
+  }
   if (clash && fieldState.invalid) {
     // Pushed, so that this form waits underneath.
     const onPress = () => navigation.dispatch(StackActions.push('FillUp', { id: clash.id }));

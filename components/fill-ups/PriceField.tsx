@@ -8,16 +8,19 @@ import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { layout } from '@/components/base/layout';
 import { Segments } from '@/components/base/Segments';
 import { TextField } from '@/components/form/TextField';
-import { usePurchaseValues } from '@/hooks/usePurchaseValues';
-import { exact, type Exact } from '@/services/domain/decimal';
-import { totalOf, unitPriceOf, type Purchase } from '@/services/domain/price';
-import { ratioOf } from '@/services/domain/ratio';
-import { PRICE_ENTRIES, type PriceEntry } from '@/services/domain/records';
+import { useLogbook } from '@/contexts/LogbookContext';
+import { totalOf, unitPriceOf, type Purchase } from '@/domain/log/price';
+import { PRICE_ENTRIES, type PriceEntry } from '@/domain/log/records';
+import { exact, type Exact } from '@/domain/numbers/decimal';
+import { ratioOf } from '@/domain/numbers/ratio';
+import type { VolumeUnit } from '@/domain/numbers/units';
+import { usePurchaseValues } from '@/hooks/editors/usePurchaseValues';
+import { ignoreErrors } from '@/services/forms/formReader';
+import type { PurchaseChoice, PurchaseRules, PurchaseValues } from '@/services/forms/purchaseRules';
 import type { Formats } from '@/utils/formats';
-import { ignoreErrors } from '@/utils/forms/fields';
-import type { PurchaseChoice, PurchaseRules, PurchaseValues } from '@/utils/forms/purchaseRules';
-import { PRICE_ENTRY_LABELS } from '@/utils/labels';
 import { dotted } from '@/utils/text';
+import { PRICE_ENTRY_LABELS } from '@/wording/labels';
+import { priceChoiceText } from '@/wording/priceChoices';
 
 function writePrice(entry: PriceEntry, amount: Exact, formats: Formats): string {
   return entry === 'total' ? t`Total ${{ amount: formats.money(amount) }}` : formats.unitPrice(ratioOf(amount));
@@ -36,16 +39,23 @@ function textFor(purchase: Purchase | undefined, entry: PriceEntry, formats: For
   return total ? formats.typedPrice(entry === 'unit' ? unitPriceOf(purchase)! : ratioOf(total)) : '';
 }
 
-function Choices({
-  choices,
-  onChoose,
-}: {
+interface ChoicesProps {
   choices: PurchaseChoice[];
+  unit: VolumeUnit;
   onChoose(values: Partial<PurchaseValues>): void;
-}) {
+}
+
+function Choices({ choices, unit, onChoose }: ChoicesProps) {
+  const { formats } = useLogbook();
   if (choices.length === 0) return null;
   return (
-    <ChoiceChips choices={choices.map(({ values, ...choice }) => ({ ...choice, onPress: () => onChoose(values) }))} />
+    <ChoiceChips
+      choices={choices.map(({ values, label, isChosen }) => ({
+        label: priceChoiceText(label, unit, formats),
+        isChosen,
+        onPress: () => onChoose(values),
+      }))}
+    />
   );
 }
 
@@ -66,7 +76,7 @@ function UnitPriceField({ rules }: { rules: PurchaseRules }) {
         value={rules.textOf('unitPrice', values).text}
         helper={amount && isReread ? formats.unitPrice(ratioOf(amount)) : undefined}
       />
-      <Choices choices={rules.choicesFor('unitPrice', values)} onChoose={change} />
+      <Choices choices={rules.choicesFor('unitPrice', values)} unit={rules.unitOf(values)} onChoose={change} />
     </>
   );
 }
@@ -140,7 +150,7 @@ export function PriceField({ rules }: { rules: PurchaseRules }) {
             </Detail>
           )}
         </View>
-        <Choices choices={choices} onChoose={enter} />
+        <Choices choices={choices} unit={rules.unitOf(values)} onChoose={enter} />
       </View>
       {isByMoney && <UnitPriceField rules={rules} />}
     </>

@@ -11,10 +11,9 @@ import { usePanelStyles } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { exact } from '@/services/domain/decimal';
-import { stopsFrom } from '@/services/domain/history';
-import { fillUpsAt, fillUpsOf, odometerOf } from '@/services/domain/stops';
-import type { Tank } from '@/services/domain/tanks';
+import { stopsFrom } from '@/domain/log/history';
+import { fillUpsAt, fillUpsOf, odometerOf, type Tank } from '@/domain/log/stops';
+import { exact } from '@/domain/numbers/decimal';
 import { space } from '@/theme';
 
 const ROWS_AT_A_TIME = 20;

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { Segments } from '@/components/base/Segments';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { usePurchaseValues } from '@/hooks/usePurchaseValues';
-import { exact } from '@/services/domain/decimal';
-import { ratioOf } from '@/services/domain/ratio';
-import { VOLUME_UNITS, type VolumeUnit } from '@/services/domain/units';
-import { ignoreErrors } from '@/utils/forms/fields';
-import type { PurchaseRules } from '@/utils/forms/purchaseRules';
-import { UNIT_LABELS } from '@/utils/labels';
+import { exact } from '@/domain/numbers/decimal';
+import { ratioOf } from '@/domain/numbers/ratio';
+import { VOLUME_UNITS, type VolumeUnit } from '@/domain/numbers/units';
+import { usePurchaseValues } from '@/hooks/editors/usePurchaseValues';
+import { ignoreErrors } from '@/services/forms/formReader';
+import type { PurchaseRules } from '@/services/forms/purchaseRules';
+import { UNIT_LABELS } from '@/utils/unitLabels';
 
 /** The volume, whose unit can be changed for this fill-up. For a purchase by money it shows what that comes to. */
 export function VolumeField({ rules }: { rules: PurchaseRules }) {

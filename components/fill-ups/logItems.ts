@@ -1,7 +1,7 @@
-import { monthOf } from '@/services/domain/days';
-import type { History } from '@/services/domain/history';
-import type { FillUp } from '@/services/domain/records';
-import { fillUpsOf } from '@/services/domain/stops';
+import type { History } from '@/domain/log/history';
+import type { FillUp } from '@/domain/log/records';
+import { fillUpsOf } from '@/domain/log/stops';
+import { monthOf } from '@/domain/numbers/days';
 
 export interface MonthItem {
   readonly id: string;

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/contexts/TodayContext';
-import type { Day } from '@/services/domain/days';
+import type { Day } from '@/domain/numbers/days';
 import { TARGET } from '@/theme';
 import { dayOf, momentOn } from '@/utils/clock';
 

@@ -11,15 +11,15 @@ import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit, useFromStore } from '@/contexts/StoreContext';
-import { ALL_TIME, yearsOf } from '@/services/domain/periods';
-import { inUse, oldestFirst } from '@/services/domain/records';
-import { vehiclesTogether, type VehiclePeriod } from '@/services/domain/vehicleComparison';
+import { ALL_TIME, yearsOf } from '@/domain/figures/periods';
+import { vehiclesTogether, type VehiclePeriod } from '@/domain/figures/vehicleComparison';
+import { inUse, oldestFirst } from '@/domain/log/records';
 import { logbookOf, periodOf } from '@/services/store/derive';
 import { createFormats } from '@/utils/formats';
 import { shownVehicleNames } from '@/utils/vehicleNames';
+import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from '@/wording/stats/periods';
 
 import { PeriodFigures } from './PeriodFigures';
-import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from './periodText';
 
 function VehicleRow({ text }: { text: PeriodText }) {
   const unit = useSpokenEconomyUnit();

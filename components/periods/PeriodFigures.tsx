@@ -6,11 +6,10 @@ import { layout } from '@/components/base/layout';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { useIsRowStacked, LeadEconomy, RowLead } from '@/components/economy/LeadEconomy';
 import { space } from '@/theme';
-
-import type { PeriodText } from './periodText';
+import type { PeriodText } from '@/wording/stats/periods';
 
 /** Laid out as a fill-up is: the economy leads, the distance is under the title, and money is on the right. */
-export function PeriodFigures({ text, mark }: { text: PeriodText; mark?: ReactNode }) {
+export function PeriodFigures({ text, icon }: { text: PeriodText; icon?: ReactNode }) {
   const { title, average, formats, amounts, spend, costPerDistance, notes, doubt } = text;
   const isStacked = useIsRowStacked();
   return (
@@ -30,7 +29,7 @@ export function PeriodFigures({ text, mark }: { text: PeriodText; mark?: ReactNo
             <AppText weight="semibold" style={layout.shrink}>
               {title}
             </AppText>
-            {mark}
+            {icon}
           </View>
           <AppText weight="semibold" style={layout.end}>
             {spend}

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { usePanelStyles } from '@/components/base/Panel';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { ALL_TIME, yearsOf } from '@/services/domain/periods';
+import { ALL_TIME, yearsOf } from '@/domain/figures/periods';
 import { space } from '@/theme';
 
 import { YearRow } from './YearRow';

@@ -5,12 +5,12 @@ import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
-import { ALL_TIME } from '@/services/domain/periods';
+import { ALL_TIME } from '@/domain/figures/periods';
 import { periodOf } from '@/services/store/derive';
 import { dotted } from '@/utils/text';
+import { describePeriod, spokenPeriod } from '@/wording/stats/periods';
 
 import { PeriodFigures } from './PeriodFigures';
-import { describePeriod, spokenPeriod } from './periodText';
 import { YearWorking } from './YearWorking';
 
 /** A year, or all of them together, which opens its working. */
@@ -42,7 +42,7 @@ export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
       >
         <PeriodFigures
           text={text}
-          mark={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />}
+          icon={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />}
         />
       </Touchable>
       {isOpen && <YearWorking period={period} />}

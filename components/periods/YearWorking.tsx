@@ -1,45 +1,16 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
 import { Summaries, Summary } from '@/components/base/Summary';
-import { costPerDistanceSum, distanceSum, economySum } from '@/components/stats/sums';
 import { Sum } from '@/components/stats/WorkingPanel';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
-import { subtract } from '@/services/domain/decimal';
-import type { Period } from '@/services/domain/periods';
-import type { TankSum } from '@/services/domain/tanks';
+import type { Period } from '@/domain/figures/periods';
+import { subtract } from '@/domain/numbers/decimal';
 import { space } from '@/theme';
-import type { Formats } from '@/utils/formats';
-
-function boughtText({ fillUpCount: count, ...period }: Period, formats: Formats): string {
-  const [n, volume] = [formats.integer(count), formats.volume(period.volume)];
-  return plural(count, {
-    one: `You bought ${volume} in ${n} fill-up.`,
-    other: `You bought ${volume} in ${n} fill-ups.`,
-  });
-}
-
-function averageText(average: TankSum, formats: Formats): string {
-  const [count, n, distanceOnVolume] = [
-    average.tankCount,
-    formats.integer(average.tankCount),
-    formats.fuelUse(average),
-  ];
-  return plural(count, {
-    one: `The average is of ${n} tank: ${distanceOnVolume}.`,
-    other: `The average is of ${n} tanks: ${distanceOnVolume}.`,
-  });
-}
-
-function pricedText(count: number, formats: Formats): string {
-  const [n, unit] = [formats.integer(count), formats.distanceUnit];
-  return plural(count, {
-    one: `The cost per ${unit} is of ${n} tank with prices.`,
-    other: `The cost per ${unit} is of ${n} tanks with prices.`,
-  });
-}
+import { costPerDistanceSum, distanceSum, economySum } from '@/wording/stats/sums';
+import { averageText, boughtText, pricedText } from '@/wording/stats/yearWorking';
 
 function Readings({ driven: { opening, closing, distance } }: { driven: NonNullable<Period['driven']> }) {
   const { formats } = useLogbook();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import type { ReminderStatus } from '@/services/domain/reminders';
+import type { ReminderStatus } from '@/domain/service-book/reminders';
 import { radius } from '@/theme';
 
 import { STATUS_LOOKS } from './statusLooks';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AlertLine } from '@/components/base/AlertLine';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useCountdowns } from '@/hooks/useCountdowns';
-import { labelled, STATUS_LABELS } from '@/utils/labels';
+import { useCountdowns } from '@/hooks/log/useCountdowns';
 import { shortName } from '@/utils/text';
+import { labelled, STATUS_LABELS } from '@/wording/labels';
 
 import { STATUS_LOOKS } from './statusLooks';
 

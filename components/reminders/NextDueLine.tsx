@@ -3,12 +3,11 @@ import { useWatch } from 'react-hook-form';
 
 import { PreviewLine } from '@/components/form/PreviewLine';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { countdownOf, type CountdownContext } from '@/services/domain/reminders';
-import { withService } from '@/services/domain/serviceReadings';
-import { ignoreErrors } from '@/utils/forms/fields';
-import type { ReminderForm, ReminderValues } from '@/utils/forms/reminderForm';
-
-import { nextDueText } from './countdownText';
+import { countdownOf, type CountdownContext } from '@/domain/service-book/reminders';
+import { withService } from '@/domain/service-book/serviceReadings';
+import { ignoreErrors } from '@/services/forms/formReader';
+import type { ReminderForm, ReminderValues } from '@/services/forms/reminderForm';
+import { nextDueText } from '@/wording/countdowns';
 
 /** Says when the reminder will be due, as the driver types. */
 export function NextDueLine({ rules, context }: { rules: ReminderForm; context: CountdownContext }) {

@@ -7,7 +7,7 @@ import { DateField, DueDateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { asksWhenLastDone, type ReminderValues } from '@/utils/forms/reminderForm';
+import { asksWhenLastDone, type ReminderValues } from '@/services/forms/reminderForm';
 
 function TitleSuggestions() {
   const { vehicle } = useLogbook();

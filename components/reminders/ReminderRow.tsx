@@ -11,13 +11,13 @@ import { Panel } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { themedStyles, useTheme } from '@/contexts/ThemeContext';
-import type { Day } from '@/services/domain/days';
-import type { Countdown } from '@/services/domain/reminders';
+import type { Day } from '@/domain/numbers/days';
+import type { Countdown } from '@/domain/service-book/reminders';
 import { radius, space } from '@/theme';
-import { STATUS_LABELS } from '@/utils/labels';
 import { dotted, shortName } from '@/utils/text';
+import { intervalLines, remainingParts } from '@/wording/countdowns';
+import { STATUS_LABELS } from '@/wording/labels';
 
-import { intervalLines, remainingParts } from './countdownText';
 import { STATUS_LOOKS } from './statusLooks';
 
 interface Props {

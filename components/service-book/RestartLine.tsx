@@ -2,14 +2,14 @@ import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
 import { PreviewLine } from '@/components/form/PreviewLine';
-import { nextDueText } from '@/components/reminders/countdownText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { byId, type Reminder } from '@/services/domain/records';
-import { countdownOf, type CountdownContext } from '@/services/domain/reminders';
-import { withService } from '@/services/domain/serviceReadings';
-import { ignoreErrors } from '@/utils/forms/fields';
-import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
+import { byId, type Reminder } from '@/domain/log/records';
+import { countdownOf, type CountdownContext } from '@/domain/service-book/reminders';
+import { withService } from '@/domain/service-book/serviceReadings';
+import { ignoreErrors } from '@/services/forms/formReader';
+import type { ServiceForm, ServiceValues } from '@/services/forms/serviceForm';
 import { dotted, shortName } from '@/utils/text';
+import { nextDueText } from '@/wording/countdowns';
 
 interface Props {
   rules: ServiceForm;

@@ -7,9 +7,9 @@ import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { isSameText, type Reminder } from '@/services/domain/records';
-import { setValues } from '@/utils/forms/fields';
-import type { ServiceForm, ServiceValues } from '@/utils/forms/serviceForm';
+import { isSameText, type Reminder } from '@/domain/log/records';
+import { setValues } from '@/hooks/editors/setValues';
+import type { ServiceForm, ServiceValues } from '@/services/forms/serviceForm';
 import { shortName } from '@/utils/text';
 
 interface Props {

@@ -5,9 +5,9 @@ import { FLOATING_CLEARANCE } from '@/components/base/Button';
 import { layout } from '@/components/base/layout';
 import { usePanelStyles } from '@/components/base/Panel';
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { Service } from '@/services/domain/records';
-import { costOf, servicesByYear } from '@/services/domain/runningCosts';
-import type { Readings } from '@/services/domain/serviceReadings';
+import type { Service } from '@/domain/log/records';
+import { costOf, servicesByYear } from '@/domain/service-book/runningCosts';
+import type { Readings } from '@/domain/service-book/serviceReadings';
 import { space } from '@/theme';
 
 import { ServiceRow } from './ServiceRow';

@@ -7,9 +7,9 @@ import { layout } from '@/components/base/layout';
 import { usePanelStyles } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { exact } from '@/services/domain/decimal';
-import type { Service } from '@/services/domain/records';
-import { odometerAt, type Readings } from '@/services/domain/serviceReadings';
+import type { Service } from '@/domain/log/records';
+import { exact } from '@/domain/numbers/decimal';
+import { odometerAt, type Readings } from '@/domain/service-book/serviceReadings';
 import { clip, dotted, shortName } from '@/utils/text';
 
 interface Props {

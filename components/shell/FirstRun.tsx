@@ -7,8 +7,8 @@ import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
 import { UnreadableLine } from '@/components/damage/UnreadableLine';
-import { useDataActions } from '@/hooks/useDataActions';
-import { importableFiles } from '@/utils/labels';
+import { useDataActions } from '@/hooks/transfer/useDataActions';
+import { importableFiles } from '@/wording/labels';
 
 /** Every tab, until there is a vehicle. */
 export function FirstRun() {

@@ -3,7 +3,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { LogbookProvider } from '@/contexts/LogbookContext';
 import { useStore } from '@/contexts/StoreContext';
-import type { Records } from '@/services/domain/records';
+import type { Records } from '@/domain/log/records';
 
 /** Takes the place of a screen whose vehicle has gone. */
 export function Leave() {

@@ -8,13 +8,13 @@ import { useHasRoomForIcon } from '@/components/base/MenuRow';
 import { PANEL_PADDING, usePanelStyles } from '@/components/base/Panel';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
+import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { space, typeSize } from '@/theme';
+import type { AmountStat, MissingFigure } from '@/wording/stats/stat';
+import { titleOf } from '@/wording/stats/statCards';
 
-import type { AmountStat, MissingFigure } from './stat';
 import { StatButton, type StatProps } from './StatButton';
 import { NeedsMore } from './StatCard';
-import { titleOf } from './statCards';
 
 const ICON_ROOM = 52;
 const CHEVRON = 14;

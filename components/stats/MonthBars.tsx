@@ -10,12 +10,12 @@ import { gridPath, xAt, yAt } from '@/components/charts/frame';
 import { barPath } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { ONE } from '@/services/domain/decimal';
-import { spendOn } from '@/services/domain/fuel';
-import { monthNamesOf } from '@/services/domain/periods';
-import { labelled } from '@/utils/labels';
+import { monthNamesOf } from '@/domain/figures/periods';
+import { spendOn } from '@/domain/log/fuel';
+import { ONE } from '@/domain/numbers/decimal';
+import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { sentences } from '@/utils/text';
+import { labelled } from '@/wording/labels';
 
 const HEIGHT = 130;
 const MONTHS = 12;

@@ -5,7 +5,7 @@ import { dotsPath, linePath, pointText } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { approximateFuelPerDistance, ECONOMY_PARTS } from '@/services/domain/units';
+import { approximateFuelPerDistance, ECONOMY_PARTS } from '@/domain/numbers/units';
 
 const TANKS = 10;
 const FEWEST_TANKS = 3;

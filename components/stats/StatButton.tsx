@@ -3,12 +3,11 @@ import type { PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/base/Touchable';
-import { doubtLabel } from '@/components/doubts/DoubtChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
-
-import type { Stat, StatId } from './stat';
-import { titleOf } from './statCards';
+import { doubtLabel } from '@/wording/doubts';
+import type { Stat, StatId } from '@/wording/stats/stat';
+import { titleOf } from '@/wording/stats/statCards';
 
 export interface StatProps<Shown = Stat> {
   id: StatId;

@@ -11,11 +11,11 @@ import { EconomyValue, UnitLabel } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { space, typeSize } from '@/theme';
+import type { MissingFigure, Stat, StatId } from '@/wording/stats/stat';
+import { titleOf } from '@/wording/stats/statCards';
 
 import { Sparkline } from './Sparkline';
-import type { MissingFigure, Stat, StatId } from './stat';
 import { StatButton, type StatProps } from './StatButton';
-import { titleOf } from './statCards';
 import { VERDICT_LOOKS } from './verdictLooks';
 
 export const STAT_PADDING = space.md;

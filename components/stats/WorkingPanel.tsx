@@ -6,9 +6,8 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { radius, space } from '@/theme';
-
-import type { Stat } from './stat';
-import { economySum } from './sums';
+import type { Stat } from '@/wording/stats/stat';
+import { economySum } from '@/wording/stats/sums';
 
 /** To key into a calculator. */
 export function Sum({ text }: { text: string }) {

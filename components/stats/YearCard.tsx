@@ -11,13 +11,14 @@ import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { EconomySummary } from '@/components/economy/EconomySummary';
-import { periodNotes } from '@/components/periods/periodText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { doubtIn, yearsOf } from '@/services/domain/periods';
-import type { Service } from '@/services/domain/records';
-import { costOf, servicesByYear } from '@/services/domain/runningCosts';
+import { doubtIn } from '@/domain/doubts/openDoubts';
+import { yearsOf } from '@/domain/figures/periods';
+import type { Service } from '@/domain/log/records';
+import { costOf, servicesByYear } from '@/domain/service-book/runningCosts';
 import { periodOf } from '@/services/store/derive';
 import { space } from '@/theme';
+import { periodNotes } from '@/wording/stats/periods';
 
 import { MonthBars } from './MonthBars';
 

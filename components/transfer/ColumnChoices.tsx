@@ -12,10 +12,9 @@ import { PanelList } from '@/components/base/PanelList';
 import { Touchable } from '@/components/base/Touchable';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { MEANINGS, missingMeanings, withMeaning, type Columns } from '@/services/transfer/import/columns/meanings';
-import type { Table } from '@/services/transfer/import/logFile';
-
-import { columnName, MEANING_LABELS, samplesOf } from './columnText';
+import { MEANINGS, missingMeanings, withMeaning, type Columns } from '@/services/transfer/import/meanings';
+import type { Table } from '@/services/transfer/import/tables/table';
+import { columnName, MEANING_LABELS, samplesOf } from '@/wording/import/columns';
 
 const MOST_COLUMNS = 100;
 

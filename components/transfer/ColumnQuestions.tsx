@@ -1,4 +1,4 @@
-import { msg, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
@@ -6,43 +6,12 @@ import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { Panel } from '@/components/base/Panel';
 import { Touchable } from '@/components/base/Touchable';
-import { keyOf, type Meaning, type Reading } from '@/services/transfer/import/columns/meanings';
-import type { ColumnQuestion, Topic } from '@/services/transfer/import/columns/proposeColumns';
-import type { Table } from '@/services/transfer/import/logFile';
+import type { Topic } from '@/services/transfer/import/answers';
+import type { ColumnQuestion } from '@/services/transfer/import/columns/proposeColumns';
+import { keyOf } from '@/services/transfer/import/meanings';
+import type { Table } from '@/services/transfer/import/tables/table';
 import { space } from '@/theme';
-import { clip } from '@/utils/text';
-import { translated } from '@/utils/translated';
-
-import { columnName, MEANING_LABELS, samplesOf } from './columnText';
-
-const TITLES: Record<Topic, string> = translated({
-  distance: msg`Which column is the odometer or the trip?`,
-  purchase: msg`Which columns are the fuel and the money?`,
-  partial: msg`Which fill-ups are partial?`,
-});
-
-const WITH_NO_COLUMN: Record<Topic, string> = translated({
-  distance: msg`None: import with no readings`,
-  purchase: msg`None`,
-  partial: msg`None: all are full`,
-});
-
-function describe({ columns, partialValues }: Reading, topic: Topic, table: Table): string {
-  const used = (Object.entries(columns) as [Meaning, number | undefined][]).filter(
-    (entry): entry is [Meaning, number] => entry[1] !== undefined,
-  );
-  if (used.length === 0) return WITH_NO_COLUMN[topic];
-  const values = partialValues?.map((value) => (value ? t`“${{ text: clip(value, 20) }}”` : t`blank`));
-  if (values?.length) {
-    const value = values.reduce((first, second) => t`${first} or ${second}`);
-    return t`Where “${{ column: columnName(table, used[0]![1]) }}” is ${value}`;
-  }
-  const lines = used.map(
-    ([meaning, index]) =>
-      t`${{ meaning: MEANING_LABELS[meaning] }} is “${{ column: columnName(table, index) }}”: ${{ samples: samplesOf(table, index).slice(0, 2).join('\u00A0·\u00A0') }}`,
-  );
-  return [...lines, ...(topic === 'purchase' && used.length === 1 ? [t`No prices`] : [])].join('\n');
-}
+import { COLUMN_QUESTIONS, describeLayout } from '@/wording/import/columns';
 
 interface Props {
   table: Table;
@@ -50,16 +19,18 @@ interface Props {
   onChoose(topic: Topic, key: string): void;
 }
 
-/** Where a table's values allow more than one reading. */
+/** Where a table's values allow more than one layout. */
 export function ColumnQuestions({ table, questions, onChoose }: Props) {
-  return questions.map(({ topic, readings, chosen }) => (
+  return questions.map(({ topic, layouts, chosen }) => (
     <Panel key={topic} testID="import-question">
       <AppText weight="semibold" tone={chosen ? 'text' : 'caution'}>
-        {readings.length === 1 ? t`No odometer or trip was found. Choose its column below, or:` : TITLES[topic]}
+        {layouts.length === 1
+          ? t`No odometer or trip was found. Choose its column below, or:`
+          : COLUMN_QUESTIONS[topic]}
       </AppText>
-      <View role="radiogroup" aria-label={TITLES[topic]} style={layout.lines}>
-        {readings.map((reading) => {
-          const [key, text, isChosen] = [keyOf(reading), describe(reading, topic, table), reading === chosen];
+      <View role="radiogroup" aria-label={COLUMN_QUESTIONS[topic]} style={layout.lines}>
+        {layouts.map((one) => {
+          const [key, text, isChosen] = [keyOf(one), describeLayout(one, topic, table), one === chosen];
           return (
             <Touchable
               key={key}

@@ -1,31 +1,18 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import { Detail, Heading } from '@/components/base/AppText';
 import { Summaries, Summary } from '@/components/base/Summary';
-import { haveSameUnits } from '@/services/domain/conversion';
-import { spendOn } from '@/services/domain/fuel';
-import type { Vehicle } from '@/services/domain/records';
-import type { Units } from '@/services/domain/units';
-import type { VehicleResult } from '@/services/transfer/import/previewVehicle';
+import { haveSameUnits } from '@/domain/log/conversion';
+import { spendOn } from '@/domain/log/fuel';
+import type { Vehicle } from '@/domain/log/records';
+import type { Units } from '@/domain/numbers/units';
+import type { VehicleResult } from '@/services/transfer/import/meeting/meetLog';
 import type { Noun } from '@/utils/counts';
 import type { Formats } from '@/utils/formats';
-import { UNIT_LABELS, unitsText } from '@/utils/labels';
 import { dotted } from '@/utils/text';
-
-const COUNTS = {
-  unpriced: (count: number, n: string) =>
-    plural(count, { one: `${n} fill-up without a price`, other: `${n} fill-ups without a price` }),
-  held: (count: number, n: string) =>
-    plural(count, { one: `${n} fill-up already in your log`, other: `${n} fill-ups already in your log` }),
-  repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
-  marked: (count: number, n: string) =>
-    plural(count, {
-      one: `${n} fill-up in your log will be marked as following a missed one`,
-      other: `${n} fill-ups in your log will be marked as following a missed one`,
-    }),
-  toCheck: (count: number, n: string) =>
-    plural(count, { one: `${n} fill-up to check afterwards`, other: `${n} fill-ups to check afterwards` }),
-};
+import { UNIT_LABELS } from '@/utils/unitLabels';
+import { OUTCOME_COUNTS } from '@/wording/import/counts';
+import { unitsText } from '@/wording/labels';
 
 interface Props {
   vehicle: Vehicle;
@@ -39,7 +26,8 @@ export function ImportOutcome({ vehicle, result, fileUnits, formats }: Props) {
   const { fillUps, services, repeats, alreadyHeld, changed, updated, toCheck, figures } = result;
   const [first, last] = [fillUps[0], fillUps[fillUps.length - 1]];
   const some = (count: number, noun: Noun) => count > 0 && formats.count(count, noun);
-  const say = (count: number, what: keyof typeof COUNTS) => count > 0 && COUNTS[what](count, formats.integer(count));
+  const say = (count: number, what: keyof typeof OUTCOME_COUNTS) =>
+    count > 0 && OUTCOME_COUNTS[what](count, formats.integer(count));
   const marked = updated.length - changed.filter(({ keep }) => keep === 'file').length;
   const spend = spendOn(fillUps);
   const isWholeLog = !!first && figures.totals.spend === spend && alreadyHeld + changed.length === 0;

@@ -4,13 +4,14 @@ import { Detail } from '@/components/base/AppText';
 import { Panel } from '@/components/base/Panel';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { Part } from '@/services/transfer/import/openFile';
-import type { Answers, PartPreview } from '@/services/transfer/import/previewPart';
+import type { Answers } from '@/services/transfer/import/answers';
+import type { PartPreview } from '@/services/transfer/import/importFile';
+import type { Part } from '@/services/transfer/import/tables/readParts';
 import { shortName } from '@/utils/text';
+import { remarkText } from '@/wording/import/findings';
 
 import { ColumnChoices } from './ColumnChoices';
 import { ColumnQuestions } from './ColumnQuestions';
-import { remarkText } from './findingText';
 import { ImportedVehicle } from './ImportedVehicle';
 import { OpenQuestions } from './OpenQuestions';
 

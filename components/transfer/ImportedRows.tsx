@@ -1,19 +1,21 @@
-import { msg, plural, t } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { layout } from '@/components/base/layout';
-import { exact } from '@/services/domain/decimal';
-import type { FillUp } from '@/services/domain/records';
-import { odometerOf } from '@/services/domain/stops';
-import type { Keep, ListedRow } from '@/services/transfer/import/planVehicle';
-import type { VehicleResult } from '@/services/transfer/import/previewVehicle';
+import type { FillUp } from '@/domain/log/records';
+import { odometerOf } from '@/domain/log/stops';
+import { exact } from '@/domain/numbers/decimal';
+import type { Keep } from '@/services/transfer/import/answers';
+import type { ListedRow } from '@/services/transfer/import/findings';
+import type { VehicleResult } from '@/services/transfer/import/meeting/meetLog';
 import type { Formats } from '@/utils/formats';
 import { dotted, sentences } from '@/utils/text';
 import { translated } from '@/utils/translated';
+import { changedTitle, leftOutTitle, mendedTitle } from '@/wording/import/counts';
+import { findingText } from '@/wording/import/findings';
 
-import { findingText } from './findingText';
 import { RowList } from './RowList';
 
 const KEEP_LABELS: Record<Keep, string> = translated({
@@ -23,23 +25,6 @@ const KEEP_LABELS: Record<Keep, string> = translated({
 });
 
 const byLine = (rows: readonly ListedRow[]) => [...rows].sort((a, b) => a.line - b.line);
-
-function changedTitle(count: number, n: string): string {
-  return plural(count, { one: `${n} fill-up not as in your log`, other: `${n} fill-ups not as in your log` });
-}
-
-function leftOutTitle(count: number, n: string, amount: string | null): string {
-  return amount
-    ? plural(count, {
-        one: `${n} row left out, with ${amount} of fuel`,
-        other: `${n} rows left out, with ${amount} of fuel`,
-      })
-    : plural(count, { one: `${n} row left out`, other: `${n} rows left out` });
-}
-
-function mendedTitle(count: number, n: string): string {
-  return plural(count, { one: `${n} row imported with a change`, other: `${n} rows imported with a change` });
-}
 
 interface Props {
   result: VehicleResult;

@@ -6,15 +6,17 @@ import { Field } from '@/components/form/Field';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { TextBox } from '@/components/form/TextBox';
 import { useLocale } from '@/contexts/LocaleContext';
-import { byId, VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
-import type { Units } from '@/services/domain/units';
-import type { VehicleAnswers, VehiclePreview } from '@/services/transfer/import/previewVehicle';
+import { byId, VEHICLE_TYPES, type Vehicle } from '@/domain/log/records';
+import type { Units } from '@/domain/numbers/units';
+import type { VehicleAnswers } from '@/services/transfer/import/answers';
+import type { VehiclePreview } from '@/services/transfer/import/meeting/meetLog';
 import { createFormats } from '@/utils/formats';
-import { TYPE_LABELS, UNIT_LABELS } from '@/utils/labels';
 import { dotted, shortName } from '@/utils/text';
+import { UNIT_LABELS } from '@/utils/unitLabels';
 import { shownVehicleNames } from '@/utils/vehicleNames';
+import { errorText } from '@/wording/import/findings';
+import { TYPE_LABELS } from '@/wording/labels';
 
-import { errorText } from './findingText';
 import { ImportedRows } from './ImportedRows';
 import { ImportOutcome } from './ImportOutcome';
 

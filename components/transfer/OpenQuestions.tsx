@@ -5,11 +5,13 @@ import { Panel } from '@/components/base/Panel';
 import { Segments } from '@/components/base/Segments';
 import { Field } from '@/components/form/Field';
 import { useLocale } from '@/contexts/LocaleContext';
-import { PLACES } from '@/services/domain/decimal';
-import { ratioOf } from '@/services/domain/ratio';
-import type { Answers, PartPreview } from '@/services/transfer/import/previewPart';
-import { labelled, UNIT_LABELS } from '@/utils/labels';
+import { PLACES } from '@/domain/numbers/decimal';
+import { ratioOf } from '@/domain/numbers/ratio';
+import type { Answers } from '@/services/transfer/import/answers';
+import type { PartPreview } from '@/services/transfer/import/importFile';
 import { translated } from '@/utils/translated';
+import { UNIT_LABELS } from '@/utils/unitLabels';
+import { labelled } from '@/wording/labels';
 
 const ORDER_LABELS = translated({ dayFirst: msg`Day first`, monthFirst: msg`Month first`, yearFirst: msg`Year first` });
 
@@ -22,10 +24,10 @@ interface Props {
 /** What the file leaves open, and nothing else. */
 export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: Props) {
   const locale = useLocale();
-  const { date, decimalMark } = open;
+  const { date, decimalSeparator } = open;
   const asksDistance = units && units.distanceUnits.length > 1;
   const asksVolume = units && units.volumeUnits.length > 1;
-  if (!date && !decimalMark && !asksDistance && !asksVolume) return null;
+  if (!date && !decimalSeparator && !asksDistance && !asksVolume) return null;
   return (
     <Panel>
       {date && (
@@ -40,14 +42,14 @@ export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: P
           />
         </Field>
       )}
-      {decimalMark && (
-        <Field label={t`How much is ${{ cell: decimalMark.cell }}?`}>
+      {decimalSeparator && (
+        <Field label={t`How much is ${{ cell: decimalSeparator.cell }}?`}>
           <ChoiceChips
             label={t`Decimal mark`}
-            choices={decimalMark.amounts.map(({ mark, amount }) => ({
+            choices={decimalSeparator.amounts.map(({ separator, amount }) => ({
               label: locale.typed(ratioOf(amount), PLACES),
-              isChosen: mark === answers.decimalMark,
-              onPress: () => onAnswer({ decimalMark: mark }),
+              isChosen: separator === answers.decimalSeparator,
+              onPress: () => onAnswer({ decimalSeparator: separator }),
             }))}
           />
         </Field>

@@ -7,9 +7,7 @@ import { Panel } from '@/components/base/Panel';
 import { VERDICT_LOOKS } from '@/components/stats/verdictLooks';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { space } from '@/theme';
-
-import { findingsOf } from './findingText';
-import type { Measure } from './series';
+import { findingsOf, type Measure } from '@/wording/stats/trendFindings';
 
 const LOOKS = { ...VERDICT_LOOKS, inDoubt: { name: 'help-circle', tone: 'caution' } } as const;
 

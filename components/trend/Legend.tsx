@@ -7,16 +7,16 @@ import { layout } from '@/components/base/layout';
 import { InUnit } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { FuelUse } from '@/services/domain/units';
+import type { FuelUse } from '@/domain/numbers/units';
 import { radius, space } from '@/theme';
 
 import type { Landmarks } from './landmarks';
 
-function Entry({ mark, isInDoubt, children }: { mark?: ViewStyle; isInDoubt?: boolean; children: ReactNode }) {
+function Entry({ symbol, isInDoubt, children }: { symbol?: ViewStyle; isInDoubt?: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.entry}>
-      {mark && <View style={mark} />}
+      {symbol && <View style={symbol} />}
       <Detail size="xs" tone={isInDoubt ? 'caution' : 'detail'} style={layout.shrink}>
         {children}
       </Detail>
@@ -32,13 +32,13 @@ function TankEntries({ landmarks: { best, worst, average, averageValue, hasDoubt
   );
   return (
     <>
-      <Entry mark={averageValue === null ? undefined : styles.average} isInDoubt={hasDoubts}>
+      <Entry symbol={averageValue === null ? undefined : styles.average} isInDoubt={hasDoubts}>
         {figure(average, (economy) => t`Average ${economy}`)}
       </Entry>
-      <Entry mark={best.isInDoubt ? styles.doubt : styles.best} isInDoubt={best.isInDoubt}>
+      <Entry symbol={best.isInDoubt ? styles.doubt : styles.best} isInDoubt={best.isInDoubt}>
         {figure(best.tank!, (economy) => t`Best ${economy}`)}
       </Entry>
-      <Entry mark={worst.isInDoubt ? styles.doubt : styles.worst} isInDoubt={worst.isInDoubt}>
+      <Entry symbol={worst.isInDoubt ? styles.doubt : styles.worst} isInDoubt={worst.isInDoubt}>
         {figure(worst.tank!, (economy) => t`Worst ${economy}`)}
       </Entry>
     </>
@@ -53,14 +53,14 @@ interface Props {
   isPart: boolean;
 }
 
-/** What the chart's marks mean. Each has a shape as well as a colour. */
+/** What the chart's symbols mean. Each has a shape as well as a colour. */
 export function Legend({ landmarks, hasDoubts, isPart }: Props) {
   const styles = useStyles();
   return (
     <View testID="trend-legend" style={styles.legend}>
       {landmarks && isPart && <Entry>{t`In this range:`}</Entry>}
       {landmarks && <TankEntries landmarks={landmarks} />}
-      {hasDoubts && <Entry mark={styles.doubt}>{t`To check`}</Entry>}
+      {hasDoubts && <Entry symbol={styles.doubt}>{t`To check`}</Entry>}
     </View>
   );
 }

@@ -10,9 +10,9 @@ import { TankFillUps } from '@/components/fill-ups/TankFillUps';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
-import { useSaidOnChange } from '@/hooks/useSaidOnChange';
-import { exact } from '@/services/domain/decimal';
-import { unitPriceOf } from '@/services/domain/price';
+import { unitPriceOf } from '@/domain/log/price';
+import { exact } from '@/domain/numbers/decimal';
+import { useSaidOnChange } from '@/hooks/shell/useSaidOnChange';
 import { dotted } from '@/utils/text';
 
 import type { Point } from './series';

@@ -9,7 +9,7 @@ import { dotsPath, pointText } from '@/components/charts/paths';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit, useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { UNIT_WORDS } from '@/utils/labels';
+import { UNIT_WORDS } from '@/utils/unitLabels';
 
 import type { Landmarks } from './landmarks';
 import { plotOf, scaleOf, type Plot } from './plot';

@@ -10,18 +10,19 @@ import { Stepper } from '@/components/base/Stepper';
 import { useFrame } from '@/components/charts/ChartFrame';
 import { InUnit } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useBodyWidth } from '@/hooks/useBodyWidth';
-import { rangesOf, startOfRange, type Range } from '@/services/domain/trend';
-import { ECONOMY_PARTS, type EconomyUnit } from '@/services/domain/units';
+import { rangesOf, startOfRange, type Range } from '@/domain/figures/trend';
+import { ECONOMY_PARTS, type EconomyUnit } from '@/domain/numbers/units';
+import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { space } from '@/theme';
-import { UNIT_LABELS } from '@/utils/labels';
 import { translated } from '@/utils/translated';
+import { UNIT_LABELS } from '@/utils/unitLabels';
+import type { Measure } from '@/wording/stats/trendFindings';
 
 import { Findings } from './Findings';
 import { landmarksOf } from './landmarks';
 import { Legend } from './Legend';
 import { Readout } from './Readout';
-import { daysOf, indexOfChosen, pointsOf, type Measure, type Point } from './series';
+import { daysOf, indexOfChosen, pointsOf, type Point } from './series';
 import { TrendChart } from './TrendChart';
 
 const RANGE_LABELS: Record<Range, string> = translated({ sixMonths: msg`6 months`, year: msg`1 year`, all: msg`All` });

@@ -1,5 +1,5 @@
-import { bestAndWorst, sumOfTanks } from '@/services/domain/tanks';
-import { approximateFuelPerDistance, usesMoreFuel, type FuelUse } from '@/services/domain/units';
+import { bestAndWorst, sumOfTanks } from '@/domain/log/tanks';
+import { approximateFuelPerDistance, usesMoreFuel, type FuelUse } from '@/domain/numbers/units';
 import { memoize } from '@/utils/memoize';
 
 import { pointsOnScale, type Point } from './series';

@@ -1,7 +1,7 @@
 import { xAt, yAt, type Frame } from '@/components/charts/frame';
 import { arrowPath, dotsPath, linePath, pointText } from '@/components/charts/paths';
-import { approximate } from '@/services/domain/ratio';
-import { economy, ECONOMY_PARTS, type EconomyUnit, type Units } from '@/services/domain/units';
+import { approximate } from '@/domain/numbers/ratio';
+import { economy, ECONOMY_PARTS, type EconomyUnit, type Units } from '@/domain/numbers/units';
 import { memoize } from '@/utils/memoize';
 
 import { pointsOnScale, type Point } from './series';

@@ -1,16 +1,13 @@
-import { dayNumber, type Day } from '@/services/domain/days';
-import { LONG_GAP } from '@/services/domain/longGaps';
-import { ascending, countLeading } from '@/services/domain/order';
-import { approximateUnitPrice } from '@/services/domain/price';
-import type { FillUp } from '@/services/domain/records';
-import { fillUpsOf } from '@/services/domain/stops';
-import type { Tank } from '@/services/domain/tanks';
-import { inDateOrder } from '@/services/domain/trend';
-import { approximateFuelPerDistance } from '@/services/domain/units';
-import type { Logbook } from '@/services/store/derive';
+import { LONG_GAP } from '@/domain/doubts/longGaps';
+import { approximateUnitPrice } from '@/domain/log/price';
+import type { FillUp } from '@/domain/log/records';
+import type { Tank } from '@/domain/log/stops';
+import { dayNumber, type Day } from '@/domain/numbers/days';
+import { countLeading } from '@/domain/numbers/order';
+import { approximateFuelPerDistance } from '@/domain/numbers/units';
+import { pricesByDate, tanksByDate, type Logbook } from '@/services/store/derive';
 import { memoize } from '@/utils/memoize';
-
-export type Measure = 'economy' | 'price';
+import type { Measure } from '@/wording/stats/trendFindings';
 
 /** A tank or a price. Its floats place it, and decide no digit. */
 export interface Point {
@@ -41,14 +38,6 @@ function placed(points: readonly Unplaced[]): Point[] {
     return { ...point, time, followsLongGap: i > 0 && days[i]! - days[i - 1]! > longGap };
   });
 }
-
-export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks));
-
-export const pricesByDate = memoize(({ history }: Logbook) =>
-  fillUpsOf(history.stops)
-    .filter(({ totalCost }) => totalCost !== null)
-    .sort((a, b) => ascending(a.date, b.date)),
-);
 
 const economySeries = memoize((logbook: Logbook): Point[] =>
   placed(

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { IconButton } from '@/components/base/Button';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useFromStore } from '@/contexts/StoreContext';
-import { inUse } from '@/services/domain/records';
+import { inUse } from '@/domain/log/records';
 
 import { VehicleRows } from './VehicleRows';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { useBringBack } from '@/hooks/useBringBack';
+import { useBringBack } from '@/hooks/log/useBringBack';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme';
 
 /** Heads a retired vehicle's Log, so that nobody takes it for the one at the pump. */

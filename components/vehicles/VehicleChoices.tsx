@@ -6,7 +6,7 @@ import { MenuRow } from '@/components/base/MenuRow';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useFromStore } from '@/contexts/StoreContext';
-import { useWrites } from '@/hooks/useWrites';
+import { useWrites } from '@/hooks/log/useWrites';
 
 import { VehicleRows } from './VehicleRows';
 

@@ -6,10 +6,11 @@ import { useUnitSegmentSize } from '@/components/economy/UnitSwitch';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
-import { VEHICLE_TYPES, type Vehicle } from '@/services/domain/records';
-import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
-import type { VehicleValues } from '@/utils/forms/vehicleForm';
-import { TYPE_LABELS, UNIT_LABELS, UNIT_WORDS } from '@/utils/labels';
+import { VEHICLE_TYPES, type Vehicle } from '@/domain/log/records';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
+import type { VehicleValues } from '@/services/forms/vehicleForm';
+import { UNIT_LABELS, UNIT_WORDS } from '@/utils/unitLabels';
+import { TYPE_LABELS } from '@/wording/labels';
 
 /** The number keeps the unit that it was typed or stored in, until it is typed again. */
 function CapacityField({ stored }: { stored: Vehicle | undefined }) {

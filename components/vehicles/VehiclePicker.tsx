@@ -11,9 +11,9 @@ import { DueDot } from '@/components/reminders/DueDot';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useFromStore } from '@/contexts/StoreContext';
 import { useToday } from '@/contexts/TodayContext';
-import { useVehicleName } from '@/hooks/useVehicleName';
-import { byId } from '@/services/domain/records';
-import { mostUrgent } from '@/services/domain/reminders';
+import { byId } from '@/domain/log/records';
+import { mostUrgent } from '@/domain/service-book/reminders';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 import { urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
 

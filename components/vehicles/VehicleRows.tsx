@@ -7,7 +7,7 @@ import { DueDot } from '@/components/reminders/DueDot';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { useToday } from '@/contexts/TodayContext';
-import { inUse } from '@/services/domain/records';
+import { inUse } from '@/domain/log/records';
 import { historyOf, urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
 import { createFormats } from '@/utils/formats';

@@ -6,9 +6,9 @@ import {
   type Rows,
   type Settings,
   type TableName,
-} from '@/services/domain/records';
+} from '@/domain/log/records';
 
-import { looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from './tables';
+import { schemaOf, TABLE_NAMES, withoutLinks, type LooseRow } from './tables';
 
 export type Change =
   | { kind: 'put'; table: TableName; rows: readonly Rows[TableName][]; isDamaged?: true }
@@ -65,7 +65,7 @@ function withoutRows(records: Records, table: TableName, field: string, values: 
   if (gone.size === 0) return records;
   let remaining: Records = { ...records, [table]: kept };
   for (const child of TABLE_NAMES) {
-    const { parent, link } = looseTable(child);
+    const { parent, link } = schemaOf(child);
     if (parent?.table === table) remaining = withoutRows(remaining, child, parent.field, gone);
     if (link?.table !== table) continue;
     const rows = remaining[child] as readonly object[] as readonly LooseRow[];

@@ -1,10 +1,10 @@
-import { DAY_PATTERN } from '@/services/domain/days';
+import { DAY_PATTERN } from '@/domain/numbers/days';
 
 // The kinds of value that can be stored.
 
 /** What a value must be. */
 export type Rule =
-  | { readonly code: 'reading' | 'positive' | 'text' | 'flag' | 'id' | 'day' | 'moment' }
+  | { readonly code: 'notNegative' | 'positive' | 'text' | 'flag' | 'id' | 'day' | 'moment' }
   | { readonly code: 'bothPrices' | 'someInterval' | 'list' | 'record' }
   | { readonly code: 'oneOf'; readonly options: readonly unknown[] }
   | { readonly code: 'count'; readonly most: number };
@@ -44,7 +44,7 @@ export const withStandIn = (field: Field, standIn: unknown): Field => ({ ...fiel
 
 const DECIMAL = /\d{1,40}(?:\.\d{1,6})?/.source;
 
-export const READING = matching(DECIMAL, { code: 'reading' });
+export const NOT_NEGATIVE = matching(DECIMAL, { code: 'notNegative' });
 export const POSITIVE = matching(`(?=[0.]*[1-9])${DECIMAL}`, { code: 'positive' });
 export const TEXT: Field = { rule: { code: 'text' }, isValid: (value) => typeof value === 'string' };
 export const FLAG: Field = { rule: { code: 'flag' }, isValid: (value) => typeof value === 'boolean', isFlag: true };

@@ -1,4 +1,4 @@
-import { NO_RECORDS, NO_SETTINGS } from '@/services/domain/records';
+import { NO_RECORDS, NO_SETTINGS } from '@/domain/log/records';
 import { DATABASES } from '@/testing/databases';
 import { GARAGE_2 as GARAGE } from '@/testing/garage';
 import { AWKWARD_TEXTS, fillUp, reminder, vehicle } from '@/testing/records';

@@ -1,17 +1,10 @@
-import {
-  settingsOf,
-  type Records,
-  type Rows,
-  type Settings,
-  type TableName,
-  type Tables,
-} from '@/services/domain/records';
+import { settingsOf, type Records, type Rows, type Settings, type TableName, type Tables } from '@/domain/log/records';
 
 import { changeSettings, put, remove, type Change } from './changes';
 import { createQueue } from './queue';
 import { TABLE_NAMES } from './tables';
 
-export interface Table<Row> {
+export interface RowAccess<Row> {
   /** In the order in which they were first stored. */
   list(): Promise<readonly Row[]>;
   get(id: string): Promise<Row | null>;
@@ -23,7 +16,7 @@ export interface StoredSettings extends Settings {
   readonly schemaVersion: number;
 }
 
-type TableAccess = { readonly [Name in TableName]: Table<Rows[Name]> };
+type TableAccess = { readonly [Name in TableName]: RowAccess<Rows[Name]> };
 
 export interface Repository extends TableAccess {
   readonly settings: {
@@ -51,7 +44,7 @@ export function createRepository(backend: Backend): Repository {
   // Reads wait their turn too: on one connection they would see a transaction that may yet roll back.
   const inTurn = createQueue();
   const apply = (changes: readonly Change[]) => inTurn(() => backend.apply(changes));
-  const table = <Name extends TableName>(name: Name): Table<Rows[Name]> => ({
+  const table = <Name extends TableName>(name: Name): RowAccess<Rows[Name]> => ({
     list: () => inTurn(() => backend.select(name)),
     get: async (id) => (await inTurn(() => backend.select(name, id)))[0] ?? null,
     put: (row) => apply([put(name, [row])]),

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { NO_RECORDS } from '@/services/domain/records';
+import { NO_RECORDS } from '@/domain/log/records';
+import { LAYOUTS } from '@/services/recovery/salvage';
 import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { fillUp } from '@/testing/records';
@@ -10,10 +11,9 @@ import { sqlJsDatabase } from '@/testing/sqlJs';
 import { ERASE, put, remove } from './changes';
 import { causeOf, NewerDatabaseError } from './failures';
 import { readRecords } from './repository';
-import { LAYOUTS } from './salvage';
 import { SCHEMA_STEPS } from './schemaSteps';
 import { openSqliteRepository } from './sqlite';
-import { fieldNamesOf, looseTable, TABLE_NAMES } from './tables';
+import { fieldNamesOf, schemaOf, TABLE_NAMES } from './tables';
 
 const VERSION_1 = readFileSync(require.resolve('./fixtures/version-1.db'));
 const versionOne = () => sqlJsDatabase(new Uint8Array(VERSION_1));
@@ -139,7 +139,7 @@ test('the database has exactly the tables, columns and cascades that are declare
     [...TABLE_NAMES, 'settings'].sort(),
   );
   for (const table of TABLE_NAMES) {
-    const { parent, link } = looseTable(table);
+    const { parent, link } = schemaOf(table);
     const inFileOrder = (await db.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
     expect(LAYOUTS.findLast((layout) => layout.table === table).columns).toEqual(inFileOrder);
     expect(await names(`PRAGMA table_info(${table})`)).toEqual(fieldNamesOf(table).sort());

@@ -1,4 +1,4 @@
-import { SETTING_NAMES, type Rows, type TableName } from '@/services/domain/records';
+import { SETTING_NAMES, type Rows, type TableName } from '@/domain/log/records';
 
 import { isEmpty, type Change } from './changes';
 import { inTransaction, type Connection } from './connection';

@@ -1,5 +1,5 @@
-import { PRICE_ENTRIES, VEHICLE_TYPES, type Rows, type TableName } from '@/services/domain/records';
-import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { PRICE_ENTRIES, VEHICLE_TYPES, type Rows, type TableName } from '@/domain/log/records';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
 
 import {
   isValidInAll,
@@ -11,7 +11,7 @@ import {
   oneOf,
   orNull,
   POSITIVE,
-  READING,
+  NOT_NEGATIVE,
   TEXT,
   withStandIn,
   type Field,
@@ -25,7 +25,7 @@ const note = withStandIn(orNull(TEXT), null);
 const isConfirmed = withStandIn(FLAG, false);
 const createdAt = withStandIn(MOMENT, '1970-01-01T00:00:00.000Z');
 
-interface Table<Row> {
+interface TableSchema<Row> {
   /** Deleting the row that this field names deletes this row too. */
   readonly parent?: { readonly field: keyof Row & string; readonly table: TableName };
   /** Deleting the row that this field names only empties the field. */
@@ -37,7 +37,7 @@ interface Table<Row> {
 }
 
 /** A parent comes before its children. */
-export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
+export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } = {
   vehicles: {
     fields: {
       id: ID,
@@ -58,7 +58,7 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
       id: ID,
       vehicleId: ID,
       date: DAY,
-      odometer: orNull(READING),
+      odometer: orNull(NOT_NEGATIVE),
       volume: POSITIVE,
       pricePerUnit: orNull(POSITIVE),
       totalCost: orNull(POSITIVE),
@@ -85,7 +85,7 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
       intervalMonths: orNull(countUpTo(12_000)),
       isFixedDate: FLAG,
       firstDueDate: orNull(DAY),
-      firstDueOdometer: orNull(READING),
+      firstDueOdometer: orNull(NOT_NEGATIVE),
       createdAt,
     },
     together: {
@@ -104,9 +104,9 @@ export const TABLES: { readonly [Name in TableName]: Table<Rows[Name]> } = {
       reminderId: withStandIn(orNull(ID), null),
       title: withStandIn(TEXT, 'Service'),
       date: DAY,
-      odometer: orNull(READING),
+      odometer: orNull(NOT_NEGATIVE),
       borrowsOdometer: FLAG,
-      cost: orNull(READING),
+      cost: orNull(NOT_NEGATIVE),
       renewedUntil: orNull(DAY),
       isConfirmed,
       note,
@@ -120,13 +120,13 @@ export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 /** A row of any table, before or after its check. */
 export type LooseRow = Readonly<Record<string, unknown>>;
 
-export function looseTable(name: TableName): Table<LooseRow> {
-  return TABLES[name] as unknown as Table<LooseRow>;
+export function schemaOf(name: TableName): TableSchema<LooseRow> {
+  return TABLES[name] as unknown as TableSchema<LooseRow>;
 }
 
 /** A table's rows, with each link emptied whose row is gone. */
 export function withoutLinks(table: TableName, rows: readonly LooseRow[], isGone: (id: unknown) => boolean) {
-  const field = looseTable(table).link!.field;
+  const field = schemaOf(table).link!.field;
   const isBroken = (row: LooseRow) => row[field] !== null && isGone(row[field]);
   return rows.some(isBroken) ? rows.map((row) => (isBroken(row) ? { ...row, [field]: null } : row)) : rows;
 }
@@ -142,14 +142,14 @@ export interface Fault {
 
 /** The first thing wrong with one of a table's rows. */
 export function faultIn(table: TableName, row: LooseRow): Fault | null {
-  const { fields, together } = looseTable(table);
+  const { fields, together } = schemaOf(table);
   for (const field in fields) if (!fields[field]!.isValid(row[field])) return { field, rule: fields[field]!.rule };
   return together && !together.holds(row) ? together : null;
 }
 
 /** Whether `faultIn` would find nothing in any of these rows. It is several times quicker than asking. */
 export function areSound(table: TableName, rows: readonly LooseRow[]): boolean {
-  const { fields, together } = looseTable(table);
+  const { fields, together } = schemaOf(table);
   return (
     Object.entries(fields).every(([name, field]) => isValidInAll(rows, name, field)) &&
     (!together || rows.every(together.holds))

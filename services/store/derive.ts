@@ -1,13 +1,21 @@
-import { yearOf, type Day } from '@/services/domain/days';
-import { findDoubts, type Doubt } from '@/services/domain/doubts';
-import { computeFigures, type Figures } from '@/services/domain/figures';
-import { buildHistory, type History } from '@/services/domain/history';
-import { openDoubts, type OpenDoubts } from '@/services/domain/openDoubts';
-import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, type Months, type Period } from '@/services/domain/periods';
-import { currencyCodeOf } from '@/services/domain/price';
-import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/services/domain/records';
-import { countdowns, type Countdown, type CountdownContext, type ReminderStatus } from '@/services/domain/reminders';
-import { readingsOf, type Readings } from '@/services/domain/serviceReadings';
+import { findDoubts, type Doubt } from '@/domain/doubts/doubts';
+import { openDoubts, type OpenDoubts } from '@/domain/doubts/openDoubts';
+import { computeFigures, type Figures } from '@/domain/figures/figures';
+import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, type Months, type Period } from '@/domain/figures/periods';
+import { inDateOrder } from '@/domain/figures/trend';
+import { buildHistory, type History } from '@/domain/log/history';
+import { currencyCodeOf } from '@/domain/log/price';
+import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/domain/log/records';
+import { fillUpsOf } from '@/domain/log/stops';
+import { yearOf, type Day } from '@/domain/numbers/days';
+import { ascending } from '@/domain/numbers/order';
+import {
+  countdowns,
+  type Countdown,
+  type CountdownContext,
+  type ReminderStatus,
+} from '@/domain/service-book/reminders';
+import { readingsOf, type Readings } from '@/domain/service-book/serviceReadings';
 import { createFormats, type Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { memoize } from '@/utils/memoize';
@@ -127,3 +135,11 @@ export function urgencyOf(records: Records, vehicle: RemindedVehicle, today: Day
   if (!records.reminders.some(({ vehicleId }) => vehicleId === vehicle.id)) return 'ok';
   return countdownsOf(records, vehicle, historyOf(records, vehicle.id), today)[0]?.status ?? 'ok';
 }
+
+export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks));
+
+export const pricesByDate = memoize(({ history }: Logbook) =>
+  fillUpsOf(history.stops)
+    .filter(({ totalCost }) => totalCost !== null)
+    .sort((a, b) => ascending(a.date, b.date)),
+);

@@ -1,8 +1,8 @@
-import type { Records, TableName } from '@/services/domain/records';
+import type { Records, TableName } from '@/domain/log/records';
 import { applyChanges, type Change } from '@/services/storage/changes';
 import type { Fault } from '@/services/storage/tables';
 
-import type { Unreadable } from './unreadable';
+import type { Unreadable } from './checkStored';
 
 /** One thing that the driver does. It is planned against the records as they stand when its turn comes. */
 export type Edit = (records: Records, unreadable?: readonly Unreadable[]) => Change[];

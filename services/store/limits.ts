@@ -1,9 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
-import type { Records } from '@/services/domain/records';
+import type { Records } from '@/domain/log/records';
+import { MAX_BACKUP_MB, writeBackup } from '@/services/storage/backupFormat';
 import type { Change } from '@/services/storage/changes';
 import { areSound, faultIn, fieldNamesOf, type LooseRow } from '@/services/storage/tables';
-import { MAX_BACKUP_MB, writeBackup } from '@/services/transfer/backup/write';
 import { memoize } from '@/utils/memoize';
 
 import { EditRefusedError } from './edit';

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { readRecords } from '@/services/storage/repository';
 import { readBackup } from '@/services/transfer/backup/read';
-import { writeBackup } from '@/services/transfer/backup/write';
 import { DATABASES } from '@/testing/databases';
 import { GARAGE_2 as GARAGE } from '@/testing/garage';
 import { asBackup, AWKWARD_TEXTS, fillUp, inIdOrder, reminder, service, vehicle } from '@/testing/records';

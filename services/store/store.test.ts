@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { computeFigures } from '@/services/domain/figures';
-import { NO_RECORDS } from '@/services/domain/records';
+import { computeFigures } from '@/domain/figures/figures';
+import { NO_RECORDS } from '@/domain/log/records';
 import { readRecords } from '@/services/storage/repository';
 import { openSqliteRepository } from '@/services/storage/sqlite';
 import { GARAGE } from '@/testing/garage';
@@ -204,7 +204,7 @@ describe('what could not be restored is not stored', () => {
     const stored = records({ vehicles: [inMiles], fillUps: [fillUp('2026-03-01', '9'.repeat(40), 1)] });
     const { store, database } = await storeWith(stored);
     await expect(store.commit(edits.saveVehicle(car, 'convert'))).rejects.toMatchObject({
-      refusal: { code: 'invalid', field: 'odometer', rule: { code: 'reading' } },
+      refusal: { code: 'invalid', field: 'odometer', rule: { code: 'notNegative' } },
     });
     expect(database.records).toBe(stored);
   });

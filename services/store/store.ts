@@ -1,15 +1,15 @@
-import { byId, type Identity, type Records } from '@/services/domain/records';
-import type { EconomyUnit } from '@/services/domain/units';
+import { byId, type Identity, type Records } from '@/domain/log/records';
+import type { EconomyUnit } from '@/domain/numbers/units';
 import { applyChanges, ERASE, isEmpty, type Change } from '@/services/storage/changes';
 import { createQueue } from '@/services/storage/queue';
 import { readRecords, type Repository } from '@/services/storage/repository';
 import { memoize } from '@/utils/memoize';
 
+import { checkStored, type Checked, type LeftOut, type Unreadable } from './checkStored';
 import { EditRefusedError, type Edit } from './edit';
 import { chooseVehicle, saveEconomyUnit } from './edits/vehicles';
 import { checkLimits } from './limits';
 import { undoing } from './undo';
-import { checkStored, type Checked, type LeftOut, type Unreadable } from './unreadable';
 
 /** As a setting does, or an editor that is saved as it was opened. */
 function leavesLogAlone(change: Change, { records, damaged }: Checked): boolean {

@@ -1,9 +1,9 @@
-import { countEnteredAfter } from '@/services/domain/backupNeed';
-import { byId, SETTING_NAMES, settingsOf, type Records, type Settings, type Tables } from '@/services/domain/records';
+import { countEnteredAfter } from '@/domain/log/backupNeed';
+import { byId, SETTING_NAMES, settingsOf, type Records, type Settings, type Tables } from '@/domain/log/records';
 import { changesBetween, changeSettings, ERASE, type Change } from '@/services/storage/changes';
-import { looseTable, TABLE_NAMES, withoutLinks, type LooseRow } from '@/services/storage/tables';
+import { schemaOf, TABLE_NAMES, withoutLinks, type LooseRow } from '@/services/storage/tables';
 
-import type { Checked } from './unreadable';
+import type { Checked } from './checkStored';
 
 /** A backup that was saved after the edit lacks the fill-ups that are now coming back. */
 function backedUpBeyond(before: Records, now: Records): number {
@@ -30,7 +30,7 @@ function asBefore(before: Records, after: Records, now: Records): Records {
 function puttingBack(damaged: Tables): Change[] {
   const ids = new Map<string, Set<unknown>>();
   return TABLE_NAMES.map((table) => {
-    const { parent, link } = looseTable(table);
+    const { parent, link } = schemaOf(table);
     const all = damaged[table] as readonly object[] as readonly LooseRow[];
     const owned = all.filter((row) => !parent || ids.get(parent.table)!.has(row[parent.field]));
     const rows = link ? withoutLinks(table, owned, (id) => !ids.get(link.table)!.has(id)) : owned;

@@ -1,4 +1,4 @@
-import type { TableName } from '@/services/domain/records';
+import type { TableName } from '@/domain/log/records';
 import type { Rule } from '@/services/storage/fields';
 
 /** What a file's first bytes can say that it is. A workbook is a ZIP. */

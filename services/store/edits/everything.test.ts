@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 
-import { backupReminderOf } from '@/services/domain/backupNeed';
-import { compareLogs } from '@/services/domain/twoLogs';
+import { backupReminderOf } from '@/domain/log/backupNeed';
+import { compareLogs } from '@/domain/pairing/twoLogs';
+import { preview } from '@/services/store/edit';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { fillUp, inIdOrder, records, reminder, service, vehicle, weekly } from '@/testing/records';
-
-import { preview } from '../edit';
 
 import { addImported, addToLog, dismissBackupReminder, noteBackup, replaceEverything } from './everything';
 import { saveVehicle } from './vehicles';

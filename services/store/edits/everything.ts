@@ -1,5 +1,4 @@
-import { countEnteredAfter, countNotBackedUp } from '@/services/domain/backupNeed';
-import type { Day } from '@/services/domain/days';
+import { countEnteredAfter, countNotBackedUp } from '@/domain/log/backupNeed';
 import {
   oldestFirst,
   servicesOf,
@@ -9,12 +8,12 @@ import {
   type Service,
   type Settings,
   type Vehicle,
-} from '@/services/domain/records';
-import { compareLogs } from '@/services/domain/twoLogs';
+} from '@/domain/log/records';
+import type { Day } from '@/domain/numbers/days';
+import { compareLogs } from '@/domain/pairing/twoLogs';
 import { activate, changeSettings, ERASE, put } from '@/services/storage/changes';
 import { TABLE_NAMES } from '@/services/storage/tables';
-
-import type { Edit } from '../edit';
+import type { Edit } from '@/services/store/edit';
 
 import { recheckingConfirmed } from './fillUps';
 

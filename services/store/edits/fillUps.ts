@@ -1,12 +1,11 @@
-import { staysConfirmed } from '@/services/domain/confirmation';
-import { leavingMarkBehind, marksToClear, successorOf } from '@/services/domain/marks';
-import { paymentsMovedWith } from '@/services/domain/placement';
-import { byId, type FillUp, type Records } from '@/services/domain/records';
-import { odometerOf } from '@/services/domain/stops';
+import { staysConfirmed } from '@/domain/doubts/confirmation';
+import { leavingMarkBehind, marksToClear, successorOf } from '@/domain/doubts/missedMarks';
+import { paymentsMovedWith } from '@/domain/log/placement';
+import { byId, type FillUp, type Records } from '@/domain/log/records';
+import { odometerOf } from '@/domain/log/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
-
-import { historyOf } from '../derive';
-import { followedBy, type Edit } from '../edit';
+import { historyOf } from '@/services/store/derive';
+import { followedBy, type Edit } from '@/services/store/edit';
 
 /** Around every edit of fill-ups: it withdraws the confirmation of any whose numbers the edit changes. */
 export function recheckingConfirmed(edit: Edit): Edit {

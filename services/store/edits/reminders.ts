@@ -1,12 +1,11 @@
-import type { Day } from '@/services/domain/days';
-import { toDecimal } from '@/services/domain/decimal';
-import { byId, servicesOf, type Identity, type Reminder, type Service } from '@/services/domain/records';
-import type { CountdownContext } from '@/services/domain/reminders';
-import { renewalBy } from '@/services/domain/renewals';
-import { currentOdometer } from '@/services/domain/serviceReadings';
+import { byId, servicesOf, type Identity, type Reminder, type Service } from '@/domain/log/records';
+import type { Day } from '@/domain/numbers/days';
+import { toDecimal } from '@/domain/numbers/decimal';
+import type { CountdownContext } from '@/domain/service-book/reminders';
+import { renewalBy } from '@/domain/service-book/renewals';
+import { currentOdometer } from '@/domain/service-book/serviceReadings';
 import { put, remove } from '@/services/storage/changes';
-
-import type { Edit } from '../edit';
+import type { Edit } from '@/services/store/edit';
 
 /** `lastDone` is the service that its editor showed. A fixed date that is given afresh stands, whatever had moved it on. */
 export function saveReminder(

@@ -1,6 +1,5 @@
+import { preview } from '@/services/store/edit';
 import { records, vehicle } from '@/testing/records';
-
-import { preview } from '../edit';
 
 import { saveVehicle } from './vehicles';
 

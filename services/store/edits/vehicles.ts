@@ -1,5 +1,4 @@
-import { convertFillUp, convertReminder, convertService, convertVolume } from '@/services/domain/conversion';
-import { ONE, toDecimal } from '@/services/domain/decimal';
+import { convertFillUp, convertReminder, convertService, convertVolume } from '@/domain/log/conversion';
 import {
   byId,
   ofVehicle,
@@ -8,11 +7,11 @@ import {
   type Records,
   type Vehicle,
   type VehicleDraft,
-} from '@/services/domain/records';
-import type { EconomyUnit, Units } from '@/services/domain/units';
+} from '@/domain/log/records';
+import { ONE, toDecimal } from '@/domain/numbers/decimal';
+import type { EconomyUnit, Units } from '@/domain/numbers/units';
 import { activate, patch, put, remove, type Change } from '@/services/storage/changes';
-
-import type { Edit } from '../edit';
+import type { Edit } from '@/services/store/edit';
 
 /** What can be read of a damaged fill-up is converted too, or entering it again would offer litres as gallons. */
 function convertRemains(remains: Partial<FillUp>, from: Units, to: Units): Change[] {

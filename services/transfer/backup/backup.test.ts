@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { convertFillUp } from '@/services/domain/conversion';
+import { convertFillUp } from '@/domain/log/conversion';
+import { writeBackup } from '@/services/storage/backupFormat';
+import { FileRefusedError } from '@/services/transfer/refusal';
 import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { asBackup, AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
 import { worded } from '@/testing/refusals';
 
-import { FileRefusedError } from '../refusal';
-
 import { readBackup } from './read';
-import { backupFile, writeBackup } from './write';
+import { backupFile } from './write';
 
 const VERSION_1 = readFileSync(require.resolve('./fixtures/version-1.json'), 'utf8');
 

@@ -1,16 +1,14 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 
-import type { Day } from '@/services/domain/days';
-import { NO_RECORDS, type Records, type TableName } from '@/services/domain/records';
-import { wellFormed } from '@/services/domain/validation';
+import { NO_RECORDS, type Records, type TableName } from '@/domain/log/records';
+import { wellFormed } from '@/domain/log/validation';
+import type { Day } from '@/domain/numbers/days';
+import { APP, FORMAT_VERSION, MAX_BACKUP_MB } from '@/services/storage/backupFormat';
 import { DAY, ID, type Rule } from '@/services/storage/fields';
-import { areSound, faultIn, fieldNamesOf, looseTable, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
+import { areSound, faultIn, fieldNamesOf, schemaOf, TABLE_NAMES, type LooseRow } from '@/services/storage/tables';
 import { upgradeRows, type LooseTables } from '@/services/storage/upgrades';
-
-import { kindOf, refuseIfLarger, type ChosenFile } from '../chosenFile';
-import { FileRefusedError, type Place } from '../refusal';
-
-import { APP, FORMAT_VERSION, MAX_BACKUP_MB } from './write';
+import { kindOf, refuseIfLarger, type ChosenFile } from '@/services/transfer/chosenFile';
+import { FileRefusedError, type Place } from '@/services/transfer/refusal';
 
 const isRecord = (value: unknown): value is LooseRow => typeof value === 'object' && !!value && !Array.isArray(value);
 
@@ -77,7 +75,7 @@ function checkRecords(tables: LooseTables, activeVehicleId: unknown): Records {
   for (const table of TABLE_NAMES) {
     const rows = tables[table];
     if (!rows) throw wrongValue({ field: table }, { code: 'list' }, rows);
-    const { parent, link } = looseTable(table);
+    const { parent, link } = schemaOf(table);
     const [isSound, names] = [areSound(table, rows), fieldNamesOf(table)];
     const seen = (ids[table] = new Set());
     records[table] = rows.map((row, index) => {

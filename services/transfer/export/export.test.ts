@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { convertFillUp } from '@/services/domain/conversion';
-import { exact } from '@/services/domain/decimal';
-import { computeFigures } from '@/services/domain/figures';
-import { buildHistory } from '@/services/domain/history';
-import { ofVehicle } from '@/services/domain/records';
-import { fillUpsOf } from '@/services/domain/stops';
-import { DISTANCE_UNITS, VOLUME_UNITS } from '@/services/domain/units';
+import { computeFigures } from '@/domain/figures/figures';
+import { convertFillUp } from '@/domain/log/conversion';
+import { buildHistory } from '@/domain/log/history';
+import { ofVehicle } from '@/domain/log/records';
+import { fillUpsOf } from '@/domain/log/stops';
+import { exact } from '@/domain/numbers/decimal';
+import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
 import { GARAGE } from '@/testing/garage';
 import { histories } from '@/testing/histories';
 import { previewOf } from '@/testing/imports';
@@ -14,8 +14,8 @@ import { deviceLocale } from '@/testing/locales';
 import { AWKWARD_TEXTS, fillUp, records, vehicle } from '@/testing/records';
 import { createLocale } from '@/utils/locale';
 
+import { datesOfYear } from './csv';
 import { exportFile, writeExport } from './exportFile';
-import { datesOfYear } from './table';
 
 const ALL = { vehicleId: null, dates: null };
 
@@ -111,7 +111,7 @@ test('importing an export gives the same fill-ups and figures, between any two l
       const file = writeExport(
         records({ vehicles: [a.vehicle, b.vehicle], fillUps: [...a.fillUps, ...b.fillUps] }),
         ALL,
-        from.decimalMark,
+        from.decimalSeparator,
       );
       const { additions, leftOut } = await previewOf(file, {}, { locale });
       expect(leftOut).toEqual([]);

@@ -1,19 +1,17 @@
-import type { Day } from '@/services/domain/days';
-import { toDecimal, type Exact } from '@/services/domain/decimal';
-import { tankClosedBy } from '@/services/domain/history';
-import { round } from '@/services/domain/ratio';
-import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/services/domain/records';
-import { fillUpsOf } from '@/services/domain/stops';
-import type { Tank } from '@/services/domain/tanks';
-import { economy } from '@/services/domain/units';
+import { tankClosedBy } from '@/domain/log/history';
+import { oldestFirst, type FillUp, type Records, type Vehicle } from '@/domain/log/records';
+import { fillUpsOf, type Tank } from '@/domain/log/stops';
+import type { Day } from '@/domain/numbers/days';
+import { toDecimal, type Exact } from '@/domain/numbers/decimal';
+import { round } from '@/domain/numbers/ratio';
+import { economy } from '@/domain/numbers/units';
 import { historyOf } from '@/services/store/derive';
+import type { OutgoingFile } from '@/services/transfer/chosenFile';
 import { vehicleNames } from '@/utils/vehicleNames';
 
-import type { OutgoingFile } from '../chosenFile';
-
-import { flag, HEADERS, NO_READING, PRICE_ENTRIES, TYPES } from './layout';
+import { csvFile, csvWriter, isInScope, type Column, type ExportScope } from './csv';
+import { flag, HEADERS, NO_READING, PRICE_ENTRIES, TYPES } from './format';
 import { writtenPrice } from './prices';
-import { csvFile, isInScope, tableOf, type Column, type ExportScope } from './table';
 
 interface Line {
   readonly vehicle: Vehicle;
@@ -32,8 +30,8 @@ function linesToExport(records: Records, scope: ExportScope): Line[] {
     .filter(({ fillUp }) => isInScope(fillUp, scope));
 }
 
-export function writeExport(records: Records, scope: ExportScope, deviceDecimalMark: string): string {
-  const { number, perUnit, write } = tableOf(linesToExport(records, scope), deviceDecimalMark);
+export function writeExport(records: Records, scope: ExportScope, deviceSeparator: string): string {
+  const { number, perUnit, write } = csvWriter(linesToExport(records, scope), deviceSeparator);
   const names = vehicleNames(records.vehicles);
   const amount = (value: Exact | undefined) => number(value === undefined ? null : toDecimal(value));
   const columns: Column<Line>[] = [
@@ -58,6 +56,6 @@ export function writeExport(records: Records, scope: ExportScope, deviceDecimalM
   return write(columns);
 }
 
-export function exportFile(records: Records, scope: ExportScope, decimalMark: string, today: Day): OutgoingFile {
-  return csvFile('fuel-log', writeExport(records, scope, decimalMark), records, scope, today);
+export function exportFile(records: Records, scope: ExportScope, decimalSeparator: string, today: Day): OutgoingFile {
+  return csvFile('fuel-log', writeExport(records, scope, decimalSeparator), records, scope, today);
 }

@@ -1,8 +1,8 @@
-import { exact, toMoney, type Exact } from '@/services/domain/decimal';
-import { pricesFor, type Prices, type Purchase } from '@/services/domain/price';
-import { ratio, ratioOf, round } from '@/services/domain/ratio';
+import { pricesFor, type Prices, type Purchase } from '@/domain/log/price';
+import { exact, toMoney, type Exact } from '@/domain/numbers/decimal';
+import { ratio, ratioOf, round } from '@/domain/numbers/ratio';
 
-import type { PRICE_ENTRIES } from './layout';
+import type { PRICE_ENTRIES } from './format';
 
 export type WrittenEntry = keyof typeof PRICE_ENTRIES;
 

@@ -1,24 +1,23 @@
-import type { Day } from '@/services/domain/days';
-import { toDecimal } from '@/services/domain/decimal';
-import { ratioOf, round } from '@/services/domain/ratio';
-import { oldestFirst, type Records } from '@/services/domain/records';
-import { odometerAt } from '@/services/domain/serviceReadings';
+import { oldestFirst, type Records } from '@/domain/log/records';
+import type { Day } from '@/domain/numbers/days';
+import { toDecimal } from '@/domain/numbers/decimal';
+import { ratioOf, round } from '@/domain/numbers/ratio';
+import { odometerAt } from '@/domain/service-book/serviceReadings';
 import { historyOf, serviceReadingsOf } from '@/services/store/derive';
+import type { OutgoingFile } from '@/services/transfer/chosenFile';
 import { vehicleNames } from '@/utils/vehicleNames';
 
-import type { OutgoingFile } from '../chosenFile';
-
-import { flag, HEADERS, SERVICE_HEADERS } from './layout';
-import { csvFile, isInScope, tableOf, type ExportScope } from './table';
+import { csvFile, csvWriter, isInScope, type ExportScope } from './csv';
+import { flag, HEADERS, SERVICE_HEADERS } from './format';
 
 /** Each vehicle's services, oldest first. */
-export function servicesFile(records: Records, scope: ExportScope, decimalMark: string, today: Day): OutgoingFile {
+export function servicesFile(records: Records, scope: ExportScope, decimalSeparator: string, today: Day): OutgoingFile {
   const lines = oldestFirst(records.vehicles).flatMap((vehicle) => {
     const readings = serviceReadingsOf(records.services, vehicle.id, historyOf(records, vehicle.id));
     const services = readings.services.filter((service) => isInScope(service, scope)).reverse();
     return services.map((service) => ({ vehicle, service, reading: odometerAt(service, readings) }));
   });
-  const { number, perUnit, write } = tableOf(lines, decimalMark);
+  const { number, perUnit, write } = csvWriter(lines, decimalSeparator);
   const names = vehicleNames(records.vehicles);
   const contents = write([
     [HEADERS.vehicle, ({ vehicle }) => names.get(vehicle.id)!],

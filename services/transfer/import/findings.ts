@@ -1,7 +1,8 @@
-import type { Exact } from '@/services/domain/decimal';
+import type { Exact } from '@/domain/numbers/decimal';
 import { clip } from '@/utils/text';
+import type { InputError } from '@/utils/typedFields';
 
-import { isBlank } from './cells';
+import { isBlank } from './cells/cells';
 
 // What an import has to tell the driver, as codes and their values.
 
@@ -34,5 +35,14 @@ export type Remark =
   | { readonly code: 'otherCurrencies'; readonly currencies: readonly string[]; readonly shownAs: string }
   | { readonly code: 'heldElsewhere'; readonly vehicleName: string };
 
-/** Why an answer about a vehicle will not do, beyond what its field would say in an editor. */
-export type Objection = { readonly code: 'impossiblePrices' } | { readonly code: 'belowTrips'; readonly least: Exact };
+/** Why an answer about a vehicle will not do. */
+export type Objection =
+  InputError | { readonly code: 'impossiblePrices' } | { readonly code: 'belowTrips'; readonly least: Exact };
+
+/** A row that the preview names. */
+export interface ListedRow {
+  readonly line: number;
+  /** Its date and amounts, as the file has them. */
+  readonly values: string;
+  readonly findings: readonly RowFinding[];
+}

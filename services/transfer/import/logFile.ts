@@ -1,13 +1,12 @@
-import type { VehicleType } from '@/services/domain/records';
-import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/services/domain/units';
+import type { VehicleType } from '@/domain/log/records';
+import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/domain/numbers/units';
+import type { WrittenEntry } from '@/services/transfer/export/prices';
+import { FileRefusedError } from '@/services/transfer/refusal';
 
-import type { WrittenEntry } from '../export/prices';
-import { FileRefusedError } from '../refusal';
-
-import { otherUnitIn } from './cells';
-import type { Row } from './csv';
-import type { DateOrder } from './dates';
+import { otherUnitIn } from './cells/cells';
+import type { DateOrder } from './cells/dates';
 import type { NotFuel } from './findings';
+import type { Row } from './tables/table';
 
 /** A fill-up as a file has it. Dates and amounts are still text, since they are settled over whole columns. */
 export interface Entry {
@@ -60,73 +59,6 @@ export interface LogFile {
   /** What to propose where it does not say. */
   readonly likelyDistanceUnit?: DistanceUnit;
   readonly services?: readonly ServiceEntry[];
-}
-
-/** Another app's export. */
-export interface Source {
-  readonly name: string;
-  recognise(head: readonly Row[]): boolean;
-  /** Mends what is not CSV in its files. */
-  prepare?(text: string): string;
-  describe(rows: readonly Row[]): LogFile;
-}
-
-export interface Table {
-  readonly header: readonly string[];
-  readonly rows: readonly Row[];
-}
-
-const NO_TABLE: Table = { header: [], rows: [] };
-
-/** The table whose header is the first row that has all of these cells. */
-export function tableWith(rows: readonly Row[], ...names: RegExp[]): Table {
-  const at = rows.findIndex(({ cells }) => names.every((name) => cells.some((cell) => name.test(cell))));
-  return at < 0 ? NO_TABLE : { header: rows[at]!.cells, rows: rows.slice(at + 1) };
-}
-
-export function hasHeader(rows: readonly Row[], ...names: RegExp[]): boolean {
-  return tableWith(rows, ...names) !== NO_TABLE;
-}
-
-/** The table under a one-cell title, up to the next such title. */
-export function section(rows: readonly Row[], title: RegExp, anyTitle: RegExp): Table {
-  const isTitle = ({ cells }: Row, text: RegExp) => text.test(cells[0]!) && cells.slice(1).every((cell) => cell === '');
-  const at = rows.findIndex((row) => isTitle(row, title));
-  const rest = at < 0 ? [] : rows.slice(at + 1);
-  const end = rest.findIndex((row) => isTitle(row, anyTitle));
-  const [header, ...body] = end < 0 ? rest : rest.slice(0, end);
-  return header ? { header: header.cells, rows: body } : NO_TABLE;
-}
-
-export type Column = (cells?: readonly string[]) => string;
-
-/** Gives readers for a table's columns, found by header or by position. One that is not there reads as blank. */
-export function columnsOf<Name extends string>(
-  { header }: Pick<Table, 'header'>,
-  wanted: Record<Name, RegExp | number>,
-): Record<Name, Column> {
-  const readers = Object.entries<RegExp | number>(wanted).map(([name, where]) => {
-    const index = typeof where === 'number' ? where : header.findIndex((cell) => where.test(cell));
-    return [name, (cells?: readonly string[]) => cells?.[index] ?? ''];
-  });
-  return Object.fromEntries(readers) as Record<Name, Column>;
-}
-
-/** The rows of a table of services, with its columns found by header or by position. */
-export function servicesIn(
-  table: Table,
-  wanted: Record<Exclude<keyof ServiceEntry, 'line'>, RegExp | number>,
-): ServiceEntry[] {
-  const column = columnsOf(table, wanted);
-  return table.rows.map(({ line, cells }) => ({
-    line,
-    title: column.title(cells),
-    date: column.date(cells),
-    odometer: column.odometer(cells),
-    cost: column.cost(cells),
-    note: column.note(cells),
-    vehicle: column.vehicle(cells),
-  }));
 }
 
 /** Throws if the text names a unit of fuel that is not a volume. */

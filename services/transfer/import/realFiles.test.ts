@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 
-import { exact, sum, toDecimal } from '@/services/domain/decimal';
-import { ratioOf, round } from '@/services/domain/ratio';
-import { costOf } from '@/services/domain/runningCosts';
-import { economy, ECONOMY_UNITS } from '@/services/domain/units';
+import { exact, sum, toDecimal } from '@/domain/numbers/decimal';
+import { ratioOf, round } from '@/domain/numbers/ratio';
+import { economy, ECONOMY_UNITS } from '@/domain/numbers/units';
+import { costOf } from '@/domain/service-book/runningCosts';
 import { NOTHING, previewOf } from '@/testing/imports';
 import { importFiles, sheetFiles } from '@/testing/logFiles';
 import { records } from '@/testing/records';
 
-import { keyOf } from './columns/meanings';
+import { keyOf } from './meanings';
 
 const files = importFiles();
 
@@ -73,8 +73,8 @@ for (const {
   test(`${file} arrives whole with at most one question, and nothing more the second time`, async () => {
     const bytes = readFileSync(path);
     const { asked, open } = await previewOf(bytes);
-    expect(asked.length + Number(!!open.date) + Number(!!open.decimalMark)).toBeLessThanOrEqual(1);
-    const choices = Object.fromEntries(asked.map(({ topic, readings }) => [topic, keyOf(readings[0])]));
+    expect(asked.length + Number(!!open.date) + Number(!!open.decimalSeparator)).toBeLessThanOrEqual(1);
+    const choices = Object.fromEntries(asked.map(({ topic, layouts }) => [topic, keyOf(layouts[0])]));
     const labels = (await previewOf(bytes, { choices })).vehicles.map(({ label }) => label);
     const said = { lastOdometer: '300000', currency: '¤', acceptsLosses: leftOut > 0 };
     const answers = { distanceUnit, volumeUnit, choices, vehicles: new Map(labels.map((label) => [label, said])) };

@@ -1,12 +1,11 @@
 import * as fc from 'fast-check';
 
+import { FileRefusedError } from '@/services/transfer/refusal';
 import { NOTHING, previewOf, rowsOf } from '@/testing/imports';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
 
-import { FileRefusedError } from '../refusal';
-
-import { keyOf } from './columns/meanings';
+import { keyOf } from './meanings';
 
 const lines = (...all) => `${all.join('\n')}\n`;
 const HEADER = 'Date,Odometer,Litres,Cost';
@@ -56,7 +55,9 @@ describe('shapes that break other importers', () => {
     expect((await previewOf(file)).additions).toBeNull();
     expect(
       await Promise.all(
-        [',', '.'].map((decimalMark) => rowsOf(file, { decimalMark, vehicles: new Map([['', { currency: 'Rp' }]]) })),
+        [',', '.'].map((decimalSeparator) =>
+          rowsOf(file, { decimalSeparator, vehicles: new Map([['', { currency: 'Rp' }]]) }),
+        ),
       ),
     ).toEqual([['2026-03-01 1000 3 45500.00'], ['2026-03-01 1000 3 45.50']]);
   });
@@ -378,8 +379,8 @@ describe('a driver’s own ways of keeping a sheet', () => {
 
   test('a column of yes and no that is not understood is asked about, and a trip reset is no missed fill-up', async () => {
     const file = sheet('Litres,Xyz,Trip reset', '40,1,Y', '21,0,Y', '42,1,Y');
-    const [{ readings }] = (await previewOf(file)).asked;
-    const partial = keyOf(readings.find(({ partialValues }) => partialValues[0] === '0'));
+    const [{ layouts }] = (await previewOf(file)).asked;
+    const partial = keyOf(layouts.find(({ partialValues }) => partialValues[0] === '0'));
     expect([await rowsOf(file), await endsOf(file, { choices: { partial } })]).toEqual([
       undefined,
       ['40', '21 partial', '42'],

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
-import { convertFillUp } from '@/services/domain/conversion';
+import { convertFillUp } from '@/domain/log/conversion';
 import { NOTHING, previewOf, rowsOf } from '@/testing/imports';
 import { madeUpLog, spreadsheetOf } from '@/testing/madeUpLog';
 import { fillUp, records, vehicle } from '@/testing/records';
 import { cellsOf, workbookOf } from '@/testing/workbook';
 
-import { keyOf } from './columns/meanings';
+import { keyOf } from './meanings';
 
 const lines = (...all) => `${all.join('\n')}\n`;
 const HEADER = 'Date,Odometer,Litres,Cost';
@@ -117,7 +117,7 @@ describe('columns', () => {
       ['B', VOLUME],
     ]);
     const { additions, asked } = await previewOf(file);
-    const purchase = keyOf(asked[0].readings.find(({ columns }) => columns.volume === 3));
+    const purchase = keyOf(asked[0].layouts.find(({ columns }) => columns.volume === 3));
     expect(additions).toBeNull();
     expect(essence((await previewOf(file, { choices: { purchase } })).additions.fillUps)).toEqual(essence(LOG));
   });
@@ -139,12 +139,12 @@ describe('columns', () => {
       '2026-03-09,62300,30.8,159.1',
       '2026-03-19,62850,38.1,160.4',
     );
-    expect((await previewOf(file)).asked[0].readings).toContainEqual({ columns: { volume: 2, hundredthsPrice: 3 } });
+    expect((await previewOf(file)).asked[0].layouts).toContainEqual({ columns: { volume: 2, hundredthsPrice: 3 } });
   });
 
   test('a total and a price give the volume, once the driver agrees', async () => {
     const file = lines('Date,Odometer,Spent,Price', '2026-03-01,61724,60,1.50', '2026-03-09,62300,50,1.25');
-    const purchase = keyOf((await previewOf(file)).asked[0].readings[0]);
+    const purchase = keyOf((await previewOf(file)).asked[0].layouts[0]);
     expect(await rowsOf(file, { choices: { purchase } })).toEqual([
       '2026-03-01 61724 40 60.00',
       '2026-03-09 62300 40 50.00',
@@ -186,11 +186,11 @@ describe('columns', () => {
 
   test('80.000 beside 3.5 litres is asked about, and so is its currency', async () => {
     const file = lines(HEADER, '2026-03-01,10000,3.5,80.000', '2026-03-08,10150,3.9,90.000');
-    expect((await previewOf(file)).open.decimalMark.cell).toBe('80.000');
-    expect((await previewOf(file, { decimalMark: ',' })).vehicles[0].errors.currency).toEqual({
+    expect((await previewOf(file)).open.decimalSeparator.cell).toBe('80.000');
+    expect((await previewOf(file, { decimalSeparator: ',' })).vehicles[0].errors.currency).toEqual({
       code: 'impossiblePrices',
     });
-    const answers = { decimalMark: ',', vehicles: new Map([['', { currency: '₫', type: 'scooter' }]]) };
+    const answers = { decimalSeparator: ',', vehicles: new Map([['', { currency: '₫', type: 'scooter' }]]) };
     expect((await previewOf(file, answers)).additions).toMatchObject({
       vehicles: [{ currency: '₫', type: 'scooter' }],
       fillUps: [{ totalCost: '80000.00' }, {}],

@@ -1,11 +1,11 @@
-import type { Day } from '@/services/domain/days';
-import { ascending, countLeading } from '@/services/domain/order';
+import type { Day } from '@/domain/numbers/days';
+import { ascending, countLeading } from '@/domain/numbers/order';
+import { isFlag } from '@/services/transfer/import/cells/cells';
+import { fittingOrders, type DateCell } from '@/services/transfer/import/cells/dates';
+import { agree, jitter, known, quotients, typical } from '@/services/transfer/import/cells/statistics';
+import type { Alternatives } from '@/services/transfer/import/meanings';
 
-import { isFlag } from '../cells';
-import { fittingOrders, type DateCell } from '../dates';
-
-import type { Alternatives } from './meanings';
-import { agree, jitter, known, quotients, typical, type Profile } from './profile';
+import type { Profile } from './profile';
 
 /** Between two fill-ups, in kilometres or miles. Under `plain`, a column with no name could as well be money. */
 const TRIP = { least: 15, plain: 100, most: 3000 };
@@ -34,7 +34,7 @@ function longestRise(values: readonly number[]): number {
 }
 
 /** The share of a column's values that rise with the date, and each row's step from the one before. */
-export function riseOf({ readings }: Profile, timelines: Timelines): { share: number; steps: number[] } {
+export function riseOf({ asThousands: readings }: Profile, timelines: Timelines): { share: number; steps: number[] } {
   const rises = timelines.map((vehicles) => {
     const steps = readings.map(() => NaN);
     let rising = 0;
@@ -53,13 +53,13 @@ const namesNoDistance = (column: Profile) =>
 
 function couldBeOdometer(column: Profile, timelines: Timelines): boolean {
   const { share, steps } = riseOf(column, timelines);
-  const [count, size] = [known(column.readings).length, typical(column.readings)];
+  const [count, size] = [known(column.asThousands).length, typical(column.asThousands)];
   if (column.distinct === 1 && count > 2) return false;
   if (column.suggests('odometer') && !column.suggests('trip')) return share >= 0.5 || size > TRIP.most;
   if (namesNoDistance(column)) return false;
   if (column.suggests('distance') && size > TRIP.most) return true;
   if (count < FEWEST_TO_TELL)
-    return share > 0.6 && typical(column.suggests('distance') ? column.readings : column.amounts) > TRIP.most / 3;
+    return share > 0.6 && typical(column.suggests('distance') ? column.asThousands : column.amounts) > TRIP.most / 3;
   return share >= 0.7 && typical(steps) >= TRIP.least && typical(steps) <= 10 * TRIP.most;
 }
 
@@ -87,7 +87,7 @@ export function vehicleColumn(
 
   const ungrouped = timelinesBy();
   const odometers = columns.filter(
-    (column) => column.isNumeric && !namesNoDistance(column) && typical(column.readings) > TRIP.most / 3,
+    (column) => column.isNumeric && !namesNoDistance(column) && typical(column.asThousands) > TRIP.most / 3,
   );
   const bestRise = (timelines: Timelines) => Math.max(0, ...odometers.map((column) => riseOf(column, timelines).share));
   const before = bestRise(ungrouped);
@@ -119,7 +119,7 @@ function bestNamed(columns: readonly Profile[], ...ranks: Parameters<Profile['su
 }
 
 /** The columns that could be the odometer or, failing that, the trip. */
-export function distanceReadings(numbers: readonly Profile[], timelines: Timelines): Alternatives {
+export function distanceLayouts(numbers: readonly Profile[], timelines: Timelines): Alternatives {
   const stepsOf = (column: Profile) => riseOf(column, timelines).steps;
   const rising = numbers.filter((column) => couldBeOdometer(column, timelines));
   const lengths = numbers.filter((column) => {
@@ -153,7 +153,7 @@ export function distanceReadings(numbers: readonly Profile[], timelines: Timelin
       column.suggests('odometer', 'distance', 'trip') ||
       !isTripNamed ||
       tripFor(column) ||
-      typical(column.readings) > 10 * TRIP.most,
+      typical(column.asThousands) > 10 * TRIP.most,
   );
   const odometers = named.filter(
     (start) =>
@@ -161,34 +161,35 @@ export function distanceReadings(numbers: readonly Profile[], timelines: Timelin
         (end) =>
           end !== start &&
           agree(
-            end.readings.map((reading, i) => reading - start.readings[i]!),
+            end.asThousands.map((reading, i) => reading - start.asThousands[i]!),
             stepsOf(end),
           ),
       ),
   );
   if (odometers.length > 0) {
-    const readings = odometers.map((column) => ({
+    const layouts = odometers.map((column) => ({
       columns: { odometer: column.index, trip: (tripFor(column) ?? namedTripFor(column))?.index },
     }));
-    return { readings, isSure: readings.length === 1 };
+    return { layouts, isSure: layouts.length === 1 };
   }
   const asTrips = trips.map(({ index }) => ({ columns: { trip: index } }));
   // A few low values that all rise may be a new vehicle's odometer. The tanks may tell.
   const low = trips.find(
-    (column) => !column.suggests('trip') && known(column.readings).length > 2 && riseOf(column, timelines).share === 1,
+    (column) =>
+      !column.suggests('trip') && known(column.asThousands).length > 2 && riseOf(column, timelines).share === 1,
   );
   if (!low)
     return asTrips.length === 1
-      ? { readings: asTrips, isSure: true }
-      : { readings: [...asTrips, { columns: {} }], isSure: false };
+      ? { layouts: asTrips, isSure: true }
+      : { layouts: [...asTrips, { columns: {} }], isSure: false };
   const fuel = numbers.find((column) => column.suggests('volume') && !column.suggests('money'))?.amounts ?? [];
   const [ifOdometer, ifTrip] = [stepsOf(low), low.amounts].map((distances) => jitter(quotients(distances, fuel))) as [
     number,
     number,
   ];
   const asOdometer = { columns: { odometer: low.index } };
-  if (3 * ifTrip < ifOdometer && asTrips.length === 1) return { readings: asTrips, isSure: true };
+  if (3 * ifTrip < ifOdometer && asTrips.length === 1) return { layouts: asTrips, isSure: true };
   return 3 * ifOdometer < ifTrip
-    ? { readings: [asOdometer], isSure: true }
-    : { readings: [asOdometer, ...asTrips], isSure: false };
+    ? { layouts: [asOdometer], isSure: true }
+    : { layouts: [asOdometer, ...asTrips], isSure: false };
 }

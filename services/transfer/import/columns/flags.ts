@@ -1,8 +1,9 @@
-import { isBlank, isFlag, plain, saysPartial, saysYes } from '../cells';
-import type { Table } from '../logFile';
+import { isBlank, isFlag, plain, saysPartial, saysYes } from '@/services/transfer/import/cells/cells';
+import { known, typical } from '@/services/transfer/import/cells/statistics';
+import type { Alternatives, Columns, Layout } from '@/services/transfer/import/meanings';
+import type { Table } from '@/services/transfer/import/tables/table';
 
-import type { Alternatives, Columns, Reading } from './meanings';
-import { known, typical, type Profile } from './profile';
+import type { Profile } from './profile';
 
 // Which column marks partial fill-ups, and by which of its values.
 
@@ -50,7 +51,7 @@ function meaningsOf(values: readonly string[], yesMeansPartial: boolean): Map<st
 }
 
 /** `fuelPerDistance` is each sampled row's. A partial buys less than its distance used. */
-export function partialReadings(
+export function partialLayouts(
   table: Table,
   profiles: readonly Profile[],
   columns: Columns,
@@ -62,11 +63,11 @@ export function partialReadings(
     );
     return { share: typical(these!) / typical(rest!), rows: Math.min(these!.length, rest!.length) };
   }
-  const eachValue = (meaning: string, index: number): Reading[] =>
+  const eachValue = (meaning: string, index: number): Layout[] =>
     valuesIn(table, index)
       .slice(0, MOST_VALUES)
       .map((value) => ({ columns: { [meaning]: index }, partialValues: [value] }));
-  const none: Reading = { columns: {}, partialValues: [] };
+  const none: Layout = { columns: {}, partialValues: [] };
 
   const meaning = columns.full === undefined ? 'partial' : 'full';
   const index = columns[meaning];
@@ -80,7 +81,7 @@ export function partialReadings(
     const proposed = partialValues.length > 0 ? { columns: { [meaning]: index }, partialValues } : none;
     const isSure =
       ![...said.values()].includes(undefined) && !isDoubted && !isMostlyBlank && partialValues.length < said.size;
-    return { readings: [proposed, ...eachValue(meaning, index), none], isSure };
+    return { layouts: [proposed, ...eachValue(meaning, index), none], isSure };
   }
 
   // An unused column is asked about if the tanks point to one of its values, or if it is yes and no and they cannot tell.
@@ -95,5 +96,5 @@ export function partialReadings(
     const isShort = tanks.some(({ share, rows }) => share < 0.75 && rows >= (isYesOrNo ? 1 : 3));
     return isShort || (isYesOrNo && tanks.every(({ rows }) => rows < 2)) ? eachValue('partial', column.index) : [];
   });
-  return { readings: [none, ...suspects], isSure: suspects.length === 0 };
+  return { layouts: [none, ...suspects], isSure: suspects.length === 0 };
 }

@@ -1,10 +1,6 @@
-import { ascending } from '@/services/domain/order';
-
-import { isBlank, labelIn, parseAmount, parseMoney, wordsOf } from '../cells';
-import { SUGGESTS, withoutCounting } from '../headerWords';
-import type { Table } from '../logFile';
-
-// Floats serve here, since all that they decide is a proposal that the driver sees and can change.
+import { isBlank, labelIn, parseAmount, parseMoney, wordsOf } from '@/services/transfer/import/cells/cells';
+import { SUGGESTS, withoutCounting } from '@/services/transfer/import/cells/headerWords';
+import type { Table } from '@/services/transfer/import/tables/table';
 
 const SAMPLE_ROWS = 300;
 const MOST_COLUMNS = 60;
@@ -15,9 +11,9 @@ export interface Profile {
   readonly cells: readonly string[];
   readonly filled: readonly string[];
   readonly distinct: number;
-  /** NaN where a cell holds no amount above zero. "1,234" is a little over one here, and a thousand in `readings`. */
+  /** NaN where a cell holds no amount above zero. "1,234" is a little over one here, and a thousand in `asThousands`. */
   readonly amounts: readonly number[];
-  readonly readings: readonly number[];
+  readonly asThousands: readonly number[];
   readonly isNumeric: boolean;
   /** Whether its header has a word for any of these. */
   suggests(...meanings: (keyof typeof SUGGESTS)[]): boolean;
@@ -46,7 +42,7 @@ function profileOf(table: Table, index: number): Profile {
     filled,
     distinct: new Set(filled).size,
     amounts,
-    readings: amounts.map((amount, i) => (digits[i]?.mayBeThousands ? amount * 1000 : amount)),
+    asThousands: amounts.map((amount, i) => (digits[i]?.mayBeThousands ? amount * 1000 : amount)),
     isNumeric: amounts.some(Boolean) && digits.filter(Boolean).length >= 0.5 * filled.length,
     suggests,
   };
@@ -56,28 +52,4 @@ function profileOf(table: Table, index: number): Profile {
 export function profilesOf(table: Table): Profile[] {
   const all = table.header.slice(0, MOST_COLUMNS).map((_, index) => profileOf(table, index));
   return all.filter(({ filled }) => filled.length > 0);
-}
-
-export const known = (values: readonly number[]) => values.filter(Number.isFinite);
-
-/** The median of those that are numbers. NaN if none is. */
-export function typical(values: readonly number[]): number {
-  const sorted = known(values).sort(ascending);
-  return sorted[sorted.length >> 1] ?? NaN;
-}
-
-export function quotients(a: readonly number[], b: readonly number[]): number[] {
-  return a.map((value, i) => value / b[i]!);
-}
-
-/** How much a value typically changes from one row to the next, as a share of it. */
-export function jitter(values: readonly number[]): number {
-  const some = known(values);
-  return typical(some.slice(1).map((value, i) => Math.abs(Math.log(value / some[i]!))));
-}
-
-/** Whether two lists agree, to within 3%, in most of the rows that have both. */
-export function agree(a: readonly number[], b: readonly number[]): boolean {
-  const factors = known(quotients(a, b));
-  return factors.length > 0 && factors.filter((factor) => Math.abs(factor - 1) < 0.03).length >= 0.7 * factors.length;
 }

@@ -1,29 +1,25 @@
-import type { Day } from '@/services/domain/days';
+import type { Day } from '@/domain/numbers/days';
+import type { Choices, Topic } from '@/services/transfer/import/answers';
+import { wordsOf } from '@/services/transfer/import/cells/cells';
+import { parseDate, parseKnownDate } from '@/services/transfer/import/cells/dates';
+import { SUGGESTS } from '@/services/transfer/import/cells/headerWords';
+import { known, quotients } from '@/services/transfer/import/cells/statistics';
+import { keyOf, type Alternatives, type Columns, type Layout } from '@/services/transfer/import/meanings';
+import type { Table } from '@/services/transfer/import/tables/table';
 
-import { wordsOf } from '../cells';
-import { parseDate, parseKnownDate } from '../dates';
-import { SUGGESTS } from '../headerWords';
-import type { Table } from '../logFile';
-
-import { distanceReadings, repeatsSteps, riseOf, timelinesOf, vehicleColumn } from './distance';
-import { flagColumns, partialReadings } from './flags';
-import { keyOf, type Alternatives, type Columns, type Reading } from './meanings';
-import { known, profilesOf, quotients, sampleOf, type Profile } from './profile';
-import { purchaseReadings, secondTotalAmong, secondVolumeAmong } from './purchase';
-
-export type Topic = 'distance' | 'purchase' | 'partial';
-
-/** The key of the reading that the driver chose for each topic. */
-export type Choices = { readonly [One in Topic]?: string };
+import { amountLayouts, secondTotalAmong, secondVolumeAmong } from './amounts';
+import { distanceLayouts, repeatsSteps, riseOf, timelinesOf, vehicleColumn } from './distance';
+import { flagColumns, partialLayouts } from './flags';
+import { profilesOf, sampleOf, type Profile } from './profile';
 
 export interface ColumnQuestion {
   readonly topic: Topic;
-  readonly readings: readonly Reading[];
+  readonly layouts: readonly Layout[];
   /** Undefined while the driver has yet to say. */
-  readonly chosen: Reading | undefined;
+  readonly chosen: Layout | undefined;
 }
 
-export interface Proposal extends Required<Reading> {
+export interface Proposal extends Required<Layout> {
   readonly questions: readonly ColumnQuestion[];
 }
 
@@ -61,7 +57,7 @@ function dateColumn(table: Table): number | undefined {
 const withoutGaps = (columns: Columns): Columns =>
   Object.fromEntries(Object.entries(columns).filter(([, index]) => index !== undefined));
 
-/** Proposes what each column of a driver's own table holds, one topic at a time, and asks where two readings survive. */
+/** Proposes what each column of a driver's own table holds, one topic at a time, and asks where two layouts survive. */
 export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, given }: Options): Proposal {
   const date = given ? given.date : dateColumn(whole);
   // Totals and remarks would only mislead.
@@ -75,13 +71,13 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
   const at = (index: number | undefined) => profiles.find((column) => column.index === index);
   const free = () => profiles.filter(({ index }) => !Object.values(columns).includes(index));
   const questions: ColumnQuestion[] = [];
-  function settle(topic: Topic, { readings: all, isSure }: Alternatives): Reading {
-    const readings = [...new Map(all.map((reading) => [keyOf(reading), reading])).values()];
-    const chosen = readings.find((reading) => keyOf(reading) === choices[topic]) ?? (isSure ? readings[0] : undefined);
-    if (readings.length > 1 || !chosen) questions.push({ topic, readings, chosen });
-    const reading = chosen ?? readings[0]!;
-    columns = { ...columns, ...withoutGaps(reading.columns) };
-    return reading;
+  function settle(topic: Topic, { layouts: all, isSure }: Alternatives): Layout {
+    const layouts = [...new Map(all.map((layout) => [keyOf(layout), layout])).values()];
+    const chosen = layouts.find((layout) => keyOf(layout) === choices[topic]) ?? (isSure ? layouts[0] : undefined);
+    if (layouts.length > 1 || !chosen) questions.push({ topic, layouts, chosen });
+    const layout = chosen ?? layouts[0]!;
+    columns = { ...columns, ...withoutGaps(layout.columns) };
+    return layout;
   }
 
   if (!given) {
@@ -95,7 +91,7 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
       (column) =>
         column.isNumeric && !column.filled.every((cell) => /^[01]$/.test(cell) && !column.suggests('volume', 'money')),
     );
-  if (!given) settle('distance', distanceReadings(numbers(), timelines));
+  if (!given) settle('distance', distanceLayouts(numbers(), timelines));
 
   const odometer = at(columns.odometer);
   const distances = odometer ? riseOf(odometer, timelines).steps : (at(columns.trip)?.amounts ?? []);
@@ -115,7 +111,7 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
   if (!given) {
     const amounts = () => numbers().filter((column) => !isSomethingElse(column));
     columns = { ...columns, secondVolume: secondVolumeAmong(amounts())?.index };
-    settle('purchase', purchaseReadings(amounts(), distances, hasPriceCeiling));
+    settle('purchase', amountLayouts(amounts(), distances, hasPriceCeiling));
     // It must have fuel beside it, unlike a column for other expenses.
     const volumes = [columns.volume, columns.secondVolume].flatMap((index) => at(index) ?? []);
     const isBesideFuel = ({ amounts }: Profile) =>
@@ -124,6 +120,6 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
   }
 
   const fuelPerDistance = quotients(at(columns.volume)?.amounts ?? [], distances);
-  const { partialValues = [] } = settle('partial', partialReadings(table, profiles, columns, fuelPerDistance));
+  const { partialValues = [] } = settle('partial', partialLayouts(table, profiles, columns, fuelPerDistance));
   return { columns: withoutGaps(columns), partialValues, questions };
 }

@@ -1,0 +1,1 @@
+export { View as DeviceRoot } from 'react-native';

@@ -1,0 +1,181 @@
+import * as fc from 'fast-check';
+
+import { buildHistory } from '@/domain/log/history';
+import { currencyCodeOf, NO_PRICE } from '@/domain/log/price';
+import { findOutliers } from '@/domain/numbers/outliers';
+import { approximate } from '@/domain/numbers/ratio';
+import { logsNamedBy } from '@/testing/logFiles';
+import { fillUp, vehicle, weekly } from '@/testing/records';
+
+import { findDoubts } from './doubts';
+import { openDoubts } from './openDoubts';
+
+const doubtsIn = (fillUps, fields = {}) =>
+  findDoubts(buildHistory(fillUps), { ...vehicle(), currencyCode: null, ...fields });
+const kindsOn = (others, row, fields) =>
+  doubtsIn([...others, row], fields).flatMap((doubt) => (doubt.fillUp === row ? [doubt.kind] : []));
+const next = (...args) => fillUp('2026-12-01', ...args);
+const PARTIAL = { isPartial: true };
+
+describe('an odometer jump', () => {
+  test('is more than 3,000 km in any unit, unless marked missed', () => {
+    const kinds = (odometer, fields, units) =>
+      kindsOn(weekly(40), next(odometer, 40, { ...PARTIAL, ...fields }), units);
+    expect([kinds(13000), kinds(13000.01), kinds(20000, { missedBefore: true })]).toEqual([[], ['jump'], []]);
+    // 3,000 km is 1,864.11 miles.
+    expect([11864, 11865].map((odometer) => kinds(odometer, {}, { distanceUnit: 'mi' }))).toEqual([[], ['jump']]);
+  });
+
+  test('past 2,500 km for each day spanned is a typo, which no mark silences', () => {
+    const typo = (odometer) => doubtsIn([...weekly(40), fillUp('2026-03-02', odometer, 40, { missedBefore: true })]);
+    expect([typo(15000), typo(15001)]).toMatchObject([[], [{ kind: 'jump', isTypo: true }]]);
+  });
+});
+
+describe('an unusual tank', () => {
+  // Three tanks of 20 km/L, ending at 11,500 km.
+  const usual = weekly(40, 25, 25, 25);
+
+  test.each([
+    [320, ['unusualTank']],
+    [319.99, []],
+    [120.01, []],
+    [120, ['unusualTank']],
+  ])('%d km on 10 L gives %j', (distance, expected) => {
+    expect(kindsOn(usual, next((11500 + distance).toFixed(2), 10))).toEqual(expected);
+  });
+
+  test('needs two other tanks, and a tank that closes', () => {
+    expect([doubtsIn(weekly(40, 30, 15)), doubtsIn(weekly(40, 30, 30, 15))]).toMatchObject([
+      [],
+      [{ fillUp: { odometer: '11500' }, isTooGood: true }],
+    ]);
+    expect([PARTIAL, { missedBefore: true }].map((fields) => kindsOn(usual, next(12500, 10, fields)))).toEqual([
+      [],
+      [],
+    ]);
+  });
+
+  test('is judged against the tanks after it too, and can be the one that a back-dated partial joins', () => {
+    expect(doubtsIn(weekly(40, 10, 25, 25, 25))).toMatchObject([{ fillUp: { odometer: '10500' } }]);
+    const withPartial = (volume) => doubtsIn([...weekly(40, 25, 25, 25, 25), next(11800, volume, PARTIAL)]);
+    expect([withPartial(30), withPartial(3)]).toMatchObject([
+      [{ fillUp: { odometer: '12000' }, isTooGood: false }],
+      [],
+    ]);
+  });
+
+  test('is judged against the nearest ten alone', () => {
+    const changed = weekly(40, ...Array(15).fill(60), ...Array(10).fill(25));
+    expect([kindsOn(changed, next(23000, 25)), kindsOn(changed, next(23000, 60))]).toEqual([[], ['unusualTank']]);
+  });
+});
+
+test('an impossible tank needs no history, and casts no doubt on the tanks around it', () => {
+  const kinds = (distance, volume) => kindsOn(weekly(40), next(10000 + distance, volume));
+  expect([kinds(1000, 8), kinds(1000, 7.999), kinds(50, 50), kinds(50, 50.001)]).toEqual([
+    [],
+    ['impossibleTank'],
+    [],
+    ['impossibleTank'],
+  ]);
+  expect(doubtsIn(weekly(40, 1, 30, 30))).toMatchObject([{ kind: 'impossibleTank', isTooGood: true }]);
+});
+
+describe('a price', () => {
+  const priced = (...prices) =>
+    weekly(...prices.map(() => 30)).map((row, i) => fillUp(row.date, row.odometer, 30, { pricePerUnit: prices[i] }));
+
+  test.each([
+    ['5.40', ['unusualPrice']],
+    ['5.399', []],
+    ['0.601', []],
+    ['0.60', ['unusualPrice']],
+  ])('of %s after 1.80 gives %j', (pricePerUnit, expected) => {
+    expect(kindsOn(weekly(40), next(10500, 30, { pricePerUnit }))).toEqual(expected);
+  });
+
+  test('is held against the median of the others, not the last, and is called usual from three', () => {
+    const [slip, ...rest] = doubtsIn(priced('1.70', '1.80', '1.90', '18.00', '2.00'));
+    expect([slip.fillUp.pricePerUnit, approximate(slip.other), slip.isUsual, rest]).toEqual(['18.00', 1.85, true, []]);
+    expect(doubtsIn(priced('1.80', '18.00'))).toMatchObject([{ isUsual: false }, { isUsual: false }]);
+  });
+
+  test('over 5 a litre is impossible in a known currency, and is no measure for a correct one', () => {
+    const kinds = (fillUps, fields) => doubtsIn(fillUps, { currencyCode: 'GBP', ...fields }).map(({ kind }) => kind);
+    expect([priced('5'), priced('5.001'), priced('142.9', '1.429')].map((log) => kinds(log))).toEqual([
+      [],
+      ['impossiblePrice'],
+      ['impossiblePrice'],
+    ]);
+    // 5 a litre is 18.927 a US gallon.
+    expect(['18.927', '18.928'].map((price) => kinds(priced(price), { volumeUnit: 'galUS' }))).toEqual([
+      [],
+      ['impossiblePrice'],
+    ]);
+    expect(kinds(priced('104'), { currencyCode: 'INR' })).toEqual([]);
+  });
+
+  test('that is missing is in no doubt', () => {
+    expect(doubtsIn(weekly(40, 30, 30).map((row, i) => (i === 1 ? { ...row, ...NO_PRICE } : row)))).toEqual([]);
+  });
+
+  test('is in the device’s currency if it has its symbol, and otherwise only pounds and euros are known', () => {
+    const mexico = { code: 'MXN', symbol: '$' };
+    expect(['$', '£', '€', 'CHF'].map((symbol) => currencyCodeOf(symbol, mexico))).toEqual(['MXN', 'GBP', 'EUR', null]);
+  });
+});
+
+test('the outliers are those that whole-number arithmetic finds, at the limits too', () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(3, 5, 6, 10, 10, 10, 16, 25, 40), { maxLength: 25 }), (values) => {
+      const plainly = values.flatMap((value, i) => {
+        const from = Math.max(0, Math.min(i - 5, values.length - 11));
+        const others = values.filter((_, j) => j !== i && j >= from && j <= from + 10).sort((a, b) => a - b);
+        const twiceMedian = others[(others.length - 1) >> 1] + others[others.length >> 1];
+        return others.length >= 2 && (20 * value >= 16 * twiceMedian || 20 * value <= 6 * twiceMedian) ? [i] : [];
+      });
+      const rule = { low: 0.6, high: 1.6, fewestOthers: 2 };
+      expect(findOutliers([...values.keys()], values, rule).map(({ item }) => item)).toEqual(plainly);
+    }),
+    { seed: 11, numRuns: 2000 },
+  );
+});
+
+for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
+  test(`at most 1% of the tanks of ${log.name} are in doubt`, () => {
+    const history = buildHistory(
+      log.fillUps.map(({ date, odometer, volume, ...rest }) => fillUp(date, odometer, volume, rest)),
+    );
+    const { tanks } = openDoubts(history, findDoubts(history, { ...log, currencyCode: null }));
+    expect(tanks.size).toBeLessThanOrEqual(history.tanks.length / 100);
+  });
+}
+
+describe('a fill-up with no reading', () => {
+  const logged = weekly(40, 30, 31);
+  const receipt = (date, volume, fields) => fillUp(date, null, volume, fields);
+  const isDuplicate = (others, row) => kindsOn(others, row).includes('duplicate');
+
+  test('is a possible duplicate of one with its volume and total within 14 days', () => {
+    const receipts = [
+      receipt('2026-03-22', 30),
+      receipt('2026-02-22', '30.0'),
+      receipt('2026-03-23', 30),
+      receipt('2026-03-09', 30, { totalCost: '54.01' }),
+      receipt('2026-03-09', 29, { totalCost: '54.00' }),
+    ];
+    expect(receipts.map((row) => isDuplicate(logged, row))).toEqual([true, true, false, false, false]);
+  });
+
+  test('is none where that total is a habit, or where neither has a reading', () => {
+    expect(isDuplicate(weekly(40, 30, 30), receipt('2026-03-09', 30))).toBe(false);
+    expect(isDuplicate([receipt('2026-03-08', 30)], receipt('2026-03-09', 30))).toBe(false);
+  });
+
+  test('allows 3,000 km more before a jump, and its missed mark excuses one', () => {
+    const kinds = (odometer, fields) =>
+      kindsOn([...weekly(40), receipt('2026-05-01', 41, fields)], next(odometer, 42, PARTIAL));
+    expect([kinds(16000), kinds(16001), kinds(26000, { missedBefore: true })]).toEqual([[], ['jump'], []]);
+  });
+});

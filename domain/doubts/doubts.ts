@@ -1,0 +1,164 @@
+import { estimateEndedBy } from '@/domain/figures/estimate';
+import { stopOf, type History } from '@/domain/log/history';
+import { fromKm, JUMP_KM, jumpBetween } from '@/domain/log/jumps';
+import { approximateUnitPrice, priceCeiling, unitPriceOf } from '@/domain/log/price';
+import type { FillUp } from '@/domain/log/records';
+import { stepTo } from '@/domain/log/steps';
+import { fillUpsOf, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
+import { subtract, type Exact } from '@/domain/numbers/decimal';
+import { exceeds, findOutliers, sideOf } from '@/domain/numbers/outliers';
+import { approximate, mean, ratio, type Ratio } from '@/domain/numbers/ratio';
+import {
+  approximateFuelPerDistance,
+  economy,
+  type DistanceUnit,
+  type FuelUse,
+  type Units,
+} from '@/domain/numbers/units';
+
+import { findDuplicates } from './duplicates';
+import { findLongGaps } from './longGaps';
+
+/** Something in the log that looks like a slip. It changes no figure. `fillUp` is the one whose row shows it. */
+export type Doubt = { readonly fillUp: FillUp } & (
+  | { readonly kind: 'jump'; readonly from: StopWithReading; readonly distance: Exact; readonly isTypo: boolean }
+  | { readonly kind: 'duplicate'; readonly twin: FillUp }
+  | { readonly kind: 'longGap'; readonly from: Stop; readonly to: Stop; readonly days: number }
+  | { readonly kind: 'impossibleTank'; readonly tank: Tank; readonly isTooGood: boolean }
+  | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: FuelUse }
+  | { readonly kind: 'impossiblePrice'; readonly price: Ratio }
+  /** `isUsual` says whether there are enough other prices to call `other` the usual one. */
+  | { readonly kind: 'unusualPrice'; readonly price: Ratio; readonly other: Ratio; readonly isUsual: boolean }
+);
+
+export interface DoubtContext extends Units {
+  readonly currencyCode: string | null;
+}
+
+const POSSIBLE_L_100KM = { least: 0.8, most: 100 };
+/** Of distance per volume. */
+const TANK_RULE = { low: 0.6, high: 1.6, fewestOthers: 2 };
+const PRICE_RULE = { low: 1 / 3, high: 3, fewestOthers: 1 };
+const PRICES_FOR_A_USUAL = 3;
+
+function jumpDoubts(history: History, unit: DistanceUnit): Doubt[] {
+  const { readings } = history;
+  const shortest = fromKm(JUMP_KM, unit);
+  const doubts: Doubt[] = [];
+  for (let i = 1; i < readings.length; i++) {
+    if (subtract(readings[i]!.odometer, readings[i - 1]!.odometer) < shortest) continue;
+    const { start, end, stopCount, isMissed } = stepTo(history, readings[i]!)!;
+    const jump = jumpBetween(start, end, unit, stopCount);
+    if (jump && (jump.isTypo || !isMissed)) doubts.push({ kind: 'jump', fillUp: end.newest, from: start, ...jump });
+  }
+  return doubts;
+}
+
+// What is impossible is no measure for its neighbours: one such slip would put a short log's sound entries in doubt.
+
+/** Which way one fuel use would be unusual beside another: `high` is far better. */
+export function unusualBeside(fuelUse: FuelUse, usual: FuelUse): 'high' | 'low' | null {
+  return sideOf(1 / approximateFuelPerDistance(fuelUse), 1 / approximateFuelPerDistance(usual), TANK_RULE);
+}
+
+/** With too few other tanks to go by, a tank is measured against the estimate that it ended. */
+function doubtsBesideEstimate(history: History, tanks: readonly Tank[]): Doubt[] {
+  return tanks.flatMap((tank): Doubt[] => {
+    const usual = estimateEndedBy(history, tank);
+    const side = usual && unusualBeside(tank, usual);
+    return side ? [{ kind: 'unusualTank', fillUp: tank.end.newest, tank, isTooGood: side === 'high', usual }] : [];
+  });
+}
+
+function tankDoubts(history: History, units: Units): Doubt[] {
+  const toL100km = approximate(economy({ distance: 1, volume: 1 }, units, 'l100km'));
+  const doubts: Doubt[] = [];
+  const possible: Tank[] = [];
+  const values: number[] = [];
+  for (const tank of history.tanks) {
+    const used = approximateFuelPerDistance(tank) * toL100km;
+    const isTooGood = exceeds(POSSIBLE_L_100KM.least, used);
+    if (isTooGood || exceeds(used, POSSIBLE_L_100KM.most)) {
+      doubts.push({ kind: 'impossibleTank', fillUp: tank.end.newest, tank, isTooGood });
+    } else {
+      possible.push(tank);
+      values.push(1 / used);
+    }
+  }
+  if (possible.length <= TANK_RULE.fewestOthers) return [...doubts, ...doubtsBesideEstimate(history, possible)];
+  for (const { item: tank, side, middle } of findOutliers(possible, values, TANK_RULE)) {
+    const [low, high] = middle;
+    const { numerator, denominator } = mean(ratio(low.distance, low.volume), ratio(high.distance, high.volume));
+    const usual = { distance: numerator, volume: denominator };
+    doubts.push({ kind: 'unusualTank', fillUp: tank.end.newest, tank, isTooGood: side === 'high', usual });
+  }
+  return doubts;
+}
+
+function priceDoubts({ stops }: History, { currencyCode, volumeUnit }: DoubtContext): Doubt[] {
+  const ceiling = priceCeiling(currencyCode, volumeUnit);
+  const most = ceiling ? approximate(ceiling) : Infinity;
+  const doubts: Doubt[] = [];
+  const possible: FillUp[] = [];
+  const values: number[] = [];
+  for (const fillUp of fillUpsOf(stops)) {
+    if (fillUp.totalCost === null) continue;
+    const price = approximateUnitPrice(fillUp);
+    if (exceeds(price, most)) {
+      doubts.push({ kind: 'impossiblePrice', fillUp, price: unitPriceOf(fillUp)! });
+    } else {
+      possible.push(fillUp);
+      values.push(price);
+    }
+  }
+  for (const { item: fillUp, middle, otherCount } of findOutliers(possible, values, PRICE_RULE)) {
+    const other = mean(unitPriceOf(middle[0])!, unitPriceOf(middle[1])!);
+    const isUsual = otherCount >= PRICES_FOR_A_USUAL;
+    doubts.push({ kind: 'unusualPrice', fillUp, price: unitPriceOf(fillUp)!, other, isUsual });
+  }
+  return doubts;
+}
+
+/** Every doubt in a log, confirmed or not, in the order of driving. */
+export function findDoubts(history: History, context: DoubtContext): Doubt[] {
+  return [
+    ...findDuplicates(history).map((pair): Doubt => ({ kind: 'duplicate', ...pair })),
+    ...findLongGaps(history).map((gap): Doubt => {
+      const { newest } = gap.to.odometer === null ? gap.to : gap.from;
+      return { kind: 'longGap', fillUp: newest, ...gap };
+    }),
+    ...jumpDoubts(history, context.distanceUnit),
+    ...tankDoubts(history, context),
+    ...priceDoubts(history, context),
+  ]
+    .map((doubt) => ({ doubt, position: stopOf(history, doubt.fillUp)!.position }))
+    .sort((a, b) => a.position - b.position)
+    .map(({ doubt }) => doubt);
+}
+
+export function isAboutPrice({ kind }: Doubt): boolean {
+  return kind === 'impossiblePrice' || kind === 'unusualPrice';
+}
+
+/** A doubt is the same one for as long as it is about the same numbers of the same fill-up. */
+function identify(doubt: Doubt): string {
+  const identified = (...numbers: unknown[]) => [doubt.kind, doubt.fillUp.id, ...numbers].join();
+  if (doubt.kind === 'duplicate') return identified(doubt.twin.id);
+  if (doubt.kind === 'longGap') return identified(doubt.days);
+  if (doubt.kind === 'jump') return identified(doubt.distance);
+  if ('tank' in doubt) return identified(doubt.tank.distance, doubt.tank.volume);
+  return identified(doubt.price.numerator, doubt.price.denominator);
+}
+
+/** The doubts that a change creates. */
+export function newDoubts(before: readonly Doubt[], after: readonly Doubt[]): Doubt[] {
+  const known = new Set(before.map(identify));
+  return after.filter((doubt) => !known.has(identify(doubt)));
+}
+
+/** The other fill-up that a doubt rests on, and which may be the one with the slip. */
+export function otherEndOf(doubt: Doubt): FillUp | null {
+  if (doubt.kind === 'duplicate') return doubt.twin;
+  if (doubt.kind === 'longGap') return (doubt.fillUp === doubt.to.newest ? doubt.from : doubt.to).newest;
+  return doubt.kind === 'jump' ? doubt.from.newest : 'tank' in doubt ? doubt.tank.start.newest : null;
+}

@@ -1,0 +1,24 @@
+import { daysBetween } from '@/domain/numbers/days';
+import { ONE, subtract } from '@/domain/numbers/decimal';
+import { exceeds } from '@/domain/numbers/outliers';
+import { approximate } from '@/domain/numbers/ratio';
+import { METRIC_SIZE, type DistanceUnit } from '@/domain/numbers/units';
+
+import type { Reading } from './validation';
+
+export const JUMP_KM = 3000;
+
+const MOST_KM_A_DAY = 2500;
+
+export const fromKm = (km: number, unit: DistanceUnit) => (km * ONE) / approximate(METRIC_SIZE[unit]);
+
+/**
+ * Null unless two readings are more than 3,000 km apart for each fill-up that leads from one to the other.
+ * It is a typo if nobody could drive that in the time.
+ */
+export function jumpBetween(from: Reading, to: Reading, unit: DistanceUnit, stopCount = 1) {
+  const distance = subtract(to.odometer, from.odometer);
+  const isOver = (km: number) => exceeds(Number(distance), fromKm(km, unit));
+  if (!isOver(JUMP_KM * stopCount)) return null;
+  return { distance, isTypo: isOver(MOST_KM_A_DAY * (Math.abs(daysBetween(from.date, to.date)) + 1)) };
+}

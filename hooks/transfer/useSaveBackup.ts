@@ -1,0 +1,41 @@
+import { t } from '@lingui/core/macro';
+
+import { useLocale } from '@/contexts/LocaleContext';
+import { useNotify } from '@/contexts/NoticeContext';
+import { useStore } from '@/contexts/StoreContext';
+import { useWrites } from '@/hooks/log/useWrites';
+import { isAnyLeftOut } from '@/services/store/checkStored';
+import { forgetBackup, noteBackup } from '@/services/store/edits/everything';
+import { backupFile } from '@/services/transfer/backup/write';
+import { today } from '@/utils/clock';
+import { explainFailure } from '@/wording/failures';
+import { leftOutText } from '@/wording/questions/backups';
+
+import { useFiles } from './useFiles';
+
+export function useSaveBackup() {
+  const store = useStore();
+  const locale = useLocale();
+  const notify = useNotify();
+  const files = useFiles();
+  const { commit } = useWrites();
+
+  return async function saveBackup(): Promise<void> {
+    notify(null);
+    const { records, leftOut } = store;
+    const outcome = await files.save(backupFile(records, today())).catch((error: unknown) => {
+      notify({ tone: 'danger', text: t`Couldn't save the backup — try again`, detail: explainFailure(error) });
+    });
+    if (!outcome || !(await commit(noteBackup(today()), t`The backup itself was made.`))) return;
+    // A share sheet does not say whether it was cancelled, so the driver can.
+    const actions =
+      outcome === 'shared' ? [{ label: t`I didn’t save it`, onPress: () => void commit(forgetBackup(records)) }] : [];
+    if (isAnyLeftOut(leftOut))
+      notify({
+        tone: 'danger',
+        text: t`The backup leaves out ${{ records: leftOutText(leftOut, locale) }} that can’t be read`,
+        actions,
+      });
+    else if (outcome === 'shared') notify({ tone: 'good', text: t`Backup made`, actions });
+  };
+}

@@ -1,0 +1,160 @@
+import type { Fix } from '@/domain/doubts/fixes';
+import { countEnteredAfter } from '@/domain/log/backupNeed';
+import { jumpBetween } from '@/domain/log/jumps';
+import {
+  findClash,
+  matchConvertedOdometer,
+  odometerAfterTrip,
+  previousReading,
+  usuallyFillsPartly,
+} from '@/domain/log/placement';
+import { enteredPriceOf, unitPriceOf, wasByMoney, type Purchase } from '@/domain/log/price';
+import type { FillUp, Identity } from '@/domain/log/records';
+import { odometerOf } from '@/domain/log/stops';
+import { isDay, type Day } from '@/domain/numbers/days';
+import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
+import { ratioOf } from '@/domain/numbers/ratio';
+import { readDay, readNumber, readText, shownAs } from '@/utils/typedFields';
+
+import { ignoreErrors, type FormReader, type ReportError } from './formReader';
+import { createPurchaseRules, type FormLogbook, type PurchaseValues } from './purchaseRules';
+
+export interface FillUpValues extends PurchaseValues {
+  odometer: string;
+  /** An empty odometer is meant. */
+  hasNoReading: boolean;
+  isPartial: boolean;
+  missedBefore: boolean;
+  note: string;
+}
+
+export interface FillUpDraft {
+  readonly fillUp: FillUp;
+  /** Its price is odd, and the driver has said in the field that it is meant. */
+  readonly isPriceMeant: boolean;
+}
+
+interface Options {
+  identity: Identity;
+  /** It may belong to another vehicle, from which it is being moved. */
+  stored: FillUp | undefined;
+  /** What can be read of a damaged fill-up that is being entered again. */
+  remains?: Partial<FillUp>;
+  logbook: FormLogbook;
+  /** When the log was recovered, if its newest fill-ups may have been lost. */
+  newestLostAt?: string | null;
+  today: () => Day;
+}
+
+/** The Fill-up editor's rules: what its fields start as, and how they are read. */
+export function createFillUpForm({ identity, remains, logbook, newestLostAt, today, ...options }: Options) {
+  const { vehicle, history, locale, formats } = logbook;
+  const start = options.stored ?? remains;
+  const stored = options.stored?.vehicleId === vehicle.id ? options.stored : undefined;
+  const shownOdometer = start?.odometer ? shownAs(exact(start.odometer), 'odometer', locale) : undefined;
+  const purchase = createPurchaseRules({ id: identity.id, start, logbook, today });
+
+  const startsPartial = !start && usuallyFillsPartly(history);
+  const startsMissed =
+    !start && !!newestLostAt && history.fillUps.length > 0 && countEnteredAfter(history.fillUps, newestLostAt) === 0;
+  const defaults: FillUpValues = {
+    ...purchase.defaults,
+    odometer: shownOdometer?.text ?? '',
+    hasNoReading: start?.odometer === null,
+    isPartial: start?.isPartial ?? startsPartial,
+    missedBefore: (stored ?? remains)?.missedBefore ?? startsMissed,
+    note: start?.note ?? '',
+  };
+
+  function readOdometer(text: string, report: ReportError): Exact | undefined {
+    if (text.trim() === '') return report({ code: 'noOdometer' });
+    const typed = readNumber(text, 'odometer', locale, report, shownOdometer);
+    return typed === undefined || text === shownOdometer?.text ? typed : matchConvertedOdometer(history, typed);
+  }
+
+  /** A fill-up that stays where and when it was is not checked, since a restored log need not be in order. */
+  function clashAt(date: string | undefined, odometer: Exact | null | undefined): FillUp | undefined {
+    if (odometer === undefined || odometer === null || !date || !isDay(date)) return undefined;
+    const isUnmoved = stored && date === stored.date && odometer === odometerOf(stored);
+    return isUnmoved ? undefined : findClash(history, { date, odometer }, stored);
+  }
+
+  /** All but the purchase and the note. */
+  const readPlace: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note'>> = (values, errorOn) => {
+    const date = readDay(values.date, today(), errorOn('date'), start?.date);
+    const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
+    const clash = clashAt(date, odometer);
+    if (clash) return errorOn('odometer')({ code: 'odometerClash', other: clash });
+    if (!date || odometer === undefined) return undefined;
+    return {
+      ...identity,
+      vehicleId: vehicle.id,
+      date,
+      odometer: odometer === null ? null : toDecimal(odometer),
+      isPartial: values.isPartial,
+      missedBefore: values.missedBefore,
+      isConfirmed: stored?.isConfirmed ?? false,
+    };
+  };
+
+  /** All that decides its tank, as soon as that has been typed. */
+  function readUnpriced(values: FillUpValues): FillUp | undefined {
+    const [place, bought] = [readPlace(values, ignoreErrors), purchase.readUnpriced(values)];
+    return place && bought && { ...place, ...bought, note: null };
+  }
+
+  const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
+    const place = readPlace(values, errorOn);
+    const bought = purchase.read(values, errorOn);
+    const note = readText(values.note, 'note', errorOn('note'), start?.note);
+    if (!place || !bought || note === undefined) return undefined;
+    return { fillUp: { ...place, ...bought, note: note || null }, isPriceMeant: purchase.isPriceMeant(values) };
+  };
+
+  const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);
+
+  /** For an odometer reading that does not fit: the reading, the trip that it may be, and the fill-up that it clashes with. */
+  function odometerHelp({ date, odometer: text }: Pick<FillUpValues, 'date' | 'odometer'>) {
+    const odometer = readOdometer(text, ignoreErrors());
+    if (odometer === undefined || !isDay(date)) return {};
+    const previous = previousOn(date);
+    const clash = clashAt(date, odometer);
+    const isOdd = clash || (previous && jumpBetween(previous, { date, odometer }, vehicle.distanceUnit));
+    const afterTrip = text !== defaults.odometer && odometerAfterTrip(odometer, previous?.odometer ?? 0);
+    return {
+      clash,
+      misfit: isOdd ? { date, odometer } : undefined,
+      trip: afterTrip && { distance: odometer, odometer: afterTrip, text: shownAs(afterTrip, 'odometer', locale).text },
+    };
+  }
+
+  /** What a fix to this fill-up changes in the form. Its amounts are in the unit that the form is in. */
+  function valuesAfter(fix: Exclude<Fix, { kind: 'delete' }>): Partial<FillUpValues> {
+    const { kind, fields } = fix;
+    if (kind === 'volumeUnit') return { volumeUnit: fix.unit };
+    if (kind === 'odometer') return { odometer: shownAs(exact(fields.odometer!), 'odometer', locale).text };
+    if (kind === 'volume') return { volume: shownAs(exact(fields.volume!), 'volume', locale).text };
+    if (kind !== 'price') return kind === 'partial' ? { isPartial: true } : { missedBefore: true };
+    const mended = { ...fix.fillUp, ...fields };
+    if (wasByMoney(fix.fillUp)) return { unitPrice: formats.typedPrice(unitPriceOf(mended)!) };
+    const chosen = { text: formats.typedPrice(ratioOf(enteredPriceOf(mended)!)), entry: mended.priceEntry };
+    const { text: volume } = shownAs(exact(mended.volume), 'volume', locale);
+    return { price: chosen.text, priceEntry: chosen.entry, chosenPrices: [chosen], volume };
+  }
+
+  return {
+    defaults,
+    stored,
+    isNew: !start,
+    startsPartial,
+    startsMissed,
+    purchase,
+    read,
+    readUnpriced,
+    previousOn,
+    odometerHelp,
+    valuesAfter,
+  };
+}
+
+export type FillUpForm = ReturnType<typeof createFillUpForm>;

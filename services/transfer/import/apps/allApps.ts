@@ -1,0 +1,10 @@
+import { drivvo } from './drivvo';
+import { fuelio } from './fuelio';
+import { fuelLog } from './fuelLog';
+import { fuelly } from './fuelly';
+import { lubeLogger } from './lubeLogger';
+import { roadTrip } from './roadTrip';
+import { spritmonitor } from './spritmonitor';
+
+/** The first that recognises a file reads it. */
+export const APPS = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLogger];

@@ -1,0 +1,102 @@
+import { distanceUnitIn, isSet, volumeUnitsIn } from '@/services/transfer/import/cells/cells';
+import type { NotFuel } from '@/services/transfer/import/findings';
+import { joinNotes, requireVolume } from '@/services/transfer/import/logFile';
+import { columnsOf, hasHeader, section, tableWith, type Table } from '@/services/transfer/import/tables/table';
+
+import { servicesIn, type AppFormat } from './appFormat';
+
+const TITLE = /^##/;
+const LOG_HEADER = [/^data$/i, /^odo\b/i];
+const DISTANCE_CODES = ['km', 'mi'] as const;
+const FUEL_CODES = ['litres', 'US gallons', 'UK gallons', '', 'kg'];
+const ECONOMY_CODES = ['l100km', 'mpgUS', 'mpgUK', 'kmL'] as const;
+
+function notFuel(fuelType: string): NotFuel | undefined {
+  return /^21[67]$/.test(fuelType) ? 'adBlue' : /^6\d\d$/.test(fuelType) ? 'electricity' : undefined;
+}
+
+function costsIn(table: Table) {
+  const column = columnsOf(table, {
+    template: /^istemplate$/i,
+    income: /^isincome$/i,
+    cost: /^cost$/i,
+    date: /^date$/i,
+    remindOn: /^reminddate$/i,
+    remindAt: /^remindodo$/i,
+  });
+  const isOnlyReminder = (cells: readonly string[]) =>
+    !isSet(column.cost(cells)) && (isSet(column.remindAt(cells)) || column.remindOn(cells) > column.date(cells));
+  const rows = table.rows.filter(
+    ({ cells }) => !isSet(column.template(cells)) && !isSet(column.income(cells)) && !isOnlyReminder(cells),
+  );
+  return servicesIn(
+    { ...table, rows },
+    { title: /^costtitle$/i, date: /^date$/i, odometer: /^odo$/i, cost: /^cost$/i, note: /^notes$/i, vehicle: -1 },
+  );
+}
+
+export const fuelio: AppFormat = {
+  name: 'Fuelio',
+  recognise: (head) =>
+    (hasHeader(head, /^## ?vehicle$/i) && !hasHeader(head, /^##refuelling$/i)) ||
+    hasHeader(head, ...LOG_HEADER, /^full$/i),
+  describe(rows) {
+    const vehicle = section(rows, /^## ?vehicle$/i, TITLE);
+    const about = columnsOf(vehicle, {
+      name: /^name$/i,
+      distance: /^distunit$/i,
+      fuel: /^fuelunit$/i,
+      secondFuel: /^fuelunittank2$/i,
+      economy: /^consumptionunit$/i,
+      dates: /dateformat$/i,
+    });
+    const facts = vehicle.rows[0]?.cells;
+    const titled = section(rows, /^## ?log$/i, TITLE);
+    const log = titled.header.length > 0 ? titled : tableWith(rows, ...LOG_HEADER);
+    const column = columnsOf(log, {
+      date: /^dat[ae]$/i,
+      odometer: /^odo/i,
+      volume: /^(fuel ?(\(|$)|kg$|kwh$|m3$)/i,
+      full: /^full$/i,
+      total: /^price/i,
+      note: /^notes/i,
+      missed: /^missed/i,
+      tank: /^tanknumber/i,
+      fuelType: /^fueltype/i,
+      unitPrice: /^volumeprice/i,
+    });
+    const fuelUnit = FUEL_CODES[parseInt(about.fuel(facts), 10)] || column.volume(log.header);
+    requireVolume(fuelUnit);
+    const hasOneUnit = !facts || [about.fuel(facts), ''].includes(about.secondFuel(facts));
+    return {
+      rows: log.rows,
+      vehicle: about.name(facts),
+      distanceUnit: DISTANCE_CODES[parseInt(about.distance(facts), 10)] ?? distanceUnitIn(column.odometer(log.header)),
+      volumeUnits: volumeUnitsIn(fuelUnit),
+      economyUnit: ECONOMY_CODES[parseInt(about.economy(facts), 10)],
+      dateOrder: about.dates(facts).startsWith('d')
+        ? 'dayFirst'
+        : about.dates(facts).startsWith('M')
+          ? 'monthFirst'
+          : undefined,
+      services: costsIn(section(rows, /^## ?costs$/i, TITLE)),
+      entriesOf(cells) {
+        const isSecondTank = column.tank(cells) === '2';
+        return [
+          {
+            date: column.date(cells),
+            odometer: column.odometer(cells),
+            volume: column.volume(cells),
+            total: column.total(cells),
+            unitPrice: column.unitPrice(cells),
+            // 2 is a partial for which the driver gave the tank's level.
+            isPartial: isSecondTank || column.full(cells) === '2' || !isSet(column.full(cells)),
+            missedBefore: isSet(column.missed(cells)),
+            note: joinNotes(isSecondTank && 'Second tank', column.note(cells)),
+            notFuel: notFuel(column.fuelType(cells)) ?? (isSecondTank && !hasOneUnit ? 'otherUnit' : undefined),
+          },
+        ];
+      },
+    };
+  },
+};

@@ -1,0 +1,58 @@
+import { distanceUnitIn } from '@/services/transfer/import/cells/cells';
+import type { NotFuel } from '@/services/transfer/import/findings';
+import { columnsOf, tableWith } from '@/services/transfer/import/tables/table';
+
+import type { AppFormat } from './appFormat';
+
+/** A driver's own sheet can begin with the same three headers, so the currency's is looked for too. */
+const HEADER = [/^(datum|date)$/i, /^(km-stand|odometer)$/i, /^(teil-km|trip)$/i, /^(w.+hrung|currency)$/i];
+const FEWEST_COLUMNS = 12;
+const PARTIAL = '2';
+/** An invalid fill-up, and a first one. */
+const FRESH_STARTS = ['0', '3'];
+const OTHER_FUELS = new Map<string, NotFuel>([
+  ['21', 'adBlue'],
+  ['19', 'electricity'],
+  ['24', 'electricity'],
+]);
+
+export const spritmonitor: AppFormat = {
+  name: 'Spritmonitor',
+  recognise: (head) => tableWith(head, ...HEADER).header.length >= FEWEST_COLUMNS,
+  prepare: (text) => text.replace(/\\(["\\])/g, (_, escaped: string) => (escaped === '"' ? '""' : escaped)),
+  describe(rows) {
+    const table = tableWith(rows, ...HEADER);
+    const first = table.header.findIndex((cell) => HEADER[0]!.test(cell));
+    const column = columnsOf(table, {
+      date: first,
+      odometer: first + 1,
+      trip: first + 2,
+      volume: first + 3,
+      total: first + 4,
+      currency: first + 5,
+      kind: first + 6,
+      fuel: first + 10,
+      note: first + 11,
+    });
+    return {
+      rows: table.rows,
+      dateOrder: 'dayFirst',
+      likelyDistanceUnit: distanceUnitIn(column.odometer(table.header)),
+      checksTrips: true,
+      entriesOf: (cells) => [
+        {
+          date: column.date(cells),
+          odometer: column.odometer(cells),
+          trip: column.trip(cells),
+          volume: column.volume(cells),
+          total: column.total(cells),
+          currency: column.currency(cells),
+          isPartial: column.kind(cells) === PARTIAL,
+          missedBefore: FRESH_STARTS.includes(column.kind(cells)),
+          note: column.note(cells),
+          notFuel: OTHER_FUELS.get(column.fuel(cells)),
+        },
+      ],
+    };
+  },
+};

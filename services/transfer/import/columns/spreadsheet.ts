@@ -1,0 +1,79 @@
+import {
+  currencyIn,
+  distanceUnitIn,
+  isSet,
+  labelIn,
+  parseAmount,
+  plain,
+  volumeUnitsIn,
+} from '@/services/transfer/import/cells/cells';
+import { ROW_KINDS } from '@/services/transfer/import/cells/headerWords';
+import { requireVolume, type LogFile } from '@/services/transfer/import/logFile';
+import { MEANINGS, type Columns, type Layout, type Meaning } from '@/services/transfer/import/meanings';
+import { columnsOf, type Column, type Table } from '@/services/transfer/import/tables/table';
+
+import { flagValueOf } from './flags';
+import { headingOf, sampleOf } from './profile';
+
+/** The column that says of most rows that they are fuel, in a sheet that keeps other expenses too. */
+function kindColumn(table: Table, columns: Columns): number {
+  const saysFuel = (cells: string[]) =>
+    cells.filter((cell) => ROW_KINDS.fuel.test(plain(cell))).length >= 0.4 * cells.length;
+  const isFree = (index: number) => index === columns.note || !Object.values(columns).includes(index);
+  return [...table.header.keys()].find((index) => isFree(index) && saysFuel(sampleOf(table, index))) ?? -1;
+}
+
+/** Any table that no app's description fits, read by the meanings that its columns have been given. */
+export function describeSpreadsheet(table: Table, { columns, partialValues }: Required<Layout>): LogFile {
+  const column = columnsOf(
+    table,
+    Object.fromEntries(MEANINGS.map((meaning) => [meaning, columns[meaning] ?? -1])) as Record<Meaning, number>,
+  );
+  const { header } = table;
+  const { kind } = columnsOf(table, { kind: kindColumn(table, columns) });
+  const priceHeading = headingOf(table, columns.unitPrice ?? columns.hundredthsPrice);
+  const volumeHeading = columns.volume === undefined ? priceHeading : headingOf(table, columns.volume);
+  requireVolume(volumeHeading);
+  // Where litres and gallons share a column, the driver is asked which gallon, and the litres stay litres.
+  const [headerUnit] = volumeUnitsIn(column.volume(header)) ?? [];
+  function volumeUnitOf(cell: string) {
+    const label = labelIn(cell);
+    return ((label && volumeUnitsIn(label)?.[0]) || headerUnit) === 'L' ? 'L' : undefined;
+  }
+  const either = (first: Column, second: Column) => (cells: readonly string[]) =>
+    (!isSet(first(cells)) && second(cells)) || first(cells);
+  const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
+  const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
+  function notFuelOf(cells: readonly string[]) {
+    if (ROW_KINDS.electricity.test(plain(kind(cells)))) return 'electricity';
+    const looksLikeFuel = Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells);
+    const telling = looksLikeFuel ? [kind(cells)] : cells;
+    return telling.some((cell) => ROW_KINDS.other.test(plain(cell))) ? 'expense' : undefined;
+  }
+  return {
+    rows: table.rows,
+    distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
+    volumeUnits: volumeUnitsIn(volumeHeading),
+    priceUnits: volumeUnitsIn(priceHeading),
+    countsBack: columns.odometer === undefined && columns.trip !== undefined,
+    pricesInHundredths: columns.hundredthsPrice !== undefined,
+    entriesOf: (cells) => [
+      {
+        vehicle: column.vehicle(cells),
+        date: column.date(cells),
+        odometer: columns.odometer === undefined ? undefined : column.odometer(cells),
+        trip: column.trip(cells),
+        volume: volumeIn(cells),
+        volumeUnit: volumeUnitOf(volumeIn(cells)),
+        total: totalIn(cells),
+        unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
+        currency: currencyIn(`${totalIn(cells)} ${column.unitPrice(cells)}`) ?? headerCurrency,
+        isPartial:
+          partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
+        missedBefore: isSet(column.missed(cells)),
+        note: column.note(cells),
+        notFuel: notFuelOf(cells),
+      },
+    ],
+  };
+}

@@ -1,0 +1,14 @@
+import type { Identity, Records, Vehicle } from '@/domain/log/records';
+import type { Day } from '@/domain/numbers/days';
+import type { Locale } from '@/utils/locale';
+
+export interface ImportContext {
+  /** The log, with what the file's earlier parts add to it. */
+  readonly records: Records;
+  readonly locale: Locale;
+  readonly today: Day;
+  /** The vehicles that the file's earlier parts go into. */
+  readonly earlier: readonly Vehicle[];
+  readonly isOnlyPart: boolean;
+  nextIdentity(): Identity;
+}

@@ -1,0 +1,85 @@
+import { byId, type Identity, type Vehicle } from '@/domain/log/records';
+
+import type { Answers } from './answers';
+import { readColumns, type ColumnsStep } from './columns/readColumns';
+import type { ImportContext } from './context';
+import { additionsOf, meetLog, withAdditions, type Additions, type VehiclePreview } from './meeting/meetLog';
+import { partOf, type Progress } from './progress';
+import { makeRecords, type RecordsStep } from './records/makeRecords';
+import { readRows, type RowsStep } from './rows/readRows';
+import type { Part } from './tables/readParts';
+
+// An import is a line of steps, each with a folder of its own: bytes, tables, columns, rows, records, meeting the log.
+// `readTexts` and `readParts` take the first two, once. The rest run again after each of the driver's answers.
+
+export interface PartPreview extends Omit<ColumnsStep, 'logFile'>, Omit<RowsStep, 'rows'>, Pick<RecordsStep, 'units'> {
+  /** The vehicles that it can go into, with those that the file's earlier parts make. */
+  readonly destinations: readonly Vehicle[];
+  readonly vehicles: readonly VehiclePreview[];
+  readonly isReady: boolean;
+}
+
+export interface Preview {
+  readonly parts: readonly PartPreview[];
+  /** Null while anything is unanswered. */
+  readonly additions: Additions | null;
+}
+
+/** From one table to what it would add to the log. */
+async function previewPart(
+  part: Part,
+  answers: Answers,
+  context: ImportContext,
+  progress: Progress,
+): Promise<PartPreview> {
+  const columns = readColumns(part, answers, context);
+  const { rows, open, remarks } = await readRows(columns, answers, context, partOf(progress, 0, 0.5));
+  const records = await makeRecords(rows, part.name, answers, context, partOf(progress, 0.5, 1));
+  const vehicles = meetLog(records.vehicles, context);
+  return {
+    ...columns,
+    open,
+    units: records.units,
+    destinations: context.records.vehicles,
+    vehicles,
+    remarks: [...remarks, ...vehicles.flatMap((vehicle) => vehicle.remarks)],
+    isReady: !columns.isWanted || (rows !== null && vehicles.every(({ isReady }) => isReady)),
+  };
+}
+
+/** The ids keep the order in which they are made. */
+function identitiesFrom({ id, createdAt }: Identity, part: number): () => Identity {
+  let made = 0;
+  return () => ({ id: `${id}-${String(part).padStart(2, '0')}${String(made++).padStart(6, '0')}`, createdAt });
+}
+
+/** Each part meets the log as the ones before it would leave it. The new records' ids and times follow from `identity`. */
+export async function previewImport(
+  file: readonly Part[],
+  answers: readonly (Answers | undefined)[],
+  {
+    records: stored,
+    locale,
+    today,
+    identity,
+  }: Pick<ImportContext, 'records' | 'locale' | 'today'> & { identity: Identity },
+  progress: Progress,
+): Promise<Preview> {
+  const parts: PartPreview[] = [];
+  const previewed = () => parts.flatMap(({ vehicles }) => vehicles);
+  for (const [i, part] of file.entries()) {
+    const records = withAdditions(stored, previewed());
+    const earlier = previewed().flatMap(({ vehicle }) => byId(records.vehicles, vehicle.id) ?? []);
+    const context = {
+      records,
+      locale,
+      today,
+      earlier,
+      isOnlyPart: file.length === 1,
+      nextIdentity: identitiesFrom(identity, i),
+    };
+    const share = partOf(progress, i / file.length, (i + 1) / file.length);
+    parts.push(await previewPart(part, answers[i] ?? {}, context, share));
+  }
+  return { parts, additions: parts.every(({ isReady }) => isReady) ? additionsOf(previewed()) : null };
+}

@@ -1,0 +1,93 @@
+import { convertFillUp, convertUnitPrice, haveSameUnits } from '@/domain/log/conversion';
+import { keepPositive, NO_PRICE, pricesFor, type Prices } from '@/domain/log/price';
+import type { FillUp, Identity, Vehicle } from '@/domain/log/records';
+import { amountProblem, dayProblem, TEXT_LIMITS } from '@/domain/log/validation';
+import type { Day } from '@/domain/numbers/days';
+import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
+import { ratioOf } from '@/domain/numbers/ratio';
+import type { Units } from '@/domain/numbers/units';
+import { pricesReadBack } from '@/services/transfer/export/prices';
+import { isGarbled } from '@/services/transfer/import/cells/cells';
+import { lacksYear } from '@/services/transfer/import/cells/dates';
+import { badDate, unusable, type RowFinding } from '@/services/transfer/import/findings';
+import { joinNotes, type LogFile } from '@/services/transfer/import/logFile';
+import type { ValueRow } from '@/services/transfer/import/rows/readValues';
+
+/** Why a row cannot be a fill-up. */
+export function problemWith({ entry, date, volume, isCutOff }: ValueRow, today: Day): RowFinding | undefined {
+  if (isCutOff) return { code: 'cutOff' };
+  if (!date && lacksYear(entry.date)) return { code: 'noYear', cell: entry.date };
+  if (!date) return unusable('date', entry.date);
+  const dateProblem = dayProblem(date, today);
+  if (dateProblem) return badDate(dateProblem);
+  return volume === null ? unusable('volume', entry.volume) : undefined;
+}
+
+const isPrice = (amount: Exact | null): amount is Exact => amount !== null && !amountProblem(amount, 'price');
+
+/** The total is kept when there is one, and otherwise the price per unit. Our own export has both as they were. */
+function pricesOf({ total, unitPrice, entry }: ValueRow, volume: Exact): Prices {
+  if (entry.exported && total && unitPrice) return pricesReadBack(entry.exported.priceEntry, total, unitPrice, volume);
+  if (isPrice(total)) return pricesFor('total', total, volume);
+  const prices = isPrice(unitPrice) && pricesFor('unit', unitPrice, volume);
+  return prices && exact(prices.totalCost!) > 0 ? prices : NO_PRICE;
+}
+
+/** Why a row's note cannot come along. */
+export function problemWithNote({ entry: { note = '', exported } }: ValueRow): RowFinding | undefined {
+  if (note.length > TEXT_LIMITS.importedNote) return { code: 'noteTooLong', most: TEXT_LIMITS.importedNote };
+  return note && !exported && isGarbled(note) ? { code: 'noteGarbled' } : undefined;
+}
+
+/** It is stored, so its words are the same in every language. */
+function noteOf(row: ValueRow): string | null {
+  const originals = row.mends.flatMap(({ original }) =>
+    original && !isGarbled(original) ? [original.slice(0, 80)] : [],
+  );
+  return (
+    joinNotes(
+      !problemWithNote(row) && (row.entry.note ?? ''),
+      originals.length > 0 && `In the file: ${originals.join(', ')}`,
+    ) || null
+  );
+}
+
+/** For a row that has no problem. Its amounts are still in the file's units. */
+export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): FillUp {
+  const { entry } = row;
+  const { priceEntry, pricePerUnit, totalCost } = pricesOf(row, row.volume!);
+  return {
+    id: identity.id,
+    vehicleId,
+    date: row.date!,
+    odometer: row.odometer === null ? null : toDecimal(row.odometer),
+    volume: toDecimal(row.volume!),
+    pricePerUnit,
+    totalCost,
+    priceEntry,
+    isPartial: entry.isPartial ?? false,
+    missedBefore: entry.missedBefore ?? false,
+    isConfirmed: entry.exported?.isConfirmed ?? false,
+    note: noteOf(row),
+    createdAt: identity.createdAt,
+  };
+}
+
+/** What it takes to make a file's rows into one vehicle's records. */
+export interface Target {
+  readonly logFile: LogFile;
+  /** Of the rows that do not name their own. */
+  readonly fileUnits: Units;
+  readonly vehicle: Vehicle;
+}
+
+/** In the vehicle's units. */
+export function fillUpOf(row: ValueRow, identity: Identity, { logFile, fileUnits, vehicle }: Target): FillUp {
+  const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = row.entry;
+  const units = { distanceUnit, volumeUnit };
+  const priceUnit = logFile.priceUnits && !logFile.priceUnits.includes(volumeUnit) && logFile.priceUnits[0];
+  const unitPrice =
+    row.unitPrice && priceUnit && keepPositive(convertUnitPrice(ratioOf(row.unitPrice), priceUnit, volumeUnit));
+  const read = toFillUp(unitPrice ? { ...row, unitPrice } : row, identity, vehicle.id);
+  return haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
+}

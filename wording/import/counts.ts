@@ -1,0 +1,40 @@
+import { plural } from '@lingui/core/macro';
+
+import type { Locale } from '@/utils/locale';
+
+export const OUTCOME_COUNTS = {
+  unpriced: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up without a price`, other: `${n} fill-ups without a price` }),
+  held: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up already in your log`, other: `${n} fill-ups already in your log` }),
+  repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
+  marked: (count: number, n: string) =>
+    plural(count, {
+      one: `${n} fill-up in your log will be marked as following a missed one`,
+      other: `${n} fill-ups in your log will be marked as following a missed one`,
+    }),
+  toCheck: (count: number, n: string) =>
+    plural(count, { one: `${n} fill-up to check afterwards`, other: `${n} fill-ups to check afterwards` }),
+};
+
+export function changedTitle(count: number, n: string): string {
+  return plural(count, { one: `${n} fill-up not as in your log`, other: `${n} fill-ups not as in your log` });
+}
+
+export function leftOutTitle(count: number, n: string, amount: string | null): string {
+  return amount
+    ? plural(count, {
+        one: `${n} row left out, with ${amount} of fuel`,
+        other: `${n} rows left out, with ${amount} of fuel`,
+      })
+    : plural(count, { one: `${n} row left out`, other: `${n} rows left out` });
+}
+
+export function mendedTitle(count: number, n: string): string {
+  return plural(count, { one: `${n} row imported with a change`, other: `${n} rows imported with a change` });
+}
+
+export function toCheckText(name: string, count: number, locale: Locale): string {
+  const n = locale.integer(count);
+  return plural(count, { one: `${name} has ${n} fill-up to check`, other: `${name} has ${n} fill-ups to check` });
+}

@@ -1,0 +1,45 @@
+import { msg, t } from '@lingui/core/macro';
+
+import type { PriceEntry, TableName, VehicleType } from '@/domain/log/records';
+import type { Units } from '@/domain/numbers/units';
+import type { ReminderStatus } from '@/domain/service-book/reminders';
+import { translated } from '@/utils/translated';
+import { UNIT_LABELS } from '@/utils/unitLabels';
+
+export const TYPE_LABELS: Record<VehicleType, string> = translated({
+  car: msg`Car`,
+  motorcycle: msg`Motorcycle`,
+  scooter: msg`Scooter`,
+  other: msg`Other`,
+});
+
+export const PRICE_ENTRY_LABELS: Record<PriceEntry, string> = translated({ unit: msg`Per unit`, total: msg`Total` });
+
+export const STATUS_LABELS: Record<ReminderStatus, string> = translated({
+  overdue: msg`Overdue`,
+  dueSoon: msg`Due soon`,
+  ok: msg({ message: 'OK', context: 'status of a reminder' }),
+});
+
+export const RECORD_LABELS: Record<TableName, string> = translated({
+  vehicles: msg`Vehicle`,
+  fillUps: msg`Fill-up`,
+  reminders: msg`Reminder`,
+  services: msg`Service`,
+});
+
+export const importableFiles = () =>
+  t`A spreadsheet, or an export from Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip or LubeLogger`;
+
+/** "a", "a and b", "a, b and c" */
+export function listed(items: readonly string[]): string {
+  if (items.length < 2) return items[0] ?? '';
+  const others = items.slice(0, -1).reduce((first, second) => t`${first}, ${second}`);
+  return t`${others} and ${{ last: items[items.length - 1]! }}`;
+}
+
+/** "km and L" */
+export const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
+  listed([UNIT_LABELS[distanceUnit], UNIT_LABELS[volumeUnit]]);
+
+export const labelled = (label: string, value: string) => t`${label}: ${value}`;
