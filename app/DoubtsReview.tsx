@@ -10,19 +10,18 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { Stepper } from '@/components/base/Stepper';
 import { DoubtCard } from '@/components/doubts/DoubtCard';
 import { WidespreadCard } from '@/components/doubts/WidespreadCard';
-import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useVehicleName } from '@/hooks/log/useVehicleName';
 
 /** Leads through the fill-ups in doubt, oldest first. What is wrong with most of them is asked once, before that. */
-function Review() {
+export function DoubtsReview() {
   const navigation = useNavigation();
-  const { vehicle, doubts, formats } = useLogbook();
+  const { doubts, formats } = useLogbook();
   const [wanted, setIndex] = useState(0);
   const [isOneByOne, setOneByOne] = useState(false);
   const all = [...doubts.byFillUp.values()];
   const index = Math.min(wanted, all.length - 1);
-  const header = <BackTitle title={t`Fill-ups to check`} subtitle={useVehicleName(vehicle.id)} />;
+  const header = <BackTitle title={t`Fill-ups to check`} subtitle={useVehicleName()} />;
 
   if (all.length === 0) {
     return (
@@ -54,13 +53,5 @@ function Review() {
       )}
       <DoubtCard doubts={all[index]!} />
     </ScreenFrame>
-  );
-}
-
-export function DoubtsReview() {
-  return (
-    <VehicleScreen>
-      <Review />
-    </VehicleScreen>
   );
 }

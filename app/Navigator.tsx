@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { loadedLater } from '@/components/base/loadedLater';
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { StackScreenUpdates } from '@/components/shell/ScreenUpdates';
+import { VehicleScreen } from '@/components/shell/VehicleScreen';
 import { WriteShield } from '@/components/shell/WriteShield';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TodayProvider } from '@/contexts/TodayContext';
@@ -58,15 +59,23 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
             screenLayout={({ children }) => <StackScreenUpdates>{children}</StackScreenUpdates>}
           >
             <Stack.Screen name="Tabs">{() => <Tabs adBanner={adBanner} />}</Stack.Screen>
-            <Stack.Screen name="FillUp" component={FillUpEditor} />
-            <Stack.Screen name="Reminder" component={ReminderEditor} />
-            <Stack.Screen name="Service" component={ServiceEditor} />
-            <Stack.Screen name="Services" component={ServiceHistory} />
-            <Stack.Screen name="Doubts" component={DoubtsReview} />
+            <Stack.Group
+              screenLayout={({ route, children }) => (
+                <StackScreenUpdates>
+                  <VehicleScreen route={route}>{children}</VehicleScreen>
+                </StackScreenUpdates>
+              )}
+            >
+              <Stack.Screen name="FillUp" component={FillUpEditor} />
+              <Stack.Screen name="Reminder" component={ReminderEditor} />
+              <Stack.Screen name="Service" component={ServiceEditor} />
+              <Stack.Screen name="Services" component={ServiceHistory} />
+              <Stack.Screen name="Doubts" component={DoubtsReview} />
+              <Stack.Screen name="Comparison" component={VehicleComparison} />
+              <Stack.Screen name="Years" component={AllYears} />
+            </Stack.Group>
             <Stack.Screen name="Vehicle" component={VehicleEditor} />
             <Stack.Screen name="Vehicles" component={VehicleList} />
-            <Stack.Screen name="Comparison" component={VehicleComparison} />
-            <Stack.Screen name="Years" component={AllYears} />
             <Stack.Screen name="Settings" component={SettingsMenu} />
             <Stack.Screen name="Copies" component={EarlierCopies} />
             <Stack.Screen name="Import" component={ImportPreview} />

@@ -6,24 +6,19 @@ import { EditorFrame } from '@/components/form/EditorFrame';
 import { NextDueLine } from '@/components/reminders/NextDueLine';
 import { ReminderFields } from '@/components/reminders/ReminderFields';
 import { ServiceRow } from '@/components/service-book/ServiceRow';
-import { VehicleScreen } from '@/components/shell/VehicleScreen';
-import { useLogbook } from '@/contexts/LogbookContext';
-import { byId } from '@/domain/log/records';
 import { useReminderEditor } from '@/hooks/editors/useReminderEditor';
-import { useVehicleName } from '@/hooks/log/useVehicleName';
 import type { ScreenProps } from '@/utils/routes';
 
 /** The rest are in the service history. */
 const SERVICES_SHOWN = 3;
 
-function Editor({ id }: { id: string | undefined }) {
-  const { vehicle } = useLogbook();
+export function ReminderEditor({ route }: ScreenProps<'Reminder'>) {
+  const { id } = route.params;
   const { editor, rules, context, services } = useReminderEditor(id);
   const isNew = id === undefined;
   return (
     <EditorFrame
       title={isNew ? t`New reminder` : t`Edit reminder`}
-      subtitle={useVehicleName(vehicle.id)}
       editor={editor}
       aboveSave={<NextDueLine rules={rules} context={context} />}
     >
@@ -39,13 +34,5 @@ function Editor({ id }: { id: string | undefined }) {
         </>
       )}
     </EditorFrame>
-  );
-}
-
-export function ReminderEditor({ route: { params } }: ScreenProps<'Reminder'>) {
-  return (
-    <VehicleScreen ofRecord={({ reminders }) => byId(reminders, params.id)?.vehicleId}>
-      <Editor id={params.id} />
-    </VehicleScreen>
   );
 }

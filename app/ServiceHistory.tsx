@@ -6,18 +6,15 @@ import { FloatingAddButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { ServiceList } from '@/components/service-book/ServiceList';
-import { VehicleScreen } from '@/components/shell/VehicleScreen';
-import { useLogbook } from '@/contexts/LogbookContext';
 import { useServiceReadings } from '@/hooks/log/useServiceReadings';
 import { useVehicleName } from '@/hooks/log/useVehicleName';
 
-function History() {
+export function ServiceHistory() {
   const navigation = useNavigation();
-  const { vehicle } = useLogbook();
   const readings = useServiceReadings();
   const add = { label: t`Add service`, onPress: () => navigation.navigate('Service', {}) };
   return (
-    <ScreenFrame header={<BackTitle title={t`Service history`} subtitle={useVehicleName(vehicle.id)} />} body="fixed">
+    <ScreenFrame header={<BackTitle title={t`Service history`} subtitle={useVehicleName()} />} body="fixed">
       {readings.services.length === 0 ? (
         <EmptyState
           icon="receipt-outline"
@@ -32,13 +29,5 @@ function History() {
         </>
       )}
     </ScreenFrame>
-  );
-}
-
-export function ServiceHistory() {
-  return (
-    <VehicleScreen>
-      <History />
-    </VehicleScreen>
   );
 }

@@ -4,16 +4,12 @@ import { BackTitle } from '@/components/base/BackTitle';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { UnitSwitch } from '@/components/economy/UnitSwitch';
 import { ComparedVehicles } from '@/components/periods/ComparedVehicles';
-import { Leave } from '@/components/shell/VehicleScreen';
-import { LogbookProvider } from '@/contexts/LogbookContext';
 
 export function VehicleComparison() {
   return (
-    <LogbookProvider fallback={<Leave />}>
-      <ScreenFrame header={<BackTitle title={t`Compare vehicles`} />} body="fixed">
-        <UnitSwitch />
-        <ComparedVehicles />
-      </ScreenFrame>
-    </LogbookProvider>
+    <ScreenFrame header={<BackTitle title={t`Compare vehicles`} />} body="fixed">
+      <UnitSwitch />
+      <ComparedVehicles />
+    </ScreenFrame>
   );
 }

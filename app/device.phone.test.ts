@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Dimensions, Platform, StyleSheet, useColorScheme } from 'react-native';
 
 import { GARAGE } from '@/testing/garage';
-import { launch, pickDate, press, rows, said, settle, shows, touchChart, type, willPick } from '@/testing/phone';
+import { launch, pickDate, press, said, settle, shows, touchChart, type, willPick } from '@/testing/phone';
 import { records, weekly } from '@/testing/records';
 
 const mockNavigationBar = { setStyle: jest.fn(), setHidden: jest.fn() };
@@ -84,7 +84,7 @@ test('an editor that is open at midnight allows the new day', async () => {
 test('rows follow a change of text size while the app runs', async () => {
   const before = { window: Dimensions.get('window'), screen: Dimensions.get('screen') };
   const setScale = (fontScale) => act(() => Dimensions.set({ ...before, window: { ...before.window, fontScale } }));
-  const direction = () => StyleSheet.flatten(rows()[0].props.style).flexDirection;
+  const direction = () => StyleSheet.flatten(screen.getAllByTestId('figure-row')[0].props.style).flexDirection;
   setScale(1);
   await launch(TWO_TANKS);
   expect(direction()).toBe('row');

@@ -6,7 +6,7 @@ import { useLocale } from './LocaleContext';
 import { useProvided } from './provided';
 import { useFromStore } from './StoreContext';
 
-const LogbookContext = createContext<Logbook | null>(null);
+export const LogbookContext = createContext<Logbook | null>(null);
 
 /** The active vehicle's, unless another is named. Null if there is no such vehicle. */
 export function useLogbookOf(vehicleId?: string): Logbook | null {

@@ -26,20 +26,19 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
   const records = useRecords();
   const unit = useEconomyUnit();
   const { vehicle, locale, formats } = useLogbook();
-  const { commit, offerUndo } = useWrites();
+  const { commitWithUndo } = useWrites();
   const { fillUp } = doubts[0]!;
   const fixes = fixesThatFit(stateOf(records, vehicle.id, locale), doubts, fillUp);
   const [earlier] = doubts.flatMap((doubt) => otherEndOf(doubt) ?? []);
 
-  async function settle(edit: Edit, settled: FillUp, outcome: 'deleted' | 'mended' | 'confirmed') {
+  function settle(edit: Edit, settled: FillUp, outcome: 'deleted' | 'mended' | 'confirmed') {
     const date = formats.date(settled.date);
     const notices = {
       deleted: t`Fill-up of ${date} deleted`,
       mended: t`Fill-up of ${date} mended`,
       confirmed: t`Fill-up of ${date} confirmed`,
     };
-    const stored = await commit(edit);
-    if (stored) offerUndo(notices[outcome], stored);
+    void commitWithUndo(edit, notices[outcome]);
   }
   const open = (id: string) => () => navigation.navigate('FillUp', { id });
 

@@ -11,7 +11,6 @@ import type { Widespread } from '@/domain/doubts/openDoubts';
 import { useWrites } from '@/hooks/log/useWrites';
 import { commonFixes } from '@/services/review/commonCauses';
 import { stateOf } from '@/services/review/review';
-import type { Edit } from '@/services/store/edit';
 import { confirmFillUps } from '@/services/store/edits/fillUps';
 import { space } from '@/theme';
 import { explainWidespread, labelCommonFix, WIDESPREAD_TITLES } from '@/wording/widespreadDoubts';
@@ -22,18 +21,13 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
   const records = useRecords();
   const unit = useEconomyUnit();
   const { vehicle, locale, formats, doubts } = useLogbook();
-  const { commit, offerUndo } = useWrites();
+  const { commitWithUndo } = useWrites();
   const fixes = commonFixes(stateOf(records, vehicle.id, locale), widespread);
   // Confirming a fill-up settles all its doubts, so one that has others too stays open.
   const onlyThese = widespread.doubts
     .map(({ fillUp }) => fillUp)
     .filter(({ id }) => doubts.byFillUp.get(id)!.length === 1);
   const [count, n] = [onlyThese.length, formats.integer(onlyThese.length)];
-
-  async function settle(edit: Edit, outcome: string) {
-    const stored = await commit(edit);
-    if (stored) offerUndo(outcome, stored);
-  }
 
   return (
     <Panel testID="widespread-doubt">
@@ -47,7 +41,7 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
           <Button
             key={labelCommonFix(fix)}
             label={labelCommonFix(fix)}
-            onPress={() => settle(fix.edit, t`The log is mended`)}
+            onPress={() => commitWithUndo(fix.edit, t`The log is mended`)}
           />
         ))}
         <Button label={t`Check them one by one`} onPress={onOneByOne} />
@@ -55,7 +49,7 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
           <Button
             label={t`They are all right`}
             onPress={() =>
-              settle(
+              commitWithUndo(
                 confirmFillUps(onlyThese),
                 plural(count, { one: `${n} fill-up confirmed`, other: `${n} fill-ups confirmed` }),
               )

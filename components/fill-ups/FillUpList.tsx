@@ -19,7 +19,7 @@ import { useLogScroll } from './useLogScroll';
 /** FlashList draws two rows at a time at first, and measures after each. */
 const FIRST_DRAWING = { initialDrawBatchSize: 16 };
 
-/** The list keeps whichever item is first in sight in its place. At the top that is always this one, so a new row shows. */
+/** The list holds its first visible item still. A fixed key at the top lets a new row push the others down, into view. */
 const keyOf = (item: LogItem, index: number) => (index === 0 ? 'top' : item.id);
 const isRow = (item: LogItem | undefined) => item !== undefined && !('month' in item);
 const typeOf = (item: LogItem) => ('month' in item ? 'month' : 'row');

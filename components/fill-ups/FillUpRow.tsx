@@ -6,10 +6,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Detail } from '@/components/base/AppText';
 import { Chip } from '@/components/base/Chip';
 import { Icon } from '@/components/base/Icon';
-import { layout } from '@/components/base/layout';
 import { Touchable } from '@/components/base/Touchable';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
-import { LeadEconomy, RowLead, useIsRowStacked } from '@/components/economy/LeadEconomy';
+import { FigureRow, LeadEconomy } from '@/components/economy/FigureRow';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
@@ -59,7 +58,6 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   const stop = stopOf(history, fillUp)!;
   const tank = tankClosedBy(history, fillUp);
   const [doubt] = doubts.byFillUp.get(fillUp.id) ?? [];
-  const tankDoubt = tank ? doubts.tanks.get(tank) : undefined;
   const total = totalOf(fillUp);
   const volume = exact(fillUp.volume);
 
@@ -71,7 +69,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
     step ? `${reading} (+${formats.distanceValue(step.distance)})` : reading,
     formats.volume(volume),
   );
-  const unitPrice = total !== null && `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
+  const unitPrice = total === null ? null : `${formats.priceValue(unitPriceOf(fillUp)!)}/${formats.volumeUnit}`;
   // A tank of one fill-up would only repeat the row's volume.
   const remark = tank
     ? tank.volume !== volume && t`This tank: ${{ distanceOnVolume: formats.fuelUse(tank) }}`
@@ -89,58 +87,33 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   ]
     .filter(Boolean)
     .join(', ');
-  const isStacked = useIsRowStacked();
+  const isLinked = stop.role === 'closesTank' || stop.odometer === null;
+  const lead = (
+    <>
+      {tank && <LeadEconomy fuelUse={tank} formats={formats} isInDoubt={doubts.tanks.has(tank)} />}
+      {!tank && !fillUp.isPartial && <Icon name={isLinked ? 'link-outline' : 'flag'} size={20} tone="muted" />}
+      {fillUp.isPartial && (
+        <Chip text={t({ message: 'Partial', context: 'small chip on a row, at most 8 characters' })} tone="detail" />
+      )}
+    </>
+  );
+  const shape = [opensCard ? styles.first : styles.joined, closesCard && styles.last];
 
   return (
     <RowButton
       id={fillUp.id}
       tank={tank}
       spoken={spoken}
-      style={[
-        styles.row,
-        !isStacked && layout.row,
-        opensCard ? styles.first : styles.joined,
-        closesCard && styles.last,
-        isHighlighted && styles.highlighted,
-      ]}
+      style={[shape, isHighlighted ? styles.highlighted : styles.row]}
     >
-      <RowLead>
-        {tank && <LeadEconomy fuelUse={tank} formats={formats} isInDoubt={!!tankDoubt} />}
-        {!tank && !fillUp.isPartial && (
-          <Icon
-            name={stop.role === 'closesTank' || stop.odometer === null ? 'link-outline' : 'flag'}
-            size={20}
-            tone="muted"
-          />
-        )}
-        {fillUp.isPartial && (
-          <Chip text={t({ message: 'Partial', context: 'small chip on a row, at most 8 characters' })} tone="detail" />
-        )}
-      </RowLead>
-      <View style={[!isStacked && layout.fill, styles.lines]}>
-        <View style={layout.ends}>
-          <View style={styles.title}>
-            <AppText weight="semibold" style={layout.shrink}>
-              {date}
-            </AppText>
-            {fillUp.note ? <Icon name="document-text-outline" size={14} tone="muted" /> : null}
-          </View>
-          <AppText
-            weight={total === null ? 'regular' : 'semibold'}
-            tone={total === null ? 'muted' : 'text'}
-            style={layout.shrink}
-          >
-            {cost}
-          </AppText>
-        </View>
-        <View style={layout.ends}>
-          <Detail style={layout.shrink}>{amounts}</Detail>
-          {unitPrice && (
-            <Detail tone="muted" style={layout.end}>
-              {unitPrice}
-            </Detail>
-          )}
-        </View>
+      <FigureRow
+        lead={lead}
+        title={date}
+        icon={!!fillUp.note && <Icon name="document-text-outline" size={14} tone="muted" />}
+        money={total === null ? <AppText tone="muted">{cost}</AppText> : cost}
+        amounts={amounts}
+        rate={unitPrice}
+      >
         {remark && <Detail tone="muted">{remark}</Detail>}
         {(showsMissed || doubt) && (
           <View style={styles.chips}>
@@ -148,18 +121,16 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
             {doubt && <DoubtChip doubt={doubt} />}
           </View>
         )}
-      </View>
+      </FigureRow>
     </RowButton>
   );
 }
 
 const useStyles = themedStyles(({ color, tint }) => ({
-  row: { padding: space.md, backgroundColor: color.card },
+  row: { backgroundColor: color.card },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   joined: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.hairline },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   highlighted: { backgroundColor: tint.accent },
-  lines: { gap: 2 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
 }));

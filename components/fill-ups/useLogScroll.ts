@@ -10,7 +10,7 @@ import type { LogItem } from './logItems';
 const HIGHLIGHT_MS = 2000;
 const NEAR_THE_TOP = 3;
 
-/** By index, since just after a row is added the list ignores scroll events, and would draw nothing at a new offset. */
+/** Scrolls by index. Just after a row is added the list ignores scroll events, so an offset would leave it blank. */
 function reveal(list: FlashListRef<LogItem>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index <= NEAR_THE_TOP)

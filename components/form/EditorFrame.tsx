@@ -6,14 +6,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { BackTitle } from '@/components/base/BackTitle';
 import { Button, IconButton } from '@/components/base/Button';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
+import { useVehicleName } from '@/hooks/log/useVehicleName';
 import { FIXED_TEXT_SCALE, space } from '@/theme';
 
 import { FormViewsContext, type FormViews } from './FormViewsContext';
 
 interface Props<Values extends FieldValues, Result> {
   title: string;
-  /** What it belongs to, such as the vehicle's name. */
-  subtitle?: string;
   editor: { form: UseFormReturn<Values, unknown, Result>; save(): void; remove?: (() => void) | undefined };
   /** In the header, before Delete. */
   action?: ReactNode;
@@ -26,7 +25,7 @@ function topOf(field: View, content: View): Promise<number> {
 }
 
 export function EditorFrame<Values extends FieldValues, Result>(props: Props<Values, Result>) {
-  const { title, subtitle, action, editor, aboveSave, children } = props;
+  const { title, action, editor, aboveSave, children } = props;
   const { form, save, remove } = editor;
   const [views] = useState<FormViews>(() => ({ inputs: new Map(), fields: new Map() }));
   const scroll = useRef<ScrollView>(null);
@@ -45,7 +44,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
   return (
     <FormProvider {...form}>
       <ScreenFrame
-        header={<BackTitle title={title} subtitle={subtitle} />}
+        header={<BackTitle title={title} subtitle={useVehicleName()} />}
         action={
           <>
             {action}

@@ -10,7 +10,7 @@ import { Panel } from '@/components/base/Panel';
 import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
-import { EconomySummary } from '@/components/economy/EconomySummary';
+import { InUnit, UnitLabel } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { doubtIn } from '@/domain/doubts/openDoubts';
 import { yearsOf } from '@/domain/figures/periods';
@@ -33,9 +33,9 @@ export function YearCard({ services }: { services: readonly Service[] }) {
   if (years.length === 0) return null;
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
   const year = periodOf(history, years[index]!);
-  const { spend, driven } = year;
+  const { spend, driven, average } = year;
   const noTank = t`No full-to-full tank`;
-  const priced = year.average?.priced;
+  const priced = average?.priced;
   const doubt = doubtIn(doubts, year);
   return (
     <Panel testID="year-card" style={styles.card}>
@@ -58,12 +58,18 @@ export function YearCard({ services }: { services: readonly Service[] }) {
           missing={t`No readings`}
           unit={formats.distanceUnit}
         />
-        <EconomySummary testID="stat-year-average" fuelUse={year.average} missing={noTank} />
+        <Summary
+          testID="stat-year-average"
+          label={t`Average`}
+          value={average && <InUnit>{(unit) => formats.economy(average, unit).value}</InUnit>}
+          unit={<UnitLabel />}
+          missing={noTank}
+        />
         <Summary
           testID="stat-year-cost-per-distance"
           label={t`Cost per ${{ unit: formats.distanceUnit }}`}
           value={priced ? formats.costPerDistance(priced.costPerDistance) : null}
-          missing={year.average ? t`No tank with a price` : noTank}
+          missing={average ? t`No tank with a price` : noTank}
         />
         {paid.size > 0 && (
           <Summary

@@ -13,9 +13,9 @@ import { useFromStore } from '@/contexts/StoreContext';
 import { useToday } from '@/contexts/TodayContext';
 import { byId } from '@/domain/log/records';
 import { mostUrgent } from '@/domain/service-book/reminders';
-import { useVehicleName } from '@/hooks/log/useVehicleName';
 import { urgencyOf } from '@/services/store/derive';
 import { space } from '@/theme';
+import { shownVehicleNames } from '@/utils/vehicleNames';
 
 import { VehicleChoices } from './VehicleChoices';
 import { VehicleIcon } from './VehicleIcon';
@@ -34,7 +34,9 @@ function OthersDue() {
 export function VehiclePicker() {
   const { openSheet } = useOverlay();
   const type = useFromStore(({ records }) => byId(records.vehicles, records.activeVehicleId)?.type);
-  const name = useVehicleName() ?? appConfig.expo.name;
+  const name =
+    useFromStore(({ records }) => shownVehicleNames(records.vehicles).get(records.activeVehicleId ?? '')) ??
+    appConfig.expo.name;
   const title = (
     <AppText
       size={emsOf(name) > 13 ? 'md' : emsOf(name) > 8 ? 'xl' : 'xxl'}

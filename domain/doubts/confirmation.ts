@@ -19,7 +19,7 @@ export function hasSameNumbers(a: FillUp, b: FillUp): boolean {
   );
 }
 
-/** The numbers that a fill-up's row gets from its neighbours: the distance since the last, and the tank it closes. */
+/** The numbers that depend on a fill-up’s neighbours: the distance since the last one, and the tank that it ends. */
 function surroundings(history: History, fillUp: FillUp): string {
   const stop = stopOf(history, fillUp)!;
   const closed = stop.role === 'closesTank' ? stop.tank : null;

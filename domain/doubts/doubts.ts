@@ -54,14 +54,15 @@ function jumpDoubts(history: History, unit: DistanceUnit): Doubt[] {
   return doubts;
 }
 
-// What is impossible is no measure for its neighbours: one such slip would put a short log's sound entries in doubt.
+// Impossible tanks and prices are left out when working out what is usual. In a short log, one would make the rest look
+// odd.
 
-/** Which way one fuel use would be unusual beside another: `high` is far better. */
+/** Whether a tank is far better (`high`) or far worse (`low`) than the usual one. Null if it is neither. */
 export function unusualBeside(fuelUse: FuelUse, usual: FuelUse): 'high' | 'low' | null {
   return sideOf(1 / approximateFuelPerDistance(fuelUse), 1 / approximateFuelPerDistance(usual), TANK_RULE);
 }
 
-/** With too few other tanks to go by, a tank is measured against the estimate that it ended. */
+/** With too few other tanks to compare with, a tank is compared with the estimate that was shown before it. */
 function doubtsBesideEstimate(history: History, tanks: readonly Tank[]): Doubt[] {
   return tanks.flatMap((tank): Doubt[] => {
     const usual = estimateEndedBy(history, tank);
@@ -156,7 +157,7 @@ export function newDoubts(before: readonly Doubt[], after: readonly Doubt[]): Do
   return after.filter((doubt) => !known.has(identify(doubt)));
 }
 
-/** The other fill-up that a doubt rests on, and which may be the one with the slip. */
+/** The second fill-up in a doubt, such as the one at the start of an odd tank. The slip may be in that one. */
 export function otherEndOf(doubt: Doubt): FillUp | null {
   if (doubt.kind === 'duplicate') return doubt.twin;
   if (doubt.kind === 'longGap') return (doubt.fillUp === doubt.to.newest ? doubt.from : doubt.to).newest;

@@ -23,7 +23,7 @@ export type Fix = { readonly fillUp: FillUp } & (
   | { readonly kind: 'delete'; readonly twin: FillUp }
 );
 
-/** The readings that one digit too many would have turned into this one. */
+/** Every reading that is this one with one digit removed. */
 function withoutADigit(odometer: Decimal): string[] {
   const [integer = '', fraction] = odometer.split('.');
   const shorter = Array.from(integer, (_, i) => integer.slice(0, i) + integer.slice(i + 1)).filter(Boolean);
@@ -66,7 +66,7 @@ export function otherPrices(fillUp: FillUp): { otherSide: Prices; hundredths: Pr
   };
 }
 
-/** Bought by money, it is the price per unit that is in doubt, and the total stays. */
+/** For a fill-up whose volume came from its two prices, only the price per unit is changed. */
 function priceFixes(fillUp: FillUp): Fix[] {
   const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
   const powers = [-2, -1, 1, -3];

@@ -8,21 +8,25 @@ import { boundsTank, sumOfTanks } from '@/domain/log/tanks';
 import { unusualBeside } from './doubts';
 import { repeatedBy } from './warnings';
 
-// A missed mark stands for a gap in the log, and stays with the gap whatever happens to the fill-up that bears it.
+// The missed mark says that there is a gap before a fill-up. If that fill-up is moved or deleted, the mark stays at the
+// gap.
 
-/** Who bears the gap that a stored fill-up leaves: the rest of its stop, or else the next stop. */
+/** The fill-up that takes the missed mark if this one goes: another payment at its reading, or else the next fill-up. */
 export function successorOf(history: History, stored: FillUp): FillUp | undefined {
   const position = positionOf(history, stored);
   return fillUpsOf(history.stops.slice(position, position + 2)).find(({ id }) => id !== stored.id);
 }
 
-/** Whether an edit takes a fill-up past another, away from the gap that its mark stood for. */
+/** Whether an edit moves a fill-up past another one in the log. */
 export function changesPlace(history: History, stored: FillUp, edited: FillUp): boolean {
   const [from, to] = [stored, edited].map((version) => positionOf(history, version)).sort((a, b) => a - b);
   return fillUpsOf(history.stops.slice(from, to)).some(({ id }) => id !== stored.id);
 }
 
-/** An edited fill-up as it will be stored, followed by the one that its mark passes to if it moves away from its gap. */
+/**
+ * The rows to store for an edit: the fill-up, and if it moves away from its gap, the one that takes over its missed
+ * mark.
+ */
 export function leavingMarkBehind(history: History, edited: FillUp, stored?: FillUp): [FillUp, ...FillUp[]] {
   if (!stored?.missedBefore || !edited.missedBefore || !changesPlace(history, stored, edited)) return [edited];
   const successor = successorOf(history, stored);
@@ -32,7 +36,10 @@ export function leavingMarkBehind(history: History, edited: FillUp, stored?: Fil
 /** More receipts than this are seldom missing from one gap. */
 const MOST_LATE_RECEIPTS = 10;
 
-/** A mark's gap reaches back over the fill-ups that were entered after it, since those were found in that gap. */
+/**
+ * Finds a missed mark just past some receipts that were entered late. They came from its gap, so this fill-up may have
+ * too.
+ */
 function markPastLateReceipts(history: History, fillUp: FillUp): Stop | undefined {
   const position = positionOf(history, fillUp);
   const later = history.stops
@@ -43,7 +50,7 @@ function markPastLateReceipts(history: History, fillUp: FillUp): Stop | undefine
   );
 }
 
-/** The marked fill-ups whose gap a fill-up may fill: the nearest in the tank that it falls in, and any just past it. */
+/** The fill-ups with a missed mark that this one might explain: the nearest in its tank, and one past any late receipts. */
 function marksAround(history: History, fillUp: FillUp): FillUp[] {
   const nearby = previewAround(history, fillUp);
   const own = stopOf(nearby, fillUp)!;
@@ -70,7 +77,7 @@ export function marksToClear(history: History, fillUp: FillUp, stored?: FillUp):
   return wasThere ? [] : marks;
 }
 
-/** With a fill-up saved and these marks cleared: the tank that the first of them would count in, and the one that it closes. */
+/** What clearing the marks would give: the tank of the first marked fill-up, and the tank that the saved one ends. */
 export function tanksOnceCleared(history: History, fillUp: FillUp, marked: readonly FillUp[]) {
   const nearby = previewAround(history, fillUp, ...marked.map((row) => ({ ...row, missedBefore: false })));
   const [ofMarked, own] = [tankHolding(nearby, marked[0]!), tankClosedBy(nearby, fillUp)];
@@ -78,8 +85,8 @@ export function tanksOnceCleared(history: History, fillUp: FillUp, marked: reado
 }
 
 /**
- * Whether deleting a fill-up could mean two things: that it never happened, or that it is no longer logged.
- * It could if its fuel would otherwise count in a tank, now or once that tank closes, or in the estimate.
+ * Whether to offer "Delete and mark as missed". That matters only if the fill-up’s fuel counts in a tank or in the
+ * estimate.
  */
 export function deletionLeavesGap(history: History, stored: FillUp): boolean {
   const stop = stopOf(history, stored)!;
@@ -97,7 +104,7 @@ export function looksMissed(
     ({ start, end }) => start.odometer >= remaining.start.odometer && end.odometer <= remaining.end.odometer,
   );
   const usual = sumOfTanks(replaced);
-  // A tank with fuel that counts twice is no measure for what remains.
+  // Tanks that are in doubt, or that hold a duplicate, are too unreliable to compare with.
   if (!usual || repeatedBy(history, stored) || replaced.some((tank) => inDoubt.has(tank))) return false;
   return unusualBeside(remaining, usual) !== null;
 }

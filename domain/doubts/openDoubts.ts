@@ -2,10 +2,11 @@ import type { Period } from '@/domain/figures/periods';
 import { tankHolding, type History } from '@/domain/log/history';
 import type { Tank } from '@/domain/log/stops';
 import { dateOf } from '@/domain/log/tanks';
+import { groupBy } from '@/domain/numbers/order';
 
 import { isAboutPrice, type Doubt } from './doubts';
 
-/** Doubts about so many of a vehicle's prices, or of its tanks, that they are one question. */
+/** Doubts that cover most of a vehicle’s prices or tanks. They probably have one cause, so they are asked about together. */
 export interface Widespread {
   readonly about: 'prices' | 'tanks';
   readonly doubts: readonly Doubt[];
@@ -29,11 +30,7 @@ export interface OpenDoubts {
 
 const FEWEST_WIDESPREAD = 4;
 
-function byFillUpId(doubts: readonly Doubt[]): Map<string, Doubt[]> {
-  const groups = new Map<string, Doubt[]>();
-  for (const doubt of doubts) groups.set(doubt.fillUp.id, [...(groups.get(doubt.fillUp.id) ?? []), doubt]);
-  return groups;
-}
+const byFillUpId = (doubts: readonly Doubt[]) => groupBy(doubts, ({ fillUp }) => fillUp.id);
 
 function widespreadAmong(all: readonly Doubt[], { fillUps, tanks }: History): Widespread[] {
   if (all.length < FEWEST_WIDESPREAD) return [];

@@ -7,7 +7,7 @@ import { exact, type Exact } from '@/domain/numbers/decimal';
 
 import { hasSameNumbers } from './confirmation';
 
-/** Raised only while saving: afterwards, nothing about the figures is in question. */
+/** Something to ask about while saving. Unlike a doubt, it is not shown again afterwards. */
 export type Warning =
   | { readonly kind: 'overCapacity'; readonly volume: Exact; readonly capacity: Exact }
   /** `other` is the same purchase, or another at the same reading. */
@@ -22,7 +22,7 @@ export function repeatedBy(history: History, fillUp: FillUp): FillUp | undefined
   );
 }
 
-/** The next reading above a fill-up's, if it is of the same day and the stored version did not lie below it already. */
+/** A fill-up of the same day with a higher reading, unless this one was already stored below it. */
 function aboveOnSameDay(history: History, fillUp: FillUp, stored: FillUp | undefined): FillUp | undefined {
   const odometer = odometerOf(fillUp);
   const above = odometer === null ? undefined : readingsAround(history, odometer).above;

@@ -23,13 +23,13 @@ function startOfEstimate({ tanks, readings }: History): StopWithReading | undefi
   return tanks[tanks.length - 1]?.end ?? readings[0];
 }
 
-/** The estimate as far as it has got. It is shown from five steps. */
+/** The estimate from the steps so far, even if they are too few to show it. */
 export function estimateSoFar(history: History): Estimate | null {
   const from = startOfEstimate(history);
   return from ? estimateBetween(history, from, history.stops.length) : null;
 }
 
-/** The estimate that was being shown when a tank closed, and which it ended. */
+/** The estimate that was shown just before this tank replaced it. */
 export function estimateEndedBy(history: History, tank: Tank): Estimate | null {
   const from = history.tanks[history.tanks.indexOf(tank) - 1]?.end ?? history.readings[0]!;
   const estimate = estimateBetween(history, from, tank.end.position);
@@ -57,7 +57,10 @@ export function isInEstimate(history: History, { position }: Stop): boolean {
   return position > (startOfEstimate(history)?.position ?? Infinity);
 }
 
-/** As `isInEstimate`, but not if its own step is missed. */
+/**
+ * Whether a stop’s fuel is added up in the estimate: it lies in that stretch, and no fill-up was missed on the way to
+ * it.
+ */
 export function countsInEstimate(history: History, stop: Stop): boolean {
   const { readings } = history;
   const end = readings[countLeading(readings, ({ position }) => position < stop.position)];

@@ -6,13 +6,14 @@ import { fillUpsAt, hasReading, type Stop, type StopWithReading } from '@/domain
 import { sumOfTanks, totalDistance, type TankSum } from '@/domain/log/tanks';
 import { monthOf, yearOf, type Day } from '@/domain/numbers/days';
 import type { Exact } from '@/domain/numbers/decimal';
+import { groupBy } from '@/domain/numbers/order';
 
 /** The name of the period that holds every day. */
 export const ALL_TIME = '';
 
 /** Fuel and spend belong to the fill-up's date, and a tank or a step to the date that ends it. */
 export interface Period {
-  /** How its days begin: "2026-03", "2026" or `ALL_TIME`. */
+  /** What its dates start with: "2026-03", "2026" or `ALL_TIME`. */
   readonly name: string;
   readonly fillUpCount: number;
   readonly volume: Exact;
@@ -35,14 +36,7 @@ export interface Period {
 export type Months = ReadonlyMap<string, readonly FillUp[]>;
 
 export function monthsOf({ fillUps }: History): Months {
-  const months = new Map<string, FillUp[]>();
-  for (const fillUp of fillUps) {
-    const name = monthOf(fillUp.date);
-    const others = months.get(name);
-    if (others) others.push(fillUp);
-    else months.set(name, [fillUp]);
-  }
-  return months;
+  return groupBy(fillUps, ({ date }) => monthOf(date));
 }
 
 /** The years that have fill-ups, oldest first. */

@@ -6,7 +6,7 @@ import { ratio, ratioOf, times, type Ratio } from '@/domain/numbers/ratio';
 export const DAYS_TO_PROJECT = 14;
 export const DAYS_IN_YEAR = 365;
 
-/** One or more steps in a row, from stop to stop, that say nothing of what a day costs. */
+/** A stretch of days that the projection leaves out, because a fill-up was missed or has no price. */
 export interface Gap {
   readonly reason: 'missed' | 'unpriced';
   readonly from: Day;
@@ -14,11 +14,11 @@ export interface Gap {
   cost: Exact;
 }
 
-/** What a year costs at the rate of the days that count. */
+/** The yearly cost, at the daily rate of the days outside any gap. */
 export interface Projection {
   readonly firstDay: Day;
   readonly lastDay: Day;
-  /** The days between those two and the spend after the first stop, each less the gaps'. */
+  /** Both leave out the gaps. The spend also leaves out the first stop. */
   readonly days: number;
   readonly spend: Exact;
   readonly gaps: readonly Gap[];

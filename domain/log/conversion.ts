@@ -6,8 +6,8 @@ import type { Purchase } from './price';
 import type { FillUp, Reminder, Service } from './records';
 
 /**
- * An amount times a factor, with six decimals. If it could have come from one that a driver can type, it becomes that
- * one, so that converting there and back changes nothing.
+ * Converts an amount to six decimals. It snaps to three if that converts back to the same amount, so that going there
+ * and back changes nothing.
  */
 function scaled(amount: Decimal, factor: Ratio): Exact {
   const value = times(ratioOf(exact(amount)), factor);

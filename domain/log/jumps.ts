@@ -13,8 +13,8 @@ const MOST_KM_A_DAY = 2500;
 export const fromKm = (km: number, unit: DistanceUnit) => (km * ONE) / approximate(METRIC_SIZE[unit]);
 
 /**
- * Null unless two readings are more than 3,000 km apart for each fill-up that leads from one to the other.
- * It is a typo if nobody could drive that in the time.
+ * An odometer jump: over 3,000 km a fill-up between two readings. It is a typo if nobody could drive that far in the
+ * time.
  */
 export function jumpBetween(from: Reading, to: Reading, unit: DistanceUnit, stopCount = 1) {
   const distance = subtract(to.odometer, from.odometer);

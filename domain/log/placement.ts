@@ -33,8 +33,8 @@ export function positionOf(history: History, fillUp: FillUp): number {
 }
 
 /**
- * The history as it would be around a fill-up, with it and any that change with it saved. It reaches a full
- * stop of another day on each side, so it has the whole of this one's tank, and is quick however long the log.
+ * A small history of just the stops around a fill-up, as they would be once it and `changed` are saved. It reaches a
+ * full stop on each side, so it holds the whole tank, and is quick to build however long the log is.
  */
 export function previewAround(history: History, fillUp: FillUp, ...changed: FillUp[]): History {
   const { stops } = history;
@@ -50,7 +50,10 @@ export function previewAround(history: History, fillUp: FillUp, ...changed: Fill
   return buildHistory([...others.map((row) => byId(changed, row.id) ?? row), fillUp]);
 }
 
-/** The highest reading up to a day. On that day itself, readings above the stored version's came later. */
+/**
+ * The reading to show as "Previous" for a day. When a stored fill-up is edited, higher readings of its own day do not
+ * count.
+ */
 export function previousReading(history: History, day: Day, stored?: FillUp): StopWithReading | undefined {
   const limit = (stored && odometerOf(stored)) ?? Infinity;
   return lastOf(

@@ -82,7 +82,7 @@ function goesAgainstItsForm(choice: PriceMeaning, fits: readonly PriceMeaning[],
   return isInHundredths(choice) && fits.some(({ entry }) => entry === 'total');
 }
 
-/** What a typed price means. The manual states the rule under "Reading a price". */
+/** What a typed price means. docs/rules.md states the rule under "Reading a price". */
 export function readPrice(typed: TypedPrice, context: PriceContext): PriceVerdict {
   const { entry, volume, nearest, ceiling } = context;
   const meanings = meaningsOf(typed, entry);

@@ -104,7 +104,7 @@ function joined(payments: readonly Stop[]): StopWithReading {
   };
 }
 
-/** Puts each of some stops, which are in order, just after the last in a list that comes before it. */
+/** Merges sorted items into a sorted list. Each goes just after the last in the list that comes before it. */
 function insertAll<Item>(list: Item[], items: Item[], isBefore: (other: Item, item: Item) => boolean): Item[] {
   const lastFirst: Item[] = [];
   for (let i = list.length - 1, j = items.length - 1; i >= 0 || j >= 0;) {
@@ -113,7 +113,7 @@ function insertAll<Item>(list: Item[], items: Item[], isBefore: (other: Item, it
   return lastFirst.reverse();
 }
 
-/** `late` are the payments that were entered after one as high: second payments, and receipts that turned up later. */
+/** Merges in the fill-ups that were entered out of order, and joins those at one reading into one stop. */
 function withLate(rising: StopWithReading[], late: StopWithReading[]): StopWithReading[] {
   late.sort((a, b) => ascending(a.odometer, b.odometer));
   const payments = insertAll(rising, late, (other, stop) => other.odometer <= stop.odometer);

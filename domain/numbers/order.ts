@@ -19,3 +19,13 @@ export function lastOf<Item>(items: readonly Item[], matches: (item: Item) => bo
   for (let i = items.length - 1; i >= 0; i--) if (matches(items[i]!)) return items[i];
   return undefined;
 }
+
+/** The groups, and the items in each, keep the order of the list. Hermes has no `Map.groupBy`. */
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -34,7 +34,7 @@ export interface Countdown {
   readonly reminder: Reminder;
   /** The one that it counts from. */
   readonly lastService: Service | undefined;
-  /** What it lacks to count from: any service, the last one's reading, or a reading of the vehicle now. */
+  /** Why it cannot count down: it has no service, its last service has no reading, or the vehicle has no reading. */
   readonly lacks: 'service' | 'lastReading' | 'currentReading' | null;
   /** `left` is negative once it is past, and `dueAt` is null until the first fill-up gives a reading to count from. */
   readonly distance: (Dimension & { readonly left: Exact; readonly dueAt: Exact | null }) | null;

@@ -2,6 +2,7 @@ import type { Figures } from '@/domain/figures/figures';
 import type { Service } from '@/domain/log/records';
 import { yearOf, type Day } from '@/domain/numbers/days';
 import { add, exact, subtract, sum, type Exact } from '@/domain/numbers/decimal';
+import { groupBy } from '@/domain/numbers/order';
 import { plus, ratio, type Ratio } from '@/domain/numbers/ratio';
 
 import { currentOdometer, type Readings } from './serviceReadings';
@@ -14,12 +15,7 @@ export function costOf(services: readonly Service[]): Exact | null {
 
 /** The years keep the order of the services. */
 export function servicesByYear(services: readonly Service[]): Map<string, Service[]> {
-  const years = new Map<string, Service[]>();
-  for (const service of services) {
-    const year = yearOf(service.date);
-    if (!years.get(year)?.push(service)) years.set(year, [service]);
-  }
-  return years;
+  return groupBy(services, ({ date }) => yearOf(date));
 }
 
 /** Fuel and services together. */

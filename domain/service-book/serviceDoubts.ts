@@ -35,7 +35,8 @@ function jumpPastServices(reading: Reading, { entered: [from], distanceUnit }: C
 function clashWith({ service, date, odometer }: ServiceReading, { history, entered }: CountdownContext) {
   const isOutOfOrder = (other: Reading) =>
     other.date < date ? other.odometer > odometer : other.date > date && other.odometer < odometer;
-  // A reminder's first service may be undated, which matters only to that reminder.
+  // A service that itself contradicts the fill-ups was probably left at today’s date, so only its own reminder is
+  // checked against it.
   const isTelling = (other: ServiceReading) =>
     (service.reminderId !== null && other.service.reminderId === service.reminderId) ||
     !history.readings.some((stop) => stop.date < other.date && stop.odometer > other.odometer);
@@ -54,7 +55,7 @@ function isLongOverdue({ reminder, distance, time }: Countdown, { today }: Count
   );
 }
 
-/** Its own reminder, if that counts from it, or another that its reading would push so far. */
+/** A reminder that saving this service would leave overdue by more than a whole interval. */
 function madeLongOverdue(service: Service, reminders: readonly Reminder[], before: CountdownContext) {
   const after = withService(before, service);
   return reminders
@@ -75,8 +76,8 @@ export function doubtAboutFirstDue(reminder: Reminder, context: CountdownContext
 }
 
 /**
- * `context` is the log before the save. `isUndated` is for a reminder's first service with its date left at today,
- * which is how drivers give last spring's reading.
+ * `context` is the log before the save. `isUndated` skips the check of dates, for a driver who gives an old reading and
+ * leaves the date at today.
  */
 export function doubtAboutService(
   service: Service,

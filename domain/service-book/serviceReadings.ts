@@ -47,9 +47,8 @@ export function currentOdometer({ history: { readings }, entered }: Readings): E
 }
 
 /**
- * A service's reading: the one entered, or else the vehicle's highest at the time, as the log now has it. Before
- * any fill-up only a recent service says how far the vehicle has gone, and otherwise the next reading stands in. Null
- * while there is none.
+ * A service’s reading. If none was entered, it is the highest one logged by then. Before any fill-up, it is that of a
+ * service within a month, or else the next reading after it. Null if there is none.
  */
 export function odometerAt(service: Service, { history, entered }: Readings): Exact | null {
   if (service.odometer !== null) return exact(service.odometer);

@@ -32,7 +32,7 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
   const options = { identity, stored, remains, newestLostAt: store.records.newestLostAt, today };
   const rules = createFillUpForm({ ...options, logbook });
 
-  /** The form stays as it is, but for what only followed the other vehicle: its habits, and the mark for a gap in its log. */
+  /** Keeps what was typed. Fields that were only defaults of the old vehicle take the new one’s. */
   function changeVehicle(vehicleId: string, form: FillUpFormState): void {
     const other = logbookOf(store.records, vehicleId, logbook.locale)!;
     const { defaults } = createFillUpForm({ ...options, logbook: other });

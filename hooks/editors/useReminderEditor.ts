@@ -60,7 +60,7 @@ export function useReminderEditor(id: string | undefined) {
     return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: t`Last done is now not known` };
   }
 
-  /** What was typed over the last service, as a service of its own. What was left as it stood is not the new one's. */
+  /** A new service from what was typed over the last one. A field that was left alone takes today’s value instead. */
   function asNewService(edited: Service, { reminder, keepsRenewals }: ReminderDraft): Service {
     const date = edited.date === service.date ? today() : edited.date;
     const odometer = edited.odometer === service.odometer ? null : edited.odometer;

@@ -9,10 +9,7 @@ import { useWrites } from './useWrites';
 /** The button that puts a retired vehicle back in use. */
 export function useBringBack() {
   const { vehicle } = useLogbook();
-  const { commit, offerUndo } = useWrites();
-  async function onPress(): Promise<void> {
-    const stored = await commit(setRetired(vehicle.id, false));
-    if (stored) offerUndo(retirementNotice({ ...vehicle, isRetired: false }), stored);
-  }
-  return { label: t`Bring back`, onPress };
+  const { commitWithUndo } = useWrites();
+  const notice = retirementNotice({ ...vehicle, isRetired: false });
+  return { label: t`Bring back`, onPress: () => commitWithUndo(setRetired(vehicle.id, false), notice) };
 }

@@ -54,6 +54,11 @@ export function useWrites() {
     else notify({ tone: 'good', text, actions });
   }
 
+  async function commitWithUndo(edit: Edit, outcome: string): Promise<void> {
+    const stored = await commit(edit);
+    if (stored) offerUndo(outcome, stored);
+  }
+
   /** For a choice that is shown first. Its write starts once the frame has been drawn. */
   function choose(show: (after: Promise<void>) => Promise<void>): void {
     notify(null);
@@ -63,6 +68,7 @@ export function useWrites() {
   return {
     commit,
     offerUndo,
+    commitWithUndo,
     switchEconomyUnit: (unit: EconomyUnit) =>
       choose((after) => store.switchEconomyUnit(store.records.activeVehicleId!, unit, after)),
     switchVehicle: (id: string) => choose((after) => store.switchVehicle(id, after)),

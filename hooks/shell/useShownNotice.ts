@@ -7,7 +7,7 @@ import { useFromStore } from '@/contexts/StoreContext';
 import { useSetUndoOffer, useUndoOffer } from '@/contexts/UndoContext';
 import { useWrites } from '@/hooks/log/useWrites';
 
-/** A screen that holds its own copy of a record closes as Undo is pressed, or hides Undo once there is typing to lose. */
+/** What a screen does about Undo. An editor closes when it is pressed, and hides it once something has been typed. */
 export type UndoManner = 'stays' | 'closes' | 'hidden';
 
 /** The notice for the screen in front: its own, or else the standing offer of Undo. */

@@ -33,7 +33,8 @@ export function whenDoneFields({ service, readings, locale, today }: WhenDoneOpt
       const typed = readOptionalNumber(values.odometer, 'odometer', locale, errorOn('odometer'), shown);
       if (!date || typed === undefined) return undefined;
       const isUntouched = values.odometer === defaults.odometer;
-      // A borrowed reading says nothing of a day before the last fill-up. What the field shows then counts as entered.
+      // Moving the date back past a fill-up makes a reading taken from the log wrong, so the one in the field is stored
+      // instead.
       const isBackDated = date < service.date && readings.history.readings.some((stop) => date < stop.date);
       const isOutdated = isUntouched && service.borrowsOdometer && isBackDated;
       const odometer = typed === null || (isOutdated && !needsReading) ? null : toDecimal(typed);

@@ -56,9 +56,12 @@ interface Found {
   readonly row: LooseRow;
 }
 
-/** The layout of its length that the most of its values are valid in, if that is over half. */
+/**
+ * Tells which table a raw row is from: the one with as many columns in which most of its values are valid, if over half
+ * are.
+ */
 function recognise({ rowid, values }: StoredRow, page: number): Found[] {
-  const readings = LAYOUTS.filter(({ columns }) => columns.length === values.length).map((one) => {
+  const candidates = LAYOUTS.filter(({ columns }) => columns.length === values.length).map((one) => {
     const { fields } = schemaOf(one.table);
     const entries = one.columns.map(
       (name, i) => [name, fields[name]?.isFlag ? flagFrom(values[i]) : values[i]] as const,
@@ -66,7 +69,7 @@ function recognise({ rowid, values }: StoredRow, page: number): Found[] {
     const valid = entries.filter(([name, value]) => fields[name]?.isValid(value)).length;
     return { layout: one, rowid, page, row: Object.fromEntries(entries), valid };
   });
-  return readings
+  return candidates
     .filter(({ valid }) => valid > values.length / 2)
     .sort((a, b) => b.valid - a.valid)
     .slice(0, 1);

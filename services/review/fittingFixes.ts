@@ -27,7 +27,7 @@ function isAllowed(fix: Fix, subject: FillUp, { logbook: { history } }: LogState
   return fix.kind !== 'odometer' || !findClash(history, { date, odometer: exact(odometer!) }, fix.fillUp);
 }
 
-/** A fix fits if it settles a doubt, with every other of its sort on that fill-up, and creates none. */
+/** A fix fits if it clears the fill-up’s doubts about its price, or those about its tank, and creates no new one. */
 function fits(state: LogState, doubt: Doubt, edit: Edit): boolean {
   const mended = stateAfter(state, edit);
   const remaining = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
@@ -43,8 +43,8 @@ function asTypedIn(fillUp: FillUp, own: VolumeUnit, typedIn: VolumeUnit): FillUp
 }
 
 /**
- * The fixes to offer for a fill-up. Where it has doubts of its own, those that it casts on others are no reason to
- * change them. If it was typed in another unit than the vehicle's, its own fixes are in that unit too.
+ * The fixes to offer for a fill-up. If it has doubts of its own, only those are fixed, and not its neighbours’. If it
+ * was typed in another unit than the vehicle’s, so are its fixes.
  */
 export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject: FillUp, typedIn?: VolumeUnit): Fix[] {
   const { history, vehicle } = state.logbook;

@@ -36,8 +36,8 @@ export interface Review {
 }
 
 /**
- * What to ask about before a fill-up is saved: the doubts that this creates, its own first. A confirmation settles
- * all of a fill-up's doubts, so if it is to get one they are all shown, less any that its price field has settled.
+ * The warnings and new doubts to show before a fill-up is saved. "Save anyway" confirms all of its doubts, so its older
+ * ones are shown too, except a price that the driver has already answered for.
  */
 export function reviewSave(before: LogState, after: LogState, fillUp: FillUp, isPriceMeant = false): Review {
   const { history, vehicle, doubts } = after.logbook;

@@ -20,7 +20,7 @@ import { createFormats, type Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { memoize } from '@/utils/memoize';
 
-// Whatever is derived is remembered only for as long as the records that it came from.
+// Results are cached in weak maps, so they go when the records that they came from do.
 
 const historiesIn = memoize((_table: readonly FillUp[]) => new Map<string, History>());
 /** By the last of its rows. */

@@ -8,7 +8,7 @@ import { memoize } from '@/utils/memoize';
 
 import { EditRefusedError } from './edit';
 
-// Whatever the app stores it can back up and restore, because every write passes the checks that a backup must.
+// Every write passes the checks that a backup must pass, so anything stored can be backed up and restored.
 
 function checkRows(changes: readonly Change[]): void {
   for (const change of changes) {

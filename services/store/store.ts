@@ -11,7 +11,7 @@ import { chooseVehicle, saveEconomyUnit } from './edits/vehicles';
 import { checkLimits } from './limits';
 import { undoing } from './undo';
 
-/** As a setting does, or an editor that is saved as it was opened. */
+/** Whether a change leaves the log as it was: a setting, or a record that is saved unchanged. */
 function leavesLogAlone(change: Change, { records, damaged }: Checked): boolean {
   if (change.kind !== 'put') return change.kind === 'settings';
   const held: readonly Identity[] = records[change.table];

@@ -88,7 +88,7 @@ export function restoreQuestion(
   };
 }
 
-/** Longer than the first question and with its buttons the other way round, so its red one is always lower down. */
+/** It is longer than the first question and its buttons are swapped, so that a double tap cannot hit both red buttons. */
 export const lastChanceQuestion = (): Question<'delete'> => ({
   title: t`Are you sure?`,
   paragraphs: [

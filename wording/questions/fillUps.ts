@@ -100,7 +100,7 @@ const describeTank = (tank: FuelUse, { formats, unit }: Subject) =>
 
 export type MarkAnswer = 'clear' | 'keep' | 'move';
 
-/** Of the two tanks either side of the fill-up, one that is far too good beside the other still has something missing. */
+/** Compares the tanks either side of the fill-up. If one is far too good, another fill-up is still missing from it. */
 export function clearMarkQuestion(
   marked: readonly FillUp[],
   { ofMarked, own }: { ofMarked: FuelUse | null; own: FuelUse | null },

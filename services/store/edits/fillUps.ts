@@ -7,7 +7,7 @@ import { applyChanges, put, remove } from '@/services/storage/changes';
 import { historyOf } from '@/services/store/derive';
 import { followedBy, type Edit } from '@/services/store/edit';
 
-/** Around every edit of fill-ups: it withdraws the confirmation of any whose numbers the edit changes. */
+/** Wraps an edit of fill-ups, so that any whose numbers change must be confirmed again. */
 export function recheckingConfirmed(edit: Edit): Edit {
   return (records) => {
     const changes = edit(records);
@@ -35,7 +35,7 @@ function markingGapOf(stored: FillUp, records: Records): FillUp[] {
   return successor ? [{ ...successor, missedBefore: true }] : [];
 }
 
-/** With `clearsMark`, the fill-up is the one that a missed mark near it stood for. `leavesGap` is for one that changes vehicle. */
+/** `clearsMark` says that this is the missed fill-up. `leavesGap` marks a gap in the old vehicle, if it moves to another. */
 export function saveFillUp(fillUp: FillUp, { clearsMark = false, leavesGap = false } = {}): Edit {
   return recheckingConfirmed((records) => {
     const history = historyOf(records, fillUp.vehicleId);

@@ -78,13 +78,13 @@ export function atCurrentOdometer(service: Service, context: CountdownContext): 
   return { ...service, odometer: reading === null ? null : toDecimal(reading) };
 }
 
-/** A Mark done of that day which has not been added to. */
+/** Whether a service is that day’s Mark done, with no cost, note or reading added since. */
 function isBare(service: Service, { id, title }: Reminder, day: Day): boolean {
   const { reminderId, date, borrowsOdometer, note, cost } = service;
   return reminderId === id && date === day && service.title === title && borrowsOdometer && !note && !cost;
 }
 
-/** It takes the place of a bare one of the same day. */
+/** Pressing Mark done twice on one day leaves one service. */
 export function markDone(identity: Identity, reminderId: string, today: Day): Edit {
   return ({ reminders, services }) => {
     const reminder = byId(reminders, reminderId);
@@ -101,7 +101,7 @@ export function markDone(identity: Identity, reminderId: string, today: Day): Ed
   };
 }
 
-/** It takes the place of its reminder's bare Mark done of the same day, and of the renewal that that made. */
+/** A service replaces that day’s plain Mark done of its reminder, and keeps any renewal that the Mark done made. */
 export function saveService(service: Service): Edit {
   return ({ reminders, services }) => {
     const reminder = byId(reminders, service.reminderId);

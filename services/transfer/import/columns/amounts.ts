@@ -150,7 +150,7 @@ function wordsFor({ volume, total, price }: AmountColumns): number {
 /** "Fuel" heads money too, so it only decides what is offered first. */
 const namesFuel = ({ volume }: AmountColumns) => Number(volume.suggests('fuel'));
 
-/** By more proof or, with as much, by having twice the rows or tanks that are twice as steady. */
+/** Whether `a` is better supported: by more proof, or else by twice the rows or by tanks that are twice as steady. */
 function checksBetter(a: AmountColumns, b: AmountColumns, distances: readonly number[]): boolean {
   // Volume and money rise and fall together, so only a product can tell which is which.
   if (a.total === b.volume && a.proof < 2 && b.total) return false;
@@ -196,7 +196,10 @@ export function secondTotalAmong(numbers: readonly Profile[], total: Profile | u
   );
 }
 
-/** Lists the possible layouts, and drops each that another beats on checks or on header words while losing on neither. */
+/**
+ * Lists the possible layouts. One is dropped if another is better on the arithmetic or the headers, and worse on
+ * neither.
+ */
 export function amountLayouts(
   numbers: readonly Profile[],
   distances: readonly number[],

@@ -147,7 +147,8 @@ export function distanceLayouts(numbers: readonly Profile[], timelines: Timeline
     lengths.find((trip) => trip.suggests('trip') && !repeatsSteps(trip, stepsOf(odometer)));
 
   const isTripNamed = trips.some((trip) => trip.suggests('trip', 'distance'));
-  // With no name, it could be a running total of anything. And one that is a row behind another is each tank's start.
+  // An unnamed rising column could be a running total. One that lags a row behind another holds each tank’s start
+  // reading.
   const named = bestNamed(rising, 'odometer', 'distance', 'trip').filter(
     (column) =>
       column.suggests('odometer', 'distance', 'trip') ||

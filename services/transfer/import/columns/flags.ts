@@ -32,7 +32,7 @@ export function flagColumns(columns: readonly Profile[]): Columns {
   return { missed: missed?.index, partial: (partial ?? worded)?.index };
 }
 
-/** What each value says, by its own word or by yes and no under the header. Undefined where that is not known. */
+/** Whether each value means partial: by its own word, or as a yes or no under the header. Undefined if that is not known. */
 function meaningsOf(values: readonly string[], yesMeansPartial: boolean): Map<string, boolean | undefined> {
   const said = new Map(
     values.filter(Boolean).map((value) => {

@@ -34,7 +34,10 @@ function withoutRepeats(rows: readonly ValueRow[]): ValueRow[] {
   });
 }
 
-/** Out of order with the rows either side, which agree with each other, while its reading is not. */
+/**
+ * Whether only this row’s date is out of order: its neighbours agree with each other, and its reading fits between
+ * theirs.
+ */
 function isAloneOutOfOrder(row: ValueRow, before: ValueRow, after: ValueRow | undefined): boolean {
   const isEarly = row.date! < before.date!;
   if (after ? after.date! < before.date! || !(isEarly || row.date! > after.date!) : !isEarly || !row.odometer)
