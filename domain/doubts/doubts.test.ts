@@ -7,7 +7,7 @@ import { approximate } from '@/domain/numbers/ratio';
 import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, vehicle, weekly } from '@/testing/records';
 
-import { findDoubts } from './doubts';
+import { findDoubts, newDoubts, otherEndOf } from './doubts';
 import { openDoubts } from './openDoubts';
 
 const doubtsIn = (fillUps, fields = {}) =>
@@ -178,4 +178,60 @@ describe('a fill-up with no reading', () => {
       kindsOn([...weekly(40), receipt('2026-05-01', 41, fields)], next(odometer, 42, PARTIAL));
     expect([kinds(16000), kinds(16001), kinds(26000, { missedBefore: true })]).toEqual([[], ['jump'], []]);
   });
+});
+
+test('a long gap shows on the fill-up with no reading, and points to the one across it', () => {
+  const read = weekly(40, 30, 30);
+  const [early, late] = [fillUp('2025-03-01', null, 20), fillUp('2027-03-01', null, 20)];
+  const ends = (row) => doubtsIn([...read, row]).map((doubt) => [doubt.fillUp, otherEndOf(doubt)]);
+  expect([early, late].map(ends)).toEqual([[[early, read[0]]], [[late, read[2]]]]);
+});
+
+test('a jump or a tank points to its start, a duplicate to its twin, and a price to no other fill-up', () => {
+  const read = weekly(40, 25, 26, 27);
+  const otherEnds = (row) => doubtsIn([...read, row]).map(otherEndOf);
+  expect(otherEnds(next(20000, 30, PARTIAL))).toEqual([read[3]]);
+  expect(otherEnds(next(12000, 10))).toEqual([read[3]]);
+  expect(otherEnds(fillUp('2026-03-22', null, 25))).toEqual([read[1]]);
+  expect(otherEnds(next(12000, 25, { pricePerUnit: '18' }))).toEqual([null]);
+});
+
+test('doubts come in the order of driving, whatever their kind', () => {
+  const rows = [
+    fillUp('2026-02-20', 9500, 30, { pricePerUnit: '18' }),
+    ...weekly(25, 25, 10, 25),
+    next(20000, 30, PARTIAL),
+  ];
+  expect(doubtsIn(rows).map(({ kind }) => kind)).toEqual(['unusualPrice', 'unusualTank', 'jump']);
+});
+
+test('an unusual tank comes with the median of the others', () => {
+  // 20 and 25 km/L.
+  const [{ usual }] = doubtsIn(weekly(40, 25, 20, 12.5)).slice(-1);
+  expect(Number(usual.distance) / Number(usual.volume)).toBe(22.5);
+});
+
+test('it takes three other prices to call one the usual', () => {
+  const isUsual = (others) => doubtsIn([...others, next(12000, 30, { ...PARTIAL, pricePerUnit: '6' })])[0].isUsual;
+  expect([weekly(30, 30), weekly(30, 30, 30)].map(isUsual)).toEqual([false, true]);
+});
+
+test('a doubt is new once its tank or its price has changed', () => {
+  const others = weekly(40, 25, 25, 25);
+  const kinds = (volume, pricePerUnit) => doubtsIn([...others, next(12000, volume, { id: 'odd', pricePerUnit })]);
+  const newKinds = (...edit) => newDoubts(kinds(10, '18'), kinds(...edit)).map(({ kind }) => kind);
+  expect([newKinds(10, '18'), newKinds(11, '18'), newKinds(10, '19')]).toEqual([[], ['unusualTank'], ['unusualPrice']]);
+});
+
+test('with too few other tanks, one is compared with the estimate of five steps that it ends', () => {
+  // 20 km/L, and then a tank of six such steps that ends with 150 L.
+  const rows = weekly(40, 25, 25, 25, 25, 25, 150).map((row, i) => ({ ...row, isPartial: i % 6 > 0 }));
+  expect(doubtsIn(rows)).toMatchObject([{ kind: 'unusualTank', isTooGood: false }]);
+  expect(doubtsIn([fillUp('2026-02-20', 9500, 30), ...rows])).toMatchObject([{ kind: 'unusualTank', fillUp: rows[6] }]);
+});
+
+test('a price is compared with the 10 nearest, and not with those of years later', () => {
+  const prices = [1, 1, 1, 1, 1, 1, 1, 3, 1, 1, 1, 1, 1, ...Array(12).fill(2)];
+  const rows = prices.map((price, i) => fillUp(`${2000 + i}-03-01`, 500 * i, 30, { pricePerUnit: String(price) }));
+  expect(doubtsIn(rows)).toMatchObject([{ kind: 'unusualPrice', fillUp: rows[7] }]);
 });

@@ -1,8 +1,16 @@
 import { buildHistory } from '@/domain/log/history';
-import { whole } from '@/domain/numbers/decimal';
+import { exact, whole } from '@/domain/numbers/decimal';
 import { fillUp, weekly } from '@/testing/records';
 
-import { changesPlace, deletionLeavesGap, marksToClear, successorOf, tanksOnceCleared } from './missedMarks';
+import {
+  changesPlace,
+  deletionLeavesGap,
+  leavingMarkBehind,
+  looksMissed,
+  marksToClear,
+  successorOf,
+  tanksOnceCleared,
+} from './missedMarks';
 
 const at = (odometer, fields) => fillUp('2026-03-04', odometer, 20, fields);
 // At 10,000, 10,500 and 11,000.
@@ -58,4 +66,66 @@ test('deleting leaves a gap where the fuel counts and something follows', () => 
     at(10700, { isPartial: true }),
   ];
   expect(rows.map((row) => deletionLeavesGap(buildHistory(rows), row))).toEqual([false, true, true, true, false]);
+});
+
+test('a mark is offered past receipts that were entered after it, but not past older ones', () => {
+  const late = [at(10200), at(10300)];
+  const offered = (...between) => marksToClear(buildHistory([first, ...between, marked]), at(10100));
+  expect(offered(...late)).toEqual([marked]);
+  expect(offered(...[10300, 10200].map((odometer) => at(odometer)))).toEqual([marked]);
+  expect(offered(late[0], { ...late[1], createdAt: '2020-01-01T00:00:00Z' })).toEqual([]);
+});
+
+test('a second payment at a reading fills no gap', () => {
+  const partial = at(10300, { isPartial: true });
+  expect(marksToClear(buildHistory([first, partial, marked]), at(10300, { isPartial: true }))).toEqual([]);
+});
+
+test('of several payments at a reading, only the marked one is offered', () => {
+  expect(marksToClear(buildHistory([first, marked, fillUp('2026-03-08', 10500, 2)]), at(10200))).toEqual([marked]);
+});
+
+test('the tank that the saved fill-up ends is given too, unless it is the marked one’s', () => {
+  expect(tanksOnceCleared(withMark, at(10200), [marked]).own).toMatchObject({ distance: whole(200) });
+  const partial = at(10100, { isPartial: true, missedBefore: true });
+  expect(tanksOnceCleared(buildHistory([first, partial, last]), at(10200), [partial]).own).toBeNull();
+});
+
+test('an edit that stays in place keeps its mark, and the last fill-up has none to pass it to', () => {
+  const nudged = { ...marked, odometer: '10501' };
+  expect(leavingMarkBehind(withMark, nudged, marked)).toEqual([nudged]);
+  const moved = { ...marked, odometer: '9000' };
+  expect(leavingMarkBehind(buildHistory([first, marked]), moved, marked)).toEqual([{ ...moved, missedBefore: false }]);
+});
+
+describe('deleting a fill-up looks like a missed one', () => {
+  function looks(rows, deleted, doubted = []) {
+    const history = buildHistory(rows);
+    const remaining = buildHistory(rows.filter((row) => row !== deleted)).tanks.find(
+      ({ end }) => end.odometer >= exact(deleted.odometer),
+    );
+    return looksMissed(history, deleted, remaining, new Map(doubted.map((i) => [history.tanks[i], true])));
+  }
+
+  test('if it leaves a tank 1.6 times as good as those that it replaces', () => {
+    const [twice, slightly] = [weekly(40, 5, 30, 30, 5), weekly(40, 90, 5, 30, 90)];
+    expect([looks(twice, twice[2]), looks(slightly, slightly[2])]).toEqual([true, false]);
+  });
+
+  test('but not if one of those is in doubt, or the fill-up was entered twice', () => {
+    const rows = weekly(40, 30, 30);
+    const again = fillUp('2026-03-08', 10500, 30);
+    expect([looks(rows, rows[1], [0]), looks([...rows, again], again)]).toEqual([false, false]);
+  });
+});
+
+test('a mark is offered past a partial that is older than it', () => {
+  const partial = at(10300, { isPartial: true, createdAt: '2020-01-01T00:00:00Z' });
+  expect(marksToClear(buildHistory([first, partial, marked]), at(10200))).toEqual([marked]);
+});
+
+test('an edit in place does not offer a mark that lies past late receipts', () => {
+  const old = at(10100, { createdAt: '2020-01-01T00:00:00Z' });
+  const history = buildHistory([first, old, at(10200), marked]);
+  expect(marksToClear(history, { ...old, odometer: '10150' }, old)).toEqual([]);
 });

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { exact } from '@/domain/numbers/decimal';
 import { histories } from '@/testing/histories';
-import { fillUp, reminder, service } from '@/testing/records';
+import { fillUp, reminder, service, vehicle } from '@/testing/records';
 
-import { convertFillUp, convertReminder, convertService, convertVolume } from './conversion';
+import { convertFillUp, convertReminder, convertService, convertVolume, haveSameUnits } from './conversion';
 
 const METRIC = { distanceUnit: 'km', volumeUnit: 'L' };
 const US = { distanceUnit: 'mi', volumeUnit: 'galUS' };
@@ -60,4 +60,8 @@ test('an interval that a driver would type comes back from the other unit as it 
     intervalDistance: 12427,
     firstDueOdometer: '1000',
   });
+});
+
+test('US and UK gallons are different units', () => {
+  expect(haveSameUnits(vehicle({ volumeUnit: 'galUS' }), vehicle({ volumeUnit: 'galUK' }))).toBe(false);
 });

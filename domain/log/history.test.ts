@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { computeFigures } from '@/domain/figures/figures';
-import { exact, toDecimal } from '@/domain/numbers/decimal';
+import { exact, toDecimal, whole } from '@/domain/numbers/decimal';
 import { histories } from '@/testing/histories';
-import { fillUp } from '@/testing/records';
+import { fillUp, weekly } from '@/testing/records';
 
-import { buildHistory, stopOf, tankHolding } from './history';
+import { buildHistory, fullsNeededFor, hasDroppedTank, stopOf, stopsFrom, tankClosedBy, tankHolding } from './history';
 import { openTankOf } from './openTank';
 import { positionOf, previewAround } from './placement';
 import { fillUpsOf, odometerOf } from './stops';
@@ -148,4 +148,30 @@ describe('removing a reading', () => {
       },
     );
   });
+});
+
+test('a tank shows on the row of the last payment that closes it, and on no other', () => {
+  const payments = [...weekly(40, 30), fillUp('2026-03-08', 10500, 2)];
+  const history = buildHistory(payments);
+  expect(payments.map((row) => tankClosedBy(history, row)?.volume)).toEqual([undefined, undefined, whole(32)]);
+});
+
+test('a fill-up that is not in the log has no stop', () => {
+  const history = buildHistory([...weekly(40, 30), fillUp('2026-03-04', null, 9)]);
+  const strangers = [fillUp('2026-03-02', 10100, 9), fillUp('2026-03-02', null, 9), fillUp('2026-03-20', null, 9)];
+  expect(strangers.map((row) => stopOf(history, row))).toEqual([undefined, undefined, undefined]);
+});
+
+test('a run of stops includes both of its ends', () => {
+  const history = buildHistory(weekly(40, 31, 32, 33));
+  expect(stopsFrom(history, history.stops[1], history.stops[2]).map(({ volume }) => volume)).toEqual(
+    [31, 32].map(whole),
+  );
+});
+
+test('a missed fill-up drops a tank, and on a partial it takes one more full fill-up to start again', () => {
+  const after = (fields) => buildHistory([...weekly(40, 30), fillUp('2026-03-15', 11000, 30, fields)]);
+  const histories = [{}, { missedBefore: true }, { missedBefore: true, isPartial: true }].map(after);
+  expect(histories.map(hasDroppedTank)).toEqual([false, true, true]);
+  expect(histories.map((history) => fullsNeededFor(history, 3))).toEqual([1, 2, 3]);
 });

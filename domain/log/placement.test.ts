@@ -2,7 +2,17 @@ import { exact } from '@/domain/numbers/decimal';
 import { fillUp, weekly } from '@/testing/records';
 
 import { buildHistory } from './history';
-import { findClash, matchConvertedOdometer, odometerAfterTrip, previousReading, usuallyFillsPartly } from './placement';
+import {
+  findClash,
+  followsOn,
+  matchConvertedOdometer,
+  nearestPriced,
+  odometerAfterTrip,
+  previewAround,
+  previousReading,
+  usuallyFillsPartly,
+} from './placement';
+import { NO_PRICE } from './price';
 
 // 10,000 on 1 March, 10,500 on the 8th and 11,000 on the 15th.
 const history = buildHistory(weekly(40, 30, 30));
@@ -64,4 +74,61 @@ test('three partials among the last five are a habit', () => {
     );
   expect(['ppp', 'pppF', 'pFpFp', 'pppFF'].map(habit)).toEqual([true, true, true, true]);
   expect(['pp', 'Fpp', 'pppFFF'].map(habit)).toEqual([false, false, false]);
+});
+
+test('a fill-up that is edited is not its own previous reading, but another payment there is', () => {
+  const stored = history.fillUps[1];
+  const twoPayments = buildHistory([...history.fillUps, fillUp('2026-03-08', 10500, 2)]);
+  expect([history, twoPayments].map((log) => previousReading(log, '2026-03-08', stored).odometer)).toEqual(
+    ['10000', '10500'].map(exact),
+  );
+});
+
+test('the nearest price passes over fill-ups with none, and of two as near it is the earlier', () => {
+  const rows = weekly(30, 30, 30, 30, 30).map((row, i) => (i === 2 ? { ...row, ...NO_PRICE } : row));
+  const nearest = (day) => nearestPriced(buildHistory(rows), day, () => true).date;
+  expect(['2026-03-14', '2026-03-15', '2026-03-16'].map(nearest)).toEqual(['2026-03-08', '2026-03-08', '2026-03-22']);
+  expect(nearestPriced(buildHistory(rows), '2026-03-16', ({ date }) => date < '2026-03-20').date).toBe('2026-03-08');
+});
+
+test('a reading follows on from a vehicle’s if it is above one, with no jump and no clash', () => {
+  const follows = (odometer) => followsOn(history, { date: '2026-03-22', odometer: exact(odometer) }, 'km');
+  expect(['11500', '14001', '10900', '9000'].map(follows)).toEqual([true, false, false, false]);
+});
+
+test('of two prices on the day itself, the nearest is the later', () => {
+  const rows = [fillUp('2026-03-08', 10500, 30), fillUp('2026-03-08', 10900, 30)];
+  expect(nearestPriced(buildHistory(rows), '2026-03-08', () => true)).toBe(rows[1]);
+});
+
+test('a typed reading that is in the log is not taken for a converted one beside it', () => {
+  const both = buildHistory([fillUp('2026-03-01', '6213.7', 10), fillUp('2026-03-01', '6213.711922', 10)]);
+  expect(matchConvertedOdometer(both, exact('6213.7'))).toBe(exact('6213.7'));
+});
+
+describe('a preview follows a fill-up with no reading that an edit moves', () => {
+  const tankTo = (odometer, rows, edited) =>
+    previewAround(buildHistory(rows), edited).tanks.find(({ end }) => end.odometer === exact(odometer)).volume;
+
+  test('into an earlier tank', () => {
+    const rows = [
+      ...weekly(40),
+      fillUp('2026-03-08', 10600, 9),
+      fillUp('2026-03-08', null, 5),
+      fillUp('2026-03-08', 10500, 30),
+    ];
+    expect(tankTo('10500', rows, { ...rows[1], date: '2026-03-04', odometer: '10200' })).toBe(exact('35'));
+  });
+
+  test('into a later tank', () => {
+    const partial = fillUp('2026-03-04', 10200, 9, { isPartial: true });
+    const rows = [
+      ...weekly(40),
+      partial,
+      fillUp('2026-03-08', null, 5),
+      fillUp('2026-03-08', 10500, 20),
+      fillUp('2026-03-15', 11000, 30),
+    ];
+    expect(tankTo('11000', rows, { ...partial, date: '2026-03-08', odometer: '10600' })).toBe(exact('44'));
+  });
 });

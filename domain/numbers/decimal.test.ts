@@ -59,3 +59,11 @@ test('reading, adding and subtracting agree with BigInt on both sides of 2^53, a
     { seed: 1, numRuns: 5000 },
   );
 });
+
+test('sums and differences stay exact past what a Number holds, on either side of zero', () => {
+  const most = Number.MAX_SAFE_INTEGER;
+  const past = 9_007_199_254_740_993n;
+  expect([add(-most, -2), subtract(most, -2), subtract(-most, 2)].map(String)).toEqual(
+    [-past, past, -past].map(String),
+  );
+});

@@ -1,5 +1,6 @@
 import { buildHistory } from '@/domain/log/history';
 import { whole } from '@/domain/numbers/decimal';
+import { approximate } from '@/domain/numbers/ratio';
 import { fillUp, records, reminder, service } from '@/testing/records';
 
 import { countdowns } from './reminders';
@@ -144,4 +145,29 @@ test('the order is by status, then by days, with distance at the usual pace', ()
   // 14 days of history give 100 km a day, so 2,000 km is 20 days. With 13, it is 50 days at 40 km a day.
   expect(order('2026-02-15')).toEqual(['overdue', 'soon', '2,000 km', '31 days']);
   expect(order('2026-02-16')).toEqual(['overdue', 'soon', '31 days', '2,000 km']);
+});
+
+test('a reminder with a distance counts from its highest reading, and one without from its newest service', () => {
+  const newer = service({ reminderId: 'oil', date: '2026-02-01', odometer: '1000' });
+  const from = (fields) => one({ id: 'oil', ...fields }, at(3000), '2026-03-01', [newer]).lastService.date;
+  expect([from({}), from({ intervalDistance: null, intervalMonths: 6 })]).toEqual(['2026-01-01', '2026-02-01']);
+});
+
+test('a fixed date does not count from the day of the work', () => {
+  const fields = { ...byTime(12, '2026-02-10'), isFixedDate: true, firstDueDate: '2026-06-30' };
+  expect(one(fields, []).time.dueOn).toMatch(/-06-30$/);
+});
+
+test('a reminder is as near as the nearer of its distance and its time', () => {
+  // 9,000 km is 225 days at 40 km a day, and 1 April is 31 days off.
+  expect(approximate(one({ intervalMonths: 3 }, at(3000)).dueInDays)).toBe(31);
+});
+
+test('of two services at one reading, a reminder counts from the newer', () => {
+  const done = service({ reminderId: 'oil', date: '2026-01-20', odometer: null, borrowsOdometer: true });
+  expect(one({ id: 'oil' }, at(3000), '2026-03-01', [done]).lastService).toBe(done);
+});
+
+test('a jump in another service’s reading is not this reminder’s doubt', () => {
+  expect(one({}, at(3000), '2026-03-01', [service({ date: '2026-03-01', odometer: '30000' })]).doubt).toBeNull();
 });
