@@ -21,10 +21,10 @@ interface Props {
   onAnswer(answers: Answers): void;
 }
 
-/** What the file leaves open, and nothing else. */
-export function OpenQuestions({ preview: { open, units }, answers, onAnswer }: Props) {
+/** What the file leaves unclear, and nothing else. */
+export function OpenQuestions({ preview: { unclear, units }, answers, onAnswer }: Props) {
   const locale = useLocale();
-  const { date, decimalSeparator } = open;
+  const { date, decimalSeparator } = unclear;
   const asksDistance = units && units.distanceUnits.length > 1;
   const asksVolume = units && units.volumeUnits.length > 1;
   if (!date && !decimalSeparator && !asksDistance && !asksVolume) return null;

@@ -36,7 +36,7 @@ export interface DoubtContext extends Units {
 }
 
 const POSSIBLE_L_100KM = { least: 0.8, most: 100 };
-/** Of distance per volume. */
+/** Multiples of the usual distance per volume. */
 const TANK_RULE = { low: 0.6, high: 1.6, fewestOthers: 2 };
 const PRICE_RULE = { low: 1 / 3, high: 3, fewestOthers: 1 };
 const PRICES_FOR_A_USUAL = 3;

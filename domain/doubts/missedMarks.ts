@@ -46,7 +46,7 @@ function markPastLateReceipts(history: History, fillUp: FillUp): Stop | undefine
     .slice(position, position + MOST_LATE_RECEIPTS)
     .filter(({ newest }) => newest.id !== fillUp.id);
   return later.find(
-    (stop, i) => i > 0 && stop.missedBefore && later.slice(0, i).every(({ newest }) => byAge(stop.newest, newest) < 0),
+    (stop, i) => stop.missedBefore && later.slice(0, i).every(({ newest }) => byAge(stop.newest, newest) < 0),
   );
 }
 

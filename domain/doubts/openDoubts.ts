@@ -46,7 +46,7 @@ export function openDoubts(history: History, doubts: readonly Doubt[]): OpenDoub
   const all = doubts.filter(({ fillUp }) => !fillUp.isConfirmed);
   const tanks = new Map<Tank, Doubt>();
   for (const doubt of all) {
-    const tank = !isAboutPrice(doubt) && doubt.kind !== 'longGap' && tankHolding(history, doubt.fillUp);
+    const tank = !isAboutPrice(doubt) && tankHolding(history, doubt.fillUp);
     if (tank && !tanks.has(tank)) tanks.set(tank, doubt);
   }
   const widespread = widespreadAmong(all, history);

@@ -21,7 +21,7 @@ export interface Vehicle extends Identity, Units {
   readonly economyUnit: EconomyUnit;
   readonly currency: string;
   readonly tankCapacity: Decimal | null;
-  /** Sold or off the road. It leaves the picker, and nothing of its falls due. */
+  /** Sold or off the road. It leaves the picker, and its reminders stop. */
   readonly isRetired: boolean;
 }
 
@@ -96,10 +96,11 @@ export interface Settings {
   readonly activeVehicleId: string | null;
   /** When a backup was last made for the driver to keep. */
   readonly lastBackupDate: Day | null;
-  /** The fill-ups entered up to this moment are in a saved backup, and so are `backedUpBeyond` of the later ones. */
+  /** The fill-ups entered up to this moment are in a saved backup. */
   readonly backedUpUntil: string | null;
+  /** How many later fill-ups are in one too, because they were restored from it. */
   readonly backedUpBeyond: number;
-  /** How many were in no backup when the reminder was dismissed. */
+  /** The count of fill-ups that were not backed up when the driver last dismissed the reminder. */
   readonly backupReminderFrom: number;
   /** When the log was recovered, if its newest fill-ups may have been lost. */
   readonly newestLostAt: string | null;

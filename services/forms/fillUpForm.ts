@@ -21,7 +21,7 @@ import { createPurchaseRules, type FormLogbook, type PurchaseValues } from './pu
 
 export interface FillUpValues extends PurchaseValues {
   odometer: string;
-  /** An empty odometer is meant. */
+  /** The driver has chosen "No reading". */
   hasNoReading: boolean;
   isPartial: boolean;
   missedBefore: boolean;
@@ -80,7 +80,7 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
   }
 
   /** All but the purchase and the note. */
-  const readPlace: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note'>> = (values, errorOn) => {
+  const readDetails: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note'>> = (values, errorOn) => {
     const date = readDay(values.date, today(), errorOn('date'), start?.date);
     const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
     const clash = clashAt(date, odometer);
@@ -99,16 +99,16 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
 
   /** All that decides its tank, as soon as that has been typed. */
   function readUnpriced(values: FillUpValues): FillUp | undefined {
-    const [place, bought] = [readPlace(values, ignoreErrors), purchase.readUnpriced(values)];
-    return place && bought && { ...place, ...bought, note: null };
+    const [details, bought] = [readDetails(values, ignoreErrors), purchase.readUnpriced(values)];
+    return details && bought && { ...details, ...bought, note: null };
   }
 
   const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
-    const place = readPlace(values, errorOn);
+    const details = readDetails(values, errorOn);
     const bought = purchase.read(values, errorOn);
     const note = readText(values.note, 'note', errorOn('note'), start?.note);
-    if (!place || !bought || note === undefined) return undefined;
-    return { fillUp: { ...place, ...bought, note: note || null }, isPriceMeant: purchase.isPriceMeant(values) };
+    if (!details || !bought || note === undefined) return undefined;
+    return { fillUp: { ...details, ...bought, note: note || null }, isPriceMeant: purchase.isPriceMeant(values) };
   };
 
   const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);

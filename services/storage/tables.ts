@@ -19,7 +19,7 @@ import {
 } from './fields';
 
 // What can be stored. The SQL, the cascades, the backup and the checks on every way in all follow from this.
-// These are types and signs, not the editors' limits: a converted volume or another zone's date is valid.
+// They are looser than the editors' limits, since a converted volume or a date from another time zone is valid.
 
 const note = withStandIn(orNull(TEXT), null);
 const isConfirmed = withStandIn(FLAG, false);

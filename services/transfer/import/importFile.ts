@@ -4,13 +4,14 @@ import type { Answers } from './answers';
 import { readColumns, type ColumnsStep } from './columns/readColumns';
 import type { ImportContext } from './context';
 import { additionsOf, meetLog, withAdditions, type Additions, type VehiclePreview } from './meeting/meetLog';
-import { partOf, type Progress } from './progress';
+import { sliceOf, type Progress } from './progress';
 import { makeRecords, type RecordsStep } from './records/makeRecords';
 import { readRows, type RowsStep } from './rows/readRows';
 import type { Part } from './tables/readParts';
 
 // An import is a line of steps, each with a folder of its own: bytes, tables, columns, rows, records, meeting the log.
-// `readTexts` and `readParts` take the first two, once. The rest run again after each of the driver's answers.
+// The first two run once: `readTexts` as the file is chosen, and `readParts` as the preview opens. The rest run here, again
+// after each of the driver's answers. Nothing is stored until `useImport` commits the additions.
 
 export interface PartPreview extends Omit<ColumnsStep, 'logFile'>, Omit<RowsStep, 'rows'>, Pick<RecordsStep, 'units'> {
   /** The vehicles that it can go into, with those that the file's earlier parts make. */
@@ -33,12 +34,12 @@ async function previewPart(
   progress: Progress,
 ): Promise<PartPreview> {
   const columns = readColumns(part, answers, context);
-  const { rows, open, remarks } = await readRows(columns, answers, context, partOf(progress, 0, 0.5));
-  const records = await makeRecords(rows, part.name, answers, context, partOf(progress, 0.5, 1));
+  const { rows, unclear, remarks } = await readRows(columns, answers, context, sliceOf(progress, 0, 0.5));
+  const records = await makeRecords(rows, part.name, answers, context, sliceOf(progress, 0.5, 1));
   const vehicles = meetLog(records.vehicles, context);
   return {
     ...columns,
-    open,
+    unclear,
     units: records.units,
     destinations: context.records.vehicles,
     vehicles,
@@ -78,7 +79,7 @@ export async function previewImport(
       isOnlyPart: file.length === 1,
       nextIdentity: identitiesFrom(identity, i),
     };
-    const share = partOf(progress, i / file.length, (i + 1) / file.length);
+    const share = sliceOf(progress, i / file.length, (i + 1) / file.length);
     parts.push(await previewPart(part, answers[i] ?? {}, context, share));
   }
   return { parts, additions: parts.every(({ isReady }) => isReady) ? additionsOf(previewed()) : null };

@@ -49,8 +49,7 @@ export interface LogFile {
   readonly volumeUnits?: readonly VolumeUnit[];
   readonly economyUnit?: EconomyUnit;
   readonly dateOrder?: DateOrder;
-  /** It has trips and no odometer. */
-  readonly countsBack?: boolean;
+  readonly hasOnlyTrips?: boolean;
   /** A step of the odometer that is far longer than the row's trip means a missed fill-up. */
   readonly checksTrips?: boolean;
   readonly pricesInHundredths?: boolean;

@@ -4,7 +4,7 @@ export type Progress = (share: number) => Promise<void>;
 export const ROWS_BETWEEN_REPORTS = 2500;
 
 /** Reports one part of a longer piece of work. */
-export function partOf(progress: Progress, from: number, to: number): Progress {
+export function sliceOf(progress: Progress, from: number, to: number): Progress {
   return (share) => progress(from + share * (to - from));
 }
 

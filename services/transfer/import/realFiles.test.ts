@@ -72,8 +72,8 @@ for (const {
 } of sheetFiles()) {
   test(`${file} arrives whole with at most one question, and nothing more the second time`, async () => {
     const bytes = readFileSync(path);
-    const { asked, open } = await previewOf(bytes);
-    expect(asked.length + Number(!!open.date) + Number(!!open.decimalSeparator)).toBeLessThanOrEqual(1);
+    const { asked, unclear } = await previewOf(bytes);
+    expect(asked.length + Number(!!unclear.date) + Number(!!unclear.decimalSeparator)).toBeLessThanOrEqual(1);
     const choices = Object.fromEntries(asked.map(({ topic, layouts }) => [topic, keyOf(layouts[0])]));
     const labels = (await previewOf(bytes, { choices })).vehicles.map(({ label }) => label);
     const said = { lastOdometer: '300000', currency: '¤', acceptsLosses: leftOut > 0 };

@@ -34,7 +34,7 @@ describe('shapes that break other importers', () => {
     const file = lines(HEADER, '03/04/2026,1000,30,54', '05/04/2026,1500,30,54');
     expect(await previewOf(file)).toMatchObject({
       additions: null,
-      open: { date: { cell: '03/04/2026', days: [{ day: '2026-04-03' }, { day: '2026-03-04' }] } },
+      unclear: { date: { cell: '03/04/2026', days: [{ day: '2026-04-03' }, { day: '2026-03-04' }] } },
     });
     expect(await rowsOf(file, { dateOrder: 'monthFirst' })).toEqual([
       '2026-03-04 1000 30 54.00',

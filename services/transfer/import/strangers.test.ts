@@ -186,7 +186,7 @@ describe('columns', () => {
 
   test('80.000 beside 3.5 litres is asked about, and so is its currency', async () => {
     const file = lines(HEADER, '2026-03-01,10000,3.5,80.000', '2026-03-08,10150,3.9,90.000');
-    expect((await previewOf(file)).open.decimalSeparator.cell).toBe('80.000');
+    expect((await previewOf(file)).unclear.decimalSeparator.cell).toBe('80.000');
     expect((await previewOf(file, { decimalSeparator: ',' })).vehicles[0].errors.currency).toEqual({
       code: 'impossiblePrices',
     });

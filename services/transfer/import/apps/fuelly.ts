@@ -26,7 +26,7 @@ export const fuelly: AppFormat = {
       distanceUnit: distanceUnitIn(column.trip(table.header)),
       volumeUnits: volumeUnitsIn(column.volume(table.header)),
       // A driver who tracks by the trip meter leaves the odometer at nothing.
-      countsBack: table.rows.every(({ cells }) => !isSet(column.odometer(cells))),
+      hasOnlyTrips: table.rows.every(({ cells }) => !isSet(column.odometer(cells))),
       entriesOf: (cells) => [
         {
           vehicle: column.vehicle(cells),

@@ -55,7 +55,7 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
     volumeUnits: volumeUnitsIn(volumeHeading),
     priceUnits: volumeUnitsIn(priceHeading),
-    countsBack: columns.odometer === undefined && columns.trip !== undefined,
+    hasOnlyTrips: columns.odometer === undefined && columns.trip !== undefined,
     pricesInHundredths: columns.hundredthsPrice !== undefined,
     entriesOf: (cells) => [
       {

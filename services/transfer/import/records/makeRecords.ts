@@ -3,7 +3,7 @@ import type { Units } from '@/domain/numbers/units';
 import type { Answers, VehicleAnswers } from '@/services/transfer/import/answers';
 import type { ImportContext } from '@/services/transfer/import/context';
 import type { ListedRow, Objection, Remark, RowFinding } from '@/services/transfer/import/findings';
-import { eachWithProgress, partOf, type Progress } from '@/services/transfer/import/progress';
+import { eachWithProgress, sliceOf, type Progress } from '@/services/transfer/import/progress';
 import { mendRows, withReadings } from '@/services/transfer/import/rows/mendRows';
 import type { FileRows, VehicleRows } from '@/services/transfer/import/rows/readRows';
 import { wasPurchase, type ValueRow } from '@/services/transfer/import/rows/readValues';
@@ -99,7 +99,7 @@ async function makeVehicle(
   // A row with only a trip still lies between two readings.
   const isDriven = (row: ValueRow) => wasPurchase(row) || (!!row.trip && !row.entry.notFuel);
   const driven = rows.filter(isDriven);
-  const placed = logFile.countsBack
+  const placed = logFile.hasOnlyTrips
     ? readingsFromTrips(driven, said.lastOdometer ?? '', target, context, errorOn('lastOdometer'))
     : { rows: withReadings(driven), needsLastOdometer: false };
 
@@ -156,7 +156,7 @@ export async function makeRecords(
 
   const vehicles: IncomingVehicle[] = [];
   for (const [i, destination] of destinations.entries()) {
-    const share = partOf(progress, i / destinations.length, (i + 1) / destinations.length);
+    const share = sliceOf(progress, i / destinations.length, (i + 1) / destinations.length);
     vehicles.push(await makeVehicle(destination, file, units, context, share));
   }
   return { units: vehicles[0]?.isOwnExport ? null : units, vehicles };

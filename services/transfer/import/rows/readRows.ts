@@ -24,7 +24,7 @@ export interface FileRows {
 }
 
 export interface RowsStep {
-  readonly open: Ambiguities;
+  readonly unclear: Ambiguities;
   readonly remarks: readonly Remark[];
   /** Null while anything about the columns or the values is unanswered. */
   readonly rows: FileRows | null;
@@ -55,13 +55,13 @@ export async function readRows(
   { locale, today }: ImportContext,
   progress: Progress,
 ): Promise<RowsStep> {
-  if (!logFile) return { open: { date: null, decimalSeparator: null }, remarks: [], rows: null };
+  if (!logFile) return { unclear: { date: null, decimalSeparator: null }, remarks: [], rows: null };
   const totalPlaces = Math.max(locale.currency.places, 2);
-  const { open, entries, order } = await readValues(logFile, { ...answers, totalPlaces, today }, progress);
-  if (!entries || questions.some(({ chosen }) => !chosen)) return { open, remarks: [], rows: null };
+  const { unclear, entries, order } = await readValues(logFile, { ...answers, totalPlaces, today }, progress);
+  if (!entries || questions.some(({ chosen }) => !chosen)) return { unclear, remarks: [], rows: null };
   if (entries.length > 0 && entries.every(({ entry }) => entry.notFuel === 'electricity')) requireVolume('kWh');
   const vehicles = groupByVehicle(entries, logFile.services ?? []);
   if (vehicles.length > MOST_VEHICLES)
-    return { open, remarks: [{ code: 'tooManyVehicles', most: MOST_VEHICLES }], rows: null };
-  return { open, remarks: [], rows: { logFile, dateOrder: order!, vehicles } };
+    return { unclear, remarks: [{ code: 'tooManyVehicles', most: MOST_VEHICLES }], rows: null };
+  return { unclear, remarks: [], rows: { logFile, dateOrder: order!, vehicles } };
 }

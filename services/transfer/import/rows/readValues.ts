@@ -6,7 +6,7 @@ import { isBlank, isInHundredths, parseAmount, parseMoney } from '@/services/tra
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from '@/services/transfer/import/cells/dates';
 import type { RowFinding } from '@/services/transfer/import/findings';
 import type { Entry, LogFile } from '@/services/transfer/import/logFile';
-import { eachWithProgress, partOf, type Progress } from '@/services/transfer/import/progress';
+import { eachWithProgress, sliceOf, type Progress } from '@/services/transfer/import/progress';
 import { asDecimal, asThousands, type Digits } from '@/utils/digits';
 
 import { totalsFinder } from './totalsRows';
@@ -39,7 +39,7 @@ export interface ValueRow extends Record<AmountName, Exact | null> {
   readonly mends: readonly Mend[];
 }
 
-/** What the values leave open, with a cell to show the driver and what it could mean. */
+/** What the values leave unclear, with a cell to show the driver and what it could mean. */
 export interface Ambiguities {
   readonly date: { readonly cell: string; readonly days: readonly { order: DateOrder; day: Day }[] } | null;
   readonly decimalSeparator: {
@@ -130,25 +130,25 @@ interface Options {
 
 /**
  * Reads a sheet's dates and amounts, settling their order and decimal separator over whole columns.
- * `entries` is null until the driver has answered what the values leave open.
+ * `entries` is null until the driver has answered what the values leave unclear.
  */
 export async function readValues(
   logFile: LogFile,
   options: Options,
   progress: Progress,
-): Promise<{ open: Ambiguities; entries: ValueRow[] | null; order?: DateOrder }> {
-  const rows = await parseEntries(logFile, partOf(progress, 0, 0.7));
+): Promise<{ unclear: Ambiguities; entries: ValueRow[] | null; order?: DateOrder }> {
+  const rows = await parseEntries(logFile, sliceOf(progress, 0, 0.7));
   const fitting = fittingOrders(
     rows.map(({ date }) => date),
     options.today,
   );
   const orders = logFile.dateOrder && fitting.includes(logFile.dateOrder) ? [logFile.dateOrder] : fitting;
   const fileSeparator = separatorShownBy(rows, AMOUNTS);
-  const open = { date: openDate(rows, orders), decimalSeparator: unclearSeparator(rows, fileSeparator) };
-  const order = open.date ? orders.find((one) => one === options.dateOrder) : orders[0];
-  if (!order || (open.decimalSeparator && !options.decimalSeparator)) return { open, entries: null };
+  const unclear = { date: openDate(rows, orders), decimalSeparator: unclearSeparator(rows, fileSeparator) };
+  const order = unclear.date ? orders.find((one) => one === options.dateOrder) : orders[0];
+  if (!order || (unclear.decimalSeparator && !options.decimalSeparator)) return { unclear, entries: null };
 
-  const answered = open.decimalSeparator ? options.decimalSeparator : undefined;
+  const answered = unclear.decimalSeparator ? options.decimalSeparator : undefined;
   const separators: Record<AmountName, DecimalSeparator | 'either' | undefined> = {
     odometer: separatorShownBy(rows, ['odometer']),
     trip: separatorShownBy(rows, ['trip']) ?? fileSeparator,
@@ -164,7 +164,7 @@ export async function readValues(
   }
 
   const entries: ValueRow[] = [];
-  await eachWithProgress(rows, partOf(progress, 0.7, 1), (row) => {
+  await eachWithProgress(rows, sliceOf(progress, 0.7, 1), (row) => {
     const { line, isCutOff, entry } = row;
     const price = amount(row, 'unitPrice');
     entries.push({
@@ -182,7 +182,7 @@ export async function readValues(
         price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });
   });
-  return { open, entries, order };
+  return { unclear, entries, order };
 }
 
 /** Whether a row that cannot be stored was a purchase of fuel all the same. */

@@ -2,7 +2,7 @@ import { APPS } from '@/services/transfer/import/apps/allApps';
 import { withoutExtension } from '@/services/transfer/import/bytes/fileName';
 import type { FileText } from '@/services/transfer/import/bytes/readTexts';
 import type { LogFile } from '@/services/transfer/import/logFile';
-import { partOf, type Progress } from '@/services/transfer/import/progress';
+import { sliceOf, type Progress } from '@/services/transfer/import/progress';
 import { FileRefusedError } from '@/services/transfer/refusal';
 
 import { MAX_ROWS, parseHead, parseRows, tooManyRows, withLinesUnwrapped, withUnixLineEnds } from './csv';
@@ -36,7 +36,7 @@ async function partsIn({ name, text: anyText }: FileText, progress: Progress): P
 export async function readParts(name: string, texts: readonly FileText[], progress: Progress): Promise<Part[]> {
   const parts: Part[] = [];
   for (const [i, text] of texts.entries()) {
-    const found = await partsIn(text, partOf(progress, i / texts.length, (i + 1) / texts.length));
+    const found = await partsIn(text, sliceOf(progress, i / texts.length, (i + 1) / texts.length));
     parts.push(...found.filter((part) => rowsIn(part) > 0));
     if (parts.reduce((total, part) => total + rowsIn(part), 0) > MAX_ROWS) throw tooManyRows();
     if (parts.length > MAX_PARTS) throw new FileRefusedError({ code: 'tooManyTables', most: MAX_PARTS });
