@@ -2,7 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { BackHandler } from 'react-native';
 
-import { addFillUp, launch, logSummary, pickDate, press, rows, settle, shows, stat, type } from '@/testing/phone';
+import {
+  addFillUp,
+  launch,
+  logSummary,
+  pickDate,
+  press,
+  rows,
+  settle,
+  shows,
+  stat,
+  type,
+  workedOutPrice,
+} from '@/testing/phone';
 import { fillUp, records, weekly } from '@/testing/records';
 
 test('fulls and a partial give tanks, and editing or deleting one works them out again', async () => {
@@ -54,12 +66,11 @@ test('a date from the native picker moves the helper and mends an odometer error
   expect(database.records.fillUps[2]).toMatchObject({ date: '2026-03-04', odometer: '10200' });
 });
 
-test('a price that reads two ways is asked about, and a total is kept', async () => {
+test('a total with three decimals that is usual as typed is kept', async () => {
   const database = await launch(records());
   await press('Add fill-up', 'Total');
   await type({ Odometer: '1', Volume: '35', Price: '63,000' });
-  await press('$63.00 in total');
-  expect(shows('$1.80 per L')).toBe(true);
+  expect(workedOutPrice()).toBe('1.80');
   await press('Save');
   expect(database.records.fillUps[0]).toMatchObject({ totalCost: '63.00', priceEntry: 'total' });
 });
@@ -79,7 +90,7 @@ test('a tank that is too good can be marked as missed, and the mark cleared when
 test('a double tap on Save stores one fill-up', async () => {
   const database = await launch(records());
   await press('Add fill-up');
-  await type({ Odometer: '1', Volume: '2', Price: '3' });
+  await type({ Odometer: '1', Volume: '2', Price: '1.80' });
   const save = screen.getByRole('button', { name: 'Save' });
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
   await settle();
@@ -124,7 +135,7 @@ test('the editor names the vehicle, and the last price is one tap away', async (
   await press('Add fill-up');
   expect(shows('Blue hatch')).toBe(true);
   await type({ Odometer: '10500', Volume: '30' });
-  await press('Last 1.759', 'Save');
+  await press('Per unit', 'Last 1.759', 'Save');
   expect(database.records.fillUps[1]).toMatchObject({ priceEntry: 'unit', totalCost: '52.77' });
 });
 

@@ -81,7 +81,11 @@ test('7. Odometer order', async ({ app, page }) => {
 test('8. Total price', async ({ app }) => {
   await app.load(records());
   await app.enterFillUp({ odometer: '10000', volume: '35', totalCost: '63.00' });
-  await expect(app.text('$1.80 per L')).toBeVisible();
+  await expect(app.workedOutPrice).toHaveText('1.80');
+  await app.press('Back', 'Discard');
+  await app.enterFillUp({ odometer: '10000', volume: '35', pricePerUnit: '63.00' });
+  await app.choose('Total');
+  await expect(app.workedOutPrice).toHaveText('1.80');
   await app.finish('Save');
   expect((await app.stored()).fillUps).toMatchObject([{ totalCost: '63.00', pricePerUnit: '1.80' }]);
 });

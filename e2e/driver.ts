@@ -63,6 +63,11 @@ export class Driver {
     return this.page.getByRole('dialog');
   }
 
+  /** The price in the row that is not chosen. */
+  get workedOutPrice() {
+    return this.page.getByTestId('worked-out-price');
+  }
+
   stat(id: string) {
     return this.page.getByTestId(`stat-${id}`);
   }

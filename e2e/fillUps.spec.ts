@@ -13,7 +13,7 @@ test('a usual fill-up is one tap, three numbers and Save', async ({ app, page })
   await expect(app.text('Previous: 11,500 km on Mar 22, 2026')).toBeVisible();
   await page.keyboard.type('12000\n30\n1,80');
   await expect(liveLine(app)).toHaveText('This tank: 6.0 L/100km · 500 km on 30 L');
-  await expect(app.text('Total $54.00')).toBeVisible();
+  await expect(app.workedOutPrice).toHaveText('54.00');
   await app.button('Save').dblclick();
   expect((await app.stored()).fillUps).toHaveLength(5);
 });
@@ -100,12 +100,21 @@ test('above a keypad, the three numbers, Partial, the live line and Save are all
   await expect(app.text(/^Use at most 200/)).toBeInViewport({ ratio: 1 });
 });
 
+test('on a small phone, the answers to a long question are in sight', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.load(USUAL);
+  await app.enterFillUp({ odometer: '120000', volume: '300', pricePerUnit: '0.18' });
+  await app.press('Save');
+  for (const name of ['Save anyway', 'Go back']) await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('in Britain', () => {
   test.use({ locale: 'en-GB' });
 
   test('a price in pence costs what the pump says', async ({ app }) => {
     await app.addVehicle('Mini');
     await app.enterFillUp({ odometer: '100', volume: '40.12', pricePerUnit: '142.9' });
+    await app.choose('Total');
     await app.finish('142.9p a litre', 'Save');
     await app.addFillUp({ odometer: '500', volume: '40.12', pricePerUnit: '142.9' });
     await app.addFillUp({ odometer: '900', volume: '40.12', pricePerUnit: '142.9p' });
@@ -166,7 +175,7 @@ test('a marked fill-up that is moved past the next one leaves its gap marked', a
   await expect(app.rows.nth(1)).toContainText(/12,000 km.*Starting point after a missed fill-up/);
 });
 
-test('the price toggle carries a stored price across at the edited volume, and moves one typed under the wrong heading', async ({
+test('the other row shows a stored price at the edited volume, and takes along one that was typed in the wrong row', async ({
   app,
 }) => {
   await app.load(records({ fillUps: weekly(30) }));
@@ -178,16 +187,16 @@ test('the price toggle carries a stored price across at the edited volume, and m
   await expect(app.field('Price')).toHaveValue('1.80');
   await app.field('Price').fill('70');
   await app.choose('Total');
-  await expect(app.text('$1.75 per L')).toBeVisible();
+  await expect(app.workedOutPrice).toHaveText('1.75');
 });
 
 test('a total stays as entered through later edits, and the next fill-up starts on Total', async ({ app }) => {
   await app.load(records());
   await app.addFillUp({ odometer: '100', volume: '62.93', totalCost: '83.00' });
   await app.rows.first().click();
-  await expect(app.text('$1.319 per L')).toBeVisible();
+  await expect(app.workedOutPrice).toHaveText('1.319');
   await app.field('Volume').fill('50');
-  await expect(app.text('$1.66 per L')).toBeVisible();
+  await expect(app.workedOutPrice).toHaveText('1.66');
   await app.finish('Save');
   await expect(app.rows.first()).toContainText('$83.00');
   await app.press('Add fill-up');
@@ -214,7 +223,7 @@ test.describe('in Germany', () => {
     await app.addVehicle('Golf');
     await app.addFillUp({ date: '2026-03-01', odometer: '10.000', volume: '40', pricePerUnit: '1,799' });
     await app.enterFillUp({ date: '2026-03-08', odometer: '10.250,4', volume: '15,65', pricePerUnit: '1.799' });
-    await expect(page.getByText(/^\S+ 28,15\s€/)).toBeVisible();
+    await expect(app.workedOutPrice).toHaveText('28,15');
     await app.finish('Save');
     await expect(app.rows.first()).toContainText(
       '6,3 L/100km 8. März 202628,15 €10.250,4 km (+250,4) · 15,65 L1,799 €/L',
@@ -249,7 +258,8 @@ test('a rider buys by money, above a keypad', async ({ app, page }) => {
   await app.press('Add fill-up');
   await page.keyboard.type('190\n\n200');
   await expect(app.field('Price per unit')).toHaveValue('104.00');
-  for (const part of [app.text('Buys 1.923 L'), app.text(/^Partial$/)]) await expect(part).toBeInViewport({ ratio: 1 });
+  for (const part of [page.getByPlaceholder('1.923'), app.text(/^Partial$/)])
+    await expect(part).toBeInViewport({ ratio: 1 });
   await app.finish('Save');
   await expect(app.rows.first()).toContainText('₹200.00190 km (+90) · 1.923 L₹104.00/L');
 });

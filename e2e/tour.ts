@@ -136,12 +136,13 @@ export async function tour(app, look) {
   await app.enterFillUp({
     odometer: '5',
     volume: '4o',
-    pricePerUnit: app.decimalSeparator === '.' ? '83,480' : '83.480',
+    pricePerUnit: '2113200',
   });
   await see('fill-up editor with errors', 'Save');
   await app.field('Odometer').fill('1300000');
   await app.field('Volume').fill('90');
-  await see('warnings dialog', `83${app.decimalSeparator}48`, 'Save');
+  await see('question about a price');
+  await see('warnings dialog', '{amount} in total', 'Save');
   await failNextCommit(app.page);
   await see('failed save', 'Save anyway');
   await app.press('Back', 'Discard');

@@ -100,3 +100,6 @@ export function logSummary() {
   const texts = within(screen.getByTestId('log-summary')).getAllByText(/./).map(textOf);
   return texts.join('').replace(/(\d)([A-Z])/, '$1 · $2');
 }
+
+/** The price in the row that is not chosen. */
+export const workedOutPrice = () => textOf(screen.getByTestId('worked-out-price'));

@@ -123,5 +123,5 @@ export function inIdOrder(all: Records): Records {
 
 /** Records as a backup's JSON has them. */
 export function asBackup({ activeVehicleId, vehicles, fillUps, reminders, services }: Records) {
-  return { app: 'fuel-log', formatVersion: 3, activeVehicleId, vehicles, fillUps, reminders, services };
+  return { app: 'fuel-log', formatVersion: 4, activeVehicleId, vehicles, fillUps, reminders, services };
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { currencyOf } from '@/domain/log/currencies';
 import type { Vehicle } from '@/domain/log/records';
 import { addMonths, daysBetween, wholeMonthsBetween, type Day } from '@/domain/numbers/days';
 import { ONE, type Exact } from '@/domain/numbers/decimal';
@@ -40,7 +41,7 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
   const distanceUnit = () => UNIT_LABELS[vehicle.distanceUnit];
   const volumeUnit = () => UNIT_LABELS[vehicle.volumeUnit];
   const currency = clip(vehicle.currency, 6);
-  const moneyPlaces = vehicle.currency === locale.currency.symbol ? locale.currency.places : 2;
+  const moneyPlaces = currencyOf(vehicle.currency, locale.currency).places;
   const isWhole = moneyPlaces === 0;
   const price = (value: Ratio, places: number, minPlaces: number) =>
     locale.withCurrency(locale.number(value, places, minPlaces), currency);

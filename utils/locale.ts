@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import countryToCurrency from 'country-to-currency';
 import type { Locale as DeviceLocale } from 'expo-localization';
 
-import type { DeviceCurrency } from '@/domain/log/price';
+import type { DeviceCurrency } from '@/domain/log/currencies';
 import type { Vehicle } from '@/domain/log/records';
 import { firstOf, utcMidnight, type Day } from '@/domain/numbers/days';
 import { toDecimal } from '@/domain/numbers/decimal';
@@ -14,8 +14,7 @@ import { countText, type Noun } from './counts';
 export interface Locale {
   readonly decimalSeparator: string;
   readonly groupSeparator: string;
-  /** `places` is 0 for yen, 2 for dollars and 3 for dinars. */
-  readonly currency: DeviceCurrency & { readonly places: number };
+  readonly currency: DeviceCurrency;
   /** For a native date picker. */
   readonly language: string;
   /** Rewrites plain digits, such as "1234.5", with the local separators. */
@@ -79,7 +78,7 @@ function currencySample(tag: string, currency: string): string {
   return new Intl.NumberFormat(tag, { style: 'currency', currency }).format(1).replace(/\p{Cf}/gu, '');
 }
 
-function currencyOf(tag: string, device: DeviceLocale): Locale['currency'] {
+function deviceCurrencyOf(tag: string, device: DeviceLocale): Locale['currency'] {
   const byRegion: Partial<Record<string, string>> = countryToCurrency;
   const code = device.currencyCode ?? byRegion[device.regionCode ?? ''] ?? null;
   const sample = currencySample(tag, code ?? 'USD');
@@ -124,7 +123,7 @@ export function createLocale(device: DeviceLocale): Locale {
   const money = currencySample(tag, 'EUR');
   const symbolFollows = /^\p{Nd}/u.test(money);
   const symbolGap = /\s/.test(money) ? NO_BREAK : '';
-  const currency = currencyOf(tag, device);
+  const currency = deviceCurrencyOf(tag, device);
   const months = {
     long: dayWriter(tag, MONTH_FORMATS.long),
     short: dayWriter(tag, MONTH_FORMATS.short),

@@ -69,7 +69,7 @@ test.each([
   ['5733p', '£', false, { error: 'hundredths in a total' }],
   ['€1.80', '£', true, { error: 'not a number', stray: '€' }],
 ])('the price %s where the symbol is %s', (text, symbol, isPerUnit, expected) => {
-  expect(readTypedPrice(text, { symbol, isPerUnit }, { decimalSeparator: '.', groupSeparator: ',' })).toMatchObject(
-    expected,
-  );
+  expect(
+    readTypedPrice(text, { symbols: [symbol], isPerUnit }, { decimalSeparator: '.', groupSeparator: ',' }),
+  ).toMatchObject(expected);
 });

@@ -26,9 +26,14 @@ export type TypingError =
 
 export type TypedNumber = { value: Exact } | { ask: [asDecimals: Exact, asThousands: Exact] } | TypingError;
 
+/** A lone apostrophe is a decimal point in Spain and groups thousands in Switzerland, so it is read as a foreign separator is. */
+function withApostropheAsSeparator(text: string, deviceSeparator: string): string {
+  return text.replace(/^(\D*\d+)['\u2019](\d+[^\d.,'\u2019]*)$/, `$1${deviceSeparator === ',' ? '.' : ','}$2`);
+}
+
 export function readTypedNumber(typed: string, kind: AmountKind, deviceSeparator: string): TypedNumber {
   const { places, thousandShape } = TYPING_RULES[kind];
-  const signed = simplify(typed);
+  const signed = simplify(withApostropheAsSeparator(typed, deviceSeparator));
   if (signed === '') return { error: 'required' };
   const text = signed.replace(/^[-\u2212]/, '');
   const stray = /\p{L}{1,10}|[^\d., ]/u.exec(text)?.[0];
@@ -47,21 +52,27 @@ export function readTypedNumber(typed: string, kind: AmountKind, deviceSeparator
   return error ? { error } : { value };
 }
 
-function withoutSymbol(text: string, symbol: string): string {
-  const [lower, bare] = [text.toLowerCase(), simplify(symbol).toLowerCase()];
-  if (bare === '' || /^[\d., ]+$/.test(bare)) return text;
-  if (lower.startsWith(bare)) return text.slice(bare.length).trim();
-  return lower.endsWith(bare) ? text.slice(0, -bare.length).trim() : text;
+/** The longest symbol that fits goes, so that "R$" leaves no "R". A point after its letters is part of it, as in "Rp.". */
+function withoutSymbol(text: string, symbols: readonly string[]): string {
+  const lower = text.toLowerCase();
+  const plain = symbols.map((symbol) => simplify(symbol.normalize('NFKC')).toLowerCase().replace(/\.$/, ''));
+  for (const symbol of plain.filter((one) => /[^\d., ]/.test(one)).sort((a, b) => b.length - a.length)) {
+    if (lower.startsWith(symbol))
+      return text.slice(symbol.length).replace(/\p{L}$/u.test(symbol) ? /^\.? */ : /^ */, '');
+    const end = [symbol, `${symbol}.`].find((one) => lower.endsWith(one));
+    if (end) return text.slice(0, -end.length).trim();
+  }
+  return text;
 }
 
-/** A price may carry the vehicle's currency symbol, and a price per unit a sign for pence or cents. */
+/** A price may carry one of its currency's symbols, and a price per unit a sign for pence or cents. */
 export function readTypedPrice(
   typed: string,
-  { symbol, isPerUnit, kind = 'price' }: { symbol: string; isPerUnit: boolean; kind?: 'price' | 'cost' },
+  { symbols, isPerUnit, kind = 'price' }: { symbols: readonly string[]; isPerUnit: boolean; kind?: 'price' | 'cost' },
   { decimalSeparator, groupSeparator }: Pick<Locale, 'decimalSeparator' | 'groupSeparator'>,
 ): TypedPrice | TypingError {
-  const signed = simplify(typed);
-  const bare = withoutSymbol(signed, symbol);
+  const signed = simplify(withApostropheAsSeparator(typed.normalize('NFKC'), decimalSeparator));
+  const bare = withoutSymbol(signed, symbols);
   const inHundredths = /^(.*\d.?) ?(?:[pc¢]|ct)$/i.exec(bare)?.[1];
   if (inHundredths !== undefined && !isPerUnit) return { error: 'hundredths in a total' };
   // "70,-" is how whole money is written in much of Europe.

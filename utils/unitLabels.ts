@@ -23,7 +23,3 @@ export const UNIT_WORDS: Record<EconomyUnit, string> = translated({
   l100km: msg`litres per 100 kilometres`,
   kmL: msg`kilometres per litre`,
 });
-
-export function hundredthsSign(currencyCode: string | null): string {
-  return currencyCode === 'GBP' ? 'p' : currencyCode === 'USD' || currencyCode === 'CAD' ? '¢' : 'c';
-}

@@ -2,7 +2,7 @@ import { msg, t } from '@lingui/core/macro';
 
 import type { Doubt } from '@/domain/doubts/doubts';
 import type { Fix } from '@/domain/doubts/fixes';
-import { totalOf, unitPriceOf, wasByMoney } from '@/domain/log/price';
+import { totalOf, unitPriceOf } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
 import { odometerOf } from '@/domain/log/stops';
 import { exact } from '@/domain/numbers/decimal';
@@ -106,7 +106,7 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
     case 'volumeUnit':
       return was(formats.inUnit(fix.unit).volume(exact(fix.fillUp.volume)));
     case 'price':
-      return mended.priceEntry === 'total' && !wasByMoney(fix.fillUp)
+      return mended.priceEntry === 'total'
         ? t`It was ${{ amount: formats.money(totalOf(mended)!) }} in total`
         : was(formats.unitPrice(unitPriceOf(mended)!));
   }

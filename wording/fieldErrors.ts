@@ -59,7 +59,7 @@ export function fieldErrorText(error: FieldError, formats: Formats): string {
     case 'noOdometer':
       return [t`Enter a number`, t`If you don’t have it, choose “No reading”.`].join('\n');
     case 'noVolume':
-      return [t`Enter a number`, t`Or choose “Total”, and enter only what you paid.`].join('\n');
+      return [t`Enter a number`, t`Or enter both prices, and the volume is worked out.`].join('\n');
     case 'odometerClash': {
       const [date, distance] = [formats.date(error.other.date), formats.distance(exact(error.other.odometer!))];
       return [t`Odometer must increase with date`, t`The fill-up on ${date} is at ${distance}.`].join('\n');

@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 
-import type { PriceEntry, TableName, VehicleType } from '@/domain/log/records';
+import type { PriceRow } from '@/domain/log/priceMeanings';
+import type { TableName, VehicleType } from '@/domain/log/records';
 import type { Units } from '@/domain/numbers/units';
 import type { ReminderStatus } from '@/domain/service-book/reminders';
 import { translated } from '@/utils/translated';
@@ -13,7 +14,7 @@ export const TYPE_LABELS: Record<VehicleType, string> = translated({
   other: msg`Other`,
 });
 
-export const PRICE_ENTRY_LABELS: Record<PriceEntry, string> = translated({ unit: msg`Per unit`, total: msg`Total` });
+export const PRICE_ROW_LABELS: Record<PriceRow, string> = translated({ unit: msg`Per unit`, total: msg`Total` });
 
 export const STATUS_LABELS: Record<ReminderStatus, string> = translated({
   overdue: msg`Overdue`,

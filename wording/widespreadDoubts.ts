@@ -13,7 +13,7 @@ export const WIDESPREAD_TITLES = translated({ prices: msg`Most prices look wrong
 
 const FIX_LABELS = translated({
   hundredths: msg`They are in pence or cents`,
-  otherSide: msg`Totals and prices per unit are swapped`,
+  otherRow: msg`Totals and prices per unit are swapped`,
   partial: msg`Mark them all as partial`,
 });
 

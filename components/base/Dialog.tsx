@@ -31,7 +31,7 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
             onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
             onContentSizeChange={(_width, contentHeight) => setHeight(contentHeight)}
             style={styles.scroll}
-            contentContainerStyle={[styles.content, !isDismissFirst && styles.aboveFoot]}
+            contentContainerStyle={styles.content}
           >
             <AppText role="heading" aria-level={2} size="xl" weight="bold">
               {title}
@@ -42,15 +42,19 @@ export function Dialog({ question, settle }: { question: Question; settle(key: u
                 <AppText tone="detail">{text}</AppText>
               </View>
             ))}
-            <View style={styles.answers}>
-              {isDismissFirst && dismissal}
-              {answers.map(({ key, ...button }, i) => (
-                <Button key={i} {...button} onPress={() => settle(key)} />
-              ))}
-            </View>
           </ScrollView>
-          {/* The way out stays in sight, however long the question. A line above it shows that the rest scrolls. */}
-          {!isDismissFirst && <View style={[styles.foot, height > room + 1 && styles.ruled]}>{dismissal}</View>}
+          {/* The text gives way first, so that the answers stay in sight. A line above them shows that it scrolls. */}
+          <ScrollView
+            persistentScrollbar
+            style={[styles.answers, height > room + 1 && styles.ruled]}
+            contentContainerStyle={styles.buttons}
+          >
+            {isDismissFirst && dismissal}
+            {answers.map(({ key, ...button }, i) => (
+              <Button key={i} {...button} onPress={() => settle(key)} />
+            ))}
+          </ScrollView>
+          <View style={styles.foot}>{!isDismissFirst && dismissal}</View>
         </View>
       </View>
     </ModalLayer>
@@ -67,10 +71,10 @@ const useStyles = themedStyles(({ color }) => ({
     borderRadius: radius.dialog,
     backgroundColor: color.card,
   },
-  scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
-  aboveFoot: { paddingBottom: 0 },
-  foot: { padding: space.xl, paddingTop: space.sm },
+  scroll: { flexGrow: 0, flexShrink: 1000, minHeight: 90, outlineStyle: 'solid', outlineWidth: 0 },
+  foot: { padding: space.xl, paddingTop: 0 },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: color.inputBorder },
-  content: { padding: space.xl, gap: space.md },
-  answers: { gap: space.sm, marginTop: space.xs },
+  content: { padding: space.xl, paddingBottom: space.sm, gap: space.md },
+  answers: { flexGrow: 0 },
+  buttons: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
 }));

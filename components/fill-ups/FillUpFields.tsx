@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Panel } from '@/components/base/Panel';
@@ -9,12 +10,14 @@ import type { FillUpForm } from '@/services/forms/fillUpForm';
 import { space } from '@/theme';
 
 import { OdometerField } from './OdometerField';
-import { PriceField } from './PriceField';
+import { PriceFields } from './PriceFields';
 import { VolumeField } from './VolumeField';
 
 /** The first card holds all that a usual fill-up needs, and fits above a keypad. */
 export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
-  const partialHelper = rules.startsPartial ? t`Starts on, like most recent ones` : t`Not filled to the top`;
+  // Changing the vehicle leaves the switch alone, and so its reason too.
+  const [startsPartial] = useState(rules.startsPartial);
+  const partialHelper = startsPartial ? t`Starts on, like most recent ones` : t`Not filled to the top`;
   const missedHelper = rules.startsMissed
     ? t`Starts on: the rescue may have lost your newest`
     : t`One before this was not logged`;
@@ -22,8 +25,8 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
     <>
       <Panel style={styles.numbers}>
         <OdometerField rules={rules} onChangeVehicle={onChangeVehicle} />
-        <VolumeField rules={rules.purchase} />
-        <PriceField rules={rules.purchase} />
+        <VolumeField context={rules.purchase} />
+        <PriceFields context={rules.purchase} />
         <SwitchField name="isPartial" label={t`Partial`} helper={partialHelper} />
       </Panel>
       <Panel>

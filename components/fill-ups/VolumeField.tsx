@@ -3,27 +3,27 @@ import { useState } from 'react';
 
 import { Segments } from '@/components/base/Segments';
 import { TextField } from '@/components/form/TextField';
-import { useLogbook } from '@/contexts/LogbookContext';
 import { exact } from '@/domain/numbers/decimal';
 import { ratioOf } from '@/domain/numbers/ratio';
 import { VOLUME_UNITS, type VolumeUnit } from '@/domain/numbers/units';
 import { usePurchaseValues } from '@/hooks/editors/usePurchaseValues';
-import { ignoreErrors } from '@/services/forms/formReader';
-import type { PurchaseRules } from '@/services/forms/purchaseRules';
+import { isByMoney, unitOf, type PurchaseContext } from '@/services/forms/priceRows';
+import { purchaseAsTyped, readVolume } from '@/services/forms/purchase';
+import { dotted } from '@/utils/text';
 import { UNIT_LABELS } from '@/utils/unitLabels';
 
 /** The volume, whose unit can be changed for this fill-up. For a purchase by money it shows what that comes to. */
-export function VolumeField({ rules }: { rules: PurchaseRules }) {
-  const { vehicle, locale, formats } = useLogbook();
+export function VolumeField({ context }: { context: PurchaseContext }) {
+  const { vehicle, locale, formats } = context.logbook;
   const [values, change] = usePurchaseValues();
   const [isChoosing, setChoosing] = useState(false);
-  const unit = rules.unitOf(values);
-  const byMoney = rules.isByMoney(values) && rules.readAsTyped(values, ignoreErrors);
+  const unit = unitOf(values, context);
+  const byMoney = isByMoney(values) && purchaseAsTyped(values, context);
   const derived = byMoney ? locale.typed(ratioOf(exact(byMoney.volume)), 3) : undefined;
-  const converted = unit !== vehicle.volumeUnit && rules.readUnpriced(values);
+  const converted = unit !== vehicle.volumeUnit && readVolume(values, context);
   function choose(chosen: VolumeUnit) {
     setChoosing(false);
-    change({ volumeUnit: chosen === vehicle.volumeUnit ? null : chosen });
+    change({ volumeUnit: chosen });
   }
 
   return (
@@ -35,7 +35,6 @@ export function VolumeField({ rules }: { rules: PurchaseRules }) {
         isLarge
         inputMode="decimal"
         placeholder={derived}
-        value={values.volume && (derived ?? values.volume)}
         button={{
           label: t`Volume unit`,
           text: UNIT_LABELS[unit],
@@ -43,7 +42,10 @@ export function VolumeField({ rules }: { rules: PurchaseRules }) {
           'aria-expanded': isChoosing,
           onPress: () => setChoosing(!isChoosing),
         }}
-        helper={converted ? t`Saved as ${{ volume: formats.volume(exact(converted.volume)) }}` : undefined}
+        helper={dotted(
+          derived && t`Worked out from the two prices`,
+          converted && t`Saved as ${{ volume: formats.volume(exact(converted.volume)) }}`,
+        )}
         next="price"
       />
       {isChoosing && (

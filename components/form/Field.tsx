@@ -14,7 +14,7 @@ export interface FieldProps {
   name?: string;
   label: string;
   /** What is written beside the control, if not the label. */
-  caption?: string;
+  caption?: ReactNode;
   /** Puts the label beside the control, where the text is small enough. */
   isInline?: boolean;
   /** Shown while there is no error. */
@@ -37,9 +37,9 @@ export function Field({
   return (
     <View ref={(view) => void (name && views?.fields.set(name, view))} style={layout.lines}>
       <View style={isBeside ? styles.beside : layout.lines}>
-        <Detail weight="medium" style={isBeside && styles.label}>
-          {caption ?? label}
-        </Detail>
+        <View style={isBeside && styles.label}>
+          {typeof caption === 'object' ? caption : <Detail weight="medium">{caption ?? label}</Detail>}
+        </View>
         <View style={isBeside && layout.fill}>{children}</View>
       </View>
       {error ? (
@@ -51,7 +51,7 @@ export function Field({
           ))}
         </Announced>
       ) : (
-        helper && (
+        !!helper && (
           <Detail tone="muted" style={isBeside && styles.atEnd}>
             {helper}
           </Detail>
@@ -63,7 +63,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', alignItems: 'center' },
-  label: { minWidth: 80, maxWidth: '40%', paddingRight: space.xs },
+  label: { minWidth: 84, maxWidth: '40%', paddingRight: space.xs },
   atEnd: { textAlign: 'right' },
 });
 

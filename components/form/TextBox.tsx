@@ -14,7 +14,14 @@ export interface TextBoxProps
     FieldProps,
     Pick<
       TextInputProps,
-      'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'value' | 'onChangeText'
+      | 'autoFocus'
+      | 'inputMode'
+      | 'multiline'
+      | 'placeholder'
+      | 'autoCapitalize'
+      | 'selectTextOnFocus'
+      | 'value'
+      | 'onChangeText'
     > {
   unit?: string;
   /** At the end of the box, such as a unit that can be changed. */
@@ -55,7 +62,7 @@ export function TextBox(props: TextBoxProps) {
 
   return (
     <Field {...{ name, label, caption, isInline, helper, error }}>
-      <View style={[inputStyles.box, isFocused && inputStyles.focused, !!error && inputStyles.invalid]}>
+      <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused, !!error && inputStyles.invalid]}>
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -93,9 +100,10 @@ export function TextBox(props: TextBoxProps) {
 }
 
 const styles = StyleSheet.create({
+  box: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: TARGET,
     minHeight: TARGET,
     paddingHorizontal: 0,
     paddingVertical: space.sm,

@@ -5,7 +5,7 @@ import { useProvided } from '@/contexts/provided';
 import { FormViewsContext } from './FormViewsContext';
 import { TextBox, type TextBoxProps } from './TextBox';
 
-interface Props extends Omit<TextBoxProps, 'error' | 'onNext' | 'inputRef' | 'onChangeText'> {
+interface Props extends Omit<TextBoxProps, 'error' | 'onNext' | 'inputRef' | 'value' | 'onChangeText'> {
   name: string;
   /** The field that the keypad's Next key moves to. */
   next?: string;
@@ -13,11 +13,11 @@ interface Props extends Omit<TextBoxProps, 'error' | 'onNext' | 'inputRef' | 'on
   onType?(): void;
 }
 
-/** A text input bound to a form's field. `value` shows something else in the field's place until it is typed in. */
-export function TextField({ name, next, value, onType, ...box }: Props) {
+/** A text input bound to a form's field. */
+export function TextField({ name, next, onType, ...box }: Props) {
   const { inputs } = useProvided(FormViewsContext);
   const {
-    field: { ref: register, value: entered, onChange },
+    field: { ref: register, value, onChange },
     fieldState: { error },
   } = useController<Record<string, string>>({ name });
   return (
@@ -27,7 +27,7 @@ export function TextField({ name, next, value, onType, ...box }: Props) {
         register(element);
         inputs.set(name, element);
       }}
-      value={value ?? entered}
+      value={value}
       onChangeText={(text) => {
         onType?.();
         onChange(text);

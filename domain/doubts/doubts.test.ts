@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildHistory } from '@/domain/log/history';
-import { currencyCodeOf, NO_PRICE } from '@/domain/log/price';
+import { NO_PRICE } from '@/domain/log/price';
 import { findOutliers } from '@/domain/numbers/outliers';
 import { approximate } from '@/domain/numbers/ratio';
 import { logsNamedBy } from '@/testing/logFiles';
@@ -10,8 +10,7 @@ import { fillUp, vehicle, weekly } from '@/testing/records';
 import { findDoubts, newDoubts, otherEndOf } from './doubts';
 import { openDoubts } from './openDoubts';
 
-const doubtsIn = (fillUps, fields = {}) =>
-  findDoubts(buildHistory(fillUps), { ...vehicle(), currencyCode: null, ...fields });
+const doubtsIn = (fillUps, fields = {}) => findDoubts(buildHistory(fillUps), vehicle(fields));
 const kindsOn = (others, row, fields) =>
   doubtsIn([...others, row], fields).flatMap((doubt) => (doubt.fillUp === row ? [doubt.kind] : []));
 const next = (...args) => fillUp('2026-12-01', ...args);
@@ -101,28 +100,27 @@ describe('a price', () => {
     expect(doubtsIn(priced('1.80', '18.00'))).toMatchObject([{ isUsual: false }, { isUsual: false }]);
   });
 
-  test('over 5 a litre is impossible in a known currency, and is no measure for a correct one', () => {
-    const kinds = (fillUps, fields) => doubtsIn(fillUps, { currencyCode: 'GBP', ...fields }).map(({ kind }) => kind);
-    expect([priced('5'), priced('5.001'), priced('142.9', '1.429')].map((log) => kinds(log))).toEqual([
+  test('over three times the top of its currency’s range is impossible, and is no measure for a correct one', () => {
+    const kinds = (fillUps, fields) => doubtsIn(fillUps, { currency: '£', ...fields }).map(({ kind }) => kind);
+    expect([priced('6.90'), priced('6.901'), priced('142.9', '1.429')].map((log) => kinds(log))).toEqual([
       [],
       ['impossiblePrice'],
       ['impossiblePrice'],
     ]);
-    // 5 a litre is 18.927 a US gallon.
-    expect(['18.927', '18.928'].map((price) => kinds(priced(price), { volumeUnit: 'galUS' }))).toEqual([
+    // 6.90 a litre is 26.119 a US gallon.
+    expect(['26.119', '26.12'].map((price) => kinds(priced(price), { volumeUnit: 'galUS' }))).toEqual([
       [],
       ['impossiblePrice'],
     ]);
-    expect(kinds(priced('104'), { currencyCode: 'INR' })).toEqual([]);
+    expect(['104', '391'].map((price) => kinds(priced(price), { currency: '₹' }))).toEqual([[], ['impossiblePrice']]);
+  });
+
+  test('under a symbol that currencies share is never impossible, so pesos are in no doubt', () => {
+    expect(doubtsIn(priced(...Array(12).fill('24.50')), { currency: '$' })).toEqual([]);
   });
 
   test('that is missing is in no doubt', () => {
     expect(doubtsIn(weekly(40, 30, 30).map((row, i) => (i === 1 ? { ...row, ...NO_PRICE } : row)))).toEqual([]);
-  });
-
-  test('is in the device’s currency if it has its symbol, and otherwise only pounds and euros are known', () => {
-    const mexico = { code: 'MXN', symbol: '$' };
-    expect(['$', '£', '€', 'CHF'].map((symbol) => currencyCodeOf(symbol, mexico))).toEqual(['MXN', 'GBP', 'EUR', null]);
   });
 });
 
@@ -147,7 +145,7 @@ for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
     const history = buildHistory(
       log.fillUps.map(({ date, odometer, volume, ...rest }) => fillUp(date, odometer, volume, rest)),
     );
-    const { tanks } = openDoubts(history, findDoubts(history, { ...log, currencyCode: null }));
+    const { tanks } = openDoubts(history, findDoubts(history, { ...log, currency: '¤' }));
     expect(tanks.size).toBeLessThanOrEqual(history.tanks.length / 100);
   });
 }

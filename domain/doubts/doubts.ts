@@ -1,8 +1,9 @@
 import { estimateEndedBy } from '@/domain/figures/estimate';
+import { onlyCurrencyWith, priceCeiling } from '@/domain/log/currencies';
 import { stopOf, type History } from '@/domain/log/history';
-import { fromKm, JUMP_KM, jumpBetween } from '@/domain/log/jumps';
-import { approximateUnitPrice, priceCeiling, unitPriceOf } from '@/domain/log/price';
-import type { FillUp } from '@/domain/log/records';
+import { fromKm, JUMP_KM, jumpBetween, withoutADigit } from '@/domain/log/jumps';
+import { approximateUnitPrice, unitPriceOf } from '@/domain/log/price';
+import type { FillUp, Vehicle } from '@/domain/log/records';
 import { stepTo } from '@/domain/log/steps';
 import { fillUpsOf, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
 import { subtract, type Exact } from '@/domain/numbers/decimal';
@@ -31,15 +32,16 @@ export type Doubt = { readonly fillUp: FillUp } & (
   | { readonly kind: 'unusualPrice'; readonly price: Ratio; readonly other: Ratio; readonly isUsual: boolean }
 );
 
-export interface DoubtContext extends Units {
-  readonly currencyCode: string | null;
-}
+type DoubtContext = Units & Pick<Vehicle, 'currency'>;
 
 const POSSIBLE_L_100KM = { least: 0.8, most: 100 };
 /** Multiples of the usual distance per volume. */
 const TANK_RULE = { low: 0.6, high: 1.6, fewestOthers: 2 };
 const PRICE_RULE = { low: 1 / 3, high: 3, fewestOthers: 1 };
 const PRICES_FOR_A_USUAL = 3;
+
+const mayHaveExtraDigit = ({ newest }: StopWithReading, previous: StopWithReading) =>
+  withoutADigit(newest.odometer!).some((shorter) => shorter > previous.odometer);
 
 function jumpDoubts(history: History, unit: DistanceUnit): Doubt[] {
   const { readings } = history;
@@ -49,7 +51,8 @@ function jumpDoubts(history: History, unit: DistanceUnit): Doubt[] {
     if (subtract(readings[i]!.odometer, readings[i - 1]!.odometer) < shortest) continue;
     const { start, end, stopCount, isMissed } = stepTo(history, readings[i]!)!;
     const jump = jumpBetween(start, end, unit, stopCount);
-    if (jump && (jump.isTypo || !isMissed)) doubts.push({ kind: 'jump', fillUp: end.newest, from: start, ...jump });
+    const isExplained = isMissed && !jump?.isTypo && !mayHaveExtraDigit(end, start);
+    if (jump && !isExplained) doubts.push({ kind: 'jump', fillUp: end.newest, from: start, ...jump });
   }
   return doubts;
 }
@@ -96,9 +99,8 @@ function tankDoubts(history: History, units: Units): Doubt[] {
   return doubts;
 }
 
-function priceDoubts({ stops }: History, { currencyCode, volumeUnit }: DoubtContext): Doubt[] {
-  const ceiling = priceCeiling(currencyCode, volumeUnit);
-  const most = ceiling ? approximate(ceiling) : Infinity;
+function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext): Doubt[] {
+  const most = priceCeiling(onlyCurrencyWith(currency), volumeUnit);
   const doubts: Doubt[] = [];
   const possible: FillUp[] = [];
   const values: number[] = [];

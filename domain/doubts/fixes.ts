@@ -1,14 +1,19 @@
 import { convertPurchase } from '@/domain/log/conversion';
+import type { History } from '@/domain/log/history';
+import { withoutADigit } from '@/domain/log/jumps';
 import {
   enteredPriceOf,
   fromHundredths,
   pricesFor,
   purchaseByMoney,
-  wasByMoney,
   type Prices,
+  type Purchase,
 } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
-import { exact, toDecimal, type Decimal, type Exact } from '@/domain/numbers/decimal';
+import type { Tank } from '@/domain/log/stops';
+import { totalDistance } from '@/domain/log/tanks';
+import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
+import { ascending } from '@/domain/numbers/order';
 import { ratio, ratioOf, round, times } from '@/domain/numbers/ratio';
 import { VOLUME_UNITS, type VolumeUnit } from '@/domain/numbers/units';
 
@@ -23,15 +28,10 @@ export type Fix = { readonly fillUp: FillUp } & (
   | { readonly kind: 'delete'; readonly twin: FillUp }
 );
 
-/** Every reading that is this one with one digit removed. */
-function withoutADigit(odometer: Decimal): string[] {
-  const [integer = '', fraction] = odometer.split('.');
-  const shorter = Array.from(integer, (_, i) => integer.slice(0, i) + integer.slice(i + 1)).filter(Boolean);
-  return [...new Set(shorter)].map((digits) => (fraction ? `${digits}.${fraction}` : digits));
-}
-
 function odometerFixes(fillUp: FillUp): Fix[] {
-  const readings = withoutADigit(fillUp.odometer!).map((text) => toDecimal(exact(text)));
+  const readings = withoutADigit(fillUp.odometer!)
+    .sort(ascending)
+    .map((reading) => toDecimal(reading));
   return readings.map((odometer) => ({ kind: 'odometer', fillUp, fields: { odometer } }));
 }
 
@@ -44,7 +44,7 @@ function withPointMoved(amount: Exact, ...powers: number[]): Exact[] {
 /** The price that was entered stays. */
 function volumeFixes(fillUp: FillUp, ...powers: number[]): Fix[] {
   const price = enteredPriceOf(fillUp);
-  return (wasByMoney(fillUp) ? [] : withPointMoved(exact(fillUp.volume), ...powers)).map((volume) => {
+  return (fillUp.priceEntry === 'both' ? [] : withPointMoved(exact(fillUp.volume), ...powers)).map((volume) => {
     const prices = price === null ? {} : pricesFor(fillUp.priceEntry, price, volume);
     return { kind: 'volume', fillUp, fields: { volume: toDecimal(volume), ...prices } };
   });
@@ -57,30 +57,45 @@ function unitFixes(fillUp: FillUp, own: VolumeUnit): Fix[] {
   });
 }
 
-/** The other things that a fill-up's entered price could have meant: under the other side, or in hundredths. */
-export function otherPrices(fillUp: FillUp): { otherSide: Prices; hundredths: Prices } {
+/** As if its entered price belonged in the other row. */
+export function inOtherRow(fillUp: FillUp): Prices {
+  return pricesFor(fillUp.priceEntry === 'unit' ? 'total' : 'unit', enteredPriceOf(fillUp)!, exact(fillUp.volume));
+}
+
+/** What its entered price could be in pence or cents: a price per unit, whichever row it was typed in, or its total. */
+export function inHundredths(fillUp: FillUp): (Prices | Purchase)[] {
   const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
-  return {
-    otherSide: pricesFor(fillUp.priceEntry === 'total' ? 'unit' : 'total', price, volume),
-    hundredths: pricesFor(fillUp.priceEntry, fromHundredths(price), volume),
-  };
+  if (fillUp.priceEntry === 'both') return [purchaseByMoney(price, fromHundredths(exact(fillUp.pricePerUnit!)))];
+  const rows = fillUp.priceEntry === 'unit' ? (['unit'] as const) : (['unit', 'total'] as const);
+  return rows.map((row) => pricesFor(row, fromHundredths(price), volume));
 }
 
 /** For a fill-up whose volume came from its two prices, only the price per unit is changed. */
 function priceFixes(fillUp: FillUp): Fix[] {
   const [price, volume] = [enteredPriceOf(fillUp)!, exact(fillUp.volume)];
-  const powers = [-2, -1, 1, -3];
-  const candidates = wasByMoney(fillUp)
-    ? withPointMoved(exact(fillUp.pricePerUnit!), ...powers).map((unitPrice) => purchaseByMoney(price, unitPrice))
-    : [
-        otherPrices(fillUp).otherSide,
-        ...withPointMoved(price, ...powers).map((moved) => pricesFor(fillUp.priceEntry, moved, volume)),
-      ];
+  const powers = [-1, 1, -3];
+  const candidates =
+    fillUp.priceEntry === 'both'
+      ? [
+          ...inHundredths(fillUp),
+          ...withPointMoved(exact(fillUp.pricePerUnit!), ...powers).map((moved) => purchaseByMoney(price, moved)),
+        ]
+      : [
+          inOtherRow(fillUp),
+          ...inHundredths(fillUp),
+          ...withPointMoved(price, ...powers).map((moved) => pricesFor(fillUp.priceEntry, moved, volume)),
+        ];
   return candidates.map((fields) => ({ kind: 'price', fillUp, fields }));
 }
 
+/** A tank that holds a forgotten fill-up goes further than the others, whereas one with too little fuel does not. */
+function isLong(tank: Tank, { tanks }: History): boolean {
+  const others = tanks.filter((other) => other !== tank);
+  return Number(tank.distance) * others.length > 1.3 * Number(totalDistance(others));
+}
+
 /** The slips that could have caused a doubt, the likeliest first. Whether one would settle it is not checked here. */
-export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit): Fix[] {
+export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit, history: History): Fix[] {
   const { fillUp } = doubt;
   const missed = (row: FillUp): Fix => ({ kind: 'missed', fillUp: row, fields: { missedBefore: true } });
   const partial = (row: FillUp): Fix => ({ kind: 'partial', fillUp: row, fields: { isPartial: true } });
@@ -92,10 +107,12 @@ export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit): Fix[] {
     case 'jump':
       return [...odometerFixes(fillUp), ...(doubt.isTypo ? [] : [missed(fillUp)])];
     case 'impossibleTank':
-    case 'unusualTank':
-      return doubt.isTooGood
-        ? [...unitFixes(fillUp, volumeUnit), ...volumeFixes(fillUp, 1), partial(fillUp), missed(fillUp)]
-        : [...unitFixes(fillUp, volumeUnit), ...volumeFixes(fillUp, -1, -2), partial(doubt.tank.start.newest)];
+    case 'unusualTank': {
+      const inOtherUnit = unitFixes(fillUp, volumeUnit);
+      if (!doubt.isTooGood) return [partial(doubt.tank.start.newest), ...volumeFixes(fillUp, -1, -2), ...inOtherUnit];
+      const tooLittleFuel = [partial(fillUp), ...volumeFixes(fillUp, 1), ...inOtherUnit];
+      return isLong(doubt.tank, history) ? [missed(fillUp), ...tooLittleFuel] : [...tooLittleFuel, missed(fillUp)];
+    }
     case 'impossiblePrice':
     case 'unusualPrice':
       return priceFixes(fillUp);

@@ -7,7 +7,7 @@ import { doubtIn, openDoubts, tankDoubtIn } from './openDoubts';
 
 function openIn(fillUps) {
   const history = buildHistory(fillUps);
-  return openDoubts(history, findDoubts(history, { ...vehicle(), currencyCode: 'GBP' }));
+  return openDoubts(history, findDoubts(history, vehicle({ currency: '£' })));
 }
 
 test.each([

@@ -1,8 +1,8 @@
 import { exact, ONE, PLACES, toDecimal, toMoney, whole, type Decimal, type Exact } from '@/domain/numbers/decimal';
-import { dividedBy, ratioOf, round, times, type Ratio } from '@/domain/numbers/ratio';
+import { dividedBy, ratio, ratioOf, round, times, type Ratio } from '@/domain/numbers/ratio';
 import { convert, type Units, type VolumeUnit } from '@/domain/numbers/units';
 
-import type { Purchase } from './price';
+import { hasDerivedPrice, keepPositive, type Purchase } from './price';
 import type { FillUp, Reminder, Service } from './records';
 
 /**
@@ -35,12 +35,12 @@ export function convertUnitPrice(price: Ratio, from: VolumeUnit, to: VolumeUnit)
 /** The total paid never changes. */
 export function convertPurchase<Row extends Purchase>(purchase: Row, from: VolumeUnit, to: VolumeUnit): Row {
   if (from === to) return purchase;
-  const { volume, pricePerUnit } = purchase;
-  return {
-    ...purchase,
-    volume: convertVolume(volume, from, to),
-    pricePerUnit: pricePerUnit && toMoney(scaled(pricePerUnit, convert(ONE, to, from)) || 1),
-  };
+  const { pricePerUnit, totalCost } = purchase;
+  const volume = convertVolume(purchase.volume, from, to);
+  const price = hasDerivedPrice(purchase)
+    ? keepPositive(ratio(exact(totalCost!), exact(volume)))
+    : pricePerUnit && (scaled(pricePerUnit, convert(ONE, to, from)) || 1);
+  return { ...purchase, volume, pricePerUnit: price ? toMoney(price) : null };
 }
 
 export function convertFillUp(fillUp: FillUp, from: Units, to: Units): FillUp {

@@ -1,8 +1,17 @@
-import type { Exact } from '@/domain/numbers/decimal';
-import { compare, difference, ratio, ratioOf, type Ratio } from '@/domain/numbers/ratio';
+import { ONE, type Exact } from '@/domain/numbers/decimal';
+import { ascending } from '@/domain/numbers/order';
+import { exceeds } from '@/domain/numbers/outliers';
+import { approximate, type Ratio } from '@/domain/numbers/ratio';
 
-import { fromHundredths, isImpossiblePrice } from './price';
-import type { PriceEntry } from './records';
+import { timesOff, type PriceRange } from './currencies';
+import { fromHundredths } from './price';
+
+// What a typed price means. docs/rules.md states the rule under "Reading a price".
+
+export const PRICE_ROWS = ['unit', 'total'] as const;
+export type PriceRow = (typeof PRICE_ROWS)[number];
+
+export const otherRow = (row: PriceRow): PriceRow => (row === 'unit' ? 'total' : 'unit');
 
 /** A price as it was typed. */
 export interface TypedPrice {
@@ -18,90 +27,80 @@ export interface TypedPrice {
 
 /** One thing that a typed number can mean. */
 export interface PriceMeaning {
-  readonly entry: PriceEntry;
+  readonly row: PriceRow;
   /** The total, or the price per unit. */
   readonly amount: Exact;
-  /** The number itself, which is a hundred times the amount if it is in pence or cents. */
-  readonly number: Exact;
+  readonly isInHundredths: boolean;
+}
+
+/** What a price per unit is held against. */
+export interface UsualPrice extends PriceRange {
+  /** How many times too high or too low a price can be, and still be usual. */
+  readonly leeway: number;
+}
+
+/** The nearest fill-up's price or, with none, the currency's range. */
+export function usualPrice(nearest: Ratio | null, range: PriceRange | null): UsualPrice | null {
+  if (nearest) return { low: approximate(nearest), high: approximate(nearest), leeway: 1.25 };
+  return range && { ...range, leeway: 1 };
 }
 
 export interface PriceContext {
-  /** The toggle's side. */
-  readonly entry: PriceEntry;
+  /** Where it was typed. */
+  readonly row: PriceRow;
   readonly volume: Exact | null;
-  /** The price per unit at the nearest fill-up that has one. */
-  readonly nearest: Ratio | null;
-  readonly ceiling: Ratio | null;
+  readonly usual: UsualPrice | null;
 }
 
-/** The meaning to take, or those to ask about: because another fits, the separator is open, or no fuel costs that. */
-export type PriceVerdict = { readonly asTyped: PriceMeaning } & (
-  | { readonly take: PriceMeaning }
-  | { readonly ask: readonly PriceMeaning[]; readonly because: 'otherFits' | 'separator' | 'impossible' }
-);
+/** A question offers the meanings that are at most this many times off. */
+const MOST_OFF_TO_OFFER = 3;
 
-const QUARTER = ratio(25, 1);
-
-export const isInHundredths = ({ amount, number }: PriceMeaning) => amount !== number;
-
-/** As typed first, and those on the toggle's side before the others. */
-function meaningsOf({ value, otherValue, sign }: TypedPrice, entry: PriceEntry): PriceMeaning[] {
-  const numbers = otherValue === null ? [value] : [value, otherValue];
-  const plain = (side: PriceEntry) => numbers.map((number) => ({ entry: side, amount: number, number }));
-  const hundredths = numbers.map((number): PriceMeaning => ({ entry: 'unit', amount: fromHundredths(number), number }));
-  if (sign === 'hundredths') return hundredths;
-  const perUnit = [...plain('unit'), ...(sign === 'currency' || otherValue !== null ? [] : hundredths)];
-  return entry === 'unit' ? [...perUnit, ...plain('total')] : [...plain('total'), ...perUnit];
+/** As typed comes first. */
+function meaningsOf({ value, otherValue, sign }: TypedPrice, row: PriceRow): PriceMeaning[] {
+  const hundredths: PriceMeaning = { row: 'unit', amount: fromHundredths(value), isInHundredths: true };
+  if (sign === 'hundredths') return [hundredths];
+  const amounts = otherValue === null ? [value] : [value, otherValue];
+  const plain = [row, otherRow(row)].flatMap((one) =>
+    amounts.map((amount) => ({ row: one, amount, isInHundredths: false })),
+  );
+  return sign === 'currency' || otherValue !== null ? plain : [...plain, hundredths];
 }
 
-function unitPriceIn({ entry, amount }: PriceMeaning, volume: Exact | null): Ratio | null {
-  return entry === 'unit' ? ratioOf(amount) : volume === null ? null : ratio(amount, volume);
+export const asTyped = (typed: TypedPrice, row: PriceRow) => meaningsOf(typed, row)[0]!;
+
+/** Null if there is nothing to judge it by: no usual price, or a total with no volume. */
+function howFarOff({ row, amount }: PriceMeaning, { volume, usual }: PriceContext): number | null {
+  const quantity = row === 'unit' ? ONE : volume;
+  return usual && quantity ? timesOff(Number(amount) / Number(quantity), usual) : null;
 }
 
-export function fitsPrice(price: Ratio, nearest: Ratio): boolean {
-  return compare(difference(price, nearest).percent, QUARTER) <= 0;
+export function isUsual(meaning: PriceMeaning, context: PriceContext): boolean {
+  return !!context.usual && !exceeds(howFarOff(meaning, context) ?? 1, context.usual.leeway);
 }
 
-/** Those within a quarter of the nearest price, the closest first. */
-function fitting(meanings: readonly PriceMeaning[], { volume, nearest }: PriceContext): PriceMeaning[] {
-  return meanings
-    .flatMap((meaning) => {
-      const price = unitPriceIn(meaning, volume);
-      return price && nearest && fitsPrice(price, nearest) ? [{ meaning, ...difference(price, nearest) }] : [];
-    })
-    .sort((a, b) => compare(a.percent, b.percent))
-    .map(({ meaning }) => meaning);
+/** A pump writes hundredths with one decimal, and a total with two. */
+function looksLikeOtherRow(
+  { decimals }: TypedPrice,
+  meanings: readonly PriceMeaning[],
+  context: PriceContext,
+): boolean {
+  const usual = meanings.filter((meaning) => isUsual(meaning, context));
+  const areBothUsual = usual.some(({ isInHundredths }) => isInHundredths) && usual.some(({ row }) => row === 'total');
+  return areBothUsual && decimals === (context.row === 'unit' ? 2 : 1);
 }
 
-/**
- * Near 100 litres a number fits both as a total and in hundredths, and the price alone cannot tell them apart.
- * Pumps write hundredths with one decimal and totals with two or none, so a choice against that is asked about.
- */
-function goesAgainstItsForm(choice: PriceMeaning, fits: readonly PriceMeaning[], { decimals }: TypedPrice): boolean {
-  if (decimals === 1) return choice.entry === 'total' && isInHundredths(fits[0]!);
-  return isInHundredths(choice) && fits.some(({ entry }) => entry === 'total');
-}
+export function readPrice(typed: TypedPrice, context: PriceContext): { take: PriceMeaning } | { ask: PriceMeaning[] } {
+  const meanings = meaningsOf(typed, context.row);
+  const [literal, ...rest] = meanings as [PriceMeaning, ...PriceMeaning[]];
+  const off = (meaning: PriceMeaning) => howFarOff(meaning, context) ?? Infinity;
+  const [closest, runnerUp] = [...rest].sort((a, b) => ascending(off(a), off(b)));
+  const offered = rest.filter((meaning) => isUsual(meaning, context) || !exceeds(off(meaning), MOST_OFF_TO_OFFER));
+  const question = { ask: [...offered.sort((a, b) => ascending(off(a), off(b))), literal] };
 
-/** What a typed price means. docs/rules.md states the rule under "Reading a price". */
-export function readPrice(typed: TypedPrice, context: PriceContext): PriceVerdict {
-  const { entry, volume, nearest, ceiling } = context;
-  const meanings = meaningsOf(typed, entry);
-  const asTyped = meanings[0]!;
-  // A total with no volume has no price per unit to judge it by.
-  const canJudge = entry === 'unit' || volume !== null;
-
-  const fits = canJudge ? fitting(meanings, context) : [];
-  const choice = fits.includes(asTyped) ? asTyped : fits[0]?.entry === entry ? fits[0] : null;
-  if (choice && !goesAgainstItsForm(choice, fits, typed)) return { asTyped, take: choice };
-  const lastOf = (others: PriceMeaning[]) => [...others.filter((other) => other !== asTyped), asTyped];
-  if (fits.length > 0) return { asTyped, ask: lastOf(fits), because: 'otherFits' };
-  if (typed.isSeparatorUnclear) return { asTyped, ask: meanings.slice(0, 2), because: 'separator' };
-
-  const possible = meanings.filter((meaning) => {
-    const price = unitPriceIn(meaning, volume);
-    return !price || !isImpossiblePrice(price, ceiling);
-  });
-  // An impossible total that no meaning mends is more likely a slip in the volume, which is asked about on saving.
-  const isOpen = !possible.includes(asTyped) && (entry === 'unit' || (!nearest && possible.length > 0));
-  return isOpen ? { asTyped, ask: lastOf(possible), because: 'impossible' } : { asTyped, take: asTyped };
+  if (looksLikeOtherRow(typed, meanings, context)) return question;
+  if (off(literal) === Infinity)
+    return typed.isSeparatorUnclear && rest[0] ? { ask: [literal, rest[0]] } : { take: literal };
+  if (isUsual(literal, context) || !closest || exceeds(off(closest), off(literal))) return { take: literal };
+  const isAlone = !runnerUp || exceeds(off(runnerUp), off(closest));
+  return isAlone && isUsual(closest, context) && closest.row === context.row ? { take: closest } : question;
 }

@@ -4,7 +4,7 @@ import { ascending } from '@/domain/numbers/order';
 import type { EconomyUnit, Units, VolumeUnit } from '@/domain/numbers/units';
 
 export const VEHICLE_TYPES = ['car', 'motorcycle', 'scooter', 'other'] as const;
-export const PRICE_ENTRIES = ['unit', 'total'] as const;
+export const PRICE_ENTRIES = ['unit', 'total', 'both'] as const;
 
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
 export type PriceEntry = (typeof PRICE_ENTRIES)[number];
@@ -41,7 +41,7 @@ export interface FillUp extends Identity {
   /** Both prices are null for a fill-up that was imported without one. */
   readonly pricePerUnit: Money | null;
   readonly totalCost: Money | null;
-  /** Which of the two prices was entered. The other is derived from it. */
+  /** Which of the two prices was entered. The other is derived from it or, if both were, the volume is. */
   readonly priceEntry: PriceEntry;
   readonly isPartial: boolean;
   /** One or more fill-ups before this one were not logged. */

@@ -14,6 +14,7 @@ import { identityOf } from '@/services/store/identity';
 import { today } from '@/utils/clock';
 import { deleteQuestion } from '@/wording/questions/fillUps';
 
+import { setValues } from './setValues';
 import { useEditor, type Plan } from './useEditor';
 import { useFillUpQuestions, type FillUpFormState } from './useFillUpQuestions';
 
@@ -24,23 +25,21 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
   const { ask } = useOverlay();
 
   // Taken once, so that the editor stays as it is while it slides away after Save or Delete.
-  const [{ stored, remains, identity }] = useState(() => {
+  const [{ stored, storedUnit, remains, identity }] = useState(() => {
     const stored = byId(store.records.fillUps, id);
     const remains = remainsOf(store.unreadable, 'fillUps', id);
-    return { stored, remains, identity: identityOf(stored ?? remains) };
+    const storedUnit = byId(store.records.vehicles, stored?.vehicleId)?.volumeUnit;
+    return { stored, storedUnit, remains, identity: identityOf(stored ?? remains) };
   });
-  const options = { identity, stored, remains, newestLostAt: store.records.newestLostAt, today };
+  const options = { identity, stored, storedUnit, remains, newestLostAt: store.records.newestLostAt, today };
   const rules = createFillUpForm({ ...options, logbook });
 
-  /** Keeps what was typed. Fields that were only defaults of the old vehicle take the new one’s. */
+  /** The form stays as the driver sees it, except for a missed mark that stood for a gap in the other vehicle's log. */
   function changeVehicle(vehicleId: string, form: FillUpFormState): void {
     const other = logbookOf(store.records, vehicleId, logbook.locale)!;
-    const { defaults } = createFillUpForm({ ...options, logbook: other });
-    const values = form.getValues();
-    if (values.price === '') form.setValue('priceEntry', defaults.priceEntry);
-    for (const name of ['isPartial', 'missedBefore'] as const) {
-      if (values[name] === rules.defaults[name]) form.setValue(name, defaults[name]);
-    }
+    const { missedBefore } = createFillUpForm({ ...options, logbook: other }).defaults;
+    const isMarkUntouched = form.getValues().missedBefore === rules.defaults.missedBefore;
+    setValues(form, { vehicleId, ...(isMarkUntouched && { missedBefore }) });
     onChangeVehicle(vehicleId);
   }
 

@@ -13,6 +13,7 @@ import { byId, type FillUp } from '@/domain/log/records';
 import { exact } from '@/domain/numbers/decimal';
 import type { FillUpDraft, FillUpForm, FillUpValues } from '@/services/forms/fillUpForm';
 import { ignoreErrors } from '@/services/forms/formReader';
+import { unitOf } from '@/services/forms/priceRows';
 import { applyFix, fixesThatFit, vehiclesThatFit } from '@/services/review/fittingFixes';
 import { reviewRemoval, reviewSave, stateAfter, stateOf, type Review } from '@/services/review/review';
 import { followedBy, type Edit } from '@/services/store/edit';
@@ -94,7 +95,7 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
     const asItIs = planFor(review.confirms ? followedBy(edit, confirmFillUps([fillUp])) : edit, fillUp, answers);
     if (warnings.length + review.doubts.length === 0) return asItIs;
 
-    const typedIn = rules.purchase.unitOf(form.getValues());
+    const typedIn = unitOf(form.getValues(), rules.purchase);
     const offers = {
       fixes: fixesThatFit(after, review.doubts, fillUp, typedIn),
       typedFormats: formats.inUnit(typedIn),
@@ -108,7 +109,7 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
     if (answer?.kind !== 'fix') return null;
     const { fix } = answer;
     return fix.kind !== 'delete' && fix.fillUp.id === fillUp.id
-      ? afterChanging(rules.valuesAfter(fix), answers, form)
+      ? afterChanging(rules.valuesAfter(fix, form.getValues()), answers, form)
       : settleDoubts(draft, { ...answers, otherFixes: [...answers.otherFixes, fix] }, form);
   }
 

@@ -18,7 +18,7 @@ import { useServiceCheck } from './useServiceCheck';
 
 export function useServiceEditor(id: string | undefined) {
   const store = useStore();
-  const { vehicle, locale, formats } = useLogbook();
+  const { vehicle, locale, formats, currency } = useLogbook();
   const { confirm } = useOverlay();
   const check = useServiceCheck();
 
@@ -28,7 +28,7 @@ export function useServiceEditor(id: string | undefined) {
     const service = stored ?? blankService(identityOf(), vehicle.id, today());
     const reminders = oldestFirst(ofVehicle(records.reminders, vehicle.id));
     const context = countdownContextOf(records, vehicle, today());
-    const rules = createServiceForm({ service, reminders, readings: context, formats, locale, today });
+    const rules = createServiceForm({ service, reminders, readings: context, formats, currency, locale, today });
     return { stored, reminders, context, rules };
   });
 

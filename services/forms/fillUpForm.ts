@@ -8,18 +8,22 @@ import {
   previousReading,
   usuallyFillsPartly,
 } from '@/domain/log/placement';
-import { enteredPriceOf, unitPriceOf, wasByMoney, type Purchase } from '@/domain/log/price';
+import type { Purchase } from '@/domain/log/price';
 import type { FillUp, Identity } from '@/domain/log/records';
 import { odometerOf } from '@/domain/log/stops';
 import { isDay, type Day } from '@/domain/numbers/days';
 import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
-import { ratioOf } from '@/domain/numbers/ratio';
+import type { VolumeUnit } from '@/domain/numbers/units';
+import type { Logbook } from '@/services/store/derive';
 import { readDay, readNumber, readText, shownAs } from '@/utils/typedFields';
 
 import { ignoreErrors, type FormReader, type ReportError } from './formReader';
-import { createPurchaseRules, type FormLogbook, type PurchaseValues } from './purchaseRules';
+import { afterAnswering, type PurchaseValues } from './priceRows';
+import { isPriceAnswered, purchaseContext, purchaseDefaults, readPurchase, readVolume } from './purchase';
 
 export interface FillUpValues extends PurchaseValues {
+  /** Here so that changing it counts as a change to the form. */
+  vehicleId: string;
   odometer: string;
   /** The driver has chosen "No reading". */
   hasNoReading: boolean;
@@ -40,7 +44,9 @@ interface Options {
   stored: FillUp | undefined;
   /** What can be read of a damaged fill-up that is being entered again. */
   remains?: Partial<FillUp>;
-  logbook: FormLogbook;
+  /** The unit of the vehicle that it is stored in. */
+  storedUnit?: VolumeUnit;
+  logbook: Logbook;
   /** When the log was recovered, if its newest fill-ups may have been lost. */
   newestLostAt?: string | null;
   today: () => Day;
@@ -48,17 +54,18 @@ interface Options {
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
 export function createFillUpForm({ identity, remains, logbook, newestLostAt, today, ...options }: Options) {
-  const { vehicle, history, locale, formats } = logbook;
+  const { vehicle, history, locale } = logbook;
   const start = options.stored ?? remains;
   const stored = options.stored?.vehicleId === vehicle.id ? options.stored : undefined;
   const shownOdometer = start?.odometer ? shownAs(exact(start.odometer), 'odometer', locale) : undefined;
-  const purchase = createPurchaseRules({ id: identity.id, start, logbook, today });
+  const purchase = purchaseContext(identity.id, start, logbook, today);
 
   const startsPartial = !start && usuallyFillsPartly(history);
   const startsMissed =
     !start && !!newestLostAt && history.fillUps.length > 0 && countEnteredAfter(history.fillUps, newestLostAt) === 0;
   const defaults: FillUpValues = {
-    ...purchase.defaults,
+    ...purchaseDefaults(start?.date ?? today(), options.storedUnit ?? null, purchase),
+    vehicleId: vehicle.id,
     odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
     isPartial: start?.isPartial ?? startsPartial,
@@ -99,16 +106,16 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
 
   /** All that decides its tank, as soon as that has been typed. */
   function readUnpriced(values: FillUpValues): FillUp | undefined {
-    const [details, bought] = [readDetails(values, ignoreErrors), purchase.readUnpriced(values)];
+    const [details, bought] = [readDetails(values, ignoreErrors), readVolume(values, purchase)];
     return details && bought && { ...details, ...bought, note: null };
   }
 
   const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
     const details = readDetails(values, errorOn);
-    const bought = purchase.read(values, errorOn);
+    const bought = readPurchase(values, purchase, errorOn);
     const note = readText(values.note, 'note', errorOn('note'), start?.note);
     if (!details || !bought || note === undefined) return undefined;
-    return { fillUp: { ...details, ...bought, note: note || null }, isPriceMeant: purchase.isPriceMeant(values) };
+    return { fillUp: { ...details, ...bought, note: note || null }, isPriceMeant: isPriceAnswered(values, purchase) };
   };
 
   const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);
@@ -129,17 +136,16 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
   }
 
   /** What a fix to this fill-up changes in the form. Its amounts are in the unit that the form is in. */
-  function valuesAfter(fix: Exclude<Fix, { kind: 'delete' }>): Partial<FillUpValues> {
+  function valuesAfter(fix: Exclude<Fix, { kind: 'delete' }>, values: FillUpValues): Partial<FillUpValues> {
     const { kind, fields } = fix;
     if (kind === 'volumeUnit') return { volumeUnit: fix.unit };
     if (kind === 'odometer') return { odometer: shownAs(exact(fields.odometer!), 'odometer', locale).text };
     if (kind === 'volume') return { volume: shownAs(exact(fields.volume!), 'volume', locale).text };
     if (kind !== 'price') return kind === 'partial' ? { isPartial: true } : { missedBefore: true };
     const mended = { ...fix.fillUp, ...fields };
-    if (wasByMoney(fix.fillUp)) return { unitPrice: formats.typedPrice(unitPriceOf(mended)!) };
-    const chosen = { text: formats.typedPrice(ratioOf(enteredPriceOf(mended)!)), entry: mended.priceEntry };
-    const { text: volume } = shownAs(exact(mended.volume), 'volume', locale);
-    return { price: chosen.text, priceEntry: chosen.entry, chosenPrices: [chosen], volume };
+    const row = mended.priceEntry === 'total' ? 'total' : 'unit';
+    const amount = exact(row === 'total' ? mended.totalCost! : mended.pricePerUnit!);
+    return afterAnswering(row, { row, amount, isInHundredths: false }, values, purchase);
   }
 
   return {

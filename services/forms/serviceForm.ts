@@ -1,3 +1,4 @@
+import type { Currency } from '@/domain/log/currencies';
 import { byId, isSameText, type Reminder, type Service } from '@/domain/log/records';
 import { exact, toMoney, type Money } from '@/domain/numbers/decimal';
 import { ratioOf, round } from '@/domain/numbers/ratio';
@@ -22,10 +23,11 @@ interface Options extends WhenDoneOptions {
   /** The vehicle's. */
   reminders: readonly Reminder[];
   formats: Formats;
+  currency: Currency;
 }
 
 /** The Service editor's rules: what its fields start as, and how they are read. */
-export function createServiceForm({ reminders, formats, ...options }: Options) {
+export function createServiceForm({ reminders, formats, currency, ...options }: Options) {
   const { service, readings, locale, today } = options;
   const stored = byId(readings.services, service.id);
   const whenDone = whenDoneFields(options);
@@ -56,7 +58,7 @@ export function createServiceForm({ reminders, formats, ...options }: Options) {
   function readCost(text: string, report: ReportError): Money | null | undefined {
     if (text === defaults.cost) return service.cost;
     if (text.trim() === '') return null;
-    const typed = readTypedPrice(text, { symbol: formats.currency, isPerUnit: false, kind: 'cost' }, locale);
+    const typed = readTypedPrice(text, { symbols: currency.symbols, isPerUnit: false, kind: 'cost' }, locale);
     if ('error' in typed) {
       return report(
         typed.error === 'hundredths in a total'

@@ -27,12 +27,15 @@ function isAllowed(fix: Fix, subject: FillUp, { logbook: { history } }: LogState
   return fix.kind !== 'odometer' || !findClash(history, { date, odometer: exact(odometer!) }, fix.fillUp);
 }
 
-/** A fix fits if it clears the fill-up’s doubts about its price, or those about its tank, and creates no new one. */
-function fits(state: LogState, doubt: Doubt, edit: Edit): boolean {
+/**
+ * A fix fits if it clears the fill-up’s doubts about its price, or those about its tank, and creates no new one. Gives
+ * how many of its doubts are left, or null if it does not fit.
+ */
+function doubtsLeftBy(edit: Edit, doubt: Doubt, state: LogState): number | null {
   const mended = stateAfter(state, edit);
-  const remaining = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
-  const settles = remaining.every((other) => isAboutPrice(other) !== isAboutPrice(doubt));
-  return settles && doubtsCreated(state, mended).length === 0;
+  const left = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
+  const settles = left.every((other) => isAboutPrice(other) !== isAboutPrice(doubt));
+  return settles && doubtsCreated(state, mended).length === 0 ? left.length : null;
 }
 
 /** As the driver typed it, which is with three decimals at most. */
@@ -43,7 +46,7 @@ function asTypedIn(fillUp: FillUp, own: VolumeUnit, typedIn: VolumeUnit): FillUp
 }
 
 /**
- * The fixes to offer for a fill-up. If it has doubts of its own, only those are fixed, and not its neighbours’. If it
+ * The fixes to offer for a fill-up, led by those that explain most. If it has doubts of its own, only those are fixed, and not its neighbours’. If it
  * was typed in another unit than the vehicle’s, so are its fixes.
  */
 export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject: FillUp, typedIn?: VolumeUnit): Fix[] {
@@ -58,23 +61,25 @@ export function fixesThatFit(state: LogState, doubts: readonly Doubt[], subject:
     doubts.filter(({ fillUp }) => fillUp.id === subject.id),
     doubts.filter((doubt) => !isAboutPrice(doubt)),
   ];
-  const fixes = new Map<string, Fix>();
+  const fixes = new Map<string, { fix: Fix; left: number }>();
   for (const doubt of groups.find((group) => group.length > 0) ?? []) {
     const unit = (doubt.fillUp.id === subject.id && typedIn) || vehicle.volumeUnit;
     const typed = asTypedIn(doubt.fillUp, vehicle.volumeUnit, unit);
-    for (const fix of likelyFixes({ ...doubt, fillUp: typed }, unit)) {
+    for (const fix of likelyFixes({ ...doubt, fillUp: typed }, unit, history)) {
       const key = JSON.stringify([fix.kind, fix.fillUp.id, 'fields' in fix && fix.fields]);
       const stored =
         fix.kind !== 'delete' && fix.fillUp === typed
           ? { ...fix, fields: convertPurchase({ ...typed, ...fix.fields }, unit, vehicle.volumeUnit) }
           : fix;
-      if (!fixes.has(key) && isAllowed(fix, subject, state) && fits(state, doubt, applyFix(stored)))
-        fixes.set(key, fix);
+      if (fixes.has(key) || !isAllowed(fix, subject, state)) continue;
+      const left = doubtsLeftBy(applyFix(stored), doubt, state);
+      if (left !== null) fixes.set(key, { fix, left });
     }
   }
+  const fitting = [...fixes.values()].sort((a, b) => a.left - b.left).map(({ fix }) => fix);
   // A reading that fits without one of its digits is no sign of a gap.
-  const hasExtraDigit = [...fixes.values()].some(({ kind }) => kind === 'odometer');
-  return [...fixes.values()].filter(({ kind }) => !hasExtraDigit || kind !== 'missed');
+  const hasExtraDigit = fitting.some(({ kind }) => kind === 'odometer');
+  return fitting.filter(({ kind }) => !hasExtraDigit || kind !== 'missed');
 }
 
 /** The other vehicles whose logs a reading would follow on from. */

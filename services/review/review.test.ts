@@ -45,7 +45,7 @@ describe('before a save', () => {
 
   test('all come together, but not for an edit that changes no figure', () => {
     const odd = next(99000, 90, { pricePerUnit: '180' });
-    const car = { tankCapacity: '50' };
+    const car = { tankCapacity: '50', currency: '£' };
     expect(asked(steady(4), odd, car)[0]).toEqual(['overCapacity', 'jump', 'impossibleTank', 'impossiblePrice']);
     expect(asked([...steady(4), odd], { ...odd, note: 'Checked', date: '2026-03-28' }, car)[0]).toEqual([]);
   });
@@ -92,7 +92,21 @@ describe('before a save', () => {
       steady(4),
       next(120000, 30, { missedBefore: true }),
       ['jump'],
-      ['It was 20,000 km', 'It was 12,000 km'],
+      ['It was 12,000 km', 'It was 20,000 km'],
+    ],
+    [
+      '135000 for 13500, marked missed, months later',
+      steady(4),
+      fillUp('2026-12-01', 135000, 30, { missedBefore: true }),
+      ['jump'],
+      ['It was 13,000 km', 'It was 13,500 km', 'It was 15,000 km', 'It was 35,000 km'],
+    ],
+    [
+      'a forgotten fill-up',
+      steady(4),
+      next(12500, 12, { totalCost: '59' }),
+      ['unusualTank'],
+      ['Mark as missed', 'Mark as partial', 'It was 12 US gal', 'It was 12 UK gal'],
     ],
     [
       'a long gap in the log',
@@ -113,8 +127,8 @@ describe('before a save', () => {
       '4 L for 40',
       steady(4),
       next(12200, 4, { totalCost: '72' }),
-      ['impossibleTank', 'impossiblePrice'],
-      ['It was 40 L', 'Mark as partial', 'Mark as missed', 'It was $7.20 in total'],
+      ['impossibleTank', 'unusualPrice'],
+      ['It was 40 L', 'Mark as missed', 'Mark as partial', 'It was $0.72 per L', 'It was $7.20 in total'],
     ],
     ['300 L for 30', steady(4), next(12000, 300), ['unusualTank'], ['It was 30 L']],
     [
@@ -129,7 +143,7 @@ describe('before a save', () => {
       steady(4),
       next(12000, 8, { totalCost: '36' }),
       ['unusualTank'],
-      ['It was 8 US gal', 'It was 8 UK gal', 'Mark as partial', 'Mark as missed'],
+      ['Mark as partial', 'It was 8 US gal', 'It was 8 UK gal', 'Mark as missed'],
     ],
     ['10,300 km after 10,500 km on one day', [next(10000, 40), next(10500, 30)], next(10300, 18), ['belowSameDay'], []],
     [
@@ -208,6 +222,10 @@ describe('a confirmation', () => {
 
   test('ends when only its tank’s volume changes, and the distance from the stop before stays', () => {
     expect(inDoubt(saveFillUp(fillUp('2026-04-01', null, 1)))).toBe(true);
+  });
+
+  test('outlasts a change to its own numbers that leaves the same doubt', () => {
+    expect(inDoubt(saveFillUp({ ...odd, pricePerUnit: '1.90', totalCost: '28.50' }))).toBe(false);
   });
 
   test('is given with the save that it is for', () => {
@@ -338,18 +356,24 @@ describe('doubts about most of a log', () => {
   const priced = (fields) => steady(8).map(({ date, odometer }) => fillUp(date, odometer, 30, fields));
 
   test.each([
-    ['another currency', priced({ pricePerUnit: '620' }), [['prices']]],
-    ['pence', priced({ pricePerUnit: '142.9' }), [['prices', ['hundredths', 0], ['otherSide', 0]]]],
-    [
-      'gallons',
-      priced({ pricePerUnit: '6.80' }),
-      [['prices', ['hundredths', 0], ['otherSide', 0], ['galUS', 0], ['galUK', 0]]],
-    ],
+    ['another currency', priced({ pricePerUnit: '920' }), [['prices']]],
+    ['pence', priced({ pricePerUnit: '142.9' }), [['prices', ['hundredths', 0], ['otherRow', 0]]]],
+    ['gallons', priced({ pricePerUnit: '7.20' }), [['prices', ['otherRow', 0], ['galUS', 0], ['galUK', 0]]]],
     ['tanks in gallons', weekly(...Array(8).fill(3)), [['tanks', ['galUS', 0], ['galUK', 0]]]],
     ['partials that were never marked', weekly(9, 30, 10, 55, 12, 30, 60, 11, 30, 58), [['tanks', ['partial', 0]]]],
     ['three slips', weekly(9, 30, 10, 30, 30, 12, 30, 30, 11, 30), []],
   ])('%s', (_name, fillUps, expected) => {
-    expect(offered(fillUps)).toEqual(expected);
+    expect(offered(fillUps, { currency: '£' })).toEqual(expected);
+  });
+
+  test('the fix for pence treats each fill-up by the price that was entered', () => {
+    const rows = priced({ pricePerUnit: '142.9' });
+    rows[6] = fillUp(rows[6].date, rows[6].odometer, 30, { totalCost: '179.90' });
+    rows[7] = fillUp(rows[7].date, rows[7].odometer, 30, { totalCost: '43.50' });
+    const state = stateWith(rows, { currency: '£' });
+    const [pence] = commonFixes(state, state.logbook.doubts.widespread[0]);
+    const totals = stateAfter(state, pence.edit).records.fillUps.map(({ totalCost }) => totalCost);
+    expect(totals.sort()).toEqual([...Array(6).fill('42.87'), '43.50', '53.97']);
   });
 });
 
@@ -361,7 +385,7 @@ for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {
     for (const [i, { date, odometer, volume, pricePerUnit, totalCost, ...marks }] of log.fillUps.entries()) {
       const identity = { id: `row ${i}`, createdAt: new Date(i * 1000).toISOString() };
       const form = createFillUpForm({ identity, logbook: state.logbook, today: () => '2030-01-01' });
-      const price = { price: totalCost ?? pricePerUnit, priceEntry: totalCost ? 'total' : 'unit' };
+      const price = totalCost ? { total: totalCost, typedRow: 'total' } : { unit: pricePerUnit, typedRow: 'unit' };
       const values = { ...form.defaults, date, odometer, volume, ...price, isPartial: false, ...marks };
       const { fillUp: row } = form.read(values, () => (message) => expect(message).toBe(''));
       const { warnings, doubts, confirms } = reviewSave(state, stateAfter(state, saveFillUp(row)), row);

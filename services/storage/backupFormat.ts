@@ -5,7 +5,7 @@ import { TABLE_NAMES } from './tables';
 
 export const APP = 'fuel-log';
 
-export const FORMAT_VERSION = 3;
+export const FORMAT_VERSION = 4;
 
 export const MAX_BACKUP_MB = 100;
 

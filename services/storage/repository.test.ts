@@ -30,7 +30,7 @@ describe.each(Object.keys(DATABASES))('the %s repository', (kind) => {
     expect(await repository.settings.get()).toEqual({
       ...NO_SETTINGS,
       activeVehicleId: 'bike',
-      schemaVersion: 3,
+      schemaVersion: 4,
     });
   });
 

@@ -1,5 +1,6 @@
 import { servicesOfVersion1 } from './released/version2';
 import type { LooseRow } from './tables';
+import { wasByMoney } from './version4';
 
 export type LooseTables = Readonly<Record<string, readonly LooseRow[] | undefined>>;
 
@@ -25,8 +26,12 @@ function fromVersion2({ vehicles, reminders, services, ...rest }: LooseTables): 
   };
 }
 
+function fromVersion3({ fillUps, ...rest }: LooseTables): LooseTables {
+  return { ...rest, fillUps: fillUps?.map((row) => (wasByMoney(row) ? { ...row, priceEntry: 'both' } : row)) };
+}
+
 /** The step at position n takes rows of version n + 1 to the next version. */
-const UPGRADES = [fromVersion1, fromVersion2];
+const UPGRADES = [fromVersion1, fromVersion2, fromVersion3];
 
 /** Brings rows from a backup, or rescued from a damaged database, up to today's version. */
 export function upgradeRows(tables: LooseTables, version: number): LooseTables {

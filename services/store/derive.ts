@@ -3,8 +3,8 @@ import { openDoubts, type OpenDoubts } from '@/domain/doubts/openDoubts';
 import { computeFigures, type Figures } from '@/domain/figures/figures';
 import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, type Months, type Period } from '@/domain/figures/periods';
 import { inDateOrder } from '@/domain/figures/trend';
+import { currencyOf, type Currency } from '@/domain/log/currencies';
 import { buildHistory, type History } from '@/domain/log/history';
-import { currencyCodeOf } from '@/domain/log/price';
 import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/domain/log/records';
 import { fillUpsOf } from '@/domain/log/stops';
 import { yearOf, type Day } from '@/domain/numbers/days';
@@ -43,17 +43,25 @@ export function historyOf({ fillUps }: Records, vehicleId: string): History {
   return histories.get(vehicleId)!;
 }
 
+const doubtsIn = memoize((_history: History) => new Map<string, Doubt[]>());
+
+/** Confirmed or not. */
+export function allDoubtsOf(records: Records, vehicleId: string): readonly Doubt[] {
+  const [history, vehicle] = [historyOf(records, vehicleId), byId(records.vehicles, vehicleId)!];
+  const [known, key] = [doubtsIn(history), [vehicle.distanceUnit, vehicle.volumeUnit, vehicle.currency].join()];
+  if (!known.has(key)) known.set(key, findDoubts(history, vehicle));
+  return known.get(key)!;
+}
+
 /** A vehicle and all that is derived for it. The economy unit is left out, so that a switch changes none of it. */
 export interface Logbook {
   readonly vehicle: Omit<Vehicle, 'economyUnit'>;
   readonly locale: Locale;
   readonly formats: Formats;
-  readonly currencyCode: string | null;
+  readonly currency: Currency;
   readonly history: History;
   readonly figures: Figures;
   readonly months: Months;
-  /** Confirmed or not. */
-  readonly allDoubts: readonly Doubt[];
   readonly doubts: OpenDoubts;
 }
 
@@ -69,18 +77,15 @@ export function logbookOf(records: Records, vehicleId: string | null, locale: Lo
   const last = logbooks.get(key);
   if (last?.locale === locale) return last;
 
-  const currencyCode = currencyCodeOf(vehicle.currency, locale.currency);
-  const allDoubts = findDoubts(history, { ...vehicle, currencyCode });
   const logbook = {
     vehicle,
     locale,
     formats: createFormats(locale, vehicle),
-    currencyCode,
+    currency: currencyOf(vehicle.currency, locale.currency),
     history,
     figures: computeFigures(history),
     months: monthsOf(history),
-    allDoubts,
-    doubts: openDoubts(history, allDoubts),
+    doubts: openDoubts(history, allDoubtsOf(records, stored.id)),
   };
   logbooks.set(key, logbook);
   return logbook;

@@ -1,13 +1,14 @@
 import { staysConfirmed } from '@/domain/doubts/confirmation';
+import { newDoubts } from '@/domain/doubts/doubts';
 import { leavingMarkBehind, marksToClear, successorOf } from '@/domain/doubts/missedMarks';
 import { paymentsMovedWith } from '@/domain/log/placement';
 import { byId, type FillUp, type Records } from '@/domain/log/records';
 import { odometerOf } from '@/domain/log/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
-import { historyOf } from '@/services/store/derive';
+import { allDoubtsOf, historyOf } from '@/services/store/derive';
 import { followedBy, type Edit } from '@/services/store/edit';
 
-/** Wraps an edit of fill-ups, so that any whose numbers change must be confirmed again. */
+/** Wraps an edit of fill-ups. One whose numbers it changes must be confirmed again, unless its doubts are the same ones. */
 export function recheckingConfirmed(edit: Edit): Edit {
   return (records) => {
     const changes = edit(records);
@@ -16,7 +17,10 @@ export function recheckingConfirmed(edit: Edit): Edit {
     const after = applyChanges(records, changes);
     const lapsed = after.fillUps.filter((row) => {
       const was = row.isConfirmed && confirmed.get(row.id);
-      return was && !staysConfirmed(was, historyOf(records, was.vehicleId), row, historyOf(after, row.vehicleId));
+      if (!was || staysConfirmed(was, historyOf(records, was.vehicleId), row, historyOf(after, row.vehicleId)))
+        return false;
+      const doubts = allDoubtsOf(after, row.vehicleId).filter(({ fillUp }) => fillUp.id === row.id);
+      return doubts.length === 0 || newDoubts(allDoubtsOf(records, was.vehicleId), doubts).length > 0;
     });
     return [...changes, ...changeFillUps(lapsed, { isConfirmed: false })(after)];
   };

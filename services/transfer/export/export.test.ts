@@ -52,7 +52,7 @@ test('any dates can be exported, both ends included, and the file is named for t
 test('a price that was typed beside its total comes back as typed, and one that follows from it has no tail', async () => {
   const fillUps = [
     fillUp('2026-01-04', 0, '11.31', { totalCost: '37.89' }),
-    fillUp('2026-01-11', 500, '27.793', { totalCost: '50.00', pricePerUnit: '1.799' }),
+    fillUp('2026-01-11', 500, '27.793', { priceEntry: 'both', totalCost: '50.00', pricePerUnit: '1.799' }),
   ];
   const file = writeExport(records({ fillUps }), ALL, '.');
   expect(file).toMatch(/,3\.35,37\.89,.*,Total,[^]*,1\.7990,50\.00,.*,Both,/);

@@ -39,7 +39,7 @@ export function writeExport(records: Records, scope: ExportScope, deviceSeparato
     [HEADERS.date, ({ fillUp }) => fillUp.date],
     ...perUnit('distanceUnit', HEADERS.odometer, ({ fillUp }) => number(fillUp.odometer) || NO_READING),
     ...perUnit('volumeUnit', HEADERS.volume, ({ fillUp }) => number(fillUp.volume)),
-    ...perUnit('volumeUnit', HEADERS.unitPrice, ({ fillUp }) => number(writtenPrice(fillUp).pricePerUnit)),
+    ...perUnit('volumeUnit', HEADERS.unitPrice, ({ fillUp }) => number(writtenPrice(fillUp))),
     [HEADERS.total, ({ fillUp }) => number(fillUp.totalCost)],
     [HEADERS.currency, ({ vehicle }) => vehicle.currency],
     [HEADERS.partial, ({ fillUp }) => flag(fillUp.isPartial)],
@@ -49,7 +49,7 @@ export function writeExport(records: Records, scope: ExportScope, deviceSeparato
       number(tank && toDecimal(round(economy(tank, vehicle, vehicle.economyUnit), 1), 1)),
     ),
     [HEADERS.note, ({ fillUp }) => fillUp.note ?? ''],
-    [HEADERS.priceEntry, ({ fillUp }) => PRICE_ENTRIES[writtenPrice(fillUp).entry]],
+    [HEADERS.priceEntry, ({ fillUp }) => PRICE_ENTRIES[fillUp.priceEntry]],
     [HEADERS.confirmed, ({ fillUp }) => flag(fillUp.isConfirmed)],
     [HEADERS.type, ({ vehicle }) => TYPES[vehicle.type]],
   ];

@@ -22,7 +22,6 @@ export const TYPES: Record<VehicleType, string> = {
   other: 'Other',
 };
 
-/** `both` is a total whose price per unit was typed too. */
 export const PRICE_ENTRIES = { unit: 'Per unit', total: 'Total', both: 'Both' };
 
 export const flag = (isOn: boolean) => (isOn ? 'Yes' : 'No');

@@ -1,6 +1,5 @@
-import type { VehicleType } from '@/domain/log/records';
+import type { PriceEntry, VehicleType } from '@/domain/log/records';
 import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/domain/numbers/units';
-import type { WrittenEntry } from '@/services/transfer/export/prices';
 import { FileRefusedError } from '@/services/transfer/refusal';
 
 import { otherUnitIn } from './cells/cells';
@@ -26,7 +25,7 @@ export interface Entry {
   /** Why it is not this vehicle's fuel. It is left out, and leaves no gap. */
   readonly notFuel?: NotFuel;
   /** What only our own export has. */
-  readonly exported?: { priceEntry: WrittenEntry; isConfirmed: boolean; type: VehicleType | undefined };
+  readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type: VehicleType | undefined };
 }
 
 /** A service or an expense as another app's export has it. */

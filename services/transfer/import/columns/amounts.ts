@@ -61,13 +61,13 @@ function products(volume: Profile, money: readonly Profile[]): AmountColumns[] {
 }
 
 /** Whether a price per unit is in pence or cents: one answer, or both if it could be either. */
-function scalesOf(price: Profile, hasPriceCeiling: boolean): boolean[] {
+function scalesOf(price: Profile, hasHundredths: boolean): boolean[] {
   if (price.suggests('hundredths')) return [true];
-  return hasPriceCeiling && isWithin(typical(price.amounts), POSSIBLE.hundredths) ? [true, false] : [false];
+  return hasHundredths && isWithin(typical(price.amounts), POSSIBLE.hundredths) ? [true, false] : [false];
 }
 
 /** With no volume, a total and a price per unit give one. Unless the price's header says that it is per unit, that is asked. */
-function byMoney(money: readonly Profile[], hasPriceCeiling: boolean): Alternatives {
+function byMoney(money: readonly Profile[], hasHundredths: boolean): Alternatives {
   const named = money.filter(namesMoney);
   const prices = named.some(namesPrice)
     ? named.filter(namesPrice)
@@ -81,7 +81,7 @@ function byMoney(money: readonly Profile[], hasPriceCeiling: boolean): Alternati
           (namesPrice(price) || total.suggests('total') || typical(total.amounts) > typical(price.amounts)),
       )
       .flatMap((total) =>
-        scalesOf(price, hasPriceCeiling).map((isInHundredths) => ({
+        scalesOf(price, hasHundredths).map((isInHundredths) => ({
           columns: { total: total.index, [isInHundredths ? 'hundredthsPrice' : 'unitPrice']: price.index },
         })),
       ),
@@ -94,7 +94,7 @@ function byMoney(money: readonly Profile[], hasPriceCeiling: boolean): Alternati
 }
 
 /** A column of money as the total, as the price per unit, or as either. A total swings with the volume, and a price hardly moves. */
-function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): AmountColumns[] {
+function withMoney(volume: Profile, money: Profile, hasHundredths: boolean): AmountColumns[] {
   const amounts = known(money.amounts);
   const size = typical(amounts);
   const implied = quotients(money.asThousands, volume.amounts);
@@ -113,9 +113,7 @@ function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): A
   const mayBeTotal =
     !namesPrice(money) && !stays && (typical(implied) >= POSSIBLE.leastPrice || moves) && (isNamed || asTotal < STEADY);
   const isTooDear =
-    hasPriceCeiling &&
-    size > POSSIBLE.mostStrongPrice &&
-    !(isWithin(size, POSSIBLE.hundredths) && asPrice * 2 < asTotal);
+    hasHundredths && size > POSSIBLE.mostStrongPrice && !(isWithin(size, POSSIBLE.hundredths) && asPrice * 2 < asTotal);
   const mayBePrice = isNamed
     ? !mayBeTotal || !(moves || isRound || isTooDear || money.suggests('total', 'amount'))
     : !moves && asPrice < STEADY && money.distinct > 1;
@@ -129,13 +127,13 @@ function withMoney(volume: Profile, money: Profile, hasPriceCeiling: boolean): A
   const price = { volume, price: money, proof: Number(isNamed && !(asPrice > STEADY)) };
   const [totals, prices] = [
     mayBeTotal ? [total] : [],
-    mayBePrice ? scalesOf(money, hasPriceCeiling).map((isInHundredths) => ({ ...price, isInHundredths })) : [],
+    mayBePrice ? scalesOf(money, hasHundredths).map((isInHundredths) => ({ ...price, isInHundredths })) : [],
   ];
   return typical(implied) < 0.5 ? [...prices, ...totals] : [...totals, ...prices];
 }
 
-function candidatesWith(volume: Profile, others: readonly Profile[], hasPriceCeiling: boolean): AmountColumns[] {
-  const pairs = others.flatMap((money) => withMoney(volume, money, hasPriceCeiling));
+function candidatesWith(volume: Profile, others: readonly Profile[], hasHundredths: boolean): AmountColumns[] {
+  const pairs = others.flatMap((money) => withMoney(volume, money, hasHundredths));
   const namedTotals = pairs.flatMap(({ total }) => (total && namesMoney(total) ? [total] : []));
   // What was paid is kept where a file has both.
   const kept = pairs.filter(({ price }) => !price || namedTotals.every((total) => total === price));
@@ -203,7 +201,7 @@ export function secondTotalAmong(numbers: readonly Profile[], total: Profile | u
 export function amountLayouts(
   numbers: readonly Profile[],
   distances: readonly number[],
-  hasPriceCeiling: boolean,
+  hasHundredths: boolean,
 ): Alternatives {
   const columns = numbers.slice(0, MOST_CANDIDATES);
   const money = columns.filter(couldBeMoney);
@@ -213,10 +211,10 @@ export function amountLayouts(
       candidatesWith(
         volume,
         money.filter((column) => column !== volume),
-        hasPriceCeiling,
+        hasHundredths,
       ),
     );
-  if (all.length === 0) return byMoney(money, hasPriceCeiling);
+  if (all.length === 0) return byMoney(money, hasHundredths);
 
   const ranked = all
     .map((candidate) => ({ candidate, words: wordsFor(candidate) }))

@@ -25,7 +25,7 @@ export interface Proposal extends Required<Layout> {
 
 interface Options {
   readonly today: Day;
-  readonly hasPriceCeiling: boolean;
+  readonly hasHundredths: boolean;
   readonly choices: Choices;
   /** The driver's own, which leave only the flag's values to settle. */
   readonly given: Columns | undefined;
@@ -58,7 +58,7 @@ const withoutGaps = (columns: Columns): Columns =>
   Object.fromEntries(Object.entries(columns).filter(([, index]) => index !== undefined));
 
 /** Proposes what each column of a driver's own table holds, one topic at a time, and asks where two layouts survive. */
-export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, given }: Options): Proposal {
+export function proposeColumns(whole: Table, { today, hasHundredths, choices, given }: Options): Proposal {
   const date = given ? given.date : dateColumn(whole);
   // Totals and remarks would only mislead.
   const dated = whole.rows.filter(({ cells, isCutOff }) => !isCutOff && parseKnownDate(cells[date ?? -1] ?? ''));
@@ -111,7 +111,7 @@ export function proposeColumns(whole: Table, { today, hasPriceCeiling, choices, 
   if (!given) {
     const amounts = () => numbers().filter((column) => !isSomethingElse(column));
     columns = { ...columns, secondVolume: secondVolumeAmong(amounts())?.index };
-    settle('purchase', amountLayouts(amounts(), distances, hasPriceCeiling));
+    settle('purchase', amountLayouts(amounts(), distances, hasHundredths));
     // It must have fuel beside it, unlike a column for other expenses.
     const volumes = [columns.volume, columns.secondVolume].flatMap((index) => at(index) ?? []);
     const isBesideFuel = ({ amounts }: Profile) =>

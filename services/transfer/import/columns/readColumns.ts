@@ -1,4 +1,4 @@
-import { priceCeiling } from '@/domain/log/price';
+import { currencyOf } from '@/domain/log/currencies';
 import type { Answers } from '@/services/transfer/import/answers';
 import { parseKnownDate } from '@/services/transfer/import/cells/dates';
 import type { ImportContext } from '@/services/transfer/import/context';
@@ -34,10 +34,10 @@ export function readColumns(part: Part, answers: Answers, { locale, today, isOnl
     return { isWanted, columns: null, questions: [], logFile: isWanted ? part.logFile : null };
   }
   const { table } = part;
-  const hasPriceCeiling = priceCeiling(locale.currency.code, 'L') !== null;
+  const hasHundredths = !!currencyOf(locale.currency.symbol, locale.currency).hundredthsSign;
   const proposal = proposeColumns(table, {
     today,
-    hasPriceCeiling,
+    hasHundredths,
     choices: answers.choices ?? {},
     given: answers.columns,
   });

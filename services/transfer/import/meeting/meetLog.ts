@@ -1,8 +1,9 @@
 import { findDoubts } from '@/domain/doubts/doubts';
 import { openDoubts } from '@/domain/doubts/openDoubts';
 import { computeFigures, type Figures } from '@/domain/figures/figures';
+import { currencyOf, priceCeiling } from '@/domain/log/currencies';
 import { buildHistory } from '@/domain/log/history';
-import { currencyCodeOf } from '@/domain/log/price';
+import { approximateUnitPrice } from '@/domain/log/price';
 import { ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/domain/log/records';
 import { applyChanges, put } from '@/services/storage/changes';
 import type { ImportContext } from '@/services/transfer/import/context';
@@ -68,17 +69,16 @@ export function withAdditions(records: Records, previews: readonly VehiclePrevie
 function outcomeOf({ fillUps, updated }: VehiclePlan, held: readonly FillUp[], vehicle: Vehicle, locale: Locale) {
   const replacements = new Map(updated.map((row) => [row.id, row]));
   const history = buildHistory([...held.map((row) => replacements.get(row.id) ?? row), ...fillUps]);
-  const currencyCode = currencyCodeOf(vehicle.currency, locale.currency);
+  // Unlike a doubt, this goes by the device's currency, since it only leads to a question.
+  const ceiling = priceCeiling(currencyOf(vehicle.currency, locale.currency), vehicle.volumeUnit);
+  const priced = fillUps.filter(({ totalCost }) => totalCost !== null);
   const added = new Set(fillUps);
-  const doubts = openDoubts(history, findDoubts(history, { ...vehicle, currencyCode })).all.filter(({ fillUp }) =>
-    added.has(fillUp),
-  );
-  const count = (...kinds: string[]) => doubts.filter(({ kind }) => kinds.includes(kind)).length;
+  const doubts = openDoubts(history, findDoubts(history, vehicle)).all.filter(({ fillUp }) => added.has(fillUp));
   return {
     history,
     toCheck: new Set(doubts.map(({ fillUp }) => fillUp)).size,
-    oddTanks: count('impossibleTank', 'unusualTank'),
-    hasImpossiblePrices: count('impossiblePrice') > fillUps.filter(({ totalCost }) => totalCost).length / 2,
+    oddTanks: doubts.filter((doubt) => 'tank' in doubt).length,
+    hasImpossiblePrices: priced.filter((fillUp) => approximateUnitPrice(fillUp) > ceiling).length > priced.length / 2,
   };
 }
 
