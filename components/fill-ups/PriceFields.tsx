@@ -8,8 +8,8 @@ import { ChoiceChips, type Choice } from '@/components/base/ChoiceChips';
 import { FormViewsContext } from '@/components/form/FormViewsContext';
 import { useProvided } from '@/contexts/provided';
 import { totalOf, unitPriceOf } from '@/domain/log/price';
-import { PRICE_ROWS, type PriceRow } from '@/domain/log/priceMeanings';
-import { ratioOf, type Ratio } from '@/domain/numbers/ratio';
+import { otherRow, PRICE_ROWS, type PriceRow } from '@/domain/log/priceMeanings';
+import { ratioOf, round, type Ratio } from '@/domain/numbers/ratio';
 import { usePurchaseValues } from '@/hooks/editors/usePurchaseValues';
 import {
   afterAnswering,
@@ -56,9 +56,11 @@ export function PriceFields({ context }: { context: PurchaseContext }) {
     setPressed(row);
   }
 
+  /** In the chosen row it would pass for typed, so there it waits for any question to be answered. */
   function workedOut(row: PriceRow): Ratio | null {
     const total = purchase && totalOf(purchase);
-    return !total ? null : row === 'unit' ? unitPriceOf(purchase) : ratioOf(total);
+    if (!total || (row === chosen && readRow(otherRow(row), values, context).question)) return null;
+    return row === 'unit' ? unitPriceOf(purchase) : ratioOf(round(ratioOf(total), logbook.currency.places));
   }
 
   function choicesFor(row: PriceRow, { meaning, question }: RowOutcome): Choice[] {
@@ -82,7 +84,7 @@ export function PriceFields({ context }: { context: PurchaseContext }) {
   const rowOf = (row: PriceRow) => {
     const isEntered = inUse.includes(row) || !hasVolume(values);
     const outcome = isEntered ? readRow(row, values, context) : {};
-    const [price, choices] = [workedOut(row), choicesFor(row, outcome)];
+    const [price, choices] = [!isEntered && workedOut(row), choicesFor(row, outcome)];
     const text = isEntered ? textIn(row, values, context) : price ? formats.typedPrice(price) : '';
     const offersLast = row === 'unit' && text === '' && lastPrice !== '';
     const takeLast = () => change({ ...afterTyping(row, '', values), unit: null, usesLastPrice: true });

@@ -43,7 +43,10 @@ export function VolumeField({ context }: { context: PurchaseContext }) {
           onPress: () => setChoosing(!isChoosing),
         }}
         helper={dotted(
-          derived && t`Worked out from the two prices`,
+          derived &&
+            (values.unit === null && !context.stored
+              ? t`Worked out at the last price`
+              : t`Worked out from the two prices`),
           converted && t`Saved as ${{ volume: formats.volume(exact(converted.volume)) }}`,
         )}
         next="price"

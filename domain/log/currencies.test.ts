@@ -43,6 +43,8 @@ test.each([
 test('a shared symbol is the device’s currency if that uses it, and otherwise unknown', () => {
   const ranges = [USA, MEXICO, BRITAIN].map((device) => currencyOf('$', device).litre);
   expect(ranges).toEqual([[0.5, 2], [15, 32], undefined]);
+  const dollars = ['CAD', 'AUD', 'NZD', 'MXN', 'USD'].map((code) => currencyOf('$', { code, symbol: code, places: 2 }));
+  expect(dollars.map(({ litre }) => litre[0])).toEqual([0.9, 0.8, 1.3, 15, 0.5]);
   expect(onlyCurrencyWith('$')).toBeUndefined();
   expect(currencyOf('Rs', { code: 'INR', symbol: '₹', places: 2 }).litre).toEqual([60, 130]);
 });

@@ -96,6 +96,14 @@ describe('a fill-up', () => {
     expect(submit(formFor(stored), { total: '30' })).toEqual({ ...stored, totalCost: '30.00', volume: '15' });
   });
 
+  test('whose volume is cleared gets a new one at its own price, and not the last', () => {
+    const stored = fillUp('2026-03-08', 10500, 10, { totalCost: '20.00' });
+    expect(submit(formFor(stored, weekly(40)), { volume: '', total: '30' })).toMatchObject({
+      volume: '15',
+      pricePerUnit: '2.00',
+    });
+  });
+
   test('that moves to a vehicle in gallons is converted, and keeps its total', () => {
     const stored = fillUp('2026-03-01', 1, '30.283', { vehicleId: 'other', pricePerUnit: '1.80' });
     const logbook = logbookWith([], { volumeUnit: 'galUS' });

@@ -28,7 +28,7 @@ export interface PurchaseValues {
   volume: string;
   /** Null for the vehicle's own. */
   volumeUnit: VolumeUnit | null;
-  /** What was typed in each row. Null in the first stands for the last price, where that is wanted. */
+  /** What was typed in each row. Null in the first stands for the last price, or a saved fill-up's own, where one is wanted. */
   unit: string | null;
   total: string;
   /** The row that was typed in last. */
@@ -75,13 +75,14 @@ export function lastPriceText(values: PurchaseValues, context: PurchaseContext):
 
 export function textIn(row: PriceRow, values: PurchaseValues, context: PurchaseContext): string {
   if (row === 'total') return values.total;
-  return values.unit ?? (values.usesLastPrice || isByMoney(values) ? lastPriceText(values, context) : '');
+  if (values.unit !== null || !(values.usesLastPrice || isByMoney(values))) return values.unit ?? '';
+  const own = !values.usesLastPrice && context.stored && unitPriceOf(context.stored);
+  return own ? context.logbook.formats.typedPrice(own) : lastPriceText(values, context);
 }
 
-/** The row whose number is kept when there is a volume. The other is worked out from it. */
+/** The row whose number is kept when there is a volume. The other is worked out from it. If both hold one, what was paid stays. */
 export function enteredRow(values: PurchaseValues, context: PurchaseContext): PriceRow {
-  const rows = [values.typedRow, otherRow(values.typedRow)];
-  return rows.find((row) => textIn(row, values, context).trim() !== '') ?? values.typedRow;
+  return (['total', 'unit'] as const).find((row) => textIn(row, values, context).trim() !== '') ?? values.typedRow;
 }
 
 export interface RowOutcome {
@@ -146,7 +147,7 @@ export function textFor({ amount, isInHundredths }: PriceMeaning, { currency, lo
   return locale.typed(times(ratioOf(amount), ratio(100, 1)), PLACES) + currency.hundredthsSign;
 }
 
-/** What answering a question about a row changes. */
+/** What answering a question about a row changes. With no volume, a number that moves changes places with the other. */
 export function afterAnswering(
   row: PriceRow,
   meaning: PriceMeaning,
@@ -156,6 +157,7 @@ export function afterAnswering(
   const text = textFor(meaning, logbook);
   return {
     ...EMPTY[row],
+    ...(!hasVolume(values) && values[meaning.row] && { [row]: values[meaning.row] }),
     ...afterTyping(meaning.row, text, values),
     answered: { ...values.answered, [meaning.row]: text },
   };

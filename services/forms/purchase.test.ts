@@ -30,6 +30,9 @@ test.each([
   ['en-GB', '1.429', '40', '60.26', 'total', '60.26'],
   ['en-GB', '1.429', '110', '142.9', 'total', ['142.9p a litre', '£142.90 in total']],
   ['en-GB', '1.429', '110', '142.90', 'total', '142.90'],
+  ['en-GB', '1.429', '100', '142.9', 'unit', ['£142.90 in total', '142.9p a litre', '£142.90 a litre']],
+  ['en-GB', '1.429', '40', '142.90', 'unit', '57.16'],
+  ['en-IE', '1.80', '10', '180.000', 'unit', ['€180.00 a litre']],
   ['en-GB', '1.40', '10', '175', 'unit', '17.50'],
   ['en-GB', '1.40', '10', '175.1', 'unit', ['175.1p a litre', '£175.10 a litre']],
   ['en-GB', '1.40', '10', '50p', 'unit', '5.00'],
@@ -187,6 +190,16 @@ describe('by money', () => {
       'Rp 20 in total',
       'Rp 20.000 in total',
     ]);
+  });
+
+  test('two prices in each other’s rows change places', () => {
+    const [inTotal] = atThePump('en-IE', '1.80').type('unit', '50').type('total', '1.85').answers();
+    expect(inTotal).toMatchObject({ label: '€50.00 in total', stored: { volume: '27.027', pricePerUnit: '1.85' } });
+  });
+
+  test('if a volume is typed after both prices, what was paid stays', () => {
+    const form = atThePump('en-IE', '1.80').type('total', '74').type('unit', '1.85').set({ volume: '39' });
+    expect(form.stored()).toMatchObject({ priceEntry: 'total', totalCost: '74.00' });
   });
 
   test('pence that are typed as the total do not become 100 litres', () => {
