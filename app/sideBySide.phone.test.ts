@@ -116,7 +116,7 @@ test('a driver with no full tank still has the chart of prices', async () => {
   await press('Trend');
   expect(shows('Log at least three full fill-ups to see a trend')).toBe(true);
   await press('Price');
-  expect(screen.getByTestId('trend-change')).toHaveTextContent(/You last paid \$1.80 per L, close to/);
+  expect(screen.getByTestId('trend-change')).toHaveTextContent(/You last paid \$1.80 per L, the same as/);
 });
 
 test('a row gives the distance driven, and a partial says which tank it went into', async () => {

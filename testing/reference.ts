@@ -133,7 +133,7 @@ function partsIn(log, name) {
   const ended = steps.filter(({ end }) => isWithin(end));
   const apart = ended.filter(({ isMissed, start }) => isMissed && !isWithin(start));
   const distance = own.some(hasReading) ? subtract(total(ended, 'distance'), total(apart, 'distance')) : null;
-  return { own, closed: tanks.filter(({ end }) => isWithin(end)), apart, distance };
+  return { own, closed: tanks.filter(({ end }) => isWithin(end)), ended, apart, distance };
 }
 
 /** For a year such as "2026", a month such as "2026-03", or "" for all time. */
@@ -160,8 +160,9 @@ export function referencePeriod(log, name) {
 /** Several logs over one period and in one distance unit: each one's distance and cost per distance, and their wholes. */
 export function referenceVehicles(logs, name, unit) {
   const each = logs.map((log) => {
-    const { own, closed, distance } = partsIn(log, name);
-    const priced = closed.filter(({ cost }) => cost);
+    const { own, closed, ended, distance } = partsIn(log, name);
+    const steps = ended.filter(({ isMissed }) => !isMissed);
+    const priced = (closed.length > 0 || steps.length < 5 ? closed : steps).filter(({ cost }) => cost);
     return {
       rows: own.map((row) => ({ ...row, currency: log.currency })),
       distance: distance && divide(multiply(distance, parse(SIZE[log.distanceUnit])), parse(SIZE[unit])),
@@ -180,6 +181,5 @@ export function referenceVehicles(logs, name, unit) {
 
 export function referenceEstimate(log) {
   const steps = stepsOfEstimate(partsOf(log));
-  const isPriced = steps?.every(({ cost }) => cost);
-  return steps && { average: averageOf(steps), costPerDistance: isPriced ? costPerDistanceOf(steps) : null };
+  return steps && { average: averageOf(steps), costPerDistance: costPerDistanceOf(steps) };
 }

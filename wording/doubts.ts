@@ -15,6 +15,7 @@ export const DOUBT_TITLES: Record<Doubt['kind'], string> = translated({
   jump: msg`Odometer jump`,
   duplicate: msg`Possible duplicate`,
   longGap: msg`Long gap`,
+  wrongYear: msg`Unusual date`,
   impossibleTank: msg`Impossible tank`,
   unusualTank: msg`Unusual tank`,
   impossiblePrice: msg`Impossible price`,
@@ -62,6 +63,8 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, 
       ];
       return t`Nothing is logged for the ${dayCount} days from ${from} to ${to}, which lowers your projected cost. A date may be wrong, or fill-ups in between not logged.`;
     }
+    case 'wrongYear':
+      return t`${{ date: formats.date(doubt.fillUp.date) }} is far from the fill-up next to it, on ${{ otherDate: formats.date(doubt.neighbour.date) }}, with little driving in between. The year may be wrong.`;
     case 'impossibleTank': {
       const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
       return t`${distanceOnVolume} is ${economy}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
@@ -99,6 +102,8 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
   const mended = { ...fix.fillUp, ...fix.fields };
   const was = (amount: string) => t`It was ${amount}`;
   switch (fix.kind) {
+    case 'date':
+      return t`Change ${{ date: formats.date(fix.fillUp.date) }} to ${{ otherDate: formats.date(mended.date) }}`;
     case 'odometer':
       return was(formats.distance(exact(mended.odometer!)));
     case 'volume':
@@ -116,6 +121,7 @@ const CHIP_LABELS: Record<Doubt['kind'], string> = translated({
   jump: msg`Check: odometer jump`,
   duplicate: msg`Check: possible duplicate`,
   longGap: msg`Check: long gap`,
+  wrongYear: msg`Check: unusual date`,
   impossibleTank: msg`Check: impossible tank`,
   unusualTank: msg`Check: unusual tank`,
   impossiblePrice: msg`Check: impossible price`,

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
 import { useTextScale } from '@/contexts/TextScaleContext';
-import type { EconomyUnit, FuelUse } from '@/domain/numbers/units';
+import type { EconomyUnit } from '@/domain/numbers/units';
 import { space, typeSize } from '@/theme';
-import type { Formats } from '@/utils/formats';
 import { UNIT_LABELS } from '@/utils/unitLabels';
 
-import { EconomyValue, InUnit } from './EconomyText';
+import { EconomyValue, InUnit, useIsSwayedByDoubt, type EconomyFigure } from './EconomyText';
 
 interface Props {
   /** Where other lists have an icon: usually a `LeadEconomy`. */
@@ -63,9 +62,8 @@ export function FigureRow({ lead, title, icon, money, amounts, rate, children }:
 
 const spacedLabel = (unit: EconomyUnit) => ` ${UNIT_LABELS[unit]} `;
 
-/** `formats` are those of the vehicle that it is from. */
-export function LeadEconomy({ isInDoubt, ...figure }: { fuelUse: FuelUse; formats: Formats; isInDoubt: boolean }) {
-  const tone = isInDoubt ? 'caution' : 'accent';
+export function LeadEconomy(figure: EconomyFigure) {
+  const tone = useIsSwayedByDoubt(figure) ? 'caution' : 'accent';
   return (
     <>
       <EconomyValue {...figure} size={typeSize.lg} width={useLeadWidth()} tone={tone} />

@@ -12,6 +12,7 @@ import { FigureRow, LeadEconomy } from '@/components/economy/FigureRow';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
+import { sumWithoutDoubts } from '@/domain/doubts/openDoubts';
 import { stopOf, tankClosedBy, type History } from '@/domain/log/history';
 import { totalOf, unitPriceOf } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
@@ -90,7 +91,7 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
   const isLinked = stop.role === 'closesTank' || stop.odometer === null;
   const lead = (
     <>
-      {tank && <LeadEconomy fuelUse={tank} formats={formats} isInDoubt={doubts.tanks.has(tank)} />}
+      {tank && <LeadEconomy fuelUse={tank} formats={formats} withoutDoubts={sumWithoutDoubts([tank], doubts)} />}
       {!tank && !fillUp.isPartial && <Icon name={isLinked ? 'link-outline' : 'flag'} size={20} tone="muted" />}
       {fillUp.isPartial && (
         <Chip text={t({ message: 'Partial', context: 'small chip on a row, at most 8 characters' })} tone="detail" />

@@ -3,22 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
-import { InUnit } from '@/components/economy/EconomyText';
+import { InUnit, useIsSwayedByDoubt, type EconomyFigure } from '@/components/economy/EconomyText';
 import { UnitChip } from '@/components/economy/UnitChip';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
-import type { FuelUse } from '@/domain/numbers/units';
+import { sumWithoutDoubts } from '@/domain/doubts/openDoubts';
 import { FIXED_TEXT_SCALE, space, type ColorName } from '@/theme';
 
 const MOST_SCALE = 1.1;
 
-function Figure({ label, fuelUse, tone }: { label: string; fuelUse: FuelUse; tone: ColorName }) {
+function Figure({ label, tone, ...figure }: Omit<EconomyFigure, 'formats'> & { label: string; tone: ColorName }) {
   const { formats } = useLogbook();
+  const { fuelUse } = figure;
+  const isSwayed = useIsSwayedByDoubt({ ...figure, formats });
   const { spoken } = formats.economy(fuelUse, useSpokenEconomyUnit());
   return (
     <View accessible role="group" aria-label={`${label}, ${spoken}`} style={layout.shrink}>
       <Detail size="xs" weight="medium" maxScale={MOST_SCALE}>{`${label} `}</Detail>
-      <AppText size="xxl" weight="bold" tone={tone} maxScale={MOST_SCALE} numberOfLines={1}>
+      <AppText size="xxl" weight="bold" tone={isSwayed ? 'caution' : tone} maxScale={MOST_SCALE} numberOfLines={1}>
         <InUnit>{(unit) => formats.economy(fuelUse, unit).value}</InUnit>
       </AppText>
     </View>
@@ -27,11 +29,10 @@ function Figure({ label, fuelUse, tone }: { label: string; fuelUse: FuelUse; ton
 
 function LatestAndAverage() {
   const { figures, history, doubts, formats } = useLogbook();
-  const { lifetime, estimate } = figures;
+  const { lifetime, estimate, estimateLeads } = figures;
   return (
     <View testID="log-summary" style={styles.figures}>
-      {/* An estimate is newer than the latest tank. */}
-      {estimate ? (
+      {estimate && estimateLeads ? (
         <Figure
           label={t({ message: 'Estimate: about', comment: 'A small label above a figure. Keep it short.' })}
           fuelUse={estimate}
@@ -48,7 +49,14 @@ function LatestAndAverage() {
           {formats.count(history.fillUps.length, 'fill-up')}
         </Detail>
       )}
-      {lifetime && <Figure label={t`Average`} fuelUse={lifetime} tone={doubts.tanks.size > 0 ? 'caution' : 'text'} />}
+      {lifetime && (
+        <Figure
+          label={t`Average`}
+          fuelUse={lifetime}
+          withoutDoubts={sumWithoutDoubts(history.tanks, doubts)}
+          tone="text"
+        />
+      )}
     </View>
   );
 }

@@ -10,14 +10,16 @@ import { PanelList } from '@/components/base/PanelList';
 import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { useLogbook } from '@/contexts/LogbookContext';
-import { useSpokenEconomyUnit, useFromStore } from '@/contexts/StoreContext';
-import { ALL_TIME, yearsOf } from '@/domain/figures/periods';
-import { vehiclesTogether, type VehiclePeriod } from '@/domain/figures/vehicleComparison';
+import { useFromStore, useSpokenEconomyUnit } from '@/contexts/StoreContext';
+import { ALL_TIME } from '@/domain/figures/periods';
 import { inUse, oldestFirst } from '@/domain/log/records';
-import { logbookOf, periodOf } from '@/services/store/derive';
+import { add } from '@/domain/numbers/decimal';
+import { yearsWithCosts } from '@/domain/service-book/runningCosts';
+import { vehiclesTogether, type VehiclePeriod } from '@/domain/service-book/vehicleComparison';
+import { logbookOf, serviceReadingsOf, vehiclePeriodOf, type Logbook } from '@/services/store/derive';
 import { createFormats } from '@/utils/formats';
 import { shownVehicleNames } from '@/utils/vehicleNames';
-import { describePeriod, spokenPeriod, unpricedNote, type PeriodText } from '@/wording/stats/periods';
+import { costPartsText, describePeriod, spokenPeriod, unpricedNote, type PeriodText } from '@/wording/stats/periods';
 
 import { PeriodFigures } from './PeriodFigures';
 
@@ -43,13 +45,17 @@ function Together({ all }: { all: readonly VehiclePeriod[] }) {
           unit={formats.distanceUnit}
           missing={t`No readings`}
         />
-        {[...spend].map(([currency, amount]) => (
-          <Summary
-            key={currency}
-            label={spend.size > 1 ? t`Spend in ${currency}` : t`Spend`}
-            value={createFormats(locale, { ...vehicle, currency }).money(amount)}
-          />
-        ))}
+        {[...spend].map(([currency, costs]) => {
+          const inCurrency = createFormats(locale, { ...vehicle, currency });
+          return (
+            <Summary
+              key={currency}
+              label={spend.size > 1 ? t`Spend in ${currency}` : t`Spend`}
+              value={inCurrency.money(add(costs.fuel, costs.services))}
+              caption={costPartsText(costs, inCurrency)}
+            />
+          );
+        })}
       </Summaries>
       {notLogged && <Detail tone="muted">{t`Plus ${{ distance: formats.distance(notLogged) }} not logged.`}</Detail>}
       {spend.size > 0 && unpriced > 0 && <Detail tone="muted">{unpricedNote(unpriced, formats)}</Detail>}
@@ -65,13 +71,11 @@ export function ComparedVehicles() {
   const [wanted, setWanted] = useState(ALL_TIME);
   const vehicles = [...inUse(records.vehicles), ...oldestFirst(records.vehicles).filter(({ isRetired }) => isRetired)];
   const logbooks = vehicles.map(({ id }) => logbookOf(records, id, locale)!);
-  const periods = [...[...new Set(logbooks.flatMap(({ months }) => yearsOf(months)))].sort(), ALL_TIME];
+  const servicesOf = ({ vehicle, history }: Logbook) => serviceReadingsOf(records.services, vehicle.id, history);
+  const years = logbooks.flatMap((logbook) => yearsWithCosts(logbook.months, servicesOf(logbook)));
+  const periods = [...[...new Set(years)].sort(), ALL_TIME];
   const name = periods.includes(wanted) ? wanted : ALL_TIME;
-  const all = logbooks.map((logbook) => ({
-    logbook,
-    vehicle: logbook.vehicle,
-    period: periodOf(logbook.history, name),
-  }));
+  const all = logbooks.map((logbook) => vehiclePeriodOf(logbook, servicesOf(logbook), name));
   const names = shownVehicleNames(records.vehicles);
 
   return (
@@ -87,8 +91,9 @@ export function ComparedVehicles() {
             {name === ALL_TIME ? t`All time` : locale.year(name)}
           </LiveText>
         </Stepper>
-        {all.map(({ logbook, vehicle, period }) => {
-          const text = describePeriod(names.get(vehicle.id)!, logbook, period, active.distanceUnit);
+        {logbooks.map((logbook, i) => {
+          const { vehicle } = logbook;
+          const text = describePeriod(names.get(vehicle.id)!, logbook, all[i]!, active.distanceUnit);
           return (
             <VehicleRow
               key={vehicle.id}

@@ -8,7 +8,7 @@ import type { PeriodText } from '@/wording/stats/periods';
 export function PeriodFigures({ text, icon }: { text: PeriodText; icon?: ReactNode }) {
   const { title, average, formats, amounts, spend, costPerDistance, notes, doubt } = text;
   const lead = average ? (
-    <LeadEconomy fuelUse={average} formats={formats} isInDoubt={text.isAverageInDoubt} />
+    <LeadEconomy fuelUse={average} formats={formats} withoutDoubts={text.withoutDoubts} />
   ) : (
     <Detail size="lg" tone="muted">
       –

@@ -6,7 +6,8 @@ import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { ALL_TIME } from '@/domain/figures/periods';
-import { periodOf } from '@/services/store/derive';
+import { useServiceReadings } from '@/hooks/log/useServiceReadings';
+import { vehiclePeriodOf } from '@/services/store/derive';
 import { dotted } from '@/utils/text';
 import { describePeriod, spokenPeriod } from '@/wording/stats/periods';
 
@@ -16,17 +17,20 @@ import { YearWorking } from './YearWorking';
 /** A year, or all of them together, which opens its working. */
 export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
   const logbook = useLogbook();
-  const { vehicle, history, locale, formats } = logbook;
+  const { vehicle, locale, formats } = logbook;
   const unit = useSpokenEconomyUnit();
   const [isOpen, setOpen] = useState(false);
-  const period = periodOf(history, name);
+  const year = vehiclePeriodOf(logbook, useServiceReadings(), name);
   const described = describePeriod(
     name === ALL_TIME ? t`All time` : locale.year(name),
     logbook,
-    period,
+    year,
     vehicle.distanceUnit,
   );
-  const text = { ...described, amounts: dotted(described.amounts, formats.volumeSum(period.volume)) };
+  const text = {
+    ...described,
+    amounts: dotted(described.amounts, year.period.volume > 0 && formats.volumeSum(year.period.volume)),
+  };
   function toggle() {
     if (!isOpen) onOpen();
     setOpen(!isOpen);
@@ -45,7 +49,7 @@ export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
           icon={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />}
         />
       </Touchable>
-      {isOpen && <YearWorking period={period} />}
+      {isOpen && <YearWorking {...year} />}
     </>
   );
 }

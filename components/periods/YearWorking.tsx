@@ -8,7 +8,9 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useEconomyUnit } from '@/contexts/StoreContext';
 import type { Period } from '@/domain/figures/periods';
 import { subtract } from '@/domain/numbers/decimal';
+import type { VehiclePeriod } from '@/domain/service-book/vehicleComparison';
 import { space } from '@/theme';
+import { perDistanceNotes } from '@/wording/stats/runningCostsStat';
 import { costPerDistanceSum, distanceSum, economySum } from '@/wording/stats/sums';
 import { averageText, boughtText, pricedText } from '@/wording/stats/yearWorking';
 
@@ -40,8 +42,8 @@ function Readings({ driven: { opening, closing, distance } }: { driven: NonNulla
 }
 
 /** How a year's figures are worked out. */
-export function YearWorking({ period }: { period: Period }) {
-  const { driven, average } = period;
+export function YearWorking({ period, costs }: VehiclePeriod) {
+  const { driven, average, estimate } = period;
   const { vehicle, formats } = useLogbook();
   const unit = useEconomyUnit();
   const priced = average?.priced;
@@ -55,9 +57,17 @@ export function YearWorking({ period }: { period: Period }) {
           <Sum text={economySum(average, vehicle, unit, formats)} />
         </>
       )}
-      {priced && (
+      {estimate && (
         <>
-          <Detail>{pricedText(priced.tankCount, formats)}</Detail>
+          <Detail>{t`Estimated from ${{ distanceOnVolume: formats.fuelUse(estimate) }}`}</Detail>
+          <Sum text={economySum(estimate, vehicle, unit, formats)} />
+          {estimate.priced && costs.services === 0 && <Sum text={costPerDistanceSum(estimate.priced, formats)} />}
+        </>
+      )}
+      {costs.services > 0 && perDistanceNotes(costs, formats).map((note) => <Detail key={note}>{note}</Detail>)}
+      {priced && costs.services === 0 && (
+        <>
+          <Detail>{pricedText(priced.count, formats)}</Detail>
           <Sum text={costPerDistanceSum(priced, formats)} />
         </>
       )}

@@ -49,7 +49,12 @@ export function CostRow({ stat, icon, ...button }: StatProps<AmountStat | Missin
           <AppText size="sm" weight="semibold" style={layout.shrink}>
             {titleOf(id, formats)}
           </AppText>
-          <FittedText testID={`stat-${id}`} size={typeSize.lg} width={width} tone={stat.doubt ? 'caution' : 'text'}>
+          <FittedText
+            testID={`stat-${id}`}
+            size={typeSize.lg}
+            width={width}
+            tone={stat.doubt && !stat.isSameWithoutDoubts ? 'caution' : 'text'}
+          >
             {stat.value}
           </FittedText>
         </View>

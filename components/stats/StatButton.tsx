@@ -29,10 +29,10 @@ export function StatButton({
   const unit = useSpokenEconomyUnit();
   const figure =
     'fuelUse' in stat ? formats.economy(stat.fuelUse, unit).spoken : [stat.value, stat.unit].join(' ').trim();
-  const verdict = 'fuelUse' in stat && stat.verdict?.text;
+  const comparison = 'fuelUse' in stat && stat.comparison?.text;
   return (
     <Touchable
-      label={[titleOf(id, formats), figure, stat.caption, verdict, stat.doubt && doubtLabel(stat.doubt)]
+      label={[titleOf(id, formats), figure, stat.caption, comparison, stat.doubt && doubtLabel(stat.doubt)]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={t`Shows how this is worked out`}

@@ -22,16 +22,23 @@ export const STAT_PADDING = space.md;
 
 /** `width` is that inside the card. */
 function Figure({ id, stat, width }: { id: StatId; stat: Stat; width: number }) {
-  const { formats } = useLogbook();
-  const isLead = id === 'latest' || id === 'estimate';
-  const tone = stat.doubt ? 'caution' : isLead ? 'accent' : 'text';
+  const { formats, figures } = useLogbook();
+  const isLead = id === (figures.estimateLeads ? 'estimate' : 'latest');
+  const tone = isLead ? 'accent' : 'text';
   const look = { testID: `stat-${id}`, size: isLead ? 40 : typeSize.xxl, width, tone } as const;
   return (
     <>
       {'fuelUse' in stat ? (
-        <EconomyValue {...look} fuelUse={stat.fuelUse} formats={formats} />
+        <EconomyValue
+          {...look}
+          fuelUse={stat.fuelUse}
+          withoutDoubts={stat.doubt && (stat.withoutDoubts ?? null)}
+          formats={formats}
+        />
       ) : (
-        <FittedText {...look}>{stat.value}</FittedText>
+        <FittedText {...look} tone={stat.doubt ? 'caution' : tone}>
+          {stat.value}
+        </FittedText>
       )}
       <Detail size={isLead ? 'md' : 'sm'} weight="medium">
         {'fuelUse' in stat ? <UnitLabel /> : stat.unit}
@@ -64,7 +71,8 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
       </View>
     );
   }
-  const verdict = 'fuelUse' in stat && stat.verdict;
+  const comparison = 'fuelUse' in stat && stat.comparison;
+  const look = comparison && comparison.verdict && VERDICT_LOOKS[comparison.verdict];
   return (
     <StatButton {...button} stat={stat} style={[panel, styles.card, isOpen && styles.open]}>
       <View style={styles.iconLine}>
@@ -83,11 +91,11 @@ export function StatCard({ stat, width, ...button }: StatProps<Stat | MissingFig
         {id === 'latest' && <Sparkline />}
       </View>
       <Detail tone="muted">{stat.caption}</Detail>
-      {verdict && (
+      {comparison && (
         <View style={styles.iconLine}>
-          <Icon size={16} {...VERDICT_LOOKS[verdict.kind]} />
-          <Detail weight="semibold" tone={VERDICT_LOOKS[verdict.kind].tone} style={layout.fill}>
-            {verdict.text}
+          {look && <Icon size={16} {...look} />}
+          <Detail weight={look ? 'semibold' : undefined} tone={look ? look.tone : 'detail'} style={layout.fill}>
+            {comparison.text}
           </Detail>
         </View>
       )}

@@ -27,10 +27,13 @@ const NARROWEST_CARD = 92;
 
 type Rows = StatId[][];
 
+const OF_TANKS: Rows = [['latest'], ['average', 'distance'], ['best', 'worst']];
+
 /** The cards above Costs and below them. A driver with no tank but an estimate sees the figures that exist first. */
-const LAYOUTS: Record<'tanks' | 'estimate', { above: Rows; below: Rows }> = {
-  tanks: { above: [['estimate'], ['latest'], ['average', 'distance'], ['best', 'worst']], below: [] },
-  estimate: {
+const LAYOUTS: Record<'tanksLead' | 'estimateLeads' | 'noTanks', { above: Rows; below: Rows }> = {
+  tanksLead: { above: [...OF_TANKS, ['estimate']], below: [] },
+  estimateLeads: { above: [['estimate'], ...OF_TANKS], below: [] },
+  noTanks: {
     above: [['estimate'], ['distance']],
     below: [
       ['latest', 'average'],
@@ -61,9 +64,9 @@ export function StatGrid() {
   const innerWidth = (cards: number) => (fullWidth - (cards - 1) * space.md) / cards - 2 * STAT_PADDING;
   // Two cards share a row unless enlarged text needs the whole width.
   const fitsTwo = innerWidth(2) >= NARROWEST_CARD * useTextScale();
-  const { lifetime, estimate, fillUpsToEstimate } = logbook.figures;
+  const { lifetime, estimate, estimateLeads, fillUpsToEstimate } = logbook.figures;
   const isEstimating = !lifetime && (estimate !== null || fillUpsToEstimate !== null);
-  const { above, below } = LAYOUTS[isEstimating ? 'estimate' : 'tanks'];
+  const { above, below } = LAYOUTS[isEstimating ? 'noTanks' : estimateLeads ? 'estimateLeads' : 'tanksLead'];
 
   const open = openId && stats[openId];
   const workingUnder = (ids: readonly StatId[], style: ViewStyle) =>
@@ -121,7 +124,7 @@ export function StatGrid() {
         </PanelList>
         {below.length > 0 && <Heading>{t`From full tanks`}</Heading>}
         {cards(below)}
-        <YearCard services={stats['running-costs'] ? readings.services : []} />
+        <YearCard />
       </View>
     </ScrollView>
   );

@@ -13,27 +13,31 @@ import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { InUnit, UnitLabel } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { doubtIn } from '@/domain/doubts/openDoubts';
-import { yearsOf } from '@/domain/figures/periods';
-import type { Service } from '@/domain/log/records';
-import { costOf, servicesByYear } from '@/domain/service-book/runningCosts';
-import { periodOf } from '@/services/store/derive';
+import { costOf, yearsWithCosts } from '@/domain/service-book/runningCosts';
+import { useServiceReadings } from '@/hooks/log/useServiceReadings';
+import { vehiclePeriodOf } from '@/services/store/derive';
 import { space } from '@/theme';
 import { periodNotes } from '@/wording/stats/periods';
+import { perDistanceText } from '@/wording/stats/stat';
 
 import { MonthBars } from './MonthBars';
 
-/** One year's figures at a time, starting with the newest. `services` are left empty until one has a cost. */
-export function YearCard({ services }: { services: readonly Service[] }) {
+/** One year's figures at a time, starting with the newest. */
+export function YearCard() {
   const navigation = useNavigation();
   const logbook = useLogbook();
-  const { history, months, doubts, locale, formats } = logbook;
-  const paid = servicesByYear(services.filter(({ cost }) => cost !== null));
-  const years = [...new Set([...yearsOf(months), ...paid.keys()])].sort();
+  const readings = useServiceReadings();
+  const { vehicle, months, doubts, locale, formats } = logbook;
+  const years = yearsWithCosts(months, readings);
   const [wanted, setWanted] = useState('');
   if (years.length === 0) return null;
   const index = years.includes(wanted) ? years.indexOf(wanted) : years.length - 1;
-  const year = periodOf(history, years[index]!);
-  const { spend, driven, average } = year;
+  const withCosts = vehiclePeriodOf(logbook, readings, years[index]!);
+  const { period: year, costs } = withCosts;
+  const { spend, driven } = year;
+  const average = year.average ?? year.estimate;
+  const estimated = year.estimate ? t`Estimate` : undefined;
+  const hasServices = !!costOf(readings.services);
   const noTank = t`No full-to-full tank`;
   const priced = average?.priced;
   const doubt = doubtIn(doubts, year);
@@ -47,7 +51,7 @@ export function YearCard({ services }: { services: readonly Service[] }) {
       <Summaries>
         <Summary
           testID="stat-year-spend"
-          label={paid.size > 0 ? t`Fuel` : t`Spend`}
+          label={hasServices ? t`Fuel` : t`Spend`}
           value={spend === null ? null : formats.money(spend)}
           missing={year.unpriced > 0 ? t`No prices` : t`No fill-ups`}
         />
@@ -64,22 +68,36 @@ export function YearCard({ services }: { services: readonly Service[] }) {
           value={average && <InUnit>{(unit) => formats.economy(average, unit).value}</InUnit>}
           unit={<UnitLabel />}
           missing={noTank}
+          caption={estimated}
         />
         <Summary
           testID="stat-year-cost-per-distance"
-          label={t`Cost per ${{ unit: formats.distanceUnit }}`}
+          label={
+            hasServices
+              ? t`Fuel cost per ${{ unit: formats.distanceUnit }}`
+              : t`Cost per ${{ unit: formats.distanceUnit }}`
+          }
+          caption={priced ? estimated : undefined}
           value={priced ? formats.costPerDistance(priced.costPerDistance) : null}
           missing={average ? t`No tank with a price` : noTank}
         />
-        {paid.size > 0 && (
-          <Summary
-            testID="stat-year-services"
-            label={t`Services`}
-            value={formats.money(costOf(paid.get(year.name) ?? []) ?? 0)}
-          />
+        {hasServices && (
+          <>
+            <Summary testID="stat-year-services" label={t`Services`} value={formats.money(costs.services)} />
+            <Summary
+              testID="stat-year-running-costs"
+              label={t`Running costs`}
+              value={formats.money(costs.total ?? 0)}
+              caption={
+                costs.perDistance
+                  ? perDistanceText(costs.perDistance.total, costs.perDistance.isEstimate, formats)
+                  : undefined
+              }
+            />
+          </>
         )}
       </Summaries>
-      {periodNotes(logbook, year).map((note) => (
+      {periodNotes(withCosts, vehicle.distanceUnit, logbook, formats).map((note) => (
         <Detail key={note} tone="muted">
           {note}
         </Detail>

@@ -19,7 +19,7 @@ export function Findings({ measure }: { measure: Measure }) {
     <Panel testID="trend-change" style={styles.panel}>
       {findings.map(({ kind, text }) => (
         <View key={text} style={layout.row}>
-          <Icon {...LOOKS[kind]} />
+          {kind && <Icon {...LOOKS[kind]} />}
           <AppText size="sm" weight="medium" style={layout.fill}>
             {text}
           </AppText>

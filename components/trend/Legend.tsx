@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
-import { InUnit } from '@/components/economy/EconomyText';
+import { InUnit, useIsSwayedByDoubt } from '@/components/economy/EconomyText';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import type { FuelUse } from '@/domain/numbers/units';
@@ -24,15 +24,17 @@ function Entry({ symbol, isInDoubt, children }: { symbol?: ViewStyle; isInDoubt?
   );
 }
 
-function TankEntries({ landmarks: { best, worst, average, averageValue, hasDoubts } }: { landmarks: Landmarks }) {
+function TankEntries({ landmarks }: { landmarks: Landmarks }) {
+  const { best, worst, average, averageValue, averageWithoutDoubts } = landmarks;
   const styles = useStyles();
   const { formats } = useLogbook();
+  const isSwayed = useIsSwayedByDoubt({ fuelUse: average, withoutDoubts: averageWithoutDoubts, formats });
   const figure = (fuelUse: FuelUse, say: (economy: string) => string) => (
     <InUnit>{(unit) => say(formats.economy(fuelUse, unit).value)}</InUnit>
   );
   return (
     <>
-      <Entry symbol={averageValue === null ? undefined : styles.average} isInDoubt={hasDoubts}>
+      <Entry symbol={averageValue === null ? undefined : styles.average} isInDoubt={isSwayed}>
         {figure(average, (economy) => t`Average ${economy}`)}
       </Entry>
       <Entry symbol={best.isInDoubt ? styles.doubt : styles.best} isInDoubt={best.isInDoubt}>

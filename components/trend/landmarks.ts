@@ -11,7 +11,8 @@ export interface Landmarks {
   readonly average: FuelUse;
   /** As a point's value. Null if tanks in doubt have pulled it off the scale. */
   readonly averageValue: number | null;
-  readonly hasDoubts: boolean;
+  /** Undefined if no tank is in doubt, and null if all are. */
+  readonly averageWithoutDoubts: FuelUse | null | undefined;
 }
 
 /** For tanks, of which there must be one. Over all time these are the figures on Stats, in doubt or not. */
@@ -19,6 +20,7 @@ export const landmarksOf = memoize((points: readonly Point[]): Landmarks => {
   const tanks = points.map(({ tank }) => tank!);
   const { best, worst } = bestAndWorst(tanks);
   const average = sumOfTanks(tanks)!;
+  const sound = tanks.filter((_, i) => !points[i]!.isInDoubt);
   const onScale = pointsOnScale(points);
   const isOnScale =
     onScale.some(({ tank }) => !usesMoreFuel(tank!, average)) &&
@@ -28,6 +30,6 @@ export const landmarksOf = memoize((points: readonly Point[]): Landmarks => {
     worst: points[tanks.indexOf(worst)]!,
     average,
     averageValue: isOnScale ? approximateFuelPerDistance(average) : null,
-    hasDoubts: points.some(({ isInDoubt }) => isInDoubt),
+    averageWithoutDoubts: sound.length < tanks.length ? sumOfTanks(sound) : undefined,
   };
 });

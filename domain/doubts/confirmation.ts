@@ -3,14 +3,15 @@ import { enteredPriceOf } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
 import { stepTo } from '@/domain/log/steps';
 import { odometerOf } from '@/domain/log/stops';
+import { yearOf } from '@/domain/numbers/days';
 import { exact } from '@/domain/numbers/decimal';
 
-/** Whether two versions of a fill-up agree in vehicle, odometer, volume, price and both switches. With no reading, its date stands in. */
+/** Whether two versions of a fill-up agree in vehicle, year, odometer, volume, price and both switches. With no reading, its date stands in. */
 export function hasSameNumbers(a: FillUp, b: FillUp): boolean {
   return (
     a.vehicleId === b.vehicleId &&
     odometerOf(a) === odometerOf(b) &&
-    (a.odometer !== null || a.date === b.date) &&
+    (a.odometer === null ? a.date === b.date : yearOf(a.date) === yearOf(b.date)) &&
     exact(a.volume) === exact(b.volume) &&
     a.priceEntry === b.priceEntry &&
     enteredPriceOf(a) === enteredPriceOf(b) &&

@@ -6,6 +6,7 @@ import { approximateUnitPrice, unitPriceOf } from '@/domain/log/price';
 import type { FillUp, Vehicle } from '@/domain/log/records';
 import { stepTo } from '@/domain/log/steps';
 import { fillUpsOf, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
+import type { Day } from '@/domain/numbers/days';
 import { subtract, type Exact } from '@/domain/numbers/decimal';
 import { exceeds, findOutliers, sideOf } from '@/domain/numbers/outliers';
 import { approximate, mean, ratio, type Ratio } from '@/domain/numbers/ratio';
@@ -19,12 +20,14 @@ import {
 
 import { findDuplicates } from './duplicates';
 import { findLongGaps } from './longGaps';
+import { findWrongYears } from './wrongYears';
 
 /** Something in the log that looks like a slip. It changes no figure. `fillUp` is the one whose row shows it. */
 export type Doubt = { readonly fillUp: FillUp } & (
   | { readonly kind: 'jump'; readonly from: StopWithReading; readonly distance: Exact; readonly isTypo: boolean }
   | { readonly kind: 'duplicate'; readonly twin: FillUp }
   | { readonly kind: 'longGap'; readonly from: Stop; readonly to: Stop; readonly days: number }
+  | { readonly kind: 'wrongYear'; readonly neighbour: Stop; readonly likely: Day }
   | { readonly kind: 'impossibleTank'; readonly tank: Tank; readonly isTooGood: boolean }
   | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: FuelUse }
   | { readonly kind: 'impossiblePrice'; readonly price: Ratio }
@@ -122,14 +125,26 @@ function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext)
   return doubts;
 }
 
+function dateDoubts(history: History, unit: DistanceUnit): Doubt[] {
+  const wrongYears = findWrongYears(history, unit);
+  const gaps = findLongGaps(history).filter(
+    ({ from, to }) => !wrongYears.some(({ stop }) => stop === from || stop === to),
+  );
+  return [
+    ...wrongYears.map(({ stop, ...rest }): Doubt => ({ kind: 'wrongYear', fillUp: stop.newest, ...rest })),
+    ...gaps.map((gap): Doubt => ({
+      kind: 'longGap',
+      fillUp: (gap.to.odometer === null ? gap.to : gap.from).newest,
+      ...gap,
+    })),
+  ];
+}
+
 /** Every doubt in a log, confirmed or not, in the order of driving. */
 export function findDoubts(history: History, context: DoubtContext): Doubt[] {
   return [
     ...findDuplicates(history).map((pair): Doubt => ({ kind: 'duplicate', ...pair })),
-    ...findLongGaps(history).map((gap): Doubt => {
-      const { newest } = gap.to.odometer === null ? gap.to : gap.from;
-      return { kind: 'longGap', fillUp: newest, ...gap };
-    }),
+    ...dateDoubts(history, context.distanceUnit),
     ...jumpDoubts(history, context.distanceUnit),
     ...tankDoubts(history, context),
     ...priceDoubts(history, context),
@@ -143,11 +158,17 @@ export function isAboutPrice({ kind }: Doubt): boolean {
   return kind === 'impossiblePrice' || kind === 'unusualPrice';
 }
 
+/** What a doubt may make wrong. */
+export function topicOf(doubt: Doubt): 'price' | 'date' | 'tank' {
+  return isAboutPrice(doubt) ? 'price' : doubt.kind === 'wrongYear' ? 'date' : 'tank';
+}
+
 /** A doubt is the same one for as long as it is about the same numbers of the same fill-up. */
 function identify(doubt: Doubt): string {
   const identified = (...numbers: unknown[]) => [doubt.kind, doubt.fillUp.id, ...numbers].join();
   if (doubt.kind === 'duplicate') return identified(doubt.twin.id);
   if (doubt.kind === 'longGap') return identified(doubt.days);
+  if (doubt.kind === 'wrongYear') return identified(doubt.fillUp.date);
   if (doubt.kind === 'jump') return identified(doubt.distance);
   if ('tank' in doubt) return identified(doubt.tank.distance, doubt.tank.volume);
   return identified(doubt.price.numerator, doubt.price.denominator);
@@ -162,6 +183,7 @@ export function newDoubts(before: readonly Doubt[], after: readonly Doubt[]): Do
 /** The second fill-up in a doubt, such as the one at the start of an odd tank. The slip may be in that one. */
 export function otherEndOf(doubt: Doubt): FillUp | null {
   if (doubt.kind === 'duplicate') return doubt.twin;
+  if (doubt.kind === 'wrongYear') return doubt.neighbour.newest;
   if (doubt.kind === 'longGap') return (doubt.fillUp === doubt.to.newest ? doubt.from : doubt.to).newest;
   return doubt.kind === 'jump' ? doubt.from.newest : 'tank' in doubt ? doubt.tank.start.newest : null;
 }

@@ -21,7 +21,7 @@ import type { Doubt } from './doubts';
 
 /** A likely slip, put right. `fillUp` is the one that it changes. */
 export type Fix = { readonly fillUp: FillUp } & (
-  | { readonly kind: 'partial' | 'missed' | 'price' | 'odometer' | 'volume'; readonly fields: Partial<FillUp> }
+  | { readonly kind: 'partial' | 'missed' | 'price' | 'odometer' | 'volume' | 'date'; readonly fields: Partial<FillUp> }
   /** Its volume and price per unit were in another unit. */
   | { readonly kind: 'volumeUnit'; readonly fields: Partial<FillUp>; readonly unit: VolumeUnit }
   /** It is `twin`, entered again. */
@@ -104,6 +104,8 @@ export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit, history: Histo
       return [{ kind: 'delete', fillUp, twin: doubt.twin }];
     case 'longGap':
       return [missed(doubt.to.newest)];
+    case 'wrongYear':
+      return [{ kind: 'date', fillUp, fields: { date: doubt.likely } }];
     case 'jump':
       return [...odometerFixes(fillUp), ...(doubt.isTypo ? [] : [missed(fillUp)])];
     case 'impossibleTank':

@@ -1,10 +1,10 @@
 import type { Period } from '@/domain/figures/periods';
 import { tankHolding, type History } from '@/domain/log/history';
 import type { Tank } from '@/domain/log/stops';
-import { dateOf } from '@/domain/log/tanks';
+import { dateOf, sumOfTanks, type TankSum } from '@/domain/log/tanks';
 import { groupBy } from '@/domain/numbers/order';
 
-import { isAboutPrice, type Doubt } from './doubts';
+import { isAboutPrice, topicOf, type Doubt } from './doubts';
 
 /** Doubts that cover most of a vehicle’s prices or tanks. They probably have one cause, so they are asked about together. */
 export interface Widespread {
@@ -46,7 +46,7 @@ export function openDoubts(history: History, doubts: readonly Doubt[]): OpenDoub
   const all = doubts.filter(({ fillUp }) => !fillUp.isConfirmed);
   const tanks = new Map<Tank, Doubt>();
   for (const doubt of all) {
-    const tank = !isAboutPrice(doubt) && tankHolding(history, doubt.fillUp);
+    const tank = topicOf(doubt) === 'tank' && tankHolding(history, doubt.fillUp);
     if (tank && !tanks.has(tank)) tanks.set(tank, doubt);
   }
   const widespread = widespreadAmong(all, history);
@@ -61,8 +61,15 @@ export function openDoubts(history: History, doubts: readonly Doubt[]): OpenDoub
   };
 }
 
+/** Some tanks together, without those in doubt. Undefined if none is in doubt, and null if all are. */
+export function sumWithoutDoubts(tanks: readonly Tank[], doubts: OpenDoubts): TankSum | null | undefined {
+  if (doubts.tanks.size === 0) return undefined;
+  const sound = tanks.filter((tank) => !doubts.tanks.has(tank));
+  return sound.length < tanks.length ? sumOfTanks(sound) : undefined;
+}
+
 /** A doubt that a period's average rests on. */
-export function tankDoubtIn({ tanks }: OpenDoubts, { name }: Period): Doubt | undefined {
+function tankDoubtIn({ tanks }: OpenDoubts, { name }: Period): Doubt | undefined {
   return [...tanks].find(([tank]) => dateOf(tank).startsWith(name))?.[1];
 }
 

@@ -3,7 +3,7 @@ import { NO_PRICE } from '@/domain/log/price';
 import { approximate } from '@/domain/numbers/ratio';
 import { weekly } from '@/testing/records';
 
-import { countsInEstimate, estimateEndedBy, estimateSoFar } from './estimate';
+import { countsInEstimate, estimateEndedBy, tankfulOf } from './estimate';
 import { computeFigures } from './figures';
 
 /** Weekly fill-ups of 25 L: F is full, p partial, m a partial marked missed, n has no reading and u no price. */
@@ -13,12 +13,26 @@ function logOf(letters) {
   return buildHistory(rows.map((row, i) => ({ ...row, isPartial: true, ...fields[letters[i]] })));
 }
 
-test('the estimate counts fill-ups with no reading, and has a cost only if all have a price', () => {
-  const estimate = estimateSoFar(logOf('ppnp'));
-  expect(estimate).toMatchObject({ stepCount: 2, fillUpCount: 3 });
-  // 75 L at 1.80 over 1,500 km.
-  expect(approximate(estimate.costPerDistance)).toBe(0.09);
-  expect(['ppup', 'p'].map((letters) => estimateSoFar(logOf(letters)).costPerDistance)).toEqual([null, null]);
+test('the estimate counts fill-ups with no reading, and its cost is that of the steps with a price', () => {
+  const { estimate } = computeFigures(logOf('ppnpupp'));
+  expect(estimate).toMatchObject({ fillUpCount: 6, priced: { count: 4 } });
+  // 125 L at 1.80 over 2,500 km.
+  expect(approximate(estimate.priced.costPerDistance)).toBe(0.09);
+  expect(computeFigures(logOf('uuuuuu')).estimate.priced).toBeNull();
+});
+
+test.each([
+  ['pppppp', true],
+  ['FFFFFppppp', true],
+  ['FFFFFFppppp', false],
+  ['FFpppp', false],
+])('in the log %s, the estimate leads because it covers more than the tanks: %s', (letters, leads) => {
+  expect(computeFigures(logOf(letters)).estimateLeads).toBe(leads);
+});
+
+test('it can be out by the tank’s capacity, or else by the largest fill-up', () => {
+  const history = buildHistory(weekly(20, 31, 25));
+  expect(['45', null].map((tankCapacity) => tankfulOf({ tankCapacity }, history))).toEqual([45_000_000, 31_000_000]);
 });
 
 test.each([
@@ -41,6 +55,6 @@ test.each([
 });
 
 test('the estimate that a tank ends runs from the tank before it, and needs five steps', () => {
-  const stepsBefore = (history) => estimateEndedBy(history, history.tanks[1])?.stepCount;
+  const stepsBefore = (history) => estimateEndedBy(history, history.tanks[1])?.fillUpCount;
   expect(['FFppppF', 'FFpppppF'].map(logOf).map(stepsBefore)).toEqual([undefined, 5]);
 });

@@ -1,55 +1,60 @@
-import { totalFuel, type Fuel } from '@/domain/log/fuel';
+import type { Fuel } from '@/domain/log/fuel';
 import type { History } from '@/domain/log/history';
+import type { Vehicle } from '@/domain/log/records';
 import { stepsTo, stepTo, type Step } from '@/domain/log/steps';
 import type { Stop, StopWithReading, Tank } from '@/domain/log/stops';
-import { totalDistance } from '@/domain/log/tanks';
+import { sumOf, type PricedPart } from '@/domain/log/tanks';
+import { exact, type Exact } from '@/domain/numbers/decimal';
 import { countLeading } from '@/domain/numbers/order';
-import { ratio, type Ratio } from '@/domain/numbers/ratio';
 import type { FuelUse } from '@/domain/numbers/units';
 
-export const STEPS_TO_ESTIMATE = 5;
+const STEPS_TO_ESTIMATE = 5;
 
-/** For a driver who does not fill to the top: the fuel over the distance of the steps since `from`, less the missed. */
+/** For a driver who does not fill to the top: the fuel over the distance of some steps, less the missed. */
 export interface Estimate extends FuelUse, Fuel {
-  /** The end of the last closed tank or, if there is none, the first reading. */
+  /** Where the first of them starts. */
   readonly from: StopWithReading;
-  readonly stepCount: number;
   readonly fillUpCount: number;
   readonly missed: readonly Step[];
-  readonly costPerDistance: Ratio | null;
+  readonly priced: PricedPart | null;
+}
+
+/** How many more steps it takes before these give an estimate. */
+export const stepsToEstimate = (steps: readonly Step[]) =>
+  STEPS_TO_ESTIMATE - steps.filter(({ isMissed }) => !isMissed).length;
+
+export function estimateFrom(steps: readonly Step[]): Estimate | null {
+  if (stepsToEstimate(steps) > 0) return null;
+  const counted = steps.filter(({ isMissed }) => !isMissed);
+  return {
+    ...sumOf(counted),
+    from: steps[0]!.start,
+    fillUpCount: counted.reduce((count, step) => count + step.stopCount, 0),
+    missed: steps.filter(({ isMissed }) => isMissed),
+  };
+}
+
+/** How far out an estimate's fuel can be: the tank's capacity, or else the largest fill-up. */
+export function tankfulOf({ tankCapacity }: Pick<Vehicle, 'tankCapacity'>, { stops }: History): Exact {
+  return tankCapacity
+    ? exact(tankCapacity)
+    : stops.reduce<Exact>((most, { volume }) => (volume > most ? volume : most), 0);
 }
 
 function startOfEstimate({ tanks, readings }: History): StopWithReading | undefined {
   return tanks[tanks.length - 1]?.end ?? readings[0];
 }
 
-/** The estimate from the steps so far, even if they are too few to show it. */
-export function estimateSoFar(history: History): Estimate | null {
+/** The steps since the last closed tank or, if there is none, since the first reading. */
+export function stepsSinceLastTank(history: History): Step[] {
   const from = startOfEstimate(history);
-  return from ? estimateBetween(history, from, history.stops.length) : null;
+  return from ? stepsTo(history, history.stops.slice(from.position + 1)) : [];
 }
 
 /** The estimate that was shown just before this tank replaced it. */
 export function estimateEndedBy(history: History, tank: Tank): Estimate | null {
   const from = history.tanks[history.tanks.indexOf(tank) - 1]?.end ?? history.readings[0]!;
-  const estimate = estimateBetween(history, from, tank.end.position);
-  return estimate.stepCount >= STEPS_TO_ESTIMATE ? estimate : null;
-}
-
-function estimateBetween(history: History, from: StopWithReading, untilPosition: number): Estimate {
-  const steps = stepsTo(history, history.stops.slice(from.position + 1, untilPosition));
-  const counted = steps.filter(({ isMissed }) => !isMissed);
-  const fuel = totalFuel(counted);
-  const distance = totalDistance(counted);
-  return {
-    ...fuel,
-    from,
-    distance,
-    stepCount: counted.length,
-    fillUpCount: counted.reduce((count, step) => count + step.stopCount, 0),
-    missed: steps.filter(({ isMissed }) => isMissed),
-    costPerDistance: fuel.unpriced === 0 && distance > 0 ? ratio(fuel.cost, distance) : null,
-  };
+  return estimateFrom(stepsTo(history, history.stops.slice(from.position + 1, tank.end.position)));
 }
 
 /** Whether a stop lies in the stretch that the estimate is, or will be, taken from. */

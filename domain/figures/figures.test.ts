@@ -1,3 +1,6 @@
+import { runningCosts } from '@/domain/service-book/runningCosts';
+import { readingsOf } from '@/domain/service-book/serviceReadings';
+import { convertFillUp } from '@/domain/log/conversion';
 import * as fc from 'fast-check';
 
 import { buildHistory } from '@/domain/log/history';
@@ -12,7 +15,7 @@ import { referenceEstimate, referenceFigures, referencePeriod, referenceVehicles
 
 import { computeFigures } from './figures';
 import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, yearsOf } from './periods';
-import { inDistanceUnit, vehiclesTogether } from './vehicleComparison';
+import { inDistanceUnit, vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 
 const figuresOf = (fillUps) => computeFigures(buildHistory(fillUps));
 const show = (value, places) => (value ? toDecimal(round(value, places), places) : null);
@@ -59,7 +62,7 @@ test('the estimate equals the reference', () => {
     if (estimate) estimates++;
     const shown = estimate && {
       average: inAllUnits(estimate, log),
-      costPerDistance: show(estimate.costPerDistance, 3),
+      costPerDistance: show(estimate.priced?.costPerDistance, 3),
     };
     expect(shown).toEqual(referenceEstimate(log));
   });
@@ -91,18 +94,20 @@ test('vehicles in one unit equal the reference, and add up exactly, each currenc
     fc.constantFrom('2026', '2027', ALL_TIME),
     (garage, unit, name) => {
       const vehicles = garage.map(([log, currency]) => ({ ...log, currency }));
-      const all = vehicles.map((vehicle) => ({
-        vehicle,
-        period:
-          periodsOf(buildHistory(vehicle.fillUps), (day) => day.slice(0, name.length)).get(name) ?? emptyPeriod(name),
-      }));
+      const all = vehicles.map((vehicle) => {
+        const history = buildHistory(vehicle.fillUps);
+        const period = periodsOf(history, (day) => day.slice(0, name.length)).get(name) ?? emptyPeriod(name);
+        return { vehicle, period, costs: runningCosts(period, readingsOf(history, [])) };
+      });
       const together = vehiclesTogether(all, unit);
       expect({
         each: all
           .map((one) => inDistanceUnit(one, unit))
           .map((one) => [show(one.distance, 6), show(one.costPerDistance, 3)]),
         distance: show(together.distance, 6),
-        spend: Object.fromEntries([...together.spend].map(([currency, spend]) => [currency, show(ratioOf(spend), 3)])),
+        spend: Object.fromEntries(
+          [...together.spend].map(([currency, { fuel }]) => [currency, show(ratioOf(fuel), 3)]),
+        ),
       }).toEqual(referenceVehicles(vehicles, name, unit));
     },
   );
@@ -135,17 +140,29 @@ describe('a restored log with its dates out of order', () => {
   });
 });
 
-test('best and worst tell apart tanks that a float could not, and of equals take the latest', () => {
+test('of equal tanks, best and worst take the latest, in whichever units the log is kept', () => {
   const numbersOf = (fillUps) => {
     const history = buildHistory(fillUps);
     const { best, worst } = computeFigures(history).lifetime;
     return [best, worst].map((tank) => history.tanks.indexOf(tank));
   };
-  const far = 10n ** 20n;
-  expect(numbersOf([0n, far + 1n, 2n * far, 3n * far].map((odometer) => fillUp('2026-03-01', odometer, 30)))).toEqual([
-    0, 1,
-  ]);
-  expect(numbersOf(weekly(40, 20, 30, 20, 30, 25))).toEqual([2, 3]);
+  // 25 km/L twice and 12.5 twice, in amounts that round differently.
+  const rows = [
+    [0, 9],
+    [500, 20],
+    [900, 32],
+    [1275, 15],
+    [1550, 22],
+  ].map(([km, litres]) => fillUp('2026-03-01', km, litres));
+  for (const distanceUnit of DISTANCE_UNITS) {
+    for (const volumeUnit of VOLUME_UNITS) {
+      const converted = rows.map((row) =>
+        convertFillUp(row, { distanceUnit: 'km', volumeUnit: 'L' }, { distanceUnit, volumeUnit }),
+      );
+      expect(numbersOf(converted)).toEqual([2, 3]);
+    }
+  }
+  expect(numbersOf(weekly(40, 30, 30.002, 30.001))).toEqual([0, 1]);
 });
 
 for (const log of logsNamedBy('FUEL_LOG_CHECKED_LOGS')) {

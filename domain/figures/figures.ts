@@ -4,7 +4,7 @@ import type { Role, StopWithReading, Tank } from '@/domain/log/stops';
 import { bestAndWorst, boundsTank, sumOfTanks, type TankSum } from '@/domain/log/tanks';
 import { subtract, type Exact } from '@/domain/numbers/decimal';
 
-import { estimateSoFar, STEPS_TO_ESTIMATE, type Estimate } from './estimate';
+import { estimateFrom, stepsSinceLastTank, stepsToEstimate, type Estimate } from './estimate';
 import { project, type Projection } from './projection';
 
 export interface Lifetime extends TankSum {
@@ -35,6 +35,8 @@ export interface Figures {
   readonly tracked: Tracked | null;
   readonly projection: Projection | null;
   readonly estimate: Estimate | null;
+  /** The estimate covers more distance than all closed tanks together. */
+  readonly estimateLeads: boolean;
   /** How many more fill-ups would bring an estimate. Null unless that is one, or the driver has never filled up. */
   readonly fillUpsToEstimate: number | null;
 }
@@ -63,16 +65,18 @@ export function distanceTracked({ readings }: History): Tracked | null {
 
 export function computeFigures(history: History): Figures {
   const lifetime = lifetimeOf(history);
-  const estimate = estimateSoFar(history);
-  const stepsToGo = STEPS_TO_ESTIMATE - (estimate?.stepCount ?? 0);
-  const isOnItsWay = stepsToGo === 1 || (stepsToGo > 1 && !!estimate && !history.readings.some(boundsTank));
+  const steps = stepsSinceLastTank(history);
+  const [estimate, stepsToGo] = [estimateFrom(steps), stepsToEstimate(steps)];
+  const isOnItsWay =
+    stepsToGo === 1 || (stepsToGo > 1 && history.readings.length > 0 && !history.readings.some(boundsTank));
   const totals = totalsOf(history, lifetime);
   return {
     lifetime,
     totals,
     tracked: distanceTracked(history),
     projection: history.stops.length > 0 ? project(history.stops, totals.spend ?? 0) : null,
-    estimate: stepsToGo <= 0 ? estimate : null,
+    estimate,
+    estimateLeads: !!estimate && estimate.distance > (lifetime?.distance ?? 0),
     fillUpsToEstimate: isOnItsWay ? stepsToGo : null,
   };
 }

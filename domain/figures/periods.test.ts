@@ -1,3 +1,5 @@
+import { runningCosts } from '@/domain/service-book/runningCosts';
+import { readingsOf } from '@/domain/service-book/serviceReadings';
 import { buildHistory } from '@/domain/log/history';
 import { NO_PRICE } from '@/domain/log/price';
 import { monthOf } from '@/domain/numbers/days';
@@ -6,7 +8,7 @@ import { approximate } from '@/domain/numbers/ratio';
 import { fillUp, vehicle } from '@/testing/records';
 
 import { monthNamesOf, monthsOf, periodsOf, yearsOf } from './periods';
-import { vehiclesTogether } from './vehicleComparison';
+import { vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 
 test('years come oldest first, each once and with twelve months', () => {
   const rows = [fillUp('2026-03-01', 3000, 30), fillUp('2026-01-01', 2000, 30), fillUp('2024-12-31', 1000, 30)];
@@ -26,7 +28,8 @@ test('payments at one reading each belong to their own month', () => {
 
 test('vehicles together add up what their month leaves out', () => {
   const rows = [fillUp('2026-03-01', 1000, 30), fillUp('2026-04-01', 1700, 30, { ...NO_PRICE, missedBefore: true })];
-  const april = { vehicle: vehicle(), period: periodsOf(buildHistory(rows), monthOf).get('2026-04') };
+  const period = periodsOf(buildHistory(rows), monthOf).get('2026-04');
+  const april = { vehicle: vehicle(), period, costs: runningCosts(period, readingsOf(buildHistory(rows), [])) };
   const { notLogged, unpriced } = vehiclesTogether([april, april], 'km');
   expect([approximate(notLogged), unpriced]).toEqual([1400, 2]);
 });

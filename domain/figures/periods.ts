@@ -2,11 +2,13 @@ import { fuelOf, totalFuel, type Fuel } from '@/domain/log/fuel';
 import type { History } from '@/domain/log/history';
 import type { FillUp } from '@/domain/log/records';
 import { stepsTo } from '@/domain/log/steps';
-import { fillUpsAt, hasReading, type Stop, type StopWithReading } from '@/domain/log/stops';
+import { fillUpsAt, hasReading, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
 import { sumOfTanks, totalDistance, type TankSum } from '@/domain/log/tanks';
 import { monthOf, yearOf, type Day } from '@/domain/numbers/days';
 import type { Exact } from '@/domain/numbers/decimal';
 import { groupBy } from '@/domain/numbers/order';
+
+import { estimateFrom, type Estimate } from './estimate';
 
 /** The name of the period that holds every day. */
 export const ALL_TIME = '';
@@ -29,7 +31,12 @@ export interface Period {
   } | null;
   /** A missed step that began in an earlier period. Nobody knows how much of it was driven in this one. */
   readonly notLogged: { readonly distance: Exact; readonly since: Day } | null;
+  /** The distance of the other missed steps, which counts here although some of its fuel is in no fill-up. */
+  readonly missedDistance: Exact;
+  readonly tanks: readonly Tank[];
   readonly average: TankSum | null;
+  /** From its own steps, where it has no tank. */
+  readonly estimate: Estimate | null;
 }
 
 /** The fill-ups of each month that has any, by its name. */
@@ -55,6 +62,7 @@ function figuresOf(history: History, name: string, stops: readonly Stop[], bough
   const gap = steps.find(({ isMissed, start }) => isMissed && start.date < name);
   const counted = steps.filter((step) => step !== gap);
   const closing = own[own.length - 1];
+  const tanks = own.filter(({ role }) => role === 'closesTank').map(({ tank }) => tank!);
   return {
     name,
     fillUpCount: bought.length,
@@ -63,13 +71,28 @@ function figuresOf(history: History, name: string, stops: readonly Stop[], bough
     unpriced,
     driven: closing ? { distance: totalDistance(counted), opening: counted[0]?.start ?? closing, closing } : null,
     notLogged: gap ? { distance: gap.distance, since: gap.start.date } : null,
-    average: sumOfTanks(own.filter(({ role }) => role === 'closesTank').map(({ tank }) => tank!)),
+    missedDistance: totalDistance(counted.filter(({ isMissed }) => isMissed)),
+    tanks,
+    average: sumOfTanks(tanks),
+    estimate: tanks.length === 0 ? estimateFrom(steps) : null,
   };
 }
 
 /** For a period with no fill-up. */
 export function emptyPeriod(name: string): Period {
-  return { name, fillUpCount: 0, volume: 0, spend: null, unpriced: 0, driven: null, notLogged: null, average: null };
+  return {
+    name,
+    fillUpCount: 0,
+    volume: 0,
+    spend: null,
+    unpriced: 0,
+    driven: null,
+    notLogged: null,
+    missedDistance: 0,
+    tanks: [],
+    average: null,
+    estimate: null,
+  };
 }
 
 /** The periods that have fill-ups, by the name that `nameOf` gives their days. */

@@ -2,7 +2,7 @@ import { buildHistory } from '@/domain/log/history';
 import { approximate } from '@/domain/numbers/ratio';
 import { fillUp } from '@/testing/records';
 
-import { inDateOrder, rangesOf, recentChange } from './trend';
+import { inDateOrder, longRunChange, rangesOf, recentChange } from './trend';
 
 /** Tanks of 500 km, this many days apart, with these volumes. */
 function tanksOf(daysApart, volumes) {
@@ -29,7 +29,19 @@ test('the last five are compared with the five before, once there are ten', () =
 test('with a year behind them, they are compared with the same season', () => {
   // Each winter's fifteen weeks are thirsty, and the log ends in the middle of one.
   const volumes = Array.from({ length: 62 }, (_, week) => (week % 52 < 15 ? 36 : 30));
-  expect(recentChange(tanksOf(7, volumes))).toMatchObject({ against: 'yearBefore', verdict: 'similar' });
+  expect(recentChange(tanksOf(7, volumes))).toMatchObject({ against: 'yearBefore', verdict: null });
+});
+
+test('the long run takes the first and last calendar years that hold six tanks', () => {
+  const inYear = (year, count) => Array.from({ length: count }, (_, month) => `${year}-0${month + 1}-15`);
+  const yearsCompared = (...days) => {
+    const change = longRunChange(buildHistory(['2010-01-01', ...days].map((day, i) => fillUp(day, 500 * i, 30))).tanks);
+    return change && [change.older, change.newer].map((tanks) => tanks[0].end.date.slice(0, 4));
+  };
+  expect(
+    yearsCompared(...inYear(2011, 5), ...inYear(2015, 6), ...inYear(2016, 7), ...inYear(2017, 6), ...inYear(2024, 5)),
+  ).toEqual(['2015', '2017']);
+  expect(yearsCompared(...inYear(2015, 9), ...inYear(2016, 5))).toBeNull();
 });
 
 test('tanks are in date order, even if a restored log has them otherwise', () => {

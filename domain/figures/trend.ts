@@ -2,11 +2,12 @@ import { fuelOf, totalFuel } from '@/domain/log/fuel';
 import { unitPriceOf } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
 import type { Tank } from '@/domain/log/stops';
-import { dateOf, sumOfTanks } from '@/domain/log/tanks';
-import { addMonths, dayFromNumber, dayNumber, type Day } from '@/domain/numbers/days';
-import { ascending, countLeading } from '@/domain/numbers/order';
-import { compare, ratio, type Ratio } from '@/domain/numbers/ratio';
-import { compareFuelUse, compareWith, type Comparison } from '@/domain/numbers/units';
+import { dateOf } from '@/domain/log/tanks';
+import { addMonths, dayFromNumber, dayNumber, yearOf, type Day } from '@/domain/numbers/days';
+import { ascending, countLeading, groupBy } from '@/domain/numbers/order';
+import { difference, ratio, type Ratio } from '@/domain/numbers/ratio';
+
+import { differenceBetween, type Difference } from './clearDifference';
 
 // Tanks, fill-ups and days are given in date order. As everywhere, what is in doubt counts like the rest.
 
@@ -40,14 +41,14 @@ const countUpTo = (tanks: readonly Tank[], day: Day) => countLeading(tanks, (tan
 const daysAfter = (day: Day, days: number) => dayFromNumber(dayNumber(day) + days);
 
 /** Some newer tanks against some older ones. */
-export interface Change extends Comparison {
-  readonly against: 'yearBefore' | 'fiveBefore' | 'firstYear' | 'firstFive';
+export interface Change extends Difference {
+  readonly against: 'yearBefore' | 'fiveBefore' | 'firstYear';
   readonly newer: readonly Tank[];
   readonly older: readonly Tank[];
 }
 
 function changeOf(against: Change['against'], newer: readonly Tank[], older: readonly Tank[]): Change {
-  return { against, newer, older, ...compareFuelUse(sumOfTanks(newer)!, sumOfTanks(older)!) };
+  return { against, newer, older, ...differenceBetween(newer, older) };
 }
 
 const RECENT = 5;
@@ -70,37 +71,16 @@ export function recentChange(tanks: readonly Tank[]): Change | null {
   return older.length >= RECENT ? changeOf('fiveBefore', recent, older.slice(-RECENT)) : null;
 }
 
-/** The last twelve months against the first twelve that hold three tanks. Null if they overlap. */
-function yearsApart(tanks: readonly Tank[]): Change | null {
-  const lastStart = addMonths(dateOf(tanks[tanks.length - 1]!), -12);
-  const newer = tanks.slice(countUpTo(tanks, lastStart));
-  if (newer.length < FEWEST_TO_COMPARE) return null;
-  for (const [i, first] of tanks.entries()) {
-    const end = daysAfter(addMonths(dateOf(first), 12), -1);
-    if (end > lastStart) break;
-    const older = tanks.slice(i, countUpTo(tanks, end));
-    if (older.length >= FEWEST_TO_COMPARE) return changeOf('firstYear', newer, older);
-  }
-  return null;
-}
+const FEWEST_IN_A_YEAR = 6;
 
-/** By whole years or, in a log with no earlier season to go by, the last five tanks against the first five. Null if alike. */
+/** The last calendar year that holds six tanks against the first. */
 export function longRunChange(tanks: readonly Tank[]): Change | null {
-  const isYoung = tanks.length >= 3 * RECENT && recentChange(tanks)?.against === 'fiveBefore';
-  const change =
-    yearsApart(tanks) ?? (isYoung ? changeOf('firstFive', tanks.slice(-RECENT), tanks.slice(0, RECENT)) : null);
-  return change?.verdict === 'similar' ? null : change;
+  const years = [...groupBy(tanks, (tank) => yearOf(dateOf(tank))).values()];
+  const [first, ...later] = years.filter(({ length }) => length >= FEWEST_IN_A_YEAR);
+  return later.length > 0 ? changeOf('firstYear', later[later.length - 1]!, first!) : null;
 }
 
-const STANDS_OUT_PERCENT = ratio(15, 1);
-
-/** The latest tank against the older ones, if it stands out from them while the average that it is part of does not. */
-export function hiddenInAverage({ verdict, newer, older }: Change): Comparison | null {
-  const latest = compareFuelUse(newer[newer.length - 1]!, sumOfTanks(older)!);
-  return verdict === 'similar' && compare(latest.percent, STANDS_OUT_PERCENT) > 0 ? latest : null;
-}
-
-export interface PriceChange extends Comparison {
+export interface PriceChange extends Omit<Difference, 'verdict'> {
   readonly latest: Ratio;
   /** What the others cost over their volume. */
   readonly average: Ratio;
@@ -115,5 +95,5 @@ export function priceChange(priced: readonly FillUp[]): PriceChange | null {
   if (fillUps.length < 2) return null;
   const { cost, volume } = totalFuel(fillUps.slice(0, -1).map(fuelOf));
   const [latest, average] = [unitPriceOf(last)!, ratio(cost, volume)];
-  return { latest, average, fillUps, ...compareWith(latest, average) };
+  return { latest, average, fillUps, ...difference(latest, average) };
 }

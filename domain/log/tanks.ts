@@ -75,16 +75,18 @@ export function divideIntoTanks(stops: readonly Stop[]) {
   return { tanks, uncounted, baseline: isMissed ? null : start };
 }
 
+/** Of the tanks, or the steps, whose every fill-up has a price. */
+export interface PricedPart {
+  readonly count: number;
+  readonly cost: Exact;
+  readonly distance: Exact;
+  readonly costPerDistance: Ratio;
+}
+
 /** Some tanks taken together. As a `FuelUse`, this is their weighted average. */
 export interface TankSum extends FuelUse, Fuel {
   readonly tankCount: number;
-  /** The tanks whose every fill-up has a price. Null if there are none. */
-  readonly priced: {
-    readonly tankCount: number;
-    readonly cost: Exact;
-    readonly distance: Exact;
-    readonly costPerDistance: Ratio;
-  } | null;
+  readonly priced: PricedPart | null;
 }
 
 export function totalDistance(parts: readonly FuelUse[]): Exact {
@@ -93,13 +95,25 @@ export function totalDistance(parts: readonly FuelUse[]): Exact {
   return distance;
 }
 
+/** Of one or more tanks, or steps. */
+export function sumOf(parts: readonly (FuelUse & Fuel)[]): Omit<TankSum, 'tankCount'> {
+  const { volume, cost, unpriced } = totalFuel(parts);
+  const distance = totalDistance(parts);
+  if (unpriced === 0) {
+    return {
+      volume,
+      cost,
+      unpriced,
+      distance,
+      priced: { count: parts.length, cost, distance, costPerDistance: ratio(cost, distance) },
+    };
+  }
+  const priced = parts.filter((part) => part.unpriced === 0);
+  return { volume, cost, unpriced, distance, priced: priced.length > 0 ? sumOf(priced).priced : null };
+}
+
 export function sumOfTanks(tanks: readonly Tank[]): TankSum | null {
-  if (tanks.length === 0) return null;
-  const all = { ...totalFuel(tanks), tankCount: tanks.length, distance: totalDistance(tanks) };
-  const priced = all.unpriced === 0 ? all : sumOfTanks(tanks.filter(({ unpriced }) => unpriced === 0));
-  if (!priced) return { ...all, priced };
-  const { tankCount, cost, distance } = priced;
-  return { ...all, priced: { tankCount, cost, distance, costPerDistance: ratio(cost, distance) } };
+  return tanks.length > 0 ? { ...sumOf(tanks), tankCount: tanks.length } : null;
 }
 
 /** The least and the most fuel per distance among some tanks, of which there must be one. Of equals, the last. */

@@ -1,5 +1,5 @@
 import type { Exact } from './decimal';
-import { compare, difference, dividedBy, ratio, ratioOf, times, type Ratio } from './ratio';
+import { dividedBy, ratio, ratioOf, times, type Ratio } from './ratio';
 
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const VOLUME_UNITS = ['L', 'galUS', 'galUK'] as const;
@@ -65,36 +65,9 @@ export function approximateFuelPerDistance({ volume, distance }: FuelUse): numbe
   return Number(volume) / Number(distance);
 }
 
+/** Converting a log's units rounds its amounts, which can move two equal tanks this many times apart. */
+const TIE = 1.000005;
+
 export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
-  const { volume, distance } = a;
-  const { volume: otherVolume, distance: otherDistance } = b;
-  if (
-    typeof volume === 'number' &&
-    typeof distance === 'number' &&
-    typeof otherVolume === 'number' &&
-    typeof otherDistance === 'number'
-  ) {
-    // Rounding never swaps two quotients, so only a tie needs the slower BigInts.
-    const lead = volume / distance - otherVolume / otherDistance;
-    if (lead !== 0) return lead > 0;
-  }
-  return compare(fuelPerDistance(a), fuelPerDistance(b)) > 0;
-}
-
-export interface Comparison {
-  readonly verdict: 'better' | 'worse' | 'similar';
-  /** How much less or more. */
-  readonly percent: Ratio;
-}
-
-const SIMILAR_PERCENT = ratio(3, 1);
-
-/** For an amount of which less is better. */
-export function compareWith(value: Ratio, reference: Ratio): Comparison {
-  const { isLower, percent } = difference(value, reference);
-  return { verdict: compare(percent, SIMILAR_PERCENT) <= 0 ? 'similar' : isLower ? 'better' : 'worse', percent };
-}
-
-export function compareFuelUse(fuelUse: FuelUse, reference: FuelUse): Comparison {
-  return compareWith(fuelPerDistance(fuelUse), fuelPerDistance(reference));
+  return approximateFuelPerDistance(a) > approximateFuelPerDistance(b) * TIE;
 }

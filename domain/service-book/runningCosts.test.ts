@@ -1,4 +1,4 @@
-import { computeFigures } from '@/domain/figures/figures';
+import { ALL_TIME, periodsOf } from '@/domain/figures/periods';
 import { buildHistory } from '@/domain/log/history';
 import { exact } from '@/domain/numbers/decimal';
 import { round } from '@/domain/numbers/ratio';
@@ -6,6 +6,8 @@ import { service, weekly } from '@/testing/records';
 
 import { costOf, runningCosts, servicesByYear } from './runningCosts';
 import { readingsOf } from './serviceReadings';
+
+const allTimeOf = (history) => periodsOf(history, () => ALL_TIME).get(ALL_TIME);
 
 test('the cost per distance counts services from the day of the first reading, and none from before', () => {
   // 1,000 km on 60 L at 1.80, from 1 March.
@@ -16,20 +18,28 @@ test('the cost per distance counts services from the day of the first reading, a
     service({ date: '2026-03-10', odometer: null, cost: '30.00' }),
     service({ date: '2026-03-11', odometer: null }),
   ];
-  const costs = runningCosts(computeFigures(history), readingsOf(history, services));
+  const costs = runningCosts(allTimeOf(history), readingsOf(history, services));
   expect(costs).toMatchObject({ total: exact('960'), fuel: exact('180'), services: exact('780'), serviceCount: 3 });
-  expect(costs.perDistance).toMatchObject({ since: '2026-03-01', services: exact('80'), distance: exact('1000') });
+  expect(costs.perDistance).toMatchObject({ services: exact('80'), distance: exact('1000') });
   expect(round(costs.perDistance.total, 6)).toBe(exact('0.188'));
 });
 
-test('running costs need a service with a cost, and per distance a tank with a price', () => {
-  const costsOf = (fillUps, cost) => {
+test('per distance they need a tank or an estimate, and go as far as the highest reading', () => {
+  const costsOf = (fillUps, fields) => {
     const history = buildHistory(fillUps);
-    return runningCosts(computeFigures(history), readingsOf(history, [service({ cost })]));
+    return runningCosts(
+      allTimeOf(history),
+      readingsOf(history, [service({ date: '2026-06-01', cost: '50.00', ...fields })]),
+    );
   };
-  expect([costOf([service()]), costsOf(weekly(40, 30), null)]).toEqual([null, null]);
-  const noTank = weekly(40, 30).map((row) => ({ ...row, isPartial: true }));
-  expect(costsOf(noTank, '50.00')).toMatchObject({ total: exact('176'), perDistance: null });
+  const partials = (count) => weekly(...Array(count).fill(30)).map((row) => ({ ...row, isPartial: true }));
+  expect(costOf([service()])).toBeNull();
+  expect(costsOf(partials(2))).toMatchObject({ total: exact('158'), perDistance: null });
+  expect(costsOf(partials(6)).perDistance).toMatchObject({ isEstimate: true, distance: exact('2500') });
+  expect(costsOf(weekly(40, 30), { odometer: '10800' }).perDistance).toMatchObject({
+    isEstimate: false,
+    distance: exact('800'),
+  });
 });
 
 test('services are listed under their years, in the order given', () => {

@@ -1,11 +1,12 @@
-import type { Figures } from '@/domain/figures/figures';
+import type { Months, Period } from '@/domain/figures/periods';
 import type { Service } from '@/domain/log/records';
-import { yearOf, type Day } from '@/domain/numbers/days';
+import type { PricedPart } from '@/domain/log/tanks';
+import { yearOf } from '@/domain/numbers/days';
 import { add, exact, subtract, sum, type Exact } from '@/domain/numbers/decimal';
 import { groupBy } from '@/domain/numbers/order';
 import { plus, ratio, type Ratio } from '@/domain/numbers/ratio';
 
-import { currentOdometer, type Readings } from './serviceReadings';
+import type { Readings } from './serviceReadings';
 
 /** Null if none of them has a cost. */
 export function costOf(services: readonly Service[]): Exact | null {
@@ -18,40 +19,54 @@ export function servicesByYear(services: readonly Service[]): Map<string, Servic
   return groupBy(services, ({ date }) => yearOf(date));
 }
 
-/** Fuel and services together. */
+/** The years that have a fill-up or a service with a cost, oldest first. */
+export function yearsWithCosts(months: Months, { services }: Readings): string[] {
+  const paid = services.flatMap(({ date, cost }) => (cost === null ? [] : yearOf(date)));
+  return [...new Set([...[...months.keys()].map(yearOf), ...paid])].sort();
+}
+
+/** A period's fuel and services together. */
 export interface RunningCosts {
-  readonly total: Exact;
+  /** Null if nothing in it has a cost. */
+  readonly total: Exact | null;
   readonly fuel: Exact;
   readonly services: Exact;
   readonly serviceCount: number;
   /** Null until fuel has a cost per distance. */
   readonly perDistance: {
     readonly total: Ratio;
-    /** What the services since the log's first reading cost, and how far the vehicle has gone since. */
+    /** From the period's tanks or, if it has none, from its estimate. */
+    readonly fuel: PricedPart;
+    readonly isEstimate: boolean;
+    /** What its services since the log's first reading cost, and how far the vehicle went. */
     readonly services: Exact;
     readonly distance: Exact;
-    readonly since: Day;
   } | null;
 }
 
-function perDistanceOf({ lifetime, tracked }: Figures, readings: Readings): RunningCosts['perDistance'] {
-  if (!lifetime?.priced || !tracked) return null;
-  const since = tracked.from.date;
-  const services = costOf(readings.services.filter(({ date }) => date >= since)) ?? 0;
-  const distance = subtract(currentOdometer(readings)!, tracked.from.odometer);
-  return { total: plus(lifetime.priced.costPerDistance, ratio(services, distance)), services, distance, since };
+function perDistanceOf(
+  period: Period,
+  services: readonly Service[],
+  { history: { readings }, entered }: Readings,
+): RunningCosts['perDistance'] {
+  const fuel = (period.average ?? period.estimate)?.priced;
+  if (!fuel) return null;
+  const [first, last] = [readings[0]!, readings[readings.length - 1]!];
+  const highest = entered.find(({ date }) => date.startsWith(period.name))?.odometer ?? 0;
+  const distance = add(period.driven!.distance, highest > last.odometer ? subtract(highest, last.odometer) : 0);
+  const cost = costOf(services.filter(({ date }) => date >= first.date)) ?? 0;
+  const total = cost > 0 ? plus(fuel.costPerDistance, ratio(cost, distance)) : fuel.costPerDistance;
+  return { total, fuel, isEstimate: !period.average, services: cost, distance };
 }
 
-/** Null until a service has a cost. */
-export function runningCosts(figures: Figures, readings: Readings): RunningCosts | null {
-  const services = costOf(readings.services);
-  if (!services) return null;
-  const fuel = figures.totals.spend ?? 0;
+export function runningCosts(period: Period, readings: Readings): RunningCosts {
+  const paid = readings.services.filter(({ date, cost }) => cost !== null && date.startsWith(period.name));
+  const [fuel, services] = [period.spend ?? 0, costOf(paid) ?? 0];
   return {
-    total: add(fuel, services),
+    total: add(fuel, services) || null,
     fuel,
     services,
-    serviceCount: readings.services.filter(({ cost }) => cost !== null).length,
-    perDistance: perDistanceOf(figures, readings),
+    serviceCount: paid.length,
+    perDistance: perDistanceOf(period, paid, readings),
   };
 }

@@ -6,7 +6,7 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSetSavedFillUpId } from '@/contexts/SavedFillUpContext';
 import { useStore } from '@/contexts/StoreContext';
-import { isAboutPrice } from '@/domain/doubts/doubts';
+import { topicOf } from '@/domain/doubts/doubts';
 import type { Fix } from '@/domain/doubts/fixes';
 import { marksToClear, tanksOnceCleared } from '@/domain/doubts/missedMarks';
 import { byId, type FillUp } from '@/domain/log/records';
@@ -55,7 +55,7 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
   function otherVehiclesFor({ id, date, odometer }: FillUp, { doubts, warnings }: Review) {
     const isOdd =
       warnings.some(({ kind }) => kind === 'belowSameDay') ||
-      doubts.some((doubt) => !isAboutPrice(doubt) && (doubt.fillUp.id === id || doubt.kind === 'jump'));
+      doubts.some((doubt) => topicOf(doubt) === 'tank' && (doubt.fillUp.id === id || doubt.kind === 'jump'));
     const others =
       odometer && isOdd ? vehiclesThatFit(store.records, { date, odometer: exact(odometer) }, vehicle.id) : [];
     return others.map((other) => ({ id: other.id, name: nameOf(other.id) }));

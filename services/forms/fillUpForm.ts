@@ -139,6 +139,7 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
   function valuesAfter(fix: Exclude<Fix, { kind: 'delete' }>, values: FillUpValues): Partial<FillUpValues> {
     const { kind, fields } = fix;
     if (kind === 'volumeUnit') return { volumeUnit: fix.unit };
+    if (kind === 'date') return { date: fields.date! };
     if (kind === 'odometer') return { odometer: shownAs(exact(fields.odometer!), 'odometer', locale).text };
     if (kind === 'volume') return { volume: shownAs(exact(fields.volume!), 'volume', locale).text };
     if (kind !== 'price') return kind === 'partial' ? { isPartial: true } : { missedBefore: true };

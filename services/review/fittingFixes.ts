@@ -1,4 +1,4 @@
-import { isAboutPrice, type Doubt } from '@/domain/doubts/doubts';
+import { isAboutPrice, topicOf, type Doubt } from '@/domain/doubts/doubts';
 import { likelyFixes, type Fix } from '@/domain/doubts/fixes';
 import { repeatedBy } from '@/domain/doubts/warnings';
 import { convertPurchase } from '@/domain/log/conversion';
@@ -20,7 +20,7 @@ export function applyFix(fix: Fix): Edit {
 
 /** Whether the editor would let this be saved. Another fill-up's numbers are changed only in its own editor. */
 function isAllowed(fix: Fix, subject: FillUp, { logbook: { history } }: LogState): boolean {
-  if (fix.kind === 'delete' || fix.kind === 'partial' || fix.kind === 'missed') return true;
+  if (fix.kind === 'delete' || fix.kind === 'partial' || fix.kind === 'missed' || fix.kind === 'date') return true;
   if (fix.fillUp.id !== subject.id) return false;
   const { date, odometer, volume, totalCost } = { ...fix.fillUp, ...fix.fields };
   if (amountProblem(exact(volume), 'volume') || (totalCost !== null && exact(totalCost) === 0)) return false;
@@ -28,13 +28,13 @@ function isAllowed(fix: Fix, subject: FillUp, { logbook: { history } }: LogState
 }
 
 /**
- * A fix fits if it clears the fill-up’s doubts about its price, or those about its tank, and creates no new one. Gives
+ * A fix fits if it clears the fill-up’s doubts on one topic, and creates no new one. Gives
  * how many of its doubts are left, or null if it does not fit.
  */
 function doubtsLeftBy(edit: Edit, doubt: Doubt, state: LogState): number | null {
   const mended = stateAfter(state, edit);
   const left = mended.logbook.doubts.byFillUp.get(doubt.fillUp.id) ?? [];
-  const settles = left.every((other) => isAboutPrice(other) !== isAboutPrice(doubt));
+  const settles = left.every((other) => topicOf(other) !== topicOf(doubt));
   return settles && doubtsCreated(state, mended).length === 0 ? left.length : null;
 }
 

@@ -147,11 +147,18 @@ describe('before a save', () => {
     ],
     ['10,300 km after 10,500 km on one day', [next(10000, 40), next(10500, 30)], next(10300, 18), ['belowSameDay'], []],
     [
-      'a receipt dated a year early',
+      'a receipt from long before',
       steady(5),
       fillUp('2025-04-10', null, 29),
       ['longGap'],
       ['Mark Mar 1, 2026, at 10,000 km, as missed'],
+    ],
+    [
+      'a third fill-up that shows the first one’s year to be wrong',
+      [fillUp('2025-03-15', 11000, 30), fillUp('2026-03-22', 11500, 30)],
+      next(12000, 30),
+      ['wrongYear'],
+      ['Change Mar 15, 2025 to Mar 15, 2026'],
     ],
   ])('%s is questioned', (_name, fillUps, row, kinds, fixes) => {
     expect(asked(fillUps, row)).toEqual([kinds, fixes]);

@@ -15,7 +15,9 @@ import {
   type CountdownContext,
   type ReminderStatus,
 } from '@/domain/service-book/reminders';
+import { runningCosts } from '@/domain/service-book/runningCosts';
 import { readingsOf, type Readings } from '@/domain/service-book/serviceReadings';
+import type { VehiclePeriod } from '@/domain/service-book/vehicleComparison';
 import { createFormats, type Formats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { memoize } from '@/utils/memoize';
@@ -97,6 +99,12 @@ const allTimeIn = memoize((history: History) => periodsOf(history, () => ALL_TIM
 /** A year, or `ALL_TIME`. Every year is worked out in one pass, when the first is wanted. */
 export function periodOf(history: History, name: string): Period {
   return (name === ALL_TIME ? allTimeIn : yearsIn)(history).get(name) ?? emptyPeriod(name);
+}
+
+/** A period with what its fuel and services cost. */
+export function vehiclePeriodOf({ vehicle, history }: Logbook, readings: Readings, name: string): VehiclePeriod {
+  const period = periodOf(history, name);
+  return { vehicle, period, costs: runningCosts(period, readings) };
 }
 
 type ReminderTables = Pick<Records, 'reminders' | 'services'>;

@@ -7,9 +7,9 @@ import { bringsEstimate } from '@/wording/stats/stat';
 
 export function waitingText(logbook: Logbook): [title: string, detail: string] | null {
   const { history, figures, formats } = logbook;
-  const { estimate, fillUpsToEstimate } = figures;
+  const { estimate, estimateLeads, fillUpsToEstimate } = figures;
   const twoTanks = t`Two full tanks give an exact figure.`;
-  if (estimate) {
+  if (estimate && estimateLeads) {
     const title = t`Estimated from ${{ distanceOnVolume: formats.fuelUse(estimate) }}`;
     return [title, history.baseline ? t`One more full tank gives an exact figure.` : twoTanks];
   }

@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { isAboutPrice, type Doubt } from '@/domain/doubts/doubts';
+import { isAboutPrice, topicOf, type Doubt } from '@/domain/doubts/doubts';
 import { DAYS_IN_YEAR, DAYS_TO_PROJECT, daysOf, type Gap } from '@/domain/figures/projection';
 import { stopOf, tankHolding } from '@/domain/log/history';
+import { sumOfTanks } from '@/domain/log/tanks';
 import { sum } from '@/domain/numbers/decimal';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
@@ -54,13 +55,19 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
   const { lifetime, totals } = figures;
   if (!lifetime) return needsTank(history);
   if (!lifetime.priced) return { needs: t`A full tank with a price` };
-  const { cost, distance, tankCount, costPerDistance } = lifetime.priced;
+  const { cost, distance, count: tankCount, costPerDistance } = lifetime.priced;
   const value = formats.costPerDistance(costPerDistance);
   const unpriced = lifetime.tankCount - tankCount;
+  const bearing = doubts.all.filter(
+    (doubt) => topicOf(doubt) !== 'date' && tankHolding(history, doubt.fillUp)?.unpriced === 0,
+  );
+  const inDoubt = new Set(bearing.map(({ fillUp }) => tankHolding(history, fillUp)));
+  const sound = inDoubt.size > 0 && sumOfTanks(history.tanks.filter((tank) => !inDoubt.has(tank)))?.priced;
   return {
     value,
     caption: formats.count(tankCount, 'tank'),
-    doubt: doubts.all.find(({ fillUp }) => tankHolding(history, fillUp)?.unpriced === 0),
+    doubt: bearing[0],
+    isSameWithoutDoubts: !!sound && formats.costPerDistance(sound.costPerDistance) === value,
     summary: overTanksText(formats.money(cost), distance, tankCount, formats),
     sum: costPerDistanceSum(lifetime.priced, formats),
     notes: [
@@ -134,7 +141,9 @@ export function yearlyStat({ history, figures: { projection }, doubts, formats }
           })
         : t`from ${dayCount} days`,
     doubt: doubts.all.find(
-      (doubt) => doubt.kind === 'longGap' || (bearsOnSpend(doubt) && stopOf(history, doubt.fillUp) !== first),
+      (doubt) =>
+        ['longGap', 'wrongYear', 'jump'].includes(doubt.kind) ||
+        (bearsOnSpend(doubt) && stopOf(history, doubt.fillUp) !== first),
     ),
     summary:
       count > 0

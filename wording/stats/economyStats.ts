@@ -1,34 +1,48 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Doubt } from '@/domain/doubts/doubts';
-import { isInEstimate } from '@/domain/figures/estimate';
-import type { Lifetime } from '@/domain/figures/figures';
+import { sumWithoutDoubts } from '@/domain/doubts/openDoubts';
+import { differenceBetween } from '@/domain/figures/clearDifference';
+import { isInEstimate, tankfulOf } from '@/domain/figures/estimate';
 import { totalFuel } from '@/domain/log/fuel';
 import { stopOf } from '@/domain/log/history';
 import type { Tank } from '@/domain/log/stops';
 import { dateOf, totalDistance } from '@/domain/log/tanks';
-import { compareFuelUse, type FuelUse } from '@/domain/numbers/units';
+import { ratio, times } from '@/domain/numbers/ratio';
+import type { FuelUse } from '@/domain/numbers/units';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
 
-import { leftOutNotes, needsTank, overTanksText, type AmountStat, type EconomyStat, type MissingFigure } from './stat';
+import {
+  leftOutNotes,
+  needsTank,
+  overTanksText,
+  perDistanceText,
+  wayOf,
+  type AmountStat,
+  type EconomyStat,
+  type MissingFigure,
+} from './stat';
 import { distanceSum } from './sums';
 
 const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
   t`${{ volume: formats.volume(fuelUse.volume) }} over ${{ distance: formats.distance(fuelUse.distance) }}`;
 
-/** None with one tank, which is the average. None either while any tank, and so the average, is in doubt. */
-function verdictOn(lifetime: Lifetime, { doubts, formats }: Logbook): EconomyStat['verdict'] {
-  if (lifetime.tankCount < 2 || doubts.tanks.size > 0) return undefined;
-  const { verdict: kind, ...comparison } = compareFuelUse(lifetime.latest, lifetime);
-  if (kind === 'similar') return { kind, text: t`About average` };
-  const [percent, unit] = [formats.percent(comparison.percent), formats.distanceUnit];
-  const text =
-    kind === 'better'
-      ? t`Better than average: ${percent} less fuel per ${unit}`
-      : t`Worse than average: ${percent} more fuel per ${unit}`;
-  return { kind, text };
+/** The latest tank against the earlier ones. None while it is in doubt itself. */
+function comparisonOf({ history: { tanks }, doubts, formats }: Logbook): EconomyStat['comparison'] {
+  const [latest, earlier] = [tanks[tanks.length - 1]!, tanks.slice(0, -1)];
+  if (earlier.length === 0 || doubts.tanks.has(latest)) return undefined;
+  const difference = differenceBetween([latest], earlier);
+  const [percent, unit] = [formats.percent(difference.percent), formats.distanceUnit];
+  const texts = {
+    better: () => t`Better than usual: ${percent} less fuel per ${unit}`,
+    worse: () => t`Worse than usual: ${percent} more fuel per ${unit}`,
+    less: () => t`${percent} less fuel per ${unit} than earlier tanks`,
+    more: () => t`${percent} more fuel per ${unit} than earlier tanks`,
+    same: () => t`As much fuel per ${unit} as earlier tanks`,
+  };
+  return { verdict: difference.verdict, text: texts[difference.verdict ?? wayOf(difference)]() };
 }
 
 export function tankStats(
@@ -50,26 +64,36 @@ export function tankStats(
   });
   const tanks = formats.count(lifetime.tankCount, 'tank');
   return {
-    latest: { ...ofTank(lifetime.latest), verdict: verdictOn(lifetime, logbook) },
+    latest: { ...ofTank(lifetime.latest), comparison: comparisonOf(logbook) },
     best: ofTank(lifetime.best, t`This tank used the least fuel per distance.`),
     worst: ofTank(lifetime.worst, t`This tank used the most fuel per distance.`),
     average: {
       fuelUse: lifetime,
       caption: tanks,
       doubt: [...doubts.tanks.values()][0],
+      withoutDoubts: sumWithoutDoubts(history.tanks, doubts),
       summary: overTanksText(formats.volume(lifetime.volume), lifetime.distance, lifetime.tankCount, formats),
       notes: leftOutNotes(totals, 'volume', ({ volume }) => formats.volume(volume)),
     },
   };
 }
 
-export function estimateStat({ history, figures: { estimate }, doubts, formats }: Logbook): EconomyStat | null {
+export function estimateStat({
+  vehicle,
+  history,
+  figures: { estimate },
+  doubts,
+  formats,
+}: Logbook): EconomyStat | null {
   if (!estimate) return null;
-  const { from, fillUpCount: count, missed, costPerDistance } = estimate;
+  const { from, fillUpCount: count, missed, priced } = estimate;
+  const tankful = tankfulOf(vehicle, history);
+  const [volume, percent] = [
+    formats.volume(tankful),
+    formats.percent(times(ratio(tankful, estimate.volume), ratio(100, 1))),
+  ];
   const n = formats.integer(count);
-  const cost =
-    costPerDistance &&
-    t`About ${{ price: formats.costPerDistance(costPerDistance) }} per ${{ unit: formats.distanceUnit }}`;
+  const cost = priced && perDistanceText(priced.costPerDistance, true, formats);
   const lastReading = history.readings[history.readings.length - 1]!;
   const isWaiting = history.stops[history.stops.length - 1] !== lastReading;
   return {
@@ -84,7 +108,7 @@ export function estimateStat({ history, figures: { estimate }, doubts, formats }
       missed.length > 0 &&
         t`Left out: ${{ distance: formats.distance(totalDistance(missed)) }} and ${{ volume: formats.volume(totalFuel(missed).volume) }}, where a fill-up was missed.`,
       isWaiting && t`Left out: fuel bought since your last reading, which counts at the next one.`,
-      t`It is only an estimate, because the tank may be fuller or emptier now than it was then. No other figure uses it.`,
+      t`The tank may be fuller or emptier now than it was then, so this can be out by one tankful: ${volume}, or ${percent}.`,
     ].filter((note) => note !== false),
   };
 }

@@ -1,11 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Doubt } from '@/domain/doubts/doubts';
-import { doubtIn, tankDoubtIn } from '@/domain/doubts/openDoubts';
-import { ALL_TIME, type Period } from '@/domain/figures/periods';
-import { inDistanceUnit } from '@/domain/figures/vehicleComparison';
+import { doubtIn, sumWithoutDoubts } from '@/domain/doubts/openDoubts';
 import { monthOf } from '@/domain/numbers/days';
 import type { DistanceUnit, EconomyUnit, FuelUse } from '@/domain/numbers/units';
+import type { RunningCosts } from '@/domain/service-book/runningCosts';
+import { inDistanceUnit, type VehiclePeriod } from '@/domain/service-book/vehicleComparison';
 import type { Logbook } from '@/services/store/derive';
 import { createFormats, type Formats } from '@/utils/formats';
 import { doubtLabel } from '@/wording/doubts';
@@ -18,23 +18,31 @@ export function unpricedNote(count: number, formats: Formats): string {
   });
 }
 
-/** What a period's distance and spend leave out. */
-export function periodNotes(
-  { vehicle, locale }: Logbook,
-  period: Period,
-  distanceUnit = vehicle.distanceUnit,
-): string[] {
-  const formats = createFormats(locale, { ...vehicle, distanceUnit });
-  const { notLogged } = inDistanceUnit({ vehicle, period }, distanceUnit);
+/** What a period's distance and spend leave out. `formats` are in the unit that it is shown in. */
+export function periodNotes(one: VehiclePeriod, unit: DistanceUnit, { locale }: Logbook, formats: Formats): string[] {
+  const { period } = one;
+  const { notLogged, missedDistance } = inDistanceUnit(one, unit);
   const notes = [];
   if (notLogged) {
     const [distance, month] = [formats.distance(notLogged), locale.month(monthOf(period.notLogged!.since), 'long')];
     notes.push(t`Plus ${distance} not logged since ${month}.`);
   }
-  if (period.spend !== null && period.unpriced > 0) {
-    notes.push(unpricedNote(period.unpriced, formats));
+  if (missedDistance) {
+    notes.push(
+      t`Includes ${{ distance: formats.distance(missedDistance) }} with missed fill-ups, whose cost is not counted.`,
+    );
   }
+  if (period.spend !== null && period.unpriced > 0) notes.push(unpricedNote(period.unpriced, formats));
   return notes;
+}
+
+/** What a total is made of, where that is more than fuel. */
+export function costPartsText(
+  { fuel, services }: Pick<RunningCosts, 'fuel' | 'services'>,
+  formats: Formats,
+): string | undefined {
+  if (services === 0) return undefined;
+  return t`Fuel ${{ fuelCost: formats.money(fuel) }}, services ${{ serviceCost: formats.money(services) }}`;
 }
 
 /** A period of one vehicle, as a row writes it. */
@@ -46,7 +54,7 @@ export interface PeriodText {
   readonly notes: readonly string[];
   readonly doubt: Doubt | undefined;
   readonly average: FuelUse | null;
-  readonly isAverageInDoubt: boolean;
+  readonly withoutDoubts: FuelUse | null | undefined;
   /** The vehicle's own, for its average. */
   readonly formats: Formats;
 }
@@ -54,26 +62,32 @@ export interface PeriodText {
 export function describePeriod(
   title: string,
   logbook: Logbook,
-  period: Period,
+  one: VehiclePeriod,
   distanceUnit: DistanceUnit,
 ): PeriodText {
   const { vehicle, locale, doubts } = logbook;
+  const { period, costs } = one;
   const formats = createFormats(locale, { ...vehicle, distanceUnit });
-  const { distance, costPerDistance } = inDistanceUnit({ vehicle, period }, distanceUnit);
-  const estimate = period.name === ALL_TIME && !period.average ? logbook.figures.estimate : null;
+  const { distance, costPerDistance } = inDistanceUnit(one, distanceUnit);
   const isEmpty = period.fillUpCount === 0;
+  const rate = costPerDistance && `${formats.costPerDistance(costPerDistance)}/${formats.distanceUnit}`;
   return {
     title,
     amounts: distance ? formats.distance(distance) : isEmpty ? t`No fill-ups` : t`No readings`,
-    spend: period.spend !== null ? formats.money(period.spend) : isEmpty ? null : t`No prices`,
-    costPerDistance: costPerDistance && `${formats.costPerDistance(costPerDistance)}/${formats.distanceUnit}`,
+    spend: costs.total !== null ? formats.money(costs.total) : isEmpty ? null : t`No prices`,
+    costPerDistance: rate && period.estimate ? t`about ${rate}` : rate,
     notes: [
-      ...(isEmpty || period.average ? [] : [estimate ? t`Estimated economy` : t`No full-to-full tank`]),
-      ...periodNotes(logbook, period, distanceUnit),
-    ],
+      costPartsText(costs, formats) ?? [],
+      isEmpty || period.average
+        ? []
+        : period.estimate
+          ? t`Estimated, with no full-to-full tank`
+          : t`No full-to-full tank`,
+      periodNotes(one, distanceUnit, logbook, formats),
+    ].flat(),
     doubt: doubtIn(doubts, period),
-    average: period.average ?? estimate,
-    isAverageInDoubt: tankDoubtIn(doubts, period) !== undefined,
+    average: period.average ?? period.estimate,
+    withoutDoubts: sumWithoutDoubts(period.tanks, doubts),
     formats: logbook.formats,
   };
 }

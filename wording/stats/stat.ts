@@ -1,12 +1,14 @@
 import { msg, plural, t } from '@lingui/core/macro';
 
 import type { Doubt } from '@/domain/doubts/doubts';
+import type { Difference } from '@/domain/figures/clearDifference';
 import type { Totals } from '@/domain/figures/figures';
 import type { Fuel } from '@/domain/log/fuel';
 import type { History } from '@/domain/log/history';
 import type { Tank } from '@/domain/log/stops';
 import type { Exact } from '@/domain/numbers/decimal';
-import type { Comparison, FuelUse } from '@/domain/numbers/units';
+import { round, type Ratio } from '@/domain/numbers/ratio';
+import type { FuelUse } from '@/domain/numbers/units';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { translated } from '@/utils/translated';
@@ -38,12 +40,16 @@ export interface EconomyStat extends Explained {
   fuelUse: FuelUse;
   /** Its fill-ups are listed. */
   tank?: Tank;
-  verdict?: { kind: Comparison['verdict']; text: string };
+  comparison?: { verdict: Difference['verdict']; text: string };
+  /** What it would be without the tanks in doubt, where that could be the same as shown. */
+  withoutDoubts?: FuelUse | null;
 }
 
 export interface AmountStat extends Explained {
   value: string;
   unit?: string;
+  /** It would be shown the same without the tanks in doubt. */
+  isSameWithoutDoubts?: boolean;
   /** To key into a calculator. Null where there is nothing to work out. */
   sum: string | null;
 }
@@ -54,6 +60,11 @@ export interface MissingFigure {
 }
 
 export type Stat = EconomyStat | AmountStat;
+
+/** Which way a difference goes, as it is shown. */
+export function wayOf({ isLower, percent }: Omit<Difference, 'verdict'>): 'less' | 'more' | 'same' {
+  return round(percent, 1) === 0 ? 'same' : isLower ? 'less' : 'more';
+}
 
 const LEFT_OUT = {
   baseline: (amount: string) =>
@@ -93,4 +104,9 @@ export function overTanksText(amount: string, length: Exact, count: number, form
     one: `${amount} over ${distance} in ${n} tank`,
     other: `${amount} over ${distance} in ${n} tanks`,
   });
+}
+
+export function perDistanceText(cost: Ratio, isEstimate: boolean, formats: Formats): string {
+  const [price, unit] = [formats.costPerDistance(cost), formats.distanceUnit];
+  return isEstimate ? t`About ${price} per ${unit}` : t`${price} per ${unit}`;
 }

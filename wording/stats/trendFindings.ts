@@ -1,73 +1,70 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { hiddenInAverage, longRunChange, priceChange, recentChange, type Change } from '@/domain/figures/trend';
+import type { Difference } from '@/domain/figures/clearDifference';
+import { longRunChange, priceChange, recentChange, type Change } from '@/domain/figures/trend';
 import { fullsNeededFor, hasDroppedTank } from '@/domain/log/history';
 import { dateOf } from '@/domain/log/tanks';
-import { monthOf } from '@/domain/numbers/days';
-import type { Comparison } from '@/domain/numbers/units';
+import { yearOf } from '@/domain/numbers/days';
 import { pricesByDate, tanksByDate, type Logbook } from '@/services/store/derive';
 import { sentences } from '@/utils/text';
+
+import { wayOf } from './stat';
 
 /** What Trend's chart shows. */
 export type Measure = 'economy' | 'price';
 
-/** A sentence that answers "is it getting worse?". One that rests on a doubt says so, and gives no verdict. */
+/** A sentence that answers "is it getting worse?". One that includes a doubt says so, and gives no verdict. */
 export interface Finding {
-  readonly kind: Comparison['verdict'] | 'inDoubt';
+  readonly kind: Difference['verdict'] | 'inDoubt';
   readonly text: string;
 }
 
-function changeText({ verdict, against, ...change }: Change, { locale, formats }: Logbook): string {
-  const [percent, unit] = [formats.percent(change.percent), formats.distanceUnit];
-  const month = locale.month(monthOf(dateOf(change.older[0]!)), 'long');
-  if (against === 'firstYear') {
-    return verdict === 'better'
-      ? t`Your last 12 months used ${percent} less fuel per ${unit} than the 12 months from ${month}.`
-      : t`Your last 12 months used ${percent} more fuel per ${unit} than the 12 months from ${month}.`;
+function changeText(change: Change, { locale, formats }: Logbook): string {
+  const [percent, unit, way] = [formats.percent(change.percent), formats.distanceUnit, wayOf(change)];
+  const newest = dateOf(change.newer[change.newer.length - 1]!);
+  if (change.against === 'firstYear') {
+    const [year, firstYear] = [newest, dateOf(change.older[0]!)].map((day) => locale.year(yearOf(day))) as [
+      string,
+      string,
+    ];
+    return {
+      less: t`In ${year} you used ${percent} less fuel per ${unit} than in ${firstYear}.`,
+      more: t`In ${year} you used ${percent} more fuel per ${unit} than in ${firstYear}.`,
+      same: t`In ${year} you used as much fuel per ${unit} as in ${firstYear}.`,
+    }[way];
   }
-  if (against === 'firstFive') {
-    return verdict === 'better'
-      ? t`Your last five tanks used ${percent} less fuel per ${unit} than your first five.`
-      : t`Your last five tanks used ${percent} more fuel per ${unit} than your first five.`;
-  }
-  return against === 'yearBefore'
+  const date = formats.date(newest);
+  return change.against === 'yearBefore'
     ? {
-        better: t`Your last five tanks used ${percent} less fuel per ${unit} than in the same season a year before.`,
-        worse: t`Your last five tanks used ${percent} more fuel per ${unit} than in the same season a year before.`,
-        similar: t`Your last five tanks used about as much fuel per ${unit} as in the same season a year before.`,
-      }[verdict]
+        less: t`The five tanks up to ${date} used ${percent} less fuel per ${unit} than in the same season a year before.`,
+        more: t`The five tanks up to ${date} used ${percent} more fuel per ${unit} than in the same season a year before.`,
+        same: t`The five tanks up to ${date} used as much fuel per ${unit} as in the same season a year before.`,
+      }[way]
     : {
-        better: t`Your last five tanks used ${percent} less fuel per ${unit} than the five before them.`,
-        worse: t`Your last five tanks used ${percent} more fuel per ${unit} than the five before them.`,
-        similar: t`Your last five tanks used about as much fuel per ${unit} as the five before them.`,
-      }[verdict];
+        less: t`The five tanks up to ${date} used ${percent} less fuel per ${unit} than the five before them.`,
+        more: t`The five tanks up to ${date} used ${percent} more fuel per ${unit} than the five before them.`,
+        same: t`The five tanks up to ${date} used as much fuel per ${unit} as the five before them.`,
+      }[way];
 }
 
-function latestText(latest: Comparison, { formats }: Logbook): string {
-  const percent = formats.percent(latest.percent);
-  return latest.verdict === 'better'
-    ? t`The latest alone used ${percent} less.`
-    : t`The latest alone used ${percent} more.`;
+function verdictText(change: Change): string | false {
+  if (change.verdict) return change.verdict === 'better' ? t`That is clearly better.` : t`That is clearly worse.`;
+  return wayOf(change) !== 'same' && t`That could be chance.`;
 }
 
 function ofTanks(logbook: Logbook): Finding[] {
   const tanks = tanksByDate(logbook);
-  return [recentChange(tanks), longRunChange(tanks)].flatMap((change): Finding[] => {
-    if (!change) return [];
-    const latest = hiddenInAverage(change);
-    const text = sentences(changeText(change, logbook), latest && latestText(latest, logbook));
+  const changes = [recentChange(tanks), longRunChange(tanks)].filter((change) => change !== null);
+  return changes.map((change) => {
+    const text = changeText(change, logbook);
     const count = [...change.newer, ...change.older].filter((tank) => logbook.doubts.tanks.has(tank)).length;
-    if (count === 0) return [{ kind: change.verdict, text }];
+    if (count === 0) return { kind: change.verdict, text: sentences(text, verdictText(change)) };
     const n = logbook.formats.integer(count);
-    return [
-      {
-        kind: 'inDoubt',
-        text: sentences(
-          text,
-          plural(count, { one: `This rests on ${n} tank to check.`, other: `This rests on ${n} tanks to check.` }),
-        ),
-      },
-    ];
+    const note = plural(count, {
+      one: `This includes ${n} tank that may be wrong.`,
+      other: `This includes ${n} tanks that may be wrong.`,
+    });
+    return { kind: 'inDoubt', text: sentences(text, note) };
   });
 }
 
@@ -78,22 +75,18 @@ function ofPrices(logbook: Logbook): Finding[] {
   const [price, average] = [formats.unitPrice(change.latest), formats.priceValue(change.average)];
   const [percent, date] = [formats.percent(change.percent), formats.date(change.fillUps[0]!.date)];
   const text = {
-    better: t`You last paid ${price}, ${percent} below your average of ${average} since ${date}.`,
-    worse: t`You last paid ${price}, ${percent} above your average of ${average} since ${date}.`,
-    similar: t`You last paid ${price}, close to your average of ${average} since ${date}.`,
-  }[change.verdict];
+    less: t`You last paid ${price}, ${percent} below your average of ${average} since ${date}.`,
+    more: t`You last paid ${price}, ${percent} above your average of ${average} since ${date}.`,
+    same: t`You last paid ${price}, the same as your average since ${date}.`,
+  }[wayOf(change)];
   const count = change.fillUps.filter(({ id }) => doubts.prices.has(id)).length;
-  if (count === 0) return [{ kind: change.verdict, text }];
+  if (count === 0) return [{ kind: null, text }];
   const n = formats.integer(count);
-  return [
-    {
-      kind: 'inDoubt',
-      text: sentences(
-        text,
-        plural(count, { one: `This rests on ${n} price to check.`, other: `This rests on ${n} prices to check.` }),
-      ),
-    },
-  ];
+  const note = plural(count, {
+    one: `This includes ${n} price that may be wrong.`,
+    other: `This includes ${n} prices that may be wrong.`,
+  });
+  return [{ kind: 'inDoubt', text: sentences(text, note) }];
 }
 
 /** For a measure that has a chart. */
