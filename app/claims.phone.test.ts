@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { launch, logSummary, press, shows, stat } from '@/testing/phone';
+import { launch, logSummary, pickDate, press, shows, stat, type } from '@/testing/phone';
 import { fillUp, records, service, vehicle, weekly } from '@/testing/records';
 
 const asPartials = (fillUps, from = 0) => fillUps.map((row, i) => ({ ...row, isPartial: i >= from }));
@@ -76,4 +76,15 @@ test('a wrong year in the first row is mended in one tap', async () => {
   await press('1 fill-up to check', 'Change Mar 1, 2025 to Mar 1, 2026', 'Done', 'Stats');
   // 162 in 21 days.
   expect(stat('yearly')).toHaveTextContent('$2,815.71');
+});
+
+test('a new fill-up with last year’s date is offered this year’s', async () => {
+  const database = await launch(records({ fillUps: weekly(40, 30) }));
+  await press('Add fill-up');
+  await pickDate(new Date(2025, 2, 15, 12));
+  await type({ Odometer: '11000', Volume: '30', Price: '1.80' });
+  await press('Save', 'Change Mar 15, 2025 to Mar 15, 2026');
+  expect(shows(/must increase/)).toBe(false);
+  await press('Save');
+  expect(database.records.fillUps[2].date).toBe('2026-03-15');
 });

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { ChoiceChips, type Choice } from '@/components/base/ChoiceChips';
 import { FormViewsContext } from '@/components/form/FormViewsContext';
@@ -9,6 +9,8 @@ import { TextField } from '@/components/form/TextField';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useProvided } from '@/contexts/provided';
 import { useRecords } from '@/contexts/StoreContext';
+import type { Day } from '@/domain/numbers/days';
+import { setValues } from '@/hooks/editors/setValues';
 import type { FillUpForm, FillUpValues } from '@/services/forms/fillUpForm';
 import { vehiclesThatFit } from '@/services/review/fittingFixes';
 import { shownVehicleNames } from '@/utils/vehicleNames';
@@ -18,6 +20,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
   const navigation = useNavigation();
   const { vehicle, formats } = useLogbook();
   const records = useRecords();
+  const form = useFormContext<FillUpValues>();
   const date = useWatch<FillUpValues, 'date'>({ name: 'date' });
   const { field, fieldState } = useController<FillUpValues, 'odometer'>({ name: 'odometer' });
   const { field: noReading } = useController<FillUpValues, 'hasNoReading'>({ name: 'hasNoReading' });
@@ -26,7 +29,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
   const previous = rules.previousOn(date);
 
   // Every reading begins like a trip, so nothing is offered while it is being typed.
-  const { trip, clash, misfit } =
+  const { trip, clash, misfit, likelyDate } =
     fieldState.invalid || !isTyping ? rules.odometerHelp({ date, odometer: field.value }) : {};
   const choices: Choice[] = [];
   for (const { id } of misfit ? vehiclesThatFit(records, misfit, vehicle.id) : []) {
@@ -38,6 +41,14 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
   if (trip) {
     const label = t`Trip of ${{ distance: formats.distance(trip.distance) }}: ${{ reading: formats.distanceValue(trip.odometer) }}`;
     choices.push({ label, onPress: () => field.onChange(trip.text) });
+  }
+  if (likelyDate) {
+    const label = t`Change ${{ date: formats.date(date as Day) }} to ${{ otherDate: formats.date(likelyDate) }}`;
+    const onPress = () => {
+      setValues(form, { date: likelyDate });
+      void form.trigger('odometer');
+    };
+    choices.push({ label, onPress });
   }
   if (clash && fieldState.invalid) {
     // Pushed, so that this form waits underneath.

@@ -50,7 +50,7 @@ export function YearWorking({ period, costs }: VehiclePeriod) {
   return (
     <View testID="year-working" style={styles.working}>
       {driven && <Readings driven={driven} />}
-      <Detail>{boughtText(period, formats)}</Detail>
+      {period.fillUpCount > 0 && <Detail>{boughtText(period, formats)}</Detail>}
       {average && (
         <>
           <Detail>{averageText(average, formats)}</Detail>

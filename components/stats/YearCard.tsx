@@ -104,7 +104,7 @@ export function YearCard() {
       ))}
       {doubt && <DoubtChip doubt={doubt} />}
       {spend !== null && <MonthBars year={year.name} />}
-      {months.size > 0 && <Button label={t`All years`} size="sm" onPress={() => navigation.navigate('Years')} />}
+      <Button label={t`All years`} size="sm" onPress={() => navigation.navigate('Years')} />
     </Panel>
   );
 }

@@ -9,7 +9,11 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { space } from '@/theme';
 import { findingsOf, type Measure } from '@/wording/stats/trendFindings';
 
-const LOOKS = { ...VERDICT_LOOKS, inDoubt: { name: 'help-circle', tone: 'caution' } } as const;
+const LOOKS = {
+  ...VERDICT_LOOKS,
+  plain: { name: 'analytics-outline', tone: 'detail' },
+  inDoubt: { name: 'help-circle', tone: 'caution' },
+} as const;
 
 /** What the chart shows, in words, given enough history. */
 export function Findings({ measure }: { measure: Measure }) {
@@ -19,7 +23,7 @@ export function Findings({ measure }: { measure: Measure }) {
     <Panel testID="trend-change" style={styles.panel}>
       {findings.map(({ kind, text }) => (
         <View key={text} style={layout.row}>
-          {kind && <Icon {...LOOKS[kind]} />}
+          <Icon {...LOOKS[kind ?? 'plain']} />
           <AppText size="sm" weight="medium" style={layout.fill}>
             {text}
           </AppText>

@@ -1,10 +1,11 @@
-import { ALL_TIME, periodsOf } from '@/domain/figures/periods';
+import { ALL_TIME, monthsOf, periodsOf } from '@/domain/figures/periods';
 import { buildHistory } from '@/domain/log/history';
+import { yearOf } from '@/domain/numbers/days';
 import { exact } from '@/domain/numbers/decimal';
 import { round } from '@/domain/numbers/ratio';
 import { service, weekly } from '@/testing/records';
 
-import { costOf, runningCosts, servicesByYear } from './runningCosts';
+import { costOf, runningCosts, servicesByYear, yearsWithCosts } from './runningCosts';
 import { readingsOf } from './serviceReadings';
 
 const allTimeOf = (history) => periodsOf(history, () => ALL_TIME).get(ALL_TIME);
@@ -39,6 +40,21 @@ test('per distance they need a tank or an estimate, and go as far as the highest
   expect(costsOf(weekly(40, 30), { odometer: '10800' }).perDistance).toMatchObject({
     isEstimate: false,
     distance: exact('800'),
+  });
+});
+
+test('a year has its own services, and a year with only a cost is a year too', () => {
+  const history = buildHistory(weekly(40, 30, 30));
+  const readings = readingsOf(history, [
+    service({ date: '2027-01-05', odometer: '15000', cost: '70.00' }),
+    service({ date: '2026-05-01', odometer: '11500', cost: '30.00' }),
+    service({ date: '2024-05-01', cost: '9.00' }),
+    service({ date: '2023-05-01' }),
+  ]);
+  expect(yearsWithCosts(monthsOf(history), readings)).toEqual(['2024', '2026', '2027']);
+  expect(runningCosts(periodsOf(history, yearOf).get('2026'), readings)).toMatchObject({
+    services: exact('30'),
+    perDistance: { distance: exact('1500'), upTo: exact('11500') },
   });
 });
 

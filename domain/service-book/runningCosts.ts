@@ -41,6 +41,8 @@ export interface RunningCosts {
     /** What its services since the log's first reading cost, and how far the vehicle went. */
     readonly services: Exact;
     readonly distance: Exact;
+    /** A service’s reading, where the distance runs on past the last fill-up to it. */
+    readonly upTo: Exact | null;
   } | null;
 }
 
@@ -53,10 +55,11 @@ function perDistanceOf(
   if (!fuel) return null;
   const [first, last] = [readings[0]!, readings[readings.length - 1]!];
   const highest = entered.find(({ date }) => date.startsWith(period.name))?.odometer ?? 0;
-  const distance = add(period.driven!.distance, highest > last.odometer ? subtract(highest, last.odometer) : 0);
+  const upTo = highest > last.odometer ? highest : null;
+  const distance = add(period.driven!.distance, subtract(upTo ?? last.odometer, last.odometer));
   const cost = costOf(services.filter(({ date }) => date >= first.date)) ?? 0;
   const total = cost > 0 ? plus(fuel.costPerDistance, ratio(cost, distance)) : fuel.costPerDistance;
-  return { total, fuel, isEstimate: !period.average, services: cost, distance };
+  return { total, fuel, isEstimate: !period.average, services: cost, distance, upTo };
 }
 
 export function runningCosts(period: Period, readings: Readings): RunningCosts {

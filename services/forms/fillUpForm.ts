@@ -11,7 +11,7 @@ import {
 import type { Purchase } from '@/domain/log/price';
 import type { FillUp, Identity } from '@/domain/log/records';
 import { odometerOf } from '@/domain/log/stops';
-import { isDay, type Day } from '@/domain/numbers/days';
+import { addMonths, isDay, type Day } from '@/domain/numbers/days';
 import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
 import type { VolumeUnit } from '@/domain/numbers/units';
 import type { Logbook } from '@/services/store/derive';
@@ -120,7 +120,7 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
 
   const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);
 
-  /** For an odometer reading that does not fit: the reading, the trip that it may be, and the fill-up that it clashes with. */
+  /** For an odometer reading that does not fit: the reading, the trip that it may be, the fill-up that it clashes with, and a year in which it would not. */
   function odometerHelp({ date, odometer: text }: Pick<FillUpValues, 'date' | 'odometer'>) {
     const odometer = readOdometer(text, ignoreErrors());
     if (odometer === undefined || !isDay(date)) return {};
@@ -128,8 +128,10 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
     const clash = clashAt(date, odometer);
     const isOdd = clash || (previous && jumpBetween(previous, { date, odometer }, vehicle.distanceUnit));
     const afterTrip = text !== defaults.odometer && odometerAfterTrip(odometer, previous?.odometer ?? 0);
+    const otherYears = clash ? [addMonths(date, 12), addMonths(date, -12)] : [];
     return {
       clash,
+      likelyDate: otherYears.find((day) => day <= today() && previousOn(day) && !clashAt(day, odometer)),
       misfit: isOdd ? { date, odometer } : undefined,
       trip: afterTrip && { distance: odometer, odometer: afterTrip, text: shownAs(afterTrip, 'odometer', locale).text },
     };

@@ -29,9 +29,9 @@ import { distanceSum } from './sums';
 const fuelOverDistance = (fuelUse: FuelUse, formats: Formats) =>
   t`${{ volume: formats.volume(fuelUse.volume) }} over ${{ distance: formats.distance(fuelUse.distance) }}`;
 
-/** The latest tank against the earlier ones. None while it is in doubt itself. */
+/** The latest tank against the earlier ones that are not in doubt. None while it is in doubt itself. */
 function comparisonOf({ history: { tanks }, doubts, formats }: Logbook): EconomyStat['comparison'] {
-  const [latest, earlier] = [tanks[tanks.length - 1]!, tanks.slice(0, -1)];
+  const [latest, earlier] = [tanks[tanks.length - 1]!, tanks.slice(0, -1).filter((tank) => !doubts.tanks.has(tank))];
   if (earlier.length === 0 || doubts.tanks.has(latest)) return undefined;
   const difference = differenceBetween([latest], earlier);
   const [percent, unit] = [formats.percent(difference.percent), formats.distanceUnit];

@@ -26,6 +26,9 @@ export function perDistanceNotes({ perDistance, services: all }: RunningCosts, f
       ? t`Per ${unit}, it is the estimated cost of fuel, plus the services over the distance driven.`
       : t`Per ${unit}, it is the fuel in your tanks over their distance, plus the services over the distance driven.`,
     `${over(fuel.cost, lengths[0])} + ${over(services, lengths[1])} = ${formats.costPerDistance(total)}`,
+    ...(perDistance.upTo
+      ? [t`That distance runs to the service at ${{ reading: formats.distance(perDistance.upTo) }}.`]
+      : []),
     ...(earlier > 0
       ? [t`Left out of that: ${{ amount: formats.money(earlier) }} of services from before your first reading.`]
       : []),

@@ -163,6 +163,10 @@ test('a first tank, or one in doubt, is compared with nothing', () => {
   expect([comparison(30), comparison(30, 30, 15)]).toEqual([undefined, undefined]);
 });
 
+test('an earlier tank that is in doubt is left out of the comparison', () => {
+  expect(statsOf(weekly(40, 30, 5, 30, 33)).latest.comparison.text).toBe('10% more fuel per km than earlier tanks');
+});
+
 test('an estimate says how far out it can be', () => {
   const { estimate } = statsOf(weekly(9, 8, 10, 6, 9, 7).map((row) => ({ ...row, isPartial: true })));
   expect(estimate.notes.at(-1)).toMatch(/can be out by one tankful: 10 L, or 25%\.$/);
