@@ -11,11 +11,16 @@ import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useCopyList } from '@/hooks/recovery/useCopyList';
 import { dayOf } from '@/utils/clock';
-import { dotted, sentences } from '@/utils/text';
+import { dotted, sentences, shortName } from '@/utils/text';
 import { translated } from '@/utils/translated';
 import { explainFailure } from '@/wording/failures';
 
-const REASONS = translated({ changes: msg`After that day’s changes`, replace: msg`Before a replace` });
+const REASONS = translated({
+  changes: msg`After that day’s changes`,
+  opening: msg`When the app was opened`,
+  import: msg`Before adding a file`,
+  replace: msg`Before a replace`,
+});
 
 export function EarlierCopies() {
   const locale = useLocale();
@@ -32,14 +37,15 @@ export function EarlierCopies() {
         <Detail tone="danger">{sentences(t`The last copy could not be made.`, explainFailure(listed.failure))}</Detail>
       ) : null}
       {listed?.copies.length === 0 && (
-        <Detail weight="semibold">{t`No copies yet. One is made after each day’s changes.`}</Detail>
+        <Detail weight="semibold">{t`No copies yet. One is made whenever your log changes.`}</Detail>
       )}
       {!!listed?.copies.length && (
         <PanelList>
           {listed.copies.map((copy) => {
+            const title = locale.moment(new Date(copy.time));
             const detail = dotted(
               REASONS[copy.reason],
-              locale.count(copy.vehicles, 'vehicle'),
+              copy.vehicleNames.map(shortName).join(', '),
               locale.count(copy.fillUps, 'fill-up'),
             );
             return (
@@ -47,8 +53,8 @@ export function EarlierCopies() {
                 {...row}
                 key={copy.name}
                 testID="earlier-copy"
-                title={locale.date(copy.day)}
-                label={`${locale.date(copy.day)}, ${detail}`}
+                title={title}
+                label={`${title}, ${detail}`}
                 detail={detail}
                 icon={<Icon name="time-outline" />}
                 onPress={() => restore(copy)}

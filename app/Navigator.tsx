@@ -12,6 +12,7 @@ import { TodayProvider } from '@/contexts/TodayContext';
 import type { AdBanner } from '@/services/ads/adBanner';
 import type { Routes } from '@/utils/routes';
 
+import { AddBackupPreview } from './AddBackupPreview';
 import { AllYears } from './AllYears';
 import { DoubtsReview } from './DoubtsReview';
 import { EarlierCopies } from './EarlierCopies';
@@ -79,6 +80,7 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
             <Stack.Screen name="Settings" component={SettingsMenu} />
             <Stack.Screen name="Copies" component={EarlierCopies} />
             <Stack.Screen name="Import" component={ImportPreview} />
+            <Stack.Screen name="AddBackup" component={AddBackupPreview} />
             <Stack.Screen name="Export" component={ExportChoices} />
           </Stack.Navigator>
           <WriteShield />

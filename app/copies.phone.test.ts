@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler } from 'react-native';
 
 import { writeBackup } from '@/services/storage/backupFormat';
 import { beforeStep, disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
+import { madeUpLog } from '@/testing/madeUpLog';
 import { addFillUp, launch, press, rows, settle, share, shows, type, willPick } from '@/testing/phone';
 import { fillUp, inIdOrder, records, weekly } from '@/testing/records';
 
@@ -26,9 +28,40 @@ describe('restoring onto a log', () => {
     ]);
     expect(buttons()).toEqual(['Add to my log', 'Replace my data', 'Cancel']);
     await press('Add to my log');
+    expect(database.records).toEqual(here);
+    await press('Add to my log');
+    expect(sizes()).toContain(4);
     expect(database.records.fillUps).toHaveLength(5);
     await press('Undo');
     expect(database.records).toEqual(here);
+  });
+
+  test('shows what is alike side by side, and what was deleted here left out', async () => {
+    const database = await launch(here);
+    await press(/11,500 km/, 'Delete', 'Delete');
+    const dearer = here.fillUps.map((row, i) => (i < 2 ? { ...row, pricePerUnit: '2.00', totalCost: '60.00' } : row));
+    willPick(writeBackup({ ...here, fillUps: dearer }));
+    await press('Settings', 'Restore backup', 'Add to my log');
+    expect(screen.getAllByTestId('alike-pair')[0]).toHaveTextContent(/^Mine.*\$54\.00Theirs.*\$60\.00/);
+    expect(screen.getByRole('button', { name: 'Add to my log' })).toBeDisabled();
+    await press('Take all theirs', 'Mar 22, 2026', 'Add to my log');
+    expect(database.records.fillUps).toEqual(dearer);
+  });
+
+  test('asks before a replace whose copy cannot be made', async () => {
+    const database = await launch(here);
+    willPick(writeBackup(records()));
+    await press('Settings', 'Restore backup');
+    beforeStep.mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    await press('Replace my data');
+    expect([shows(/^No copy of your log could be made first. The device is out of space/), database.records]).toEqual([
+      true,
+      here,
+    ]);
+    await press('Replace anyway');
+    expect(database.records.fillUps).toEqual([]);
   });
 
   test('by replacing can be undone, and leaves a copy that brings the log back after a restart', async () => {
@@ -40,7 +73,13 @@ describe('restoring onto a log', () => {
     screen.unmount();
     await launch(database);
     await press('Settings', 'Earlier copies');
-    await act(async () => fireEvent.press(screen.getAllByRole('button', { name: /Before a replace.*4 fill-ups/ })[0]));
+    await act(async () =>
+      fireEvent.press(
+        screen.getAllByRole('button', {
+          name: /^May 1, 2026, \d+:\d\d.[AP]M, Before a replace · Blue hatch · 4 fill-ups/,
+        })[0],
+      ),
+    );
     await settle();
     await press('Replace my data');
     expect(database.records.fillUps).toEqual(here.fillUps);
@@ -74,13 +113,13 @@ describe('Undo', () => {
 });
 
 describe('earlier copies', () => {
-  test('are one for a day’s changes, at most ten, and none but the newest older than 30 days', async () => {
+  test('follow the log, keep it as it was before each day’s changes, and are ten at most', async () => {
     await launch(records());
     for (const odometer of ['100', '600']) {
       await addFillUp(odometer, '30');
       await settle(1000);
     }
-    expect(sizes()).toEqual([2]);
+    expect(sizes()).toEqual([0, 2]);
     for (let day = 2; day <= 12; day++) {
       jest.setSystemTime(new Date(2026, 4, day, 12));
       await addFillUp(String(100 + 500 * day), '30');
@@ -90,10 +129,33 @@ describe('earlier copies', () => {
     jest.setSystemTime(new Date(2026, 8, 1, 12));
     await addFillUp('6600', '30');
     await settle(1000);
-    expect(sizes()).toEqual([14]);
+    expect(sizes()).toEqual([13, 14]);
   });
 
-  test('keep the day’s fuller one when a vehicle is deleted, and are made at once as the app leaves the screen', async () => {
+  test('outlast deleting the fill-ups one by one', async () => {
+    await launch(records({ fillUps: steady(3) }));
+    for (const reading of [/11,000 km/, /10,500 km/]) {
+      await press(reading, 'Delete', 'Delete');
+      await settle(1000);
+    }
+    expect(sizes()).toEqual([3, 1]);
+  });
+
+  test('catch up at a launch with an edit that they missed, and with nothing else', async () => {
+    const stored = records({ fillUps: madeUpLog(1200, 1) });
+    const edited = {
+      ...stored,
+      fillUps: stored.fillUps.map((row, i) => (i === 700 ? { ...row, note: 'Edited' } : row)),
+    };
+    for (const log of [stored, stored, edited]) {
+      await launch(log);
+      await settle(2000);
+      screen.unmount();
+    }
+    expect(copies().map(({ fillUps }) => fillUps)).toEqual([stored.fillUps, edited.fillUps]);
+  });
+
+  test('are made at once as the app leaves the screen', async () => {
     const listen = jest.spyOn(AppState, 'addEventListener');
     await launch(GARAGE);
     await settle(1000);
@@ -115,6 +177,16 @@ describe('earlier copies', () => {
     await press('Settings', 'Earlier copies');
     expect(shows('The last copy could not be made. The device is out of space.')).toBe(true);
   });
+});
+
+test('one vehicle’s backup is saved from its editor, and does not count as the log’s', async () => {
+  const database = await launch(GARAGE);
+  await press(/switch vehicle/, 'Manage vehicles', 'Blue hatch');
+  await share('Save a backup of this vehicle');
+  expect([JSON.parse(disk.get(shareAsync.mock.lastCall[0])).vehicles, database.records]).toEqual([
+    [GARAGE.vehicles[0]],
+    GARAGE,
+  ]);
 });
 
 test('the Log says when 20 fill-ups are in no backup, until one is saved, and a cancelled share can be taken back', async () => {

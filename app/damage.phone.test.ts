@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import { writeBackup } from '@/services/storage/backupFormat';
 import { NewerDatabaseError } from '@/services/storage/failures';
 import { beforeStep, disk } from '@/testing/fakeFileSystem';
 import { GARAGE } from '@/testing/garage';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
-import { launch, press, rows, settle, share, shows, stat, type, willPick } from '@/testing/phone';
+import { addFillUp, launch, press, rows, settle, share, shows, stat, type, willPick } from '@/testing/phone';
 import { records, weekly } from '@/testing/records';
 
 const FILE = 'file:///documents/SQLite/fuel-log.db';
@@ -16,6 +17,7 @@ const setAside = () => [...disk].filter(([uri]) => uri.includes('/damaged/')).ma
 /** The database cannot be opened for as long as the damaged file is in its place. */
 async function launchDamaged() {
   disk.set(FILE, 'damaged bytes').set(`${FILE}-journal`, 'its journal');
+  openDatabaseAsync.mockRejectedValue(MALFORMED);
   const database = new MemoryDatabase();
   await launch(database, { openRepository: () => (disk.has(FILE) ? Promise.reject(MALFORMED) : database.open()) });
   return database;
@@ -40,7 +42,7 @@ test('a damaged file is named as the cause, can be saved, and is set aside by a 
 
 test('starting afresh asks first, and so keeps the file when nothing can be rescued', async () => {
   await launchDamaged();
-  await press('Rescue what can be read', 'OK', 'Start afresh', 'Cancel');
+  await press('Recover my log', 'OK', 'Start afresh', 'Cancel');
   expect(disk.has(FILE)).toBe(true);
   await press('Start afresh', 'Start afresh');
   expect([shows('Start with your vehicle'), setAside().length]).toEqual([true, 2]);
@@ -59,7 +61,7 @@ test('damage that only a write meets leads to the same ways out', async () => {
   const database = await launch(GARAGE);
   database.failNextWrite = MALFORMED;
   await press('Reminders', 'Mark done', 'Repair');
-  expect(shows('Rescue what can be read')).toBe(true);
+  expect(shows('Recover my log')).toBe(true);
 });
 
 test('an unreadable odometer is reported, gives no false tank, and can be entered again', async () => {
@@ -77,17 +79,36 @@ test('an unreadable odometer is reported, gives no false tank, and can be entere
   expect([database.records.fillUps, screen.queryByTestId('unreadable')]).toEqual([sound, null]);
 });
 
-test('a rescue starts from the newest copy, and the next fill-up starts as missed', async () => {
-  const stored = records({ fillUps: weekly(40, 30, 30) });
+async function leaveCopyOf(stored) {
   await launch(stored);
   await settle(1000);
   screen.unmount();
+}
+
+test('a recovery starts from the newest copy, and says when that was made', async () => {
+  const stored = records({ fillUps: weekly(40, 30, 30) });
+  await leaveCopyOf(stored);
   const database = await launchDamaged();
-  await press('Rescue what can be read');
-  expect(shows('The copy of May 1, 2026, with what can still be read, gives 1 vehicle and 3 fill-ups.')).toBe(true);
-  await press('Keep these', 'Add fill-up');
-  expect(database.records.fillUps).toEqual(stored.fillUps);
-  expect(screen.getByRole('switch', { name: 'Missed a fill-up' })).toBeChecked();
+  await press('Recover my log');
+  expect(shows(/^The newest copy was made on May 1, 2026, .*It holds 1 vehicle and 3 fill-ups. Nothing newer/)).toBe(
+    true,
+  );
+  await press('Recover');
+  expect(database.records).toEqual(stored);
+});
+
+test('restoring an old backup in place of a damaged log keeps the newer copy', async () => {
+  await launch(records({ fillUps: weekly(40) }));
+  await addFillUp('10500', '30');
+  await settle(1000);
+  screen.unmount();
+  await launchDamaged();
+  willPick(writeBackup(records()));
+  await press('Restore backup', 'Restore');
+  await addFillUp('100', '30');
+  await settle(1000);
+  await press('Settings', 'Earlier copies');
+  expect(shows(/2 fill-ups$/)).toBe(true);
 });
 
 test('stopping a recovery at any step leaves the damaged file in its place, or the whole new log', async () => {

@@ -42,7 +42,10 @@ test('deleting names what goes too, and deleting the last vehicle returns to the
   await press('Delete');
   expect(database.records.activeVehicleId).toBe('car');
   await press('Blue hatch', 'Delete', 'Delete', 'Back');
-  expect([shows('Start with your vehicle'), database.records]).toEqual([true, NO_RECORDS]);
+  expect([shows('Start with your vehicle'), database.records]).toEqual([
+    true,
+    { ...NO_RECORDS, deletedIds: ['bike', 'car'] },
+  ]);
 });
 
 test.each([

@@ -200,6 +200,7 @@ test('leaving the page at any statement of a replace or an add leaves the log wh
     for (let messages = 1; !sizes.has(sizeAfter); messages += messages < 12 ? 2 : 9) {
       await app.press('Settings');
       await app.chooseBackup(backupOf(other));
+      if (button === 'Add to my log') await app.dialog.getByRole('button', { name: button }).click();
       await page.evaluate((left) => {
         const post = Worker.prototype.postMessage;
         Worker.prototype.postMessage = function (message) {

@@ -96,6 +96,12 @@ export async function tour(app, look) {
   await app.chooseFile('Import a file', TWO_TABLES);
   await app.page.getByTestId('import-changed').waitFor();
   await see('import of two tables');
+  await app.press('Back');
+  const changed = CROWDED.fillUps.map((row, i) => (i < 2 ? { ...row, volume: '29.125', note: UNBROKEN } : row));
+  await app.chooseBackup(
+    backupOf({ ...CROWDED, fillUps: [...changed, fillUp('2026-01-02', 1229500, 30, { pricePerUnit: '23480' })] }),
+  );
+  await see('adding a backup', 'Add to my log');
   await see('export', 'Back', 'Export spreadsheet');
   await app.choose('Choose dates');
   await see('export of any dates');

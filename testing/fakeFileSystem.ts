@@ -61,6 +61,10 @@ export class File extends Entry {
     disk.delete(this.uri);
   }
 
+  async text() {
+    return Buffer.from(await this.bytes()).toString();
+  }
+
   async bytes() {
     if (!this.exists) throw new Error('No such file');
     return new Uint8Array(Buffer.from(disk.get(this.uri)));

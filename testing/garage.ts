@@ -97,5 +97,4 @@ export const GARAGE_3 = {
   backedUpUntil: '2026-03-01T08:20:00.000Z',
   backedUpBeyond: 1,
   backupReminderFrom: 20,
-  newestLostAt: '2026-04-25T09:00:00.000Z',
 };

@@ -1,4 +1,5 @@
 import { NO_RECORDS, type Records } from '@/domain/log/records';
+import { joinLog } from '@/services/store/edits/everything';
 import type { ChosenFile } from '@/services/transfer/chosenFile';
 import type { Answers } from '@/services/transfer/import/answers';
 import { readTexts } from '@/services/transfer/import/bytes/readTexts';
@@ -30,7 +31,7 @@ export async function previewOf(
   const vehicles = parts.flatMap((part) => part.vehicles);
   const listed = (list: 'leftOut' | 'mended') =>
     vehicles
-      .flatMap(({ result }) => result?.[list] ?? [])
+      .flatMap(({ report }) => report?.[list] ?? [])
       .sort((a, b) => a.line - b.line)
       .map(({ findings, ...row }) => ({ ...row, reason: findings.map((one) => findingText(one, english)).join(' ') }));
   const asked = parts.flatMap(({ questions }) => questions.filter(({ chosen }) => !chosen));
@@ -55,4 +56,8 @@ export async function rowsOf(...args: Parameters<typeof previewOf>) {
   );
 }
 
-export const NOTHING = { vehicles: [], fillUps: [], updated: [], services: [] };
+const NONE = { fillUps: [], reminders: [], services: [] };
+export const NOTHING = { vehicles: [], ...NONE, updated: NONE };
+
+/** The edit that an import of these fill-ups makes. */
+export const adding = (fillUps) => joinLog({ ...NOTHING, fillUps });

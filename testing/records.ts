@@ -122,6 +122,6 @@ export function inIdOrder(all: Records): Records {
 }
 
 /** Records as a backup's JSON has them. */
-export function asBackup({ activeVehicleId, vehicles, fillUps, reminders, services }: Records) {
-  return { app: 'fuel-log', formatVersion: 4, activeVehicleId, vehicles, fillUps, reminders, services };
+export function asBackup({ activeVehicleId, vehicles, fillUps, reminders, services, deletedIds }: Records) {
+  return { app: 'fuel-log', formatVersion: 4, activeVehicleId, vehicles, fillUps, reminders, services, deletedIds };
 }

@@ -31,11 +31,15 @@ export interface Locale {
   withCurrency(amount: string, symbol: string): string;
   /** Dates are in the Gregorian calendar, as the periods and Android's date picker are. */
   date(day: Day): string;
+  /** With the time of day, where the device is. */
+  moment(moment: Date): string;
   /** Of "2026-03": "March 2026", "Mar" or "M". */
   month(month: string, length: keyof typeof MONTH_FORMATS): string;
   year(year: string): string;
   newVehicle(): Pick<Vehicle, 'distanceUnit' | 'volumeUnit' | 'economyUnit' | 'currency'>;
 }
+
+const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
 const MONTH_FORMATS = {
   long: { month: 'long', year: 'numeric' },
@@ -96,14 +100,17 @@ function unitsOfRegion(region: string | null) {
   return { distanceUnit: 'km', volumeUnit: 'L', economyUnit } as const;
 }
 
-/** Writes days, making the formatter only once it is needed. */
-function dayWriter(tag: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {
+function inGregorian(tag: string): string {
   const [language, keys] = tag.split('-u-');
   const numbering = /(?:^|-)(nu-\w+)/.exec(keys ?? '')?.[1];
-  const gregorian = `${language}-u-ca-gregory${numbering ? `-${numbering}` : ''}`;
+  return `${language}-u-ca-gregory${numbering ? `-${numbering}` : ''}`;
+}
+
+/** Writes days, making the formatter only once it is needed. */
+function dayWriter(tag: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (day) => {
-    format ??= new Intl.DateTimeFormat(gregorian, { ...options, timeZone: 'UTC' });
+    format ??= new Intl.DateTimeFormat(inGregorian(tag), { ...options, timeZone: 'UTC' });
     return isolated(format.format(utcMidnight(day)));
   };
 }
@@ -155,7 +162,13 @@ export function createLocale(device: DeviceLocale): Locale {
       symbolFollows
         ? amount + symbolGap + isolated(symbol)
         : isolated(symbol) + (/\p{L}$/u.test(symbol) ? NO_BREAK : symbolGap) + amount,
-    date: dayWriter(tag, { year: 'numeric', month: 'short', day: 'numeric' }),
+    date: dayWriter(tag, DATE_FORMAT),
+    moment: (moment) =>
+      isolated(
+        new Intl.DateTimeFormat(inGregorian(tag), { ...DATE_FORMAT, hour: 'numeric', minute: '2-digit' }).format(
+          moment,
+        ),
+      ),
     month: (month, length) => months[length](firstOf(month)),
     year: inLocalDigits,
     newVehicle: () => ({ ...unitsOfRegion(device.regionCode), currency: currency.symbol }),

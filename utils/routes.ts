@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Records } from '@/domain/log/records';
+
 export type TabRoutes = {
   Log: undefined;
   Stats: undefined;
@@ -22,6 +24,7 @@ export type Routes = {
   Settings: undefined;
   Copies: undefined;
   Import: { name: string; texts: readonly { name: string; text: string }[] };
+  AddBackup: { records: Records; isSaved: boolean };
   Export: undefined;
 };
 

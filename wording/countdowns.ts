@@ -46,7 +46,7 @@ function target({ distance, time }: Countdown, formats: Formats): string | null 
   return distance && t`due at ${{ reading: formats.distance(distance.dueAt!) }}`;
 }
 
-function intervalText({ intervalDistance, intervalMonths: count }: Reminder, formats: Formats): string {
+export function intervalText({ intervalDistance, intervalMonths: count }: Reminder, formats: Formats): string {
   const distance = intervalDistance ? formats.distance(whole(intervalDistance)) : '';
   if (!count) return t`Every ${distance}`;
   const n = formats.integer(count);

@@ -24,3 +24,6 @@ export function explainFailedOpening(error: unknown): string {
   const cause = causeOf(error);
   return cause === 'unknown' ? sentences(t`Nothing has been deleted.`, explainFailure(error)) : OPENING_ADVICE[cause];
 }
+
+export const setAsideText = () =>
+  t`The damaged file is set aside, untouched. You can save it from “Earlier copies” in Settings.`;

@@ -10,9 +10,12 @@ import type { FailedOpening } from '@/hooks/shell/useOpenedStore';
 import { causeOf } from '@/services/storage/failures';
 import { explainFailedOpening } from '@/wording/failures';
 
+import { RecoveryPreview } from './RecoveryPreview';
+
 /** Blocks the app while its database cannot be used. */
 export function OpenFailure({ error, retry }: FailedOpening) {
-  const { busyWith, lead, others } = useRecovery(retry);
+  const { busyWith, recovery, finish, cancel, lead, others } = useRecovery(retry);
+  if (recovery) return <RecoveryPreview {...recovery} busyWith={busyWith} onRecover={finish} onCancel={cancel} />;
   const again = { label: t`Retry`, onPress: () => !busyWith && retry() };
   const [first, ...rest] = causeOf(error) === 'damaged' ? [lead, ...others, again] : [again];
   return (

@@ -18,9 +18,6 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
   // Changing the vehicle leaves the switch alone, and so its reason too.
   const [startsPartial] = useState(rules.startsPartial);
   const partialHelper = startsPartial ? t`Starts on, like most recent ones` : t`Not filled to the top`;
-  const missedHelper = rules.startsMissed
-    ? t`Starts on: the rescue may have lost your newest`
-    : t`One before this was not logged`;
   return (
     <>
       <Panel style={styles.numbers}>
@@ -30,7 +27,7 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
         <SwitchField name="isPartial" label={t`Partial`} helper={partialHelper} />
       </Panel>
       <Panel>
-        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={missedHelper} />
+        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={t`One before this was not logged`} />
         <DateField name="date" label={t`Date`} />
         <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />
       </Panel>

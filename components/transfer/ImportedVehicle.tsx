@@ -2,23 +2,23 @@ import { t } from '@lingui/core/macro';
 
 import { ChoiceChips } from '@/components/base/ChoiceChips';
 import { Panel } from '@/components/base/Panel';
-import { Field } from '@/components/form/Field';
 import { SwitchRow } from '@/components/form/SwitchField';
 import { TextBox } from '@/components/form/TextBox';
 import { useLocale } from '@/contexts/LocaleContext';
-import { byId, VEHICLE_TYPES, type Vehicle } from '@/domain/log/records';
+import { VEHICLE_TYPES, type Vehicle } from '@/domain/log/records';
 import type { Units } from '@/domain/numbers/units';
 import type { VehicleAnswers } from '@/services/transfer/import/answers';
 import type { VehiclePreview } from '@/services/transfer/import/meeting/meetLog';
 import { createFormats } from '@/utils/formats';
-import { dotted, shortName } from '@/utils/text';
 import { UNIT_LABELS } from '@/utils/unitLabels';
-import { shownVehicleNames } from '@/utils/vehicleNames';
 import { errorText } from '@/wording/import/findings';
 import { TYPE_LABELS } from '@/wording/labels';
 
+import { DestinationChoice } from './DestinationChoice';
 import { ImportedRows } from './ImportedRows';
-import { ImportOutcome } from './ImportOutcome';
+import { MeetingChoices } from './MeetingChoices';
+import { MeetingOutcome } from './MeetingOutcome';
+import { NewRecords } from './NewRecords';
 
 interface Props {
   preview: VehiclePreview;
@@ -63,20 +63,18 @@ function NewVehicleFields({ preview: { vehicle, errors }, answers, onAnswer }: P
 /** One of a file's vehicles: where its fill-ups go, and what comes of them. */
 export function ImportedVehicle(props: Props) {
   const { preview, destinations, fileUnits, answers, onAnswer } = props;
-  const { label, vehicle, isNew, needsLastOdometer, errors, result } = preview;
+  const { label, vehicle, isNew, needsLastOdometer, errors, meeting, report } = preview;
   const formats = createFormats(useLocale(), vehicle);
-  const choices = [[null, t`New vehicle`] as const, ...shownVehicleNames(destinations)].map(([vehicleId, name]) => ({
-    label: dotted(name, byId(destinations, vehicleId)?.isRetired && t`Retired`),
-    isChosen: vehicleId === (isNew ? null : vehicle.id),
-    onPress: () => onAnswer({ vehicleId }),
-  }));
   return (
     <>
       <Panel testID="import-vehicle">
         {destinations.length > 0 && (
-          <Field label={label ? t`Add “${{ name: shortName(label) }}” to` : t`Add to`}>
-            <ChoiceChips label={t`Vehicle`} choices={choices} />
-          </Field>
+          <DestinationChoice
+            name={label}
+            destinations={destinations}
+            chosenId={isNew ? null : vehicle.id}
+            onChoose={onAnswer}
+          />
         )}
         {isNew && <NewVehicleFields {...props} />}
         {needsLastOdometer && (
@@ -90,8 +88,16 @@ export function ImportedVehicle(props: Props) {
             onChangeText={(lastOdometer) => onAnswer({ lastOdometer })}
           />
         )}
-        {result && <ImportOutcome vehicle={vehicle} result={result} fileUnits={fileUnits} formats={formats} />}
-        {result?.isPoor && (
+        {meeting && (
+          <MeetingOutcome
+            vehicle={vehicle}
+            meeting={meeting}
+            repeats={report?.repeats}
+            fileUnits={fileUnits}
+            formats={formats}
+          />
+        )}
+        {report?.isPoor && (
           <SwitchRow
             label={t`Import anyway`}
             helper={t`Most rows are left out or look wrong. Check the vehicle, the units and the columns first.`}
@@ -100,13 +106,9 @@ export function ImportedVehicle(props: Props) {
           />
         )}
       </Panel>
-      {result && (
-        <ImportedRows
-          result={result}
-          formats={formats}
-          onKeep={(line, keep) => onAnswer({ keeps: new Map(answers.keeps).set(line, keep) })}
-        />
-      )}
+      {meeting && <MeetingChoices meeting={meeting} formats={formats} answers={answers} onAnswer={onAnswer} />}
+      {report && <ImportedRows report={report} formats={formats} />}
+      {meeting && <NewRecords meeting={meeting} formats={formats} answers={answers} onAnswer={onAnswer} />}
     </>
   );
 }

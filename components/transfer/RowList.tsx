@@ -13,16 +13,19 @@ interface Props<Row> {
   title: string;
   isWarning?: boolean;
   rows: readonly Row[];
+  /** Between the title and the rows. */
+  above?: ReactNode;
   children(row: Row, index: number): ReactNode;
 }
 
 /** The first few of some rows that an import has something to say about. */
-export function RowList<Row>({ testID, title, isWarning, rows, children }: Props<Row>) {
+export function RowList<Row>({ testID, title, isWarning, rows, above, children }: Props<Row>) {
   const [limit, setLimit] = useState(AT_FIRST);
   if (rows.length === 0) return null;
   return (
     <Panel testID={testID}>
       <Heading tone={isWarning ? 'caution' : 'text'}>{title}</Heading>
+      {above}
       {rows.slice(0, limit).map(children)}
       {rows.length > limit && <Button label={t`Show more`} onPress={() => setLimit(limit + AT_A_TIME)} />}
     </Panel>

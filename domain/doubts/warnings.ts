@@ -1,7 +1,7 @@
 import { readingsAround, type History } from '@/domain/log/history';
 import { othersAt } from '@/domain/log/placement';
 import type { FillUp, Vehicle } from '@/domain/log/records';
-import { isSamePurchase } from '@/domain/log/samePurchase';
+import { isSamePurchase, numbersOf } from '@/domain/log/samePurchase';
 import { odometerOf } from '@/domain/log/stops';
 import { exact, type Exact } from '@/domain/numbers/decimal';
 
@@ -18,7 +18,8 @@ export type Warning =
 /** Another fill-up that is the same purchase as one in the history. */
 export function repeatedBy(history: History, fillUp: FillUp): FillUp | undefined {
   return history.fillUps.find(
-    (other) => other.date === fillUp.date && other.id !== fillUp.id && isSamePurchase(other, fillUp),
+    (other) =>
+      other.date === fillUp.date && other.id !== fillUp.id && isSamePurchase(numbersOf(other), numbersOf(fillUp)),
   );
 }
 

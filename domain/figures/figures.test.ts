@@ -1,13 +1,14 @@
-import { runningCosts } from '@/domain/service-book/runningCosts';
-import { readingsOf } from '@/domain/service-book/serviceReadings';
-import { convertFillUp } from '@/domain/log/conversion';
 import * as fc from 'fast-check';
 
+import { convertFillUp } from '@/domain/log/conversion';
 import { buildHistory } from '@/domain/log/history';
 import { monthOf, yearOf } from '@/domain/numbers/days';
 import { exact, sum, toDecimal, whole } from '@/domain/numbers/decimal';
 import { ratioOf, round } from '@/domain/numbers/ratio';
 import { DISTANCE_UNITS, economy, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
+import { runningCosts } from '@/domain/service-book/runningCosts';
+import { readingsOf } from '@/domain/service-book/serviceReadings';
+import { inDistanceUnit, vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 import { histories, hugeHistories, partialHistories } from '@/testing/histories';
 import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, weekly } from '@/testing/records';
@@ -15,7 +16,6 @@ import { referenceEstimate, referenceFigures, referencePeriod, referenceVehicles
 
 import { computeFigures } from './figures';
 import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, yearsOf } from './periods';
-import { inDistanceUnit, vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 
 const figuresOf = (fillUps) => computeFigures(buildHistory(fillUps));
 const show = (value, places) => (value ? toDecimal(round(value, places), places) : null);

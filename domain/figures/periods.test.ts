@@ -1,14 +1,14 @@
-import { runningCosts } from '@/domain/service-book/runningCosts';
-import { readingsOf } from '@/domain/service-book/serviceReadings';
 import { buildHistory } from '@/domain/log/history';
 import { NO_PRICE } from '@/domain/log/price';
 import { monthOf } from '@/domain/numbers/days';
 import { whole } from '@/domain/numbers/decimal';
 import { approximate } from '@/domain/numbers/ratio';
+import { runningCosts } from '@/domain/service-book/runningCosts';
+import { readingsOf } from '@/domain/service-book/serviceReadings';
+import { vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 import { fillUp, vehicle } from '@/testing/records';
 
 import { monthNamesOf, monthsOf, periodsOf, yearsOf } from './periods';
-import { vehiclesTogether } from '@/domain/service-book/vehicleComparison';
 
 test('years come oldest first, each once and with twelve months', () => {
   const rows = [fillUp('2026-03-01', 3000, 30), fillUp('2026-01-01', 2000, 30), fillUp('2024-12-31', 1000, 30)];

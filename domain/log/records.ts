@@ -91,7 +91,7 @@ export interface Rows {
 export type TableName = keyof Rows;
 export type Tables = { readonly [Name in TableName]: readonly Rows[Name][] };
 
-/** But for the active vehicle, these are about this device, and are in no backup. */
+/** But for the active vehicle and the deleted ids, these are about this device, and are in no backup. */
 export interface Settings {
   readonly activeVehicleId: string | null;
   /** When a backup was last made for the driver to keep. */
@@ -102,8 +102,8 @@ export interface Settings {
   readonly backedUpBeyond: number;
   /** The count of fill-ups that were not backed up when the driver last dismissed the reminder. */
   readonly backupReminderFrom: number;
-  /** When the log was recovered, if its newest fill-ups may have been lost. */
-  readonly newestLostAt: string | null;
+  /** Of the records that the driver has deleted, so that adding another log does not bring them back unasked. */
+  readonly deletedIds: readonly string[];
 }
 
 export const NO_SETTINGS: Settings = {
@@ -112,7 +112,7 @@ export const NO_SETTINGS: Settings = {
   backedUpUntil: null,
   backedUpBeyond: 0,
   backupReminderFrom: 0,
-  newestLostAt: null,
+  deletedIds: [],
 };
 
 export const SETTING_NAMES = Object.keys(NO_SETTINGS) as (keyof Settings)[];

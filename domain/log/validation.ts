@@ -1,6 +1,8 @@
 import type { Day } from '@/domain/numbers/days';
-import { ONE, whole, type Exact } from '@/domain/numbers/decimal';
+import { exact, ONE, whole, type Exact } from '@/domain/numbers/decimal';
 import { ascending, countLeading } from '@/domain/numbers/order';
+
+import type { FillUp } from './records';
 
 // What a driver may enter, whether in an editor or in an imported file.
 
@@ -60,4 +62,8 @@ const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 /** Half of a surrogate pair has no UTF-8 form, so it would come back from the database as other text. */
 export function wellFormed(text: string): string {
   return text.replace(SURROGATES, (found) => (found.length === 2 ? found : '\uFFFD'));
+}
+
+export function readingsIn(fillUps: readonly FillUp[]): Reading[] {
+  return fillUps.flatMap(({ date, odometer }) => (odometer === null ? [] : [{ date, odometer: exact(odometer) }]));
 }

@@ -31,7 +31,7 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
     const storedUnit = byId(store.records.vehicles, stored?.vehicleId)?.volumeUnit;
     return { stored, storedUnit, remains, identity: identityOf(stored ?? remains) };
   });
-  const options = { identity, stored, storedUnit, remains, newestLostAt: store.records.newestLostAt, today };
+  const options = { identity, stored, storedUnit, remains, today };
   const rules = createFillUpForm({ ...options, logbook });
 
   /** The form stays as the driver sees it, except for a missed mark that stood for a gap in the other vehicle's log. */

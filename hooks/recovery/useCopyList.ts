@@ -6,7 +6,14 @@ import { useFromStore } from '@/contexts/StoreContext';
 import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
 import { useFiles } from '@/hooks/transfer/useFiles';
 import { useRestore } from '@/hooks/transfer/useRestore';
-import { copyFailure, listCopies, readCopy, type EarlierCopy } from '@/services/recovery/earlierCopies';
+import {
+  copyFailure,
+  describeCopies,
+  listCopies,
+  readCopy,
+  type EarlierCopy,
+  type ListedCopy,
+} from '@/services/recovery/earlierCopies';
 import { listSetAside, readSetAside } from '@/services/recovery/recoveredLog';
 import { damagedFile } from '@/services/transfer/backup/write';
 import { dayOf } from '@/utils/clock';
@@ -21,16 +28,16 @@ export function useCopyList() {
   const { busyWith, run, whileBusy } = useOneAtATime();
   const restore = useRestore(whileBusy);
   const revision = useFromStore((store) => store.revision);
-  const [listed, setListed] = useState<{ copies: EarlierCopy[]; setAside: SetAside[]; failure: unknown } | null>(null);
+  const [listed, setListed] = useState<{ copies: ListedCopy[]; setAside: SetAside[]; failure: unknown } | null>(null);
   const [attempts, setAttempts] = useState(0);
   useEffect(() => {
-    Promise.all([listCopies(), listSetAside()]).then(
+    Promise.all([describeCopies(), listSetAside()]).then(
       ([copies, setAside]) => setListed({ copies, setAside, failure: copyFailure() }),
       (failure: unknown) => setListed({ copies: [], setAside: [], failure }),
     );
   }, [revision, attempts]);
 
-  /** The day's copy is replaced as the log changes, so the one on screen may have given way to a newer. */
+  /** The newest copy is replaced as the log changes, so the one on screen may have given way to a newer. */
   async function current(copy: EarlierCopy): Promise<EarlierCopy> {
     const copies = await listCopies();
     return (

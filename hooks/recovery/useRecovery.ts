@@ -1,22 +1,31 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import { NO_RECORDS, type Records, type Vehicle } from '@/domain/log/records';
+import { NO_RECORDS, type Records } from '@/domain/log/records';
+import type { Additions } from '@/domain/pairing/meeting';
 import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
 import { useFiles } from '@/hooks/transfer/useFiles';
+import { logsToRecover, readDamagedLog } from '@/services/recovery/damagedLog';
 import { readNewestCopy } from '@/services/recovery/earlierCopies';
 import { stageRecoveredLog } from '@/services/recovery/recoveredLog';
-import { lostVehicles, rescueLog, type LostVehicle } from '@/services/recovery/rescue';
-import { salvage } from '@/services/recovery/salvage';
-import { readDatabaseFile } from '@/services/storage/databaseFile';
-import { identityOf } from '@/services/store/identity';
+import { connect, readDatabaseFile } from '@/services/storage/databaseFile';
+import { preview } from '@/services/store/edit';
+import { storeAdditions } from '@/services/store/edits/everything';
+import { recheckingConfirmed } from '@/services/store/edits/fillUps';
 import { readBackup } from '@/services/transfer/backup/read';
 import { damagedFile } from '@/services/transfer/backup/write';
 import { today } from '@/utils/clock';
-import { explainFailure } from '@/wording/failures';
+import { explainFailure, setAsideText } from '@/wording/failures';
 import { describeBackup } from '@/wording/questions/backups';
-import { describeRescue, lostUnitsQuestion } from '@/wording/questions/rescue';
+
+/** The newest copy, and what can be read of the damaged file. `copiedAt` is null if there is no copy. */
+export interface Recovery {
+  readonly copy: Records;
+  readonly file: Records;
+  readonly copiedAt: number | null;
+}
 
 /** The ways out of a damaged database. None of them writes to its file. */
 export function useRecovery(reopen: () => void) {
@@ -24,64 +33,35 @@ export function useRecovery(reopen: () => void) {
   const files = useFiles();
   const { ask, tell } = useOverlay();
   const { busyWith, run, whileBusy } = useOneAtATime();
+  const [recovery, setRecovery] = useState<Recovery | null>(null);
 
-  async function agrees(title: string, texts: string[], label: string): Promise<boolean> {
-    const setAside = t`The damaged file is set aside, untouched. You can save it from “Earlier copies” in Settings.`;
-    const paragraphs = [...texts, setAside].map((text) => ({ text }));
+  async function agrees(title: string, text: string, label: string): Promise<boolean> {
+    const paragraphs = [{ text }, { text: setAsideText() }];
     return (await ask({ title, paragraphs, answers: [{ key: true, label, look: 'primary' }] })) ?? false;
   }
 
-  async function startWith(records: Records, isNewestLost: boolean): Promise<void> {
-    await whileBusy(t`Making a new log…`, stageRecoveredLog(records, isNewestLost));
+  async function startWith(records: Records): Promise<void> {
+    await whileBusy(t`Making a new log…`, stageRecoveredLog(records));
     reopen();
   }
 
-  /** Null if the driver cancels. */
-  async function describeVehicles(lost: readonly LostVehicle[]): Promise<Vehicle[] | null> {
-    const vehicles: Vehicle[] = [];
-    for (const one of lost) {
-      const units = await ask(lostUnitsQuestion(one, locale));
-      if (!units) return null;
-      const standIns = {
-        ...identityOf(),
-        ...locale.newVehicle(),
-        name: t`Rescued vehicle`,
-        type: 'car',
-        tankCapacity: null,
-        isRetired: false,
-      } as const;
-      vehicles.push({ ...standIns, ...one.readable, ...units });
-    }
-    return vehicles;
-  }
-
-  async function rescue(): Promise<unknown> {
-    const [found, copy] = await whileBusy(
-      t`Reading…`,
-      Promise.all([readDatabaseFile().then(salvage), readNewestCopy()]),
-    );
-    const copied = copy?.records ?? null;
-    const named = await describeVehicles(lostVehicles(found, copied));
-    if (!named) return;
-    const rescued = rescueLog(found, copied, named);
-    if (rescued.records.vehicles.length === 0)
-      return tell(t`Nothing can be read`, t`Restore a backup, or start afresh.`);
-    if (
-      !(await agrees(t`Keep what can be read?`, describeRescue(rescued, copy?.savedOn ?? null, locale), t`Keep these`))
-    )
-      return;
-    return startWith(rescued.records, rescued.isNewestLost);
+  async function recover(): Promise<unknown> {
+    const reading = Promise.all([connect().then(readDamagedLog, () => NO_RECORDS), readNewestCopy()]);
+    const [file, copy] = await whileBusy(t`Reading…`, reading);
+    const logs = logsToRecover(file, copy?.records ?? NO_RECORDS);
+    if (logs.file.vehicles.length === 0) return tell(t`Nothing can be read`, t`Restore a backup, or start afresh.`);
+    return setRecovery({ ...logs, copiedAt: copy?.time ?? null });
   }
 
   async function restore(): Promise<void> {
     const backup = await files.open('restore', (file) => whileBusy(t`Checking the backup…`, readBackup(file)));
-    if (!backup || !(await agrees(t`Restore this backup?`, [describeBackup(backup, locale)], t`Restore`))) return;
-    await startWith(backup.records, false);
+    if (backup && (await agrees(t`Restore this backup?`, describeBackup(backup, locale), t`Restore`)))
+      await startWith(backup.records);
   }
 
   async function startAfresh(): Promise<void> {
-    if (await agrees(t`Start afresh?`, [t`The app will open with an empty log.`], t`Start afresh`))
-      await startWith(NO_RECORDS, false);
+    if (await agrees(t`Start afresh?`, t`The app will open with an empty log.`, t`Start afresh`))
+      await startWith(NO_RECORDS);
   }
 
   const saveFile = async () => files.save(damagedFile(await readDatabaseFile(), today()));
@@ -90,7 +70,11 @@ export function useRecovery(reopen: () => void) {
 
   return {
     busyWith,
-    lead: { label: t`Rescue what can be read`, onPress: guarded(rescue) },
+    recovery,
+    finish: (additions: Additions) =>
+      guarded(() => startWith(preview(recovery!.copy, recheckingConfirmed(storeAdditions(additions)))))(),
+    cancel: () => setRecovery(null),
+    lead: { label: t`Recover my log`, onPress: guarded(recover) },
     others: [
       { label: t`Restore backup`, onPress: guarded(restore) },
       { label: t`Save a copy of the file`, onPress: guarded(saveFile) },

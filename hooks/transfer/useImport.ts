@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStore } from '@/contexts/StoreContext';
 import { ratio } from '@/domain/numbers/ratio';
-import { useWrites } from '@/hooks/log/useWrites';
+import { changesAnything } from '@/domain/pairing/meeting';
 import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
-import { addImported } from '@/services/store/edits/everything';
 import { identityOf } from '@/services/store/identity';
 import type { Answers } from '@/services/transfer/import/answers';
 import type { FileText } from '@/services/transfer/import/bytes/readTexts';
@@ -16,11 +14,10 @@ import type { Progress } from '@/services/transfer/import/progress';
 import { readParts, type Part } from '@/services/transfer/import/tables/readParts';
 import { FileRefusedError } from '@/services/transfer/refusal';
 import { today } from '@/utils/clock';
-import { dotted, shortName } from '@/utils/text';
-import { explainFailure, unchanged } from '@/wording/failures';
-import { toCheckText } from '@/wording/import/counts';
-import { listed } from '@/wording/labels';
+import { explainFailure } from '@/wording/failures';
 import { fileRefusalText } from '@/wording/refusals';
+
+import { useJoin } from './useJoin';
 
 interface Outcome<Result> {
   /** The last result, which stays while the next is worked out. */
@@ -54,9 +51,8 @@ function useWork<Result>(work: ((progress: Progress) => Promise<Result>) | undef
 export function useImport(name: string, texts: readonly FileText[]) {
   const store = useStore();
   const locale = useLocale();
-  const navigation = useNavigation();
-  const { commit, offerUndo } = useWrites();
   const { busyWith, run, whileBusy } = useOneAtATime();
+  const join = useJoin(whileBusy);
   const [answers, setAnswers] = useState<readonly (Answers | undefined)[]>([]);
   const [identity] = useState(identityOf);
 
@@ -71,30 +67,6 @@ export function useImport(name: string, texts: readonly FileText[]) {
   );
   const previewing = useWork<Preview>(work);
   const additions = previewing.isCurrent ? previewing.result?.additions : null;
-
-  async function carryOut(): Promise<void> {
-    if (!additions) return;
-    const { vehicles, fillUps, updated, services } = additions;
-    const stored = await whileBusy(
-      t`Importing…`,
-      commit(addImported(vehicles, [...fillUps, ...updated], services), unchanged()),
-    );
-    if (!stored) return;
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
-    const counts = [
-      locale.count(fillUps.length, 'fill-up'),
-      ...(services.length > 0 ? [locale.count(services.length, 'service')] : []),
-    ];
-    // The Log shows those of the active vehicle.
-    const toCheck = previewing
-      .result!.parts.flatMap((part) => part.vehicles)
-      .flatMap(({ vehicle, result }) =>
-        result?.toCheck && vehicle.id !== store.records.activeVehicleId
-          ? [toCheckText(shortName(vehicle.name), result.toCheck, locale)]
-          : [],
-      );
-    offerUndo(dotted(t`Imported ${{ records: listed(counts) }}`, ...toCheck.slice(0, 3)), stored);
-  }
 
   const failure = opening.failure ?? previewing.failure;
   const share = file ? previewing.share : opening.share;
@@ -111,7 +83,14 @@ export function useImport(name: string, texts: readonly FileText[]) {
     answers,
     answer: (part: number, more: Answers) =>
       setAnswers((given) => Object.assign([...given], { [part]: { ...given[part], ...more } })),
-    canImport: !!additions && additions.fillUps.length + additions.updated.length + additions.services.length > 0,
-    carryOut: () => run(carryOut),
+    canImport: !!additions && changesAnything(additions),
+    carryOut: () =>
+      run(() =>
+        join(
+          additions!,
+          previewing.result!.parts.flatMap(({ vehicles }) => vehicles),
+          'import',
+        ),
+      ),
   };
 }

@@ -3,10 +3,11 @@ import { t } from '@lingui/core/macro';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useNotify } from '@/contexts/NoticeContext';
 import { useStore } from '@/contexts/StoreContext';
+import { byId } from '@/domain/log/records';
 import { useWrites } from '@/hooks/log/useWrites';
 import { isAnyLeftOut } from '@/services/store/checkStored';
 import { forgetBackup, noteBackup } from '@/services/store/edits/everything';
-import { backupFile } from '@/services/transfer/backup/write';
+import { backupFile, vehicleBackupFile } from '@/services/transfer/backup/write';
 import { today } from '@/utils/clock';
 import { explainFailure } from '@/wording/failures';
 import { leftOutText } from '@/wording/questions/backups';
@@ -20,16 +21,21 @@ export function useSaveBackup() {
   const files = useFiles();
   const { commit } = useWrites();
 
-  return async function saveBackup(): Promise<void> {
+  /** Of everything, or of one vehicle, which does not count as the log's backup. */
+  return async function saveBackup(vehicleId?: string): Promise<void> {
     notify(null);
     const { records, leftOut } = store;
-    const outcome = await files.save(backupFile(records, today())).catch((error: unknown) => {
+    const vehicle = byId(records.vehicles, vehicleId);
+    const file = vehicle ? vehicleBackupFile(records, vehicle, today()) : backupFile(records, today());
+    const outcome = await files.save(file).catch((error: unknown) => {
       notify({ tone: 'danger', text: t`Couldn't save the backup — try again`, detail: explainFailure(error) });
     });
-    if (!outcome || !(await commit(noteBackup(today()), t`The backup itself was made.`))) return;
+    if (!outcome || (!vehicle && !(await commit(noteBackup(today()), t`The backup itself was made.`)))) return;
     // A share sheet does not say whether it was cancelled, so the driver can.
     const actions =
-      outcome === 'shared' ? [{ label: t`I didn’t save it`, onPress: () => void commit(forgetBackup(records)) }] : [];
+      outcome === 'shared' && !vehicle
+        ? [{ label: t`I didn’t save it`, onPress: () => void commit(forgetBackup(records)) }]
+        : [];
     if (isAnyLeftOut(leftOut))
       notify({
         tone: 'danger',

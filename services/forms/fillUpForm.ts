@@ -1,5 +1,4 @@
 import type { Fix } from '@/domain/doubts/fixes';
-import { countEnteredAfter } from '@/domain/log/backupNeed';
 import { jumpBetween } from '@/domain/log/jumps';
 import {
   findClash,
@@ -47,13 +46,11 @@ interface Options {
   /** The unit of the vehicle that it is stored in. */
   storedUnit?: VolumeUnit;
   logbook: Logbook;
-  /** When the log was recovered, if its newest fill-ups may have been lost. */
-  newestLostAt?: string | null;
   today: () => Day;
 }
 
 /** The Fill-up editor's rules: what its fields start as, and how they are read. */
-export function createFillUpForm({ identity, remains, logbook, newestLostAt, today, ...options }: Options) {
+export function createFillUpForm({ identity, remains, logbook, today, ...options }: Options) {
   const { vehicle, history, locale } = logbook;
   const start = options.stored ?? remains;
   const stored = options.stored?.vehicleId === vehicle.id ? options.stored : undefined;
@@ -61,15 +58,13 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
   const purchase = purchaseContext(identity.id, start, logbook, today);
 
   const startsPartial = !start && usuallyFillsPartly(history);
-  const startsMissed =
-    !start && !!newestLostAt && history.fillUps.length > 0 && countEnteredAfter(history.fillUps, newestLostAt) === 0;
   const defaults: FillUpValues = {
     ...purchaseDefaults(start?.date ?? today(), options.storedUnit ?? null, purchase),
     vehicleId: vehicle.id,
     odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
     isPartial: start?.isPartial ?? startsPartial,
-    missedBefore: (stored ?? remains)?.missedBefore ?? startsMissed,
+    missedBefore: (stored ?? remains)?.missedBefore ?? false,
     note: start?.note ?? '',
   };
 
@@ -156,7 +151,6 @@ export function createFillUpForm({ identity, remains, logbook, newestLostAt, tod
     stored,
     isNew: !start,
     startsPartial,
-    startsMissed,
     purchase,
     read,
     readUnpriced,

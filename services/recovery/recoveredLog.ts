@@ -1,6 +1,5 @@
 import type { Records } from '@/domain/log/records';
 import { writeBackup } from '@/services/storage/backupFormat';
-import { changeSettings } from '@/services/storage/changes';
 import { setDatabaseAside } from '@/services/storage/databaseFile';
 import { privateFolder } from '@/services/storage/privateFolder';
 import type { OpenRepository, Repository } from '@/services/storage/repository';
@@ -13,12 +12,10 @@ import { listCopies } from './earlierCopies';
 // carries the replacement on from wherever it stopped, so the app can be closed at any point.
 
 const folder = () => privateFolder('recovered');
-const NEWEST_LOST = '-newest-lost';
 
-/** With `isNewestLost`, fill-ups may be missing from the end of the log. */
-export async function stageRecoveredLog(records: Records, isNewestLost: boolean): Promise<void> {
+export async function stageRecoveredLog(records: Records): Promise<void> {
   await folder().clear();
-  await folder().write(`${Date.now()}${isNewestLost ? NEWEST_LOST : ''}.json`, writeBackup(records));
+  await folder().write(`${Date.now()}.json`, writeBackup(records));
 }
 
 /** Opens the database, once any recovered log has taken its place. */
@@ -39,8 +36,7 @@ export async function openLog(openRepository: OpenRepository): Promise<Repositor
   await setDatabaseAside(`fuel-log-${time}.db`);
   const repository = await openRepository(async () => true);
   try {
-    const newestLostAt = name.includes(NEWEST_LOST) ? new Date(time).toISOString() : null;
-    await repository.apply([...replaceEverything(records)(records), changeSettings({ newestLostAt })]);
+    await repository.apply(replaceEverything(records)(records));
     await folder().clear();
     return repository;
   } catch (error) {

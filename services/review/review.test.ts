@@ -4,8 +4,8 @@ import { findClash } from '@/domain/log/placement';
 import { exact } from '@/domain/numbers/decimal';
 import { createFillUpForm } from '@/services/forms/fillUpForm';
 import { followedBy } from '@/services/store/edit';
-import { addImported } from '@/services/store/edits/everything';
 import { confirmFillUps, deleteFillUp, mendFillUp, saveFillUp } from '@/services/store/edits/fillUps';
+import { adding } from '@/testing/imports';
 import { english, metric } from '@/testing/locales';
 import { logsNamedBy } from '@/testing/logFiles';
 import { fillUp, records, vehicle, weekly } from '@/testing/records';
@@ -222,7 +222,7 @@ describe('a confirmation', () => {
       saveFillUp({ ...odd, volume: '14' }),
       deleteFillUp(rows[4].id),
       mendFillUp(rows[4], { odometer: '11900' }),
-      addImported([], [fillUp('2026-04-01', 12100, 1, { isPartial: true })]),
+      adding([fillUp('2026-04-01', 12100, 1, { isPartial: true })]),
     ];
     expect(edits.map(inDoubt)).toEqual([true, true, true, true]);
   });
@@ -290,7 +290,7 @@ test('one slip in a steady log, anywhere, by any route and in any order, is refu
       const steps = {
         add: withSlip.map(save),
         edit: [...entered.map(save), wrong ? save(wrong) : { edit: deleteFillUp(victim.id) }],
-        import: [{ edit: addImported([], withSlip) }],
+        import: [{ edit: adding(withSlip) }],
       }[route];
 
       let state = stateWith([], { currency });

@@ -47,6 +47,15 @@ export function isEmpty(change: Change): boolean {
   return change.kind === 'put' ? change.rows.length === 0 : change.kind === 'delete' && change.ids.length === 0;
 }
 
+/** Remembers the ids that some changes delete, unless they set that list themselves, as Undo does. */
+export function rememberingDeletions(changes: readonly Change[], { deletedIds }: Settings): Change[] {
+  const ids = changes.flatMap((change) => (change.kind === 'delete' ? change.ids : []));
+  const isSet = changes.some((change) => change.kind === 'settings' && change.settings.deletedIds);
+  return ids.length === 0 || isSet
+    ? [...changes]
+    : [...changes, changeSettings({ deletedIds: [...new Set([...deletedIds, ...ids])] })];
+}
+
 function withRows(records: Records, table: TableName, rows: readonly Identity[]): Records {
   const incoming = new Map(rows.map((row) => [row.id, row]));
   const updated: Identity[] = records[table].slice();

@@ -6,6 +6,7 @@ export interface PrivateFolder {
   /** Of the files that are whole. */
   list(): Promise<string[]>;
   read(name: string): Promise<Uint8Array>;
+  readText(name: string): Promise<string>;
   /** Under a name that is not taken. The file is listed only once it is whole. */
   write(name: string, contents: string | Uint8Array): Promise<void>;
   remove(name: string): Promise<void>;

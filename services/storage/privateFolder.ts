@@ -14,6 +14,7 @@ export function privateFolder(name: FolderName): PrivateFolder {
     list: async () =>
       (folder().exists ? folder().list() : []).map((file) => file.name).filter((one) => !one.endsWith(UNFINISHED)),
     read: async (file) => new File(folder(), file).bytes(),
+    readText: async (file) => new File(folder(), file).text(),
     async write(file, contents) {
       folder().create({ idempotent: true, intermediates: true });
       // One name for all, so that what a killed write leaves behind goes with the next.

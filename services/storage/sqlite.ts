@@ -31,6 +31,17 @@ async function select<Name extends TableName>(db: Connection, table: Name, id?: 
   });
 }
 
+/** A list that damage has made unreadable is empty. */
+export async function selectSettings(db: Connection): Promise<StoredSettings> {
+  const columns = SETTING_NAMES.filter((name) => name !== 'deletedIds');
+  const stored = await db.getFirstAsync<StoredSettings & { list: string }>(
+    `SELECT ${columns.join()}, schemaVersion, iif(json_valid(deletedIds), deletedIds, '[]') AS list FROM settings`,
+    [],
+  );
+  const { list, ...settings } = stored!;
+  return { ...settings, deletedIds: JSON.parse(list) as string[] };
+}
+
 function upsert(table: TableName): string {
   const columns = fieldNamesOf(table);
   const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
@@ -50,7 +61,10 @@ function execute(db: Connection, change: Change, versions: SchemaSteps): Promise
       ]);
     case 'settings': {
       const updates = Object.keys(change.settings).map((column) => `${column} = ?`);
-      return db.runAsync(`UPDATE settings SET ${updates.join()}`, Object.values(change.settings));
+      const values = Object.values(change.settings).map((value) =>
+        typeof value === 'object' && value ? JSON.stringify(value) : value,
+      );
+      return db.runAsync(`UPDATE settings SET ${updates.join()}`, values);
     }
     case 'patch': {
       const updates = Object.keys(change.fields).map((column) => `${column} = ?`);
@@ -79,8 +93,7 @@ export async function openSqliteRepository(
   }
   return createRepository({
     select: (table, id) => select(db, table, id),
-    settings: async () =>
-      (await db.getFirstAsync<StoredSettings>(`SELECT ${SETTING_NAMES.join()}, schemaVersion FROM settings`, []))!,
+    settings: () => selectSettings(db),
     apply: (changes) =>
       inTransaction(db, async () => {
         for (const change of changes) if (!isEmpty(change)) await execute(db, change, versions);

@@ -30,4 +30,8 @@ async function markPurchasesByMoney(db: Connection): Promise<void> {
   await db.runAsync("UPDATE fillUps SET priceEntry = 'both' WHERE id IN (SELECT value FROM json_each(?))", [ids]);
 }
 
-export const TO_VERSION_4 = [markPurchasesByMoney];
+export const TO_VERSION_4 = [
+  markPurchasesByMoney,
+  'ALTER TABLE settings DROP COLUMN newestLostAt',
+  "ALTER TABLE settings ADD COLUMN deletedIds TEXT NOT NULL DEFAULT '[]'",
+];

@@ -1,4 +1,5 @@
 import { buildHistory } from '@/domain/log/history';
+import { followersOf, mayBelongTo } from '@/domain/log/lostFillUps';
 import {
   byId,
   ofVehicle,
@@ -8,7 +9,6 @@ import {
   type TableName,
   type Tables,
 } from '@/domain/log/records';
-import { followersOf, mayBelongTo } from '@/domain/pairing/losses';
 import { DAY } from '@/services/storage/fields';
 import { areSound, faultIn, schemaOf, TABLE_NAMES, withoutLinks, type LooseRow } from '@/services/storage/tables';
 

@@ -3,9 +3,11 @@ import * as fc from 'fast-check';
 import { DISTANCE_UNITS, ECONOMY_UNITS, VOLUME_UNITS } from '@/domain/numbers/units';
 import { writeBackup } from '@/services/storage/backupFormat';
 import { readRecords } from '@/services/storage/repository';
+import { meetBackup } from '@/services/transfer/backup/meetBackup';
 import { readBackup } from '@/services/transfer/backup/read';
 import { DATABASES } from '@/testing/databases';
 import { GARAGE_2 as GARAGE } from '@/testing/garage';
+import { adding } from '@/testing/imports';
 import { asBackup, AWKWARD_TEXTS, fillUp, inIdOrder, reminder, service, vehicle } from '@/testing/records';
 
 import * as everything from './edits/everything';
@@ -62,15 +64,14 @@ const edit = fc.oneof(
     ),
   reminderId.map((id) => edits.saveService(service({ reminderId: id }))),
   fc.constantFrom(...GARAGE.services).map(({ id }) => edits.deleteService(id)),
-  fc.array(fillUps).map((rows) =>
-    edits.addImported(
-      [],
-      rows.map((row) => ({ ...row, id: `imported ${row.createdAt}` })),
-    ),
-  ),
+  fc.array(fillUps).map((rows) => adding(rows.map((row) => ({ ...row, id: `imported ${row.createdAt}` })))),
   fillUps.map((row) => edits.confirmFillUps([row])),
   fc.constant(edits.dismissBackupReminder),
-  fc.constant(edits.addToLog(GARAGE)),
+  fc.constant((records) =>
+    edits.joinLog(
+      meetBackup(GARAGE, records, new Map(GARAGE.vehicles.map(({ id }) => [id, { converts: true }]))).additions,
+    )(records),
+  ),
   reminderId.map(edits.deleteReminder),
   vehicleId.map(edits.deleteVehicle),
   vehicleId.map(edits.chooseVehicle),

@@ -2,10 +2,12 @@ import * as fc from 'fast-check';
 
 import { computeFigures } from '@/domain/figures/figures';
 import { NO_RECORDS } from '@/domain/log/records';
+import { writeBackup } from '@/services/storage/backupFormat';
 import { readRecords } from '@/services/storage/repository';
 import { openSqliteRepository } from '@/services/storage/sqlite';
 import { GARAGE } from '@/testing/garage';
 import { histories } from '@/testing/histories';
+import { adding, NOTHING } from '@/testing/imports';
 import { MemoryDatabase } from '@/testing/memoryDatabase';
 import { fillUp, inIdOrder, records, vehicle, weekly } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
@@ -124,7 +126,11 @@ test.each([
   ['passing on a mark', edits.deleteFillUp('f2', { leavesGap: true }), { fillUps: [{ id: 'f1' }, withGap, {}, {}] }],
   [
     'importing',
-    edits.addImported([vehicle({ id: 'van' })], [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })]),
+    edits.joinLog({
+      ...NOTHING,
+      vehicles: [vehicle({ id: 'van' })],
+      fillUps: [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })],
+    }),
     { activeVehicleId: 'van' },
   ],
   ['restoring', edits.replaceEverything(another), another],
@@ -147,6 +153,17 @@ test.each([
   expect(store.records).toMatchObject(after);
   await repository.close();
   expect(await readRecords(await openSqliteRepository(database.connection))).toEqual(store.records);
+});
+
+test('the ids of what is deleted are remembered and backed up, until that is undone', async () => {
+  const { store } = await storeWith(GARAGE);
+  await store.commit(edits.deleteFillUp('f1'));
+  const undo = await store.commit(edits.deleteVehicle('bike'));
+  expect(JSON.parse(writeBackup(store.records)).deletedIds).toEqual(['f1', 'bike']);
+  await store.commit(undo);
+  expect(store.records.deletedIds).toEqual(['f1']);
+  await store.commit(await store.commit(adding([fillUp('2026-05-01', 12000, 30)])));
+  expect(store.records.deletedIds).toEqual(['f1']);
 });
 
 describe('undo', () => {
@@ -181,10 +198,11 @@ describe('undo', () => {
   test('of an import leaves an active vehicle, even if the driver has moved to one that it brought', async () => {
     const { store } = await storeWith(GARAGE);
     const undo = await store.commit(
-      edits.addImported(
-        ['van', 'bus'].map((id) => vehicle({ id })),
-        [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })],
-      ),
+      edits.joinLog({
+        ...NOTHING,
+        vehicles: ['van', 'bus'].map((id) => vehicle({ id })),
+        fillUps: [fillUp('2026-03-01', 1, 1, { vehicleId: 'van' })],
+      }),
     );
     await store.commit(edits.chooseVehicle('bus'));
     await store.commit(undo);
@@ -219,7 +237,7 @@ describe('what could not be restored is not stored', () => {
   test('such as more than a backup can hold, though what is there can still be deleted', async () => {
     const noted = (count) => weekly(...Array(count).fill(30)).map((row) => ({ ...row, note: '⛽'.repeat(10_000_000) }));
     const { store } = await storeWith(records());
-    await expect(store.commit(edits.addImported([], noted(4)))).rejects.toMatchObject({
+    await expect(store.commit(adding(noted(4)))).rejects.toMatchObject({
       refusal: { code: 'logTooLarge', megabytes: 100 },
     });
     const full = (await storeWith(records({ fillUps: noted(5) }))).store;

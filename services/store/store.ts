@@ -1,6 +1,6 @@
 import { byId, type Identity, type Records } from '@/domain/log/records';
 import type { EconomyUnit } from '@/domain/numbers/units';
-import { applyChanges, ERASE, isEmpty, type Change } from '@/services/storage/changes';
+import { applyChanges, ERASE, isEmpty, rememberingDeletions, type Change } from '@/services/storage/changes';
 import { createQueue } from '@/services/storage/queue';
 import { readRecords, type Repository } from '@/services/storage/repository';
 import { memoize } from '@/utils/memoize';
@@ -109,7 +109,7 @@ export class Store {
 
   private async write(edit: Edit): Promise<Change[]> {
     const { records: before, unreadable } = this.state;
-    const changes = edit(before, unreadable).filter((change) => !isEmpty(change));
+    const changes = rememberingDeletions(edit(before, unreadable), before).filter((change) => !isEmpty(change));
     if (changes.length === 0) return changes;
     const records = applyChanges(before, changes);
     checkLimits(changes, before, records);

@@ -7,18 +7,23 @@ export const OUTCOME_COUNTS = {
     plural(count, { one: `${n} fill-up without a price`, other: `${n} fill-ups without a price` }),
   held: (count: number, n: string) =>
     plural(count, { one: `${n} fill-up already in your log`, other: `${n} fill-ups already in your log` }),
+  gaining: (count: number, n: string) =>
+    plural(count, {
+      one: `${n} of your records gains a reading, a price or a note`,
+      other: `${n} of your records gain a reading, a price or a note`,
+    }),
   repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
   marked: (count: number, n: string) =>
     plural(count, {
-      one: `${n} fill-up in your log will be marked as following a missed one`,
-      other: `${n} fill-ups in your log will be marked as following a missed one`,
+      one: `${n} fill-up will be marked as following a missed one`,
+      other: `${n} fill-ups will be marked as following a missed one`,
     }),
   toCheck: (count: number, n: string) =>
     plural(count, { one: `${n} fill-up to check afterwards`, other: `${n} fill-ups to check afterwards` }),
 };
 
 export function changedTitle(count: number, n: string): string {
-  return plural(count, { one: `${n} fill-up not as in your log`, other: `${n} fill-ups not as in your log` });
+  return plural(count, { one: `${n} record is like one of yours`, other: `${n} records are like yours` });
 }
 
 export function leftOutTitle(count: number, n: string, amount: string | null): string {

@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Records, TableName, Tables } from '@/domain/log/records';
-import type { LogDifference } from '@/domain/pairing/twoLogs';
 import { TABLE_NAMES } from '@/services/storage/tables';
 import { isAnyLeftOut, type LeftOut } from '@/services/store/checkStored';
+import type { LogDifference } from '@/services/transfer/backup/compareLogs';
 import type { Backup } from '@/services/transfer/backup/read';
 import type { Locale } from '@/utils/locale';
 import { sentences } from '@/utils/text';

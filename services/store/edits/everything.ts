@@ -1,19 +1,10 @@
 import { countEnteredAfter, countNotBackedUp } from '@/domain/log/backupNeed';
-import {
-  oldestFirst,
-  servicesOf,
-  type FillUp,
-  type Records,
-  type Reminder,
-  type Service,
-  type Settings,
-  type Vehicle,
-} from '@/domain/log/records';
+import { oldestFirst, type FillUp, type Records, type Service, type Settings } from '@/domain/log/records';
 import type { Day } from '@/domain/numbers/days';
-import { compareLogs } from '@/domain/pairing/twoLogs';
-import { activate, changeSettings, ERASE, put } from '@/services/storage/changes';
+import type { Additions } from '@/domain/pairing/meeting';
+import { changeSettings, ERASE, put } from '@/services/storage/changes';
 import { TABLE_NAMES } from '@/services/storage/tables';
-import type { Edit } from '@/services/store/edit';
+import { followedBy, type Edit } from '@/services/store/edit';
 
 import { recheckingConfirmed } from './fillUps';
 
@@ -33,53 +24,39 @@ export function replaceEverything(records: Records, { isSaved = false } = {}): E
     changeSettings({
       activeVehicleId: firstVehicleOf(records),
       lastBackupDate,
+      deletedIds: records.deletedIds,
       ...(isSaved && allBackedUp(records.fillUps)),
     }),
   ];
 }
 
-/** The services here that belong to a reminder which was deleted and is now coming back. */
-function rejoining({ services }: Records, other: Records, reminders: readonly Reminder[]): Service[] {
-  const theirs = reminders.flatMap((reminder) => servicesOf(other.services, reminder));
-  const byOwnId = new Map(theirs.map((row) => [row.id, row]));
-  return services.flatMap((row) => {
-    const twin = row.reminderId === null && byOwnId.get(row.id);
-    return twin ? [{ ...row, reminderId: twin.reminderId }] : [];
-  });
+/** The one write for an import, a backup that is added and a recovery. */
+export function storeAdditions({ updated, ...added }: Additions): Edit {
+  return () => [
+    put('vehicles', added.vehicles),
+    put('fillUps', [...updated.fillUps, ...added.fillUps]),
+    put('reminders', [...updated.reminders, ...added.reminders]),
+    put('services', [...updated.services, ...added.services]),
+  ];
 }
 
-/** Adds what another copy of the log has and this one lacks. Where both have a record, this one's stays. */
-export function addToLog(other: Records, { isSaved = false } = {}): Edit {
-  return recheckingConfirmed((records) => {
-    const { onlyThere } = compareLogs(records, other);
-    const { backedUpUntil, backedUpBeyond, activeVehicleId } = records;
-    return [
-      ...TABLE_NAMES.map((table) => put(table, onlyThere[table])),
-      put('services', rejoining(records, other, onlyThere.reminders)),
+/** Also opens whichever vehicle it fuelled most recently. `isSaved` is as for a replace. */
+export function joinLog(additions: Additions, { isSaved = false } = {}): Edit {
+  const { vehicles, fillUps, services } = additions;
+  const newest =
+    fillUps.reduce<FillUp | Service | undefined>((a, b) => (a && a.date >= b.date ? a : b), undefined) ?? services[0];
+  return followedBy(
+    recheckingConfirmed(storeAdditions(additions)),
+    ({ activeVehicleId, backedUpUntil, backedUpBeyond }) => [
       changeSettings({
-        activeVehicleId: activeVehicleId ?? firstVehicleOf(other),
-        backedUpBeyond: backedUpBeyond + (isSaved ? countEnteredAfter(onlyThere.fillUps, backedUpUntil) : 0),
+        activeVehicleId: newest?.vehicleId ?? activeVehicleId ?? vehicles[0]?.id ?? null,
+        backedUpBeyond: backedUpBeyond + (isSaved ? countEnteredAfter(fillUps, backedUpUntil) : 0),
       }),
-    ];
-  });
+    ],
+  );
 }
 
 export const deleteEverything: Edit = () => [ERASE];
-
-/** Stores what a file brings, and opens whichever of its vehicles was fuelled most recently. */
-export function addImported(
-  vehicles: readonly Vehicle[],
-  fillUps: readonly FillUp[],
-  services: readonly Service[] = [],
-): Edit {
-  const newest =
-    fillUps.reduce<FillUp | Service | undefined>((a, b) => (a && a.date >= b.date ? a : b), undefined) ?? services[0];
-  return recheckingConfirmed(() =>
-    newest
-      ? [put('vehicles', vehicles), put('fillUps', fillUps), put('services', services), activate(newest.vehicleId)]
-      : [],
-  );
-}
 
 export function noteBackup(today: Day): Edit {
   return ({ fillUps }) => [changeSettings({ lastBackupDate: today, ...allBackedUp(fillUps) })];

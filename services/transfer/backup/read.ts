@@ -118,5 +118,8 @@ export async function readBackup(chosen: ChosenFile): Promise<Backup> {
   if (!isRecord(file) || file.app !== APP) throw new FileRefusedError({ code: 'notBackup' });
   const version = versionOf(file);
   const records = checkRecords(upgradeRows(tablesIn(file), version), file.activeVehicleId);
-  return { records, savedOn: DAY.isValid(file.savedOn) ? (file.savedOn as Day) : null };
+  const { deletedIds = [] } = file;
+  if (!Array.isArray(deletedIds) || !deletedIds.every(ID.isValid))
+    throw wrongValue({ field: 'deletedIds' }, { code: 'list' }, deletedIds);
+  return { records: { ...records, deletedIds }, savedOn: DAY.isValid(file.savedOn) ? (file.savedOn as Day) : null };
 }

@@ -1,21 +1,18 @@
 import type { VehicleType } from '@/domain/log/records';
 import type { Units } from '@/domain/numbers/units';
+import type { MeetingAnswers } from '@/domain/pairing/incomingLog';
 
 import type { DateOrder } from './cells/dates';
 import type { Columns } from './meanings';
 
-/** Which version of a changed fill-up the log is to have. */
-export type Keep = 'mine' | 'file' | 'both';
-
 /** What the driver has said about one of a file's vehicles. */
-export interface VehicleAnswers {
+export interface VehicleAnswers extends MeetingAnswers {
   /** Null for a new vehicle. */
   readonly vehicleId?: string | null;
   readonly name?: string;
   readonly type?: VehicleType;
   readonly currency?: string;
   readonly lastOdometer?: string;
-  readonly keeps?: ReadonlyMap<number, Keep>;
   readonly acceptsLosses?: boolean;
 }
 

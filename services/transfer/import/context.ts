@@ -9,6 +9,8 @@ export interface ImportContext {
   readonly today: Day;
   /** The vehicles that the file's earlier parts go into. */
   readonly earlier: readonly Vehicle[];
+  /** The vehicle of the last earlier part that is named after a year or a month. */
+  readonly ofPeriods: Vehicle | undefined;
   readonly isOnlyPart: boolean;
   nextIdentity(): Identity;
 }

@@ -1,10 +1,12 @@
 import { byId, type Identity, type Vehicle } from '@/domain/log/records';
+import type { Additions } from '@/domain/pairing/meeting';
 
 import type { Answers } from './answers';
 import { readColumns, type ColumnsStep } from './columns/readColumns';
 import type { ImportContext } from './context';
-import { additionsOf, meetLog, withAdditions, type Additions, type VehiclePreview } from './meeting/meetLog';
+import { importedBy, meetLog, withAdditions, type VehiclePreview } from './meeting/meetLog';
 import { sliceOf, type Progress } from './progress';
+import { isPeriodName } from './records/destination';
 import { makeRecords, type RecordsStep } from './records/makeRecords';
 import { readRows, type RowsStep } from './rows/readRows';
 import type { Part } from './tables/readParts';
@@ -71,16 +73,18 @@ export async function previewImport(
   for (const [i, part] of file.entries()) {
     const records = withAdditions(stored, previewed());
     const earlier = previewed().flatMap(({ vehicle }) => byId(records.vehicles, vehicle.id) ?? []);
+    const ofPeriods = parts.flatMap(({ vehicles }, at) => (isPeriodName(file[at]!.name) ? vehicles : []));
     const context = {
       records,
       locale,
       today,
       earlier,
+      ofPeriods: byId(records.vehicles, ofPeriods.pop()?.vehicle.id),
       isOnlyPart: file.length === 1,
       nextIdentity: identitiesFrom(identity, i),
     };
     const share = sliceOf(progress, i / file.length, (i + 1) / file.length);
     parts.push(await previewPart(part, answers[i] ?? {}, context, share));
   }
-  return { parts, additions: parts.every(({ isReady }) => isReady) ? additionsOf(previewed()) : null };
+  return { parts, additions: parts.every(({ isReady }) => isReady) ? importedBy(previewed()) : null };
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { computeFigures } from '@/domain/figures/figures';
 import { exact, sum, toDecimal } from '@/domain/numbers/decimal';
 import { ratioOf, round } from '@/domain/numbers/ratio';
 import { economy, ECONOMY_UNITS } from '@/domain/numbers/units';
@@ -12,8 +13,9 @@ import { keyOf } from './meanings';
 
 const files = importFiles();
 
-function resultOf({ vehicle, result: { fillUps, repeats, figures } }) {
-  const { lifetime, totals, tracked } = figures;
+function resultOf({ vehicle, meeting, report: { repeats } }) {
+  const { fillUps } = meeting.added;
+  const { lifetime, totals, tracked } = computeFigures(meeting.history);
   const inAllUnits = (run) =>
     run
       ? Object.fromEntries(ECONOMY_UNITS.map((unit) => [unit, toDecimal(round(economy(run, vehicle, unit), 1), 1)]))

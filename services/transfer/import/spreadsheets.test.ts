@@ -201,7 +201,7 @@ describe('columns are proposed from their values, whatever their headers', () =>
       `Van,${row.date},${Number(row.odometer) + 90000},${row.volume}`,
     ]);
     const { vehicles } = await previewOf(lines('Which,Date,km,L', ...rows));
-    expect(vehicles.map(({ vehicle, result }) => [vehicle.name, result.fillUps.length])).toEqual([
+    expect(vehicles.map(({ vehicle, meeting }) => [vehicle.name, meeting.added.fillUps.length])).toEqual([
       ['Golf', 30],
       ['Van', 30],
     ]);
@@ -263,7 +263,7 @@ describe('rows', () => {
       { vehicles: new Map([['', { vehicleId: 'car' }]]) },
       { records: stored },
     );
-    expect([vehicles[0].result.alreadyHeld, mended.map(({ line }) => line), additions.vehicles]).toEqual([1, [3], []]);
+    expect([vehicles[0].meeting.same.length, mended.map(({ line }) => line), additions.vehicles]).toEqual([1, [3], []]);
     expect(additions.fillUps).toMatchObject([
       { odometer: null, volume: '18.927059' },
       { odometer: '11265.408', volume: '37.854118', totalCost: '40.00', missedBefore: false },

@@ -69,7 +69,9 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
         unitPrice: column.unitPrice(cells) + column.hundredthsPrice(cells),
         currency: currencyIn(`${totalIn(cells)} ${column.unitPrice(cells)}`) ?? headerCurrency,
         isPartial:
-          partialValues.length > 0 && partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
+          (columns.full ?? columns.partial) === undefined
+            ? undefined
+            : partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
         notFuel: notFuelOf(cells),

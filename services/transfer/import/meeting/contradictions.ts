@@ -1,9 +1,15 @@
-import { byDate, contradicts, type Reading } from '@/domain/log/validation';
+import type { FillUp } from '@/domain/log/records';
+import { byDate, clashFinder, contradicts, readingsIn, type Reading } from '@/domain/log/validation';
 import { countLeading } from '@/domain/numbers/order';
+import { pairFillUps } from '@/domain/pairing/pairs';
 import { typical } from '@/services/transfer/import/cells/statistics';
+import type { Arrival } from '@/services/transfer/import/records/makeRecords';
+import { fillUpOf, type Target } from '@/services/transfer/import/records/toFillUp';
+import { mended } from '@/services/transfer/import/rows/mendRows';
+import type { Mend } from '@/services/transfer/import/rows/readValues';
 
 /** A reading, with all the fuel that the file has up to and including it. */
-export interface Fuelled extends Reading {
+interface Fuelled extends Reading {
   readonly fuelSoFar: number;
 }
 
@@ -30,7 +36,7 @@ const economyOf = (from: Fuelled | undefined, to: Fuelled | undefined) =>
   from && to ? (Number(to.odometer) - Number(from.odometer)) / (to.fuelSoFar - from.fuelSoFar) : NaN;
 
 /** The fewest readings without which the rest rise. Of two that contradict only each other, it is the one whose loss leaves steadier tanks. */
-export function contradicting<Item extends Fuelled>(readings: readonly Item[]): Item[] {
+function contradicting<Item extends Fuelled>(readings: readonly Item[]): Item[] {
   const inOrder = [...readings].sort(byDate);
   const kept = longestRise(inOrder);
   if (kept.size === inOrder.length) return [];
@@ -60,4 +66,37 @@ export function contradicting<Item extends Fuelled>(readings: readonly Item[]): 
       chain[at] = item;
       return rival;
     });
+}
+
+/** Takes the reading from each new fill-up that contradicts the log or the rest of the file, and says how many. */
+export function dropContradictions(arrivals: readonly Arrival[], held: readonly FillUp[], target: Target): number {
+  const paired = new Set(
+    pairFillUps(
+      held,
+      arrivals.flatMap(({ fillUp }) => fillUp ?? []),
+    ).map(({ theirs }) => theirs),
+  );
+  let fuelSoFar = 0;
+  const readings = arrivals.flatMap((arrival) => {
+    const { fillUp } = arrival;
+    fuelSoFar += Number(fillUp?.volume ?? 0);
+    return readingsIn(fillUp && !paired.has(fillUp) ? [fillUp] : []).map((reading) => ({
+      ...reading,
+      fuelSoFar,
+      arrival,
+    }));
+  });
+  const clashing = new Set(held.length > 0 ? readings.filter(clashFinder(readingsIn(held))) : []);
+  const all = [...clashing, ...contradicting(readings.filter((reading) => !clashing.has(reading)))];
+  for (const reading of all) {
+    const { arrival } = reading;
+    const cell = arrival.row.entry.odometer;
+    const mend: Mend = {
+      findings: [{ code: clashing.has(reading) ? 'clashesWithLog' : 'clashesWithRows' }],
+      original: cell && `odometer ${cell}`,
+    };
+    arrival.row = mended(arrival.row, { odometer: null }, mend);
+    arrival.fillUp = fillUpOf(arrival.row, arrival.fillUp!, target);
+  }
+  return all.length;
 }

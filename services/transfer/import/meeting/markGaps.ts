@@ -1,46 +1,37 @@
 import type { FillUp } from '@/domain/log/records';
 import type { Day } from '@/domain/numbers/days';
-import { subtract, type Exact } from '@/domain/numbers/decimal';
+import { subtract } from '@/domain/numbers/decimal';
 import { compare, ratio } from '@/domain/numbers/ratio';
 import type { LogFile } from '@/services/transfer/import/logFile';
 import type { Arrival } from '@/services/transfer/import/records/makeRecords';
+import type { ValueRow } from '@/services/transfer/import/rows/readValues';
 
 const LONGEST_STEP_PER_TRIP = ratio(3, 2);
 
-/** Marks the fill-up after each gap, whether new or stored, so that no false tank appears. */
-export function markGaps(
-  arrivals: readonly Arrival[],
-  updated: Map<string, FillUp>,
-  { logFile, held }: { logFile: LogFile; held: readonly FillUp[] },
-): void {
-  const twins = new Set(arrivals.map(({ twin }) => twin));
-  const unpaired = held.filter((row) => !twins.has(row)).sort((a, b) => (a.date < b.date ? -1 : 1));
-  const unpairedDays = new Set(unpaired.map(({ date }) => date));
-  const markStored = (row: FillUp) =>
-    row.missedBefore || updated.set(row.id, { ...(updated.get(row.id) ?? row), missedBefore: true });
-  let gapOn: Day | null = null;
-  let previous: Exact | null = null;
-  let hasStarted = false;
-  for (const arrival of [...arrivals, undefined]) {
-    const storedNext = gapOn && unpaired.find(({ date }) => date > gapOn! && (!arrival || date < arrival.row.date!));
-    if (storedNext && (hasStarted || storedNext !== unpaired[0])) markStored(storedNext);
-    if (storedNext) gapOn = null;
-    if (!arrival) break;
-
-    const { row, fillUp, twin } = arrival;
+/**
+ * Marks the fill-up after each purchase that cannot be stored, so that no false tank appears. Gives the days of those
+ * purchases, since the next fill-up may be a stored one.
+ */
+export function markGaps(arrivals: readonly Arrival[], logFile: LogFile, held: readonly FillUp[]): Day[] {
+  const heldDays = new Set(held.map(({ date }) => date));
+  const lostOn: Day[] = [];
+  let followsLoss = false;
+  let previous: ValueRow | undefined;
+  for (const arrival of arrivals) {
+    const { row, fillUp } = arrival;
     if (!fillUp) {
       // The driver may have logged that purchase by hand.
-      if (row.date && !unpairedDays.has(row.date)) gapOn = row.date;
+      if (row.date && !heldDays.has(row.date)) followsLoss = lostOn.push(row.date) > 0;
       continue;
     }
-    const step = previous === null || row.odometer === null ? 0 : subtract(row.odometer, previous);
+    const step = previous?.odometer && row.odometer ? subtract(row.odometer, previous.odometer) : 0;
     const outrunsTrip =
       !!logFile.checksTrips && !!row.trip && compare(ratio(step, row.trip), LONGEST_STEP_PER_TRIP) > 0;
     // Nothing can be missing before the start of a log.
-    const startsLog = !hasStarted && !row.entry.exported && !unpaired.some(({ date }) => date <= fillUp.date);
-    const missedBefore = !startsLog && (fillUp.missedBefore || gapOn !== null || outrunsTrip);
-    if (twin && gapOn && !startsLog) markStored(twin);
-    if (!twin && missedBefore !== fillUp.missedBefore) arrival.fillUp = { ...fillUp, missedBefore };
-    [gapOn, previous, hasStarted] = [null, row.odometer, true];
+    const startsLog = !previous && !row.entry.exported && !held.some(({ date }) => date < fillUp.date);
+    const missedBefore = !startsLog && (fillUp.missedBefore || followsLoss || outrunsTrip);
+    if (missedBefore !== fillUp.missedBefore) arrival.fillUp = { ...fillUp, missedBefore };
+    [followsLoss, previous] = [false, row];
   }
+  return lostOn;
 }

@@ -1,119 +1,110 @@
-import { findDoubts } from '@/domain/doubts/doubts';
-import { openDoubts } from '@/domain/doubts/openDoubts';
-import { computeFigures, type Figures } from '@/domain/figures/figures';
 import { currencyOf, priceCeiling } from '@/domain/log/currencies';
-import { buildHistory } from '@/domain/log/history';
 import { approximateUnitPrice } from '@/domain/log/price';
-import { ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/domain/log/records';
-import { applyChanges, put } from '@/services/storage/changes';
+import { ofVehicle, type FillUp, type Records, type Vehicle } from '@/domain/log/records';
+import { sum, type Exact } from '@/domain/numbers/decimal';
+import { additionsOf, meet, type Additions, type Meeting, type VehicleMeeting } from '@/domain/pairing/meeting';
+import { preview } from '@/services/store/edit';
+import { storeAdditions } from '@/services/store/edits/everything';
 import type { ImportContext } from '@/services/transfer/import/context';
 import type { ListedRow } from '@/services/transfer/import/findings';
-import type { IncomingVehicle } from '@/services/transfer/import/records/makeRecords';
+import { listedRow, type Arrival, type IncomingVehicle } from '@/services/transfer/import/records/makeRecords';
+import type { ServiceArrival } from '@/services/transfer/import/records/makeServices';
+import { problemWithNote } from '@/services/transfer/import/records/toFillUp';
 import type { Locale } from '@/utils/locale';
 
-import { planServices } from './planServices';
-import { planVehicle, type VehiclePlan } from './planVehicle';
+import { checkServices } from './checkServices';
+import { dropContradictions } from './contradictions';
+import { markGaps } from './markGaps';
 
-export interface VehicleResult extends VehiclePlan {
-  readonly services: readonly Service[];
+/** What the importer has to say about one vehicle's rows, beside what comes of their meeting the log. */
+export interface RowReport {
   readonly leftOut: readonly ListedRow[];
+  readonly leftOutMoney: Exact;
+  readonly mended: readonly ListedRow[];
   readonly repeats: number;
-  /** Of the vehicle afterwards. */
-  readonly figures: Figures;
-  /** How many of the new fill-ups will be in doubt. */
-  readonly toCheck: number;
   /** Most of its rows are lost or in doubt, so the file may have been misread. */
   readonly isPoor: boolean;
 }
 
-export interface VehiclePreview extends Pick<
-  IncomingVehicle,
-  'label' | 'vehicle' | 'isNew' | 'needsLastOdometer' | 'errors' | 'remarks'
-> {
-  /** Null until its readings can be worked out. */
-  readonly result: VehicleResult | null;
+export interface VehiclePreview
+  extends VehicleMeeting, Pick<IncomingVehicle, 'label' | 'needsLastOdometer' | 'errors' | 'remarks'> {
+  /** Null, like its meeting, until its readings can be worked out. */
+  readonly report: RowReport | null;
   readonly isReady: boolean;
 }
 
-/** What an import stores. */
-export interface Additions {
-  readonly vehicles: readonly Vehicle[];
-  readonly fillUps: readonly FillUp[];
-  /** Stored fill-ups that change. */
-  readonly updated: readonly FillUp[];
-  readonly services: readonly Service[];
-}
-
-export function additionsOf(previews: readonly VehiclePreview[]): Additions {
-  const gaining = previews.filter(
-    ({ isNew, result }) => isNew && result && result.fillUps.length + result.services.length > 0,
+/** A file makes no vehicle that it would leave empty. */
+export function importedBy(previews: readonly VehiclePreview[]): Additions {
+  return additionsOf(
+    previews.filter(({ isNew, meeting }) => !isNew || meeting?.fresh.some(({ isWanted }) => isWanted)),
   );
-  return {
-    vehicles: gaining.map(({ vehicle }) => vehicle),
-    fillUps: previews.flatMap(({ result }) => result?.fillUps ?? []),
-    updated: previews.flatMap(({ result }) => result?.updated ?? []),
-    services: previews.flatMap(({ result }) => result?.services ?? []),
-  };
 }
 
-export function withAdditions(records: Records, previews: readonly VehiclePreview[]): Records {
-  const { vehicles, fillUps, updated, services } = additionsOf(previews);
-  return applyChanges(records, [
-    put('vehicles', vehicles),
-    put('fillUps', [...fillUps, ...updated]),
-    put('services', services),
-  ]);
-}
+export const withAdditions = (records: Records, previews: readonly VehiclePreview[]) =>
+  preview(records, storeAdditions(importedBy(previews)));
 
-/** The vehicle as the plan would leave it, and what would be in doubt among the new fill-ups. */
-function outcomeOf({ fillUps, updated }: VehiclePlan, held: readonly FillUp[], vehicle: Vehicle, locale: Locale) {
-  const replacements = new Map(updated.map((row) => [row.id, row]));
-  const history = buildHistory([...held.map((row) => replacements.get(row.id) ?? row), ...fillUps]);
-  // Unlike a doubt, this goes by the device's currency, since it only leads to a question.
+/** Unlike a doubt, this goes by the device's currency, since it only leads to a question. */
+function areMostImpossible(fillUps: readonly FillUp[], vehicle: Vehicle, locale: Locale): boolean {
   const ceiling = priceCeiling(currencyOf(vehicle.currency, locale.currency), vehicle.volumeUnit);
   const priced = fillUps.filter(({ totalCost }) => totalCost !== null);
-  const added = new Set(fillUps);
-  const doubts = openDoubts(history, findDoubts(history, vehicle)).all.filter(({ fillUp }) => added.has(fillUp));
-  return {
-    history,
-    toCheck: new Set(doubts.map(({ fillUp }) => fillUp)).size,
-    oddTanks: doubts.filter((doubt) => 'tank' in doubt).length,
-    hasImpossiblePrices: priced.filter((fillUp) => approximateUnitPrice(fillUp) > ceiling).length > priced.length / 2,
-  };
+  return priced.filter((fillUp) => approximateUnitPrice(fillUp) > ceiling).length > priced.length / 2;
+}
+
+/** The rows that were changed on their way in, of those that arrive. */
+function mendedAmong(
+  arrivals: readonly Arrival[],
+  services: readonly ServiceArrival[],
+  { added }: Meeting,
+): ListedRow[] {
+  const ids = new Set<string | undefined>([...added.fillUps, ...added.services].map(({ id }) => id));
+  const fillUps = arrivals.flatMap(({ row, fillUp }) => {
+    const findings = row.mends.flatMap((mend) => mend.findings).concat(problemWithNote(row) ?? []);
+    return findings.length > 0 && ids.has(fillUp?.id) ? [listedRow(row, findings)] : [];
+  });
+  return [...fillUps, ...services.filter(({ service, findings }) => findings.length > 0 && ids.has(service?.id))];
 }
 
 function previewVehicle(incoming: IncomingVehicle, records: Records, locale: Locale): VehiclePreview {
-  const { vehicle, isNew, isOwnExport, said } = incoming;
-  if (!incoming.arrivals) return { ...incoming, result: null, isReady: false };
+  const { vehicle, isNew, isOwnExport, said, arrivals } = incoming;
+  if (!arrivals) return { ...incoming, meeting: null, report: null, isReady: false };
   const held = ofVehicle(records.fillUps, vehicle.id);
-  const plan = planVehicle(incoming, held);
-  const { history, toCheck, oddTanks, hasImpossiblePrices } = outcomeOf(plan, held, vehicle, locale);
-  const asksCurrency = hasImpossiblePrices && isNew && said.currency === undefined && !isOwnExport;
+  const contradictions = dropContradictions(arrivals, held, incoming);
+  const lostOn = markGaps(arrivals, incoming.logFile, held);
+  const fillUps = arrivals.flatMap(({ fillUp }) => fillUp ?? []);
+  const book = checkServices(incoming.services, [...held, ...fillUps], vehicle.distanceUnit);
+  const services = book.flatMap(({ service }) => service ?? []);
+  const saysPartial = arrivals.some(({ row }) => row.entry.isPartial !== undefined);
+  const meeting = meet(
+    { vehicle, fillUps, services, reminders: [], sourceId: null, saysPartial, lostOn, leads: 'mine' },
+    records,
+    said,
+  );
+
+  const asksCurrency =
+    isNew && said.currency === undefined && !isOwnExport && areMostImpossible(fillUps, vehicle, locale);
   const errors = asksCurrency
     ? { ...incoming.errors, currency: { code: 'impossiblePrices' } as const }
     : incoming.errors;
-  const book = planServices(incoming.services, ofVehicle(records.services, vehicle.id), history, vehicle.distanceUnit);
-  const isPoor =
-    plan.fillUps.length > 0 && !isOwnExport && plan.losses + oddTanks > Math.max(incoming.drivenCount / 2, 2);
-  const result = {
-    ...plan,
-    services: book.services,
-    leftOut: [...incoming.leftOut, ...book.leftOut],
-    mended: [...plan.mended, ...book.mended],
+  const lost = arrivals.filter(({ fillUp }) => !fillUp);
+  const troubles = lost.length + contradictions + meeting.doubts.filter((doubt) => 'tank' in doubt).length;
+  const isPoor = meeting.added.fillUps.length > 0 && !isOwnExport && troubles > Math.max(incoming.drivenCount / 2, 2);
+  const report = {
+    leftOut: [...incoming.leftOut, ...book.filter(({ service }) => !service)],
+    leftOutMoney: sum(lost.map(({ row }) => row.total ?? 0)),
+    mended: mendedAmong(arrivals, book, meeting),
     repeats: incoming.repeats,
-    figures: computeFigures(history),
-    toCheck,
     isPoor,
   };
   return {
     ...incoming,
     errors,
-    result,
+    meeting,
+    report,
     isReady: Object.keys(errors).length === 0 && (!isPoor || !!said.acceptsLosses),
   };
 }
 
-/** Works out what each vehicle would gain. Each meets the log as those before it would leave it. */
+/** Each vehicle meets the log as those before it would leave it. */
 export function meetLog(incoming: readonly IncomingVehicle[], { records, locale }: ImportContext): VehiclePreview[] {
   const previews: VehiclePreview[] = [];
   for (const one of incoming) previews.push(previewVehicle(one, withAdditions(records, previews), locale));

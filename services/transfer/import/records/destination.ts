@@ -1,13 +1,10 @@
-import { convertFillUp } from '@/domain/log/conversion';
-import { buildHistory } from '@/domain/log/history';
-import { jumpBetween } from '@/domain/log/jumps';
-import { byId, isSameText, ofVehicle, type Records, type Vehicle } from '@/domain/log/records';
-import { pairPurchases } from '@/domain/log/samePurchase';
-import { byDate, contradicts, TEXT_LIMITS } from '@/domain/log/validation';
-import { dayNumber } from '@/domain/numbers/days';
-import { DISTANCE_UNITS, VOLUME_UNITS, type Units } from '@/domain/numbers/units';
+import { byId, inUse, type FillUp, type Records, type Vehicle } from '@/domain/log/records';
+import { TEXT_LIMITS } from '@/domain/log/validation';
+import { likelyVehicle, type Clues } from '@/domain/pairing/whichVehicle';
 import { withoutExtension } from '@/services/transfer/import/bytes/fileName';
 import { isGarbled } from '@/services/transfer/import/cells/cells';
+import { parseDate } from '@/services/transfer/import/cells/dates';
+import type { ImportContext } from '@/services/transfer/import/context';
 import type { ValueRow } from '@/services/transfer/import/rows/readValues';
 import { vehicleNames } from '@/utils/vehicleNames';
 
@@ -19,88 +16,34 @@ export function proposedName(label: string, fileName: string): string {
   return Array.from(name.replace(/\s+/g, ' ')).slice(0, TEXT_LIMITS.name).join('').trim() || 'My vehicle';
 }
 
-/** Rows that pair with a vehicle's fill-ups and have their volumes, and the units that make them do so. */
-export interface Overlap {
-  readonly vehicle: Vehicle;
-  readonly pairs: number;
-  readonly units: Partial<Units>;
-}
-
-const MOST_ROWS_COMPARED = 100;
-const SEVERAL_PAIRS = 2;
-
-export function overlapWith(vehicle: Vehicle, rows: readonly ValueRow[], records: Records): Overlap {
-  const held = ofVehicle(records.fillUps, vehicle.id);
-  const days = new Set(held.flatMap(({ date }) => [-2, -1, 0, 1, 2].map((apart) => dayNumber(date) + apart)));
-  const near = held.length > 0 ? rows.filter(({ date, volume }) => volume && date && days.has(dayNumber(date))) : [];
-  const sample = near.slice(0, MOST_ROWS_COMPARED).map((row) => toFillUp(row, vehicle, vehicle.id));
-  const hasReadings = sample.some(({ odometer }) => odometer !== null);
-  const tries = DISTANCE_UNITS.flatMap((distanceUnit) =>
-    VOLUME_UNITS.map((volumeUnit) => {
-      const incoming = sample.map((row) => convertFillUp(row, { distanceUnit, volumeUnit }, vehicle));
-      const all = sample.length > 0 ? pairPurchases(held, incoming) : [];
-      const pairs = all.filter((pair) => Math.abs(Number(pair.held.volume) / Number(pair.incoming.volume) - 1) < 0.02);
-      const same = pairs.filter(({ likeness }) => likeness === 'same').length;
-      const units = {
-        volumeUnit: pairs.length > 0 ? volumeUnit : undefined,
-        distanceUnit: same > 0 && hasReadings ? distanceUnit : undefined,
-      };
-      return { vehicle, pairs: pairs.length, same, units };
-    }),
+/** Whether a table is named after a year or a month, such as "2026", "March" or "2026-03". */
+export function isPeriodName(partName: string): boolean {
+  const name = withoutExtension(partName).trim();
+  return (
+    /^(19|20)\d\d([-_ .]\d\d?)?$/.test(name) ||
+    (/^\D+(\d{2,4})?$/.test(name) && [`1 ${name}`, `1 ${name} 2020`].some(parseDate))
   );
-  return tries.sort((a, b) => b.pairs - a.pairs || b.same - a.same)[0]!;
 }
 
-/** The largest first. */
-function overlapsOf(rows: readonly ValueRow[], records: Records): Overlap[] {
-  return records.vehicles.map((vehicle) => overlapWith(vehicle, rows, records)).sort((a, b) => b.pairs - a.pairs);
+/** The usable rows as fill-ups, with their numbers as the file has them, for comparing with the log. */
+export function asWritten(rows: readonly ValueRow[], records: Records): FillUp[] {
+  const usable = records.fillUps.length > 0 ? rows.filter(({ date, volume }) => date && volume) : [];
+  return usable.map((row) => toFillUp(row, { id: '', createdAt: '' }, ''));
 }
 
-/** The vehicle that already has several of these rows. */
-export function vehicleHolding(rows: readonly ValueRow[], records: Records): Vehicle | undefined {
-  return overlapsOf(rows, records).find(({ pairs }) => pairs >= SEVERAL_PAIRS)?.vehicle;
-}
-
-/** Whether rows could be more of a vehicle's own log: none is of a day that it spans, and their readings run on from it. */
-function continues(vehicle: Vehicle, rows: readonly ValueRow[], records: Records): boolean {
-  const { readings } = buildHistory(ofVehicle(records.fillUps, vehicle.id));
-  const [first, last] = [readings[0], readings[readings.length - 1]];
-  const dated = rows.filter((row) => row.date && row.volume);
-  if (!first || !last || dated.some(({ date }) => date! > first.date && date! < last.date)) return false;
-  const own = dated.flatMap(({ date, odometer }) => (odometer ? [{ date: date!, odometer }] : [])).sort(byDate);
-  if (own.length === 0) return true;
-  const [from, to] = own[0]!.date >= last.date ? [last, own[0]!] : [own[own.length - 1]!, first];
-  return !contradicts(from, to) && !jumpBetween(from, to, vehicle.distanceUnit);
-}
-
-interface Clues {
-  /** What the file's rows call the vehicle. */
-  readonly named: string;
-  /** The name that the file or sheet itself would give it. */
-  readonly fileName: string;
-  /** The vehicles of the file's earlier tables. */
-  readonly earlier: readonly Vehicle[];
-  readonly isAlone: boolean;
-}
-
-/**
- * The vehicle that rows most likely belong to. One that they name is the one of that name. Otherwise it is one that has several
- * of them, or one of them and the file's name, or an earlier table's that they continue. Failing those, an empty active one.
- */
-export function likelyVehicle(
-  rows: readonly ValueRow[],
-  { named, fileName, earlier, isAlone }: Clues,
-  records: Records,
-) {
+/** Where a table's rows start. `isNamed` says that the rows themselves name a vehicle. */
+export function startingVehicle(
+  clues: Clues,
+  partName: string,
+  isNamed: boolean,
+  context: ImportContext,
+): Vehicle | undefined {
+  const { records, ofPeriods, isOnlyPart } = context;
   const names = vehicleNames(records.vehicles);
-  const isCalled = ({ id }: Vehicle, name: string) => isSameText(names.get(id)!, name);
-  const sharing = () =>
-    overlapsOf(rows, records).find(({ vehicle, pairs }) => pairs >= (isCalled(vehicle, fileName) ? 1 : SEVERAL_PAIRS));
-  const found =
-    named && !isGarbled(named)
-      ? records.vehicles.find((vehicle) => isCalled(vehicle, proposedName(named, fileName)))
-      : (sharing()?.vehicle ?? earlier.find((vehicle) => continues(vehicle, rows, records)));
-  const active = byId(records.vehicles, records.activeVehicleId);
-  const isEmpty = isAlone && active && !records.fillUps.some(({ vehicleId }) => vehicleId === active.id);
-  return found ?? (isEmpty ? active : undefined);
+  const vehicles = records.vehicles.map((vehicle) => ({ ...vehicle, name: names.get(vehicle.id)! }));
+  const likely = byId(records.vehicles, likelyVehicle(clues, vehicles, records)?.id);
+  if (likely || isNamed) return likely;
+  if (!isOnlyPart && !isPeriodName(partName)) return undefined;
+  const empty = inUse(records.vehicles).filter(({ id }) => !records.fillUps.some(({ vehicleId }) => vehicleId === id));
+  return ofPeriods ?? byId(empty, records.activeVehicleId) ?? empty[0];
 }

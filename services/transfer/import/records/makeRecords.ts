@@ -1,5 +1,6 @@
-import { byId, type FillUp, type Vehicle } from '@/domain/log/records';
+import { byId, ofVehicle, type FillUp, type Vehicle } from '@/domain/log/records';
 import type { Units } from '@/domain/numbers/units';
+import { overlapWith, vehicleSharing } from '@/domain/pairing/whichVehicle';
 import type { Answers, VehicleAnswers } from '@/services/transfer/import/answers';
 import type { ImportContext } from '@/services/transfer/import/context';
 import type { ListedRow, Objection, Remark, RowFinding } from '@/services/transfer/import/findings';
@@ -11,7 +12,7 @@ import type { Locale } from '@/utils/locale';
 import { clip, dotted } from '@/utils/text';
 import { readText } from '@/utils/typedFields';
 
-import { likelyVehicle, overlapWith, proposedName, vehicleHolding } from './destination';
+import { asWritten, proposedName, startingVehicle } from './destination';
 import { unitsOf, type FileUnits } from './fileUnits';
 import { makeService, type ServiceArrival } from './makeServices';
 import { currenciesIn, newVehicleFor, symbolFor } from './newVehicle';
@@ -22,8 +23,6 @@ import { readingsFromTrips } from './tripReadings';
 export interface Arrival {
   row: ValueRow;
   fillUp?: FillUp;
-  /** The stored fill-up that it is. */
-  twin?: FillUp;
 }
 
 /** One of a file's vehicles, with its rows made into records in the units of the vehicle that they go into. */
@@ -52,6 +51,9 @@ export interface RecordsStep {
 interface Destination extends VehicleRows {
   readonly name: string;
   readonly existing: Vehicle | undefined;
+  readonly written: readonly FillUp[];
+  /** The units that the fill-ups which it shares with that vehicle show it to be in. */
+  readonly shownUnits: Partial<Units>;
   readonly said: VehicleAnswers;
 }
 
@@ -73,7 +75,7 @@ async function makeVehicle(
   context: ImportContext,
   progress: Progress,
 ): Promise<IncomingVehicle> {
-  const { label, name, existing, said } = destination;
+  const { label, name, existing, said, shownUnits } = destination;
   const { records, locale, today, nextIdentity } = context;
   const errors: IncomingVehicle['errors'] = {};
   const errorOn = (field: keyof typeof errors) => (error: Objection) => void (errors[field] = error);
@@ -93,7 +95,7 @@ async function makeVehicle(
       currency: readText(currency, 'currency', errorOn('currency'), proposed.currency) ?? proposed.currency,
     };
   }
-  const target = { logFile, fileUnits, vehicle: existing ?? newVehicle() };
+  const target = { logFile, fileUnits, shownUnits, vehicle: existing ?? newVehicle() };
 
   const { rows, repeats } = mendRows(destination.rows, today);
   // A row with only a trip still lies between two readings.
@@ -112,7 +114,7 @@ async function makeVehicle(
     else if (wasPurchase(row)) arrivals.push({ row });
   });
 
-  const holder = !existing && vehicleHolding(rows, records);
+  const holder = !existing && vehicleSharing(destination.written, records.vehicles, records);
   const elsewhere: Remark[] = holder ? [{ code: 'heldElsewhere', vehicleName: holder.name }] : [];
   return {
     ...target,
@@ -140,19 +142,28 @@ export async function makeRecords(
   progress: Progress,
 ): Promise<RecordsStep> {
   if (!file) return { units: null, vehicles: [] };
-  const { records, locale, earlier, isOnlyPart } = context;
+  const { records, locale, earlier } = context;
   const destinations = file.vehicles.map((group): Destination => {
     const said = answers.vehicles?.get(group.label) ?? {};
     const named = group.label || file.logFile.vehicle || '';
     const name = proposedName(named, partName);
-    const clues = { named, fileName: name, earlier, isAlone: isOnlyPart && file.vehicles.length === 1 };
+    const written = asWritten(group.rows, records);
+    const distanceUnit = group.rows[0]?.entry.distanceUnit ?? file.logFile.distanceUnit ?? answers.distanceUnit;
+    const clues = { name, fillUps: written, units: distanceUnit ? { distanceUnit } : {} };
     const existing =
-      said.vehicleId === undefined ? likelyVehicle(group.rows, clues, records) : byId(records.vehicles, said.vehicleId);
-    return { ...group, name, existing, said };
+      said.vehicleId === undefined
+        ? startingVehicle(clues, partName, !!named, context)
+        : byId(records.vehicles, said.vehicleId);
+    const shownUnits = existing ? overlapWith(existing, ofVehicle(records.fillUps, existing.id), written).units : {};
+    return { ...group, name, existing, written, shownUnits, said };
   });
   const known = destinations.find(({ existing }) => existing);
-  const shared = known ? overlapWith(known.existing!, known.rows, records).units : {};
-  const units = unitsOf(file.logFile, answers, shared, known?.existing ?? earlier[0] ?? locale.newVehicle());
+  const units = unitsOf(
+    file.logFile,
+    answers,
+    known?.shownUnits ?? {},
+    known?.existing ?? earlier[0] ?? locale.newVehicle(),
+  );
 
   const vehicles: IncomingVehicle[] = [];
   for (const [i, destination] of destinations.entries()) {

@@ -78,13 +78,19 @@ export interface Target {
   readonly logFile: LogFile;
   /** Of the rows that do not name their own. */
   readonly fileUnits: Units;
+  /** Shown by shared fill-ups. They outrank an export's headers, since the vehicle's units may have been corrected since. */
+  readonly shownUnits: Partial<Units>;
   readonly vehicle: Vehicle;
 }
 
 /** In the vehicle's units. */
-export function fillUpOf(row: ValueRow, identity: Identity, { logFile, fileUnits, vehicle }: Target): FillUp {
+export function fillUpOf(
+  row: ValueRow,
+  identity: Identity,
+  { logFile, fileUnits, shownUnits, vehicle }: Target,
+): FillUp {
   const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = row.entry;
-  const units = { distanceUnit, volumeUnit };
+  const units = { distanceUnit, volumeUnit, ...(row.entry.exported && shownUnits) };
   const priceUnit = logFile.priceUnits && !logFile.priceUnits.includes(volumeUnit) && logFile.priceUnits[0];
   const unitPrice =
     row.unitPrice && priceUnit && keepPositive(convertUnitPrice(ratioOf(row.unitPrice), priceUnit, volumeUnit));

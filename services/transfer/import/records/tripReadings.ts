@@ -1,8 +1,9 @@
 import { convertOdometer } from '@/domain/log/conversion';
 import { ofVehicle } from '@/domain/log/records';
-import { pairPurchases } from '@/domain/log/samePurchase';
+import { isSamePurchase, numbersOf } from '@/domain/log/samePurchase';
 import { LIMITS } from '@/domain/log/validation';
 import { exact, type Exact } from '@/domain/numbers/decimal';
+import { pairFillUps } from '@/domain/pairing/pairs';
 import type { ImportContext } from '@/services/transfer/import/context';
 import type { Objection } from '@/services/transfer/import/findings';
 import { countedFrom, withTrips } from '@/services/transfer/import/rows/mendRows';
@@ -21,11 +22,11 @@ function heldReadings(
   const held = ofVehicle(records.fillUps, vehicle.id);
   const usable = held.length > 0 ? rows.filter((row) => !problemWith(row, today)) : [];
   const rowOf = new Map(usable.map((row) => [fillUpOf(row, vehicle, target), row]));
-  const pairs = pairPurchases(held, [...rowOf.keys()]).filter(
-    (pair) => pair.likeness === 'same' && pair.held.odometer !== null,
+  const pairs = pairFillUps(held, [...rowOf.keys()]).filter(
+    ({ mine, theirs }) => mine.odometer !== null && isSamePurchase(numbersOf(mine), numbersOf(theirs)),
   );
   return new Map(
-    pairs.map((pair) => [rowOf.get(pair.incoming)!, exact(convertOdometer(pair.held.odometer!, vehicle, fileUnits))]),
+    pairs.map((pair) => [rowOf.get(pair.theirs)!, exact(convertOdometer(pair.mine.odometer!, vehicle, fileUnits))]),
   );
 }
 

@@ -28,8 +28,8 @@ function oldestRowFirst(entries: readonly ValueRow[]): ValueRow[] {
 /** Our own export repeats a row only where the driver paid the same twice. */
 function withoutRepeats(rows: readonly ValueRow[]): ValueRow[] {
   const seen = new Set<string>();
-  return rows.filter(({ date, odometer, trip, volume, total, entry }) => {
-    const key = `${date} ${odometer ?? trip} ${volume} ${odometer === null && total}`;
+  return rows.filter(({ date, odometer, trip, volume, total, unitPrice, entry }) => {
+    const key = [date, odometer ?? trip, volume, total ?? unitPrice, entry.isPartial, entry.note].join();
     return !volume || !date || entry.exported || entry.notFuel || (!seen.has(key) && seen.add(key));
   });
 }
