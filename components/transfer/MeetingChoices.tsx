@@ -32,7 +32,7 @@ const KEEP_LABELS: Record<Keep, string> = translated({
 const ALL_LABELS: Record<Keep, string> = translated({
   mine: msg`Keep all mine`,
   theirs: msg`Take all theirs`,
-  both: msg`Keep all`,
+  both: msg`Keep both of each`,
 });
 const KEEPS = ['mine', 'theirs', 'both'] as const;
 

@@ -31,7 +31,7 @@ export function NewRecords({ meeting: { fresh }, formats, answers, onAnswer }: M
     <>
       <RowList
         testID="import-deleted"
-        title={t`Deleted or moved on this device`}
+        title={t`Deleted here, or kept under another vehicle`}
         isWarning
         rows={removed}
         above={

@@ -6,7 +6,7 @@ import { clashFinder, readingsIn } from '@/domain/log/validation';
 import { ONE } from '@/domain/numbers/decimal';
 
 import type { IncomingLog, Scene } from './incomingLog';
-import { followersOfDays, missedGapsIn, type Share } from './missedGaps';
+import { missedGapsIn, stopsAfterDays, type Share } from './missedGaps';
 import { pairFillUps, type Pair } from './pairs';
 import { settle } from './settle';
 
@@ -71,16 +71,15 @@ export function meetFillUps(scene: Scene) {
     return { has: (id) => marks.has(id), isMarked: (id) => !!marks.get(id) };
   };
   const unmarked = buildHistory(joined);
+  const leftOutOn = rows.filter(({ id }) => !settled.ids.has(id)).map(({ date }) => date);
   const gaps = missedGapsIn(
     unmarked,
     shareOf(held, (id) => id),
     shareOf(rows, (id) => settled.ids.get(id)),
+    leftOutOn,
   );
-  const marking = new Set([
-    ...gaps.following,
-    ...followersOfDays(unmarked, incoming.lostOn),
-    ...(answers.clearsMarks ? [] : gaps.entering),
-  ]);
+  const afterLost = stopsAfterDays(unmarked, incoming.lostOn).map(({ newest }) => newest);
+  const marking = new Set([...afterLost, ...(answers.clearsMarks ? [] : gaps.marking)]);
   const changing = new Set([...marking, ...(answers.clearsMarks ? gaps.ends : [])]);
   const final = joined.map((row) => (changing.has(row) ? { ...row, missedBefore: marking.has(row) } : row));
 
@@ -93,7 +92,7 @@ export function meetFillUps(scene: Scene) {
     added,
     updated: held.flatMap((row, i) => (final[i] === row ? [] : [final[i]!])),
     marked: marking.size,
-    entersGap: gaps.ends.length + gaps.entering.length > 0,
+    entersGap: gaps.ends.length + gaps.marking.length > 0,
     history,
     doubts: newDoubts(before, findDoubts(history, incoming.vehicle)).filter(({ fillUp }) => !cameConfirmed.has(fillUp)),
   };

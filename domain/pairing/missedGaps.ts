@@ -13,21 +13,19 @@ export interface Share {
 }
 
 export interface MissedGaps {
-  /** The fill-ups to mark as missed, unless the driver says that the gaps which they entered are now filled. */
-  readonly entering: readonly FillUp[];
+  /** The fill-ups to mark as missed, unless the driver says that none is missing any more. */
+  readonly marking: readonly FillUp[];
   /** The marks that would then go. */
   readonly ends: readonly FillUp[];
-  /** Fill-ups that now follow a gap which nothing has entered. */
-  readonly following: readonly FillUp[];
 }
 
-export function missedGapsIn({ stops }: History, mine: Share, theirs: Share): MissedGaps {
+/** `leftOutOn` are the days of their fill-ups that the driver leaves out, each of which is a gap too. */
+export function missedGapsIn(history: History, mine: Share, theirs: Share, leftOutOn: readonly Day[]): MissedGaps {
+  const { stops } = history;
   const isIn = (share: Share, stop: Stop) => fillUpsAt(stop).some(({ id }) => share.has(id));
-  // A step that my log already had stays as it is.
   const isNewStep = (stop: Stop) => !isIn(mine, stop) || !isIn(mine, stops[stop.position - 1]!);
-  const toMark = (some: readonly Stop[]) =>
-    some.filter((stop) => !stop.missedBefore && isNewStep(stop)).map(({ newest }) => newest);
-  const [entering, ends, following]: [FillUp[], FillUp[], FillUp[]] = [[], [], []];
+  const marking = stopsAfterDays(history, leftOutOn).filter(isNewStep);
+  const ends: FillUp[] = [];
   for (const share of [mine, theirs]) {
     for (const end of stops) {
       const marks = fillUpsAt(end).filter(({ id }) => share.isMarked(id));
@@ -37,19 +35,20 @@ export function missedGapsIn({ stops }: History, mine: Share, theirs: Share): Mi
       // A log's first fill-up ends no gap.
       if (start < 0) continue;
       const gap = stops.slice(start + 1, end.position + 1);
-      const isEntered = gap.length > 1 && gap.some(isNewStep);
-      (isEntered ? entering : following).push(...toMark(gap));
-      if (isEntered) ends.push(...marks.filter(({ missedBefore }) => missedBefore));
+      // Where my own fill-ups are in their gap, the steps between them stay as they are.
+      const unsure = gap.length > 1 ? gap.filter(isNewStep) : gap;
+      marking.push(...unsure);
+      if (gap.length > 1 && unsure.length > 0) ends.push(...marks.filter(({ missedBefore }) => missedBefore));
     }
   }
-  return { entering, ends, following };
+  return { marking: marking.filter(({ missedBefore }) => !missedBefore).map(({ newest }) => newest), ends };
 }
 
-/** The first fill-up after each of these days, on which fuel was bought that is in no fill-up. */
-export function followersOfDays({ stops }: History, days: readonly Day[]): FillUp[] {
+/** The first stop after each of these days, on which fuel was bought that is in no fill-up, unless it is marked already. */
+export function stopsAfterDays({ stops }: History, days: readonly Day[]): Stop[] {
   return days.flatMap((day) => {
     const next = countLeading(stops, ({ date }) => date < day);
     const stop = stops[next];
-    return next > 0 && stop && stop.date > day && !stop.missedBefore ? [stop.newest] : [];
+    return next > 0 && stop && stop.date > day && !stop.missedBefore ? [stop] : [];
   });
 }

@@ -84,10 +84,14 @@ test.each([
   [{ title: 'oil change' }, 'same'],
   [{ intervalDistance: 15000 }, 'alike'],
   [{ intervalMonths: 12 }, 'alike'],
+  [{ isFixedDate: true }, 'alike'],
+  [{ firstDueDate: '2027-02-01' }, 'alike'],
   [{ id: 'mine', title: 'Oil' }, 'alike'],
   [{ title: 'Tires' }, undefined],
 ])('a reminder with %j is %s', (fields, expected) => {
-  expect(likeness(pairReminders([reminder({ id: 'mine' })], [reminder(fields)]))).toBe(expected);
+  expect(likeness(pairReminders([reminder({ id: 'mine', firstDueDate: '2027-03-01' })], [reminder(fields)]))).toBe(
+    expected,
+  );
 });
 
 test('a record gains only what it lacks', () => {

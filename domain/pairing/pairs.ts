@@ -125,7 +125,11 @@ export function pairReminders(mine: readonly Reminder[], theirs: readonly Remind
       mine.flatMap((own) => {
         const sharesTitle = isSameText(own.title, row.title);
         const isSame =
-          sharesTitle && own.intervalDistance === row.intervalDistance && own.intervalMonths === row.intervalMonths;
+          sharesTitle &&
+          own.intervalDistance === row.intervalDistance &&
+          own.intervalMonths === row.intervalMonths &&
+          own.isFixedDate === row.isFixedDate &&
+          agree(own.firstDueDate, row.firstDueDate);
         return sharesTitle || own.id === row.id ? [{ mine: own, theirs: row, isSame, distances: [] }] : [];
       }),
     ),

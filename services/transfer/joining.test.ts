@@ -157,10 +157,11 @@ describe.each(Object.keys(ROUTES))('by %s', (route) => {
       expect(marks((await joined(route, gapped, filling, { clearsMarks: true })).log)).toEqual([]);
     });
 
-    test('that only their log knows of is marked on my first fill-up, and on no tank that I had', async () => {
+    test('that only their log knows of is marked on my fill-up, unless I have others in it', async () => {
       const mine = { ...end, missedBefore: false };
       const { log, meeting } = await joined(route, records({ fillUps: [mine] }), gapped);
-      expect([marks(log), meeting.entersGap]).toEqual([[13500], false]);
+      expect([marks(log), meeting.marked]).toEqual([[13500], 1]);
+      expect(marks((await joined(route, logWith(mine), gapped)).log)).toEqual([13500]);
       expect((await joined(route, logWith(next(12500, 30), mine), gapped)).additions).toEqual(NOTHING);
     });
 
@@ -173,6 +174,13 @@ describe.each(Object.keys(ROUTES))('by %s', (route) => {
   test('a doubt that would arise on one of my own fill-ups is counted', async () => {
     const { meeting } = await joined(route, logWith(next(12500, 30)), logWith(fillUp('2026-04-02', 12400, 25)));
     expect([countToCheck(meeting), meeting.doubts[0].fillUp.odometer]).toEqual([1, '12500']);
+  });
+
+  test('leaving a fill-up out from between two others gives no false tank', async () => {
+    const there = logWith(next(12200, 14), fillUp('2026-04-12', 12700, 30));
+    let asked = 0;
+    const { log, meeting } = await joined(route, logWith(), there, { wanted: { get: () => asked++ > 0 } });
+    expect([marks(log), meeting.entersGap]).toEqual([[12700], true]);
   });
 
   test('a new record can be left out', async () => {

@@ -6,10 +6,16 @@ import type { AnyRecord } from '@/domain/pairing/incomingLog';
 import type { Formats } from '@/utils/formats';
 import { clip } from '@/utils/text';
 import { intervalText } from '@/wording/countdowns';
+import { labelled } from '@/wording/labels';
 
 /** A record's values, each on a line of its own, in the same order for any two of a kind. */
 export function recordLines(row: AnyRecord, formats: Formats): string[] {
-  if ('intervalMonths' in row) return [row.title, intervalText(row, formats)];
+  if ('intervalMonths' in row) {
+    const due =
+      row.firstDueDate &&
+      labelled(row.isFixedDate ? t`Renews on a fixed date` : t`Next due date`, formats.date(row.firstDueDate));
+    return [row.title, intervalText(row, formats), ...(due ? [due] : [])];
+  }
   const money = (amount: Money | null) => amount && formats.money(exact(amount));
   const note = row.note && clip(row.note, 120);
   const lines =

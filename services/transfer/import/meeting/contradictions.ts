@@ -68,14 +68,13 @@ function contradicting<Item extends Fuelled>(readings: readonly Item[]): Item[] 
     });
 }
 
-/** Takes the reading from each new fill-up that contradicts the log or the rest of the file, and says how many. */
+/** Drops each reading that is new to the log and contradicts it or the rest of the file, and says how many. */
 export function dropContradictions(arrivals: readonly Arrival[], held: readonly FillUp[], target: Target): number {
-  const paired = new Set(
-    pairFillUps(
-      held,
-      arrivals.flatMap(({ fillUp }) => fillUp ?? []),
-    ).map(({ theirs }) => theirs),
+  const pairs = pairFillUps(
+    held,
+    arrivals.flatMap(({ fillUp }) => fillUp ?? []),
   );
+  const paired = new Set(pairs.filter(({ mine }) => mine.odometer !== null).map(({ theirs }) => theirs));
   let fuelSoFar = 0;
   const readings = arrivals.flatMap((arrival) => {
     const { fillUp } = arrival;
