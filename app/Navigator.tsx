@@ -17,7 +17,9 @@ import { AllYears } from './AllYears';
 import { DoubtsReview } from './DoubtsReview';
 import { EarlierCopies } from './EarlierCopies';
 import { FillUpEditor } from './FillUpEditor';
+import { LogSearch } from './LogSearch';
 import { ReminderEditor } from './ReminderEditor';
+import { RenameEditor } from './RenameEditor';
 import { ServiceEditor } from './ServiceEditor';
 import { ServiceHistory } from './ServiceHistory';
 import { SettingsMenu } from './SettingsMenu';
@@ -73,6 +75,8 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
               <Stack.Screen name="Services" component={ServiceHistory} />
               <Stack.Screen name="Doubts" component={DoubtsReview} />
               <Stack.Screen name="Comparison" component={VehicleComparison} />
+              <Stack.Screen name="Rename" component={RenameEditor} />
+              <Stack.Screen name="Search" component={LogSearch} />
               <Stack.Screen name="Years" component={AllYears} />
             </Stack.Group>
             <Stack.Screen name="Vehicle" component={VehicleEditor} />

@@ -66,7 +66,7 @@ function TabNavigator({
       layout={({ state, children }) => (
         <ChosenTabContext value={state.routes[state.index]!.key}>{children}</ChosenTabContext>
       )}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={({ route, children }) => <TabFrame isLog={route.name === 'Log'}>{children}</TabFrame>}
       tabBar={(props) => (
         <>
           <AdSlot banner={adBanner} />

@@ -29,6 +29,8 @@ const CROWDED = records({
       fillUp(`2026-03-${10 + 4 * i}`, `${1230000 + 500 * i}.5`, `${30 + i}.125`, {
         pricePerUnit: '23480',
         missedBefore: i === 0,
+        fuel: i % 2 ? UNBROKEN : LONG_NAME,
+        station: i % 2 ? LONG_NAME : UNBROKEN,
       }),
     ),
     fillUp('2026-03-20', null, 3, { pricePerUnit: '23480' }),
@@ -131,8 +133,10 @@ export async function tour(app, look) {
   await see('conversion dialog', 'Save');
   await app.press('Cancel', 'Back', 'Discard', 'Back');
 
+  await see('search', 'Search');
+  await app.press('Back');
   await app.rows.first().click();
-  await see('fill-up editor');
+  await see('fill-up editor', 'More details');
   await see('delete fill-up dialog', 'Delete');
   await app.press('Cancel', 'Back');
   await app.enterFillUp({ odometer: null, volume: '', totalCost: '50000' });

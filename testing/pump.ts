@@ -35,5 +35,5 @@ export function atThePump(tag, earlier, car = {}) {
         })),
       ),
   });
-  return formWith(purchaseDefaults('2026-04-01', null, context));
+  return formWith(purchaseDefaults('2026-04-01', '', null, context));
 }

@@ -55,6 +55,8 @@ export function fillUp(
     missedBefore: false,
     isConfirmed: false,
     note: null,
+    fuel: null,
+    station: null,
     ...fields,
   } as FillUp;
 }

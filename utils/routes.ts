@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { NameField } from '@/domain/log/names';
 import type { Records } from '@/domain/log/records';
 
 export type TabRoutes = {
@@ -20,6 +21,8 @@ export type Routes = {
   Vehicles: undefined;
   Comparison: undefined;
   Years: undefined;
+  Rename: { field: NameField; key: string };
+  Search: undefined;
   Doubts: undefined;
   Settings: undefined;
   Copies: undefined;

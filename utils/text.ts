@@ -21,3 +21,7 @@ export function sentences(...parts: (string | false | 0 | null | undefined)[]): 
     .join(' ')
     .replace(/([。？！：]) /g, '$1');
 }
+
+export function withoutAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
+}

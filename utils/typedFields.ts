@@ -49,6 +49,7 @@ const TEXT_FIELDS = {
   name: { most: TEXT_LIMITS.name, whenBlank: 'noName' },
   title: { most: TEXT_LIMITS.name, whenBlank: 'noTitle' },
   currency: { most: TEXT_LIMITS.currency, whenBlank: 'noCurrency' },
+  optionalName: { most: TEXT_LIMITS.name, whenBlank: null },
   note: { most: TEXT_LIMITS.note, whenBlank: null },
 } as const;
 

@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro';
 
+import type { NameField } from '@/domain/log/names';
 import type { PriceRow } from '@/domain/log/priceMeanings';
 import type { TableName, VehicleType } from '@/domain/log/records';
 import type { Units } from '@/domain/numbers/units';
@@ -44,3 +45,14 @@ export const unitsText = ({ distanceUnit, volumeUnit }: Units) =>
   listed([UNIT_LABELS[distanceUnit], UNIT_LABELS[volumeUnit]]);
 
 export const labelled = (label: string, value: string) => t`${label}: ${value}`;
+
+export const NAME_LABELS: Record<NameField, string> = translated({
+  fuel: msg({ message: 'Fuel', context: 'which kind, such as diesel' }),
+  station: msg`Station`,
+});
+
+export const usualFuels = () =>
+  t({
+    message: 'Regular, Premium, Diesel, E85',
+    comment: 'The usual fuels at this language’s pumps, with a comma and a space between them.',
+  }).split(', ');

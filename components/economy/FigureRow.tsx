@@ -74,6 +74,14 @@ export function LeadEconomy(figure: EconomyFigure) {
   );
 }
 
+export function NoEconomy() {
+  return (
+    <Detail size="lg" tone="muted">
+      –
+    </Detail>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { padding: space.md },
   lead: { alignItems: 'center', maxWidth: '100%' },

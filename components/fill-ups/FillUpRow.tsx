@@ -14,15 +14,20 @@ import { useSpokenEconomyUnit } from '@/contexts/StoreContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { sumWithoutDoubts } from '@/domain/doubts/openDoubts';
 import { stopOf, tankClosedBy, type History } from '@/domain/log/history';
+import { fuelFinder, nameKey } from '@/domain/log/names';
 import { totalOf, unitPriceOf } from '@/domain/log/price';
 import type { FillUp } from '@/domain/log/records';
 import { stepTo } from '@/domain/log/steps';
 import type { Tank } from '@/domain/log/stops';
 import { exact } from '@/domain/numbers/decimal';
+import { namesOf } from '@/services/store/derive';
 import { radius, space } from '@/theme';
-import { clip, dotted } from '@/utils/text';
+import { clip, dotted, shortName } from '@/utils/text';
 import { doubtLabel } from '@/wording/doubts';
 import { reasonOf } from '@/wording/log/rowReason';
+
+/** In characters. */
+const NOTE_START = 32;
 
 interface ButtonProps {
   id: string;
@@ -77,14 +82,25 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
     : reasonOf(fillUp, history, figures, formats);
   const showsMissed = fillUp.missedBefore && stop.role !== 'baselineAfterMissed';
   const tags = [fillUp.isPartial && t`Partial`, showsMissed && t`Missed a fill-up`, doubt && doubtLabel(doubt)];
+  const fuel = fillUp.fuel !== null && namesOf(history, 'fuel').length > 1 && shortName(fillUp.fuel);
+  // Otherwise the economy would seem to be that of the fuel which this row names.
+  const tankFuel = tank && fuel && fuelFinder(history)(tank);
+  const ranOn =
+    tankFuel &&
+    tankFuel !== nameKey(fillUp.fuel!) &&
+    t`This tank ran on ${{ name: shortName(tank.start.newest.fuel!) }}`;
+  const names = dotted(fuel, fillUp.station && shortName(fillUp.station));
+  const words = dotted(names, fillUp.note && clip(fillUp.note, NOTE_START).replace(/\s+/g, ' '));
   const spoken = [
     date,
     dotted(reading, formats.volume(volume)),
     cost,
     ...tags,
     step && t`${{ distance: formats.distance(step.distance) }} driven`,
+    names,
     clip(fillUp.note ?? '', 200),
     remark,
+    ranOn,
   ]
     .filter(Boolean)
     .join(', ');
@@ -110,11 +126,12 @@ export function FillUpRow({ fillUp, history, opensCard, closesCard, isHighlighte
       <FigureRow
         lead={lead}
         title={date}
-        icon={!!fillUp.note && <Icon name="document-text-outline" size={14} tone="muted" />}
         money={total === null ? <AppText tone="muted">{cost}</AppText> : cost}
         amounts={amounts}
         rate={unitPrice}
       >
+        {!!words && <Detail>{words}</Detail>}
+        {ranOn && <Detail tone="muted">{ranOn}</Detail>}
         {remark && <Detail tone="muted">{remark}</Detail>}
         {(showsMissed || doubt) && (
           <View style={styles.chips}>

@@ -8,11 +8,14 @@ import { Button, IconButton } from '@/components/base/Button';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useVehicleName } from '@/hooks/log/useVehicleName';
 import { FIXED_TEXT_SCALE, space } from '@/theme';
+import { dotted } from '@/utils/text';
 
 import { FormViewsContext, type FormViews } from './FormViewsContext';
 
 interface Props<Values extends FieldValues, Result> {
   title: string;
+  /** After the vehicle's name, where it stays in sight. */
+  detail?: string;
   editor: { form: UseFormReturn<Values, unknown, Result>; save(): void; remove?: (() => void) | undefined };
   /** In the header, before Delete. */
   action?: ReactNode;
@@ -25,7 +28,7 @@ function topOf(field: View, content: View): Promise<number> {
 }
 
 export function EditorFrame<Values extends FieldValues, Result>(props: Props<Values, Result>) {
-  const { title, action, editor, aboveSave, children } = props;
+  const { title, detail, action, editor, aboveSave, children } = props;
   const { form, save, remove } = editor;
   const [views] = useState<FormViews>(() => ({ inputs: new Map(), fields: new Map() }));
   const scroll = useRef<ScrollView>(null);
@@ -44,7 +47,7 @@ export function EditorFrame<Values extends FieldValues, Result>(props: Props<Val
   return (
     <FormProvider {...form}>
       <ScreenFrame
-        header={<BackTitle title={title} subtitle={useVehicleName()} />}
+        header={<BackTitle title={title} subtitle={dotted(useVehicleName(), detail) || undefined} />}
         action={
           <>
             {action}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Detail } from '@/components/base/AppText';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
-import { FigureRow, LeadEconomy } from '@/components/economy/FigureRow';
+import { FigureRow, LeadEconomy, NoEconomy } from '@/components/economy/FigureRow';
 import type { PeriodText } from '@/wording/stats/periods';
 
 export function PeriodFigures({ text, icon }: { text: PeriodText; icon?: ReactNode }) {
@@ -10,9 +10,7 @@ export function PeriodFigures({ text, icon }: { text: PeriodText; icon?: ReactNo
   const lead = average ? (
     <LeadEconomy fuelUse={average} formats={formats} withoutDoubts={text.withoutDoubts} />
   ) : (
-    <Detail size="lg" tone="muted">
-      –
-    </Detail>
+    <NoEconomy />
   );
   return (
     <FigureRow lead={lead} title={title} icon={icon} money={spend} amounts={amounts} rate={costPerDistance}>

@@ -17,7 +17,9 @@ import { bringsEstimate, type StatId } from '@/wording/stats/stat';
 import { describeStats } from '@/wording/stats/statCards';
 
 import { CostRow } from './CostRow';
+import { FuelList } from './FuelList';
 import { STAT_PADDING, StatCard } from './StatCard';
+import { StationList } from './StationList';
 import { useReveal } from './useReveal';
 import { WorkingPanel } from './WorkingPanel';
 import { YearCard } from './YearCard';
@@ -124,7 +126,9 @@ export function StatGrid() {
         </PanelList>
         {below.length > 0 && <Heading>{t`From full tanks`}</Heading>}
         {cards(below)}
+        <FuelList />
         <YearCard />
+        <StationList />
       </View>
     </ScrollView>
   );

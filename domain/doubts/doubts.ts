@@ -2,13 +2,14 @@ import { estimateEndedBy } from '@/domain/figures/estimate';
 import { onlyCurrencyWith, priceCeiling } from '@/domain/log/currencies';
 import { stopOf, type History } from '@/domain/log/history';
 import { fromKm, JUMP_KM, jumpBetween, withoutADigit } from '@/domain/log/jumps';
+import { fuelFinder, nameKeys } from '@/domain/log/names';
 import { approximateUnitPrice, unitPriceOf } from '@/domain/log/price';
 import type { FillUp, Vehicle } from '@/domain/log/records';
 import { stepTo } from '@/domain/log/steps';
 import { fillUpsOf, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
 import type { Day } from '@/domain/numbers/days';
 import { subtract, type Exact } from '@/domain/numbers/decimal';
-import { exceeds, findOutliers, sideOf } from '@/domain/numbers/outliers';
+import { exceeds, findOutliersInGroups, sideOf } from '@/domain/numbers/outliers';
 import { approximate, mean, ratio, type Ratio } from '@/domain/numbers/ratio';
 import {
   approximateFuelPerDistance,
@@ -93,7 +94,7 @@ function tankDoubts(history: History, units: Units): Doubt[] {
     }
   }
   if (possible.length <= TANK_RULE.fewestOthers) return [...doubts, ...doubtsBesideEstimate(history, possible)];
-  for (const { item: tank, side, middle } of findOutliers(possible, values, TANK_RULE)) {
+  for (const { item: tank, side, middle } of findOutliersInGroups(possible, values, TANK_RULE, fuelFinder(history))) {
     const [low, high] = middle;
     const { numerator, denominator } = mean(ratio(low.distance, low.volume), ratio(high.distance, high.volume));
     const usual = { distance: numerator, volume: denominator };
@@ -103,6 +104,7 @@ function tankDoubts(history: History, units: Units): Doubt[] {
 }
 
 function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext): Doubt[] {
+  const keyOf = nameKeys();
   const most = priceCeiling(onlyCurrencyWith(currency), volumeUnit);
   const doubts: Doubt[] = [];
   const possible: FillUp[] = [];
@@ -117,7 +119,9 @@ function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext)
       values.push(price);
     }
   }
-  for (const { item: fillUp, middle, otherCount } of findOutliers(possible, values, PRICE_RULE)) {
+  for (const { item: fillUp, middle, otherCount } of findOutliersInGroups(possible, values, PRICE_RULE, ({ fuel }) =>
+    keyOf(fuel),
+  )) {
     const other = mean(unitPriceOf(middle[0])!, unitPriceOf(middle[1])!);
     const isUsual = otherCount >= PRICES_FOR_A_USUAL;
     doubts.push({ kind: 'unusualPrice', fillUp, price: unitPriceOf(fillUp)!, other, isUsual });

@@ -49,6 +49,9 @@ export interface FillUp extends Identity {
   /** The driver has said that its numbers are right, however odd. */
   readonly isConfirmed: boolean;
   readonly note: string | null;
+  /** Both are names, in the driver's own words. */
+  readonly fuel: string | null;
+  readonly station: string | null;
 }
 
 export interface Reminder extends Identity {

@@ -1,3 +1,5 @@
+import { groupBy } from './order';
+
 // What looks odd is judged in floats, since it decides no digit.
 
 /** A value this close to a limit is at it, whichever way the floats were rounded. */
@@ -64,4 +66,32 @@ export function findOutliers<Item>(
     if (side) outliers.push({ item: items[index]!, side, middle: [items[low]!, items[high]!], otherCount });
   }
   return outliers;
+}
+
+const FEWEST_IN_A_GROUP = 3;
+
+/** As `findOutliers`, but an item is judged within its group, once that holds three. Null is no group. */
+export function findOutliersInGroups<Item>(
+  items: readonly Item[],
+  values: readonly number[],
+  rule: OutlierRule,
+  groupOf: (item: Item) => string | null,
+): Outlier<Item>[] {
+  const keys = items.map(groupOf);
+  const amongAll = findOutliers(items, values, rule);
+  if (keys.every((key) => key === keys[0])) return amongAll;
+  const groups = [...groupBy([...keys.keys()], (i) => keys[i])].filter(
+    ([key, group]) => key !== null && group.length >= FEWEST_IN_A_GROUP,
+  );
+  const grouped = new Set(groups.map(([key]) => key));
+  return [
+    ...amongAll.filter(({ item }) => !grouped.has(groupOf(item))),
+    ...groups.flatMap(([, group]) =>
+      findOutliers(
+        group.map((i) => items[i]!),
+        group.map((i) => values[i]!),
+        rule,
+      ),
+    ),
+  ];
 }

@@ -1,3 +1,4 @@
+import { nameKey } from '@/domain/log/names';
 import { isSameText, type FillUp, type Identity, type Reminder, type Service } from '@/domain/log/records';
 import { isOneReading, isOneVolume, isSamePurchase, numbersOf, type PurchaseNumbers } from '@/domain/log/samePurchase';
 import { exact } from '@/domain/numbers/decimal';
@@ -60,6 +61,7 @@ function fillUpCandidate(a: Numbered, b: Numbered, saysPartial: boolean): Candid
     isSamePurchase(a, b) &&
     agree(a.total, b.total) &&
     (!saysPartial || mine.isPartial === theirs.isPartial) &&
+    agree(mine.fuel, theirs.fuel, (x, y) => x === y || nameKey(x) === nameKey(y)) &&
     agree(mine.note, theirs.note, isOneNote);
   const distances = [days, apart(a.odometer, b.odometer), apart(a.volume, b.volume), apart(a.total, b.total)];
   return { mine, theirs, isSame, distances };

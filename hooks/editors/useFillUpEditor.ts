@@ -34,12 +34,14 @@ export function useFillUpEditor(id: string | undefined, onChangeVehicle: (vehicl
   const options = { identity, stored, storedUnit, remains, today };
   const rules = createFillUpForm({ ...options, logbook });
 
-  /** The form stays as the driver sees it, except for a missed mark that stood for a gap in the other vehicle's log. */
+  /** The form stays as the driver sees it, except for a missed mark or a last fuel that came from the other vehicle's log. */
   function changeVehicle(vehicleId: string, form: FillUpFormState): void {
     const other = logbookOf(store.records, vehicleId, logbook.locale)!;
-    const { missedBefore } = createFillUpForm({ ...options, logbook: other }).defaults;
-    const isMarkUntouched = form.getValues().missedBefore === rules.defaults.missedBefore;
-    setValues(form, { vehicleId, ...(isMarkUntouched && { missedBefore }) });
+    const { defaults } = createFillUpForm({ ...options, logbook: other });
+    const untouched = (['missedBefore', 'fuel'] as const).filter(
+      (name) => form.getValues()[name] === rules.defaults[name],
+    );
+    setValues(form, { vehicleId, ...Object.fromEntries(untouched.map((name) => [name, defaults[name]])) });
     onChangeVehicle(vehicleId);
   }
 

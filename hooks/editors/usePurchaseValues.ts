@@ -4,13 +4,23 @@ import type { PurchaseValues } from '@/services/forms/priceRows';
 
 import { setValues } from './setValues';
 
-const NAMES = ['date', 'volume', 'volumeUnit', 'unit', 'total', 'typedRow', 'usesLastPrice', 'answered'] as const;
+const NAMES = [
+  'date',
+  'fuel',
+  'volume',
+  'volumeUnit',
+  'unit',
+  'total',
+  'typedRow',
+  'usesLastPrice',
+  'answered',
+] as const;
 
 /** The Fill-up editor's values for what was bought, and a way to change several at once. */
 export function usePurchaseValues(): [PurchaseValues, (changes: Partial<PurchaseValues>) => void] {
   const form = useFormContext<PurchaseValues>();
   const { isSubmitted } = useFormState<PurchaseValues>();
-  const [date, volume, volumeUnit, unit, total, typedRow, usesLastPrice, answered] = useWatch<
+  const [date, fuel, volume, volumeUnit, unit, total, typedRow, usesLastPrice, answered] = useWatch<
     PurchaseValues,
     typeof NAMES
   >({ name: NAMES });
@@ -18,5 +28,5 @@ export function usePurchaseValues(): [PurchaseValues, (changes: Partial<Purchase
     setValues(form, changes);
     if (isSubmitted) void form.trigger();
   }
-  return [{ date, volume, volumeUnit, unit, total, typedRow, usesLastPrice, answered }, change];
+  return [{ date, fuel, volume, volumeUnit, unit, total, typedRow, usesLastPrice, answered }, change];
 }

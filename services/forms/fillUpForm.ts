@@ -1,5 +1,6 @@
 import type { Fix } from '@/domain/doubts/fixes';
 import { jumpBetween } from '@/domain/log/jumps';
+import type { NameField } from '@/domain/log/names';
 import {
   findClash,
   matchConvertedOdometer,
@@ -13,7 +14,7 @@ import { odometerOf } from '@/domain/log/stops';
 import { addMonths, isDay, type Day } from '@/domain/numbers/days';
 import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
 import type { VolumeUnit } from '@/domain/numbers/units';
-import type { Logbook } from '@/services/store/derive';
+import { namesOf, type Logbook } from '@/services/store/derive';
 import { readDay, readNumber, readText, shownAs } from '@/utils/typedFields';
 
 import { ignoreErrors, type FormReader, type ReportError } from './formReader';
@@ -29,6 +30,7 @@ export interface FillUpValues extends PurchaseValues {
   isPartial: boolean;
   missedBefore: boolean;
   note: string;
+  station: string;
 }
 
 export interface FillUpDraft {
@@ -59,13 +61,19 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
 
   const startsPartial = !start && usuallyFillsPartly(history);
   const defaults: FillUpValues = {
-    ...purchaseDefaults(start?.date ?? today(), options.storedUnit ?? null, purchase),
+    ...purchaseDefaults(
+      start?.date ?? today(),
+      (start ? start.fuel : namesOf(history, 'fuel')[0]?.name) ?? '',
+      options.storedUnit ?? null,
+      purchase,
+    ),
     vehicleId: vehicle.id,
     odometer: shownOdometer?.text ?? '',
     hasNoReading: start?.odometer === null,
     isPartial: start?.isPartial ?? startsPartial,
     missedBefore: (stored ?? remains)?.missedBefore ?? false,
     note: start?.note ?? '',
+    station: start?.station ?? '',
   };
 
   function readOdometer(text: string, report: ReportError): Exact | undefined {
@@ -81,8 +89,11 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
     return isUnmoved ? undefined : findClash(history, { date, odometer }, stored);
   }
 
-  /** All but the purchase and the note. */
-  const readDetails: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note'>> = (values, errorOn) => {
+  /** All but the purchase, the note and the names. */
+  const readDetails: FormReader<FillUpValues, Omit<FillUp, keyof Purchase | 'note' | NameField>> = (
+    values,
+    errorOn,
+  ) => {
     const date = readDay(values.date, today(), errorOn('date'), start?.date);
     const odometer = values.hasNoReading ? null : readOdometer(values.odometer, errorOn('odometer'));
     const clash = clashAt(date, odometer);
@@ -102,15 +113,19 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
   /** All that decides its tank, as soon as that has been typed. */
   function readUnpriced(values: FillUpValues): FillUp | undefined {
     const [details, bought] = [readDetails(values, ignoreErrors), readVolume(values, purchase)];
-    return details && bought && { ...details, ...bought, note: null };
+    return details && bought && { ...details, ...bought, note: null, fuel: null, station: null };
   }
 
   const read: FormReader<FillUpValues, FillUpDraft> = (values, errorOn) => {
     const details = readDetails(values, errorOn);
     const bought = readPurchase(values, purchase, errorOn);
     const note = readText(values.note, 'note', errorOn('note'), start?.note);
-    if (!details || !bought || note === undefined) return undefined;
-    return { fillUp: { ...details, ...bought, note: note || null }, isPriceMeant: isPriceAnswered(values, purchase) };
+    const [fuel, station] = (['fuel', 'station'] as const).map((field) =>
+      readText(values[field], 'optionalName', errorOn(field), start?.[field]),
+    );
+    if (!details || !bought || note === undefined || fuel === undefined || station === undefined) return undefined;
+    const texts = { note: note || null, fuel: fuel || null, station: station || null };
+    return { fillUp: { ...details, ...bought, ...texts }, isPriceMeant: isPriceAnswered(values, purchase) };
   };
 
   const previousOn = (date: string) => (isDay(date) ? previousReading(history, date, stored) : undefined);

@@ -25,6 +25,7 @@ import type { FieldError } from './formReader';
 
 export interface PurchaseValues {
   date: string;
+  fuel: string;
   volume: string;
   /** Null for the vehicle's own. */
   volumeUnit: VolumeUnit | null;
@@ -44,8 +45,8 @@ export interface PurchaseContext {
   /** The stored volume and prices, with the texts that their fields show for them. */
   readonly shown: Partial<Record<'volume' | PriceRow, Untouched>>;
   readonly stored: Purchase | undefined;
-  /** The other fill-up that is nearest in time and has a price that is not in doubt. */
-  nearestOn(date: string): FillUp | undefined;
+  /** The other fill-up that is nearest in time and has a price that is not in doubt: of this fuel, if there is one. */
+  nearestOn(date: string, fuel: string): FillUp | undefined;
 }
 
 export const unitOf = (values: PurchaseValues, { logbook }: PurchaseContext) =>
@@ -62,7 +63,7 @@ export function typedVolume({ volume }: PurchaseValues, context: PurchaseContext
 
 /** Per the unit that the form is in. */
 function lastPrice(values: PurchaseValues, context: PurchaseContext): Ratio | null {
-  const nearest = context.nearestOn(values.date);
+  const nearest = context.nearestOn(values.date, values.fuel);
   return nearest
     ? convertUnitPrice(unitPriceOf(nearest)!, context.logbook.vehicle.volumeUnit, unitOf(values, context))
     : null;

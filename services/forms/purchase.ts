@@ -1,4 +1,5 @@
 import { convertPurchase } from '@/domain/log/conversion';
+import { nameKey, nameKeys } from '@/domain/log/names';
 import { nearestPriced } from '@/domain/log/placement';
 import { NO_PRICE, pricesFor, purchaseByMoney, totalOf, type Purchase } from '@/domain/log/price';
 import { PRICE_ROWS, type PriceRow } from '@/domain/log/priceMeanings';
@@ -8,7 +9,7 @@ import { isDay, type Day } from '@/domain/numbers/days';
 import { exact, toDecimal, type Exact, type Money } from '@/domain/numbers/decimal';
 import { ratioOf } from '@/domain/numbers/ratio';
 import type { VolumeUnit } from '@/domain/numbers/units';
-import type { Logbook } from '@/services/store/derive';
+import { namesOf, type Logbook } from '@/services/store/derive';
 import { shownAs } from '@/utils/typedFields';
 
 import { ignoreErrors, type FormReader } from './formReader';
@@ -43,8 +44,14 @@ export function purchaseContext(
     money && [row, 'both'].includes(start?.priceEntry ?? '')
       ? { value: exact(money), text: formats.typedPrice(ratioOf(exact(money))) }
       : undefined;
-  const nearestByDay = new Map<string, FillUp | undefined>();
+  const found = new Map<string, FillUp | undefined>();
   const isUsable = (other: FillUp) => other.id !== id && !doubts.prices.has(other.id);
+  function nearest(date: string, fuelKey: string | null): FillUp | undefined {
+    const [asked, keyOf] = [`${date} ${fuelKey ?? ''}`, nameKeys()];
+    const isWanted = (other: FillUp) => isUsable(other) && (fuelKey === null || keyOf(other.fuel) === fuelKey);
+    if (!found.has(asked)) found.set(asked, nearestPriced(history, isDay(date) ? date : today(), isWanted));
+    return found.get(asked);
+  }
   return {
     logbook,
     stored: storedPurchase(start),
@@ -53,10 +60,9 @@ export function purchaseContext(
       unit: price('unit', start?.pricePerUnit),
       total: price('total', start?.totalCost),
     },
-    nearestOn(date) {
-      if (!nearestByDay.has(date))
-        nearestByDay.set(date, nearestPriced(history, isDay(date) ? date : today(), isUsable));
-      return nearestByDay.get(date);
+    nearestOn(date, fuel) {
+      const ofFuel = fuel.trim() === '' ? undefined : namesOf(history, 'fuel').find(({ key }) => key === nameKey(fuel));
+      return (ofFuel && nearest(date, ofFuel.key)) ?? nearest(date, null);
     },
   };
 }
@@ -64,12 +70,14 @@ export function purchaseContext(
 /** A new fill-up starts in the row that the last one was typed in. */
 export function purchaseDefaults(
   date: Day,
+  fuel: string,
   volumeUnit: VolumeUnit | null,
   { shown, stored, nearestOn }: PurchaseContext,
 ): PurchaseValues {
-  const { priceEntry = 'unit' } = stored ?? nearestOn(date) ?? {};
+  const { priceEntry = 'unit' } = stored ?? nearestOn(date, '') ?? {};
   return {
     date,
+    fuel,
     volume: shown.volume?.text ?? '',
     volumeUnit,
     unit: shown.unit?.text ?? null,

@@ -21,7 +21,7 @@ import {
 // What can be stored. The SQL, the cascades, the backup and the checks on every way in all follow from this.
 // They are looser than the editors' limits, since a converted volume or a date from another time zone is valid.
 
-const note = withStandIn(orNull(TEXT), null);
+const optionalText = withStandIn(orNull(TEXT), null);
 const isConfirmed = withStandIn(FLAG, false);
 const createdAt = withStandIn(MOMENT, '1970-01-01T00:00:00.000Z');
 
@@ -66,7 +66,9 @@ export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } =
       isPartial: FLAG,
       missedBefore: FLAG,
       isConfirmed,
-      note,
+      note: optionalText,
+      fuel: optionalText,
+      station: optionalText,
       createdAt,
     },
     together: {
@@ -109,7 +111,7 @@ export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } =
       cost: orNull(NOT_NEGATIVE),
       renewedUntil: orNull(DAY),
       isConfirmed,
-      note,
+      note: optionalText,
       createdAt,
     },
   },

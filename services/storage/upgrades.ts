@@ -27,7 +27,15 @@ function fromVersion2({ vehicles, reminders, services, ...rest }: LooseTables): 
 }
 
 function fromVersion3({ fillUps, ...rest }: LooseTables): LooseTables {
-  return { ...rest, fillUps: fillUps?.map((row) => (wasByMoney(row) ? { ...row, priceEntry: 'both' } : row)) };
+  return {
+    ...rest,
+    fillUps: fillUps?.map((row) => ({
+      ...row,
+      fuel: row.fuel ?? null,
+      station: row.station ?? null,
+      ...(wasByMoney(row) && { priceEntry: 'both' }),
+    })),
+  };
 }
 
 /** The step at position n takes rows of version n + 1 to the next version. */

@@ -5,6 +5,7 @@ import { ALL_TIME, emptyPeriod, monthsOf, periodsOf, type Months, type Period } 
 import { inDateOrder } from '@/domain/figures/trend';
 import { currencyOf, type Currency } from '@/domain/log/currencies';
 import { buildHistory, type History } from '@/domain/log/history';
+import { namesIn, type NameField } from '@/domain/log/names';
 import { byId, ofVehicle, type FillUp, type Records, type Service, type Vehicle } from '@/domain/log/records';
 import { fillUpsOf } from '@/domain/log/stops';
 import { yearOf, type Day } from '@/domain/numbers/days';
@@ -148,6 +149,13 @@ export function urgencyOf(records: Records, vehicle: RemindedVehicle, today: Day
   if (!records.reminders.some(({ vehicleId }) => vehicleId === vehicle.id)) return 'ok';
   return countdownsOf(records, vehicle, historyOf(records, vehicle.id), today)[0]?.status ?? 'ok';
 }
+
+const namesBy = {
+  fuel: memoize((history: History) => namesIn(history, 'fuel')),
+  station: memoize((history: History) => namesIn(history, 'station')),
+};
+
+export const namesOf = (history: History, field: NameField) => namesBy[field](history);
 
 export const tanksByDate = memoize(({ history }: Logbook) => inDateOrder(history.tanks));
 

@@ -20,6 +20,8 @@ export const MEANING_LABELS: Record<Meaning, string> = translated({
   partial: msg`Partial`,
   missed: msg`Missed a fill-up`,
   vehicle: msg`Vehicle`,
+  fuel: msg({ message: 'Fuel', context: 'which kind, such as diesel' }),
+  station: msg`Station`,
   note: msg`Note`,
 });
 

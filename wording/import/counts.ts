@@ -9,8 +9,8 @@ export const OUTCOME_COUNTS = {
     plural(count, { one: `${n} fill-up already in your log`, other: `${n} fill-ups already in your log` }),
   gaining: (count: number, n: string) =>
     plural(count, {
-      one: `${n} of your records gains a reading, a price or a note`,
-      other: `${n} of your records gain a reading, a price or a note`,
+      one: `${n} of your records gains a reading, a price, a name or a note`,
+      other: `${n} of your records gain a reading, a price, a name or a note`,
     }),
   repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
   marked: (count: number, n: string) =>

@@ -4,7 +4,7 @@ import { odometerOf } from '@/domain/log/stops';
 import { exact, type Money } from '@/domain/numbers/decimal';
 import type { AnyRecord } from '@/domain/pairing/incomingLog';
 import type { Formats } from '@/utils/formats';
-import { clip } from '@/utils/text';
+import { clip, shortName } from '@/utils/text';
 import { intervalText } from '@/wording/countdowns';
 import { labelled } from '@/wording/labels';
 
@@ -26,6 +26,8 @@ export function recordLines(row: AnyRecord, formats: Formats): string[] {
           formats.volume(exact(row.volume)),
           money(row.totalCost),
           row.isPartial && t`Partial`,
+          row.fuel && shortName(row.fuel),
+          row.station && shortName(row.station),
           note,
         ]
       : [

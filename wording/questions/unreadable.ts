@@ -35,6 +35,8 @@ const FIELD_LABELS: Record<FieldName, string> = translated({
   missedBefore: msg`Missed a fill-up`,
   isConfirmed: msg`Its confirmation`,
   note: msg`Note`,
+  fuel: msg({ message: 'Fuel', context: 'which kind, such as diesel' }),
+  station: msg`Station`,
   title: msg`Title`,
   intervalDistance: msg`Interval distance`,
   intervalMonths: msg`Interval months`,

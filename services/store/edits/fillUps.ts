@@ -80,10 +80,13 @@ export function deleteFillUp(id: string, { leavesGap = false } = {}): Edit {
   });
 }
 
-/** Of a purchase that was entered twice. The one that stays takes over the other's note. */
+/** Of a purchase that was entered twice. The one that stays takes over the other's note, and any name that it lacks. */
 export function deleteRepeat(repeat: FillUp, twin: FillUp): Edit {
   const note = [...new Set([twin.note, repeat.note])].filter(Boolean).join('\n') || null;
-  return followedBy(changeFillUps([twin], { note }), deleteFillUp(repeat.id));
+  return followedBy(
+    changeFillUps([twin], { note, fuel: twin.fuel ?? repeat.fuel, station: twin.station ?? repeat.station }),
+    deleteFillUp(repeat.id),
+  );
 }
 
 /** For a fix that is offered with a doubt. */

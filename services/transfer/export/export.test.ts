@@ -21,11 +21,11 @@ const ALL = { vehicleId: null, dates: null };
 
 test('an export is one table with a byte-order mark, units in its headers, and each tank’s distance and economy', () => {
   expect(writeExport(GARAGE, { vehicleId: 'car', dates: datesOfYear('2026') }, ',').split('\r\n')).toEqual([
-    '\uFEFFVehicle;Date;Odometer (km);Volume (L);Price per L;Total;Currency;Partial;Missed a fill-up;Tank distance (km);Tank L/100km;Note;Price entered as;Confirmed;Vehicle type',
-    'Blue hatch;2026-03-01;10000;40;1,80;72,00;€;No;No;;;;Per unit;No;Car',
-    'Blue hatch;2026-03-08;10200,5;10,25;1,7560;18,00;€;Yes;No;;;"It\'s ""só"" wet\ntoday";Total;No;Car',
-    'Blue hatch;2026-03-15;10500;19,75;1,5090;29,80;€;No;No;500;6,0;;Per unit;No;Car',
-    'Blue hatch;2026-04-05;11600;38;1,80;68,40;€;No;Yes;;;;Per unit;No;Car',
+    '\uFEFFVehicle;Date;Odometer (km);Volume (L);Price per L;Total;Currency;Partial;Missed a fill-up;Tank distance (km);Tank L/100km;Note;Price entered as;Confirmed;Vehicle type;Fuel;Station',
+    'Blue hatch;2026-03-01;10000;40;1,80;72,00;€;No;No;;;;Per unit;No;Car;;',
+    'Blue hatch;2026-03-08;10200,5;10,25;1,7560;18,00;€;Yes;No;;;"It\'s ""só"" wet\ntoday";Total;No;Car;;',
+    'Blue hatch;2026-03-15;10500;19,75;1,5090;29,80;€;No;No;500;6,0;;Per unit;No;Car;;',
+    'Blue hatch;2026-04-05;11600;38;1,80;68,40;€;No;Yes;;;;Per unit;No;Car;;',
     '',
   ]);
 });
@@ -91,6 +91,8 @@ test('importing an export gives the same fill-ups and figures, between any two l
           vehicleId: id,
           note: i % 2 ? note : null,
           isConfirmed: i % 3 === 0,
+          fuel: i % 3 ? note : null,
+          station: i % 4 ? null : note,
         })),
       }));
   const locales = fc
@@ -101,7 +103,7 @@ test('importing an export gives the same fill-ups and figures, between any two l
     const { lifetime, totals, projection } = computeFigures(history);
     const rows = fillUpsOf(history.stops).map((row) => [
       ...[row.odometer, row.volume, row.pricePerUnit, row.totalCost].map((amount) => amount && exact(amount)),
-      ...[row.date, row.priceEntry, row.isPartial, row.missedBefore, row.isConfirmed, row.note],
+      ...[row.date, row.priceEntry, row.isPartial, row.missedBefore, row.isConfirmed, row.note, row.fuel, row.station],
     ]);
     return [rows, lifetime?.distance, lifetime?.volume, lifetime?.priced, totals.spend, projection.yearly];
   };

@@ -52,6 +52,8 @@ export function writeExport(records: Records, scope: ExportScope, deviceSeparato
     [HEADERS.priceEntry, ({ fillUp }) => PRICE_ENTRIES[fillUp.priceEntry]],
     [HEADERS.confirmed, ({ fillUp }) => flag(fillUp.isConfirmed)],
     [HEADERS.type, ({ vehicle }) => TYPES[vehicle.type]],
+    [HEADERS.fuel, ({ fillUp }) => fillUp.fuel ?? ''],
+    [HEADERS.station, ({ fillUp }) => fillUp.station ?? ''],
   ];
   return write(columns);
 }

@@ -43,6 +43,8 @@ export const HEADERS = {
   priceEntry: 'Price entered as',
   confirmed: 'Confirmed',
   type: 'Vehicle type',
+  fuel: 'Fuel',
+  station: 'Station',
 };
 
 export const SERVICE_HEADERS = { title: 'Service', cost: 'Cost', borrowed: 'Reading taken from the log' };

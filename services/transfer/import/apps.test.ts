@@ -126,7 +126,7 @@ test.each(FILES)('%s’s export is recognised and needs no mapping', async (sour
   expect(await rowsOf(file, answers)).toEqual(rows);
 });
 
-test('notes and expenses come along and places do not, and the preview says what else is left', async () => {
+test('notes and expenses come along, and the preview says what else is left', async () => {
   const notes = async (file) => (await previewOf(file)).additions.fillUps.flatMap(({ note }) => note ?? []);
   expect(await Promise.all([FUELIO, DRIVVO, SPRITMONITOR, ROAD_TRIP].map(notes))).toEqual([
     ['Second tank. LPG'],
@@ -139,6 +139,25 @@ test('notes and expenses come along and places do not, and the preview says what
     additions: { services: [{ title: 'Wash', date: '2026-04-01', odometer: null, cost: '8.50' }] },
   });
   expect((await previewOf(SPRITMONITOR)).remarks).toEqual([expect.stringContaining('EUR and CHF')]);
+});
+
+test.each([
+  ['Fuelio', FUELIO, ['Octane 95 at Leeds', 'LPG at Leeds']],
+  ['Fuelly', FUELLY.replace(', notes', ', brand').replaceAll('""', 'Shell'), ['null at Shell']],
+  ['Drivvo', DRIVVO, ['Etanol at Posto', 'GNV at Posto']],
+  ['Drivvo on the web', DRIVVO_WEB, ['Etanol at Posto', 'GNV at Posto']],
+  ['Spritmonitor', SPRITMONITOR.replace('Consumption', 'Tankstelle').replace(/;0$/gm, ';Aral'), ['Diesel at Aral']],
+  [
+    'Road Trip',
+    ROAD_TRIP.replace('Trip Distance', 'Octane')
+      .replace('MPG,Note', 'Location,Note')
+      .replace('Partial,,', 'Partial,Costco,'),
+    ['null at null', '200 at Costco', '700 at null'],
+  ],
+  ['LubeLogger', LUBE_LOGGER.replace('False,,\n', 'False,,holiday E10\n'), ['E10 at null', 'null at null']],
+])('%s’s fuels and stations arrive', async (_name, file, names) => {
+  const { fillUps } = (await previewOf(file)).additions;
+  expect([...new Set(fillUps.map(({ fuel, station }) => `${fuel} at ${station}`))]).toEqual(names);
 });
 
 test('fuel in kg or kWh is refused, naming it', async () => {

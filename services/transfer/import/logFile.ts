@@ -18,6 +18,8 @@ export interface Entry {
   readonly isPartial?: boolean;
   readonly missedBefore?: boolean;
   readonly note?: string;
+  readonly fuel?: string;
+  readonly station?: string;
   readonly vehicle?: string;
   readonly currency?: string;
   readonly distanceUnit?: DistanceUnit;

@@ -12,6 +12,8 @@ export const MEANINGS = [
   'partial',
   'missed',
   'vehicle',
+  'fuel',
+  'station',
   'note',
 ] as const;
 

@@ -175,7 +175,7 @@ describe('columns are proposed from their values, whatever their headers', () =>
       LOG.slice(0, i + 1)
         .reduce((sum, row) => sum + Number(row.totalCost), 0)
         .toFixed(2),
-    _station: (_row, i) => ['Shell', 'Esso'][i % 2],
+    station: (_row, i) => ['Shell', 'Esso'][i % 2],
   };
 
   test.each([
@@ -184,7 +184,7 @@ describe('columns are proposed from their values, whatever their headers', () =>
     ['#,When,Reading,Mileage,Amount,Paid,Spent so far', '_number date odometer _economy volume total _spent'],
     [',a,b,c,d,e', 'date total trip unitPrice odometer volume'],
     ['', 'date odometer volume total'],
-    ['Datum,Tankstelle,km,gefahren,Liter,€/l,Betrag,voll', 'date _station odometer trip volume unitPrice total full'],
+    ['Datum,Tankstelle,km,gefahren,Liter,€/l,Betrag,voll', 'date station odometer trip volume unitPrice total full'],
     ['Jour,Kilométrage,Qté,Prix/L,Type', 'date odometer volume unitPrice partial'],
     ['Day,Miles,Ltrs,Pence,MPG', 'date odometer volume hundredthsPrice _economy'],
     ['Fecha,Km recorridos,Litros,Importe', 'date trip volume total'],

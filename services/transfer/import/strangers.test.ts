@@ -215,6 +215,45 @@ describe('columns', () => {
   });
 });
 
+describe('names', () => {
+  const FUELS = (_, i) => (i % 3 ? 'Super' : 'E10');
+  const STATIONS = (_, i) => (i % 2 ? 'Aral' : 'Shell  Nord');
+  const namesOf = async (file, log) => {
+    const { additions, asked } = await previewOf(file, {}, { records: log });
+    return [
+      asked,
+      [...additions.fillUps, ...additions.updated.fillUps].slice(0, 2).map(({ fuel, station }) => [fuel, station]),
+    ];
+  };
+  const ARRIVING = [
+    [],
+    [
+      ['E10', 'Shell Nord'],
+      ['Super', 'Aral'],
+    ],
+  ];
+
+  test.each([
+    ['Fuel type', 'Station'],
+    ['Kraftstoff', 'Tankstelle'],
+    ['What', 'Where'],
+  ])('under %s and %s arrive, with no question', async (fuel, station) => {
+    expect(await namesOf(sheetOf([...USUAL, [fuel, FUELS], [station, STATIONS]]))).toEqual(ARRIVING);
+  });
+
+  test('go to stored fill-ups that lacked them', async () => {
+    expect(
+      await namesOf(sheetOf([...USUAL, ['Fuel', FUELS], ['Station', STATIONS]]), records({ fillUps: LOG })),
+    ).toEqual(ARRIVING);
+  });
+
+  test('may be an octane, and go whole into the note if they are too long', async () => {
+    const long = 'The motorway services between Leeds and Wakefield';
+    const { additions } = await previewOf(sheetOf([...USUAL, ['Octane', () => 91], ['Location', () => long]]));
+    expect(additions.fillUps[0]).toMatchObject({ fuel: '91', station: `${long.slice(0, 39)}…`, note: long });
+  });
+});
+
 describe('no fuel is lost', () => {
   test('two grades of fuel in two columns are one volume, and a line under the table is none', async () => {
     const grade = (parity) => (row, i) => (i % 2 === parity ? row.volume : '');

@@ -10,6 +10,7 @@ import { servicesIn, type AppFormat } from './appFormat';
 const TITLE = /^#/;
 /** Each of a row's three fuels has: its name, price per unit, total, volume and "filled completely". */
 const FUELS = [2, 7, 12];
+const STATION = 18;
 const COLUMNS_WITH_NOTES = 21;
 
 const TRANSLATED_COSTS = [/^#(expense|despesa|gasto|d[eé]pense|ausgabe|spes)/i, /^#(servi|entretien|wartung)/i];
@@ -64,6 +65,8 @@ export const drivvo: AppFormat = {
               unitPrice,
               isPartial: slot > 0 || full === wordForNo || !isSet(full),
               note: slot > 0 ? joinNotes('Second tank', fuel) : note,
+              fuel,
+              station: cells.length >= COLUMNS_WITH_NOTES ? cells[STATION] : undefined,
               notFuel: /adblue|arla/i.test(fuel) ? 'adBlue' : /^el[eé][ck]?tr/i.test(fuel) ? 'electricity' : undefined,
             },
           ];

@@ -33,6 +33,8 @@ export const fuelLog: AppFormat = {
       note: named(HEADERS.note),
       priceEntry: named(HEADERS.priceEntry),
       confirmed: named(HEADERS.confirmed),
+      fuel: named(HEADERS.fuel),
+      station: named(HEADERS.station),
     });
     return {
       rows: table.rows,
@@ -53,6 +55,8 @@ export const fuelLog: AppFormat = {
             isPartial: isSet(column.partial(cells)),
             missedBefore: isSet(column.missed(cells)),
             note: unescapeFormula(column.note(cells)),
+            fuel: unescapeFormula(column.fuel(cells)),
+            station: unescapeFormula(column.station(cells)),
             exported: {
               priceEntry:
                 (['unit', 'both'] as const).find((entry) =>

@@ -11,6 +11,20 @@ const DISTANCE_CODES = ['km', 'mi'] as const;
 const FUEL_CODES = ['litres', 'US gallons', 'UK gallons', '', 'kg'];
 const ECONOMY_CODES = ['l100km', 'mpgUS', 'mpgUK', 'kmL'] as const;
 
+const OCTANES = ['85', '87', '88', '89', '90', '91', '92', '93', '94', '95', '95+', '98', '98+', '100'];
+const GRADES = new Map([
+  ...OCTANES.map((octane, i) => [101 + i, `Octane ${octane}`] as const),
+  [202, 'Premium diesel'],
+  [301, 'E5'],
+  [302, 'E10'],
+  [305, 'E85'],
+  [307, 'E100'],
+]);
+/** By a code's hundreds. */
+const FAMILIES = ['', 'Petrol', 'Diesel', 'Ethanol', 'LPG', 'CNG'];
+
+const fuelNamed = (fuelType: string) => GRADES.get(Number(fuelType)) ?? FAMILIES[Math.floor(Number(fuelType) / 100)];
+
 function notFuel(fuelType: string): NotFuel | undefined {
   return /^21[67]$/.test(fuelType) ? 'adBlue' : /^6\d\d$/.test(fuelType) ? 'electricity' : undefined;
 }
@@ -62,6 +76,7 @@ export const fuelio: AppFormat = {
       note: /^notes/i,
       missed: /^missed/i,
       tank: /^tanknumber/i,
+      station: /^city/i,
       fuelType: /^fueltype/i,
       unitPrice: /^volumeprice/i,
     });
@@ -93,6 +108,8 @@ export const fuelio: AppFormat = {
             isPartial: isSecondTank || column.full(cells) === '2' || !isSet(column.full(cells)),
             missedBefore: isSet(column.missed(cells)),
             note: joinNotes(isSecondTank && 'Second tank', column.note(cells)),
+            fuel: fuelNamed(column.fuelType(cells)),
+            station: column.station(cells),
             notFuel: notFuel(column.fuelType(cells)) ?? (isSecondTank && !hasOneUnit ? 'otherUnit' : undefined),
           },
         ];

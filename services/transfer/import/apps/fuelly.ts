@@ -18,6 +18,8 @@ export const fuelly: AppFormat = {
       volume: /^(gallons|lit(re|er)s)$/i,
       unitPrice: /^price$/i,
       note: /^notes$/i,
+      fuel: /^fuel_type$/i,
+      station: /^brand$/i,
       missed: /^missed_fuelup$/i,
       partial: /^partial_fuelup$/i,
     });
@@ -38,6 +40,8 @@ export const fuelly: AppFormat = {
           isPartial: isSet(column.partial(cells)),
           missedBefore: isSet(column.missed(cells)),
           note: column.note(cells),
+          fuel: column.fuel(cells),
+          station: column.station(cells),
         },
       ],
     };

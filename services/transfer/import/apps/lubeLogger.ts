@@ -1,4 +1,5 @@
-import { isSet } from '@/services/transfer/import/cells/cells';
+import { isSet, plain } from '@/services/transfer/import/cells/cells';
+import { FUEL_NAME } from '@/services/transfer/import/cells/headerWords';
 import { columnsOf, hasHeader, tableWith } from '@/services/transfer/import/tables/table';
 
 import type { AppFormat } from './appFormat';
@@ -18,6 +19,7 @@ export const lubeLogger: AppFormat = {
       full: /^isfilltofull$/i,
       missed: /^missedfuelup$/i,
       note: /^notes$/i,
+      tags: /^tags$/i,
     });
     return {
       rows: table.rows,
@@ -30,6 +32,10 @@ export const lubeLogger: AppFormat = {
           isPartial: !isSet(column.full(cells)),
           missedBefore: isSet(column.missed(cells)),
           note: column.note(cells),
+          fuel: column
+            .tags(cells)
+            .split(/[ ,]+/)
+            .find((tag) => FUEL_NAME.test(plain(tag))),
         },
       ],
     };

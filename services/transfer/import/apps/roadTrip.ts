@@ -22,6 +22,8 @@ export const roadTrip: AppFormat = {
       partial: /^partial fill$/i,
       note: /^note$/i,
       reset: /^reset$/i,
+      fuel: /^octane$/i,
+      station: /^location$/i,
       currency: /^currency code$/i,
     });
     const about = columnsOf(vehicle, { name: /^name$/i, currency: /^home currency$/i });
@@ -55,6 +57,8 @@ export const roadTrip: AppFormat = {
             isPartial: isSet(column.partial(cells)),
             missedBefore: isSet(column.reset(cells)),
             note: column.note(cells),
+            fuel: column.fuel(cells),
+            station: column.station(cells),
             notFuel: otherUnitIn(unit) ? 'otherUnit' : undefined,
           },
         ];

@@ -10,6 +10,20 @@ const FEWEST_COLUMNS = 12;
 const PARTIAL = '2';
 /** An invalid fill-up, and a first one. */
 const FRESH_STARTS = ['0', '3'];
+const FUELS = new Map([
+  [1, 'Diesel'],
+  [2, 'Biodiesel'],
+  [4, 'Premium diesel'],
+  [6, 'Regular'],
+  [7, 'Super'],
+  [8, 'SuperPlus'],
+  ...[9, 18, 22].map((code) => [code, 'Premium'] as const),
+  [12, 'LPG'],
+  [13, 'CNG'],
+  [14, 'CNG'],
+  [15, 'Bioethanol'],
+  [20, 'E10'],
+]);
 const OTHER_FUELS = new Map<string, NotFuel>([
   ['21', 'adBlue'],
   ['19', 'electricity'],
@@ -33,6 +47,7 @@ export const spritmonitor: AppFormat = {
       kind: first + 6,
       fuel: first + 10,
       note: first + 11,
+      station: /^(tankstelle|(\w+ )?station)$/i,
     });
     return {
       rows: table.rows,
@@ -50,6 +65,8 @@ export const spritmonitor: AppFormat = {
           isPartial: column.kind(cells) === PARTIAL,
           missedBefore: FRESH_STARTS.includes(column.kind(cells)),
           note: column.note(cells),
+          fuel: FUELS.get(Number(column.fuel(cells))),
+          station: column.station(cells),
           notFuel: OTHER_FUELS.get(column.fuel(cells)),
         },
       ],

@@ -1,7 +1,6 @@
 import type { DistanceUnit, VolumeUnit } from '@/domain/numbers/units';
 import { simplify, splitDigits, type Digits } from '@/utils/digits';
-
-import { withoutAccents } from './dates';
+import { withoutAccents } from '@/utils/text';
 
 const PLAIN = /^[\d.,]+$/;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]\d{1,2}$|^\d[.,]\d+e\d$/i;

@@ -1,5 +1,6 @@
 import { dayFromNumber, isDay, writeDay, type Day } from '@/domain/numbers/days';
 import { simplify } from '@/utils/digits';
+import { withoutAccents } from '@/utils/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
@@ -33,10 +34,6 @@ const WITH_STRAY_LETTER = /^[a-z]?(\d+[-/.]\d+[-/.]\d+)(?:[a-z]| ?г\.?)?$/i;
 const BUDDHIST_ERA = 543;
 /** Excel counts days from the end of 1899. */
 const EXCEL_EPOCH = -25_569;
-
-export function withoutAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
-}
 
 function dayFrom(year: string, month: number, date: string): Day | undefined {
   if (date.length > 2 || (year.length !== 2 && year.length !== 4)) return undefined;

@@ -29,6 +29,11 @@ export const SUGGESTS = {
   missed: /miss(ed|ing)|skip|^reset|forgot|vergessen|verpasst|oubli|manqu/,
   vehicle:
     /\b(car|vehicle|auto|bike|truck|fahrzeug|kfz|vehicul[eo]|voiture|coche|veicolo|plate|reg|kennzeichen|veiculo|carro|pojazd|arac|kendaraan)\b|^unit ?(#|no\b|num)|авто|машина/,
+  fuelName:
+    /fuel|\bgas (type|grade)|\bgrade\b|product|kraftstoff|sorte|spritart|carburant|combusti|brandstof|paliw|\bbbm\b|jenis|油種|燃料/,
+  octane: /octan|oktan|\bgrade\b|\bron\b/,
+  station:
+    /station|tankstelle|gasolinera|estacion|\bposto\b|\bspbu\b|\bbrand\b|vendor|retailer|\bstore\b|garage|location|\bplace\b|\bwhere\b|\b(ort|lieu|lugar|local|lokasi)\b|スタンド|給油所|場所/,
   model: /\b(model|modell|name)\b/,
   note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description/,
 } as const;
@@ -46,3 +51,7 @@ export const ROW_KINDS = {
     /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien|olwechsel|inspe[ck]t|vidange|aceite|\bmot\b|brakes?\b|batter|filter|wiper|\b(tuv|hu)\b|repar|reifen|versicher|steuer\b|wasche|werkstatt|bremse|\bpneus?\b|neumatic|assurance|\bseguro\b|lava(ge|do)|revis[ai]|controle technique|\b(itv|ipva|oli|oleo|taller)\b|man(teni|uten)|servis|bengkel|pajak|asuransi|\bcuci\b|オイル|タイヤ|車検|点検|整備|修理|洗車|保険/,
   electricity: /^(ele[ck]?tr|strom$|listrik$|電気$|充電$)/,
 } as const;
+
+/** A fuel that goes in the vehicle's tank, as a cell or a tag names it. */
+export const FUEL_NAME =
+  /^((super|premium|regular|bio) ?)?(petrol|gasoline|unleaded|diesel|super|premium|regular|midgrade|benzin|bensin|essence|gazole|gasolina|eth?anol|alcool|e ?\d{1,3}|sp ?9[58]|lpg|gpl|autogas|pertalite|pertamax|solar)\b.{0,12}$|^(レギュラー|ハイオク|軽油)$/;

@@ -1,8 +1,8 @@
 import type { Day } from '@/domain/numbers/days';
 import type { Choices, Topic } from '@/services/transfer/import/answers';
-import { wordsOf } from '@/services/transfer/import/cells/cells';
+import { isFlag, plain, wordsOf } from '@/services/transfer/import/cells/cells';
 import { parseDate, parseKnownDate } from '@/services/transfer/import/cells/dates';
-import { SUGGESTS } from '@/services/transfer/import/cells/headerWords';
+import { FUEL_NAME, SUGGESTS } from '@/services/transfer/import/cells/headerWords';
 import { known, quotients } from '@/services/transfer/import/cells/statistics';
 import { keyOf, type Alternatives, type Columns, type Layout } from '@/services/transfer/import/meanings';
 import type { Table } from '@/services/transfer/import/tables/table';
@@ -54,6 +54,20 @@ function dateColumn(table: Table): number | undefined {
   return (own.find(({ isNamed }) => isNamed) ?? own[0] ?? dated[0] ?? columns.find(({ isNamed }) => isNamed))?.index;
 }
 
+const isMostly = ({ filled }: Profile, test: (cell: string) => boolean) =>
+  filled.filter(test).length >= 0.6 * filled.length;
+const holdsWords = (column: Profile) =>
+  !column.isNumeric && isMostly(column, (cell) => /\p{L}/u.test(cell) && !isFlag(cell));
+
+function namesFuels(column: Profile): boolean {
+  if (column.isNumeric)
+    return column.suggests('octane') && isMostly(column, (cell) => /^(8[5-9]|9\d|10\d)$/.test(cell));
+  if (column.suggests('vehicle')) return false;
+  return column.suggests('fuelName', 'octane')
+    ? holdsWords(column)
+    : isMostly(column, (cell) => FUEL_NAME.test(plain(cell)));
+}
+
 const withoutGaps = (columns: Columns): Columns =>
   Object.fromEntries(Object.entries(columns).filter(([, index]) => index !== undefined));
 
@@ -83,6 +97,8 @@ export function proposeColumns(whole: Table, { today, hasHundredths, choices, gi
   if (!given) {
     columns = { ...columns, ...flagColumns(free()) };
     columns = { ...columns, note: free().find((column) => column.suggests('note'))?.index };
+    columns = { ...columns, station: free().find((column) => column.suggests('station') && holdsWords(column))?.index };
+    columns = { ...columns, fuel: free().find(namesFuels)?.index };
     columns = { ...columns, vehicle: vehicleColumn(free(), timelinesBy)?.index };
   }
   const timelines = timelinesBy(at(columns.vehicle));

@@ -19,7 +19,8 @@ import { headingOf, sampleOf } from './profile';
 function kindColumn(table: Table, columns: Columns): number {
   const saysFuel = (cells: string[]) =>
     cells.filter((cell) => ROW_KINDS.fuel.test(plain(cell))).length >= 0.4 * cells.length;
-  const isFree = (index: number) => index === columns.note || !Object.values(columns).includes(index);
+  const isFree = (index: number) =>
+    index === columns.note || index === columns.fuel || !Object.values(columns).includes(index);
   return [...table.header.keys()].find((index) => isFree(index) && saysFuel(sampleOf(table, index))) ?? -1;
 }
 
@@ -74,6 +75,8 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
             : partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
+        fuel: column.fuel(cells),
+        station: column.station(cells),
         notFuel: notFuelOf(cells),
       },
     ],

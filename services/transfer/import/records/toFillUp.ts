@@ -1,17 +1,18 @@
 import { convertFillUp, convertUnitPrice, haveSameUnits } from '@/domain/log/conversion';
 import { keepPositive, NO_PRICE, pricesFor, type Prices } from '@/domain/log/price';
 import type { FillUp, Identity, Vehicle } from '@/domain/log/records';
-import { amountProblem, dayProblem, TEXT_LIMITS } from '@/domain/log/validation';
+import { amountProblem, dayProblem, TEXT_LIMITS, wellFormed } from '@/domain/log/validation';
 import type { Day } from '@/domain/numbers/days';
 import { exact, toDecimal, type Exact } from '@/domain/numbers/decimal';
 import { ratioOf } from '@/domain/numbers/ratio';
 import type { Units } from '@/domain/numbers/units';
 import { pricesReadBack } from '@/services/transfer/export/prices';
-import { isGarbled } from '@/services/transfer/import/cells/cells';
+import { isBlank, isGarbled } from '@/services/transfer/import/cells/cells';
 import { lacksYear } from '@/services/transfer/import/cells/dates';
 import { badDate, unusable, type RowFinding } from '@/services/transfer/import/findings';
-import { joinNotes, type LogFile } from '@/services/transfer/import/logFile';
+import { joinNotes, type Entry, type LogFile } from '@/services/transfer/import/logFile';
 import type { ValueRow } from '@/services/transfer/import/rows/readValues';
+import { clip } from '@/utils/text';
 
 /** Why a row cannot be a fill-up. */
 export function problemWith({ entry, date, volume, isCutOff }: ValueRow, today: Day): RowFinding | undefined {
@@ -39,6 +40,15 @@ export function problemWithNote({ entry: { note = '', exported } }: ValueRow): R
   return note && !exported && isGarbled(note) ? { code: 'noteGarbled' } : undefined;
 }
 
+/** One that is too long is cut short, and goes whole into the note. */
+function nameIn(cell: string | undefined, { exported }: Entry): string | null {
+  if (exported || !cell) return cell || null;
+  const name = wellFormed(cell.replace(/\s+/g, ' '));
+  return isBlank(name) || isGarbled(name) ? null : isTooLong(name) ? clip(name, TEXT_LIMITS.name - 1) : name;
+}
+
+const isTooLong = (name: string) => name.length > TEXT_LIMITS.name && Array.from(name).length > TEXT_LIMITS.name;
+
 /** It is stored, so its words are the same in every language. */
 function noteOf(row: ValueRow): string | null {
   const originals = row.mends.flatMap(({ original }) =>
@@ -47,6 +57,9 @@ function noteOf(row: ValueRow): string | null {
   return (
     joinNotes(
       !problemWithNote(row) && (row.entry.note ?? ''),
+      ...[row.entry.fuel, row.entry.station].map(
+        (name = '') => !row.entry.exported && isTooLong(name) && !isGarbled(name) && clip(name, TEXT_LIMITS.note),
+      ),
       originals.length > 0 && `In the file: ${originals.join(', ')}`,
     ) || null
   );
@@ -69,6 +82,8 @@ export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): 
     missedBefore: entry.missedBefore ?? false,
     isConfirmed: entry.exported?.isConfirmed ?? false,
     note: noteOf(row),
+    fuel: nameIn(entry.fuel, entry),
+    station: nameIn(entry.station, entry),
     createdAt: identity.createdAt,
   };
 }

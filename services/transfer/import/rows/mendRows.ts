@@ -29,7 +29,7 @@ function oldestRowFirst(entries: readonly ValueRow[]): ValueRow[] {
 function withoutRepeats(rows: readonly ValueRow[]): ValueRow[] {
   const seen = new Set<string>();
   return rows.filter(({ date, odometer, trip, volume, total, unitPrice, entry }) => {
-    const key = [date, odometer ?? trip, volume, total ?? unitPrice, entry.isPartial, entry.note].join();
+    const key = [date, odometer ?? trip, volume, total ?? unitPrice, entry.isPartial, entry.fuel, entry.note].join();
     return !volume || !date || entry.exported || entry.notFuel || (!seen.has(key) && seen.add(key));
   });
 }
