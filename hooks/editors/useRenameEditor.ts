@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useLogbook } from '@/contexts/LogbookContext';
-import type { NameField } from '@/domain/log/names';
+import { nameKey, type NameField } from '@/domain/log/names';
 import { namesOf } from '@/services/store/derive';
 import { changeFillUps } from '@/services/store/edits/fillUps';
 import { shortName } from '@/utils/text';
@@ -18,10 +18,14 @@ export function useRenameEditor(field: NameField, key: string) {
   const editor = useEditor<{ name: string }, string>({
     rules: { defaults: { name }, read: (values, errorOn) => readText(values.name, 'name', errorOn('name'), name) },
     formats,
-    planSave: async (newName) => ({
-      edit: changeFillUps(fillUps, { [field]: newName }),
-      notice: t`Renamed to “${{ name: shortName(newName) }}”`,
-    }),
+    async planSave(typed) {
+      const joined = namesOf(history, field).find((other) => other.key !== key && other.key === nameKey(typed));
+      const newName = joined?.name ?? typed;
+      return {
+        edit: changeFillUps(fillUps, { [field]: newName }),
+        notice: t`Renamed to “${{ name: shortName(newName) }}”`,
+      };
+    },
   });
   return { editor, count: fillUps.length };
 }

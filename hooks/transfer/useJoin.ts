@@ -40,19 +40,14 @@ export function useJoin(whileBusy: WhileBusy) {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Log' }));
     const countsIn = (some: VehicleRecords) =>
       countsText((table) => (table === 'vehicles' ? 0 : some[table].length), locale);
-    const records =
-      countsIn(additions) || countsIn(additions.updated) || locale.count(additions.vehicles.length, 'vehicle');
+    const [added, updated] = [countsIn(additions), countsIn(additions.updated)];
+    const records = added || updated || locale.count(additions.vehicles.length, 'vehicle');
+    const arrived = source === 'import' ? t`Imported ${records}` : t`Restored ${records}, added to your log`;
     // The Log shows those of the active vehicle.
     const toCheck = vehicles.flatMap(({ vehicle, meeting }) => {
       const count = meeting && vehicle.id !== store.records.activeVehicleId ? countToCheck(meeting) : 0;
       return count > 0 ? [toCheckText(shortName(vehicle.name), count, locale)] : [];
     });
-    offerUndo(
-      dotted(
-        source === 'import' ? t`Imported ${records}` : t`Restored ${records}, added to your log`,
-        ...toCheck.slice(0, 3),
-      ),
-      stored,
-    );
+    offerUndo(dotted(!added && updated ? t`Updated ${records}` : arrived, ...toCheck.slice(0, 3)), stored);
   };
 }

@@ -6,7 +6,7 @@ import { createLocale } from '@/utils/locale';
 import { search } from './search';
 
 const LOG = [
-  fillUp('2025-12-22', 10220, '22.5', { totalCost: '40.50', note: 'Trip to Besançon on the A36', station: 'Total' }),
+  fillUp('2025-12-22', 10220, '22.5', { totalCost: '40.50', note: 'Trip to Besançon on the A36', station: 'Casey’s' }),
   fillUp('2026-03-05', 10500, 30, { pricePerUnit: '1.799', fuel: 'E10', station: 'São Paulo' }),
   fillUp('2026-03-22', '20260.5', '7.999922', { totalCost: '54.00', note: '東京タワーの近く' }),
 ];
@@ -29,6 +29,10 @@ test.each([
   ['3/5/2026', [1]],
   ['22.12.2025', [0]],
   ['22/03', [2]],
+  ['22/12/25', [0]],
+  ['22nd dec', [0]],
+  ["casey's", [0]],
+  ['caseys', [0]],
   ['22', [2, 0]],
   ['10,500 km', [1]],
   ['10500', [1]],

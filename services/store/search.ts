@@ -17,7 +17,9 @@ interface Entry extends Fuel {
   readonly numbers: string;
 }
 
-const folded = (text: string) => (/[^ -~]/.test(text) ? withoutAccents(text.normalize('NFKC')) : text).toLowerCase();
+/** Without case, accents or apostrophes, of which keyboards have several. */
+const folded = (text: string) =>
+  (/[^ -~]/.test(text) ? withoutAccents(text.normalize('NFKC')) : text).toLowerCase().replace(/['’‘]/g, '');
 
 /** To as many decimals as the Log shows. */
 const asShown = (amount: string | null, places: number) =>
@@ -36,7 +38,8 @@ const indexOf = memoize(({ history, locale, formats }: Logbook): Entry[] => {
       const [year, month, day] = date.split('-').map(Number);
       const typed = folded(`${note ?? ''} ${fuel ?? ''} ${station ?? ''}`);
       const amounts = `${asShown(odometer, 1)} ${asShown(volume, 3)} ${totalCost ?? ''} ${asShown(pricePerUnit, 3)}`;
-      const dates = `${day} ${year} ${year}/${month}/${day} ${day}/${month}/${year} ${month}/${day}/${year} ${month}/${year}`;
+      const endingIn = (last: number) => `${day}/${month}/${last} ${month}/${day}/${last}`;
+      const dates = `${day} ${year} ${year}/${month}/${day} ${month}/${year} ${endingIn(year!)} ${endingIn(year! % 100)}`;
       return {
         ...fuelOf(fillUp),
         fillUp,
@@ -49,7 +52,10 @@ const indexOf = memoize(({ history, locale, formats }: Logbook): Entry[] => {
 /** How a typed number or date could stand among an entry's numbers. Null for any other word. */
 function numberForms(word: string): string[] | null {
   const digits = /^[^\p{L}\d]*(\d[\d.,/-]*?)[^\p{L}\d]*$/u.exec(
-    word.replace(/[年月](?=\d)/g, '/').replace(/(\/\d+)[月日]$/, '$1'),
+    word
+      .replace(/(\d)(st|nd|rd|th)$/, '$1')
+      .replace(/[年月](?=\d)/g, '/')
+      .replace(/(\/\d+)[月日]$/, '$1'),
   )?.[1];
   if (!digits) return null;
   const parts = digits.split(/[.,/-]/);
