@@ -5,7 +5,7 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // These packages are published only as ES modules or as source.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency|@exodus|@shopify|@formatjs))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|country-to-currency|@exodus|saxen|@shopify|@formatjs))',
   ],
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
   // Looking a global up inside Jest's sandbox is slow, and the arithmetic does little else.
@@ -54,6 +54,6 @@ module.exports = {
     },
     phone('ios', '*'),
     // Only what differs between the two phones is run on both.
-    phone('android', '{device,settings}'),
+    phone('android', '{device,files,settings}'),
   ],
 };

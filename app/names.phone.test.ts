@@ -98,3 +98,14 @@ test('a search adds its matches up, and follows an edit of one', async () => {
   await press('Save');
   expect(screen.getByTestId('search-total')).toHaveTextContent('1 fill-up · 42 L · $42.00');
 });
+
+test('AdBlue among diesel is offered as an expense, which leaves the fill-ups alone', async () => {
+  const database = await launch(records({ fillUps: weekly(40) }));
+  await press('Add fill-up', 'More details');
+  await type({ Odometer: '10200', Volume: '10', Price: '0.90', Fuel: 'AdBlue' });
+  await press('Save', 'Save as an expense');
+  expect(database.records).toMatchObject({
+    fillUps: [{ volume: '40' }],
+    services: [{ title: 'AdBlue', odometer: '10200', cost: '9.00', note: '10 L' }],
+  });
+});

@@ -23,7 +23,9 @@ export async function previewOf(
   answers: Answers = {},
   { records = NO_RECORDS as Records, locale = english, name = 'log.csv', progress = async () => undefined } = {},
 ) {
-  const file = await worded(readTexts(chosen(contents, name)).then((texts) => readParts(name, texts, progress)));
+  const file = await worded(
+    readTexts(chosen(contents, name), locale.language).then((texts) => readParts(name, texts, progress)),
+  );
   const identity = { id: `import-${++imports}`, createdAt: '2027-01-01T00:00:00.000Z' };
   const context = { records, locale, today: '2030-01-01', identity };
   const given = file.map(() => ({ distanceUnit: 'km', volumeUnit: 'L', ...answers }) as Answers);

@@ -57,6 +57,7 @@ export function fillUp(
     note: null,
     fuel: null,
     station: null,
+    readingInFile: null,
     ...fields,
   } as FillUp;
 }

@@ -23,5 +23,8 @@ export function sentences(...parts: (string | false | 0 | null | undefined)[]): 
 }
 
 export function withoutAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .normalize();
 }

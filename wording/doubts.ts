@@ -8,7 +8,7 @@ import { odometerOf } from '@/domain/log/stops';
 import { exact } from '@/domain/numbers/decimal';
 import type { EconomyUnit } from '@/domain/numbers/units';
 import type { Formats } from '@/utils/formats';
-import { sentences } from '@/utils/text';
+import { clip, sentences } from '@/utils/text';
 import { translated } from '@/utils/translated';
 
 export const DOUBT_TITLES: Record<Doubt['kind'], string> = translated({
@@ -16,6 +16,7 @@ export const DOUBT_TITLES: Record<Doubt['kind'], string> = translated({
   duplicate: msg`Possible duplicate`,
   longGap: msg`Long gap`,
   wrongYear: msg`Unusual date`,
+  mendedReading: msg`Imported odometer`,
   impossibleTank: msg`Impossible tank`,
   unusualTank: msg`Unusual tank`,
   impossiblePrice: msg`Impossible price`,
@@ -65,6 +66,8 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, 
     }
     case 'wrongYear':
       return t`${{ date: formats.date(doubt.fillUp.date) }} is far from the fill-up next to it, on ${{ otherDate: formats.date(doubt.neighbour.date) }}, with little driving in between. The year may be wrong.`;
+    case 'mendedReading':
+      return t`The file had “${{ cell: clip(doubt.fillUp.readingInFile!, 24) }}”, which could not be used. Enter the reading if you know it.`;
     case 'impossibleTank': {
       const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
       return t`${distanceOnVolume} is ${economy}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
@@ -122,6 +125,7 @@ const CHIP_LABELS: Record<Doubt['kind'], string> = translated({
   duplicate: msg`Check: possible duplicate`,
   longGap: msg`Check: long gap`,
   wrongYear: msg`Check: unusual date`,
+  mendedReading: msg`Check: imported odometer`,
   impossibleTank: msg`Check: impossible tank`,
   unusualTank: msg`Check: unusual tank`,
   impossiblePrice: msg`Check: impossible price`,

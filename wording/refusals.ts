@@ -65,7 +65,7 @@ function missingOwnerText(field: string, table: TableName, id: string): string {
 }
 
 const NOT_IMPORTABLE = translated({
-  zip: msg`This is a ZIP with no CSV file in it.`,
+  zip: msg`This is a ZIP with no CSV file or workbook in it.`,
   oldWorkbook: msg`This is an older or password-protected Excel workbook.`,
   pdf: msg`This is a PDF.`,
   photo: msg`This is a photo or a video.`,
@@ -88,7 +88,6 @@ const NOT_A_BACKUP = translated({
 const PLAIN_REFUSALS = translated({
   noFillUps: msg`No fill-ups were found. A table needs a row for each, with a date, an odometer reading or a trip, and a volume.`,
   isBackup: msg`This is a Fuel Log backup. Use “Restore backup” to open it.`,
-  isServiceHistory: msg`This is a service history, which has no fill-ups. A backup carries services to another device.`,
   damagedZip: msg`This workbook or ZIP is cut short, damaged or locked with a password. Save it again.`,
   damagedWorkbook: msg`This workbook can’t be read. Save it again, or as “CSV UTF-8”.`,
   isTable: msg`This looks like a spreadsheet, not a Fuel Log backup. Use “Import a file” to add its fill-ups.`,

@@ -21,11 +21,13 @@ const MOST_COLUMNS = 100;
 interface Props {
   table: Table;
   columns: Columns;
+  /** Those of words that join the note. */
+  noted: readonly number[];
   onChange(columns: Columns): void;
 }
 
 /** A spreadsheet's columns, each with sample cells and what it is taken to hold. */
-export function ColumnChoices({ table, columns, onChange }: Props) {
+export function ColumnChoices({ table, columns, noted, onChange }: Props) {
   const { listRow } = usePanelStyles();
   const { openSheet, closeSheet } = useOverlay();
   const missing = missingMeanings(columns);
@@ -34,10 +36,10 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
     index,
     name: columnName(table, index),
     samples: samplesOf(table, index),
-    meaning: MEANINGS.find((meaning) => columns[meaning] === index) ?? null,
+    meaning:
+      MEANINGS.find((meaning) => columns[meaning] === index) ?? (noted.includes(index) ? ('note' as const) : null),
   }));
   const shown = all.filter(({ meaning }) => showsAll || meaning);
-  const unused = all.filter(({ meaning, samples }) => !meaning && samples.length > 0).map(({ name }) => name);
   const count = all.length - shown.length;
   const n = useLocale().integer(count);
 
@@ -96,12 +98,7 @@ export function ColumnChoices({ table, columns, onChange }: Props) {
           <Button
             look="plain"
             size="sm"
-            label={[
-              plural(count, { one: `Show ${n} not used`, other: `Show ${n} not used` }),
-              unused.slice(0, 12).join(', '),
-            ]
-              .filter(Boolean)
-              .join(': ')}
+            label={plural(count, { one: `Show ${n} not used`, other: `Show ${n} not used` })}
             onPress={() => setShowsAll(true)}
           />
         )}

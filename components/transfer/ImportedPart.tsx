@@ -6,9 +6,11 @@ import { SwitchRow } from '@/components/form/SwitchField';
 import { useLocale } from '@/contexts/LocaleContext';
 import type { Answers } from '@/services/transfer/import/answers';
 import type { PartPreview } from '@/services/transfer/import/importFile';
-import type { Part } from '@/services/transfer/import/tables/readParts';
-import { shortName } from '@/utils/text';
+import { rowsIn, type Part } from '@/services/transfer/import/tables/readParts';
+import { dotted, shortName } from '@/utils/text';
+import { columnName, WHY_OFF } from '@/wording/import/columns';
 import { remarkText } from '@/wording/import/findings';
+import { labelled, listed } from '@/wording/labels';
 
 import { ColumnChoices } from './ColumnChoices';
 import { ColumnQuestions } from './ColumnQuestions';
@@ -62,24 +64,28 @@ function Outcome({ part, preview, answers, onAnswer }: Props) {
 export function ImportedPart(props: Props) {
   const { part, preview, isAlone, isRefused, answers, onAnswer } = props;
   const locale = useLocale();
-  const { rows } = part.source === null ? part.table : part.logFile;
+  const table = part.source === null ? part.table : part.logFile.table;
+  const namesOf = (indexes: readonly number[]) => listed(indexes.map((index) => columnName(table, index)));
   const isWanted = answers.isWanted ?? preview.isWanted;
   return (
     <>
-      {!isAlone && (
+      {(!isAlone || preview.whyOff) && (
         <Panel>
           <SwitchRow
             label={t`Import “${{ name: shortName(part.name) }}”`}
-            helper={locale.count(rows.length, 'row')}
+            helper={dotted(locale.count(rowsIn(part), 'row'), preview.whyOff && WHY_OFF[preview.whyOff])}
             isOn={isWanted}
             onChange={(isOn) => onAnswer({ isWanted: isOn })}
           />
         </Panel>
       )}
       {isWanted && !isRefused && <Outcome {...props} />}
+      {preview.noted.length > 0 && <Detail>{labelled(t`Added to the notes`, namesOf(preview.noted))}</Detail>}
+      {preview.unused.length > 0 && <Detail>{labelled(t`Not used`, namesOf(preview.unused))}</Detail>}
       {isWanted && part.source === null && preview.columns && (
         <ColumnChoices
           table={part.table}
+          noted={preview.noted}
           columns={answers.columns ?? preview.columns}
           onChange={(columns) => onAnswer({ columns })}
         />

@@ -29,6 +29,7 @@ export type Doubt = { readonly fillUp: FillUp } & (
   | { readonly kind: 'duplicate'; readonly twin: FillUp }
   | { readonly kind: 'longGap'; readonly from: Stop; readonly to: Stop; readonly days: number }
   | { readonly kind: 'wrongYear'; readonly neighbour: Stop; readonly likely: Day }
+  | { readonly kind: 'mendedReading' }
   | { readonly kind: 'impossibleTank'; readonly tank: Tank; readonly isTooGood: boolean }
   | { readonly kind: 'unusualTank'; readonly tank: Tank; readonly isTooGood: boolean; readonly usual: FuelUse }
   | { readonly kind: 'impossiblePrice'; readonly price: Ratio }
@@ -149,6 +150,9 @@ export function findDoubts(history: History, context: DoubtContext): Doubt[] {
   return [
     ...findDuplicates(history).map((pair): Doubt => ({ kind: 'duplicate', ...pair })),
     ...dateDoubts(history, context.distanceUnit),
+    ...history.fillUps
+      .filter(({ readingInFile }) => readingInFile !== null)
+      .map((fillUp): Doubt => ({ kind: 'mendedReading', fillUp })),
     ...jumpDoubts(history, context.distanceUnit),
     ...tankDoubts(history, context),
     ...priceDoubts(history, context),
@@ -163,7 +167,8 @@ export function isAboutPrice({ kind }: Doubt): boolean {
 }
 
 /** What a doubt may make wrong. */
-export function topicOf(doubt: Doubt): 'price' | 'date' | 'tank' {
+export function topicOf(doubt: Doubt): 'price' | 'date' | 'reading' | 'tank' {
+  if (doubt.kind === 'mendedReading') return 'reading';
   return isAboutPrice(doubt) ? 'price' : doubt.kind === 'wrongYear' ? 'date' : 'tank';
 }
 
@@ -173,6 +178,7 @@ function identify(doubt: Doubt): string {
   if (doubt.kind === 'duplicate') return identified(doubt.twin.id);
   if (doubt.kind === 'longGap') return identified(doubt.days);
   if (doubt.kind === 'wrongYear') return identified(doubt.fillUp.date);
+  if (doubt.kind === 'mendedReading') return identified();
   if (doubt.kind === 'jump') return identified(doubt.distance);
   if ('tank' in doubt) return identified(doubt.tank.distance, doubt.tank.volume);
   return identified(doubt.price.numerator, doubt.price.denominator);

@@ -106,6 +106,8 @@ export function likelyFixes(doubt: Doubt, volumeUnit: VolumeUnit, history: Histo
       return [missed(doubt.to.newest)];
     case 'wrongYear':
       return [{ kind: 'date', fillUp, fields: { date: doubt.likely } }];
+    case 'mendedReading':
+      return [];
     case 'jump':
       return [...odometerFixes(fillUp), ...(doubt.isTypo ? [] : [missed(fillUp)])];
     case 'impossibleTank':

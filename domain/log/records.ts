@@ -52,6 +52,8 @@ export interface FillUp extends Identity {
   /** Both are names, in the driver's own words. */
   readonly fuel: string | null;
   readonly station: string | null;
+  /** What an imported file had as its reading, where that could not be used. It is in doubt until the driver gives one. */
+  readonly readingInFile: string | null;
 }
 
 export interface Reminder extends Identity {

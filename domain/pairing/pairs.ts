@@ -143,11 +143,12 @@ export function withGains<Row extends object>(row: Row, other: Row): Row {
   const [own, given] = [row, other] as [Record<string, unknown>, Record<string, unknown>];
   let gains: Record<string, unknown> | undefined;
   for (const field in own) {
-    if (own[field] === given[field] || given[field] === null) continue;
+    if (own[field] === given[field] || given[field] === null || field === 'readingInFile') continue;
     const isLongerNote = field === 'note' && String(given.note).includes(String(own.note));
     if (own[field] === null || isLongerNote) (gains ??= {})[field] = given[field];
   }
   if (!gains) return row;
+  if ('odometer' in gains && 'readingInFile' in own) gains.readingInFile = given.readingInFile;
   if ('totalCost' in gains) gains.priceEntry = given.priceEntry;
   if ('odometer' in gains && 'borrowsOdometer' in own) gains.borrowsOdometer = false;
   return { ...row, ...gains };

@@ -9,6 +9,7 @@ import { useStore } from '@/contexts/StoreContext';
 import { topicOf } from '@/domain/doubts/doubts';
 import type { Fix } from '@/domain/doubts/fixes';
 import { marksToClear, tanksOnceCleared } from '@/domain/doubts/missedMarks';
+import { goesInOtherTank } from '@/domain/log/otherTanks';
 import { byId, type FillUp } from '@/domain/log/records';
 import { exact } from '@/domain/numbers/decimal';
 import type { FillUpDraft, FillUpForm, FillUpValues } from '@/services/forms/fillUpForm';
@@ -17,10 +18,10 @@ import { unitOf } from '@/services/forms/priceRows';
 import { applyFix, fixesThatFit, vehiclesThatFit } from '@/services/review/fittingFixes';
 import { reviewRemoval, reviewSave, stateAfter, stateOf, type Review } from '@/services/review/review';
 import { followedBy, type Edit } from '@/services/store/edit';
-import { confirmFillUps, saveFillUp } from '@/services/store/edits/fillUps';
+import { confirmFillUps, saveAsExpense, saveFillUp } from '@/services/store/edits/fillUps';
 import { chooseVehicle } from '@/services/store/edits/vehicles';
 import { shownVehicleNames } from '@/utils/vehicleNames';
-import { clearMarkQuestion, leavingGapQuestion, saveQuestion } from '@/wording/questions/fillUps';
+import { clearMarkQuestion, leavingGapQuestion, otherTankQuestion, saveQuestion } from '@/wording/questions/fillUps';
 
 import { setValues } from './setValues';
 import type { Plan } from './useEditor';
@@ -125,6 +126,16 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
 
   return async function planSave(draft: FillUpDraft, form: FillUpFormState): Promise<Plan | null> {
     const { fillUp } = draft;
+    const isOtherTank =
+      fillUp.fuel !== (rules.stored?.fuel ?? null) && goesInOtherTank(fillUp, stateNow().logbook.history);
+    const kind = isOtherTank ? await ask(otherTankQuestion(fillUp.fuel!)) : 'fillUp';
+    if (kind !== 'fillUp')
+      return (
+        kind && {
+          edit: saveAsExpense(fillUp, formats.volume(exact(fillUp.volume))),
+          notice: t`Saved in the service history`,
+        }
+      );
     const leaving = await askAboutOldVehicle(fillUp.id);
     if (leaving === null) return null;
     const { history } = stateNow().logbook;

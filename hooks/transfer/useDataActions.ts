@@ -21,9 +21,9 @@ import { useSaveBackup } from './useSaveBackup';
 
 const ignore = () => undefined;
 
-async function readForImport(file: ChosenFile) {
+async function readForImport(file: ChosenFile, language: string) {
   const { readTexts } = await import('@/services/transfer/import/bytes/readTexts');
-  return { name: file.name, texts: await readTexts(file) };
+  return { name: file.name, texts: await readTexts(file, language) };
 }
 
 /** The actions on everything at once. `busyWith` says what is being waited for. */
@@ -45,7 +45,9 @@ export function useDataActions() {
   }
 
   async function importFile(): Promise<void> {
-    const file = await files.open('import', (chosen) => whileBusy(t`Reading the file…`, readForImport(chosen)));
+    const file = await files.open('import', (chosen) =>
+      whileBusy(t`Reading the file…`, readForImport(chosen, locale.language)),
+    );
     if (file) navigation.navigate('Import', file);
   }
 

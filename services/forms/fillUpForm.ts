@@ -107,6 +107,7 @@ export function createFillUpForm({ identity, remains, logbook, today, ...options
       isPartial: values.isPartial,
       missedBefore: values.missedBefore,
       isConfirmed: stored?.isConfirmed ?? false,
+      readingInFile: stored && odometer === odometerOf(stored) ? stored.readingInFile : null,
     };
   };
 

@@ -69,6 +69,7 @@ export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } =
       note: optionalText,
       fuel: optionalText,
       station: optionalText,
+      readingInFile: optionalText,
       createdAt,
     },
     together: {

@@ -33,6 +33,7 @@ function fromVersion3({ fillUps, ...rest }: LooseTables): LooseTables {
       ...row,
       fuel: row.fuel ?? null,
       station: row.station ?? null,
+      readingInFile: row.readingInFile ?? null,
       ...(wasByMoney(row) && { priceEntry: 'both' }),
     })),
   };

@@ -34,6 +34,7 @@ export const TO_VERSION_4 = [
   markPurchasesByMoney,
   'ALTER TABLE fillUps ADD COLUMN fuel TEXT',
   'ALTER TABLE fillUps ADD COLUMN station TEXT',
+  'ALTER TABLE fillUps ADD COLUMN readingInFile TEXT',
   'ALTER TABLE settings DROP COLUMN newestLostAt',
   "ALTER TABLE settings ADD COLUMN deletedIds TEXT NOT NULL DEFAULT '[]'",
 ];

@@ -17,7 +17,7 @@ export type FileRefusal =
   | { readonly code: 'tooManyRows' | 'tooManyTables'; readonly most: number }
   | { readonly code: 'notImportable'; readonly kind: FileKind | 'openDocument' | 'numbers' | 'word' }
   | { readonly code: 'notVolume'; readonly unit: string }
-  | { readonly code: 'noFillUps' | 'isBackup' | 'isServiceHistory' | 'notText' | 'damagedZip' | 'damagedWorkbook' }
+  | { readonly code: 'noFillUps' | 'isBackup' | 'notText' | 'damagedZip' | 'damagedWorkbook' }
   | { readonly code: 'notBackup'; readonly kind?: FileKind }
   | { readonly code: 'isTable' | 'notUtf8' | 'cutShort' }
   | { readonly code: 'newerBackup'; readonly version: number }

@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 
 import type { Topic } from '@/services/transfer/import/answers';
+import { sampleOf } from '@/services/transfer/import/columns/profile';
 import type { Layout, Meaning } from '@/services/transfer/import/meanings';
 import type { Table } from '@/services/transfer/import/tables/table';
 import { clip } from '@/utils/text';
@@ -29,11 +30,11 @@ export function columnName({ header }: Table, index: number): string {
   return clip(header[index] ?? '', 40) || t`Column ${{ number: index + 1 }}`;
 }
 
-export function samplesOf({ rows }: Table, index: number): string[] {
-  return rows
-    .slice(0, 50)
-    .flatMap(({ cells }) => clip(cells[index] ?? '', 20) || [])
-    .slice(0, 3);
+export function samplesOf(table: Table, index: number): string[] {
+  return sampleOf(table, index)
+    .filter(Boolean)
+    .slice(0, 3)
+    .map((cell) => clip(cell, 20));
 }
 
 export const COLUMN_QUESTIONS: Record<Topic, string> = translated({
@@ -64,3 +65,9 @@ export function describeLayout({ columns, partialValues }: Layout, topic: Topic,
   );
   return [...lines, ...(topic === 'purchase' && used.length === 1 ? [t`No prices`] : [])].join('\n');
 }
+
+export const WHY_OFF = translated({
+  notFuel: msg`Nothing shows that it is about fuel`,
+  noDistance: msg`It has no odometer or trip`,
+  monthly: msg`It looks like monthly totals`,
+});

@@ -28,11 +28,10 @@ function unusableText(what: CellName, cell: string): string {
 }
 
 const PLAIN_FINDINGS = translated({
-  expense: msg`A service or expense.`,
+  expense: msg`It is no fuel, so it goes into the service history.`,
+  otherTank: msg`It went into another tank, so it goes into the service history as an expense.`,
   footer: msg`A line under the table, with no date or reading.`,
-  adBlue: msg`AdBlue.`,
-  electricity: msg`Electricity.`,
-  otherUnit: msg`A second fuel in another unit.`,
+  totalDisagrees: msg`Its total is far from its volume times its price. The total is kept.`,
   cutOff: msg`The file stops in the middle of this row.`,
   noteGarbled: msg`Its note is left out, being garbled. Save the file as “CSV UTF-8” to keep it.`,
   clashesWithLog: msg`Its odometer contradicts a fill-up that the vehicle already has, so it has no reading.`,

@@ -7,7 +7,7 @@ import type { FillUp } from '@/domain/log/records';
 import type { EconomyUnit, FuelUse } from '@/domain/numbers/units';
 import type { Removal, Review } from '@/services/review/review';
 import type { Formats } from '@/utils/formats';
-import { sentences } from '@/utils/text';
+import { sentences, shortName } from '@/utils/text';
 import { DOUBT_TITLES, explainDoubt, labelFix, nameFillUp, readingOf } from '@/wording/doubts';
 
 import type { Answer, Paragraph, Question } from './question';
@@ -178,5 +178,22 @@ export function leavingGapQuestion(
       { key: 'leaveGap', label: t`Move and mark as missed`, look: 'primary' },
       { key: 'move', label: t`Move` },
     ],
+  };
+}
+
+export function otherTankQuestion(fuel: string): Question<'expense' | 'fillUp'> {
+  const name = shortName(fuel);
+  return {
+    title: t`Does ${name} go in another tank?`,
+    paragraphs: [
+      {
+        text: t`Economy is measured on one tank. As an expense, this counts in your running costs and leaves your economy alone.`,
+      },
+    ],
+    answers: [
+      { key: 'expense', label: t`Save as an expense`, look: 'primary' },
+      { key: 'fillUp', label: t`Save as a fill-up` },
+    ],
+    dismiss: t`Go back`,
   };
 }

@@ -37,6 +37,7 @@ const FIELD_LABELS: Record<FieldName, string> = translated({
   note: msg`Note`,
   fuel: msg({ message: 'Fuel', context: 'which kind, such as diesel' }),
   station: msg`Station`,
+  readingInFile: msg`Odometer`,
   title: msg`Title`,
   intervalDistance: msg`Interval distance`,
   intervalMonths: msg`Interval months`,

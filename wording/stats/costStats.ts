@@ -59,7 +59,7 @@ export function costPerDistanceStat({ history, figures, doubts, formats }: Logbo
   const value = formats.costPerDistance(costPerDistance);
   const unpriced = lifetime.tankCount - tankCount;
   const bearing = doubts.all.filter(
-    (doubt) => topicOf(doubt) !== 'date' && tankHolding(history, doubt.fillUp)?.unpriced === 0,
+    (doubt) => ['price', 'tank'].includes(topicOf(doubt)) && tankHolding(history, doubt.fillUp)?.unpriced === 0,
   );
   const inDoubt = new Set(bearing.map(({ fillUp }) => tankHolding(history, fillUp)));
   const sound = inDoubt.size > 0 && sumOfTanks(history.tanks.filter((tank) => !inDoubt.has(tank)))?.priced;

@@ -8,6 +8,8 @@ import { applyChanges, put, remove } from '@/services/storage/changes';
 import { allDoubtsOf, historyOf } from '@/services/store/derive';
 import { followedBy, type Edit } from '@/services/store/edit';
 
+import { blankService, saveService } from './reminders';
+
 /** Wraps an edit of fill-ups. One whose numbers it changes must be confirmed again, unless its doubts are the same ones. */
 export function recheckingConfirmed(edit: Edit): Edit {
   return (records) => {
@@ -96,4 +98,12 @@ export function mendFillUp(fillUp: FillUp, fields: Partial<FillUp>): Edit {
 
 export function confirmFillUps(fillUps: readonly FillUp[]): Edit {
   return changeFillUps(fillUps, { isConfirmed: true });
+}
+
+/** For fuel that went into another tank. `volume` is as it is to be written in the note. */
+export function saveAsExpense(fillUp: FillUp, volume: string): Edit {
+  const { id, createdAt, vehicleId, date, odometer, totalCost: cost, fuel, station, note } = fillUp;
+  const details = [volume, station, note].filter(Boolean).join('. ');
+  const service = { ...blankService({ id, createdAt }, vehicleId, date), title: fuel!, odometer, cost, note: details };
+  return followedBy(deleteFillUp(id), saveService(service));
 }

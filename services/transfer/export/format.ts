@@ -3,7 +3,7 @@ import type { DistanceUnit, EconomyUnit, VolumeUnit } from '@/domain/numbers/uni
 
 // An export is a stored format. Its words are the same in every language, and must never change.
 
-const UNITS: Record<DistanceUnit | VolumeUnit | EconomyUnit, string> = {
+export const UNITS: Record<DistanceUnit | VolumeUnit | EconomyUnit, string> = {
   km: 'km',
   mi: 'mi',
   L: 'L',

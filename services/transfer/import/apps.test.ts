@@ -30,12 +30,7 @@ const DRIVVO_ROWS = `"1900","2026-04-05 10:00:00","Etanol","3","60","20","Sim","
 const DRIVVO_HEADER = `"Odômetro (km)","Data","Combustível","Preço / L","Total","Volume","Completou","Segundo","Preço / L","Total","Volume","Completou" 2,"Terceiro","Preço / L","Total","Volume","Completou" 3,"Média","Posto","Motivo","Notas"\n`;
 const DRIVVO = `##Refuelling\n${DRIVVO_HEADER}${DRIVVO_ROWS}\n##Service\n"Odômetro (km)","Data"\n"1","2026-01-01"\n`;
 const DRIVVO_WEB = `#Abastecimento\n"Veículo",${DRIVVO_HEADER}${DRIVVO_ROWS.replace(/^"/gm, '"Uno","')}`;
-const DRIVVO_GIVES = [
-  '2026-04-02 1200 10 30.00 partial',
-  '2026-04-03 10 30.00',
-  '2026-04-05 1900 5 10.00 partial',
-  '2026-04-05 1900 20 60.00',
-];
+const DRIVVO_GIVES = ['2026-04-02 1200 10 30.00 partial', '2026-04-03 10 30.00', '2026-04-05 1900 20 60.00'];
 
 const SPRITMONITOR = `Date;Odometer;Trip;Quantity;Total price;Currency;Type;Tires;Roads;Driving style;Fuel;Note;Consumption
 06.04.2026;3500,00;0,00;30,00;50,00;"EUR";3;1;2;2;1;"";0
@@ -79,12 +74,7 @@ const FILES = [
     'Fuelio',
     FUELIO,
     [{ name: 'Yaris', distanceUnit: 'mi', volumeUnit: 'galUK', economyUnit: 'mpgUK' }],
-    [
-      '2026-04-01 1000 8 52.00',
-      '2026-04-02 1200 3 19.50 partial',
-      '2026-04-03 1300 4 12.00 partial',
-      '2026-04-05 1900 9 58.50 missed',
-    ],
+    ['2026-04-01 1000 8 52.00', '2026-04-02 1200 3 19.50 partial', '2026-04-05 1900 9 58.50 missed'],
   ],
   [
     'Fuelly',
@@ -126,26 +116,32 @@ test.each(FILES)('%s’s export is recognised and needs no mapping', async (sour
   expect(await rowsOf(file, answers)).toEqual(rows);
 });
 
-test('notes and expenses come along, and the preview says what else is left', async () => {
+test('notes and expenses come along, and a second tank’s fuel is an expense', async () => {
   const notes = async (file) => (await previewOf(file)).additions.fillUps.flatMap(({ note }) => note ?? []);
   expect(await Promise.all([FUELIO, DRIVVO, SPRITMONITOR, ROAD_TRIP].map(notes))).toEqual([
-    ['Second tank. LPG'],
-    ['Second tank. GNV', 'Praia'],
+    [],
+    ['Praia'],
     ['a "b";\nc'],
     ['one\n\nVEHICLE\n\ntwo'],
   ]);
   expect(await previewOf(FUELIO)).toMatchObject({
-    leftOut: [{ line: 7, reason: 'AdBlue.' }],
-    additions: { services: [{ title: 'Wash', date: '2026-04-01', odometer: null, cost: '8.50' }] },
+    leftOut: [],
+    additions: {
+      services: [
+        { title: 'Wash', date: '2026-04-01', odometer: null, cost: '8.50' },
+        { title: 'AdBlue' },
+        { title: 'LPG', odometer: '1300', cost: '12.00' },
+      ],
+    },
   });
   expect((await previewOf(SPRITMONITOR)).remarks).toEqual([expect.stringContaining('EUR and CHF')]);
 });
 
 test.each([
-  ['Fuelio', FUELIO, ['Octane 95 at Leeds', 'LPG at Leeds']],
+  ['Fuelio', FUELIO, ['Octane 95 at Leeds']],
   ['Fuelly', FUELLY.replace(', notes', ', brand').replaceAll('""', 'Shell'), ['null at Shell']],
-  ['Drivvo', DRIVVO, ['Etanol at Posto', 'GNV at Posto']],
-  ['Drivvo on the web', DRIVVO_WEB, ['Etanol at Posto', 'GNV at Posto']],
+  ['Drivvo', DRIVVO, ['Etanol at Posto']],
+  ['Drivvo on the web', DRIVVO_WEB, ['Etanol at Posto']],
   ['Spritmonitor', SPRITMONITOR.replace('Consumption', 'Tankstelle').replace(/;0$/gm, ';Aral'), ['Diesel at Aral']],
   [
     'Road Trip',

@@ -6,9 +6,6 @@ import { isBlank } from './cells/cells';
 
 // What an import has to tell the driver, as codes and their values.
 
-/** Why a row is not this vehicle's fuel. */
-export type NotFuel = 'expense' | 'footer' | 'adBlue' | 'electricity' | 'otherUnit';
-
 export type CellName = 'date' | 'volume' | 'price' | 'odometer' | 'trip' | 'cost';
 
 /** What is wrong with a row, or what was done about it. */
@@ -17,7 +14,17 @@ export type RowFinding =
   | { readonly code: 'unusable'; readonly what: CellName; readonly cell: string | null }
   | { readonly code: 'noYear' | 'farOdometer'; readonly cell: string }
   | { readonly code: 'noteTooLong'; readonly most: number }
-  | { readonly code: NotFuel | 'cutOff' | 'noteGarbled' | 'clashesWithLog' | 'clashesWithRows' }
+  | {
+      readonly code:
+        | 'expense'
+        | 'otherTank'
+        | 'footer'
+        | 'totalDisagrees'
+        | 'cutOff'
+        | 'noteGarbled'
+        | 'clashesWithLog'
+        | 'clashesWithRows';
+    }
   | { readonly code: 'futureDate' | 'earlyDate' | 'dateOutOfOrder' | 'dateFromBefore' | 'dateFromAfter' }
   | { readonly code: 'volumeFromPrices' | 'noReading' | 'readingFromTrip' | 'tankDropped' };
 

@@ -31,13 +31,13 @@ export interface Preview {
 /** From one table to what it would add to the log. */
 async function previewPart(
   part: Part,
+  columns: ColumnsStep,
   answers: Answers,
   context: ImportContext,
   progress: Progress,
 ): Promise<PartPreview> {
-  const columns = readColumns(part, answers, context);
   const { rows, unclear, remarks } = await readRows(columns, answers, context, sliceOf(progress, 0, 0.5));
-  const records = await makeRecords(rows, part.name, answers, context, sliceOf(progress, 0.5, 1));
+  const records = await makeRecords(rows, part, answers, context, sliceOf(progress, 0.5, 1));
   const vehicles = meetLog(records.vehicles, context);
   return {
     ...columns,
@@ -68,23 +68,31 @@ export async function previewImport(
   }: Pick<ImportContext, 'records' | 'locale' | 'today'> & { identity: Identity },
   progress: Progress,
 ): Promise<Preview> {
-  const parts: PartPreview[] = [];
-  const previewed = () => parts.flatMap(({ vehicles }) => vehicles);
-  for (const [i, part] of file.entries()) {
+  const isOnlyPart = file.length === 1;
+  const columns = file.map((part, i) => readColumns(part, answers[i] ?? {}, { locale, today, isOnlyPart }));
+  // Services come last, so that they can go to the vehicle that the fuel goes to.
+  const order = [...file.keys()].sort(
+    (a, b) => Number(columns[a]!.holdsOnlyServices) - Number(columns[b]!.holdsOnlyServices),
+  );
+  const previews = new Map<number, PartPreview>();
+  const previewed = (isWanted = (_part: Part) => true) =>
+    [...previews].flatMap(([i, { vehicles }]) => (isWanted(file[i]!) ? vehicles : []));
+  for (const i of order) {
     const records = withAdditions(stored, previewed());
     const earlier = previewed().flatMap(({ vehicle }) => byId(records.vehicles, vehicle.id) ?? []);
-    const ofPeriods = parts.flatMap(({ vehicles }, at) => (isPeriodName(file[at]!.name) ? vehicles : []));
+    const ofPeriods = byId(records.vehicles, previewed(({ name }) => isPeriodName(name)).pop()?.vehicle.id);
     const context = {
       records,
       locale,
       today,
       earlier,
-      ofPeriods: byId(records.vehicles, ofPeriods.pop()?.vehicle.id),
-      isOnlyPart: file.length === 1,
+      ofPeriods,
+      isOnlyPart,
       nextIdentity: identitiesFrom(identity, i),
     };
-    const share = sliceOf(progress, i / file.length, (i + 1) / file.length);
-    parts.push(await previewPart(part, answers[i] ?? {}, context, share));
+    const share = sliceOf(progress, previews.size / file.length, (previews.size + 1) / file.length);
+    previews.set(i, await previewPart(file[i]!, columns[i]!, answers[i] ?? {}, context, share));
   }
+  const parts = file.map((_, i) => previews.get(i)!);
   return { parts, additions: parts.every(({ isReady }) => isReady) ? importedBy(previewed()) : null };
 }

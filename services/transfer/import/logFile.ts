@@ -4,8 +4,7 @@ import { FileRefusedError } from '@/services/transfer/refusal';
 
 import { otherUnitIn } from './cells/cells';
 import type { DateOrder } from './cells/dates';
-import type { NotFuel } from './findings';
-import type { Row } from './tables/table';
+import type { Table } from './tables/table';
 
 /** A fill-up as a file has it. Dates and amounts are still text, since they are settled over whole columns. */
 export interface Entry {
@@ -24,26 +23,22 @@ export interface Entry {
   readonly currency?: string;
   readonly distanceUnit?: DistanceUnit;
   readonly volumeUnit?: VolumeUnit;
-  /** Why it is not this vehicle's fuel. It is left out, and leaves no gap. */
-  readonly notFuel?: NotFuel;
+  /** It is a service or another cost, with this title. */
+  readonly expense?: string;
+  /** It is a line under the table, and no record. */
+  readonly isFooter?: boolean;
+  /** Where an app says that it went into the vehicle's second tank, or that it is not measured as the rest are. */
+  readonly tank?: 'second' | 'otherUnit';
+  readonly economyUnit?: EconomyUnit;
   /** What only our own export has. */
-  readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type: VehicleType | undefined };
-}
-
-/** A service or an expense as another app's export has it. */
-export interface ServiceEntry {
-  readonly line: number;
-  readonly title: string;
-  readonly date: string;
-  readonly odometer: string;
-  readonly cost: string;
-  readonly note: string;
-  readonly vehicle?: string;
+  readonly exported?: { priceEntry: PriceEntry; isConfirmed: boolean; type?: VehicleType; borrowsOdometer?: boolean };
 }
 
 /** A file's fill-ups, and what it says about all of them. Whatever is absent is left open. */
 export interface LogFile {
-  readonly rows: readonly Row[];
+  readonly table: Table;
+  /** The columns that `entriesOf` reads, or that the app works out for itself. */
+  readonly used: readonly number[];
   entriesOf(cells: readonly string[]): Entry[];
   readonly vehicle?: string;
   readonly distanceUnit?: DistanceUnit;
@@ -58,7 +53,8 @@ export interface LogFile {
   readonly priceUnits?: readonly VolumeUnit[];
   /** What to propose where it does not say. */
   readonly likelyDistanceUnit?: DistanceUnit;
-  readonly services?: readonly ServiceEntry[];
+  /** From tables of their own. */
+  readonly services?: readonly { readonly line: number; readonly entry: Entry }[];
 }
 
 /** Throws if the text names a unit of fuel that is not a volume. */

@@ -4,7 +4,8 @@ import { fuelLog } from './fuelLog';
 import { fuelly } from './fuelly';
 import { lubeLogger } from './lubeLogger';
 import { roadTrip } from './roadTrip';
+import { simplyAuto } from './simplyAuto';
 import { spritmonitor } from './spritmonitor';
 
 /** The first that recognises a file reads it. */
-export const APPS = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLogger];
+export const APPS = [fuelLog, drivvo, fuelio, fuelly, spritmonitor, roadTrip, lubeLogger, simplyAuto];

@@ -1,4 +1,5 @@
-import type { LogFile, ServiceEntry } from '@/services/transfer/import/logFile';
+import { isFuelName } from '@/services/transfer/import/cells/headerWords';
+import { joinNotes, type Entry, type LogFile } from '@/services/transfer/import/logFile';
 import { columnsOf, type Row, type Table } from '@/services/transfer/import/tables/table';
 
 /** How to know an app's export, and how to read it. */
@@ -13,16 +14,26 @@ export interface AppFormat {
 /** The rows of a table of services, with its columns found by header or by position. */
 export function servicesIn(
   table: Table,
-  wanted: Record<Exclude<keyof ServiceEntry, 'line'>, RegExp | number>,
-): ServiceEntry[] {
+  wanted: Record<'title' | 'date' | 'odometer' | 'cost' | 'note' | 'vehicle', RegExp | number>,
+) {
   const column = columnsOf(table, wanted);
   return table.rows.map(({ line, cells }) => ({
     line,
-    title: column.title(cells),
-    date: column.date(cells),
-    odometer: column.odometer(cells),
-    cost: column.cost(cells),
-    note: column.note(cells),
-    vehicle: column.vehicle(cells),
+    entry: {
+      expense: column.title(cells),
+      date: column.date(cells),
+      odometer: column.odometer(cells),
+      volume: '',
+      total: column.cost(cells),
+      note: column.note(cells),
+      vehicle: column.vehicle(cells),
+    },
   }));
+}
+
+/** A fuel among a row's tags becomes its fuel, and the others join its note. */
+export function withTags(note: string, cell: string, named = ''): Pick<Entry, 'note' | 'fuel'> {
+  const tags = cell.split(/[ ,]+/);
+  const fuel = named || tags.find(isFuelName);
+  return { fuel, note: joinNotes(note, tags.filter((tag) => tag !== fuel).join(' ')) };
 }

@@ -1,6 +1,6 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '@/services/transfer/import/cells/cells';
 import { parseDate } from '@/services/transfer/import/cells/dates';
-import { joinNotes, requireVolume, type Entry } from '@/services/transfer/import/logFile';
+import { requireVolume, type Entry } from '@/services/transfer/import/logFile';
 import { hasHeader, section } from '@/services/transfer/import/tables/table';
 
 import { servicesIn, type AppFormat } from './appFormat';
@@ -31,7 +31,8 @@ export const drivvo: AppFormat = {
     const [odometerHeader = '', , , priceHeader = ''] = table.header.slice(skip);
     requireVolume(priceHeader);
     return {
-      rows: table.rows,
+      table,
+      used: [...table.header.keys()].filter((index) => index <= skip + STATION || index === table.header.length - 1),
       distanceUnit: distanceUnitIn(odometerHeader),
       volumeUnits: volumeUnitsIn(priceHeader),
       services: (skip ? TRANSLATED_COSTS : [/^##expense$/i, /^##service$/i]).flatMap((title) => {
@@ -64,10 +65,9 @@ export const drivvo: AppFormat = {
               total,
               unitPrice,
               isPartial: slot > 0 || full === wordForNo || !isSet(full),
-              note: slot > 0 ? joinNotes('Second tank', fuel) : note,
+              note: slot > 0 ? '' : note,
               fuel,
               station: cells.length >= COLUMNS_WITH_NOTES ? cells[STATION] : undefined,
-              notFuel: /adblue|arla/i.test(fuel) ? 'adBlue' : /^el[eé][ck]?tr/i.test(fuel) ? 'electricity' : undefined,
             },
           ];
         });

@@ -1,7 +1,13 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '@/services/transfer/import/cells/cells';
-import type { NotFuel } from '@/services/transfer/import/findings';
-import { joinNotes, requireVolume } from '@/services/transfer/import/logFile';
-import { columnsOf, hasHeader, section, tableWith, type Table } from '@/services/transfer/import/tables/table';
+import { requireVolume } from '@/services/transfer/import/logFile';
+import {
+  columnsOf,
+  hasHeader,
+  indexesOf,
+  section,
+  tableWith,
+  type Table,
+} from '@/services/transfer/import/tables/table';
 
 import { servicesIn, type AppFormat } from './appFormat';
 
@@ -15,19 +21,17 @@ const OCTANES = ['85', '87', '88', '89', '90', '91', '92', '93', '94', '95', '95
 const GRADES = new Map([
   ...OCTANES.map((octane, i) => [101 + i, `Octane ${octane}`] as const),
   [202, 'Premium diesel'],
+  [216, 'AdBlue'],
+  [217, 'AdBlue'],
   [301, 'E5'],
   [302, 'E10'],
   [305, 'E85'],
   [307, 'E100'],
 ]);
 /** By a code's hundreds. */
-const FAMILIES = ['', 'Petrol', 'Diesel', 'Ethanol', 'LPG', 'CNG'];
+const FAMILIES = ['', 'Petrol', 'Diesel', 'Ethanol', 'LPG', 'CNG', 'Electricity'];
 
 const fuelNamed = (fuelType: string) => GRADES.get(Number(fuelType)) ?? FAMILIES[Math.floor(Number(fuelType) / 100)];
-
-function notFuel(fuelType: string): NotFuel | undefined {
-  return /^21[67]$/.test(fuelType) ? 'adBlue' : /^6\d\d$/.test(fuelType) ? 'electricity' : undefined;
-}
 
 function costsIn(table: Table) {
   const column = columnsOf(table, {
@@ -84,7 +88,8 @@ export const fuelio: AppFormat = {
     requireVolume(fuelUnit);
     const hasOneUnit = !facts || [about.fuel(facts), ''].includes(about.secondFuel(facts));
     return {
-      rows: log.rows,
+      table: log,
+      used: indexesOf(column),
       vehicle: about.name(facts),
       distanceUnit: DISTANCE_CODES[parseInt(about.distance(facts), 10)] ?? distanceUnitIn(column.odometer(log.header)),
       volumeUnits: volumeUnitsIn(fuelUnit),
@@ -105,12 +110,12 @@ export const fuelio: AppFormat = {
             total: column.total(cells),
             unitPrice: column.unitPrice(cells),
             // 2 is a partial for which the driver gave the tank's level.
-            isPartial: isSecondTank || column.full(cells) === '2' || !isSet(column.full(cells)),
+            isPartial: column.full(cells) === '2' || !isSet(column.full(cells)),
             missedBefore: isSet(column.missed(cells)),
-            note: joinNotes(isSecondTank && 'Second tank', column.note(cells)),
+            note: column.note(cells),
             fuel: fuelNamed(column.fuelType(cells)),
             station: column.station(cells),
-            notFuel: notFuel(column.fuelType(cells)) ?? (isSecondTank && !hasOneUnit ? 'otherUnit' : undefined),
+            tank: isSecondTank ? (hasOneUnit ? 'second' : 'otherUnit') : undefined,
           },
         ];
       },

@@ -1,7 +1,7 @@
 import { distanceUnitIn, isSet, volumeUnitsIn } from '@/services/transfer/import/cells/cells';
-import { columnsOf, hasHeader, tableWith } from '@/services/transfer/import/tables/table';
+import { columnsOf, hasHeader, indexesOf, tableWith } from '@/services/transfer/import/tables/table';
 
-import type { AppFormat } from './appFormat';
+import { withTags, type AppFormat } from './appFormat';
 
 const HEADER = [/^car_name$/i, /^fuelup_date$/i];
 
@@ -18,13 +18,15 @@ export const fuelly: AppFormat = {
       volume: /^(gallons|lit(re|er)s)$/i,
       unitPrice: /^price$/i,
       note: /^notes$/i,
+      tags: /^tags$/i,
       fuel: /^fuel_type$/i,
       station: /^brand$/i,
       missed: /^missed_fuelup$/i,
       partial: /^partial_fuelup$/i,
     });
     return {
-      rows: table.rows,
+      table,
+      used: indexesOf(column),
       distanceUnit: distanceUnitIn(column.trip(table.header)),
       volumeUnits: volumeUnitsIn(column.volume(table.header)),
       // A driver who tracks by the trip meter leaves the odometer at nothing.
@@ -39,8 +41,7 @@ export const fuelly: AppFormat = {
           unitPrice: column.unitPrice(cells),
           isPartial: isSet(column.partial(cells)),
           missedBefore: isSet(column.missed(cells)),
-          note: column.note(cells),
-          fuel: column.fuel(cells),
+          ...withTags(column.note(cells), column.tags(cells), column.fuel(cells)),
           station: column.station(cells),
         },
       ],

@@ -1,8 +1,7 @@
-import { isSet, plain } from '@/services/transfer/import/cells/cells';
-import { FUEL_NAME } from '@/services/transfer/import/cells/headerWords';
-import { columnsOf, hasHeader, tableWith } from '@/services/transfer/import/tables/table';
+import { isSet } from '@/services/transfer/import/cells/cells';
+import { columnsOf, hasHeader, indexesOf, tableWith } from '@/services/transfer/import/tables/table';
 
-import type { AppFormat } from './appFormat';
+import { withTags, type AppFormat } from './appFormat';
 
 const HEADER = [/^fuelconsumed$/i, /^isfilltofull$/i];
 
@@ -22,7 +21,8 @@ export const lubeLogger: AppFormat = {
       tags: /^tags$/i,
     });
     return {
-      rows: table.rows,
+      table,
+      used: indexesOf(column),
       entriesOf: (cells) => [
         {
           date: column.date(cells),
@@ -31,11 +31,7 @@ export const lubeLogger: AppFormat = {
           total: column.total(cells),
           isPartial: !isSet(column.full(cells)),
           missedBefore: isSet(column.missed(cells)),
-          note: column.note(cells),
-          fuel: column
-            .tags(cells)
-            .split(/[ ,]+/)
-            .find((tag) => FUEL_NAME.test(plain(tag))),
+          ...withTags(column.note(cells), column.tags(cells)),
         },
       ],
     };

@@ -1,6 +1,6 @@
 import { distanceUnitIn, isSet, otherUnitIn, volumeUnitsIn } from '@/services/transfer/import/cells/cells';
 import { requireVolume } from '@/services/transfer/import/logFile';
-import { columnsOf, section } from '@/services/transfer/import/tables/table';
+import { columnsOf, indexesOf, section } from '@/services/transfer/import/tables/table';
 
 import { servicesIn, type AppFormat } from './appFormat';
 
@@ -22,6 +22,7 @@ export const roadTrip: AppFormat = {
       partial: /^partial fill$/i,
       note: /^note$/i,
       reset: /^reset$/i,
+      tank: /^tank number$/i,
       fuel: /^octane$/i,
       station: /^location$/i,
       currency: /^currency code$/i,
@@ -31,7 +32,8 @@ export const roadTrip: AppFormat = {
     const units = [...new Set(table.rows.map(({ cells }) => column.unit(cells)))];
     if (units.every(otherUnitIn)) requireVolume(units.join(' '));
     return {
-      rows: table.rows,
+      table,
+      used: indexesOf(column),
       vehicle: about.name(facts),
       distanceUnit: distanceUnitIn(column.odometer(table.header)),
       volumeUnits: volumeUnitsIn(units.join(' ')),
@@ -59,7 +61,7 @@ export const roadTrip: AppFormat = {
             note: column.note(cells),
             fuel: column.fuel(cells),
             station: column.station(cells),
-            notFuel: otherUnitIn(unit) ? 'otherUnit' : undefined,
+            tank: otherUnitIn(unit) ? 'otherUnit' : isSet(column.tank(cells)) ? 'second' : undefined,
           },
         ];
       },

@@ -1,6 +1,5 @@
 import { distanceUnitIn } from '@/services/transfer/import/cells/cells';
-import type { NotFuel } from '@/services/transfer/import/findings';
-import { columnsOf, tableWith } from '@/services/transfer/import/tables/table';
+import { columnsOf, indexesOf, tableWith } from '@/services/transfer/import/tables/table';
 
 import type { AppFormat } from './appFormat';
 
@@ -22,12 +21,10 @@ const FUELS = new Map([
   [13, 'CNG'],
   [14, 'CNG'],
   [15, 'Bioethanol'],
+  [19, 'Electricity'],
   [20, 'E10'],
-]);
-const OTHER_FUELS = new Map<string, NotFuel>([
-  ['21', 'adBlue'],
-  ['19', 'electricity'],
-  ['24', 'electricity'],
+  [21, 'AdBlue'],
+  [24, 'Electricity'],
 ]);
 
 export const spritmonitor: AppFormat = {
@@ -50,7 +47,8 @@ export const spritmonitor: AppFormat = {
       station: /^(tankstelle|(\w+ )?station)$/i,
     });
     return {
-      rows: table.rows,
+      table,
+      used: indexesOf(column),
       dateOrder: 'dayFirst',
       likelyDistanceUnit: distanceUnitIn(column.odometer(table.header)),
       checksTrips: true,
@@ -67,7 +65,6 @@ export const spritmonitor: AppFormat = {
           note: column.note(cells),
           fuel: FUELS.get(Number(column.fuel(cells))),
           station: column.station(cells),
-          notFuel: OTHER_FUELS.get(column.fuel(cells)),
         },
       ],
     };

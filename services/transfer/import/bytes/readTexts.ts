@@ -1,8 +1,7 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 
 import { kindOf, refuseIfLarger, type ChosenFile } from '@/services/transfer/chosenFile';
-import { SERVICE_HEADERS } from '@/services/transfer/export/format';
 import { FileRefusedError } from '@/services/transfer/refusal';
 
 import { unpack } from './unpack';
@@ -26,35 +25,41 @@ function isUtf8(bytes: Uint8Array): boolean {
   }
 }
 
-function decode(bytes: Uint8Array): string {
+function decode(bytes: Uint8Array, language: string): string {
+  const codePage = language.startsWith('ja') ? 'shift_jis' : 'windows-1252';
   // A byte-order mark outranks the encoding that is named here.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : codePage);
   if (/^\s*\{/.test(text) && /"app"\s*:\s*"fuel-log"/.test(text)) {
     throw new FileRefusedError({ code: 'isBackup' });
-  }
-  if (text.split('\n', 1)[0]!.includes(SERVICE_HEADERS.borrowed)) {
-    throw new FileRefusedError({ code: 'isServiceHistory' });
   }
   if (text.slice(0, 100).includes('\0')) throw new FileRefusedError({ code: 'notText' });
   return text;
 }
 
-async function textsInZip(bytes: Uint8Array): Promise<FileText[]> {
-  const { files, names } = unpack(bytes, /\.(csv|tsv|txt|xml|rels)$/i, MAX_MB);
+function textsInZip(bytes: Uint8Array, language: string): FileText[] {
+  const { files, names } = unpack(bytes, /\.(csv|tsv|txt|xml|rels|xlsx)$/i, MAX_MB);
   if (isWorkbook(files)) return sheetsOf(files);
-  const tables = Object.keys(files).filter((path) => /\.(csv|tsv|txt)$/i.test(path) && !/(^|\/)\._/.test(path));
-  if (tables.length > 0) return tables.map((path) => ({ name: path.split('/').pop()!, text: decode(files[path]!) }));
+  const own = Object.keys(files).filter((path) => !/(^|\/)(\._|~\$)/.test(path));
+  const [tables, workbooks] = [
+    own.filter((path) => /\.(csv|tsv|txt)$/i.test(path)),
+    own.filter((path) => /\.xlsx$/i.test(path)),
+  ];
+  const texts = [
+    ...tables.map((path) => ({ name: path.split('/').pop()!, text: decode(files[path]!, language) })),
+    ...workbooks.flatMap((path) => sheetsOf(unpack(files[path]!, /\.(xml|rels)$/i, MAX_MB / workbooks.length).files)),
+  ];
+  if (texts.length > 0) return texts;
   const has = (name: RegExp) => names.some((path) => name.test(path));
   const kind = has(/^content\.xml$/) ? 'openDocument' : has(/\.iwa$/) ? 'numbers' : has(/^word\//) ? 'word' : 'zip';
   throw new FileRefusedError({ code: 'notImportable', kind });
 }
 
-/** The texts in a file that is offered for import. */
-export async function readTexts(file: ChosenFile): Promise<FileText[]> {
+/** The texts in a file that is offered for import. `language` is the device's, whose spreadsheets have a code page of their own. */
+export async function readTexts(file: ChosenFile, language: string): Promise<FileText[]> {
   refuseIfLarger(file, MAX_MB, 'importTooLarge');
   const bytes = await file.bytes();
   const kind = kindOf(bytes);
-  if (kind === 'zip') return textsInZip(bytes);
+  if (kind === 'zip') return textsInZip(bytes, language);
   if (kind) throw new FileRefusedError({ code: 'notImportable', kind });
-  return [{ name: file.name, text: decode(bytes) }];
+  return [{ name: file.name, text: decode(bytes, language) }];
 }

@@ -22,7 +22,7 @@ export function unpack(bytes: Uint8Array, wanted: RegExp, megabytes: number) {
     },
   });
   if (total > megabytes * 1_000_000) {
-    throw new FileRefusedError({ code: 'unpacksTooLarge', megabytes });
+    throw new FileRefusedError({ code: 'unpacksTooLarge', megabytes: Math.ceil(megabytes) });
   }
   return { names, files: unzip(bytes, { filter: ({ name }) => wanted.test(name) }) };
 }

@@ -123,3 +123,12 @@ const GARBLED = /[\uFFFD\0-\x08\x0E-\x1F\x80-\x9F]|[ÂÃ][\xA0-\xBF]|â€|[À-�
 export function isGarbled(text: string): boolean {
   return GARBLED.test(text);
 }
+
+/** The separator of some amounts, if all of them are written with three decimals after it. */
+export function threeDecimalsMark(amounts: readonly (Digits | null)[]): Digits['separator'] | undefined {
+  const [first, ...rest] = amounts.filter((digits) => digits !== null);
+  return first?.fraction.length === 3 &&
+    rest.every(({ separator, fraction }) => separator === first.separator && fraction.length === 3)
+    ? first.separator
+    : undefined;
+}

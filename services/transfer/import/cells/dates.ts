@@ -9,19 +9,19 @@ export type DateCell = { readonly [Order in DateOrder]?: Day };
 
 const ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-/** How each month's name begins in English, German, French, Spanish, Italian, Portuguese, Dutch, Polish and the Nordic languages. */
+/** How each month's name begins in English, German, French, Spanish, Italian, Portuguese, Dutch, Polish, Indonesian and the Nordic languages. */
 const MONTH_NAMES = [
   /^(jan|ene|gen|sty)/,
-  /^(feb|fev|lut)/,
+  /^(feb|fev|lut|peb)/,
   /^(mar|mrz|maa|mrt)/,
   /^(apr|avr|abr|kwi)/,
   /^(ma[iyjg]|mei)/,
   /^(jun|juin|giu|cze)/,
   /^(jul|juil|lug|lip)/,
-  /^(aug|aou|ago|sie)/,
+  /^(aug|aou|ag[ous]|agt|sie)/,
   /^(se[pt]|wrz)/,
   /^(o[ckt]t|out|paz)/,
-  /^(nov|lis)/,
+  /^(no[vp]|lis)/,
   /^(de[czs]|dic|gru)/,
 ];
 
@@ -33,7 +33,7 @@ const WITH_STRAY_LETTER = /^[a-z]?(\d+[-/.]\d+[-/.]\d+)(?:[a-z]| ?г\.?)?$/i;
 /** Thai sheets count years from this much earlier. */
 const BUDDHIST_ERA = 543;
 /** Excel counts days from the end of 1899. */
-const EXCEL_EPOCH = -25_569;
+export const EXCEL_EPOCH = -25_569;
 
 function dayFrom(year: string, month: number, date: string): Day | undefined {
   if (date.length > 2 || (year.length !== 2 && year.length !== 4)) return undefined;

@@ -1,11 +1,15 @@
+import { tankKindOf } from '@/domain/log/otherTanks';
+
+import { plain } from './cells';
+
 /** What a header's words suggest, in English and the larger languages. They only rank the readings that the values allow. */
 export const SUGGESTS = {
   date: /\b(date|day|datum|tag|fecha|dat[ao]|dia|jour|when|time|tarih|tanggal|paiva|pvm)|дата|日付|日期/,
   bookkeepingDate: /added|created|modified|updated|entered/,
   odometer:
-    /odo|clock|reading|stand\b|tacho|compteur|kilometrage|kilometraje|contachilometri|hodometro|matar|przebieg|mittari|пробег|одометр/,
+    /odo|clock|reading|stand\b|tacho|compteur|kilometrage|kilometraje|contachilometri|hodometro|matar|przebieg|mittari|пробег|одометр|メーター|総走行|積算/,
   trip: /trip|driven|travel|since|delta|diff|strecke|gefahren|teil|parcour|trajet|recorrid|percors|\bdist/,
-  distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen|\bmill(as|a)\b|milhas|км/,
+  distance: /mileage|\b(mi|miles?|kms?|k)\b|kilomet|meilen|\bmill(as|a)\b|milhas|км|走行距離/,
   volume:
     /\b(l|lt|lit|ltrs?|qty|vol|qte)\b|\blit[erio]|\bgal|volum|quant|menge|cantidad|getankt|ilosc|литр|объем|給油量/,
   fuel: /fuel|\bgas\b|petrol|diesel|benzin|sprit|essence|carburant|paliw|filled|pumped/,
@@ -34,8 +38,13 @@ export const SUGGESTS = {
   octane: /octan|oktan|\bgrade\b|\bron\b/,
   station:
     /station|tankstelle|gasolinera|estacion|\bposto\b|\bspbu\b|\bbrand\b|vendor|retailer|\bstore\b|garage|location|\bplace\b|\bwhere\b|\b(ort|lieu|lugar|local|lokasi)\b|スタンド|給油所|場所/,
+  /** Unlike "Amount" or "Qty", these can mean nothing else. */
+  onlyVolume: /\b(l|lt|ltrs?|vol|kwh)\b|\blit[erio]|\bgal|volum|spritmenge|getankt|литр|給油量/,
+  service: /servi[cs]|mainten|repair|repar|expense|wartung|entretien|manten|manuten|perawatan|整備|\bwork\b|\bjob\b/,
+  balance: /balance|saldo|solde|kontostand|残高/,
+  identifier: /\b(id|guid|uuid|lat|lon|latitude|longitude|make|model|path|url)\b/,
   model: /\b(model|modell|name)\b/,
-  note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description/,
+  note: /note|comment|remark|memo|bemerk|notiz|kommentar|remarque|\bnota|observa|opmerk|description|keterangan|catatan|\bobs\b|メモ|備考/,
 } as const;
 
 /** Without the words that only count or add up the unit after them: "Total litres" is no money, and "No. of" no serial. */
@@ -49,9 +58,9 @@ export const ROW_KINDS = {
   fuel: /^(fuel|gas(oline)?|petrol|diesel|fill.?up|refuel\w*|tanken|benzin|super( ?(e\d+|plus))?|carburant|essence|gazole|gasolina|bensin|ガソリン)$/,
   other:
     /\boil\b|servic|mainten|repair|wash|t[iy]res?\b|insur|\btax|toll|parking|adblue|wartung|entretien|olwechsel|inspe[ck]t|vidange|aceite|\bmot\b|brakes?\b|batter|filter|wiper|\b(tuv|hu)\b|repar|reifen|versicher|steuer\b|wasche|werkstatt|bremse|\bpneus?\b|neumatic|assurance|\bseguro\b|lava(ge|do)|revis[ai]|controle technique|\b(itv|ipva|oli|oleo|taller)\b|man(teni|uten)|servis|bengkel|pajak|asuransi|\bcuci\b|オイル|タイヤ|車検|点検|整備|修理|洗車|保険/,
-  electricity: /^(ele[ck]?tr|strom$|listrik$|電気$|充電$)/,
 } as const;
 
-/** A fuel that goes in the vehicle's tank, as a cell or a tag names it. */
-export const FUEL_NAME =
+const FUEL_NAME =
   /^((super|premium|regular|bio) ?)?(petrol|gasoline|unleaded|diesel|super|premium|regular|midgrade|benzin|bensin|essence|gazole|gasolina|eth?anol|alcool|e ?\d{1,3}|sp ?9[58]|lpg|gpl|autogas|pertalite|pertamax|solar)\b.{0,12}$|^(レギュラー|ハイオク|軽油)$/;
+
+export const isFuelName = (cell: string) => FUEL_NAME.test(plain(cell)) || tankKindOf(cell) !== 'liquid';

@@ -48,7 +48,7 @@ export function riseOf({ asThousands: readings }: Profile, timelines: Timelines)
 }
 
 const namesNoDistance = (column: Profile) =>
-  column.suggests('economy', 'other', 'date') ||
+  column.suggests('balance', 'economy', 'other', 'date') ||
   (column.suggests('volume', 'money') && !column.suggests('odometer', 'trip', 'distance'));
 
 function couldBeOdometer(column: Profile, timelines: Timelines): boolean {
@@ -147,8 +147,7 @@ export function distanceLayouts(numbers: readonly Profile[], timelines: Timeline
     lengths.find((trip) => trip.suggests('trip') && !repeatsSteps(trip, stepsOf(odometer)));
 
   const isTripNamed = trips.some((trip) => trip.suggests('trip', 'distance'));
-  // An unnamed rising column could be a running total. One that lags a row behind another holds each tank’s start
-  // reading.
+  // An unnamed rising column could be a running total.
   const named = bestNamed(rising, 'odometer', 'distance', 'trip').filter(
     (column) =>
       column.suggests('odometer', 'distance', 'trip') ||
@@ -156,16 +155,11 @@ export function distanceLayouts(numbers: readonly Profile[], timelines: Timeline
       tripFor(column) ||
       typical(column.asThousands) > 10 * TRIP.most,
   );
+  const fuel = numbers.find((column) => column.suggests('volume') && !column.suggests('money'))?.amounts ?? [];
+  const unsteadiness = (distances: readonly number[]) => jitter(quotients(distances, fuel));
+  // Of several, such as each tank's start and end, it is the one that gives clearly steadier tanks.
   const odometers = named.filter(
-    (start) =>
-      !named.some(
-        (end) =>
-          end !== start &&
-          agree(
-            end.asThousands.map((reading, i) => reading - start.asThousands[i]!),
-            stepsOf(end),
-          ),
-      ),
+    (column) => !named.some((other) => 2 * unsteadiness(stepsOf(other)) + 0.01 < unsteadiness(stepsOf(column))),
   );
   if (odometers.length > 0) {
     const layouts = odometers.map((column) => ({
@@ -183,11 +177,7 @@ export function distanceLayouts(numbers: readonly Profile[], timelines: Timeline
     return asTrips.length === 1
       ? { layouts: asTrips, isSure: true }
       : { layouts: [...asTrips, { columns: {} }], isSure: false };
-  const fuel = numbers.find((column) => column.suggests('volume') && !column.suggests('money'))?.amounts ?? [];
-  const [ifOdometer, ifTrip] = [stepsOf(low), low.amounts].map((distances) => jitter(quotients(distances, fuel))) as [
-    number,
-    number,
-  ];
+  const [ifOdometer, ifTrip] = [unsteadiness(stepsOf(low)), unsteadiness(low.amounts)];
   const asOdometer = { columns: { odometer: low.index } };
   if (3 * ifTrip < ifOdometer && asTrips.length === 1) return { layouts: asTrips, isSure: true };
   return 3 * ifOdometer < ifTrip

@@ -79,6 +79,7 @@ export function partialLayouts(
     const isDoubted = !!tanks && tanks.rows >= 3 && tanks.share > 1.2;
     const isMostlyBlank = !!column && partialValues.includes('') && column.filled.length < column.cells.length / 4;
     const proposed = partialValues.length > 0 ? { columns: { [meaning]: index }, partialValues } : none;
+    if (said.size === 1 && ![...said.values()].includes(undefined)) return { layouts: [proposed], isSure: true };
     const isSure =
       ![...said.values()].includes(undefined) && !isDoubted && !isMostlyBlank && partialValues.length < said.size;
     return { layouts: [proposed, ...eachValue(meaning, index), none], isSure };

@@ -1,11 +1,22 @@
-import { isBlank, labelIn, parseAmount, parseMoney, wordsOf } from '@/services/transfer/import/cells/cells';
+import { ascending } from '@/domain/numbers/order';
+import {
+  isBlank,
+  isFlag,
+  labelIn,
+  parseAmount,
+  parseMoney,
+  threeDecimalsMark,
+  wordsOf,
+} from '@/services/transfer/import/cells/cells';
+import { parseDate } from '@/services/transfer/import/cells/dates';
 import { SUGGESTS, withoutCounting } from '@/services/transfer/import/cells/headerWords';
-import type { Table } from '@/services/transfer/import/tables/table';
+import type { Row, Table } from '@/services/transfer/import/tables/table';
+import { memoize } from '@/utils/memoize';
 
-const SAMPLE_ROWS = 300;
+const RUN = 100;
 const MOST_COLUMNS = 60;
 
-/** A column's header and its first cells. */
+/** A column's header and some of its cells. */
 export interface Profile {
   readonly index: number;
   readonly cells: readonly string[];
@@ -19,8 +30,21 @@ export interface Profile {
   suggests(...meanings: (keyof typeof SUGGESTS)[]): boolean;
 }
 
+/** Runs of rows from the start, the middle and the end, and from wherever a column that they leave blank begins. */
+const sampledRows = memoize((rows: readonly Row[]): readonly Row[] => {
+  if (rows.length <= 3 * RUN) return rows;
+  const chosen = new Set<number>();
+  const take = (start: number) => rows.slice(start, start + RUN).forEach((_, i) => chosen.add(start + i));
+  [0, (rows.length - RUN) >> 1, rows.length - RUN].forEach(take);
+  for (let index = 0; index < MOST_COLUMNS; index++) {
+    const start = [...chosen].some((row) => rows[row]!.cells[index]) ? -1 : rows.findIndex(({ cells }) => cells[index]);
+    if (start >= 0) take(start);
+  }
+  return [...chosen].sort(ascending).map((row) => rows[row]!);
+});
+
 export function sampleOf({ rows }: Table, index: number): string[] {
-  return rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? '');
+  return sampledRows(rows).map(({ cells }) => cells[index] ?? '');
 }
 
 /** A column's header with the units that its cells carry, since a driver may write them in either place. */
@@ -51,5 +75,19 @@ function profileOf(table: Table, index: number): Profile {
 /** Of the columns that hold anything. */
 export function profilesOf(table: Table): Profile[] {
   const all = table.header.slice(0, MOST_COLUMNS).map((_, index) => profileOf(table, index));
-  return all.filter(({ filled }) => filled.length > 0);
+  const profiles = all.filter(({ filled }) => filled.length > 0);
+  // A file has one decimal mark. Volumes such as 10.400 show what it is in 310.000.
+  const volumes = profiles.find(
+    (column) => column.isNumeric && column.suggests('onlyVolume') && !column.suggests('money'),
+  );
+  const mark = volumes && threeDecimalsMark(volumes.filled.map(parseAmount));
+  const usesMark = ({ filled }: Profile) => !!mark && filled.some((cell) => parseAmount(cell)?.separator === mark);
+  return profiles.map((column) => (usesMark(column) ? { ...column, asThousands: column.amounts } : column));
+}
+
+export const isMostly = ({ filled }: Profile, test: (cell: string) => unknown) =>
+  filled.filter(test).length >= 0.6 * filled.length;
+
+export function holdsWords(column: Profile): boolean {
+  return !column.isNumeric && isMostly(column, (cell) => /\p{L}/u.test(cell) && !isFlag(cell) && !parseDate(cell));
 }

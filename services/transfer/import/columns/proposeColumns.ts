@@ -1,16 +1,16 @@
 import type { Day } from '@/domain/numbers/days';
 import type { Choices, Topic } from '@/services/transfer/import/answers';
-import { isFlag, plain, wordsOf } from '@/services/transfer/import/cells/cells';
+import { wordsOf } from '@/services/transfer/import/cells/cells';
 import { parseDate, parseKnownDate } from '@/services/transfer/import/cells/dates';
-import { FUEL_NAME, SUGGESTS } from '@/services/transfer/import/cells/headerWords';
-import { known, quotients } from '@/services/transfer/import/cells/statistics';
+import { isFuelName, SUGGESTS } from '@/services/transfer/import/cells/headerWords';
+import { known, quotients, typical } from '@/services/transfer/import/cells/statistics';
 import { keyOf, type Alternatives, type Columns, type Layout } from '@/services/transfer/import/meanings';
 import type { Table } from '@/services/transfer/import/tables/table';
 
 import { amountLayouts, secondTotalAmong, secondVolumeAmong } from './amounts';
 import { distanceLayouts, repeatsSteps, riseOf, timelinesOf, vehicleColumn } from './distance';
 import { flagColumns, partialLayouts } from './flags';
-import { profilesOf, sampleOf, type Profile } from './profile';
+import { holdsWords, isMostly, profilesOf, sampleOf, type Profile } from './profile';
 
 export interface ColumnQuestion {
   readonly topic: Topic;
@@ -21,6 +21,8 @@ export interface ColumnQuestion {
 
 export interface Proposal extends Required<Layout> {
   readonly questions: readonly ColumnQuestion[];
+  /** Whether anything shows that the table is about fuel. */
+  readonly isFuel: boolean;
 }
 
 interface Options {
@@ -54,18 +56,30 @@ function dateColumn(table: Table): number | undefined {
   return (own.find(({ isNamed }) => isNamed) ?? own[0] ?? dated[0] ?? columns.find(({ isNamed }) => isNamed))?.index;
 }
 
-const isMostly = ({ filled }: Profile, test: (cell: string) => boolean) =>
-  filled.filter(test).length >= 0.6 * filled.length;
-const holdsWords = (column: Profile) =>
-  !column.isNumeric && isMostly(column, (cell) => /\p{L}/u.test(cell) && !isFlag(cell));
-
 function namesFuels(column: Profile): boolean {
   if (column.isNumeric)
     return column.suggests('octane') && isMostly(column, (cell) => /^(8[5-9]|9\d|10\d)$/.test(cell));
   if (column.suggests('vehicle')) return false;
-  return column.suggests('fuelName', 'octane')
-    ? holdsWords(column)
-    : isMostly(column, (cell) => FUEL_NAME.test(plain(cell)));
+  return column.suggests('fuelName', 'octane') ? holdsWords(column) : isMostly(column, isFuelName);
+}
+
+/** From 60 L/100km in kilometres and litres to 1.5 in miles and gallons. */
+const DISTANCE_PER_VOLUME = { least: 1.67, most: 190 };
+
+/** Its volume has a header that means nothing else, or is borne out by two prices or by a possible economy. */
+function showsFuel(
+  columns: Columns,
+  at: (index: number | undefined) => Profile | undefined,
+  distances: readonly number[],
+): boolean {
+  const [volume, total, price] = [
+    at(columns.volume),
+    at(columns.total),
+    at(columns.unitPrice ?? columns.hundredthsPrice),
+  ];
+  if (volume?.suggests('onlyVolume', 'fuel') || (total && price)) return true;
+  const economy = typical(quotients(distances, volume?.amounts ?? []));
+  return economy >= DISTANCE_PER_VOLUME.least && economy <= DISTANCE_PER_VOLUME.most;
 }
 
 const withoutGaps = (columns: Columns): Columns =>
@@ -135,7 +149,9 @@ export function proposeColumns(whole: Table, { today, hasHundredths, choices, gi
     columns = { ...columns, secondTotal: secondTotalAmong(amounts().filter(isBesideFuel), at(columns.total))?.index };
   }
 
+  const purchases = questions.find(({ topic }) => topic === 'purchase')?.layouts ?? [{ columns }];
+  const isFuel = purchases.some((layout) => showsFuel(layout.columns, at, distances));
   const fuelPerDistance = quotients(at(columns.volume)?.amounts ?? [], distances);
   const { partialValues = [] } = settle('partial', partialLayouts(table, profiles, columns, fuelPerDistance));
-  return { columns: withoutGaps(columns), partialValues, questions };
+  return { columns: withoutGaps(columns), partialValues, questions, isFuel };
 }

@@ -6,14 +6,15 @@ import {
   parseAmount,
   plain,
   volumeUnitsIn,
+  wordsOf,
 } from '@/services/transfer/import/cells/cells';
-import { ROW_KINDS } from '@/services/transfer/import/cells/headerWords';
+import { isFuelName, ROW_KINDS, SUGGESTS } from '@/services/transfer/import/cells/headerWords';
 import { requireVolume, type LogFile } from '@/services/transfer/import/logFile';
 import { MEANINGS, type Columns, type Layout, type Meaning } from '@/services/transfer/import/meanings';
-import { columnsOf, type Column, type Table } from '@/services/transfer/import/tables/table';
+import { columnsOf, indexesOf, type Column, type Table } from '@/services/transfer/import/tables/table';
 
 import { flagValueOf } from './flags';
-import { headingOf, sampleOf } from './profile';
+import { headingOf, holdsWords, profilesOf, sampleOf } from './profile';
 
 /** The column that says of most rows that they are fuel, in a sheet that keeps other expenses too. */
 function kindColumn(table: Table, columns: Columns): number {
@@ -45,14 +46,13 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     (!isSet(first(cells)) && second(cells)) || first(cells);
   const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
-  function notFuelOf(cells: readonly string[]) {
-    if (ROW_KINDS.electricity.test(plain(kind(cells)))) return 'electricity';
+  function expenseIn(cells: readonly string[]): string | undefined {
     const looksLikeFuel = Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells);
-    const telling = looksLikeFuel ? [kind(cells)] : cells;
-    return telling.some((cell) => ROW_KINDS.other.test(plain(cell))) ? 'expense' : undefined;
+    return (looksLikeFuel ? [kind(cells)] : cells).find((cell) => ROW_KINDS.other.test(plain(cell)));
   }
   return {
-    rows: table.rows,
+    table,
+    used: [...indexesOf(column), kind.index],
     distanceUnit: distanceUnitIn(headingOf(table, columns.odometer ?? columns.trip)),
     volumeUnits: volumeUnitsIn(volumeHeading),
     priceUnits: volumeUnitsIn(priceHeading),
@@ -75,9 +75,53 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
             : partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
-        fuel: column.fuel(cells),
+        fuel: column.fuel(cells) || (isFuelName(kind(cells)) ? kind(cells) : ''),
         station: column.station(cells),
-        notFuel: notFuelOf(cells),
+        expense: expenseIn(cells),
+      },
+    ],
+  };
+}
+
+/** A table of titles and costs, if its name, a header or its titles speak of services. A bank's statement has a balance too. */
+export function describeServices(
+  table: Table,
+  name: string,
+  { date, odometer, note, vehicle }: Columns,
+): LogFile | null {
+  const columns = profilesOf(table).filter(({ index }) => ![date, odometer, vehicle].includes(index));
+  const isService = (cell: string) => ROW_KINDS.other.test(plain(cell));
+  const words = columns.filter(holdsWords);
+  const title =
+    words.find(
+      (column) => column.suggests('service') || column.filled.filter(isService).length >= column.filled.length / 3,
+    ) ?? (SUGGESTS.service.test(wordsOf(name)) ? words[0] : undefined);
+  const costs = columns.filter((column) => column.isNumeric && column.suggests('money', 'amount'));
+  const cost = costs.find((column) => column.suggests('total')) ?? costs[0];
+  if (date === undefined || !title || !cost || columns.some((column) => column.suggests('balance', 'onlyVolume')))
+    return null;
+  const column = columnsOf(table, {
+    date,
+    title: title.index,
+    cost: cost.index,
+    odometer: odometer ?? -1,
+    vehicle: vehicle ?? -1,
+    note: note === title.index ? -1 : (note ?? -1),
+  });
+  return {
+    table,
+    used: indexesOf(column),
+    distanceUnit: distanceUnitIn(headingOf(table, odometer)),
+    entriesOf: (cells) => [
+      {
+        vehicle: column.vehicle(cells),
+        date: column.date(cells),
+        odometer: column.odometer(cells),
+        volume: '',
+        total: column.cost(cells),
+        currency: currencyIn(`${column.cost(cells)} ${column.cost(table.header)}`),
+        note: column.note(cells),
+        expense: column.title(cells),
       },
     ],
   };

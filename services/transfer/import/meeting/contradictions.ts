@@ -1,5 +1,6 @@
 import type { FillUp } from '@/domain/log/records';
 import { byDate, clashFinder, contradicts, readingsIn, type Reading } from '@/domain/log/validation';
+import { ONE } from '@/domain/numbers/decimal';
 import { countLeading } from '@/domain/numbers/order';
 import { pairFillUps } from '@/domain/pairing/pairs';
 import { typical } from '@/services/transfer/import/cells/statistics';
@@ -32,8 +33,11 @@ function longestRise<Item extends Reading>(inOrder: readonly Item[]): Set<Item> 
   return kept;
 }
 
+/** Distance per volume, near enough in any units to tell a slipped digit. */
+const ORDINARY_ECONOMY = 20;
+
 const economyOf = (from: Fuelled | undefined, to: Fuelled | undefined) =>
-  from && to ? (Number(to.odometer) - Number(from.odometer)) / (to.fuelSoFar - from.fuelSoFar) : NaN;
+  from && to ? (Number(to.odometer) - Number(from.odometer)) / Number(ONE) / (to.fuelSoFar - from.fuelSoFar) : NaN;
 
 /** The fewest readings without which the rest rise. Of two that contradict only each other, it is the one whose loss leaves steadier tanks. */
 function contradicting<Item extends Fuelled>(readings: readonly Item[]): Item[] {
@@ -41,12 +45,13 @@ function contradicting<Item extends Fuelled>(readings: readonly Item[]): Item[] 
   const kept = longestRise(inOrder);
   if (kept.size === inOrder.length) return [];
   const chain = inOrder.filter((item) => kept.has(item));
-  const usual = typical(
-    inOrder
-      .slice(1)
-      .map((item, i) => economyOf(inOrder[i], item))
-      .filter((economy) => economy > 0),
-  );
+  const usual =
+    typical(
+      inOrder
+        .slice(1)
+        .map((item, i) => economyOf(inOrder[i], item))
+        .filter((economy) => economy > 0 && economy < 10 * ORDINARY_ECONOMY),
+    ) || ORDINARY_ECONOMY;
 
   return inOrder
     .filter((item) => !kept.has(item))
@@ -93,6 +98,7 @@ export function dropContradictions(arrivals: readonly Arrival[], held: readonly 
     const mend: Mend = {
       findings: [{ code: clashing.has(reading) ? 'clashesWithLog' : 'clashesWithRows' }],
       original: cell && `odometer ${cell}`,
+      changesReading: true,
     };
     arrival.row = mended(arrival.row, { odometer: null }, mend);
     arrival.fillUp = fillUpOf(arrival.row, arrival.fillUp!, target);

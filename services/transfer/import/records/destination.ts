@@ -27,7 +27,10 @@ export function isPeriodName(partName: string): boolean {
 
 /** The usable rows as fill-ups, with their numbers as the file has them, for comparing with the log. */
 export function asWritten(rows: readonly ValueRow[], records: Records): FillUp[] {
-  const usable = records.fillUps.length > 0 ? rows.filter(({ date, volume }) => date && volume) : [];
+  const usable =
+    records.fillUps.length > 0
+      ? rows.filter(({ date, volume, entry }) => date && volume && entry.expense === undefined)
+      : [];
   return usable.map((row) => toFillUp(row, { id: '', createdAt: '' }, ''));
 }
 
@@ -35,14 +38,15 @@ export function asWritten(rows: readonly ValueRow[], records: Records): FillUp[]
 export function startingVehicle(
   clues: Clues,
   partName: string,
-  isNamed: boolean,
+  { isNamed, isFuel }: { isNamed: boolean; isFuel: boolean },
   context: ImportContext,
 ): Vehicle | undefined {
-  const { records, ofPeriods, isOnlyPart } = context;
+  const { records, earlier, ofPeriods, isOnlyPart } = context;
   const names = vehicleNames(records.vehicles);
   const vehicles = records.vehicles.map((vehicle) => ({ ...vehicle, name: names.get(vehicle.id)! }));
   const likely = byId(records.vehicles, likelyVehicle(clues, vehicles, records)?.id);
   if (likely || isNamed) return likely;
+  if (!isFuel) return earlier[0] ?? byId(records.vehicles, records.activeVehicleId);
   if (!isOnlyPart && !isPeriodName(partName)) return undefined;
   const empty = inUse(records.vehicles).filter(({ id }) => !records.fillUps.some(({ vehicleId }) => vehicleId === id));
   return ofPeriods ?? byId(empty, records.activeVehicleId) ?? empty[0];

@@ -1,4 +1,6 @@
 import { byId, ofVehicle, type FillUp, type Vehicle } from '@/domain/log/records';
+import { isSamePurchase, numbersOf } from '@/domain/log/samePurchase';
+import { groupBy } from '@/domain/numbers/order';
 import type { Units } from '@/domain/numbers/units';
 import { overlapWith, vehicleSharing } from '@/domain/pairing/whichVehicle';
 import type { Answers, VehicleAnswers } from '@/services/transfer/import/answers';
@@ -8,13 +10,14 @@ import { eachWithProgress, sliceOf, type Progress } from '@/services/transfer/im
 import { mendRows, withReadings } from '@/services/transfer/import/rows/mendRows';
 import type { FileRows, VehicleRows } from '@/services/transfer/import/rows/readRows';
 import { wasPurchase, type ValueRow } from '@/services/transfer/import/rows/readValues';
+import type { Part } from '@/services/transfer/import/tables/readParts';
 import type { Locale } from '@/utils/locale';
 import { clip, dotted } from '@/utils/text';
 import { readText } from '@/utils/typedFields';
 
-import { asWritten, proposedName, startingVehicle } from './destination';
+import { asWritten, isPeriodName, proposedName, startingVehicle } from './destination';
 import { unitsOf, type FileUnits } from './fileUnits';
-import { makeService, type ServiceArrival } from './makeServices';
+import { expensesAmong, makeService, type ServiceArrival } from './makeServices';
 import { currenciesIn, newVehicleFor, symbolFor } from './newVehicle';
 import { fillUpOf, problemWith, type Target } from './toFillUp';
 import { readingsFromTrips } from './tripReadings';
@@ -70,7 +73,7 @@ function currencyRemarks(rows: readonly ValueRow[], vehicle: Vehicle, locale: Lo
 
 async function makeVehicle(
   destination: Destination,
-  { logFile, dateOrder }: FileRows,
+  { logFile }: FileRows,
   fileUnits: Units,
   context: ImportContext,
   progress: Progress,
@@ -84,7 +87,7 @@ async function makeVehicle(
       identity: nextIdentity(),
       name,
       fileUnits,
-      economyUnit: logFile.economyUnit,
+      economyUnit: logFile.economyUnit ?? destination.rows.find(({ entry }) => entry.economyUnit)?.entry.economyUnit,
       locale,
     });
     const { type = proposed.type, currency = proposed.currency } = said;
@@ -97,9 +100,18 @@ async function makeVehicle(
   }
   const target = { logFile, fileUnits, shownUnits, vehicle: existing ?? newVehicle() };
 
-  const { rows, repeats } = mendRows(destination.rows, today);
+  const heldOn = groupBy(ofVehicle(records.fillUps, target.vehicle.id), ({ date }) => date);
+  const isHeld = (row: ValueRow) =>
+    !problemWith(row, today) &&
+    !!heldOn.get(row.date!)?.some((held) => isSamePurchase(numbersOf(held), numbersOf(fillUpOf(row, held, target))));
+  const expenses = expensesAmong(destination.rows, isHeld);
+  const ownTables = new Set(logFile.services?.map(({ entry }) => entry));
+  const { rows, repeats } = mendRows(
+    destination.rows.filter((row) => !expenses.has(row)),
+    today,
+  );
   // A row with only a trip still lies between two readings.
-  const isDriven = (row: ValueRow) => wasPurchase(row) || (!!row.trip && !row.entry.notFuel);
+  const isDriven = (row: ValueRow) => wasPurchase(row) || (!!row.trip && !row.entry.isFooter);
   const driven = rows.filter(isDriven);
   const placed = logFile.hasOnlyTrips
     ? readingsFromTrips(driven, said.lastOdometer ?? '', target, context, errorOn('lastOdometer'))
@@ -108,7 +120,7 @@ async function makeVehicle(
   const leftOut: ListedRow[] = [];
   const arrivals: Arrival[] = [];
   await eachWithProgress([...(placed.rows ?? []), ...rows.filter((row) => !isDriven(row))], progress, (row) => {
-    const problem = row.entry.notFuel ? { code: row.entry.notFuel } : problemWith(row, today);
+    const problem = row.entry.isFooter ? ({ code: 'footer' } as const) : problemWith(row, today);
     if (problem) leftOut.push(listedRow(row, [problem]));
     if (!problem) arrivals.push({ row, fillUp: fillUpOf(row, nextIdentity(), target) });
     else if (wasPurchase(row)) arrivals.push({ row });
@@ -120,39 +132,42 @@ async function makeVehicle(
     ...target,
     label,
     isNew: !existing,
-    isOwnExport: !!rows[0]?.entry.exported,
+    isOwnExport: !!destination.rows[0]?.entry.exported,
     said,
     needsLastOdometer: placed.needsLastOdometer,
     errors,
-    remarks: [...currencyRemarks(rows, target.vehicle, locale), ...elsewhere],
+    remarks: [...currencyRemarks(destination.rows, target.vehicle, locale), ...elsewhere],
     arrivals: placed.rows && arrivals,
     leftOut,
     drivenCount: driven.length,
     repeats,
-    services: destination.services.map((entry) => makeService(entry, dateOrder, target, context)),
+    services: [...expenses].map((row) =>
+      makeService(row, rows.length > 0 && !ownTables.has(row.entry), target, context),
+    ),
   };
 }
 
 /** Chooses the vehicle that each group of rows goes into, settles the file's units, and makes the records. */
 export async function makeRecords(
   file: FileRows | null,
-  partName: string,
+  part: Part,
   answers: Answers,
   context: ImportContext,
   progress: Progress,
 ): Promise<RecordsStep> {
   if (!file) return { units: null, vehicles: [] };
   const { records, locale, earlier } = context;
+  const isFuel = file.vehicles.some(({ rows }) => rows.some(({ entry }) => entry.expense === undefined));
   const destinations = file.vehicles.map((group): Destination => {
     const said = answers.vehicles?.get(group.label) ?? {};
     const named = group.label || file.logFile.vehicle || '';
-    const name = proposedName(named, partName);
+    const name = proposedName(named, isPeriodName(part.name) ? part.fileName : part.name);
     const written = asWritten(group.rows, records);
     const distanceUnit = group.rows[0]?.entry.distanceUnit ?? file.logFile.distanceUnit ?? answers.distanceUnit;
     const clues = { name, fillUps: written, units: distanceUnit ? { distanceUnit } : {} };
     const existing =
       said.vehicleId === undefined
-        ? startingVehicle(clues, partName, !!named, context)
+        ? startingVehicle(clues, part.name, { isNamed: !!named, isFuel }, context)
         : byId(records.vehicles, said.vehicleId);
     const shownUnits = existing ? overlapWith(existing, ofVehicle(records.fillUps, existing.id), written).units : {};
     return { ...group, name, existing, written, shownUnits, said };
@@ -170,5 +185,6 @@ export async function makeRecords(
     const share = sliceOf(progress, i / destinations.length, (i + 1) / destinations.length);
     vehicles.push(await makeVehicle(destination, file, units, context, share));
   }
-  return { units: vehicles[0]?.isOwnExport ? null : units, vehicles };
+  const asked = isFuel ? units : { ...units, volumeUnits: [units.volumeUnit] };
+  return { units: vehicles[0]?.isOwnExport ? null : asked, vehicles };
 }

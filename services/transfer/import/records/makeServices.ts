@@ -1,30 +1,47 @@
 import { convertService } from '@/domain/log/conversion';
+import { measuredTank, tankKindOf, type TankKind } from '@/domain/log/otherTanks';
+import { pricesFor, totalOf } from '@/domain/log/price';
 import type { Service } from '@/domain/log/records';
-import { amountProblem, dayProblem, TEXT_LIMITS, wellFormed } from '@/domain/log/validation';
-import { PLACES, toDecimal, toMoney, type Exact } from '@/domain/numbers/decimal';
+import { amountProblem, dayProblem, TEXT_LIMITS, wellFormed, type AmountKind } from '@/domain/log/validation';
+import { toDecimal, toMoney, type Exact } from '@/domain/numbers/decimal';
 import { blankService } from '@/services/store/edits/reminders';
-import { isBlank, isGarbled, parseAmount } from '@/services/transfer/import/cells/cells';
-import { parseKnownDate, type DateOrder } from '@/services/transfer/import/cells/dates';
+import { UNITS } from '@/services/transfer/export/format';
+import { isBlank, isGarbled } from '@/services/transfer/import/cells/cells';
 import type { ImportContext } from '@/services/transfer/import/context';
-import { badDate, unusable, type ListedRow } from '@/services/transfer/import/findings';
-import type { ServiceEntry } from '@/services/transfer/import/logFile';
-import { asDecimal, asThousands } from '@/utils/digits';
+import { badDate, unusable, type ListedRow, type RowFinding } from '@/services/transfer/import/findings';
+import { joinNotes, type Entry } from '@/services/transfer/import/logFile';
+import type { ValueRow } from '@/services/transfer/import/rows/readValues';
 import { clip, dotted } from '@/utils/text';
 
 import type { Target } from './toFillUp';
 
-/** Neither a reading nor a cost has three decimals. Null for a blank or a 0, which the apps write for none. */
-function amountIn(cell: string, kind: 'odometer' | 'cost'): Exact | null {
-  const digits = parseAmount(cell);
-  const amount =
-    digits &&
-    (digits.mayBeThousands && (kind === 'odometer' || digits.separator === ',')
-      ? asThousands(digits)
-      : asDecimal(digits, PLACES));
-  return amount && !amountProblem(amount, kind) ? amount : null;
+/** A row's fuel: as it is named, or as a note of that one word names it. */
+export function fuelNamedBy({ fuel, note }: Entry): string | undefined {
+  return fuel || (note && note.length < 20 && tankKindOf(note) !== 'liquid' ? note : undefined);
 }
 
-const textIn = (cell: string, most: number) => (isGarbled(cell) ? '' : wellFormed(clip(cell, most - 1)));
+/** The rows that are expenses: services, and fuel that went into another tank, unless the log already holds it as a fill-up. */
+export function expensesAmong(rows: readonly ValueRow[], isHeld: (row: ValueRow) => boolean): Set<ValueRow> {
+  const kinds = new Map<string | undefined, TankKind>();
+  function kindOf({ entry }: ValueRow): TankKind {
+    const fuel = fuelNamedBy(entry);
+    if (!kinds.has(fuel)) kinds.set(fuel, tankKindOf(fuel));
+    // Whatever it holds, an app's second tank is the other of the two.
+    return entry.tank === 'second' && kinds.get(fuel) === 'liquid' && hasOneLiquid ? 'gas' : kinds.get(fuel)!;
+  }
+  const fuel = rows.filter(({ entry }) => entry.expense === undefined && !entry.exported);
+  const hasOneLiquid = fuel.some(({ entry }) => !entry.tank && tankKindOf(entry.fuel) === 'liquid');
+  const measured = measuredTank(
+    fuel.map((row) => [kindOf(row), row.entry.tank === 'otherUnit' ? 0 : Number(row.volume)] as const),
+  );
+  const inOtherTank = fuel.filter(
+    (row) => (kindOf(row) !== measured || row.entry.tank === 'otherUnit') && (row.volume || row.total) && !isHeld(row),
+  );
+  return new Set([...rows.filter(({ entry }) => entry.expense !== undefined), ...inOtherTank]);
+}
+
+const textIn = (cell: string | undefined, most: number) =>
+  !cell || isGarbled(cell) ? '' : wellFormed(clip(cell, most - 1));
 
 /** A service on its way in. One with no `service` cannot be stored, for the reason in `findings`. */
 export interface ServiceArrival extends ListedRow {
@@ -32,25 +49,46 @@ export interface ServiceArrival extends ListedRow {
   readonly odometerCell: string;
 }
 
+/** Other apps write 0 for no reading and no cost. `isAmongFuel` says that the driver may not expect it to be a service. */
 export function makeService(
-  entry: ServiceEntry,
-  dateOrder: DateOrder,
+  row: ValueRow,
+  isAmongFuel: boolean,
   { vehicle, fileUnits }: Target,
   { today, nextIdentity }: ImportContext,
 ): ServiceArrival {
-  const values = dotted(...[entry.date, entry.title, entry.cost].map((cell) => clip(cell, 24)));
-  const row = { line: entry.line, values, odometerCell: entry.odometer };
-  const date = parseKnownDate(entry.date)?.[dateOrder];
+  const { entry, date, volume, unitPrice } = row;
+  const { expense, exported, distanceUnit = fileUnits.distanceUnit } = entry;
+  const title = expense ?? fuelNamedBy(entry);
+  const listed = {
+    line: row.line,
+    values: dotted(...[entry.date, title, entry.total].map((cell) => cell && clip(cell, 24))),
+    odometerCell: entry.odometer ?? '',
+  };
   const problem = date ? dayProblem(date, today) : null;
-  if (!date || problem) return { ...row, findings: [problem ? badDate(problem) : unusable('date', entry.date)] };
-  const [odometer, cost] = [amountIn(entry.odometer, 'odometer'), amountIn(entry.cost, 'cost')];
+  if (!date || problem) return { ...listed, findings: [problem ? badDate(problem) : unusable('date', entry.date)] };
+  const usable = (amount: Exact | null, kind: AmountKind) =>
+    amount !== null && (amount || exported) && !amountProblem(amount, kind) ? amount : null;
+  const odometer = exported?.borrowsOdometer ? null : usable(row.odometer, 'odometer');
+  const cost = usable(row.total ?? (volume && unitPrice && totalOf(pricesFor('unit', unitPrice, volume))), 'cost');
+  const amount =
+    !!volume &&
+    [toDecimal(volume), entry.tank !== 'otherUnit' && UNITS[entry.volumeUnit ?? fileUnits.volumeUnit]]
+      .filter(Boolean)
+      .join(' ');
   const read = {
     ...blankService(nextIdentity(), vehicle.id, date),
-    title: textIn(entry.title, TEXT_LIMITS.name) || 'Service',
+    title: (exported ? title : textIn(title, TEXT_LIMITS.name)) || 'Expense',
     odometer: odometer === null ? null : toDecimal(odometer),
+    borrowsOdometer: !!exported?.borrowsOdometer,
     cost: cost === null ? null : toMoney(cost),
-    note: textIn(entry.note, TEXT_LIMITS.importedNote) || null,
+    note:
+      (exported
+        ? entry.note
+        : joinNotes(amount, entry.note !== title && textIn(entry.note, TEXT_LIMITS.importedNote))) || null,
   };
-  const findings = parseAmount(entry.cost) || isBlank(entry.cost) ? [] : [unusable('cost', entry.cost)];
-  return { ...row, findings, service: convertService(read, fileUnits, vehicle) };
+  const findings: RowFinding[] = [
+    ...(isAmongFuel ? [{ code: expense === undefined ? 'otherTank' : 'expense' } as const] : []),
+    ...(row.total === null && !isBlank(entry.total) ? [unusable('cost', entry.total)] : []),
+  ];
+  return { ...listed, findings, service: convertService(read, { ...fileUnits, distanceUnit }, vehicle) };
 }

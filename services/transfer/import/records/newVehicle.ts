@@ -45,7 +45,8 @@ export function newVehicleFor(
   { identity, name, fileUnits, economyUnit, locale }: Options,
 ): Vehicle {
   const usual = locale.newVehicle();
-  const { exported, distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = rows[0]!.entry;
+  const { exported, volumeUnit = fileUnits.volumeUnit } = rows[0]!.entry;
+  const distanceUnit = rows.find(({ entry }) => entry.distanceUnit)?.entry.distanceUnit ?? fileUnits.distanceUnit;
   const units = exported ? { distanceUnit, volumeUnit } : fileUnits;
   const [currency] = currenciesIn(rows);
   return {

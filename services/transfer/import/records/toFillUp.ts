@@ -84,6 +84,11 @@ export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): 
     note: noteOf(row),
     fuel: nameIn(entry.fuel, entry),
     station: nameIn(entry.station, entry),
+    readingInFile:
+      (row.mends.some(({ changesReading }) => changesReading) &&
+        entry.odometer &&
+        wellFormed(clip(entry.odometer, 24))) ||
+      null,
     createdAt: identity.createdAt,
   };
 }

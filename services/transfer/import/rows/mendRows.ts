@@ -3,7 +3,8 @@ import { amountProblem, dayProblem } from '@/domain/log/validation';
 import type { Day } from '@/domain/numbers/days';
 import { add, exact, ONE, subtract, sum, type Exact } from '@/domain/numbers/decimal';
 import { ascending } from '@/domain/numbers/order';
-import { isBlank } from '@/services/transfer/import/cells/cells';
+import { isBlank, isSet } from '@/services/transfer/import/cells/cells';
+import { typical } from '@/services/transfer/import/cells/statistics';
 import { badDate, unusable, type RowFinding } from '@/services/transfer/import/findings';
 
 import type { Mend, ValueRow } from './readValues';
@@ -30,7 +31,7 @@ function withoutRepeats(rows: readonly ValueRow[]): ValueRow[] {
   const seen = new Set<string>();
   return rows.filter(({ date, odometer, trip, volume, total, unitPrice, entry }) => {
     const key = [date, odometer ?? trip, volume, total ?? unitPrice, entry.isPartial, entry.fuel, entry.note].join();
-    return !volume || !date || entry.exported || entry.notFuel || (!seen.has(key) && seen.add(key));
+    return !volume || !date || entry.exported || (!seen.has(key) && seen.add(key));
   });
 }
 
@@ -56,7 +57,7 @@ function withDates(rows: readonly ValueRow[], today: Day): ValueRow[] {
     if (isDated && !(isSorted && before && isAloneOutOfOrder(row, before, dated[next]))) return (before = row);
     const isFooter =
       before && next === dated.length && !row.odometer && /^\D{2,}$/.test(row.entry.date) && !isBlank(row.entry.date);
-    if (isFooter) return { ...row, entry: { ...row.entry, notFuel: 'footer' as const } };
+    if (isFooter) return { ...row, entry: { ...row.entry, isFooter: true } };
     const date = (before ?? dated[0])?.date;
     if (!date) return row;
     const problem = row.date && dayProblem(row.date, today);
@@ -85,7 +86,7 @@ function withPurchase(row: ValueRow): ValueRow {
         : !total && unitPrice === null && !isBlank(entry.unitPrice) && entry.unitPrice;
     return cell ? mended(row, {}, { findings: [unusable('price', cell)], original: `price ${cell}` }) : row;
   }
-  const derived = total && unitPrice && !entry.notFuel ? exact(purchaseByMoney(total, unitPrice).volume) : 0;
+  const derived = total && unitPrice && !entry.isFooter ? exact(purchaseByMoney(total, unitPrice).volume) : 0;
   if (amountProblem(derived, 'volume')) return { ...row, volume: null };
   const findings: RowFinding[] = [unusable('volume', entry.volume), { code: 'volumeFromPrices' }];
   return isBlank(entry.volume)
@@ -93,10 +94,23 @@ function withPurchase(row: ValueRow): ValueRow {
     : mended(row, { volume: derived }, { findings, original: `volume ${entry.volume}` });
 }
 
+/** Lists a row whose total is over a tenth off its volume times its price, by the measure of the file's other rows. */
+function withTotalsChecked(rows: readonly ValueRow[]): ValueRow[] {
+  const shares = rows.map(({ volume, total, unitPrice, entry }) =>
+    entry.exported ? NaN : Number(total || NaN) / (Number(volume || NaN) * Number(unitPrice || NaN)),
+  );
+  const usual = typical(shares);
+  const mend = (row: ValueRow): Mend => ({
+    findings: [{ code: 'totalDisagrees' }],
+    original: `price ${row.entry.unitPrice}`,
+  });
+  return rows.map((row, i) => (Math.abs(shares[i]! / usual - 1) > 0.1 ? mended(row, {}, mend(row)) : row));
+}
+
 /** In the order of their dates, each with a date and a volume if any can be had. */
 export function mendRows(rows: readonly ValueRow[], today: Day): { rows: ValueRow[]; repeats: number } {
   const distinct = withoutRepeats(oldestRowFirst(rows));
-  const inOrder = withDates(distinct, today)
+  const inOrder = withTotalsChecked(withDates(distinct, today))
     .map(withPurchase)
     .sort((a, b) => ascending(a.date ?? '', b.date ?? ''));
   return { rows: inOrder, repeats: rows.length - distinct.length };
@@ -136,7 +150,11 @@ export function withReadings(all: readonly ValueRow[]): ValueRow[] {
       unusable('odometer', cell),
       { code: readings[i] === null ? 'noReading' : 'readingFromTrip' },
     ];
-    return mended(row, { odometer: readings[i] }, { findings, original: originalOf('odometer', cell) });
+    return mended(
+      row,
+      { odometer: readings[i] },
+      { findings, original: originalOf('odometer', cell), changesReading: !isBlank(cell) && isSet(cell) },
+    );
   });
 }
 

@@ -2,7 +2,13 @@ import { fromHundredths } from '@/domain/log/price';
 import type { Day } from '@/domain/numbers/days';
 import { PLACES, type Exact } from '@/domain/numbers/decimal';
 import type { DecimalSeparator } from '@/services/transfer/import/answers';
-import { isBlank, isInHundredths, parseAmount, parseMoney } from '@/services/transfer/import/cells/cells';
+import {
+  isBlank,
+  isInHundredths,
+  parseAmount,
+  parseMoney,
+  threeDecimalsMark,
+} from '@/services/transfer/import/cells/cells';
 import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from '@/services/transfer/import/cells/dates';
 import type { RowFinding } from '@/services/transfer/import/findings';
 import type { Entry, LogFile } from '@/services/transfer/import/logFile';
@@ -25,6 +31,8 @@ export interface Mend {
   readonly findings: readonly RowFinding[];
   /** The file's own value, for the fill-up's note. */
   readonly original?: string;
+  /** The file has a reading, and it is not the one that arrives. */
+  readonly changesReading?: boolean;
 }
 
 const NO_MENDS: readonly Mend[] = [];
@@ -48,28 +56,32 @@ export interface Ambiguities {
   } | null;
 }
 
-async function parseEntries({ rows, entriesOf }: LogFile, progress: Progress): Promise<Parsed[]> {
+function parseEntry(entry: Entry, line: number, isCutOff = false): Parsed {
+  return {
+    line,
+    isCutOff,
+    entry,
+    date: parseKnownDate(entry.date),
+    odometer: parseAmount(entry.odometer ?? ''),
+    trip: parseAmount(entry.trip ?? ''),
+    volume: parseAmount(entry.volume),
+    total: parseMoney(entry.total ?? ''),
+    unitPrice: parseAmount(entry.unitPrice ?? ''),
+  };
+}
+
+async function parseEntries({ table, entriesOf, services = [] }: LogFile, progress: Progress): Promise<Parsed[]> {
   const parsed: Parsed[] = [];
   const isTotals = totalsFinder();
-  await eachWithProgress(rows, progress, ({ line, cells, isCutOff = false }) => {
+  await eachWithProgress(table.rows, progress, ({ line, cells, isCutOff }) => {
     for (const entry of entriesOf(cells)) {
-      const row = {
-        line,
-        isCutOff,
-        entry,
-        date: parseKnownDate(entry.date),
-        odometer: parseAmount(entry.odometer ?? ''),
-        trip: parseAmount(entry.trip ?? ''),
-        volume: parseAmount(entry.volume),
-        total: parseMoney(entry.total ?? ''),
-        unitPrice: parseAmount(entry.unitPrice ?? ''),
-      };
+      const row = parseEntry(entry, line, isCutOff);
       // A repeated header, a remark or a row of empty formulas was never a fill-up.
       const isEmpty = !row.date && AMOUNTS.every((name) => !row[name] || !/[1-9]/.test(entry[name]!));
-      if (!isEmpty && !isTotals(row, cells)) parsed.push(row);
+      if (!isEmpty && (entry.exported || !isTotals(row, cells))) parsed.push(row);
     }
   });
-  return parsed;
+  return parsed.concat(services.map(({ entry, line }) => parseEntry(entry, line)));
 }
 
 /** The decimal separator that most of these amounts show. No volume reaches a thousand, so its separator always is one. */
@@ -93,21 +105,15 @@ function openDate(rows: readonly Parsed[], orders: readonly DateOrder[]): Ambigu
   return { cell: example.entry.date, days };
 }
 
-/**
- * Money such as "80.000" in a column that shows no decimal separator of its own. A price per unit often has three decimals, so it
- * follows the rest of the file, unless every one ends in 0.
- */
+/** Money such as "80.000" in a column that shows no decimal separator of its own. It follows the rest of the file, unless all are round. */
 function unclearSeparator(
   rows: readonly Parsed[],
   fileSeparator: DecimalSeparator | undefined,
 ): Ambiguities['decimalSeparator'] {
   for (const name of ['total', 'unitPrice'] as const) {
-    const endsOtherwise = (row: Parsed) => !!row[name] && !row[name].fraction.endsWith('0');
-    if (
-      separatorShownBy(rows, [name]) ||
-      (name === 'unitPrice' && fileSeparator && rows.some((row) => row.total || endsOtherwise(row)))
-    )
-      continue;
+    const isUneven = (row: Parsed) => !!row[name] && !row[name].fraction.endsWith(name === 'total' ? '00' : '0');
+    const followsFile = fileSeparator && rows.some((row) => isUneven(row) || (name === 'unitPrice' && row.total));
+    if (followsFile || separatorShownBy(rows, [name])) continue;
     const row = rows.find((candidate) => candidate[name]?.mayBeThousands);
     const digits = row?.[name];
     if (!digits || (fileSeparator && fileSeparator !== digits.separator)) continue;
@@ -136,7 +142,7 @@ export async function readValues(
   logFile: LogFile,
   options: Options,
   progress: Progress,
-): Promise<{ unclear: Ambiguities; entries: ValueRow[] | null; order?: DateOrder }> {
+): Promise<{ unclear: Ambiguities; entries: ValueRow[] | null }> {
   const rows = await parseEntries(logFile, sliceOf(progress, 0, 0.7));
   const fitting = fittingOrders(
     rows.map(({ date }) => date),
@@ -150,7 +156,7 @@ export async function readValues(
 
   const answered = unclear.decimalSeparator ? options.decimalSeparator : undefined;
   const separators: Record<AmountName, DecimalSeparator | 'either' | undefined> = {
-    odometer: separatorShownBy(rows, ['odometer']),
+    odometer: separatorShownBy(rows, ['odometer']) ?? threeDecimalsMark(rows.map(({ volume }) => volume)) ?? undefined,
     trip: separatorShownBy(rows, ['trip']) ?? fileSeparator,
     volume: 'either',
     total: separatorShownBy(rows, ['total']) ?? answered ?? fileSeparator,
@@ -182,12 +188,12 @@ export async function readValues(
         price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });
   });
-  return { unclear, entries, order };
+  return { unclear, entries };
 }
 
 /** Whether a row that cannot be stored was a purchase of fuel all the same. */
 export function wasPurchase({ entry, volume, total, unitPrice }: ValueRow): boolean {
   return (
-    !entry.notFuel && (!!volume || !!total || !!unitPrice || !(isBlank(entry.volume) || /^[0.,]+$/.test(entry.volume)))
+    !entry.isFooter && (!!volume || !!total || !!unitPrice || !(isBlank(entry.volume) || /^[0.,]+$/.test(entry.volume)))
   );
 }

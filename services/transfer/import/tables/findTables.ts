@@ -8,6 +8,7 @@ import type { Row, Table } from './table';
 const isNumber = (cell: string) => /^\D{0,4}\d[\d.,' E+]*\D{0,4}$/.test(cell) && parseAmount(cell) !== null;
 const count = ({ cells }: Row, test: (cell: string) => unknown) => cells.filter(test).length;
 const isFillUp = (row: Row) => count(row, isNumber) >= 2 && count(row, parseDate) > 0;
+const isCost = (row: Row) => count(row, isNumber) > 0 && count(row, parseDate) > 0 && count(row, Boolean) > 2;
 const isWords = (row: Row) =>
   count(row, Boolean) >= 2 && count(row, Boolean) > 3 * count(row, isNumber) && count(row, parseDate) === 0;
 const namesDate = (cell: string) => cell.length < 30 && SUGGESTS.date.test(wordsOf(cell));
@@ -19,9 +20,10 @@ export interface TitledTable extends Table {
 
 /** Finds the table under any titles and summaries. Its header is the last row of words before the numbers, if there is one. */
 function tableIn(rows: readonly Row[]): TitledTable | null {
-  const dated = rows.findIndex(isFillUp);
-  const first = dated >= 0 ? dated : rows.findIndex((row) => count(row, isNumber) >= 3);
-  if (first < 0) return null;
+  const first = [isFillUp, (row: Row) => count(row, isNumber) >= 3, isCost]
+    .map((test) => rows.findIndex(test))
+    .find((at) => at >= 0);
+  if (first === undefined) return null;
   // Of a header and a line of units or a subtitle under it, the header is the fuller.
   const header = rows
     .slice(0, first)

@@ -33,7 +33,9 @@ export function section(rows: readonly Row[], title: RegExp, anyTitle: RegExp): 
   return header ? { header: header.cells, rows: body } : NO_TABLE;
 }
 
-export type Column = (cells?: readonly string[]) => string;
+export type Column = ((cells?: readonly string[]) => string) & { readonly index: number };
+
+export const indexesOf = (columns: Record<string, Column>) => Object.values(columns).map(({ index }) => index);
 
 /** Gives readers for a table's columns, found by header or by position. One that is not there reads as blank. */
 export function columnsOf<Name extends string>(
@@ -42,7 +44,7 @@ export function columnsOf<Name extends string>(
 ): Record<Name, Column> {
   const readers = Object.entries<RegExp | number>(wanted).map(([name, where]) => {
     const index = typeof where === 'number' ? where : header.findIndex((cell) => where.test(cell));
-    return [name, (cells?: readonly string[]) => cells?.[index] ?? ''];
+    return [name, Object.assign((cells?: readonly string[]) => cells?.[index] ?? '', { index })];
   });
   return Object.fromEntries(readers) as Record<Name, Column>;
 }
