@@ -10,14 +10,21 @@ import type { FillUp } from './records';
 export type TankKind = 'liquid' | 'gas' | 'adBlue' | 'battery';
 
 const NAMES: Record<Exclude<TankKind, 'liquid'>, RegExp> = {
-  gas: /^(lpg|gpl|glp|autogas|flüssiggas|propane|cng|gnv|gnc|erdgas|metano|bbg)\d*$/,
+  gas: /^(lpg|gpl|glp|autogas|otogaz|gaz|flüssiggas|propane|cng|gnv|gnc|erdgas|metano|bbg)\d*$/,
   adBlue: /^(adblue|def|arla(32)?|アドブルー|尿素水)$/,
-  battery: /^([eé]l[eé][ck]?tr.*|strom|listrik|電気|充電)$/,
+  battery: /^([eé]l[eé][ck]?tr\p{L}{1,7}|strom|listrik|電気|充電)$/u,
 };
 
+const kindNamed = (name: string) =>
+  (['gas', 'adBlue', 'battery'] as const).find((kind) => NAMES[kind].test(nameKey(name)));
+
+/** For text that need not be about fuel, such as a note. It counts only if it is such a name and nothing more. */
+export const namesOtherTank = (text = '') => kindNamed(text) !== undefined;
+
+/** By a fuel's name or how it begins, as in "Ad Blue 10L can". */
 export function tankKindOf(fuel: string | null | undefined): TankKind {
-  const key = fuel ? nameKey(fuel) : '';
-  return (['gas', 'adBlue', 'battery'] as const).find((kind) => NAMES[kind].test(key)) ?? 'liquid';
+  const [first = '', second = ''] = fuel?.split(/[\s,(/-]+/) ?? [];
+  return kindNamed(first) ?? kindNamed(first + second) ?? 'liquid';
 }
 
 /** Of the two tanks that could drive a vehicle, the one that has had the more fuel. */

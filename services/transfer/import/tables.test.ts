@@ -99,6 +99,25 @@ describe('fuel for another tank', () => {
     expect([await rowsOf(file), (await added(file)).services]).toMatchObject([READ, [{ title: 'Petrol' }]]);
   });
 
+  test.each(['Gaz', 'Ad Blue 10L can', 'LPG (Orlen)'])('%s in a column of fuels is an expense', async (name) => {
+    expect(
+      await rowsOf(`${withColumn('Fuel', 'Diesel', 'Diesel', 'Diesel', 'Diesel')}2026-02-06,11600,10,9.00,${name}\n`),
+    ).toEqual(READ);
+  });
+
+  test('two columns of volume take their fuels from their headers', async () => {
+    const file = lines(
+      'Date,Odometer,Petrol litres,Petrol cost,LPG litres,LPG cost',
+      ...ROWS.map((row) => row.replace(/,\d{5},/, '$&,,')),
+      '2026-02-06,11600,10,18.00,,',
+      '2026-02-08,11700,11,19.80,,',
+    );
+    expect([await rowsOf(file), (await added(file)).services]).toMatchObject([
+      READ,
+      [{ title: 'Petrol' }, { title: 'Petrol' }],
+    ]);
+  });
+
   test('a note that only mentions AdBlue changes nothing', async () => {
     expect(await rowsOf(withColumn('Note', '', 'AdBlue is low'))).toEqual(READ);
   });
@@ -173,6 +192,14 @@ describe('nothing is dropped unseen', () => {
     expect((await added(file)).fillUps[320].note).toBe('New tyres');
   });
 
+  test('a refund is no cost, and is listed', async () => {
+    const { additions, mended } = await previewOf(`${SERVICES}2026-02-20,11900,Battery refund,-22.00\n`);
+    expect([additions.services[2].cost, mended]).toMatchObject([
+      null,
+      [{ line: 4, reason: expect.stringContaining('-22.00') }],
+    ]);
+  });
+
   test('a total that is far from volume times price is listed', async () => {
     const { mended } = await previewOf(
       withColumn('Price per litre', '1.80', '1.80', '1.80', '1.80').replace('55.79', '85.79'),
@@ -189,6 +216,7 @@ describe('read without a question', () => {
     ['totals with three decimals', FUEL.replace(/(\.\d\d)$/gm, '$10').replace(/,(\d\d),/g, ',$1.000,')],
     ['a Partial column that is “no” throughout', withColumn('Partial', 'no', 'no', 'no', 'no')],
     ['a column of fuel names', withColumn('Type', 'Diesel', 'Diesel', 'Premium diesel', 'Diesel')],
+    ['totals that end in /-', FUEL.replace(/(\.\d\d)$/gm, '$1/-')],
     ['a million blank rows', FUEL + ',,,\n'.repeat(1_000_000)],
     ['a stray cell far to the right', workbookOf([{ name: 'Golf', rows: cellsOf(FUEL), stray: 'XFD5000' }])],
     ['a stray cell in the last row', workbookOf([{ name: 'Golf', rows: cellsOf(FUEL), stray: 'Z1048576' }])],

@@ -5,7 +5,7 @@ import { withoutAccents } from '@/utils/text';
 const PLAIN = /^[\d.,]+$/;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]\d{1,2}$|^\d[.,]\d+e\d$/i;
 /** A currency or a unit may stand before or after the digits. */
-const LABELLED = /^(?:([^\d\s#.,(\u2212-]{1,4})[./]? ?)?([\d.,][\d., ]*?)[-–]?(?: ?([^\d\s.,][^\d]{0,11}))?$/;
+const LABELLED = /^(?:([^\d\s#.,(\u2212-]{1,4})[./]? ?)?([\d.,][\d., ]*?)(?:\/?[-–])?(?: ?([^\d\s.,][^\d]{0,11}))?$/;
 /** In Latin letters, only these are one. So "4O" is not 4. */
 const KNOWN_LABEL =
   /^([A-Z]{3}|[A-Z]{0,2}[^ -#%-~].*|[A-Z]{0,2}\$.*|[lLpcgR]|R[Ms]|Rp|Ft|[kK]r|[fF]r|TL|z[lł]|K[cč]|lei|ct|eur(os?)?|(us |uk |imp )?gal\w*|l[ti]\w*|kms?|kilomet\w*|mi|miles?|kg|kwh)\.?( ?\/ ?\w+)?$/;
@@ -41,9 +41,13 @@ export function currencyIn(text: string): string | undefined {
   return CURRENCY.exec(text)?.[0];
 }
 
+const MINUS = /^(\D{0,3})[-\u2212]/;
+
+export const hasMinus = (cell: string) => MINUS.test(cell);
+
 /** A ledger writes what was spent with a minus. */
 export function parseMoney(cell: string): Digits | null {
-  return parseAmount(cell.replace(/^(\D{0,3})[-\u2212]/, '$1'));
+  return parseAmount(cell.replace(MINUS, '$1'));
 }
 
 /** The unit or currency beside an amount. */

@@ -1,4 +1,4 @@
-import { tankKindOf } from '@/domain/log/otherTanks';
+import { namesOtherTank } from '@/domain/log/otherTanks';
 
 import { plain } from './cells';
 
@@ -37,7 +37,7 @@ export const SUGGESTS = {
     /fuel|\bgas (type|grade)|\bgrade\b|product|kraftstoff|sorte|spritart|carburant|combusti|brandstof|paliw|\bbbm\b|jenis|油種|燃料/,
   octane: /octan|oktan|\bgrade\b|\bron\b/,
   station:
-    /station|tankstelle|gasolinera|estacion|\bposto\b|\bspbu\b|\bbrand\b|vendor|retailer|\bstore\b|garage|location|\bplace\b|\bwhere\b|\b(ort|lieu|lugar|local|lokasi)\b|スタンド|給油所|場所/,
+    /station|stacja|tankstelle|gasolinera|estacion|\bposto\b|\bspbu\b|\bbrand\b|vendor|retailer|\bstore\b|garage|location|\bplace\b|\bwhere\b|\b(ort|lieu|lugar|local|lokasi)\b|スタンド|給油所|場所/,
   /** Unlike "Amount" or "Qty", these can mean nothing else. */
   onlyVolume: /\b(l|lt|ltrs?|vol|kwh)\b|\blit[erio]|\bgal|volum|spritmenge|getankt|литр|給油量/,
   service: /servi[cs]|mainten|repair|repar|expense|wartung|entretien|manten|manuten|perawatan|整備|\bwork\b|\bjob\b/,
@@ -63,4 +63,4 @@ export const ROW_KINDS = {
 const FUEL_NAME =
   /^((super|premium|regular|bio) ?)?(petrol|gasoline|unleaded|diesel|super|premium|regular|midgrade|benzin|bensin|essence|gazole|gasolina|eth?anol|alcool|e ?\d{1,3}|sp ?9[58]|lpg|gpl|autogas|pertalite|pertamax|solar)\b.{0,12}$|^(レギュラー|ハイオク|軽油)$/;
 
-export const isFuelName = (cell: string) => FUEL_NAME.test(plain(cell)) || tankKindOf(cell) !== 'liquid';
+export const isFuelName = (cell: string) => FUEL_NAME.test(plain(cell)) || namesOtherTank(cell);

@@ -1,5 +1,5 @@
 import { currencyOf } from '@/domain/log/currencies';
-import { tankKindOf } from '@/domain/log/otherTanks';
+import { namesOtherTank } from '@/domain/log/otherTanks';
 import type { Answers } from '@/services/transfer/import/answers';
 import { isBlank, isSet } from '@/services/transfer/import/cells/cells';
 import { parseKnownDate } from '@/services/transfer/import/cells/dates';
@@ -44,7 +44,7 @@ function withOtherColumns(logFile: LogFile | null): Pick<ColumnsStep, 'logFile' 
   const withWords = (cells: readonly string[]) =>
     entriesOf(cells).map((entry) => ({
       ...entry,
-      fuel: entry.fuel || noted.map((index) => cells[index]).find((cell) => tankKindOf(cell) !== 'liquid'),
+      fuel: entry.fuel || noted.map((index) => cells[index]).find(namesOtherTank),
       note: joinNotes(entry.note ?? '', ...wordsIn(cells)),
     }));
   return {

@@ -46,6 +46,11 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     (!isSet(first(cells)) && second(cells)) || first(cells);
   const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
+  /** With two columns of volume, each header may name its fuel. */
+  function wordsOverVolume(cells: readonly string[]): string[] {
+    if (columns.secondVolume === undefined) return [];
+    return (isSet(column.volume(cells)) ? column.volume : column.secondVolume)(header).split(/[\s_()]+/);
+  }
   function expenseIn(cells: readonly string[]): string | undefined {
     const looksLikeFuel = Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells);
     return (looksLikeFuel ? [kind(cells)] : cells).find((cell) => ROW_KINDS.other.test(plain(cell)));
@@ -75,7 +80,7 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
             : partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
         missedBefore: isSet(column.missed(cells)),
         note: column.note(cells),
-        fuel: column.fuel(cells) || (isFuelName(kind(cells)) ? kind(cells) : ''),
+        fuel: column.fuel(cells) || [kind(cells), ...wordsOverVolume(cells)].find(isFuelName),
         station: column.station(cells),
         expense: expenseIn(cells),
       },

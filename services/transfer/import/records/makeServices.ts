@@ -1,5 +1,5 @@
 import { convertService } from '@/domain/log/conversion';
-import { measuredTank, tankKindOf, type TankKind } from '@/domain/log/otherTanks';
+import { measuredTank, namesOtherTank, tankKindOf, type TankKind } from '@/domain/log/otherTanks';
 import { pricesFor, totalOf } from '@/domain/log/price';
 import type { Service } from '@/domain/log/records';
 import { amountProblem, dayProblem, TEXT_LIMITS, wellFormed, type AmountKind } from '@/domain/log/validation';
@@ -17,7 +17,7 @@ import type { Target } from './toFillUp';
 
 /** A row's fuel: as it is named, or as a note of that one word names it. */
 export function fuelNamedBy({ fuel, note }: Entry): string | undefined {
-  return fuel || (note && note.length < 20 && tankKindOf(note) !== 'liquid' ? note : undefined);
+  return fuel || (namesOtherTank(note) ? note : undefined);
 }
 
 /** The rows that are expenses: services, and fuel that went into another tank, unless the log already holds it as a fill-up. */

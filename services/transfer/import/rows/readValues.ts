@@ -3,6 +3,7 @@ import type { Day } from '@/domain/numbers/days';
 import { PLACES, type Exact } from '@/domain/numbers/decimal';
 import type { DecimalSeparator } from '@/services/transfer/import/answers';
 import {
+  hasMinus,
   isBlank,
   isInHundredths,
   parseAmount,
@@ -169,6 +170,11 @@ export async function readValues(
     return isDecimal ? asDecimal(digits, places) : asThousands(digits);
   }
 
+  // A minus is a ledger's way of writing what was spent, or else a refund, which is no cost.
+  const totals = rows.filter(({ total }) => total);
+  const isLedger = totals.filter(({ entry }) => hasMinus(entry.total!)).length >= totals.length / 2;
+  const isRefund = ({ total, entry }: Parsed) => !!total && !isLedger && hasMinus(entry.total!);
+
   const entries: ValueRow[] = [];
   await eachWithProgress(rows, sliceOf(progress, 0.7, 1), (row) => {
     const { line, isCutOff, entry } = row;
@@ -183,7 +189,7 @@ export async function readValues(
       odometer: amount(row, 'odometer'),
       trip: amount(row, 'trip'),
       volume: amount(row, 'volume'),
-      total: amount(row, 'total', entry.exported ? PLACES : options.totalPlaces),
+      total: isRefund(row) ? null : amount(row, 'total', entry.exported ? PLACES : options.totalPlaces),
       unitPrice:
         price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });
