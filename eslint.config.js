@@ -10,7 +10,7 @@ const LAYERS = [
   'hooks',
   'contexts',
   'wording',
-  ...['forms', 'review', 'recovery', 'transfer', 'store', 'storage', 'ads'].map((name) => `services/${name}`),
+  ...['device', 'forms', 'review', 'recovery', 'transfer', 'store', 'storage', 'ads'].map((name) => `services/${name}`),
   'theme',
   'utils',
   ...['pairing', 'service-book', 'doubts', 'figures', 'log', 'numbers'].map((name) => `domain/${name}`),

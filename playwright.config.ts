@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Europe/London',
+    // Only offline.spec.ts needs the whole app downloaded.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },

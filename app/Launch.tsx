@@ -12,6 +12,7 @@ import { useEarlierCopies } from '@/hooks/recovery/useEarlierCopies';
 import { useLanguage } from '@/hooks/shell/useLanguage';
 import { useOpenedStore } from '@/hooks/shell/useOpenedStore';
 import type { AdBanner } from '@/services/ads/adBanner';
+import { keepOffline } from '@/services/device/installing';
 import type { OpenRepository } from '@/services/storage/repository';
 import { removeSharedCopies } from '@/services/transfer/files';
 
@@ -28,7 +29,10 @@ export function Launch({ openRepository, adBanner }: Dependencies) {
   useEarlierCopies(opening && 'store' in opening ? opening.store : undefined);
   const language = useLanguage();
   useEffect(() => {
-    if (opening && language) hideSplash();
+    if (!opening || !language) return;
+    hideSplash();
+    // Only now, so that the download does not slow the launch. Without a network, the next launch tries again.
+    keepOffline().catch((error: unknown) => console.info('The app was not downloaded', error));
   }, [opening, language]);
   useEffect(() => {
     // The next launch tries again, and this must not keep the driver from the log.

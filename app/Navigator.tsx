@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
@@ -10,6 +10,7 @@ import { WriteShield } from '@/components/shell/WriteShield';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TodayProvider } from '@/contexts/TodayContext';
 import type { AdBanner } from '@/services/ads/adBanner';
+import { setScreensBack } from '@/services/device/back';
 import type { Routes } from '@/utils/routes';
 
 import { AddBackupPreview } from './AddBackupPreview';
@@ -43,6 +44,11 @@ const ExportChoices = loadedLater(async () => (await import('./ExportChoices')).
 
 export function Navigator({ adBanner }: { adBanner: AdBanner }) {
   const { color, scheme } = useTheme();
+  const navigation = useNavigationContainerRef();
+  function tellBrowser() {
+    const { index, routes } = navigation.getRootState()!;
+    setScreensBack(index + (routes[0]!.state?.index ? 1 : 0), navigation.goBack);
+  }
   const colors = {
     ...DefaultTheme.colors,
     primary: color.accent,
@@ -54,6 +60,9 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
     <NavigationContainer
       theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
       documentTitle={{ enabled: false }}
+      ref={navigation}
+      onReady={tellBrowser}
+      onStateChange={tellBrowser}
     >
       <TodayProvider>
         <OverlayHost>

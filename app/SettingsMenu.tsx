@@ -12,6 +12,7 @@ import { PanelList } from '@/components/base/PanelList';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useRecords } from '@/contexts/StoreContext';
+import { useInstall } from '@/hooks/shell/useInstall';
 import { useDataActions } from '@/hooks/transfer/useDataActions';
 import { importableFiles } from '@/wording/labels';
 
@@ -20,6 +21,7 @@ export function SettingsMenu() {
   const locale = useLocale();
   const { vehicles, fillUps, services, lastBackupDate } = useRecords();
   const { busyWith, saveBackup, restoreBackup, importFile, deleteAll } = useDataActions();
+  const install = useInstall();
   const isBusy = busyWith !== null;
   const row = { disabled: isBusy, style: usePanelStyles().listRow };
   const lastBackup = lastBackupDate
@@ -27,6 +29,17 @@ export function SettingsMenu() {
     : t`None made on this device yet`;
   return (
     <ScreenFrame header={<BackTitle title={t`Settings`} />} body="scroll" footer={busyWith && <Busy text={busyWith} />}>
+      {install && (
+        <PanelList>
+          <MenuRow
+            {...row}
+            title={t`Install`}
+            detail={install.why}
+            icon={<Icon name="phone-portrait-outline" />}
+            onPress={install.start}
+          />
+        </PanelList>
+      )}
       <Heading>{t`Backup`}</Heading>
       <PanelList>
         <MenuRow

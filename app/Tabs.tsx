@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { STATUS_LOOKS } from '@/components/reminders/statusLooks';
 import { AdSlot } from '@/components/shell/AdSlot';
+import { OutsideRequests } from '@/components/shell/OutsideRequests';
 import { ChosenTabContext } from '@/components/shell/ScreenUpdates';
 import { TabButton } from '@/components/shell/TabButton';
 import { TabFrame } from '@/components/shell/TabFrame';
@@ -96,5 +97,10 @@ function TabNavigator({
 
 export function Tabs({ adBanner }: { adBanner: AdBanner }) {
   const due = useCountdowns().filter(({ status }) => status !== 'ok');
-  return <TabNavigator adBanner={adBanner} dueCount={due.length} urgency={due[0]?.status ?? 'dueSoon'} />;
+  return (
+    <>
+      <TabNavigator adBanner={adBanner} dueCount={due.length} urgency={due[0]?.status ?? 'dueSoon'} />
+      <OutsideRequests />
+    </>
+  );
 }

@@ -100,3 +100,22 @@ test('Reanimated is past the version that could revert a finished animation', ()
   const { version } = require('react-native-reanimated/package.json');
   expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
 });
+
+test('both open backups, CSV files and workbooks', () => {
+  expect(manifest('main')).toMatch(/action\.VIEW[^]*application\/json[^]*text\/csv[^]*spreadsheetml\.sheet/);
+  const info = generated('ios/FuelLog/Info.plist');
+  expect(info).toMatch(/CFBundleDocumentTypes[^]*public\.json[^]*comma-separated[^]*spreadsheetml\.sheet/);
+  expect(info).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/);
+});
+
+test('only Android links the library of the save dialog', () => {
+  const linked = (platform) =>
+    Object.keys(
+      JSON.parse(expo('node_modules/expo/bin/autolinking', 'react-native-config', '--platform', platform, '--json'))
+        .dependencies,
+    );
+  expect(['android', 'ios'].map((platform) => linked(platform).includes('@react-native-documents/picker'))).toEqual([
+    true,
+    false,
+  ]);
+});

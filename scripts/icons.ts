@@ -1,4 +1,4 @@
-// Draws the app icon and splash picture into assets/: a drop of fuel with a gauge in it.
+// Draws the app icon and splash picture into assets/ and public/: a drop of fuel with a gauge in it.
 import { chromium } from '@playwright/test';
 
 import { THEMES } from '@/theme/palettes';
@@ -24,12 +24,16 @@ function drop(fill: string, scale: number): string {
 const ground = (radius: number) => `<rect x="-50" y="-50" width="100" height="100" rx="${radius}" fill="${BLUE}"/>`;
 
 const PICTURES = [
-  { name: 'icon', size: 1024, shapes: ground(0) + drop('white', 1) },
+  { name: 'assets/icon', size: 1024, shapes: ground(0) + drop('white', 1) },
   // Android shows only the middle two thirds of these two.
-  { name: 'adaptive-icon', size: 1024, shapes: drop('white', 0.66) },
-  { name: 'splash-icon', size: 1024, shapes: drop(BLUE, 0.85) },
-  { name: 'splash-icon-dark', size: 1024, shapes: drop(THEMES.dark.color.accent, 0.85) },
-  { name: 'favicon', size: 96, shapes: ground(22) + drop('white', 1.15) },
+  { name: 'assets/adaptive-icon', size: 1024, shapes: drop('white', 0.66) },
+  { name: 'assets/splash-icon', size: 1024, shapes: drop(BLUE, 0.85) },
+  { name: 'assets/splash-icon-dark', size: 1024, shapes: drop(THEMES.dark.color.accent, 0.85) },
+  { name: 'assets/favicon', size: 96, shapes: ground(22) + drop('white', 1.15) },
+  { name: 'public/icon-192', size: 192, shapes: ground(22) + drop('white', 1) },
+  { name: 'public/icon-512', size: 512, shapes: ground(22) + drop('white', 1) },
+  { name: 'public/icon-maskable', size: 512, shapes: ground(0) + drop('white', 0.8) },
+  { name: 'public/apple-touch-icon', size: 180, shapes: ground(0) + drop('white', 1) },
 ];
 
 async function main() {
@@ -39,7 +43,7 @@ async function main() {
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="-50 -50 100 100">${shapes}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: name !== 'icon' });
+    await page.screenshot({ path: `${name}.png`, omitBackground: name !== 'assets/icon' });
   }
   await browser.close();
 }

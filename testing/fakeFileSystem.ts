@@ -3,7 +3,6 @@
 export const disk = new Map();
 /** Called before each change to the disk. A test makes it throw, as if the disk were full or the app killed. */
 export const beforeStep = jest.fn();
-export const FileMode = { Truncate: 'wt' };
 export const Paths = { cache: 'file:///cache' };
 
 class Entry {
@@ -16,7 +15,7 @@ class Entry {
   }
 
   get exists() {
-    return disk.has(this.uri);
+    return [...disk.keys()].some((uri) => uri === this.uri || uri.startsWith(`${this.uri}/`));
   }
 
   delete() {
@@ -41,17 +40,12 @@ export class Directory extends Entry {
 export class File extends Entry {
   write(text) {
     beforeStep();
-    if (!disk.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
-    disk.set(this.uri, text);
+    if (!this.exists && !disk.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
+    disk.set(this.uri, this.uri.startsWith('content:') ? Buffer.from(text).toString() : text);
   }
 
   get size() {
     return Buffer.byteLength(disk.get(this.uri));
-  }
-
-  open(mode) {
-    if (mode !== FileMode.Truncate) throw new Error('No other mode shortens a file');
-    return { writeBytes: (bytes) => disk.set(this.uri, Buffer.from(bytes).toString()), close() {} };
   }
 
   async move(destination) {

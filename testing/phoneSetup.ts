@@ -39,6 +39,7 @@ beforeEach(() => {
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
   require('expo-localization').getCalendars.mockReturnValue([{ timeZone: 'America/Chicago' }]);
   require('react-native').NativeModules.RNDocumentPicker = require('./fakeSaveDialog').saveDialog;
+  require('react-native').Linking.getInitialURL.mockResolvedValue(null);
   require('./fakeFileSystem').disk.clear();
   require('./fakeFileSystem').beforeStep.mockReset();
 });

@@ -1,12 +1,15 @@
 // Hermes has no plural rules. Every platform gets these, so that the tests run what a phone does.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 import { i18n } from '@lingui/core';
 
-/** Each language's messages and plural rules, which are loaded only if it is used. */
+import * as english from '@/locales/en.po';
+
+/** Each language's messages and plural rules, which are loaded only if it is used. English is always there to fall back on. */
 const LANGUAGES = {
-  en: () => [import('@/locales/en.po'), import('@formatjs/intl-pluralrules/locale-data/en.js')] as const,
-  'en-GB': () => [import('@/locales/en-GB.po'), import('@formatjs/intl-pluralrules/locale-data/en.js')] as const,
+  en: () => [english] as const,
+  'en-GB': () => [import('@/locales/en-GB.po')] as const,
   de: () => [import('@/locales/de.po'), import('@formatjs/intl-pluralrules/locale-data/de.js')] as const,
   es: () => [import('@/locales/es.po'), import('@formatjs/intl-pluralrules/locale-data/es.js')] as const,
   fr: () => [import('@/locales/fr.po'), import('@formatjs/intl-pluralrules/locale-data/fr.js')] as const,
@@ -30,9 +33,12 @@ export function languageFor(tags: readonly string[]): Language {
   return 'en';
 }
 
-/** Gives a function that puts the language in use. */
-export async function loadLanguage(language: Language): Promise<() => void> {
-  const [{ messages }] = await Promise.all(LANGUAGES[language]());
+/** Gives a function that puts the language in use, or English if it could not be loaded, and says which. */
+export async function loadLanguage(language: Language): Promise<() => Language> {
+  const [locale, messages] = await Promise.all(LANGUAGES[language]()).then(
+    ([loaded]) => [language, loaded.messages] as const,
+    () => ['en', english.messages] as const,
+  );
   // Plural rules are asked for by the bare language, since matching a region would need `Intl.Locale`.
-  return () => i18n.loadAndActivate({ locale: language, locales: [baseOf(language)], messages });
+  return () => (i18n.loadAndActivate({ locale, locales: [baseOf(locale)], messages }), locale);
 }

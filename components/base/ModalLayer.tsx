@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { takeBack } from '@/services/device/back';
 import { announce } from '@/utils/announce';
 
 export type ModalLayerProps = PropsWithChildren<{
@@ -15,14 +16,7 @@ export type ModalLayerProps = PropsWithChildren<{
  * another is still leaving, as the file picker is when a restore asks its question.
  */
 export function ModalLayer({ label, detail, onDismiss, children }: ModalLayerProps) {
-  useEffect(() => {
-    // Android calls the newest listener first, so Back closes this and not the screen under it.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useEffect(() => takeBack(onDismiss), [onDismiss]);
   useEffect(() => {
     announce(detail ? `${label}, ${detail}` : label);
   }, [label, detail]);

@@ -7,6 +7,7 @@ import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { layout } from '@/components/base/layout';
 import { UnreadableLine } from '@/components/damage/UnreadableLine';
+import { useInstall } from '@/hooks/shell/useInstall';
 import { useDataActions } from '@/hooks/transfer/useDataActions';
 import { importableFiles } from '@/wording/labels';
 
@@ -14,13 +15,19 @@ import { importableFiles } from '@/wording/labels';
 export function FirstRun() {
   const navigation = useNavigation();
   const { busyWith, importFile, restoreBackup } = useDataActions();
+  const install = useInstall();
+  const addVehicle = { label: t`Add vehicle`, onPress: () => navigation.navigate('Vehicle', {}) };
+  const installing = install && { label: t`Install`, onPress: install.start };
+  const [first, second] = install?.isUrgent ? [installing!, addVehicle] : [addVehicle, installing];
   return (
     <EmptyState
       icon="speedometer-outline"
       title={t`Start with your vehicle`}
       text={t`Log each fill-up and see your true fuel economy, costs and service reminders. It all stays on this device.`}
-      action={{ label: t`Add vehicle`, onPress: () => navigation.navigate('Vehicle', {}) }}
+      action={first}
     >
+      {install?.isUrgent && <Detail style={layout.centredText}>{install.why}</Detail>}
+      {second && <Button {...second} />}
       <Button label={t`Import a file`} look="plain" onPress={importFile} />
       <Detail tone="muted" style={layout.centredText}>
         {importableFiles()}

@@ -1,13 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '@/contexts/StoreContext';
+import { takeBack } from '@/services/device/back';
 
 function Shield() {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => takeBack(() => undefined, { isStep: false }), []);
   return <View testID="write-shield" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
 }
 

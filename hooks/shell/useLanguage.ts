@@ -12,10 +12,10 @@ export function useLanguage(): Language | null {
     let isWanted = true;
     void loadLanguage(wanted).then((activate) => {
       if (!isWanted) return;
-      activate();
+      const language = activate();
       // A browser's screen reader picks its voice by this.
-      if (Platform.OS === 'web') document.documentElement.lang = wanted;
-      setInUse(wanted);
+      if (Platform.OS === 'web') document.documentElement.lang = language;
+      setInUse(language);
     });
     return () => void (isWanted = false);
   }, [wanted]);

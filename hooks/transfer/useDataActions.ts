@@ -10,7 +10,8 @@ import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
 import { removePrivateFiles } from '@/services/recovery/earlierCopies';
 import { deleteEverything } from '@/services/store/edits/everything';
 import { readBackup } from '@/services/transfer/backup/read';
-import type { ChosenFile } from '@/services/transfer/chosenFile';
+import { isJson } from '@/services/transfer/backup/readBackup';
+import type { ChosenFile, FileSource } from '@/services/transfer/chosenFile';
 import { removeSharedCopies } from '@/services/transfer/files';
 import { explainFailure, unchanged } from '@/wording/failures';
 import { contentsOf, lastChanceQuestion } from '@/wording/questions/backups';
@@ -51,6 +52,15 @@ export function useDataActions() {
     if (file) navigation.navigate('Import', file);
   }
 
+  /** For a file that was opened with the app, whose name and type may say nothing. */
+  async function openFile(source: FileSource): Promise<void> {
+    const read = async (file: ChosenFile) =>
+      (await isJson(file)) ? readBackup(file) : readForImport(file, locale.language);
+    const file = await files.open('import', (opened) => whileBusy(t`Reading the file…`, read(opened)), source);
+    if (file && 'texts' in file) navigation.navigate('Import', file);
+    else if (file) await restore(file, { isSaved: true });
+  }
+
   async function deleteAll(): Promise<void> {
     const text = t`This deletes ${{ records: contentsOf(store.records, locale) }}.`;
     const isSure = (await confirm(t`Delete all data?`, text, t`Delete`)) && (await ask(lastChanceQuestion()));
@@ -77,6 +87,7 @@ export function useDataActions() {
     saveBackup: () => run(saveBackup),
     restoreBackup: () => run(restoreBackup),
     importFile: () => run(importFile),
+    openFile: (source: FileSource) => run(() => openFile(source)),
     deleteAll: () => run(deleteAll),
   };
 }

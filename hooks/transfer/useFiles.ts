@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlay } from '@/contexts/OverlayContext';
-import type { ChosenFile, OutgoingFile } from '@/services/transfer/chosenFile';
+import type { ChosenFile, FileSource, OutgoingFile } from '@/services/transfer/chosenFile';
 import { hasSaveDialog, saveWithDialog, shareFile, withChosenFile } from '@/services/transfer/files';
 import { FileRefusedError } from '@/services/transfer/refusal';
 import { sentences } from '@/utils/text';
@@ -23,12 +23,13 @@ export function useFiles() {
     return where && (await saveWithDialog(file)) ? 'saved' : null;
   }
 
-  /** Lets the driver choose a file for `read`. Null if they cancel or it is refused, which is explained. */
+  /** Gets a file for `read`, from the picker unless another source is given. Null if they cancel or it is refused, which is explained. */
   function open<Result>(
     verb: 'restore' | 'import',
     read: (file: ChosenFile) => Promise<Result>,
+    source: FileSource = withChosenFile,
   ): Promise<Result | null> {
-    return withChosenFile(read).catch(async (error: unknown) => {
+    return source(read).catch(async (error: unknown) => {
       const text =
         error instanceof FileRefusedError
           ? fileRefusalText(error.refusal, locale)

@@ -7,6 +7,9 @@ export interface ChosenFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** Gets a file and gives it to `read`. Null if the user cancels. */
+export type FileSource = <Result>(read: (file: ChosenFile) => Promise<Result>) => Promise<Result | null>;
+
 export interface OutgoingFile {
   readonly name: string;
   readonly contents: string | Uint8Array;

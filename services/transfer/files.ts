@@ -1,5 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
@@ -8,11 +9,15 @@ import type { ChosenFile, OutgoingFile } from './chosenFile';
 /** iOS's share sheet can save to Files, but Android's often has nowhere to save. Expo Go lacks the module for its dialog. */
 export const hasSaveDialog = () => Platform.OS === 'android' && TurboModuleRegistry.get('RNDocumentPicker') !== null;
 
+const LINE_END = 10;
+
 const outbox = () => new Directory(Paths.cache, 'backups');
 
+/** In a folder of its own, since an earlier file of that name may still be in use. */
 function inOutbox({ name, contents }: OutgoingFile): File {
-  outbox().create({ idempotent: true });
-  const file = new File(outbox(), name);
+  const folder = new Directory(outbox(), randomUUID());
+  folder.create({ intermediates: true });
+  const file = new File(folder, name);
   file.write(contents);
   return file;
 }
@@ -22,16 +27,15 @@ export async function shareFile(file: OutgoingFile): Promise<void> {
   await shareAsync(inOutbox(file).uri, { mimeType: file.mimeType, UTI: file.uti, dialogTitle: file.name });
 }
 
-/** The dialog's library writes over a file without shortening it, so the end of a longer one would stay. */
-async function dropOldTail(saved: File, copy: File): Promise<void> {
+/**
+ * The dialog's library writes over a file without shortening it, so the end of a longer one would stay. It is covered with
+ * line ends, which every reader ignores. Expo's one way to shorten a document never closes its file descriptor.
+ */
+async function blankOldTail(saved: File, copy: File): Promise<void> {
   if (saved.size <= copy.size) return;
-  const bytes = await copy.bytes();
-  const handle = saved.open(FileMode.Truncate);
-  try {
-    handle.writeBytes(bytes);
-  } finally {
-    handle.close();
-  }
+  const bytes = new Uint8Array(saved.size).fill(LINE_END);
+  bytes.set(await copy.bytes());
+  saved.write(bytes);
 }
 
 /** By the system's create-document dialog, which gives access to that one file and no lasting permission. False if the user cancels. */
@@ -46,7 +50,7 @@ export async function saveWithDialog(file: OutgoingFile): Promise<boolean> {
       mimeType: file.mimeType,
     });
     if (saved.error) throw new Error(saved.error);
-    await dropOldTail(new File(saved.uri), copy);
+    await blankOldTail(new File(saved.uri), copy);
     return true;
   } catch (error) {
     if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) return false;
@@ -60,16 +64,22 @@ export async function removeSharedCopies(): Promise<void> {
   if (outbox().exists) outbox().delete();
 }
 
+/** For a file that the system has handed over. Android hands over the user's own, and iOS a temporary copy. */
+export async function withFileAt<Result>(
+  file: File,
+  read: (file: ChosenFile) => Promise<Result>,
+  name = file.name,
+): Promise<Result> {
+  try {
+    return await read({ name, size: file.size, bytes: () => file.bytes() });
+  } finally {
+    if (Platform.OS === 'ios') file.delete();
+  }
+}
+
 /** Opens the system's picker and gives the file to `read`. Null if the user cancels. */
 export async function withChosenFile<Result>(read: (file: ChosenFile) => Promise<Result>): Promise<Result | null> {
   // Any type, because mail and storage apps label JSON and CSV in many ways.
   const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })).assets?.[0];
-  if (!asset) return null;
-  const file = new File(asset.uri);
-  try {
-    return await read({ name: asset.name, size: asset.size ?? file.size, bytes: () => file.bytes() });
-  } finally {
-    // iOS always hands over a temporary copy. Android hands over the user's own file.
-    if (Platform.OS === 'ios') file.delete();
-  }
+  return asset ? withFileAt(new File(asset.uri), read, asset.name) : null;
 }
