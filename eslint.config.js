@@ -10,7 +10,9 @@ const LAYERS = [
   'hooks',
   'contexts',
   'wording',
-  ...['device', 'forms', 'review', 'recovery', 'transfer', 'store', 'storage', 'ads'].map((name) => `services/${name}`),
+  ...['device', 'printing', 'forms', 'review', 'recovery', 'transfer', 'store', 'storage', 'ads'].map(
+    (name) => `services/${name}`,
+  ),
   'theme',
   'utils',
   ...['pairing', 'service-book', 'doubts', 'figures', 'log', 'numbers'].map((name) => `domain/${name}`),

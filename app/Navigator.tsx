@@ -23,6 +23,7 @@ import { ReminderEditor } from './ReminderEditor';
 import { RenameEditor } from './RenameEditor';
 import { ServiceEditor } from './ServiceEditor';
 import { ServiceHistory } from './ServiceHistory';
+import { ServiceReportChoices } from './ServiceReportChoices';
 import { SettingsMenu } from './SettingsMenu';
 import { Tabs } from './Tabs';
 import { VehicleComparison } from './VehicleComparison';
@@ -82,6 +83,7 @@ export function Navigator({ adBanner }: { adBanner: AdBanner }) {
               <Stack.Screen name="Reminder" component={ReminderEditor} />
               <Stack.Screen name="Service" component={ServiceEditor} />
               <Stack.Screen name="Services" component={ServiceHistory} />
+              <Stack.Screen name="ServiceReport" component={ServiceReportChoices} />
               <Stack.Screen name="Doubts" component={DoubtsReview} />
               <Stack.Screen name="Comparison" component={VehicleComparison} />
               <Stack.Screen name="Rename" component={RenameEditor} />

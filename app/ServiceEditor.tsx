@@ -12,7 +12,7 @@ export function ServiceEditor({ route }: ScreenProps<'Service'>) {
   const isNew = id === undefined;
   return (
     <EditorFrame
-      title={isNew ? t`New service` : t`Edit service`}
+      title={isNew ? t`Service or cost` : t`Edit service`}
       editor={editor}
       aboveSave={<RestartLine rules={rules} reminders={reminders} context={context} />}
     >

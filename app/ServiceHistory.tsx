@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { BackTitle } from '@/components/base/BackTitle';
-import { FloatingAddButton } from '@/components/base/Button';
+import { FloatingAddButton, IconButton } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { ScreenFrame } from '@/components/base/ScreenFrame';
 import { ServiceList } from '@/components/service-book/ServiceList';
@@ -14,7 +14,19 @@ export function ServiceHistory() {
   const readings = useServiceReadings();
   const add = { label: t`Add service`, onPress: () => navigation.navigate('Service', {}) };
   return (
-    <ScreenFrame header={<BackTitle title={t`Service history`} subtitle={useVehicleName()} />} body="fixed">
+    <ScreenFrame
+      header={<BackTitle title={t`Service history`} subtitle={useVehicleName()} />}
+      action={
+        readings.services.length > 0 && (
+          <IconButton
+            label={t`Print report`}
+            icon="print-outline"
+            onPress={() => navigation.navigate('ServiceReport')}
+          />
+        )
+      }
+      body="fixed"
+    >
       {readings.services.length === 0 ? (
         <EmptyState
           icon="receipt-outline"

@@ -108,6 +108,7 @@ test('a reminder by time has no reading, and asks for one when it is given a dis
   await type({ 'Interval months': '24' });
   await press('Save');
   expect(row()).toHaveTextContent(/2 years left/);
+  jest.setSystemTime(new Date('2026-06-02T02:00:00Z'));
   await press('Log');
   await addFillUp('42000', '30');
   await press('Reminders', /^Inspection/);

@@ -185,7 +185,8 @@ export async function tour(app, look) {
   await app.toggle('Renews on a fixed date').click();
   await see('reminder with a fixed date');
   await see('service history', 'Back', 'Discard', 'Service history');
-  await see('new service', 'Add service', UNBROKEN);
+  await see('service report', 'Print report');
+  await see('new service', 'Back', 'Add service', UNBROKEN);
   await app.field('Cost').fill('12500000');
   await see('service history with a cost', 'Save');
   await app.press('Back');

@@ -12,6 +12,7 @@ jest.mock('expo-haptics');
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 require('@shopify/flash-list/jestSetup');
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), defaultDatabaseDirectory: '/documents/SQLite' }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));

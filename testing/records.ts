@@ -1,5 +1,6 @@
 import { pricesFor } from '@/domain/log/price';
 import {
+  blankService,
   NO_RECORDS,
   type FillUp,
   type Identity,
@@ -10,7 +11,6 @@ import {
 } from '@/domain/log/records';
 import type { Day } from '@/domain/numbers/days';
 import { exact, type Decimal, type Money } from '@/domain/numbers/decimal';
-import { blankService } from '@/services/store/edits/reminders';
 
 /** A record's fields with plain strings for its days and amounts. */
 type Plain<Row> = { [Key in keyof Row]?: Row[Key] extends Day | Decimal | null ? string | null : Row[Key] };
@@ -78,6 +78,8 @@ export function reminder(fields: Plain<Reminder> & Pick<ReminderDone, 'lastDone'
     isFixedDate: false,
     firstDueDate: null,
     firstDueOdometer: null,
+    startDate: null,
+    startOdometer: null,
   };
   return { ...identity('reminder'), vehicleId: 'car', ...usual, ...fields } as ReminderDone;
 }

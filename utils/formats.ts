@@ -99,6 +99,7 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
     span: (from: Day, to: Day) => spanText(from, to, locale),
     digits: locale.digits,
     date: locale.date,
+    month: locale.month,
     integer: locale.integer,
     count: locale.count,
   };

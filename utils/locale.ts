@@ -15,6 +15,7 @@ export interface Locale {
   readonly decimalSeparator: string;
   readonly groupSeparator: string;
   readonly currency: DeviceCurrency;
+  readonly paper: 'a4' | 'letter';
   /** For a native date picker. */
   readonly language: string;
   /** Rewrites plain digits, such as "1234.5", with the local separators. */
@@ -91,6 +92,7 @@ function deviceCurrencyOf(tag: string, device: DeviceLocale): Locale['currency']
   return { code, symbol: symbol.length <= 3 ? symbol : (code ?? 'USD'), places };
 }
 
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE', 'CR', 'GT', 'PA', 'PR', 'SV', 'NI', 'BZ'];
 const KM_PER_LITRE_REGIONS = ['JP', 'IN', 'ID', 'BR'];
 
 function unitsOfRegion(region: string | null) {
@@ -151,6 +153,7 @@ export function createLocale(device: DeviceLocale): Locale {
     decimalSeparator,
     groupSeparator,
     currency,
+    paper: LETTER_REGIONS.includes(device.regionCode ?? '') ? 'letter' : 'a4',
     language: tag.split('-u-')[0]!,
     digits,
     number,

@@ -17,6 +17,7 @@ export type Routes = {
   Reminder: { id?: string };
   Service: { id?: string };
   Services: undefined;
+  ServiceReport: undefined;
   Vehicle: { id?: string };
   Vehicles: undefined;
   Comparison: undefined;

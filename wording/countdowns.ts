@@ -1,11 +1,13 @@
 import { msg, plural, t } from '@lingui/core/macro';
 
-import type { Reminder } from '@/domain/log/records';
-import type { Day } from '@/domain/numbers/days';
+import type { Reminder, Service } from '@/domain/log/records';
+import { monthOf, type Day } from '@/domain/numbers/days';
 import { ONE, whole } from '@/domain/numbers/decimal';
 import { compare } from '@/domain/numbers/ratio';
 import type { Countdown, ReminderStatus } from '@/domain/service-book/reminders';
+import { odometerAt, type Readings } from '@/domain/service-book/serviceReadings';
 import type { Formats } from '@/utils/formats';
+import { shortName } from '@/utils/text';
 import { translated } from '@/utils/translated';
 
 /** The smallest distance that is shown, so that nothing reads "over by 0 km". */
@@ -43,7 +45,11 @@ function target({ distance, time }: Countdown, formats: Formats): string | null 
   if (distance?.dueAt === null) return t`counts from your next fill-up`;
   if (time && (!distance || compare(time.inDays, distance.inDays) <= 0))
     return t`due ${{ date: formats.date(time.dueOn) }}`;
-  return distance && t`due at ${{ reading: formats.distance(distance.dueAt!) }}`;
+  if (!distance) return null;
+  const reading = formats.distance(distance.dueAt!);
+  return distance.likelyOn
+    ? t`due at ${reading}, about ${{ month: formats.month(monthOf(distance.likelyOn), 'long') }}`
+    : t`due at ${reading}`;
 }
 
 export function intervalText({ intervalDistance, intervalMonths: count }: Reminder, formats: Formats): string {
@@ -73,4 +79,17 @@ export function nextDueText({ distance, time, lacks }: Countdown, formats: Forma
   const date = time && formats.date(time.dueOn);
   if (reading) return date ? t`Next due at ${reading} or on ${date}` : t`Next due at ${reading}`;
   return date ? t`Next due on ${date}` : t`It counts from your next fill-up`;
+}
+
+/** What a service did to a fixed date. */
+export function renewalText(reminder: Reminder, before: Day, after: Day, formats: Formats): string {
+  const [title, date] = [shortName(reminder.title), formats.date(after)];
+  return before === after ? t`${title} is still due ${date}` : t`${title} is next due ${date}`;
+}
+
+/** One that was taken from the log says "about". */
+export function serviceReadingText(service: Service, readings: Readings, formats: Formats): string | null {
+  const reading = odometerAt(service, readings);
+  if (reading === null) return null;
+  return service.odometer === null ? t`about ${{ distance: formats.distance(reading) }}` : formats.distance(reading);
 }

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -9,8 +8,9 @@ import { Touchable } from '@/components/base/Touchable';
 import { useLogbook } from '@/contexts/LogbookContext';
 import type { Service } from '@/domain/log/records';
 import { exact } from '@/domain/numbers/decimal';
-import { odometerAt, type Readings } from '@/domain/service-book/serviceReadings';
+import type { Readings } from '@/domain/service-book/serviceReadings';
 import { clip, dotted, shortName } from '@/utils/text';
+import { serviceReadingText } from '@/wording/countdowns';
 
 interface Props {
   service: Service;
@@ -23,12 +23,9 @@ export function ServiceRow({ service, readings, style }: Props) {
   const navigation = useNavigation();
   const { listRow } = usePanelStyles();
   const { formats } = useLogbook();
-  const reading = odometerAt(service, readings);
   const title = shortName(service.title);
   const cost = service.cost && formats.money(exact(service.cost));
-  const where =
-    reading !== null &&
-    (service.odometer === null ? t`about ${{ distance: formats.distance(reading) }}` : formats.distance(reading));
+  const where = serviceReadingText(service, readings, formats);
   const detail = dotted(formats.date(service.date), where, clip(service.note ?? '', 200));
   return (
     <Touchable

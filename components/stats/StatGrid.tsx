@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText, Detail, Heading } from '@/components/base/AppText';
+import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
+import { MenuRow } from '@/components/base/MenuRow';
 import { Panel, usePanelStyles } from '@/components/base/Panel';
 import { PanelList } from '@/components/base/PanelList';
 import { DoubtsLine } from '@/components/doubts/DoubtsLine';
@@ -51,6 +54,7 @@ const COSTS = [
 ] as const;
 
 export function StatGrid() {
+  const navigation = useNavigation();
   const logbook = useLogbook();
   const readings = useServiceReadings();
   const stats = { ...describeStats(logbook), 'running-costs': runningCostsStat(logbook, readings) };
@@ -123,6 +127,13 @@ export function StatGrid() {
               {workingUnder([id], listRow)}
             </Fragment>
           ))}
+          <MenuRow
+            title={t`Add a cost`}
+            detail={t`Parking, tolls, insurance or a repair`}
+            icon={<Icon name="add" size={20} />}
+            style={listRow}
+            onPress={() => navigation.navigate('Service', {})}
+          />
         </PanelList>
         {below.length > 0 && <Heading>{t`From full tanks`}</Heading>}
         {cards(below)}

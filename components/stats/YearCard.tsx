@@ -11,6 +11,7 @@ import { Stepper } from '@/components/base/Stepper';
 import { Summaries, Summary } from '@/components/base/Summary';
 import { DoubtChip } from '@/components/doubts/DoubtChip';
 import { InUnit, UnitLabel } from '@/components/economy/EconomyText';
+import { PrintYearButton } from '@/components/reports/PrintYearButton';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { doubtIn } from '@/domain/doubts/openDoubts';
 import { costOf, yearsWithCosts } from '@/domain/service-book/runningCosts';
@@ -105,6 +106,7 @@ export function YearCard() {
       {doubt && <DoubtChip doubt={doubt} />}
       {spend !== null && <MonthBars year={year.name} />}
       <Button label={t`All years`} size="sm" onPress={() => navigation.navigate('Years')} />
+      <PrintYearButton year={year.name} isOnlyYear={years.length === 1} />
     </Panel>
   );
 }

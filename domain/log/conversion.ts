@@ -60,11 +60,12 @@ function convertInterval(interval: number, from: Units, to: Units): number {
 }
 
 export function convertReminder(reminder: Reminder, from: Units, to: Units): Reminder {
-  const { intervalDistance, firstDueOdometer } = reminder;
+  const { intervalDistance, firstDueOdometer, startOdometer } = reminder;
   return {
     ...reminder,
     intervalDistance: intervalDistance && convertInterval(intervalDistance, from, to),
     firstDueOdometer: firstDueOdometer && convertOdometer(firstDueOdometer, from, to),
+    startOdometer: startOdometer && convertOdometer(startOdometer, from, to),
   };
 }
 

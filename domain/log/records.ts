@@ -66,6 +66,9 @@ export interface Reminder extends Identity {
   /** When it is due until it has a service to count from. */
   readonly firstDueDate: Day | null;
   readonly firstDueOdometer: Decimal | null;
+  /** Where it counts from until it has a service, if the driver named none. With no reading, it takes the log's for that day. */
+  readonly startDate: Day | null;
+  readonly startOdometer: Decimal | null;
 }
 
 /** Work done on a vehicle, or another of its costs, such as insurance. */
@@ -73,6 +76,8 @@ export interface Service extends Identity {
   readonly vehicleId: string;
   /** The reminder that it restarted. */
   readonly reminderId: string | null;
+  /** The service that it was done along with, which has the visit's cost. */
+  readonly visitId: string | null;
   readonly title: string;
   readonly date: Day;
   /** Null unless the driver entered it. */
@@ -165,4 +170,22 @@ export function oldestFirst<Row extends Identity>(rows: readonly Row[]): Row[] {
 /** The vehicles that are not retired, oldest first. */
 export function inUse(vehicles: readonly Vehicle[]): Vehicle[] {
   return oldestFirst(vehicles.filter(({ isRetired }) => !isRetired));
+}
+
+/** A service with nothing but its date. */
+export function blankService(identity: Identity, vehicleId: string, date: Day): Service {
+  return {
+    ...identity,
+    vehicleId,
+    reminderId: null,
+    visitId: null,
+    title: '',
+    date,
+    odometer: null,
+    borrowsOdometer: false,
+    cost: null,
+    renewedUntil: null,
+    isConfirmed: false,
+    note: null,
+  };
 }

@@ -138,12 +138,15 @@ export function pairReminders(mine: readonly Reminder[], theirs: readonly Remind
   );
 }
 
+/** These mean something only beside other fields of the same record. */
+const NOT_GAINED = ['readingInFile', 'startDate', 'startOdometer', 'visitId'];
+
 /** A record with whatever only another has: a reading, a price, a cost, a name or the longer note. The same object if that is nothing. */
 export function withGains<Row extends object>(row: Row, other: Row): Row {
   const [own, given] = [row, other] as [Record<string, unknown>, Record<string, unknown>];
   let gains: Record<string, unknown> | undefined;
   for (const field in own) {
-    if (own[field] === given[field] || given[field] === null || field === 'readingInFile') continue;
+    if (own[field] === given[field] || given[field] === null || NOT_GAINED.includes(field)) continue;
     const isLongerNote = field === 'note' && String(given.note).includes(String(own.note));
     if (own[field] === null || isLongerNote) (gains ??= {})[field] = given[field];
   }

@@ -80,8 +80,9 @@ test('a reading that nobody entered is never used', () => {
 
 test.each([
   [{}, at(52000), 'dueSoon', 'service'],
-  [{ intervalMonths: 12, firstDueDate: '2026-06-01' }, at(52000), 'ok', null],
-  [{ firstDueDate: '2026-02-28' }, at(52000), 'overdue', null],
+  [{ intervalMonths: 12, firstDueDate: '2026-06-01' }, at(52000), 'dueSoon', 'service'],
+  [{ intervalMonths: 12, intervalDistance: null, firstDueDate: '2026-06-01' }, at(52000), 'ok', null],
+  [{ firstDueDate: '2026-02-28' }, at(52000), 'overdue', 'service'],
   [{ firstDueOdometer: '60000' }, at(52000), 'ok', null],
   [{ firstDueOdometer: '51999' }, at(52000), 'overdue', null],
   [{ firstDueOdometer: '60000' }, [], 'dueSoon', 'currentReading'],

@@ -1,10 +1,10 @@
-import { distanceTracked } from '@/domain/figures/figures';
 import { DAYS_TO_PROJECT } from '@/domain/figures/projection';
 import { jumpBetween } from '@/domain/log/jumps';
-import { byAge, servicesOf, type Reminder, type Service } from '@/domain/log/records';
+import { blankService, byAge, servicesOf, type Reminder, type Service } from '@/domain/log/records';
 import type { Reading } from '@/domain/log/validation';
-import { addMonths, daysBetween, type Day } from '@/domain/numbers/days';
+import { addMonths, dayFromNumber, dayNumber, daysBetween, type Day } from '@/domain/numbers/days';
 import { add, exact, subtract, whole, type Exact } from '@/domain/numbers/decimal';
+import { countLeading } from '@/domain/numbers/order';
 import { approximate, compare, dividedBy, ratio, ratioOf, type Ratio } from '@/domain/numbers/ratio';
 import { convert, type DistanceUnit } from '@/domain/numbers/units';
 
@@ -17,6 +17,7 @@ export type ReminderStatus = (typeof STATUSES)[number];
 
 const SOON_DAYS = 14;
 const SOON_SHARE = ratio(1, 10);
+const FURTHEST_DAYS = 3650;
 const ASSUMED_DAILY_KM = whole(40);
 /** What the bar spans for a first due date with no interval in months. */
 const ASSUMED_MONTHS = 12;
@@ -32,12 +33,13 @@ interface Dimension {
 
 export interface Countdown {
   readonly reminder: Reminder;
-  /** The one that it counts from. */
+  /** The one that it counts from, or its start. */
   readonly lastService: Service | undefined;
   /** Why it cannot count down: it has no service, its last service has no reading, or the vehicle has no reading. */
   readonly lacks: 'service' | 'lastReading' | 'currentReading' | null;
   /** `left` is negative once it is past, and `dueAt` is null until the first fill-up gives a reading to count from. */
-  readonly distance: (Dimension & { readonly left: Exact; readonly dueAt: Exact | null }) | null;
+  readonly distance:
+    (Dimension & { readonly left: Exact; readonly dueAt: Exact | null; readonly likelyOn: Day | null }) | null;
   readonly time: (Dimension & { readonly left: number; readonly dueOn: Day }) | null;
   readonly status: ReminderStatus;
   readonly dueInDays: Ratio;
@@ -61,12 +63,33 @@ function statusOf(isOverdue: boolean, isSoon: boolean): ReminderStatus {
   return isOverdue ? 'overdue' : isSoon ? 'dueSoon' : 'ok';
 }
 
-function dailyDistance({ history, distanceUnit }: CountdownContext): Ratio {
-  const tracked = distanceTracked(history);
-  const days = tracked ? daysBetween(tracked.from.date, tracked.to.date) : 0;
-  return tracked && days >= DAYS_TO_PROJECT
-    ? ratio(tracked.distance, whole(days))
-    : convert(ASSUMED_DAILY_KM, 'km', distanceUnit);
+/** Over the log's last year. Null until that has enough days. */
+function measuredDailyDistance({ history: { readings } }: Readings): Ratio | null {
+  const last = readings[readings.length - 1];
+  if (!last) return null;
+  const yearBefore = addMonths(last.date, -12);
+  const first = readings[countLeading(readings, ({ date }) => date < yearBefore)] ?? last;
+  const [distance, days] = [subtract(last.odometer, first.odometer), daysBetween(first.date, last.date)];
+  return days >= DAYS_TO_PROJECT && distance > 0 ? ratio(distance, whole(days)) : null;
+}
+
+/** Counted from the day of the highest reading. Null if that is guesswork, far off, or already past. */
+function likelyDay(left: Exact, context: CountdownContext): Day | null {
+  const daily = measuredDailyDistance(context);
+  if (!daily || left <= 0) return null;
+  const [stop, service] = [context.history.readings.at(-1)!, context.entered[0]];
+  const { date } = service && service.odometer > stop.odometer ? service : stop;
+  const days = approximate(dividedBy(ratioOf(left), daily));
+  const day = days <= FURTHEST_DAYS ? dayFromNumber(dayNumber(date) + Math.round(days)) : null;
+  return day && day >= context.today ? day : null;
+}
+
+/** Where a reminder that has no service began, in the shape of one. It is in no history. */
+export function startOf(reminder: Reminder, { history: { readings } }: Readings): Service | undefined {
+  const { id, createdAt, vehicleId, title, startDate: date, startOdometer: odometer } = reminder;
+  if (date === null) return undefined;
+  const borrowsOdometer = odometer === null && !!readings[0] && readings[0].date <= date;
+  return { ...blankService({ id, createdAt }, vehicleId, date), reminderId: id, title, odometer, borrowsOdometer };
 }
 
 /** The newest, unless the reminder goes by distance and another has a higher reading, since an odometer only goes up. */
@@ -96,7 +119,11 @@ function byDistance(reminder: Reminder, last: Service | undefined, context: Coun
     left,
     dueAt,
     status: statusOf(left < 0, compare(share, SOON_SHARE) <= 0),
-    inDays: dividedBy(ratioOf(left), dailyDistance(context)),
+    likelyOn: likelyDay(left, context),
+    inDays: dividedBy(
+      ratioOf(left),
+      measuredDailyDistance(context) ?? convert(ASSUMED_DAILY_KM, 'km', context.distanceUnit),
+    ),
     shareLeft: approximate(share),
   };
 }
@@ -129,7 +156,7 @@ function lackOf(
     if (lastService) return 'lastReading';
     if (reminder.firstDueOdometer !== null) return 'currentReading';
   }
-  return distance || time ? null : 'service';
+  return (reminder.intervalDistance && !distance) || (reminder.intervalMonths && !time) ? 'service' : null;
 }
 
 function doubtAbout(reminder: Reminder, context: CountdownContext): Countdown['doubt'] {
@@ -139,7 +166,7 @@ function doubtAbout(reminder: Reminder, context: CountdownContext): Countdown['d
 }
 
 export function countdownOf(reminder: Reminder, context: CountdownContext): Countdown {
-  const lastService = lastServiceOf(reminder, context);
+  const lastService = lastServiceOf(reminder, context) ?? startOf(reminder, context);
   const distance = byDistance(reminder, lastService, context);
   const time = byTime(reminder, lastService, context);
   const lacks = lackOf(reminder, { lastService, distance, time });

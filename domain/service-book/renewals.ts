@@ -11,37 +11,28 @@ export function nextRenewal(reminder: Reminder, services: readonly Service[]): D
   );
 }
 
-const DAYS_IN_MONTH = 30;
+const NEAR_DAYS = 45;
+const DAYS_IN_HALF_A_MONTH = 15;
 
-/** Whether two days are within a quarter of an interval, and so belong to one renewal. */
-export function areOfOneRenewal(a: Day, b: Day, { intervalMonths }: Reminder): boolean {
-  return Math.abs(daysBetween(a, b)) <= ((intervalMonths ?? 0) * DAYS_IN_MONTH) / 4;
+/** What a service on some day could do to a fixed date. */
+export interface Renewal {
+  readonly dueOn: Day;
+  /** On by whole intervals, until it is after the service. */
+  readonly movesTo: Day;
+  /** From 45 days before the date, or half the interval if that is less. Only then does it move unasked. */
+  readonly isNear: boolean;
 }
 
-/**
- * The date that a service moves it on to: by whole intervals, until it is after the service. Null for one that belongs to
- * the renewal before, by being nearer that. Mark done counts however early it is, unless that renewal has only just been made.
- */
-export function renewalBy(
-  service: Service,
-  reminder: Reminder,
-  services: readonly Service[],
-  { isMarkDone = false } = {},
-): Day | null {
+/** Null for a reminder with no fixed date. `others` are the services besides this one. */
+export function renewalOn(day: Day, reminder: Reminder, others: readonly Service[]): Renewal | null {
   if (!reminder.isFixedDate) return null;
   const [first, months] = [reminder.firstDueDate!, reminder.intervalMonths!];
-  const others = servicesOf(services, reminder).filter(({ id }) => id !== service.id);
-  const due = nextRenewal(reminder, others);
+  const dueOn = nextRenewal(reminder, others);
   // Counted from the first date, so that the 31st comes back after February.
-  const monthsToDue = wholeMonthsBetween(firstOf(monthOf(first)), due);
+  const monthsToDue = wholeMonthsBetween(firstOf(monthOf(first)), dueOn);
   const after = (intervals: number) => addMonths(first, monthsToDue + intervals * months);
-
-  const { date } = service;
-  const renewals = others.filter(({ renewedUntil }) => renewedUntil !== null);
-  const isNearerLast = daysBetween(after(-1), date) < daysBetween(date, due);
-  const isJustRenewed = renewals.some((other) => areOfOneRenewal(other.date, date, reminder));
-  if (renewals.some((other) => other.date === date) || (isNearerLast && (isJustRenewed || !isMarkDone))) return null;
   let intervals = 1;
-  while (after(intervals) <= date && after(intervals) < after(intervals + 1)) intervals++;
-  return after(intervals);
+  while (after(intervals) <= day && after(intervals) < after(intervals + 1)) intervals++;
+  const isNear = daysBetween(day, dueOn) <= Math.min(NEAR_DAYS, months * DAYS_IN_HALF_A_MONTH);
+  return { dueOn, movesTo: after(intervals), isNear };
 }

@@ -5,9 +5,18 @@ import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecords } from '@/contexts/StoreContext';
 import { useToday } from '@/contexts/TodayContext';
-import { byId, isSameText, ofVehicle, servicesOf, type Reminder, type Service } from '@/domain/log/records';
-import { lastServiceOf } from '@/domain/service-book/reminders';
-import { renewalBy } from '@/domain/service-book/renewals';
+import {
+  blankService,
+  byId,
+  isSameText,
+  ofVehicle,
+  servicesOf,
+  type Reminder,
+  type Service,
+} from '@/domain/log/records';
+import { toDecimal } from '@/domain/numbers/decimal';
+import { lastServiceOf, startOf } from '@/domain/service-book/reminders';
+import { renewalOn } from '@/domain/service-book/renewals';
 import { doubtAboutFirstDue, doubtAboutService } from '@/domain/service-book/serviceDoubts';
 import { odometerAt } from '@/domain/service-book/serviceReadings';
 import { createReminderForm, type ReminderDraft, type ReminderValues } from '@/services/forms/reminderForm';
@@ -15,7 +24,6 @@ import { borrowingIfBlank } from '@/services/forms/whenDone';
 import { countdownContextOf } from '@/services/store/derive';
 import {
   atCurrentOdometer,
-  blankService,
   deleteReminder,
   saveReminder,
   saveWithoutServices,
@@ -48,7 +56,8 @@ export function useReminderEditor(id: string | undefined) {
   });
   const services = servicesOf(context.services, identity);
   const last = stored && lastServiceOf(stored, context);
-  const service = last ?? atCurrentOdometer(blank, context);
+  const start = stored && startOf(stored, context);
+  const service = last ?? (start ? { ...start, id: blank.id, title: '' } : atCurrentOdometer(blank, context));
   const rules = createReminderForm({ identity, stored, service, readings: context, locale, today });
 
   async function planForgetting(draft: ReminderDraft): Promise<Plan | null> {
@@ -65,7 +74,8 @@ export function useReminderEditor(id: string | undefined) {
     const date = edited.date === service.date ? today() : edited.date;
     const odometer = edited.odometer === service.odometer ? null : edited.odometer;
     const added = { ...blank, reminderId: reminder.id, title: reminder.title, date, odometer };
-    const renewedUntil = keepsRenewals ? renewalBy(added, reminder, services, { isMarkDone: true }) : null;
+    const renewal = keepsRenewals && renewalOn(date, reminder, services);
+    const renewedUntil = renewal && renewal.isNear ? renewal.movesTo : null;
     return { ...(reminder.intervalDistance ? borrowingIfBlank(added, context, today()) : added), renewedUntil };
   }
 
@@ -85,12 +95,19 @@ export function useReminderEditor(id: string | undefined) {
     return saved.date !== last.date || saved.odometer !== last.odometer ? t`Last service corrected` : undefined;
   }
 
+  /** A start takes the log's reading as of when its reminder was made. One that is given later keeps the reading itself. */
+  function startingAt(when: Service, reminder: Reminder): Reminder {
+    const reading = stored && !start ? odometerAt(when, context) : null;
+    return { ...reminder, startDate: when.date, startOdometer: reading === null ? when.odometer : toDecimal(reading) };
+  }
+
   async function planSave(draft: ReminderDraft): Promise<Plan | null> {
     const { reminder, lastDone } = draft;
     if (lastDone === null) return { edit: saveReminder(draft) };
     if (lastDone === 'unknown') return planForgetting(draft);
     const earlier = context.services.filter((row) => row.reminderId === null && isSameText(row.title, reminder.title));
-    if (!last && earlier[0] && lastDone.date === service.date && lastDone.odometer === service.odometer) {
+    if (!last && lastDone.date === service.date && lastDone.odometer === service.odometer) {
+      if (start || !earlier[0]) return { edit: saveReminder({ ...draft, reminder: startingAt(lastDone, reminder) }) };
       const answer = await ask(countFromQuestion(earlier[0], formats));
       if (answer !== 'today') return answer && { edit: saveWithServices(reminder, earlier) };
     }

@@ -4,14 +4,17 @@ import { useState } from 'react';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
-import { byId, ofVehicle, oldestFirst, type Service } from '@/domain/log/records';
+import { blankService, byId, ofVehicle, oldestFirst, type Service } from '@/domain/log/records';
+import { nextRenewal } from '@/domain/service-book/renewals';
 import { doubtAboutService } from '@/domain/service-book/serviceDoubts';
-import { createServiceForm } from '@/services/forms/serviceForm';
+import { createServiceForm, type ServiceValues } from '@/services/forms/serviceForm';
+import { applyChanges } from '@/services/storage/changes';
 import { countdownContextOf } from '@/services/store/derive';
-import { blankService, deleteService, saveService } from '@/services/store/edits/reminders';
+import { deleteService, saveVisit } from '@/services/store/edits/reminders';
 import { identityOf } from '@/services/store/identity';
 import { today } from '@/utils/clock';
-import { sentences, shortName } from '@/utils/text';
+import { dotted, sentences, shortName } from '@/utils/text';
+import { renewalText } from '@/wording/countdowns';
 
 import { useEditor, type Plan } from './useEditor';
 import { useServiceCheck } from './useServiceCheck';
@@ -24,7 +27,8 @@ export function useServiceEditor(id: string | undefined) {
 
   const [{ stored, reminders, context, rules }] = useState(() => {
     const { records } = store;
-    const stored = byId(records.services, id);
+    const opened = byId(records.services, id);
+    const stored = byId(records.services, opened?.visitId) ?? opened;
     const service = stored ?? blankService(identityOf(), vehicle.id, today());
     const reminders = oldestFirst(ofVehicle(records.reminders, vehicle.id));
     const context = countdownContextOf(records, vehicle, today());
@@ -32,9 +36,21 @@ export function useServiceEditor(id: string | undefined) {
     return { stored, reminders, context, rules };
   });
 
-  async function planSave(edited: Service): Promise<Plan | null> {
+  async function planSave(edited: Service, form: { getValues(): ServiceValues }): Promise<Plan | null> {
     const checked = await check(edited, doubtAboutService(edited, reminders, context));
-    return checked && { edit: saveService(checked), notice: stored ? t`Service changed` : t`Service added` };
+    if (!checked) return null;
+    const alongWith = rules.servicesAlongWith(checked, form.getValues(), identityOf);
+    const edit = saveVisit(checked, alongWith);
+    const after = applyChanges(store.records, edit(store.records)).services;
+    const named = [
+      rules.reminderNamedBy(form.getValues()),
+      ...alongWith.map(({ reminderId }) => byId(reminders, reminderId)),
+    ];
+    const dates = named.map(
+      (one) =>
+        one?.isFixedDate && renewalText(one, nextRenewal(one, context.services), nextRenewal(one, after), formats),
+    );
+    return { edit, notice: dotted(stored ? t`Service changed` : t`Service added`, ...dates) };
   }
 
   async function planDelete(service: Service): Promise<Plan | null> {
@@ -42,6 +58,7 @@ export function useServiceEditor(id: string | undefined) {
     const text = sentences(
       t`“${{ title: shortName(service.title) }}”, ${{ date: formats.date(service.date) }}.`,
       effect,
+      rules.defaults.alsoDone.length > 0 && t`What was also done at this visit is deleted too.`,
     );
     const isSure = await confirm(t`Delete this service?`, text, t`Delete`);
     return isSure ? { edit: deleteService(service.id), notice: t`Service deleted` } : null;

@@ -13,7 +13,7 @@ import { createFormats } from '@/utils/formats';
 import { translated } from '@/utils/translated';
 import { shownVehicleNames } from '@/utils/vehicleNames';
 import { unitChangeQuestion } from '@/wording/questions/unitChange';
-import { deleteVehicleQuestion, retirementNotice } from '@/wording/questions/vehicles';
+import { currencyQuestion, deleteVehicleQuestion, retirementNotice } from '@/wording/questions/vehicles';
 
 import { useEditor, type Plan } from './useEditor';
 
@@ -31,6 +31,8 @@ export function useVehicleEditor(id: string | undefined) {
   });
 
   async function planSave(draft: VehicleDraft): Promise<Plan | null> {
+    const relabelling = stored && currencyQuestion(store.records, stored, draft, locale);
+    if (relabelling && !(await ask(relabelling))) return null;
     const question = stored && unitChangeQuestion(store.records, stored, draft, locale);
     const notice = stored && stored.isRetired !== draft.isRetired ? retirementNotice(draft) : undefined;
     if (!question) return { edit: saveVehicle(draft, 'reinterpret'), notice };

@@ -3,16 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useLogbook } from '@/contexts/LogbookContext';
+import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
 import { byId, type Reminder } from '@/domain/log/records';
 import type { Countdown } from '@/domain/service-book/reminders';
 import { nextRenewal } from '@/domain/service-book/renewals';
 import { odometerAt } from '@/domain/service-book/serviceReadings';
 import { countdownContextOf } from '@/services/store/derive';
-import { markDone } from '@/services/store/edits/reminders';
+import { markDone, renewalAmong } from '@/services/store/edits/reminders';
 import { identityOf } from '@/services/store/identity';
 import { today } from '@/utils/clock';
 import { shortName } from '@/utils/text';
+import { earlyRenewalQuestion } from '@/wording/questions/services';
 
 import { useWrites } from './useWrites';
 
@@ -23,6 +25,7 @@ export function useMarkDone(countdowns: readonly Countdown[]) {
   const store = useStore();
   const navigation = useNavigation();
   const { vehicle, formats } = useLogbook();
+  const { ask } = useOverlay();
   const { commit, offerUndo } = useWrites();
   const [held, setHeld] = useState<{ order: string[]; doneId: string } | null>(null);
   useEffect(() => {
@@ -35,9 +38,12 @@ export function useMarkDone(countdowns: readonly Countdown[]) {
 
   async function onDone(reminder: Reminder): Promise<void> {
     const { id: reminderId } = reminder;
+    const renewal = renewalAmong(store.records.services, reminder, today());
+    const answer = !renewal || renewal.isNear ? 'move' : await ask(earlyRenewalQuestion(reminder, renewal, formats));
+    if (!answer) return;
     setHeld({ order: rows.map(({ reminder }) => reminder.id), doneId: reminderId });
     const identity = identityOf();
-    const stored = await commit(markDone(identity, reminderId, today()));
+    const stored = await commit(markDone(identity, reminderId, today(), answer === 'move' ? renewal?.movesTo : null));
     if (!stored) return setHeld(null);
     const { records } = store;
     const context = countdownContextOf(records, vehicle, today());

@@ -26,7 +26,7 @@ export function useInstall() {
     ? { isUrgent: false, why: t`Opens from your home screen, and works offline`, start: () => void way.prompt() }
     : {
         isUrgent: true,
-        why: t`In a browser tab, your log can be erased after a week unused`,
+        why: t`Installing keeps your log safe. In a browser tab, it can be erased after a week unused.`,
         start: () => void showSteps(),
       };
 }

@@ -7,6 +7,7 @@ import { useOverlay } from '@/contexts/OverlayContext';
 import { useStore } from '@/contexts/StoreContext';
 import { useWrites } from '@/hooks/log/useWrites';
 import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
+import { forgetPrinted } from '@/services/printing/printer';
 import { removePrivateFiles } from '@/services/recovery/earlierCopies';
 import { deleteEverything } from '@/services/store/edits/everything';
 import { readBackup } from '@/services/transfer/backup/read';
@@ -15,6 +16,7 @@ import type { ChosenFile, FileSource } from '@/services/transfer/chosenFile';
 import { removeSharedCopies } from '@/services/transfer/files';
 import { explainFailure, unchanged } from '@/wording/failures';
 import { contentsOf, lastChanceQuestion } from '@/wording/questions/backups';
+
 
 import { useFiles } from './useFiles';
 import { useRestore } from './useRestore';
@@ -71,6 +73,7 @@ export function useDataActions() {
     // The copies go first too, so that closing the app half-way leaves none behind a log that looks deleted.
     const copiesGone = removePrivateFiles().then(ignore, ignore);
     if (!(await commit(deleteEverything, unchanged(), copiesGone))) return;
+    forgetPrinted();
     await Promise.all([removeSharedCopies(), removePrivateFiles()]).then(
       () => notify({ tone: 'good', text: t`All data deleted` }),
       (error: unknown) =>

@@ -115,6 +115,8 @@ export function createReminderForm({ identity, stored, ...options }: Options) {
       isFixedDate,
       firstDueDate,
       firstDueOdometer: dueAt === null ? null : toDecimal(dueAt),
+      startDate: null,
+      startOdometer: null,
     };
     return { reminder, lastDone: linked(lastDone, reminder), keepsRenewals: keepsRenewals(values) };
   };

@@ -1,8 +1,9 @@
 import type { Currency } from '@/domain/log/currencies';
-import { byId, isSameText, type Reminder, type Service } from '@/domain/log/records';
+import { blankService, byId, isSameText, type Identity, type Reminder, type Service } from '@/domain/log/records';
+import { isDay } from '@/domain/numbers/days';
 import { exact, toMoney, type Money } from '@/domain/numbers/decimal';
 import { ratioOf, round } from '@/domain/numbers/ratio';
-import { areOfOneRenewal, renewalBy } from '@/domain/service-book/renewals';
+import { renewalAmong } from '@/services/store/edits/reminders';
 import type { Formats } from '@/utils/formats';
 import { readText } from '@/utils/typedFields';
 import { readTypedPrice } from '@/utils/typedNumber';
@@ -16,7 +17,10 @@ export interface ServiceValues extends WhenDoneValues {
   note: string;
   /** The reminder that was last chosen among the suggestions. */
   chosenId: string;
-  restartsReminder: boolean;
+  /** Null until the driver has used its switch. */
+  restartsReminder: boolean | null;
+  /** The ids of other reminders. */
+  alsoDone: string[];
 }
 
 interface Options extends WhenDoneOptions {
@@ -30,6 +34,7 @@ interface Options extends WhenDoneOptions {
 export function createServiceForm({ reminders, formats, currency, ...options }: Options) {
   const { service, readings, locale, today } = options;
   const stored = byId(readings.services, service.id);
+  const alongWith = readings.services.filter(({ visitId }) => visitId === service.id);
   const whenDone = whenDoneFields(options);
   const defaults: ServiceValues = {
     ...whenDone.defaults,
@@ -37,7 +42,8 @@ export function createServiceForm({ reminders, formats, currency, ...options }: 
     cost: service.cost === null ? '' : formats.typedPrice(ratioOf(exact(service.cost))),
     note: service.note ?? '',
     chosenId: service.reminderId ?? '',
-    restartsReminder: !stored || stored.reminderId !== null,
+    restartsReminder: null,
+    alsoDone: alongWith.flatMap(({ reminderId }) => reminderId ?? []),
   };
 
   /** The one that was chosen, while the title still names it or what it was; or else one with this title. */
@@ -48,11 +54,44 @@ export function createServiceForm({ reminders, formats, currency, ...options }: 
     return reminders.find((other) => isSameText(other.title, title.trim()));
   }
 
-  /** A small correction of its date leaves a renewal as it was. */
-  function renewalOf(edited: Service, reminder: Reminder | undefined) {
-    if (!reminder) return null;
-    const isKept = stored?.reminderId === reminder.id && areOfOneRenewal(stored.date, edited.date, reminder);
-    return isKept ? stored.renewedUntil : renewalBy(edited, reminder, readings.services);
+  /** As the driver chose, or as it is stored. Otherwise it does, unless the reminder has a fixed date that is not near. */
+  function restarts(
+    reminder: Reminder,
+    { restartsReminder, title, date }: Pick<ServiceValues, 'restartsReminder' | 'title' | 'date'>,
+  ): boolean {
+    if (restartsReminder !== null) return restartsReminder;
+    if (stored?.reminderId === reminder.id) return !reminder.isFixedDate || stored.renewedUntil !== null;
+    if (stored?.reminderId === null && title === stored.title) return false;
+    return renewalAmong(readings.services, reminder, isDay(date) ? date : today(), service.id)?.isNear ?? true;
+  }
+
+  /** A renewal that is stored stays as it is. */
+  function restarting(reminder: Reminder, edited: Service, before: Service | undefined): Service {
+    const kept = before?.reminderId === reminder.id ? before.renewedUntil : null;
+    const renewedUntil = kept ?? renewalAmong(readings.services, reminder, edited.date, edited.id)?.movesTo ?? null;
+    return { ...edited, reminderId: reminder.id, renewedUntil };
+  }
+
+  /** A service for each other reminder that was done at this visit. The cost stays with the first. */
+  function servicesAlongWith(main: Service, { alsoDone }: ServiceValues, newIdentity: () => Identity): Service[] {
+    const { id: visitId, vehicleId, date, odometer, borrowsOdometer, isConfirmed } = main;
+    const isAsStored = stored?.date === date && stored.odometer === odometer;
+    const done = reminders
+      .filter(({ id }) => alsoDone.includes(id) && id !== main.reminderId)
+      .map((reminder) => {
+        const before = alongWith.find(({ reminderId }) => reminderId === reminder.id);
+        if (before && isAsStored) return before;
+        const row = before ?? { ...blankService(newIdentity(), vehicleId, date), title: reminder.title, visitId };
+        const dated = restarting(reminder, { ...row, date, odometer, borrowsOdometer, isConfirmed }, before);
+        return reminder.intervalDistance ? borrowingIfBlank(dated, readings, today()) : dated;
+      });
+    // One whose reminder has been deleted has no switch, and stays.
+    return [
+      ...done,
+      ...alongWith
+        .filter(({ reminderId }) => reminderId === null)
+        .map((row) => (isAsStored ? row : { ...row, date, odometer })),
+    ];
   }
 
   function readCost(text: string, report: ReportError): Money | null | undefined {
@@ -76,23 +115,30 @@ export function createServiceForm({ reminders, formats, currency, ...options }: 
 
   const read: FormReader<ServiceValues, Service> = (values, errorOn) => {
     const title = readText(values.title, 'title', errorOn('title'), stored?.title);
-    const reminder = values.restartsReminder ? reminderNamedBy(values) : undefined;
+    const named = reminderNamedBy(values);
+    const reminder = named && restarts(named, values) ? named : undefined;
     const needsReading = !!reminder?.intervalDistance;
     const dated = whenDone.reader(needsReading)(values, errorOn);
     const cost = readCost(values.cost, errorOn('cost'));
     const note = readText(values.note, 'note', errorOn('note'), service.note);
     if (title === undefined || !dated || cost === undefined || note === undefined) return undefined;
 
-    const edited = { ...dated, title, cost, note: note || null, reminderId: reminder?.id ?? null };
-    const isSameOccasion = stored?.date === edited.date && stored.reminderId === edited.reminderId;
-    if (isSameOccasion && values.odometer === defaults.odometer) return edited;
-    return {
-      ...(needsReading ? borrowingIfBlank(edited, readings, today()) : edited),
-      renewedUntil: renewalOf(edited, reminder),
-    };
+    const edited = { ...dated, title, cost, note: note || null };
+    // Mark done can restart a distance and leave a fixed date where it is.
+    if (!reminder)
+      return values.restartsReminder === null && named && named.id === stored?.reminderId
+        ? edited
+        : { ...edited, reminderId: null, renewedUntil: null };
+    const isSameOccasion =
+      stored?.date === edited.date && stored.reminderId === reminder.id && values.odometer === defaults.odometer;
+    return restarting(
+      reminder,
+      needsReading && !isSameOccasion ? borrowingIfBlank(edited, readings, today()) : edited,
+      stored,
+    );
   };
 
-  return { defaults, read, reminderNamedBy };
+  return { defaults, read, reminderNamedBy, restarts, servicesAlongWith };
 }
 
 export type ServiceForm = ReturnType<typeof createServiceForm>;

@@ -89,6 +89,8 @@ export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } =
       isFixedDate: FLAG,
       firstDueDate: orNull(DAY),
       firstDueOdometer: orNull(NOT_NEGATIVE),
+      startDate: orNull(DAY),
+      startOdometer: orNull(NOT_NEGATIVE),
       createdAt,
     },
     together: {
@@ -105,6 +107,7 @@ export const TABLES: { readonly [Name in TableName]: TableSchema<Rows[Name]> } =
       id: ID,
       vehicleId: ID,
       reminderId: withStandIn(orNull(ID), null),
+      visitId: withStandIn(orNull(ID), null),
       title: withStandIn(TEXT, 'Service'),
       date: DAY,
       odometer: orNull(NOT_NEGATIVE),

@@ -26,9 +26,11 @@ function fromVersion2({ vehicles, reminders, services, ...rest }: LooseTables): 
   };
 }
 
-function fromVersion3({ fillUps, ...rest }: LooseTables): LooseTables {
+function fromVersion3({ fillUps, reminders, services, ...rest }: LooseTables): LooseTables {
   return {
     ...rest,
+    reminders: reminders?.map((row) => ({ startDate: null, startOdometer: null, ...row })),
+    services: services?.map((row) => ({ visitId: null, ...row })),
     fillUps: fillUps?.map((row) => ({
       ...row,
       fuel: row.fuel ?? null,

@@ -35,6 +35,9 @@ export const TO_VERSION_4 = [
   'ALTER TABLE fillUps ADD COLUMN fuel TEXT',
   'ALTER TABLE fillUps ADD COLUMN station TEXT',
   'ALTER TABLE fillUps ADD COLUMN readingInFile TEXT',
+  'ALTER TABLE reminders ADD COLUMN startDate TEXT',
+  'ALTER TABLE reminders ADD COLUMN startOdometer TEXT',
+  'ALTER TABLE services ADD COLUMN visitId TEXT',
   'ALTER TABLE settings DROP COLUMN newestLostAt',
   "ALTER TABLE settings ADD COLUMN deletedIds TEXT NOT NULL DEFAULT '[]'",
 ];

@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 
-import type { Service } from '@/domain/log/records';
+import type { Reminder, Service } from '@/domain/log/records';
 import { exact } from '@/domain/numbers/decimal';
 import type { Countdown } from '@/domain/service-book/reminders';
+import type { Renewal } from '@/domain/service-book/renewals';
 import type { ServiceDoubt } from '@/domain/service-book/serviceDoubts';
 import type { Formats } from '@/utils/formats';
 import { sentences, shortName } from '@/utils/text';
@@ -124,5 +125,21 @@ export function forgetServicesQuestion(count: number, formats: Formats): Questio
       { key: 'delete', label: t`Delete from the history`, look: 'danger' },
     ],
     dismiss: t`Go back`,
+  };
+}
+
+/** For Mark done, while a fixed date is not yet near. */
+export function earlyRenewalQuestion(
+  { title }: Reminder,
+  { dueOn, movesTo }: Renewal,
+  formats: Formats,
+): Question<'move' | 'keep'> {
+  return {
+    title: t`Already renewed?`,
+    paragraphs: [{ text: t`“${{ title: shortName(title) }}” is not due until ${{ date: formats.date(dueOn) }}.` }],
+    answers: [
+      { key: 'move', label: t`Yes, next due ${{ date: formats.date(movesTo) }}` },
+      { key: 'keep', label: t`No, record it and keep the date` },
+    ],
   };
 }

@@ -1,6 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { ofVehicle, type Records, type Vehicle } from '@/domain/log/records';
+import { exact } from '@/domain/numbers/decimal';
+import { createFormats } from '@/utils/formats';
 import type { Locale } from '@/utils/locale';
 import { sentences, shortName } from '@/utils/text';
 import { shownVehicleNames } from '@/utils/vehicleNames';
@@ -39,5 +41,31 @@ export function deleteVehicleQuestion(
       { key: 'delete', label: t`Delete`, look: 'danger' },
       ...(mayRetire ? [{ key: 'retire', label: t`Retire it instead` } as const] : []),
     ],
+  };
+}
+
+/** Null unless the symbol changes on a vehicle that has money in its log. */
+export function currencyQuestion(
+  records: Records,
+  before: Vehicle,
+  { currency }: Pick<Vehicle, 'currency'>,
+  locale: Locale,
+): Question<'change'> | null {
+  const amounts = [
+    ...ofVehicle(records.services, before.id).map(({ cost }) => cost),
+    ...ofVehicle(records.fillUps, before.id).map(({ totalCost }) => totalCost),
+  ];
+  const sample = amounts.filter((amount) => amount !== null).pop();
+  if (currency === before.currency || !sample) return null;
+  const money = (vehicle: Vehicle) => createFormats(locale, vehicle).money(exact(sample));
+  return {
+    title: t`Amounts are not converted`,
+    paragraphs: [
+      {
+        text: t`Only the symbol changes, in this vehicle’s whole log: ${{ before: money(before) }} becomes ${{ after: money({ ...before, currency }) }}.`,
+      },
+    ],
+    answers: [{ key: 'change', label: t`Change the symbol` }],
+    dismiss: t`Go back`,
   };
 }

@@ -2,13 +2,13 @@ import { staysConfirmed } from '@/domain/doubts/confirmation';
 import { newDoubts } from '@/domain/doubts/doubts';
 import { leavingMarkBehind, marksToClear, successorOf } from '@/domain/doubts/missedMarks';
 import { paymentsMovedWith } from '@/domain/log/placement';
-import { byId, type FillUp, type Records } from '@/domain/log/records';
+import { blankService, byId, type FillUp, type Records } from '@/domain/log/records';
 import { odometerOf } from '@/domain/log/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
 import { allDoubtsOf, historyOf } from '@/services/store/derive';
 import { followedBy, type Edit } from '@/services/store/edit';
 
-import { blankService, saveService } from './reminders';
+import { saveService } from './reminders';
 
 /** Wraps an edit of fill-ups. One whose numbers it changes must be confirmed again, unless its doubts are the same ones. */
 export function recheckingConfirmed(edit: Edit): Edit {

@@ -1,11 +1,11 @@
-import { byId, servicesOf, type Identity, type Reminder, type Service } from '@/domain/log/records';
+import { blankService, byId, servicesOf, type Identity, type Reminder, type Service } from '@/domain/log/records';
 import type { Day } from '@/domain/numbers/days';
 import { toDecimal } from '@/domain/numbers/decimal';
 import type { CountdownContext } from '@/domain/service-book/reminders';
-import { renewalBy } from '@/domain/service-book/renewals';
+import { renewalOn, type Renewal } from '@/domain/service-book/renewals';
 import { currentOdometer } from '@/domain/service-book/serviceReadings';
 import { put, remove } from '@/services/storage/changes';
-import type { Edit } from '@/services/store/edit';
+import { followedBy, type Edit } from '@/services/store/edit';
 
 /** `lastDone` is the service that its editor showed. A fixed date that is given afresh stands, whatever had moved it on. */
 export function saveReminder(
@@ -54,23 +54,6 @@ export function deleteReminder(id: string): Edit {
   return () => [remove('reminders', id)];
 }
 
-/** A service with nothing but its date. */
-export function blankService(identity: Identity, vehicleId: string, date: Day): Service {
-  return {
-    ...identity,
-    vehicleId,
-    reminderId: null,
-    title: '',
-    date,
-    odometer: null,
-    borrowsOdometer: false,
-    cost: null,
-    renewedUntil: null,
-    isConfirmed: false,
-    note: null,
-  };
-}
-
 /** A blank service at the current odometer. With no fill-up to borrow that from, it has the highest reading entered, if any. */
 export function atCurrentOdometer(service: Service, context: CountdownContext): Service {
   if (context.history.readings.length > 0) return { ...service, borrowsOdometer: true };
@@ -84,20 +67,33 @@ function isBare(service: Service, { id, title }: Reminder, day: Day): boolean {
   return reminderId === id && date === day && service.title === title && borrowsOdometer && !note && !cost;
 }
 
-/** Pressing Mark done twice on one day leaves one service. */
-export function markDone(identity: Identity, reminderId: string, today: Day): Edit {
-  return ({ reminders, services }) => {
-    const reminder = byId(reminders, reminderId);
+/** What a service on that day could do to a fixed date, if it takes the place of the day's plain Mark done. */
+export function renewalAmong(
+  services: readonly Service[],
+  reminder: Reminder,
+  day: Day,
+  ownId?: string,
+): Renewal | null {
+  return renewalOn(
+    day,
+    reminder,
+    services.filter((other) => other.id !== ownId && !isBare(other, reminder, day)),
+  );
+}
+
+/** Pressing Mark done twice on one day leaves one service. `renewedUntil` is where it moves a fixed date to. */
+export function markDone(identity: Identity, reminderId: string, today: Day, renewedUntil: Day | null = null): Edit {
+  return (records) => {
+    const reminder = byId(records.reminders, reminderId);
     if (!reminder) return [];
     const { vehicleId, title } = reminder;
-    const isRepeat = (other: Service) => isBare(other, reminder, today);
-    const own = servicesOf(services, reminder);
-    const done = { ...blankService(identity, vehicleId, today), reminderId, title, borrowsOdometer: true };
-    const kept = own.filter((other) => !isRepeat(other));
-    return [
-      remove('services', ...own.filter(isRepeat).map(({ id }) => id)),
-      put('services', [{ ...done, renewedUntil: renewalBy(done, reminder, kept, { isMarkDone: true }) }]),
-    ];
+    return saveService({
+      ...blankService(identity, vehicleId, today),
+      reminderId,
+      title,
+      borrowsOdometer: true,
+      renewedUntil,
+    })(records);
   };
 }
 
@@ -114,6 +110,20 @@ export function saveService(service: Service): Edit {
   };
 }
 
+/** With the other reminders' services that were done at the same visit. */
+export function saveVisit(service: Service, alongWith: readonly Service[]): Edit {
+  return [service, ...alongWith]
+    .map(saveService)
+    .reduce((first, next) => followedBy(first, next), deleteAlongWith(service.id));
+}
+
+function deleteAlongWith(id: string): Edit {
+  return ({ services }) => [
+    remove('services', ...services.filter(({ visitId }) => visitId === id).map((row) => row.id)),
+  ];
+}
+
+/** And whatever was done along with it. */
 export function deleteService(id: string): Edit {
-  return () => [remove('services', id)];
+  return followedBy(deleteAlongWith(id), () => [remove('services', id)]);
 }

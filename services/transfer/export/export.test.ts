@@ -14,9 +14,9 @@ import { deviceLocale } from '@/testing/locales';
 import { AWKWARD_TEXTS, fillUp, records, service, vehicle } from '@/testing/records';
 import { createLocale } from '@/utils/locale';
 
-import { servicesFile } from './servicesFile';
 import { datesOfYear } from './csv';
 import { exportFile, writeExport } from './exportFile';
+import { servicesFile } from './servicesFile';
 
 const ALL = { vehicleId: null, dates: null };
 

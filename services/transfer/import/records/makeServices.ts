@@ -1,10 +1,9 @@
 import { convertService } from '@/domain/log/conversion';
 import { measuredTank, namesOtherTank, tankKindOf, type TankKind } from '@/domain/log/otherTanks';
 import { pricesFor, totalOf } from '@/domain/log/price';
-import type { Service } from '@/domain/log/records';
+import { blankService, type Service } from '@/domain/log/records';
 import { amountProblem, dayProblem, TEXT_LIMITS, wellFormed, type AmountKind } from '@/domain/log/validation';
 import { toDecimal, toMoney, type Exact } from '@/domain/numbers/decimal';
-import { blankService } from '@/services/store/edits/reminders';
 import { UNITS } from '@/services/transfer/export/format';
 import { isBlank, isGarbled } from '@/services/transfer/import/cells/cells';
 import type { ImportContext } from '@/services/transfer/import/context';
