@@ -29,7 +29,7 @@ export function DoubtsReview() {
         <EmptyState
           icon="checkmark-circle-outline"
           title={t`Nothing left to check`}
-          text={t`No figure rests on a doubt.`}
+          text={t`All your fill-ups look right.`}
           action={{ label: t`Done`, onPress: () => navigation.goBack() }}
         />
       </ScreenFrame>

@@ -189,12 +189,12 @@ test('one vehicle’s backup is saved from its editor, and does not count as the
   ]);
 });
 
-test('the Log says when 20 fill-ups are in no backup, until one is saved, and a cancelled share can be taken back', async () => {
+test('the Log says when 20 fill-ups are not backed up, until one is saved, and a cancelled share can be taken back', async () => {
   await launch(records({ fillUps: steady(20).map((row, i) => ({ ...row, date: `2026-03-${10 + i}` })) }));
-  await share('20 fill-ups are in no backup');
+  await share("20 fill-ups aren't backed up");
   expect(screen.queryByTestId('backup-reminder')).toBeNull();
   await press('I didn’t save it');
-  expect(shows('20 fill-ups are in no backup')).toBe(true);
+  expect(shows("20 fill-ups aren't backed up")).toBe(true);
   await press('Dismiss the backup reminder');
   expect(screen.queryByTestId('backup-reminder')).toBeNull();
 });

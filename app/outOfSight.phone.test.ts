@@ -96,3 +96,11 @@ test('once the Log is uncovered, its view is put where the list has drawn its ro
   fireEvent(screen.getByTestId('log-summary'), 'appear');
   expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ x: 0, y: 2000, animated: false }]]);
 });
+
+test('the Log shows its most pressing line, and the others when asked', async () => {
+  await launch(records({ fillUps: weekly(40, 30, 30, 30, 10), reminders: [reminder({ lastDone: null })] }));
+  const shown = () => ['doubts', 'due-reminders'].filter((id) => screen.queryByTestId(id));
+  expect(shown()).toEqual(['doubts']);
+  await press('1 more message');
+  expect(shown()).toEqual(['doubts', 'due-reminders']);
+});

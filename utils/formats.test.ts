@@ -1,5 +1,6 @@
 import { exact } from '@/domain/numbers/decimal';
-import { deviceLocale, metric } from '@/testing/locales';
+import { ratio } from '@/domain/numbers/ratio';
+import { deviceLocale, english, metric } from '@/testing/locales';
 import { vehicle } from '@/testing/records';
 
 import { createFormats } from './formats';
@@ -40,4 +41,15 @@ test.each([
 test('vehicles with one name are numbered, oldest first', () => {
   const vehicles = ['Golf', 'golf', 'Van', 'Golf'].map((name, i) => vehicle({ id: `${i}`, name }));
   expect([...vehicleNames(vehicles.reverse()).values()]).toEqual(['Golf', 'golf (2)', 'Van', 'Golf (3)']);
+});
+
+test('Mexico starts in km/L, and writes no space after $', () => {
+  const mexico = createLocale(deviceLocale('es-MX'));
+  const usual = mexico.newVehicle();
+  expect([usual.economyUnit, createFormats(mexico, usual).money(899_630_000)]).toEqual(['kmL', '$899.63']);
+});
+
+test('a price in yen has at most one decimal', () => {
+  const yen = createFormats(english, { ...english.newVehicle(), currency: '¥' });
+  expect([ratio(5000, 29), ratio(175, 1)].map(yen.priceValue)).toEqual(['¥172.4', '¥175']);
 });

@@ -52,7 +52,7 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
   }
   const distance = (amount: Exact | Ratio) => `${distanceValue(amount)} ${distanceUnit()}`;
   const volume = (amount: Exact) => `${locale.number(ratioOf(amount), 3)} ${volumeUnit()}`;
-  const priceValue = (value: Ratio) => price(value, 3, moneyPlaces);
+  const priceValue = (value: Ratio) => price(value, isWhole ? 1 : 3, moneyPlaces);
 
   return {
     get distanceUnit() {

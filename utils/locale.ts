@@ -93,7 +93,7 @@ function deviceCurrencyOf(tag: string, device: DeviceLocale): Locale['currency']
 }
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE', 'CR', 'GT', 'PA', 'PR', 'SV', 'NI', 'BZ'];
-const KM_PER_LITRE_REGIONS = ['JP', 'IN', 'ID', 'BR'];
+const KM_PER_LITRE_REGIONS = ['JP', 'IN', 'ID', 'BR', 'MX'];
 
 function unitsOfRegion(region: string | null) {
   if (region === 'US') return { distanceUnit: 'mi', volumeUnit: 'galUS', economyUnit: 'mpgUS' } as const;
@@ -131,8 +131,11 @@ export function createLocale(device: DeviceLocale): Locale {
   const { decimalSeparator, groupSeparator, groups, longestUngrouped, localDigit } = numberPattern(tag, device);
   const money = currencySample(tag, 'EUR');
   const symbolFollows = /^\p{Nd}/u.test(money);
-  const symbolGap = /\s/.test(money) ? NO_BREAK : '';
   const currency = deviceCurrencyOf(tag, device);
+  // A currency that is written as its code has a space even where symbols have none.
+  const symbolGap = [money, currencySample(tag, currency.code ?? 'EUR')].every((sample) => /\s/.test(sample))
+    ? NO_BREAK
+    : '';
   const months = {
     long: dayWriter(tag, MONTH_FORMATS.long),
     short: dayWriter(tag, MONTH_FORMATS.short),

@@ -103,7 +103,8 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
   if (fix.kind === 'partial') return isOwn ? t`Mark as partial` : t`Mark ${dateAndReading}, as partial`;
   if (fix.kind === 'missed') return isOwn ? t`Mark as missed` : t`Mark ${dateAndReading}, as missed`;
   const mended = { ...fix.fillUp, ...fix.fields };
-  const was = (amount: string) => t`It was ${amount}`;
+  const was = (amount: string) =>
+    t({ message: `It was ${amount}`, comment: 'Corrects a reading, a volume or a price.' });
   switch (fix.kind) {
     case 'date':
       return t`Change ${{ date: formats.date(fix.fillUp.date) }} to ${{ otherDate: formats.date(mended.date) }}`;

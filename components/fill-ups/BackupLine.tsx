@@ -5,22 +5,17 @@ import { AlertLine } from '@/components/base/AlertLine';
 import { IconButton } from '@/components/base/Button';
 import { layout } from '@/components/base/layout';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useRecords } from '@/contexts/StoreContext';
-import { backupReminderOf } from '@/domain/log/backupNeed';
 import { useWrites } from '@/hooks/log/useWrites';
 import { useOneAtATime } from '@/hooks/shell/useOneAtATime';
 import { useSaveBackup } from '@/hooks/transfer/useSaveBackup';
 import { dismissBackupReminder } from '@/services/store/edits/everything';
 
-/** Says how many fill-ups are in no backup, once that is 20, and saves one when pressed. */
-export function BackupLine() {
+/** Says how many fill-ups aren't backed up, and saves one when pressed. */
+export function BackupLine({ count }: { count: number }) {
   const locale = useLocale();
-  const { fillUps, backedUpUntil, backedUpBeyond, backupReminderFrom } = useRecords();
   const saveBackup = useSaveBackup();
   const { commit } = useWrites();
   const { run } = useOneAtATime();
-  const count = backupReminderOf({ fillUps, backedUpUntil, backedUpBeyond, backupReminderFrom });
-  if (count === null) return null;
   const n = locale.integer(count);
   return (
     <View style={styles.row}>
@@ -28,7 +23,7 @@ export function BackupLine() {
         testID="backup-reminder"
         tone="accent"
         icon="share-outline"
-        label={plural(count, { one: `${n} fill-up is in no backup`, other: `${n} fill-ups are in no backup` })}
+        label={plural(count, { one: `${n} fill-up isn't backed up`, other: `${n} fill-ups aren't backed up` })}
         accessibilityHint={t`Saves a backup`}
         onPress={() => run(saveBackup)}
         style={layout.fill}

@@ -18,7 +18,7 @@ import { VolumeField } from './VolumeField';
 export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; onChangeVehicle(id: string): void }) {
   // Changing the vehicle leaves the switch alone, and so its reason too.
   const [startsPartial] = useState(rules.startsPartial);
-  const partialHelper = startsPartial ? t`Starts on, like most recent ones` : t`Not filled to the top`;
+  const partialHelper = startsPartial ? t`On because your recent fill-ups were partial` : t`Not filled to the top`;
   return (
     <>
       <Panel style={styles.numbers}>
@@ -29,7 +29,7 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
       </Panel>
       <Panel>
         {rules.defaults.fuel !== '' && <NameInput field="fuel" />}
-        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={t`One before this was not logged`} />
+        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={t`I forgot to log the previous fill-up`} />
         <DateField name="date" label={t`Date`} />
         <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />
         <MoreDetails defaults={rules.defaults} />

@@ -1,16 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText, Detail } from '@/components/base/AppText';
-import { useLogbook } from '@/contexts/LogbookContext';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { radius, space } from '@/theme';
-import { waitingText } from '@/wording/log/waiting';
 
 /** Heads the Log while fill-ups wait for a full tank or an estimate. */
-export function WaitingBanner() {
+export function WaitingBanner({ text }: { text: readonly [title: string, detail: string] }) {
   const styles = useStyles();
-  const text = waitingText(useLogbook());
-  if (!text) return null;
   return (
     <View testID="waiting" style={styles.banner}>
       <AppText size="sm" weight="semibold" tone="accent">

@@ -16,7 +16,7 @@ function TitleSuggestions() {
     t`Oil change`,
     t`Tires`,
     t`Brakes`,
-    t`Inspection`,
+    t({ message: 'Inspection', comment: 'The periodic test that the law requires, by the name that drivers use.' }),
     ...(vehicle.type === 'motorcycle' ? [t`Chain`] : []),
   ];
   return (

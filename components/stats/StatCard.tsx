@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { AppText, Detail } from '@/components/base/AppText';
+import { Detail } from '@/components/base/AppText';
 import { FittedText } from '@/components/base/FittedText';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
@@ -48,12 +48,12 @@ function Figure({ id, stat, width }: { id: StatId; stat: Stat; width: number }) 
 }
 
 export function NeedsMore({ id, missing }: { id: StatId; missing: MissingFigure }) {
-  const { formats } = useLogbook();
+  const { history, formats } = useLogbook();
   return (
     <>
       <Detail weight="medium">{titleOf(id, formats)}</Detail>
-      <AppText testID={`stat-${id}`} weight="semibold" tone="muted">{t`Needs more fill-ups`}</AppText>
-      <Detail tone="muted">{missing.needs}</Detail>
+      <Detail testID={`stat-${id}`} tone="muted">{t`Needs more fill-ups`}</Detail>
+      {history.fillUps.length > 0 && <Detail tone="muted">{missing.needs}</Detail>}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText, Detail, Heading } from '@/components/base/AppText';
+import { Button } from '@/components/base/Button';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
 import { MenuRow } from '@/components/base/MenuRow';
@@ -109,6 +110,16 @@ export function StatGrid() {
     <ScrollView ref={scrollRef} tabIndex={0} scrollEventThrottle={50} onScroll={onScroll} onLayout={onLayout}>
       <View ref={contentRef} collapsable={false} style={layout.body}>
         <DoubtsLine testID="stats-doubts" />
+        {logbook.history.fillUps.length === 0 && (
+          <Panel>
+            <AppText>{t`Your economy and costs appear here after two full tanks.`}</AppText>
+            <Button
+              label={t`Log your first fill-up`}
+              look="primary"
+              onPress={() => navigation.navigate('FillUp', {})}
+            />
+          </Panel>
+        )}
         <Heading>{t`Economy`}</Heading>
         {isEstimating && fillUpsToEstimate && (
           <Panel testID="estimate-ahead" accessible style={layout.lines}>

@@ -70,9 +70,8 @@ export function restoreQuestion(
         other: `${n} records here differ from the backup’s.`,
       }),
   ].filter(Boolean);
-  const add: Answer<'add'> = { key: 'add', label: t`Add to my log` };
-  const replace: Answer<'replace'> = { key: 'replace', label: t`Replace my data` };
-  const [lead, other] = losses.length > 0 ? [add, replace] : [replace, add];
+  const add: Answer<'add'> = { key: 'add', label: t`Add to my log`, look: losses.length > 0 ? 'primary' : undefined };
+  const replace: Answer<'replace'> = { key: 'replace', label: t`Replace my data`, look: 'danger' };
   const effect =
     losses.length > 0
       ? sentences(...losses, t`Adding keeps all that is here. Replacing does not.`)
@@ -84,7 +83,7 @@ export function restoreQuestion(
       { text: theirs ? t`Only the backup has ${{ records: theirs }}.` : t`It has nothing that is new here.` },
       { text: effect },
     ],
-    answers: [{ ...lead, look: 'primary' }, other],
+    answers: losses.length > 0 ? [add, replace] : [replace, add],
   };
 }
 

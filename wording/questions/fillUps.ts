@@ -147,9 +147,9 @@ export function deleteQuestion(deletion: Removal, subject: Subject): Question<'d
     leavesGap && remaining && t`Without it, the tank would be ${{ tankFigures: describeTank(remaining, subject) }}.`,
   ];
   const advice = t`Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.`;
-  const plain: Answer<'delete'> = { key: 'delete', label: t`Delete` };
-  const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: t`Delete and mark as missed` };
-  const [lead, ...others] = !leavesGap ? [plain] : looksMissed ? [marking, plain] : [plain, marking];
+  const plain: Answer<'delete'> = { key: 'delete', label: t`Delete`, look: 'danger' };
+  const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: t`Delete and mark as missed`, look: 'danger' };
+  const answers = !leavesGap ? [plain] : looksMissed ? [marking, plain] : [plain, marking];
   return {
     title: t`Delete this fill-up?`,
     paragraphs: [
@@ -157,7 +157,7 @@ export function deleteQuestion(deletion: Removal, subject: Subject): Question<'d
       ...doubts.map((doubt) => doubtParagraph(doubt, subject)),
       ...(leavesGap ? [{ text: advice }] : []),
     ],
-    answers: [{ ...lead!, look: 'danger' }, ...others],
+    answers,
   };
 }
 
