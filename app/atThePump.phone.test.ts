@@ -223,7 +223,7 @@ test('a log in another currency is one question, which changing the symbol settl
   await launch(records({ vehicles: [vehicle({ currency: '€' })], fillUps }));
   await press('Most prices look wrong', 'Change the currency');
   await type({ 'Currency symbol': 'Ft' });
-  await press('Save');
+  await press('Save', 'Change the symbol');
   expect(shows('Nothing left to check')).toBe(true);
 });
 

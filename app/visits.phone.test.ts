@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launch, press, shows, type } from '@/testing/phone';
+import { launch, pickDate, press, shows, type } from '@/testing/phone';
 import { fillUp, records, reminder, weekly } from '@/testing/records';
 
 // Today is 1 May 2026.
@@ -129,4 +129,22 @@ test('changing the currency first says that nothing is converted', async () => {
   expect([shows(/\$72.00 becomes €72.00/), database.records.vehicles[0].currency]).toEqual([true, '$']);
   await press('Change the symbol');
   expect(database.records.vehicles[0].currency).toBe('€');
+});
+
+test('a renewal whose date is corrected to mid-year no longer moves the due date', async () => {
+  await launch(insurance('2026-06-01'));
+  await payInsurance();
+  await press('Reminders', 'Service history', /^Insurance, \$52/);
+  await pickDate(new Date(2025, 10, 10, 12));
+  await press('Save');
+  expect(shows('Service changed · Insurance is next due Jun 1, 2026')).toBe(true);
+});
+
+test('with no fill-up, the reading that a new reminder needs adds no service', async () => {
+  const database = await launch(records());
+  await press('Reminders', 'Add reminder', 'Oil change');
+  await type({ 'Interval distance': '5000', 'Last done odometer': '9000' });
+  await press('Save');
+  expect(reminderRows()[0]).toHaveTextContent(/OK5,000 km left.*due at 14,000 km/);
+  expect(database.records.services).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { msg, plural, t } from '@lingui/core/macro';
 
-import type { Reminder, Service } from '@/domain/log/records';
+import { byId, type Reminder, type Service } from '@/domain/log/records';
 import { monthOf, type Day } from '@/domain/numbers/days';
 import { ONE, whole } from '@/domain/numbers/decimal';
 import { compare } from '@/domain/numbers/ratio';
@@ -92,4 +92,10 @@ export function serviceReadingText(service: Service, readings: Readings, formats
   const reading = odometerAt(service, readings);
   if (reading === null) return null;
   return service.odometer === null ? t`about ${{ distance: formats.distance(reading) }}` : formats.distance(reading);
+}
+
+/** For a service whose cost is on another line of its visit. */
+export function visitText({ visitId }: Service, { services }: Readings): string | null {
+  const main = visitId && byId(services, visitId);
+  return main ? t`Done with “${{ title: shortName(main.title) }}”` : null;
 }

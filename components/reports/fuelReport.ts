@@ -146,7 +146,14 @@ export function fuelReport(subject: Subject, today: Day): Report {
     title: dotted(vehicle.name, name === ALL_TIME ? t`All time` : locale.year(name)),
     subtitle: t`Printed from Fuel Log on ${{ date: formats.date(today) }}`,
     summary: summaryOf(whole, subject),
-    notes: notesOn(whole, logbook),
+    notes: [
+      ...(whole.costs.perDistance
+        ? [
+            t`Costs per ${{ unit: formats.distanceUnit }} count the fuel that was used on measured stretches, not all that was bought.`,
+          ]
+        : []),
+      ...notesOn(whole, logbook),
+    ],
     sections: [
       ...(chart ? [{ heading: dotted(t`Economy`, UNIT_LABELS[unit]), chart }] : []),
       { heading: t`Months`, ...monthTable(subject) },

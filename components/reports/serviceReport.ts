@@ -9,7 +9,7 @@ import type { Report, Table } from '@/services/printing/report';
 import type { Logbook } from '@/services/store/derive';
 import type { Formats } from '@/utils/formats';
 import { dotted } from '@/utils/text';
-import { intervalText, nextDueText, remainingParts, serviceReadingText } from '@/wording/countdowns';
+import { intervalText, nextDueText, remainingParts, serviceReadingText, visitText } from '@/wording/countdowns';
 import { STATUS_LABELS } from '@/wording/labels';
 
 export function serviceTable(
@@ -28,7 +28,7 @@ export function serviceTable(
         serviceReadingText(service, readings, formats) ?? '',
         ...(hasCosts ? [service.cost === null ? '' : formats.money(exact(service.cost))] : []),
       ],
-      remark: service.note ?? undefined,
+      remark: dotted(visitText(service, readings), service.note),
     })),
   };
 }

@@ -10,7 +10,7 @@ import type { Service } from '@/domain/log/records';
 import { exact } from '@/domain/numbers/decimal';
 import type { Readings } from '@/domain/service-book/serviceReadings';
 import { clip, dotted, shortName } from '@/utils/text';
-import { serviceReadingText } from '@/wording/countdowns';
+import { serviceReadingText, visitText } from '@/wording/countdowns';
 
 interface Props {
   service: Service;
@@ -26,7 +26,7 @@ export function ServiceRow({ service, readings, style }: Props) {
   const title = shortName(service.title);
   const cost = service.cost && formats.money(exact(service.cost));
   const where = serviceReadingText(service, readings, formats);
-  const detail = dotted(formats.date(service.date), where, clip(service.note ?? '', 200));
+  const detail = dotted(formats.date(service.date), where, visitText(service, readings), clip(service.note ?? '', 200));
   return (
     <Touchable
       testID="service-row"

@@ -109,7 +109,8 @@ export function jumpTo(reading: Reading, { history: { stops, readings }, distanc
 function byDistance(reminder: Reminder, last: Service | undefined, context: CountdownContext): Countdown['distance'] {
   if (!reminder.intervalDistance) return null;
   const interval = whole(reminder.intervalDistance);
-  const [from, now] = [last ? odometerAt(last, context) : null, currentOdometer(context)];
+  const from = last ? odometerAt(last, context) : null;
+  const now = currentOdometer(context) ?? from;
   const firstDue = !last && reminder.firstDueOdometer !== null ? exact(reminder.firstDueOdometer) : null;
   const dueAt = from === null ? firstDue : add(from, interval);
   if (dueAt === null ? !last?.borrowsOdometer : now === null) return null;

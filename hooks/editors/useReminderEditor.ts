@@ -18,7 +18,7 @@ import { toDecimal } from '@/domain/numbers/decimal';
 import { lastServiceOf, startOf } from '@/domain/service-book/reminders';
 import { renewalOn } from '@/domain/service-book/renewals';
 import { doubtAboutFirstDue, doubtAboutService } from '@/domain/service-book/serviceDoubts';
-import { odometerAt } from '@/domain/service-book/serviceReadings';
+import { currentOdometer, odometerAt } from '@/domain/service-book/serviceReadings';
 import { createReminderForm, type ReminderDraft, type ReminderValues } from '@/services/forms/reminderForm';
 import { borrowingIfBlank } from '@/services/forms/whenDone';
 import { countdownContextOf } from '@/services/store/derive';
@@ -106,7 +106,9 @@ export function useReminderEditor(id: string | undefined) {
     if (lastDone === null) return { edit: saveReminder(draft) };
     if (lastDone === 'unknown') return planForgetting(draft);
     const earlier = context.services.filter((row) => row.reminderId === null && isSameText(row.title, reminder.title));
-    if (!last && lastDone.date === service.date && lastDone.odometer === service.odometer) {
+    // With no reading in the log the driver has to type one, which says nothing of a service.
+    const isAsItStarted = lastDone.odometer === service.odometer || (!stored && currentOdometer(context) === null);
+    if (!last && lastDone.date === service.date && isAsItStarted) {
       if (start || !earlier[0]) return { edit: saveReminder({ ...draft, reminder: startingAt(lastDone, reminder) }) };
       const answer = await ask(countFromQuestion(earlier[0], formats));
       if (answer !== 'today') return answer && { edit: saveWithServices(reminder, earlier) };

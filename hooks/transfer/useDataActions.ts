@@ -17,7 +17,6 @@ import { removeSharedCopies } from '@/services/transfer/files';
 import { explainFailure, unchanged } from '@/wording/failures';
 import { contentsOf, lastChanceQuestion } from '@/wording/questions/backups';
 
-
 import { useFiles } from './useFiles';
 import { useRestore } from './useRestore';
 import { useSaveBackup } from './useSaveBackup';

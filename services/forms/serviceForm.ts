@@ -1,6 +1,6 @@
 import type { Currency } from '@/domain/log/currencies';
 import { blankService, byId, isSameText, type Identity, type Reminder, type Service } from '@/domain/log/records';
-import { isDay } from '@/domain/numbers/days';
+import { isDay, type Day } from '@/domain/numbers/days';
 import { exact, toMoney, type Money } from '@/domain/numbers/decimal';
 import { ratioOf, round } from '@/domain/numbers/ratio';
 import { renewalAmong } from '@/services/store/edits/reminders';
@@ -54,15 +54,17 @@ export function createServiceForm({ reminders, formats, currency, ...options }: 
     return reminders.find((other) => isSameText(other.title, title.trim()));
   }
 
-  /** As the driver chose, or as it is stored. Otherwise it does, unless the reminder has a fixed date that is not near. */
+  /** As the driver chose, now or when it was stored. Otherwise it does, unless the reminder has a fixed date that is not near. */
   function restarts(
     reminder: Reminder,
     { restartsReminder, title, date }: Pick<ServiceValues, 'restartsReminder' | 'title' | 'date'>,
   ): boolean {
     if (restartsReminder !== null) return restartsReminder;
-    if (stored?.reminderId === reminder.id) return !reminder.isFixedDate || stored.renewedUntil !== null;
-    if (stored?.reminderId === null && title === stored.title) return false;
-    return renewalAmong(readings.services, reminder, isDay(date) ? date : today(), service.id)?.isNear ?? true;
+    const byRule = (day: Day) => renewalAmong(readings.services, reminder, day, service.id)?.isNear ?? true;
+    const wasNamed =
+      stored && (stored.reminderId === null ? title === stored.title : stored.reminderId === reminder.id);
+    const didRestart = !!stored?.reminderId && (!reminder.isFixedDate || stored.renewedUntil !== null);
+    return wasNamed && didRestart !== byRule(stored.date) ? didRestart : byRule(isDay(date) ? date : today());
   }
 
   /** A renewal that is stored stays as it is. */
@@ -125,10 +127,8 @@ export function createServiceForm({ reminders, formats, currency, ...options }: 
 
     const edited = { ...dated, title, cost, note: note || null };
     // Mark done can restart a distance and leave a fixed date where it is.
-    if (!reminder)
-      return values.restartsReminder === null && named && named.id === stored?.reminderId
-        ? edited
-        : { ...edited, reminderId: null, renewedUntil: null };
+    const staysLinked = values.restartsReminder === null && named?.id === stored?.reminderId;
+    if (!reminder) return { ...edited, reminderId: staysLinked ? edited.reminderId : null, renewedUntil: null };
     const isSameOccasion =
       stored?.date === edited.date && stored.reminderId === reminder.id && values.odometer === defaults.odometer;
     return restarting(
