@@ -9,7 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import type { FillUpForm } from '@/services/forms/fillUpForm';
 import { space } from '@/theme';
 
-import { MoreDetails, NameInput } from './NameFields';
+import { FuelOrStationField, MoreDetails } from './NameFields';
 import { OdometerField } from './OdometerField';
 import { PriceFields } from './PriceFields';
 import { VolumeField } from './VolumeField';
@@ -28,7 +28,7 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
         <SwitchField name="isPartial" label={t`Partial`} helper={partialHelper} />
       </Panel>
       <Panel>
-        {rules.defaults.fuel !== '' && <NameInput field="fuel" />}
+        {rules.defaults.fuel !== '' && <FuelOrStationField field="fuel" />}
         <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={t`I forgot to log the previous fill-up`} />
         <DateField name="date" label={t`Date`} />
         <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />

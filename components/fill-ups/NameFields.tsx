@@ -14,7 +14,7 @@ import { NAME_LABELS, usualFuels } from '@/wording/labels';
 
 const MOST_SUGGESTED = 5;
 
-export function NameInput({ field }: { field: NameField }) {
+export function FuelOrStationField({ field }: { field: NameField }) {
   const form = useFormContext<FillUpValues>();
   const typed = nameKey(useWatch({ control: form.control, name: field }));
   const names = namesOf(useLogbook().history, field).map(({ name }) => name);
@@ -43,8 +43,8 @@ export function MoreDetails({ defaults }: { defaults: FillUpValues }) {
   if (!isOpen) return <Button label={t`More details`} look="plain" size="sm" onPress={() => setOpen(true)} />;
   return (
     <>
-      {defaults.fuel === '' && <NameInput field="fuel" />}
-      <NameInput field="station" />
+      {defaults.fuel === '' && <FuelOrStationField field="fuel" />}
+      <FuelOrStationField field="station" />
     </>
   );
 }
