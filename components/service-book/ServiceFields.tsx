@@ -65,7 +65,8 @@ function AlsoDone({ rules, reminders }: Props) {
   const { formats } = useLogbook();
   const [title, chosenId] = useWatch<ServiceValues, typeof WATCHED>({ name: WATCHED });
   const alsoDone = useWatch<ServiceValues, 'alsoDone'>({ name: 'alsoDone' });
-  const others = reminders.filter((one) => one !== rules.reminderNamedBy({ title, chosenId }));
+  const named = rules.reminderNamedBy({ title, chosenId });
+  const others = reminders.filter((one) => one !== named);
   if (others.length === 0) return null;
   return (
     <>

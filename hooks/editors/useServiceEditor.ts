@@ -8,8 +8,8 @@ import { blankService, byId, ofVehicle, oldestFirst, type Service } from '@/doma
 import { nextRenewal } from '@/domain/service-book/renewals';
 import { doubtAboutService } from '@/domain/service-book/serviceDoubts';
 import { createServiceForm, type ServiceValues } from '@/services/forms/serviceForm';
-import { applyChanges } from '@/services/storage/changes';
 import { countdownContextOf } from '@/services/store/derive';
+import { preview } from '@/services/store/edit';
 import { deleteService, saveVisit } from '@/services/store/edits/reminders';
 import { identityOf } from '@/services/store/identity';
 import { today } from '@/utils/clock';
@@ -41,7 +41,7 @@ export function useServiceEditor(id: string | undefined) {
     if (!checked) return null;
     const alongWith = rules.servicesAlongWith(checked, form.getValues(), identityOf);
     const edit = saveVisit(checked, alongWith);
-    const after = applyChanges(store.records, edit(store.records)).services;
+    const after = preview(store.records, edit).services;
     const named = [
       rules.reminderNamedBy(form.getValues()),
       ...alongWith.map(({ reminderId }) => byId(reminders, reminderId)),

@@ -70,8 +70,9 @@ export async function withFileAt<Result>(
   read: (file: ChosenFile) => Promise<Result>,
   name = file.name,
 ): Promise<Result> {
+  let bytes: Promise<Uint8Array> | undefined;
   try {
-    return await read({ name, size: file.size, bytes: () => file.bytes() });
+    return await read({ name, size: file.size, bytes: () => (bytes ??= file.bytes()) });
   } finally {
     if (Platform.OS === 'ios') file.delete();
   }
