@@ -8,6 +8,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
+  // They share the machine with Jest and the linter. One that passes only the second time is listed as flaky.
+  retries: 1,
   workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 120_000,

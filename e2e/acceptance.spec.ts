@@ -132,7 +132,7 @@ test('12. Delete a vehicle', async ({ app }) => {
   await app.finish('Delete');
   await app.press('Back');
   await expect(app.button('Van, switch vehicle')).toBeVisible();
-  await app.page.reload();
+  await app.reload();
   expect(await app.stored()).toMatchObject({
     activeVehicleId: 'van',
     vehicles: [{ id: 'van' }],

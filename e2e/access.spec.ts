@@ -48,7 +48,7 @@ test('the palette follows the system live, and the page is dark before the app h
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(title).toHaveCSS('color', 'rgb(242, 242, 247)');
   await page.route('**/*.js', (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
-  await page.reload();
+  await app.reload();
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 15, 22)');
 });
 
@@ -74,7 +74,7 @@ test.describe('at 320x568', () => {
   test('with text at 200%, nothing is too small, cut off or overlapping', async ({ app, page, context }) => {
     const session = await context.newCDPSession(page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    await page.reload();
+    await app.reload();
     await expect(app.text('Add vehicle')).toHaveCSS('font-size', '32px');
     await tour(new Speaker(page, catalogueOf('en')), (name) => checkLayout(app, name));
   });

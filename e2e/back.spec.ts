@@ -56,7 +56,7 @@ test('the history holds nothing of the log, and a reload lands on the Log', asyn
   await expect
     .poll(() => page.evaluate(() => [location.href, document.title, history.state]))
     .toEqual([url, 'Fuel Log', { step: 1 }]);
-  await page.reload();
+  await app.reload();
   await expectLog(app);
   await back(app);
   await page.waitForURL('about:blank');
@@ -65,7 +65,7 @@ test('the history holds nothing of the log, and a reload lands on the Log', asyn
 test('the home-screen shortcut opens a new fill-up, once, with the Log behind it', async ({ app, page, url }) => {
   await app.load(records());
   const { shortcuts } = await (await page.request.get(`${url}manifest.json`)).json();
-  await page.goto(new URL(shortcuts[0].url, url).href);
+  await app.goTo(new URL(shortcuts[0].url, url).href);
   await expect(app.field('Odometer')).toBeFocused();
   await back(app);
   await expectLog(app);

@@ -43,7 +43,7 @@ test('`npm start` serves an app that adds a vehicle and saves a fill-up', async 
   await expect(app.text('Start with your vehicle')).toBeVisible({ timeout: 120_000 });
   await app.addVehicle('Blue hatch', 'km', 'L');
   await app.addFillUp({ odometer: '10000', volume: '40', pricePerUnit: '1.80' });
-  await page.reload();
+  await app.reload();
   await expect(app.rows).toHaveText([/\$72\.00/], { timeout: 60_000 });
   expect(output()).not.toMatch(/WARN|ERROR/);
 });

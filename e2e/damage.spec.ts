@@ -9,8 +9,9 @@ import { expect, test } from './fixtures';
 const LOG = madeUpLog(200, 1);
 
 /** Leaves the app, replaces its database file with what `change` makes of it, and comes back. */
-async function changeFile({ page }, url, change) {
-  await page.goto(`${url}metadata.json`);
+async function changeFile(app, url, change) {
+  const { page } = app;
+  await app.goTo(`${url}metadata.json`);
   const file = await page.evaluateHandle(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of pool.values()) {
@@ -72,7 +73,7 @@ test('with no copy, the real SQLite reads around a bad page, and the result is s
   url,
 }) => {
   await app.load(records({ fillUps: LOG }));
-  await page.goto(`${url}metadata.json`);
+  await app.goTo(`${url}metadata.json`);
   await page.evaluate(async () =>
     (await navigator.storage.getDirectory()).removeEntry('copies', { recursive: true }).catch(() => {}),
   );
@@ -92,7 +93,7 @@ test('a file that is no database can be started afresh', async ({ app, url }) =>
   await app.press('Start afresh');
   await app.dialog.getByRole('button', { name: 'Start afresh' }).click();
   await app.addVehicle('Fresh');
-  await app.page.reload();
+  await app.reload();
   await expect(app.button('Fresh, switch vehicle')).toBeVisible();
 });
 
@@ -106,6 +107,6 @@ test('an emptied file is not taken for a new install, and the copy brings the lo
   await expect(app.text(/The newest copy was made on .* 1 vehicle and 200 fill-ups/)).toBeVisible();
   await app.press('Recover');
   await expect(app.rows.first()).toBeVisible();
-  await page.reload();
+  await app.reload();
   expect((await app.stored()).fillUps).toEqual(LOG);
 });

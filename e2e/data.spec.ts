@@ -20,7 +20,7 @@ test('a version 1 backup, resaved on Windows, restores whole and saves again und
   await expect(app.dialog).toContainText('It holds 2 vehicles, 5 fill-ups, 2 reminders and 2 services');
   await app.press('Restore');
   await expect(app.text(/^Restored/)).toBeVisible();
-  await page.reload();
+  await app.reload();
   const download = page.waitForEvent('download');
   expect(await app.stored()).toEqual(GARAGE);
   expect((await download).suggestedFilename()).toMatch(/^fuel-log-\d{4}-\d\d-\d\d\.json$/);
@@ -41,18 +41,18 @@ test('a bad file, or a restore that fails, changes nothing', async ({ app, page 
   await app.chooseBackup(backupOf(records()));
   await app.press('Replace my data');
   await expect(page.getByRole('alert')).toContainText("Couldn't save — try againYour data is unchanged.");
-  await page.reload();
+  await app.reload();
   expect(await app.stored()).toMatchObject(GARAGE);
 });
 
 test('awkward text comes back as typed, from the database and from a backup', async ({ app, page }) => {
   await app.addVehicle(AWKWARD_TEXTS[1]);
   for (const [i, note] of AWKWARD_TEXTS.entries()) await app.addFillUp({ odometer: `${i}00`, volume: '5', note });
-  await page.reload();
+  await app.reload();
   const saved = await app.stored();
   expect([saved.vehicles[0].name, saved.fillUps.map(({ note }) => note)]).toEqual([AWKWARD_TEXTS[1], AWKWARD_TEXTS]);
   await app.load(saved);
-  await page.reload();
+  await app.reload();
   await app.rows.nth(5).click();
   await expect(app.field('Note')).toHaveValue(AWKWARD_TEXTS[2]);
 });
@@ -65,7 +65,7 @@ test('a failed save keeps the form, and the second try stores it once', async ({
   await expect(page.getByRole('alert')).toContainText("Couldn't save — try again");
   await expect(app.field('Note')).toHaveValue('Keep me');
   await app.finish('Save');
-  await page.reload();
+  await app.reload();
   await expect(app.rows).toHaveCount(1);
 });
 
@@ -98,7 +98,7 @@ test('coming back to the only tab opens the log, even where the browser keeps pa
     () => app.page.goBack({ waitUntil: 'commit' }),
     () => app.page.goto(`${url}?again`),
   ]) {
-    await app.page.goto(`${url}metadata.json`);
+    await app.goTo(`${url}metadata.json`);
     await comeBack();
     await expect(app.button('Only tab, switch vehicle')).toBeVisible();
   }
@@ -107,7 +107,7 @@ test('coming back to the only tab opens the log, even where the browser keeps pa
 
 test('the browser is asked to keep the data', async ({ app, page }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAsked = true)));
-  await page.reload();
+  await app.reload();
   await app.button('Add vehicle').waitFor();
   expect(await page.evaluate(() => window.wasAsked)).toBe(true);
 });
@@ -214,7 +214,7 @@ test('leaving the page at any statement of a replace or an add leaves the log wh
         .or(app.text(/^Restored/))
         .first()
         .waitFor();
-      await page.reload();
+      await app.reload();
       sizes.add((await app.stored()).fillUps.length);
     }
     expect([...sizes]).toEqual([5, sizeAfter]);

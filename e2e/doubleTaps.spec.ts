@@ -51,7 +51,7 @@ for (const [width, height, scale] of [
   }) => {
     await page.setViewportSize({ width, height });
     await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
-    await page.reload();
+    await app.reload();
     await app.load(records());
     await app.press('Settings', 'Delete all data');
     const first = await app.button('Delete').boundingBox();

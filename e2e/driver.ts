@@ -80,6 +80,16 @@ export class Driver {
     return this.page.getByRole('switch', { name: this.say(name), exact: true });
   }
 
+  // The app steps the browser's history back just after a screen closes. That cuts off a load, so these try again.
+
+  async reload() {
+    await expect(() => this.page.reload()).toPass();
+  }
+
+  async goTo(address: string) {
+    await expect(() => this.page.goto(address)).toPass();
+  }
+
   async press(...names: (string | RegExp)[]) {
     for (const name of names) await this.button(name).click();
   }

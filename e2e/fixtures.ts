@@ -58,5 +58,5 @@ export async function reloadWhenStored(app) {
     .first()
     .click();
   await app.finish('Save');
-  await app.page.reload();
+  await app.reload();
 }

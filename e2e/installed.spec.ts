@@ -7,7 +7,7 @@ test.use({ isMobile: true, hasTouch: true });
 test('in an iPhone’s tab, installing comes first, and a log is carried over by a backup', async ({ app, page }) => {
   await expect(app.button('Install')).toBeHidden();
   await page.addInitScript(() => (navigator.standalone = false));
-  await page.reload();
+  await app.reload();
   await expect(app.text(/can be erased after a week/)).toBeVisible();
   await app.press('Install');
   await expect(app.dialog).toContainText(/Add to Home Screen.*add your vehicle/);
@@ -29,7 +29,7 @@ test('a form keeps clear of the notch, the home bar and the keyboard, and its fi
   await app.load(records());
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
-  await page.reload();
+  await app.reload();
   await app.press('Add fill-up', 'More details');
   const bottomOfSave = () =>
     app

@@ -105,7 +105,7 @@ test.describe('each message in whichever language makes it longest', () => {
         body: `((JSON) => {${code}\n})({ parse: () => (${messages}) })`,
       });
     });
-    await page.reload();
+    await app.reload();
     await tourIn(page, 'de-DE', new Map(entries));
   });
 });

@@ -70,7 +70,7 @@ test('Chromium finds nothing against installing it, and offers to', async ({ res
   await app.press('Settings');
   await expect(app.button(/^Install/)).toBeVisible({ timeout: 30_000 });
   expect(await errors()).toEqual([]);
-  await app.page.goto(`${host.url}icon-192.png`);
+  await app.goTo(`${host.url}icon-192.png`);
   expect(await errors()).not.toEqual([]);
 });
 

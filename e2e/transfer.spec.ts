@@ -24,7 +24,7 @@ test('an app’s export goes from first run to the Log, which shows the slip tha
     /5 fill-upsMar 1, 2026 to Mar 29, 2026.*37\.5MPG \(US\).*\$175\.00/s,
   );
   await app.press('Import', '1 fill-up to check', 'Mark as missed', 'Done');
-  await page.reload();
+  await app.reload();
   await expect(page.getByTestId('log-summary')).toHaveText('Latest 30.0Average 30.0');
 
   await app.press('Settings');
@@ -43,7 +43,7 @@ test('a long spreadsheet gives the reference’s figures, and Undo takes it all 
   await expect(page.getByTestId('log-summary')).toContainText(`Latest ${expected.latest.l100km}`);
   await app.press('Undo');
   await page.getByRole('button', { name: 'Add vehicle' }).waitFor();
-  await page.reload();
+  await app.reload();
   await expect(app.button('Add vehicle')).toBeVisible();
 });
 

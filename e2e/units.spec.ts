@@ -51,7 +51,7 @@ test('a switch that cannot be stored goes back, and says so', async ({ app, page
   await expect(page.getByRole('alert')).toContainText("Couldn't save — try again");
   await expect(app.radio('L/100km')).toBeChecked();
   await expect(app.stat('latest')).toHaveText('7.5');
-  await page.reload();
+  await app.reload();
   await expect(app.rows.first()).toContainText('7.5 L/100km');
 });
 
