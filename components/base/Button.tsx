@@ -65,7 +65,8 @@ const useStyles = themedStyles(({ color, shadow, tint }) => ({
   label: { textAlign: 'center', maxWidth: '100%' },
   floating: {
     position: 'absolute',
-    right: space.lg,
+    // In the middle, where a row has neither its economy nor its price.
+    alignSelf: 'center',
     bottom: space.lg,
     width: FLOATING_SIZE,
     height: FLOATING_SIZE,

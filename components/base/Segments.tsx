@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const PILL_PADDING = space.xs + 2;
-const CHOSEN_TONES = { bold: 'onAccent', quiet: 'accent', tabs: 'accent' } as const;
+const CHOSEN_TONES = { bold: 'onAccent', quiet: 'accent' } as const;
 
 export interface SegmentsProps<Option extends string> {
   label: string;
@@ -21,7 +21,7 @@ export interface SegmentsProps<Option extends string> {
   /** Undefined while the driver has yet to choose. */
   value: Option | undefined;
   onChange(option: Option): void;
-  /** `quiet` is for a choice that should not draw the eye from the figures, and `tabs` for what a screen shows. */
+  /** `quiet` is for a choice that should not draw the eye from the figures. */
   look?: keyof typeof CHOSEN_TONES;
   /** Each is only as wide as its label. */
   isCompact?: boolean;
@@ -81,8 +81,7 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
       style={[
         styles.segment,
         columns === null ? styles.compact : { flexBasis: `${Math.floor(100 / columns)}%` },
-        look === 'tabs' && styles.tab,
-        isChosen && !isQuiet && styles[look],
+        isChosen && !isQuiet && styles.bold,
       ]}
     >
       <AppText
@@ -129,10 +128,8 @@ const useStyles = themedStyles(({ color, tint }) => ({
   track: { borderRadius: radius.input, backgroundColor: tint.detail },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
   bold: { backgroundColor: color.accent },
-  tab: { borderRadius: 0, borderBottomWidth: 2, borderBottomColor: color.hairline },
-  tabs: { borderBottomColor: color.accent },
   compact: { flexGrow: 0, maxWidth: '100%' },
-  compactText: { paddingHorizontal: space.md },
+  compactText: { paddingHorizontal: space.sm },
   text: { textAlign: 'center', paddingVertical: PILL_PADDING, borderRadius: radius.dialog, overflow: 'hidden' },
   chosenPill: { backgroundColor: tint.accent },
 }));

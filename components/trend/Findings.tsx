@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { layout } from '@/components/base/layout';
-import { Panel } from '@/components/base/Panel';
 import { VERDICT_LOOKS } from '@/components/stats/verdictLooks';
 import { useLogbook } from '@/contexts/LogbookContext';
 import { space } from '@/theme';
@@ -20,7 +19,7 @@ export function Findings({ measure }: { measure: Measure }) {
   const findings = findingsOf(useLogbook(), measure);
   if (findings.length === 0) return null;
   return (
-    <Panel testID="trend-change" style={styles.panel}>
+    <View testID="trend-change" style={styles.list}>
       {findings.map(({ kind, text }) => (
         <View key={text} style={layout.row}>
           <Icon {...LOOKS[kind ?? 'plain']} />
@@ -29,8 +28,8 @@ export function Findings({ measure }: { measure: Measure }) {
           </AppText>
         </View>
       ))}
-    </Panel>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ panel: { padding: space.md } });
+const styles = StyleSheet.create({ list: { gap: space.sm, paddingTop: space.sm } });

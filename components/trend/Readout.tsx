@@ -45,9 +45,8 @@ export function Readout({ point: { tank, fillUp, isInDoubt } }: { point: Point }
       <AppText size="xl" weight="bold" tone={isInDoubt ? 'caution' : 'accent'} style={layout.centredText}>
         {tank ? <InUnit>{(shown) => formats.economy(tank, shown).text}</InUnit> : price}
       </AppText>
-      <Detail style={layout.centredText}>{detail}</Detail>
-      <Detail tone="muted" style={layout.centredText}>
-        {tank ? formats.fuelUse(tank) : formats.volume(exact(fillUp.volume))}
+      <Detail size="xs" style={layout.centredText}>
+        {dotted(detail, tank ? formats.fuelUse(tank) : formats.volume(exact(fillUp.volume)))}
       </Detail>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Detail } from '@/components/base/AppText';
 import { layout } from '@/components/base/layout';
@@ -27,17 +28,25 @@ import { TrendChart } from './TrendChart';
 
 const RANGE_LABELS: Record<Range, string> = translated({ sixMonths: msg`6 months`, year: msg`1 year`, all: msg`All` });
 const PADDING = space.md;
+const ROOM_FOR_THE_REST = { economy: 490, price: 380 };
+const LEAST_HEIGHT = 190;
 
 function economyAxisName(economyUnit: EconomyUnit): string {
   const unit = UNIT_LABELS[economyUnit];
   return ECONOMY_PARTS[economyUnit].lowerIsBetter ? t`${unit}, lower is better` : t`${unit}, higher is better`;
 }
 
+/** All the room that the header, the tabs, the readout and the sentences leave. A small phone scrolls to the last of those. */
+function useChartHeight(measure: Measure): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return Math.max(useWindowDimensions().height - top - bottom - ROOM_FOR_THE_REST[measure], LEAST_HEIGHT);
+}
+
 /** The readout, and under it the chart that it follows. Needs at least one point. */
 function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; measure: Measure; isPart: boolean }) {
   const { vehicle, formats } = useLogbook();
   const width = useBodyWidth() - 2 * PADDING;
-  const height = Math.max(Math.min(useWindowDimensions().height - 620, 300), 160);
+  const height = useChartHeight(measure);
   // The latest, until the driver chooses. A choice then outlasts edits, and changes of range or measure.
   const [choice, setChoice] = useState<{ of: readonly Point[]; index: number }>();
   const index =
@@ -75,8 +84,8 @@ function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; 
   );
 }
 
-/** Needs two points of the measure. */
-export function TrendPanels({ measure }: { measure: Measure }) {
+/** Needs two points of the measure. Its children stand beside the choice of range. */
+export function TrendPanels({ measure, children }: PropsWithChildren<{ measure: Measure }>) {
   const logbook = useLogbook();
   const [wanted, setRange] = useState<Range>('all');
   const days = daysOf(pointsOf(logbook, measure, null));
@@ -85,23 +94,32 @@ export function TrendPanels({ measure }: { measure: Measure }) {
   const points = pointsOf(logbook, measure, startOfRange(days, range));
 
   return (
-    <ScrollView contentContainerStyle={layout.body}>
+    <ScrollView contentContainerStyle={[layout.body, styles.body]}>
       <Panel style={styles.chart}>
         <ScrubbedChart points={points} measure={measure} isPart={range !== 'all'} />
+        <Findings measure={measure} />
+      </Panel>
+      <View style={layout.ends}>
+        {children}
         {ranges.length > 1 && (
           <Segments
-            label={t`Range`}
+            label={t({ message: 'Range', comment: 'The period that a chart shows, not how far a vehicle can go.' })}
             look="quiet"
+            size="xs"
+            isCompact
             options={ranges}
             labels={RANGE_LABELS}
             value={range}
             onChange={setRange}
           />
         )}
-      </Panel>
-      <Findings measure={measure} />
+      </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: space.xs, padding: PADDING } });
+const styles = StyleSheet.create({
+  // The choices under the card stay where they are as its contents change.
+  body: { flexGrow: 1, paddingTop: space.xs, paddingBottom: 0, gap: space.xs },
+  chart: { flexGrow: 1, gap: space.xs, padding: PADDING, paddingTop: space.xs },
+});
