@@ -2,7 +2,7 @@ const { formatter } = require('@lingui/format-po');
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en', 'en-GB', 'de', 'es', 'fr', 'id', 'ja', 'pt-BR'],
+  locales: ['en', 'en-GB', 'de', 'es', 'es-419', 'fr', 'id', 'ja', 'pt-BR'],
   catalogs: [
     {
       path: 'locales/{locale}',

@@ -30,7 +30,10 @@ export function DoubtsReview() {
           icon="checkmark-circle-outline"
           title={t`Nothing left to check`}
           text={t`All your fill-ups look right.`}
-          action={{ label: t`Done`, onPress: () => navigation.goBack() }}
+          action={{
+            label: t({ message: 'Done', comment: 'A button that closes a screen.' }),
+            onPress: () => navigation.goBack(),
+          }}
         />
       </ScreenFrame>
     );

@@ -18,8 +18,8 @@ import { explainFailure } from '@/wording/failures';
 const REASONS = translated({
   changes: msg`After that day’s changes`,
   opening: msg`When the app was opened`,
-  import: msg`Before adding a file`,
-  replace: msg`Before a replace`,
+  import: msg`Before a file was added`,
+  replace: msg`Before your data was replaced`,
 });
 
 export function EarlierCopies() {
@@ -28,7 +28,11 @@ export function EarlierCopies() {
   const row = { disabled: busyWith !== null, style: usePanelStyles().listRow };
   return (
     <ScreenFrame
-      header={<BackTitle title={t`Earlier copies`} />}
+      header={
+        <BackTitle
+          title={t({ message: 'Earlier copies', comment: 'Automatic copies of the log, kept on the device.' })}
+        />
+      }
       body="scroll"
       footer={busyWith && <Busy text={busyWith} />}
     >

@@ -17,7 +17,7 @@ export function ExportChoices() {
   const { typed, setTyped } = period;
   return (
     <ScreenFrame
-      header={<BackTitle title={t`Export`} subtitle={subtitle} />}
+      header={<BackTitle title={t({ message: 'Export', comment: 'A verb, on a button.' })} subtitle={subtitle} />}
       body="scroll"
       footer={
         <>
@@ -34,14 +34,14 @@ export function ExportChoices() {
     >
       <Panel>
         {kinds.length > 1 && (
-          <Field label={t`Records`}>
+          <Field label={t({ message: 'Records', comment: 'A noun: which kind of entries to export.' })}>
             <ChoiceChips label={t`Records`} choices={kinds} />
           </Field>
         )}
         <Field label={t`Vehicle`}>
           <ChoiceChips label={t`Vehicle`} choices={vehicles} />
         </Field>
-        <Field label={t`Dates`}>
+        <Field label={t({ message: 'Dates', comment: 'Which period to export.' })}>
           <ChoiceChips label={t`Dates`} choices={period.choices} />
         </Field>
         {typed && (

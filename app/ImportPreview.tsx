@@ -25,7 +25,7 @@ export function ImportPreview({ route: { params } }: ScreenProps<'Import'>) {
     <ScreenFrame
       header={
         <BackTitle
-          title={t`Import`}
+          title={t({ message: 'Import', comment: 'A verb, on a button.' })}
           subtitle={dotted(file && (file[0]!.source ?? t`Spreadsheet`), clip(params.name, 28))}
         />
       }

@@ -27,7 +27,7 @@ export function RemindersTab() {
       <EmptyState
         icon="archive-outline"
         title={t`This vehicle is retired`}
-        text={t`Nothing falls due. Its reminders are kept, and return if you bring it back.`}
+        text={t`Its reminders are paused until you bring it back.`}
       >
         {history}
         <Button {...bringBack} look="plain" size="sm" />

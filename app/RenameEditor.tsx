@@ -12,8 +12,8 @@ export function RenameEditor({ route: { params } }: ScreenProps<'Rename'>) {
   const { editor, count } = useRenameEditor(params.field, params.key);
   const n = useLocale().integer(count);
   const helper = plural(count, {
-    one: `This changes ${n} fill-up. To join two names, give one the other’s.`,
-    other: `This changes ${n} fill-ups. To join two names, give one the other’s.`,
+    one: `This changes ${n} fill-up. To merge two, give them the same name.`,
+    other: `This changes ${n} fill-ups. To merge two, give them the same name.`,
   });
   return (
     <EditorFrame title={t`Rename`} editor={editor}>

@@ -31,7 +31,7 @@ export function ServiceHistory() {
         <EmptyState
           icon="receipt-outline"
           title={t`No services yet`}
-          text={t`Keep what was done and what it cost: an oil change, a repair or the insurance.`}
+          text={t`Record what was done and what it cost: an oil change, a repair or the insurance.`}
           action={add}
         />
       ) : (

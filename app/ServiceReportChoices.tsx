@@ -36,7 +36,7 @@ export function ServiceReportChoices() {
       footer={<Button label={t`Print report`} look="primary" maxScale={FIXED_TEXT_SCALE} onPress={onPress} />}
     >
       <Detail>{t`The print dialog can also save a PDF.`}</Detail>
-      <Heading>{t`Include`}</Heading>
+      <Heading>{t({ message: 'Include', comment: 'A heading over what to put in a report.' })}</Heading>
       <Panel>
         <SwitchRow label={t`Costs`} helper={t`Notes are printed either way`} isOn={hasCosts} onChange={setHasCosts} />
       </Panel>

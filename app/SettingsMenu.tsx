@@ -25,8 +25,8 @@ export function SettingsMenu() {
   const isBusy = busyWith !== null;
   const row = { disabled: isBusy, style: usePanelStyles().listRow };
   const lastBackup = lastBackupDate
-    ? t`Last made ${{ date: locale.date(lastBackupDate) }}`
-    : t`None made on this device yet`;
+    ? t`Last backup: ${{ date: locale.date(lastBackupDate) }}`
+    : t`No backup from this device yet`;
   return (
     <ScreenFrame header={<BackTitle title={t`Settings`} />} body="scroll" footer={busyWith && <Busy text={busyWith} />}>
       {install && (
@@ -88,10 +88,10 @@ export function SettingsMenu() {
         <Detail>{t`Your log is stored on this device, with up to ten earlier copies of it until you delete all data. Fuel Log sends nothing anywhere, has no account and never uses your location. A backup or export goes only where you send it, and is not encrypted.`}</Detail>
         <Detail>{t`On iOS, the phone’s own backup may include the app’s data. On Android, a direct transfer to a new phone does.`}</Detail>
       </Panel>
-      <Heading>{t`About`}</Heading>
+      <Heading>{t({ message: 'About', comment: 'The heading of the section about this app.' })}</Heading>
       <Panel>
         <Detail>{`${appConfig.expo.name} ${appConfig.expo.version}`}</Detail>
-        <Detail>{t`Economy is measured from one full tank to the next. Press any figure on Stats to see how it is worked out.`}</Detail>
+        <Detail>{t`Economy is measured from one full tank to the next. Tap any figure on Stats to see how it is calculated.`}</Detail>
       </Panel>
       <PanelList>
         <MenuRow

@@ -75,7 +75,11 @@ function TabNavigator({
         </>
       )}
     >
-      <Tab.Screen name="Log" component={LogTab} options={optionsFor(t`Log`, 'list')} />
+      <Tab.Screen
+        name="Log"
+        component={LogTab}
+        options={optionsFor(t({ message: 'Log', comment: 'A noun: the tab that lists the fill-ups.' }), 'list')}
+      />
       <Tab.Screen name="Stats" component={StatsTab} options={optionsFor(t`Stats`, 'stats-chart')} />
       <Tab.Screen name="Trend" component={TrendTab} options={optionsFor(t`Trend`, 'analytics')} />
       <Tab.Screen

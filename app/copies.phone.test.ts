@@ -76,7 +76,7 @@ describe('restoring onto a log', () => {
     await act(async () =>
       fireEvent.press(
         screen.getAllByRole('button', {
-          name: /^May 1, 2026, \d+:\d\d.[AP]M, Before a replace · Blue hatch · 4 fill-ups/,
+          name: /^May 1, 2026, \d+:\d\d.[AP]M, Before your data was replaced · Blue hatch · 4 fill-ups/,
         })[0],
       ),
     );

@@ -42,9 +42,9 @@ test('a damaged file is named as the cause, can be saved, and is set aside by a 
 
 test('starting afresh asks first, and so keeps the file when nothing can be rescued', async () => {
   await launchDamaged();
-  await press('Recover my log', 'OK', 'Start afresh', 'Cancel');
+  await press('Recover my log', 'OK', 'Start over', 'Cancel');
   expect(disk.has(FILE)).toBe(true);
-  await press('Start afresh', 'Start afresh');
+  await press('Start over', 'Start over');
   expect([shows('Start with your vehicle'), setAside().length]).toEqual([true, 2]);
 });
 

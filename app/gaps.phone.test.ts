@@ -52,9 +52,9 @@ test('a possible duplicate can be dropped from the list of fill-ups to check', a
 
 test('a rider who never fills up is told when one more fill-up brings an estimate', async () => {
   await launch(records({ fillUps: partials(5) }));
-  expect([shows('One more fill-up brings an estimate.'), shows(/Not counted|waiting/)]).toEqual([true, false]);
+  expect([shows('One more fill-up will give an estimate.'), shows(/Not counted|waiting/)]).toEqual([true, false]);
   await press('Stats');
-  expect(screen.getByTestId('estimate-ahead')).toHaveTextContent(/^One more fill-up brings an estimate/);
+  expect(screen.getByTestId('estimate-ahead')).toHaveTextContent(/^One more fill-up will give an estimate/);
 });
 
 test('the estimate outlives a first full tank, and Stats leads with it in every unit', async () => {

@@ -33,12 +33,13 @@ test.each([
   ['de-DE', 1, '1 Tankung'],
   ['de-DE', 1200, '1.200 Tankungen'],
   ['de-CH', 1200, /^1['’]200 Tankungen$/],
-  ['es-MX', 2, '2 repostajes'],
+  ['es-ES', 2, '2 repostajes'],
+  ['es-MX', 2, '2 cargas'],
   ['fr-FR', 1, '1 plein'],
   ['fr-FR', 2, '2 pleins'],
   ['pt-BR', 2, '2 abastecimentos'],
   ['id-ID', 2, '2 pengisian'],
-  ['ja-JP', 2, /^給油 ?2 ?件$/],
+  ['ja-JP', 2, /^給油2件$/],
 ])('on a device in %s, %d fill-ups are "%s"', async (tag, count, text) => {
   speak(tag);
   await launch(withFillUps(count));

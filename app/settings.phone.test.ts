@@ -28,7 +28,7 @@ test('a backup goes to the share sheet, and its copy is gone after the next laun
   await press('Settings');
   await share('Save backup');
   await share('Save backup');
-  expect(shows('Last made May 1, 2026')).toBe(true);
+  expect(shows('Last backup: May 1, 2026')).toBe(true);
   const [uri] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/\/fuel-log-2026-05-01\.json$/);
   expect(JSON.parse(disk.get(uri))).toEqual({ ...asBackup(GARAGE), savedOn: '2026-05-01' });

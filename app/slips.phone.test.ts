@@ -73,7 +73,7 @@ test('a reading that clashes with a typo can mend it, and keeps its own form', a
 test('a trip meter’s reading is offered as the odometer that it means', async () => {
   const database = await launch(records({ fillUps: [fillUp('2026-03-01', 8200, 30)] }));
   await addFillUp('143', '9');
-  await press('Trip of 143 km: 8,343', 'Save');
+  await press('After a trip of 143 km: 8,343', 'Save');
   expect(database.records.fillUps[1].odometer).toBe('8343');
 });
 

@@ -21,12 +21,9 @@ test('a spreadsheet asks only what it leaves open, stores nothing before Import,
   await type({ 'Odometer at the last fill-up': '900' });
   expect(shows(/trips add up to 1,500/)).toBe(true);
   await type({ 'Odometer at the last fill-up': '20000' });
-  expect(['3 fill-ups', 'Line 4: “x” is no usable volume.', /1 fill-up without a price/, 'US gal'].map(shows)).toEqual([
-    true,
-    true,
-    true,
-    false,
-  ]);
+  expect(['3 fill-ups', 'Line 4: “x” isn’t a valid volume.', /1 fill-up without a price/, 'US gal'].map(shows)).toEqual(
+    [true, true, true, false],
+  );
   expect(database.records).toEqual(NO_RECORDS);
 
   await press('Import');

@@ -128,7 +128,7 @@ test('turning a full into a partial and back', async ({ app }) => {
   await app.toggle('Partial').click();
   await expect(liveLine(app)).toContainText('Counts in the tank of Mar 15, 2026: 7.0 L/100km');
   await app.finish('Save');
-  await expect(app.rows).toContainText([/7.0 L\/100km.*1,000 km on 70 L/, 'Partial', 'Starting point']);
+  await expect(app.rows).toContainText([/7.0\sL\/100km.*1,000\skm on 70\sL/, 'Partial', 'Starting point']);
   await app.rows.nth(1).click();
   await app.toggle('Partial').press(' ');
   await app.finish('Save');
@@ -145,7 +145,7 @@ test('deleting the baseline makes the next full fill-up the baseline', async ({ 
 test('the Log says what waiting partials are waiting for', async ({ app }) => {
   await app.load(records());
   await app.addFillUp({ odometer: '100', volume: '5', isPartial: true });
-  await expect(app.text('5 more fill-ups bring an estimate')).toBeVisible();
+  await expect(app.text('5 more fill-ups will give an estimate')).toBeVisible();
   await app.addFillUp({ odometer: '300', volume: '30' });
   await app.addFillUp({ odometer: '450', volume: '8.5', isPartial: true });
   await expect(app.text('150 km and 8.5 L so far')).toBeVisible();
@@ -172,7 +172,7 @@ test('a marked fill-up that is moved past the next one leaves its gap marked', a
   await app.field('Date').fill('2026-04-15');
   await app.field('Odometer').fill('12500');
   await app.finish('Save');
-  await expect(app.rows.nth(1)).toContainText(/12,000 km.*Starting point after a missed fill-up/);
+  await expect(app.rows.nth(1)).toContainText(/12,000\skm.*Starting point after a missed fill-up/);
 });
 
 test('the other row shows a stored price at the edited volume, and takes along one that was typed in the wrong row', async ({

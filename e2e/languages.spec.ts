@@ -6,7 +6,7 @@ import { OWN_TEXT, tour } from './tour';
 test.describe.configure({ timeout: 300_000 });
 test.use({ viewport: { width: 320, height: 568 } });
 
-const CATALOGUE = /\/(en|en-GB|de|es|fr|id|ja|pt-BR)-[0-9a-f]+\.js$/;
+const CATALOGUE = /\/(en|en-GB|de|es|es-419|fr|id|ja|pt-BR)-[0-9a-f]+\.js$/;
 const wordsIn = (text) => text.toLowerCase().match(/\p{Script=Latin}{2,}/gu) ?? [];
 
 /** Runs in the page. All that is read out or shown, but for the system's own wording of a failure. */
@@ -19,7 +19,7 @@ function textOnScreen() {
   return [root.innerText, ...labels].join('\n').replace(/Error.*no_such_column/g, '');
 }
 
-/** Runs in the page. The words that had to be broken across two lines. */
+/** Runs in the page. The words that had to be broken across two lines, and the numbers that were parted from their units. */
 function brokenWords() {
   const walker = document.createTreeWalker(
     document.querySelector('[role="dialog"]') ?? document.body,
@@ -29,7 +29,10 @@ function brokenWords() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
-    for (const { 0: word, index } of node.textContent.matchAll(/\p{Script=Latin}{2,}/gu)) {
+    for (const { 0: word, index } of [
+      ...node.textContent.matchAll(/\p{Script=Latin}{2,}/gu),
+      ...node.textContent.matchAll(/\d[\s\u2060]?(\w\w\sgal|gal\s\w\w|mpg\s?\(|km\/L|(km|mi|L|gal)\b|[%日年]|か月)/giu),
+    ]) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
@@ -75,7 +78,7 @@ for (const locale of (process.env.LANGUAGES ?? 'ja-JP').split(',')) {
     }) => {
       const language = await page.locator('html').getAttribute('lang');
       const loaded = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-      expect(locale.startsWith(language)).toBe(true);
+      expect(locale.split('-')[0]).toBe(language.split('-')[0]);
       expect(
         [...new Set(loaded.flatMap((name) => CATALOGUE.exec(name)?.[1] ?? []))].filter(
           (one) => !language.startsWith(one),
@@ -89,8 +92,8 @@ for (const locale of (process.env.LANGUAGES ?? 'ja-JP').split(',')) {
 test.describe('each message in whichever language makes it longest', () => {
   test.use({ locale: 'de-DE' });
 
-  test('has nothing cut off, broken or left in English', async ({ app: { page } }) => {
-    const catalogues = ['de', 'es', 'fr', 'id', 'pt-BR'].map(catalogueOf);
+  test('has nothing cut off, broken or left in English', async ({ app, page }) => {
+    const catalogues = ['de', 'es', 'es-419', 'fr', 'id', 'pt-BR'].map(catalogueOf);
     const lengthOf = ({ tokens }) => JSON.stringify(tokens).length;
     const entries = [...catalogues[0].keys()].map((id) => [
       id,

@@ -18,8 +18,8 @@ test('reminders are ordered by status and nearness, and move on at midnight', as
   await expect(rows).toContainText([
     /Late.*Overdue/,
     /Today.*Due soondue today/,
-    /Near.*Due soon100 km left/,
-    /Far.*OK25 days left/,
+    /Near.*Due soon100\skm left/,
+    /Far.*OK25\sdays left/,
   ]);
   await page.clock.fastForward('11:00');
   await expect(rows.nth(1)).toContainText('Overdueover by 1 day');

@@ -27,7 +27,7 @@ test('each card shows its working', async ({ app, page }) => {
       '12 L since the last full tank',
     ],
     ['Best tank', '100 × 30 ÷ 500 = 6.0 L/100km'],
-    ['Worst tank', '37.5 L over 500 km', '27.5 L, full', '10 L, partial', 'Start of the tank'],
+    ['Worst tank', '37.5 L over 500 km', '27.5 L, full', '10 L, partial', 'Starts this tank'],
     ['Total spend', '72.00 + 168.30 + 63.00 + 21.60 = $324.90'],
     ['Cost per km', '168.30 ÷ 1,400 = $0.120', 'Left out: $63.00'],
     ['Projected yearly cost', '189.90 ÷ 26 × 365 = $2,665.90', 'Left out: $72.00'],

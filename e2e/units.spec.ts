@@ -18,7 +18,9 @@ test('after rapid taps the last wins and survives a restart, and what is in sigh
     const inSight = (selector) =>
       [...document.querySelectorAll(selector)].find((element) => element.checkVisibility({ visibilityProperty: true }));
     const read = (selector) =>
-      /\d+\.\d ?(MPG \(U.\)|L\/100km|km\/L)/.exec(inSight(selector)?.textContent)?.[0].replace(/(\d) /, '$1');
+      /\d+\.\d ?(MPG \(U.\)|L\/100km|km\/L)/
+        .exec(inSight(selector)?.textContent.replace(/\s/g, ' '))?.[0]
+        .replace(/(\d) /, '$1');
     const seen = new Set();
     let chosen;
     new MutationObserver(() => {

@@ -6,7 +6,9 @@ import { formatter } from '@lingui/format-po';
 import { compileMessageOrThrow } from '@lingui/message-utils/compileMessage';
 
 import appConfig from '@/app.json';
-import { languageFor } from '@/utils/language';
+import { withUnitsAttached } from '@/utils/attachedUnits';
+import { countText } from '@/utils/counts';
+import { languageFor, loadLanguage } from '@/utils/language';
 
 const config = getConfig();
 const entriesOf = (language) => formatter().parse(readFileSync(`locales/${language}.po`, 'utf8'), {});
@@ -52,6 +54,16 @@ describe.each(config.locales)('%s', (language) => {
     expect(messagesWhere(({ translation }) => translation.includes('#'))).toEqual([]);
   });
 
+  test('has no unit that could wrap away from its number', async () => {
+    (await loadLanguage(language))();
+    const units = Object.values(entries).filter(({ context }) => context === 'unit');
+    const amounts = [
+      ...units.map(({ translation }) => `40 ${translation}`),
+      ...['day', 'month', 'year'].flatMap((noun) => [countText(1, '1', noun), countText(5, '5', noun)]),
+    ];
+    expect(amounts.map(withUnitsAttached)).toEqual(Array(15).fill(expect.stringMatching(/^\d+[\u00A0\u2060][^ ]+$/)));
+  });
+
   test('is offered by the system, and chosen by a device that speaks it', () => {
     const [, { supportedLocales }] = appConfig.expo.plugins.find(([name]) => name === 'expo-localization');
     expect([supportedLocales.includes(language), languageFor([language])]).toEqual([true, language]);
@@ -64,6 +76,9 @@ test.each([
   [['en-AU'], 'en-GB'],
   [['en-DE', 'de-DE'], 'en'],
   [['ca-ES', 'es-ES'], 'es'],
+  [['es-MX'], 'es-419'],
+  [['es-US'], 'es-419'],
+  [['es'], 'es'],
   [['ru-RU'], 'en'],
   [['en-US@posix'], 'en'],
 ])('a device with %j gets %s', (tags, language) => {

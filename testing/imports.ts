@@ -6,6 +6,7 @@ import { readTexts } from '@/services/transfer/import/bytes/readTexts';
 import { previewImport } from '@/services/transfer/import/importFile';
 import { readParts } from '@/services/transfer/import/tables/readParts';
 import { findingText, remarkText } from '@/wording/import/findings';
+import { importWords } from '@/wording/import/storedWords';
 
 import { english } from './locales';
 import { worded } from './refusals';
@@ -27,7 +28,7 @@ export async function previewOf(
     readTexts(chosen(contents, name), locale.language).then((texts) => readParts(name, texts, progress)),
   );
   const identity = { id: `import-${++imports}`, createdAt: '2027-01-01T00:00:00.000Z' };
-  const context = { records, locale, today: '2030-01-01', identity };
+  const context = { records, locale, words: importWords(), today: '2030-01-01', identity };
   const given = file.map(() => ({ distanceUnit: 'km', volumeUnit: 'L', ...answers }) as Answers);
   const { parts, additions } = await worded(previewImport(file, given, context, progress));
   const vehicles = parts.flatMap((part) => part.vehicles);

@@ -71,7 +71,10 @@ function formatsOf(locale: Locale, vehicle: Units & Pick<Vehicle, 'currency'>) {
       amount < 100 * ONE ? volume(amount) : `${locale.number(ratioOf(amount), 1)} ${volumeUnit()}`,
     moneyPlaces,
     fuelUse: (fuelUse: FuelUse) =>
-      t`${{ distance: distance(fuelUse.distance) }} on ${{ volume: volume(fuelUse.volume) }}`,
+      t({
+        message: `${{ distance: distance(fuelUse.distance) }} on ${{ volume: volume(fuelUse.volume) }}`,
+        comment: 'A distance driven, and the fuel that it took.',
+      }),
     /** A total or a sum of totals. Only an entered one can have a third decimal, which is never hidden. */
     money(amount: Exact): string {
       const value = ratioOf(amount);

@@ -12,6 +12,7 @@ const LANGUAGES = {
   'en-GB': () => [import('@/locales/en-GB.po')] as const,
   de: () => [import('@/locales/de.po'), import('@formatjs/intl-pluralrules/locale-data/de.js')] as const,
   es: () => [import('@/locales/es.po'), import('@formatjs/intl-pluralrules/locale-data/es.js')] as const,
+  'es-419': () => [import('@/locales/es-419.po'), import('@formatjs/intl-pluralrules/locale-data/es.js')] as const,
   fr: () => [import('@/locales/fr.po'), import('@formatjs/intl-pluralrules/locale-data/fr.js')] as const,
   id: () => [import('@/locales/id.po'), import('@formatjs/intl-pluralrules/locale-data/id.js')] as const,
   ja: () => [import('@/locales/ja.po'), import('@formatjs/intl-pluralrules/locale-data/ja.js')] as const,
@@ -20,7 +21,11 @@ const LANGUAGES = {
 
 export type Language = keyof typeof LANGUAGES;
 
-const BRITISH_SPELLING = /-(GB|IE|AU|NZ|IN|ZA|SG)\b/;
+/** The languages that have a second text, and the regions that get it. */
+const REGIONAL: Partial<Record<Language, readonly [Language, RegExp]>> = {
+  en: ['en-GB', /-(GB|IE|AU|NZ|IN|ZA|SG)\b/],
+  es: ['es-419', /-(419|AR|BO|BR|BZ|CL|CO|CR|CU|DO|EC|GT|HN|MX|NI|PA|PE|PR|PY|SV|US|UY|VE)\b/],
+};
 
 const baseOf = (tag: string) => tag.split(/[-@]/)[0]!;
 
@@ -28,7 +33,9 @@ const baseOf = (tag: string) => tag.split(/[-@]/)[0]!;
 export function languageFor(tags: readonly string[]): Language {
   for (const tag of tags) {
     const language = (Object.keys(LANGUAGES) as Language[]).find((one) => baseOf(one) === baseOf(tag));
-    if (language) return language === 'en' && BRITISH_SPELLING.test(tag) ? 'en-GB' : language;
+    if (!language) continue;
+    const regional = REGIONAL[language];
+    return regional?.[1].test(tag) ? regional[0] : language;
   }
   return 'en';
 }

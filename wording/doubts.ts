@@ -38,11 +38,11 @@ export function pricesText(fillUp: FillUp, formats: Formats): string {
 }
 
 const CAUSES = translated({
-  typo: msg`Nobody drives that far in the time, so one of the two readings has a digit too many or too few.`,
+  typo: msg`That is too far to drive in the time, so one of the two readings probably has an extra or missing digit.`,
   jump: msg`Either some fill-ups in between were not logged, or one of the two readings has a typo.`,
   tooGood: msg`A fill-up before it may not have been logged, this one may have been partial, or a number has a typo.`,
   tooBad: msg`The previous fill-up may have been partial, or an odometer reading or volume has a typo.`,
-  price: msg`Check the decimal mark, and whether it is a price per unit or a total.`,
+  price: msg`Check the decimal point, and whether it is a price per unit or a total.`,
 });
 
 /** What is odd, and its likely cause. */
@@ -70,7 +70,7 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, 
       return t`The file had “${{ cell: clip(doubt.fillUp.readingInFile!, 24) }}”, which could not be used. Enter the reading if you know it.`;
     case 'impossibleTank': {
       const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
-      return t`${distanceOnVolume} is ${economy}, which no vehicle does. An odometer reading or a volume probably has a typo.`;
+      return t`${distanceOnVolume} is ${economy}, which isn’t possible. An odometer reading or a volume probably has a typo.`;
     }
     case 'unusualTank': {
       const [distanceOnVolume, economy] = [formats.fuelUse(doubt.tank), formats.economy(doubt.tank, unit).text];
@@ -85,7 +85,7 @@ export function explainDoubt(doubt: Doubt, formats: Formats, unit: EconomyUnit, 
       const [price, otherPrice] = [formats.unitPrice(doubt.price), formats.unitPrice(doubt.other)];
       const oddity = doubt.isUsual
         ? t`${price} is far from your usual ${otherPrice}.`
-        : t`It cost ${price}, against ${otherPrice} elsewhere in the log. One of them is probably wrong.`;
+        : t`It cost ${price}, compared with ${otherPrice} elsewhere in the log. One of them is probably wrong.`;
       return sentences(oddity, CAUSES.price);
     }
   }
@@ -100,8 +100,17 @@ export function labelFix(fix: Fix, subject: FillUp, formats: Formats): string {
       : t`Keep only one of the two`;
   }
   const dateAndReading = nameFillUp(fix.fillUp, formats);
-  if (fix.kind === 'partial') return isOwn ? t`Mark as partial` : t`Mark ${dateAndReading}, as partial`;
-  if (fix.kind === 'missed') return isOwn ? t`Mark as missed` : t`Mark ${dateAndReading}, as missed`;
+  if (fix.kind === 'partial')
+    return isOwn
+      ? t({ message: 'Mark as partial', comment: 'A button. The tank was not filled to the top.' })
+      : t`Mark ${dateAndReading}, as partial`;
+  if (fix.kind === 'missed')
+    return isOwn
+      ? t({
+          message: 'Mark as missed',
+          comment: 'A button. It says that an EARLIER fill-up was not logged, and not that this one was missed.',
+        })
+      : t`Mark ${dateAndReading}, as missed`;
   const mended = { ...fix.fillUp, ...fix.fields };
   const was = (amount: string) =>
     t({ message: `It was ${amount}`, comment: 'Corrects a reading, a volume or a price.' });

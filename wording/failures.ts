@@ -15,7 +15,7 @@ export const unchanged = () => t`Your data is unchanged.`;
 
 const OPENING_ADVICE = translated({
   newer: msg`It was saved by a newer version of Fuel Log, and has been left untouched. Update the app to open it.`,
-  damaged: msg`Its file is damaged. Nothing has been deleted. A rescue starts from the newest earlier copy, and adds what can still be read.`,
+  damaged: msg`Its file is damaged. Nothing has been deleted. Recovery starts from the newest earlier copy, and adds what can still be read.`,
   inUse: msg`Nothing has been deleted. Fuel Log runs in one browser tab at a time: close the other one, then retry.`,
   full: msg`The device is out of space. Nothing has been deleted: free some up, then retry.`,
 });

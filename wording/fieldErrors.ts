@@ -11,14 +11,14 @@ const PLAIN_ERRORS = translated({
   noName: msg`Enter a name`,
   noTitle: msg`Enter a title`,
   noCurrency: msg`Enter a symbol, such as $ or EUR`,
-  noDate: msg`Enter a whole date`,
+  noDate: msg`Enter a complete date`,
   futureDate: msg`Date can’t be in the future`,
   wrongYear: msg`Check the year`,
   unclear: msg`Choose which of these you mean`,
   noUnit: msg`Choose the unit that its fill-ups are in`,
-  costInHundredths: msg`Enter the whole cost`,
+  costInHundredths: msg`Enter the total cost, not pence or cents`,
   noInterval: msg`Enter a distance, a number of months, or both`,
-  noRenewalMonths: msg`Enter how many months lie between renewals`,
+  noRenewalMonths: msg`Enter the number of months between renewals`,
   noDueDate: msg`Enter the date when it is next due`,
   noServiceReading: msg`Enter the reading when this was done`,
 });
@@ -59,7 +59,7 @@ export function fieldErrorText(error: FieldError, formats: Formats): string {
     case 'noOdometer':
       return [t`Enter a number`, t`If you don’t have it, choose “No reading”.`].join('\n');
     case 'noVolume':
-      return [t`Enter a number`, t`Or enter both prices, and the volume is worked out.`].join('\n');
+      return [t`Enter a number`, t`Or enter both prices to calculate the volume.`].join('\n');
     case 'odometerClash': {
       const [date, distance] = [formats.date(error.other.date), formats.distance(exact(error.other.odometer!))];
       return [t`Odometer must increase with date`, t`The fill-up on ${date} is at ${distance}.`].join('\n');

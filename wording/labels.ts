@@ -15,7 +15,10 @@ export const TYPE_LABELS: Record<VehicleType, string> = translated({
   other: msg`Other`,
 });
 
-export const PRICE_ROW_LABELS: Record<PriceRow, string> = translated({ unit: msg`Per unit`, total: msg`Total` });
+export const PRICE_ROW_LABELS: Record<PriceRow, string> = translated({
+  unit: msg({ message: 'Per unit', comment: 'The price of one litre or gallon.' }),
+  total: msg`Total`,
+});
 
 export const STATUS_LABELS: Record<ReminderStatus, string> = translated({
   overdue: msg`Overdue`,
@@ -27,11 +30,11 @@ export const RECORD_LABELS: Record<TableName, string> = translated({
   vehicles: msg`Vehicle`,
   fillUps: msg`Fill-up`,
   reminders: msg`Reminder`,
-  services: msg`Service`,
+  services: msg({ message: 'Service', comment: 'Work done on a vehicle, or another cost such as insurance.' }),
 });
 
 export const importableFiles = () =>
-  t`A spreadsheet, or an export from Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip or LubeLogger`;
+  t`A spreadsheet, or an export from Fuelio, Fuelly, Drivvo, Spritmonitor, Road Trip, Simply Auto or LubeLogger`;
 
 /** "a", "a and b", "a, b and c" */
 export function listed(items: readonly string[]): string {

@@ -29,11 +29,11 @@ export function explainWidespread(
   const example = doubts[doubts.length - 1]!;
   const [some, all] = [formats.integer(doubts.length), formats.integer(outOf)];
   if ('price' in example) {
-    return t`${some} of ${all} prices are in doubt, such as ${{ price: formats.unitPrice(example.price) }}. The vehicle’s currency or unit is probably not the one that you paid in.`;
+    return t`${some} of ${all} prices look wrong, such as ${{ price: formats.unitPrice(example.price) }}. The vehicle’s currency or unit is probably not the one that you paid in.`;
   }
   const economy = formats.economy((example as Extract<Doubt, { tank: unknown }>).tank, unit).text;
   const cause = fixes.some(({ kind }) => kind === 'partial')
-    ? t`Probably many fill-ups were not to the top. As partials they give an estimate, and you can still mark the full ones.`
+    ? t`Many fill-ups were probably not to the top. As partials they give an estimate, and you can still mark the full ones.`
     : t`The vehicle’s units are probably not the ones that the log was kept in.`;
-  return sentences(t`${some} of ${all} tanks are in doubt, such as ${economy}.`, cause);
+  return sentences(t`${some} of ${all} tanks look wrong, such as ${economy}.`, cause);
 }

@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { EXTRA_TEXT_SCALE, typeSize, type ColorName } from '@/theme';
+import { withUnitsAttached } from '@/utils/attachedUnits';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
@@ -18,7 +19,8 @@ export function scaledFontSize(size: number, maxScale = Infinity): number {
   return size * Math.min(EXTRA_TEXT_SCALE, maxScale);
 }
 
-export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxScale, style, ...rest }: AppTextProps) {
+export function AppText(props: AppTextProps) {
+  const { size = 'md', weight = 'regular', tone = 'text', maxScale, style, children, ...rest } = props;
   const { color } = useTheme();
   const fontSize = scaledFontSize(typeof size === 'number' ? size : typeSize[size], maxScale);
   return (
@@ -26,7 +28,9 @@ export function AppText({ size = 'md', weight = 'regular', tone = 'text', maxSca
       maxFontSizeMultiplier={maxScale}
       style={[{ fontSize, fontWeight: WEIGHTS[weight], color: color[tone] }, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? withUnitsAttached(children) : children}
+    </Text>
   );
 }
 

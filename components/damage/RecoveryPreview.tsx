@@ -60,7 +60,15 @@ export function RecoveryPreview({ copy, file, copiedAt, busyWith, onRecover, onC
       </ScrollView>
       <View style={styles.footer}>
         <Busy text={busyWith} />
-        <Button label={t`Recover`} look="primary" disabled={!additions} onPress={() => onRecover(additions!)} />
+        <Button
+          label={t({
+            message: 'Recover',
+            comment: 'A button that rebuilds a damaged log. Not the same as restoring a backup.',
+          })}
+          look="primary"
+          disabled={!additions}
+          onPress={() => onRecover(additions!)}
+        />
         <Button label={t`Cancel`} look="plain" onPress={() => !busyWith && onCancel()} />
       </View>
     </SafeAreaView>

@@ -35,7 +35,7 @@ export function DoubtCard({ doubts }: { doubts: readonly Doubt[] }) {
     const date = formats.date(settled.date);
     const notices = {
       deleted: t`Fill-up of ${date} deleted`,
-      mended: t`Fill-up of ${date} mended`,
+      mended: t`Fill-up of ${date} corrected`,
       confirmed: t`Fill-up of ${date} confirmed`,
     };
     void commitWithUndo(edit, notices[outcome]);

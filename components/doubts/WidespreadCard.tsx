@@ -41,13 +41,13 @@ export function WidespreadCard({ widespread, onOneByOne }: { widespread: Widespr
           <Button
             key={labelCommonFix(fix)}
             label={labelCommonFix(fix)}
-            onPress={() => commitWithUndo(fix.edit, t`The log is mended`)}
+            onPress={() => commitWithUndo(fix.edit, t`Log corrected`)}
           />
         ))}
         <Button label={t`Check them one by one`} onPress={onOneByOne} />
         {onlyThese.length > 0 && (
           <Button
-            label={t`They are all right`}
+            label={t`They are all correct`}
             onPress={() =>
               commitWithUndo(
                 confirmFillUps(onlyThese),

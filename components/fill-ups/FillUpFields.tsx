@@ -29,7 +29,14 @@ export function FillUpFields({ rules, onChangeVehicle }: { rules: FillUpForm; on
       </Panel>
       <Panel>
         {rules.defaults.fuel !== '' && <FuelOrStationField field="fuel" />}
-        <SwitchField name="missedBefore" label={t`Missed a fill-up`} helper={t`I forgot to log the previous fill-up`} />
+        <SwitchField
+          name="missedBefore"
+          label={t({
+            message: 'Missed a fill-up',
+            comment: 'A switch and a chip. An EARLIER fill-up was not logged; this one was.',
+          })}
+          helper={t`I forgot to log the previous fill-up`}
+        />
         <DateField name="date" label={t`Date`} />
         <TextField name="note" label={t`Note`} placeholder={t`Optional`} multiline />
         <MoreDetails defaults={rules.defaults} />

@@ -40,7 +40,7 @@ function LatestAndAverage() {
         />
       ) : lifetime ? (
         <Figure
-          label={t`Latest`}
+          label={t({ message: 'Latest', comment: 'A small label above the latest tank’s economy.' })}
           fuelUse={lifetime.latest}
           tone={doubts.tanks.has(lifetime.latest) ? 'caution' : 'accent'}
         />

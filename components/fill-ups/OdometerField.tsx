@@ -39,7 +39,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
     });
   }
   if (trip) {
-    const label = t`Trip of ${{ distance: formats.distance(trip.distance) }}: ${{ reading: formats.distanceValue(trip.odometer) }}`;
+    const label = t`After a trip of ${{ distance: formats.distance(trip.distance) }}: ${{ reading: formats.distanceValue(trip.odometer) }}`;
     choices.push({ label, onPress: () => field.onChange(trip.text) });
   }
   if (likelyDate) {
@@ -71,7 +71,7 @@ export function OdometerField({ rules, onChangeVehicle }: { rules: FillUpForm; o
         isLarge
         inputMode="decimal"
         unit={formats.distanceUnit}
-        placeholder={noReading.value ? t`No reading` : undefined}
+        placeholder={noReading.value ? t({ message: 'No reading', comment: 'The odometer was not noted.' }) : undefined}
         button={offersNoReading ? { label: t`No reading`, onPress: goWithoutReading } : undefined}
         onType={() => noReading.value && noReading.onChange(false)}
         autoFocus={rules.isNew}

@@ -102,7 +102,10 @@ export function PriceFields({ context }: { context: PurchaseContext }) {
           button={
             offersLast
               ? {
-                  label: t`Last ${{ price: lastPrice }}`,
+                  label: t({
+                    message: `Last ${{ price: lastPrice }}`,
+                    comment: 'A button that enters the price paid last time.',
+                  }),
                   accessibilityHint: t`Uses the last price per unit`,
                   onPress: takeLast,
                 }

@@ -37,7 +37,7 @@ export function TankFillUps({ tank }: { tank: Tank }) {
         const title = `${formats.date(fillUp.date)} · ${formats.reading(odometerOf(fillUp))}`;
         const volume = formats.volume(exact(fillUp.volume));
         const detail = fillUpsAt(tank.start).includes(fillUp)
-          ? t`Start of the tank. Its ${volume} is not part of it.`
+          ? t`Starts this tank. Its ${volume} isn’t counted in it.`
           : fillUp.isPartial
             ? t`${volume}, partial`
             : t`${volume}, full`;

@@ -30,7 +30,7 @@ export function VolumeField({ context }: { context: PurchaseContext }) {
     <>
       <TextField
         name="volume"
-        label={t`Volume`}
+        label={t({ message: 'Volume', comment: 'The amount of fuel bought.' })}
         isInline
         isLarge
         inputMode="decimal"
@@ -45,14 +45,20 @@ export function VolumeField({ context }: { context: PurchaseContext }) {
         helper={dotted(
           derived &&
             (values.unit === null && !context.stored
-              ? t`Worked out at the last price`
-              : t`Worked out from the two prices`),
+              ? t`Calculated from the last price`
+              : t`Calculated from the two prices`),
           converted && t`Saved as ${{ volume: formats.volume(exact(converted.volume)) }}`,
         )}
         next="price"
       />
       {isChoosing && (
-        <Segments label={t`Bought in`} options={VOLUME_UNITS} labels={UNIT_LABELS} value={unit} onChange={choose} />
+        <Segments
+          label={t({ message: 'Bought in', comment: 'Before a choice of litres or gallons.' })}
+          options={VOLUME_UNITS}
+          labels={UNIT_LABELS}
+          value={unit}
+          onChange={choose}
+        />
       )}
     </>
   );

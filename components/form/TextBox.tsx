@@ -72,7 +72,9 @@ export function TextBox(props: TextBoxProps) {
           onBlur={() => changeFocus(false)}
           returnKeyType={input.multiline ? undefined : onNext ? 'next' : 'done'}
           // iOS's number pads have no return key, so React Native puts this one on a bar above them.
-          inputAccessoryViewButtonLabel={onNext ? t`Next` : t`Done`}
+          inputAccessoryViewButtonLabel={
+            onNext ? t({ message: 'Next', comment: 'A key that goes to the next field.' }) : t`Done`
+          }
           onSubmitEditing={onNext}
           // react-native-web reads only this prop, and React Native maps it to `submitBehavior`.
           blurOnSubmit={!onNext && !input.multiline}

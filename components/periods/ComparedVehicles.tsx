@@ -50,7 +50,9 @@ function Together({ all }: { all: readonly VehiclePeriod[] }) {
           return (
             <Summary
               key={currency}
-              label={spend.size > 1 ? t`Spend in ${currency}` : t`Spend`}
+              label={
+                spend.size > 1 ? t`Spend in ${currency}` : t({ message: 'Spend', comment: 'A noun: the money spent.' })
+              }
               value={inCurrency.money(add(costs.fuel, costs.services))}
               caption={costPartsText(costs, inCurrency)}
             />
@@ -59,7 +61,7 @@ function Together({ all }: { all: readonly VehiclePeriod[] }) {
       </Summaries>
       {notLogged && <Detail tone="muted">{t`Plus ${{ distance: formats.distance(notLogged) }} not logged.`}</Detail>}
       {spend.size > 0 && unpriced > 0 && <Detail tone="muted">{unpricedNote(unpriced, formats)}</Detail>}
-      {spend.size > 1 && <Detail tone="muted">{t`Each currency is added up by itself.`}</Detail>}
+      {spend.size > 1 && <Detail tone="muted">{t`Each currency has its own total.`}</Detail>}
     </Panel>
   );
 }
@@ -97,7 +99,17 @@ export function ComparedVehicles() {
           return (
             <VehicleRow
               key={vehicle.id}
-              text={vehicle.isRetired ? { ...text, notes: [t`Retired`, ...text.notes] } : text}
+              text={
+                vehicle.isRetired
+                  ? {
+                      ...text,
+                      notes: [
+                        t({ message: 'Retired', comment: 'Of a vehicle that is sold or off the road.' }),
+                        ...text.notes,
+                      ],
+                    }
+                  : text
+              }
             />
           );
         })}

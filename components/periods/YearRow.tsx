@@ -40,7 +40,7 @@ export function YearRow({ name, onOpen }: { name: string; onOpen(): void }) {
       <Touchable
         testID={name === ALL_TIME ? 'all-time-row' : 'year-row'}
         label={spokenPeriod(text, unit)}
-        accessibilityHint={t`Shows how this is worked out`}
+        accessibilityHint={t`Shows how this is calculated`}
         aria-expanded={isOpen}
         onPress={toggle}
       >

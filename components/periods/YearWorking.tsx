@@ -20,13 +20,13 @@ function Readings({ driven: { opening, closing, distance } }: { driven: NonNulla
     <>
       <Summaries>
         <Summary
-          label={t`Opening reading`}
+          label={t({ message: 'Opening reading', comment: 'The odometer at the start of a period.' })}
           value={formats.distanceValue(opening.odometer)}
           unit={formats.distanceUnit}
           caption={formats.date(opening.date)}
         />
         <Summary
-          label={t`Closing reading`}
+          label={t({ message: 'Closing reading', comment: 'The odometer at the end of a period.' })}
           value={formats.distanceValue(closing.odometer)}
           unit={formats.distanceUnit}
           caption={formats.date(closing.date)}

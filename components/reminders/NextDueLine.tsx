@@ -24,8 +24,8 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
     const text = isTyped
       ? check
       : values.isFixedDate
-        ? t`Enter how many months lie between renewals`
-        : t`Give a distance, months or both`;
+        ? t`Enter the number of months between renewals`
+        : t`Enter a distance, months or both`;
     return <PreviewLine testID="next-due" text={text} />;
   }
   const { reminder, lastDone, keepsRenewals } = draft;

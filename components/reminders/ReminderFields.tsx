@@ -17,7 +17,7 @@ function TitleSuggestions() {
     t`Tires`,
     t`Brakes`,
     t({ message: 'Inspection', comment: 'The periodic test that the law requires, by the name that drivers use.' }),
-    ...(vehicle.type === 'motorcycle' ? [t`Chain`] : []),
+    ...(vehicle.type === 'motorcycle' ? [t({ message: 'Chain', comment: 'A motorcycle’s drive chain.' })] : []),
   ];
   return (
     <ChoiceChips
@@ -39,11 +39,11 @@ function LastDoneFields({ isNew }: { isNew: boolean }) {
   const reading = { inputMode: 'decimal', unit: formats.distanceUnit } as const;
   const helper =
     isNew && history.readings.length === 0
-      ? t`No reading is logged yet, so a reminder by distance needs this one.`
+      ? t`A reminder by distance needs an odometer reading to count from.`
       : undefined;
   return (
     <Panel>
-      <SwitchField name="isUnknown" label={t`Last done is not known`} helper={t`As with a used car`} />
+      <SwitchField name="isUnknown" label={t`Last done is not known`} helper={t`For example, on a used car`} />
       {!isUnknown && <DateField name="date" label={t`Last done date`} />}
       {!isUnknown && <TextField name="odometer" label={t`Last done odometer`} helper={helper} {...reading} />}
       {isUnknown && !isFixedDate && <DueDateField name="firstDueDate" label={t`Next due date`} isOptional />}
@@ -60,14 +60,18 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
   return (
     <>
       <Panel>
-        <TextField name="title" label={t`Title`} next="intervalDistance" />
+        <TextField
+          name="title"
+          label={t({ message: 'Title', comment: 'The name of a reminder or a service.' })}
+          next="intervalDistance"
+        />
         {isNew && <TitleSuggestions />}
       </Panel>
       <Panel>
         <TextField
           name="intervalDistance"
           label={t`Interval distance`}
-          caption={t`Every`}
+          caption={t({ message: 'Every', comment: 'Before a field for a distance: "Every 10,000 km".' })}
           isInline
           inputMode="numeric"
           unit={formats.distanceUnit}
@@ -81,7 +85,11 @@ export function ReminderFields({ isNew }: { isNew: boolean }) {
           inputMode="numeric"
           unit={t`months`}
         />
-        <SwitchField name="isFixedDate" label={t`Renews on a fixed date`} helper={t`As with insurance or road tax`} />
+        <SwitchField
+          name="isFixedDate"
+          label={t`Renews on a fixed date`}
+          helper={t`For example, insurance or road tax`}
+        />
         {isFixedDate && <DueDateField name="renewalDate" label={t`Next due date`} />}
       </Panel>
       <LastDoneFields isNew={isNew} />

@@ -36,7 +36,9 @@ interface Subject {
 function summaryOf({ period, costs }: VehiclePeriod, { logbook: { formats }, unit }: Subject): Report['summary'] {
   const { driven, spend } = period;
   const average = period.average ?? period.estimate;
-  const caption = period.estimate ? t`Estimate` : undefined;
+  const caption = period.estimate
+    ? t({ message: 'Estimate', comment: 'A noun: an economy that is estimated.' })
+    : undefined;
   const at = (stop: StopWithReading | undefined) => ({
     value: stop ? formats.distance(stop.odometer) : NONE,
     caption: stop && formats.date(stop.date),
@@ -64,7 +66,11 @@ function summaryOf({ period, costs }: VehiclePeriod, { logbook: { formats }, uni
     },
     { label: t`Fuel`, value: spend === null ? NONE : formats.money(spend) },
     { label: t`Services`, value: formats.money(costs.services) },
-    { label: t`Running costs`, value: formats.money(costs.total ?? 0), caption: perDistance ?? undefined },
+    {
+      label: t({ message: 'Running costs', comment: 'Fuel and services together.' }),
+      value: formats.money(costs.total ?? 0),
+      caption: perDistance ?? undefined,
+    },
   ];
 }
 
@@ -149,7 +155,7 @@ export function fuelReport(subject: Subject, today: Day): Report {
     notes: [
       ...(whole.costs.perDistance
         ? [
-            t`Costs per ${{ unit: formats.distanceUnit }} count the fuel that was used on measured stretches, not all that was bought.`,
+            t`Costs per ${{ unit: formats.distanceUnit }} are based on the fuel used between full tanks, not on all fuel bought.`,
           ]
         : []),
       ...notesOn(whole, logbook),

@@ -62,7 +62,7 @@ export function serviceReport(
     sections: [
       { heading: t`Service history`, ...serviceTable(services, context, formats, hasCosts) },
       {
-        heading: t`Due next`,
+        heading: t({ message: 'Due next', comment: 'A heading over the reminders, with when each falls due.' }),
         columns: [t`Title`, ''],
         rows: due.map((one) => ({
           cells: [

@@ -71,7 +71,7 @@ function FuelRow({ fuel, main }: { fuel: FuelFigures; main: FuelFigures }) {
       <Touchable
         testID="fuel-row"
         label={spoken.filter(Boolean).join(', ')}
-        accessibilityHint={t`Shows how this is worked out`}
+        accessibilityHint={t`Shows how this is calculated`}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
       >
@@ -109,7 +109,7 @@ export function FuelList() {
   const fuels = fuelFigures(history, ({ id }) => !doubts.prices.has(id));
   return (
     <>
-      <Heading>{t`Fuels`}</Heading>
+      <Heading>{t({ message: 'Fuels', comment: 'Kinds or grades of fuel.' })}</Heading>
       <ShortList items={fuels}>{(fuel) => <FuelRow key={fuel.key} fuel={fuel} main={fuels[0]!} />}</ShortList>
     </>
   );

@@ -35,7 +35,7 @@ export function StatButton({
       label={[titleOf(id, formats), figure, stat.caption, comparison, stat.doubt && doubtLabel(stat.doubt)]
         .filter(Boolean)
         .join(', ')}
-      accessibilityHint={t`Shows how this is worked out`}
+      accessibilityHint={t`Shows how this is calculated`}
       aria-expanded={isOpen}
       onPress={() => onToggle(id)}
       style={style}

@@ -88,7 +88,10 @@ export function ColumnChoices({ table, columns, noted, onChange }: Props) {
                     {meaning}
                   </Detail>
                 </View>
-                <Detail tone="muted">{column.samples.join(' · ') || t`Empty`}</Detail>
+                <Detail tone="muted">
+                  {column.samples.join(' · ') ||
+                    t({ message: 'Empty', comment: 'An adjective: a spreadsheet column with nothing in it.' })}
+                </Detail>
               </View>
               <Icon name="chevron-down" size={16} tone="muted" />
             </Touchable>

@@ -24,7 +24,15 @@ export function DestinationChoice({ name, destinations, chosenId, onChoose, onLe
     isChosen: vehicleId === chosenId,
     onPress: () => onChoose({ vehicleId, keeps: undefined, wanted: undefined, clearsMarks: undefined }),
   }));
-  const leavingOut = onLeaveOut ? [{ label: t`Leave out`, isChosen: chosenId === undefined, onPress: onLeaveOut }] : [];
+  const leavingOut = onLeaveOut
+    ? [
+        {
+          label: t({ message: 'Leave out', comment: 'A choice: do not import this vehicle.' }),
+          isChosen: chosenId === undefined,
+          onPress: onLeaveOut,
+        },
+      ]
+    : [];
   return (
     <Field label={name ? t`Add “${{ name: shortName(name) }}” to` : t`Add to`}>
       <ChoiceChips label={t`Vehicle`} choices={[...choices, ...leavingOut]} />

@@ -40,7 +40,7 @@ function NewVehicleFields({ preview: { vehicle, errors }, answers, onAnswer }: P
         onChangeText={(name) => onAnswer({ name })}
       />
       <ChoiceChips
-        label={t`Type`}
+        label={t({ message: 'Type', comment: 'A noun: car, motorcycle or scooter.' })}
         choices={VEHICLE_TYPES.map((type) => ({
           label: TYPE_LABELS[type],
           isChosen: type === vehicle.type,

@@ -41,7 +41,7 @@ export function JoinedVehicle({ preview, destinations, answers, onAnswer }: Prop
         />
         {wasDeleted && <Detail>{t`You deleted this vehicle on this device.`}</Detail>}
         {isWanted && asksUnits && (
-          <Field label={t`It is in ${fileUnits} there, and in ${ownUnits} here`}>
+          <Field label={t`It is in ${fileUnits} in the file, and in ${ownUnits} here`}>
             <ChoiceChips
               label={t`Units`}
               choices={[

@@ -72,8 +72,16 @@ export function MeetingChoices({ meeting: { alike, entersGap }, formats, answers
           return (
             <View key={pair.theirs.id} testID="alike-pair" style={styles.pair}>
               <View style={styles.sides}>
-                <Side title={t`Mine`} lines={mine} others={theirs} />
-                <Side title={t`Theirs`} lines={theirs} others={mine} />
+                <Side
+                  title={t({ message: 'Mine', comment: 'The record that is already on this device.' })}
+                  lines={mine}
+                  others={theirs}
+                />
+                <Side
+                  title={t({ message: 'Theirs', comment: 'The record that is in the file.' })}
+                  lines={theirs}
+                  others={mine}
+                />
               </View>
               <ChoiceChips
                 label={mine[0]!}
@@ -91,7 +99,7 @@ export function MeetingChoices({ meeting: { alike, entersGap }, formats, answers
         <Panel testID="import-gap">
           <SwitchRow
             label={t`Clear the missed marks`}
-            helper={t`Some fill-ups fall where others were missed, so their tanks are left out. Turn this on if none is missing any more.`}
+            helper={t`Some new fill-ups fall in a gap that is marked as missed, so their tanks are left out. Turn this on if nothing is missing now.`}
             isOn={answers.clearsMarks ?? false}
             onChange={(clearsMarks) => onAnswer({ clearsMarks })}
           />

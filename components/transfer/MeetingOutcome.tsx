@@ -76,7 +76,7 @@ export function MeetingOutcome({ vehicle, meeting, repeats = 0, fileUnits, forma
             unit={UNIT_LABELS[vehicle.economyUnit]}
           />
         )}
-        {spend !== null && <Summary testID="import-spend" label={t`Spent on these`} value={formats.money(spend)} />}
+        {spend !== null && <Summary testID="import-spend" label={t`Their total cost`} value={formats.money(spend)} />}
       </Summaries>
     </>
   );

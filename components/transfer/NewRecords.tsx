@@ -36,7 +36,7 @@ export function NewRecords({ meeting: { fresh }, formats, answers, onAnswer }: M
         rows={removed}
         above={
           removed.length > 1 && (
-            <ChoiceChips choices={[{ label: t`Bring all back`, onPress: () => want(removed, true) }]} />
+            <ChoiceChips choices={[{ label: t`Include all`, onPress: () => want(removed, true) }]} />
           )
         }
       >

@@ -45,7 +45,7 @@ export function OpenQuestions({ preview: { unclear, units }, answers, onAnswer }
       {decimalSeparator && (
         <Field label={t`How much is ${{ cell: decimalSeparator.cell }}?`}>
           <ChoiceChips
-            label={t`Decimal mark`}
+            label={t`Decimal separator`}
             choices={decimalSeparator.amounts.map(({ separator, amount }) => ({
               label: locale.typed(ratioOf(amount), PLACES),
               isChosen: separator === answers.decimalSeparator,

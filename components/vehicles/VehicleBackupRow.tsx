@@ -15,7 +15,7 @@ export function VehicleBackupRow({ id }: { id: string }) {
       <MenuRow
         style={usePanelStyles().listRow}
         title={t`Save a backup of this vehicle`}
-        detail={t`For a partner or a buyer. It holds nothing of your other vehicles.`}
+        detail={t`For a partner or a buyer. It doesn’t include your other vehicles.`}
         icon={<Icon name="share-outline" />}
         onPress={() => run(() => saveBackup(id))}
       />

@@ -30,8 +30,8 @@ function CapacityField({ stored }: { stored: Vehicle | undefined }) {
         unit === volumeUnit || !volumeUnit
           ? t`Optional. Warns you when a fill-up is too large.`
           : typedIn.value
-            ? t`Saving converts this. Or type it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
-            : t`Saving offers to convert this. Or type it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
+            ? t`This is converted when you save. Or retype it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
+            : t`You can convert this when you save. Or retype it in ${{ unit: UNIT_LABELS[volumeUnit] }}.`
       }
     />
   );
@@ -66,7 +66,7 @@ export function VehicleFields({ stored }: { stored: Vehicle | undefined }) {
           <SwitchField
             name="isRetired"
             label={t`Retired`}
-            helper={t`Sold or off the road. Its log is kept, and nothing falls due.`}
+            helper={t`Sold or off the road. Its log is kept, and its reminders are paused.`}
           />
         </Panel>
       )}

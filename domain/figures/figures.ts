@@ -37,7 +37,7 @@ export interface Figures {
   readonly estimate: Estimate | null;
   /** The estimate covers more distance than all closed tanks together. */
   readonly estimateLeads: boolean;
-  /** How many more fill-ups would bring an estimate. Null unless that is one, or the driver has never filled up. */
+  /** How many more fill-ups would give an estimate. Null unless that is one, or the driver has never filled up. */
   readonly fillUpsToEstimate: number | null;
 }
 

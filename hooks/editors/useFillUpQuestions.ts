@@ -68,7 +68,7 @@ export function useFillUpQuestions({ rules, fillsOwnGap, changeVehicle }: Option
     const isMoved = stored && stored.vehicleId !== vehicle.id;
     const fixed = otherFixes.some(({ kind }) => kind === 'delete')
       ? t`Kept one of the two`
-      : t`Saved, and the other fill-up mended`;
+      : t`Saved, and the other fill-up corrected`;
     return {
       edit: store.records.activeVehicleId === vehicle.id ? edit : followedBy(edit, chooseVehicle(vehicle.id)),
       notice: isMoved ? t`Moved to ${{ name: nameOf(vehicle.id) }}` : otherFixes.length > 0 ? fixed : undefined,

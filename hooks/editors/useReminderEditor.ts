@@ -66,7 +66,7 @@ export function useReminderEditor(id: string | undefined) {
     if (doubt && !(await ask(serviceDoubtQuestion(doubt, formats)))) return null;
     if (services.length === 0) return { edit: saveReminder(draft) };
     const answer = await ask(forgetServicesQuestion(services.length, formats));
-    return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: t`Last done is now not known` };
+    return answer && { edit: saveWithoutServices(draft.reminder, answer), notice: t`Last done set to not known` };
   }
 
   /** A new service from what was typed over the last one. A field that was left alone takes today’s value instead. */

@@ -58,7 +58,7 @@ export function useServiceEditor(id: string | undefined) {
     const text = sentences(
       t`“${{ title: shortName(service.title) }}”, ${{ date: formats.date(service.date) }}.`,
       effect,
-      rules.defaults.alsoDone.length > 0 && t`What was also done at this visit is deleted too.`,
+      rules.defaults.alsoDone.length > 0 && t`Everything else done at this visit is deleted too.`,
     );
     const isSure = await confirm(t`Delete this service?`, text, t`Delete`);
     return isSure ? { edit: deleteService(service.id), notice: t`Service deleted` } : null;

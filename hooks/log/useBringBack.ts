@@ -11,5 +11,8 @@ export function useBringBack() {
   const { vehicle } = useLogbook();
   const { commitWithUndo } = useWrites();
   const notice = retirementNotice({ ...vehicle, isRetired: false });
-  return { label: t`Bring back`, onPress: () => commitWithUndo(setRetired(vehicle.id, false), notice) };
+  return {
+    label: t({ message: 'Bring back', comment: 'A button that puts a retired vehicle back in use.' }),
+    onPress: () => commitWithUndo(setRetired(vehicle.id, false), notice),
+  };
 }

@@ -49,7 +49,7 @@ export function useRecovery(reopen: () => void) {
     const reading = Promise.all([connect().then(readDamagedLog, () => NO_RECORDS), readNewestCopy()]);
     const [file, copy] = await whileBusy(t`Reading…`, reading);
     const logs = logsToRecover(file, copy?.records ?? NO_RECORDS);
-    if (logs.file.vehicles.length === 0) return tell(t`Nothing can be read`, t`Restore a backup, or start afresh.`);
+    if (logs.file.vehicles.length === 0) return tell(t`Nothing can be read`, t`Restore a backup, or start over.`);
     return setRecovery({ ...logs, copiedAt: copy?.time ?? null });
   }
 
@@ -60,7 +60,7 @@ export function useRecovery(reopen: () => void) {
   }
 
   async function startAfresh(): Promise<void> {
-    if (await agrees(t`Start afresh?`, t`The app will open with an empty log.`, t`Start afresh`))
+    if (await agrees(t`Start over?`, t`The app will open with an empty log.`, t`Start over`))
       await startWith(NO_RECORDS);
   }
 
@@ -78,7 +78,7 @@ export function useRecovery(reopen: () => void) {
     others: [
       { label: t`Restore backup`, onPress: guarded(restore) },
       { label: t`Save a copy of the file`, onPress: guarded(saveFile) },
-      { label: t`Start afresh`, onPress: guarded(startAfresh) },
+      { label: t`Start over`, onPress: guarded(startAfresh) },
     ],
   };
 }

@@ -78,7 +78,7 @@ export function useDataActions() {
       (error: unknown) =>
         notify({
           tone: 'danger',
-          text: t`Your log is deleted, but a copy of it could not be — try again`,
+          text: t`Your log is deleted, but an earlier copy couldn't be removed — try again`,
           detail: explainFailure(error),
         }),
     );

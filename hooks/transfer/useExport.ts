@@ -62,7 +62,7 @@ export function useExport() {
     if (outcome)
       notify({
         tone: 'good',
-        text: outcome === 'saved' ? t`Spreadsheet saved` : t`Spreadsheet made`,
+        text: outcome === 'saved' ? t`Spreadsheet saved` : t`Spreadsheet created`,
         detail: file.name,
       });
   }
@@ -80,7 +80,7 @@ export function useExport() {
       period.problem ??
       (count > 0
         ? t`${{ records: locale.count(count, kind === 'fillUps' ? 'fill-up' : 'service') }}, as a CSV file`
-        : t`Nothing to export for this choice`),
+        : t`Nothing to export with these choices`),
     warning: isAnyLeftOut(leftOut)
       ? t`It leaves out ${{ records: leftOutText(leftOut, locale) }} that can’t be read.`
       : null,

@@ -15,6 +15,7 @@ import { readParts, type Part } from '@/services/transfer/import/tables/readPart
 import { FileRefusedError } from '@/services/transfer/refusal';
 import { today } from '@/utils/clock';
 import { explainFailure } from '@/wording/failures';
+import { importWords } from '@/wording/import/storedWords';
 import { fileRefusalText } from '@/wording/refusals';
 
 import { useJoin } from './useJoin';
@@ -62,7 +63,12 @@ export function useImport(name: string, texts: readonly FileText[]) {
     () =>
       file &&
       ((progress: Progress) =>
-        previewImport(file, answers, { records: store.records, locale, today: today(), identity }, progress)),
+        previewImport(
+          file,
+          answers,
+          { records: store.records, locale, words: importWords(), today: today(), identity },
+          progress,
+        )),
     [file, answers, store, locale, identity],
   );
   const previewing = useWork<Preview>(work);

@@ -30,7 +30,7 @@ export function useRestore(whileBusy: WhileBusy) {
     const text = sentences(
       t`No copy of your log could be made first.`,
       why,
-      t`Once you close the app, a replace can’t be undone.`,
+      t`Once you close the app, this can’t be undone.`,
     );
     return confirm(t`Replace without a copy?`, text, t`Replace anyway`);
   }

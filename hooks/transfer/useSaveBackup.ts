@@ -30,7 +30,7 @@ export function useSaveBackup() {
     const outcome = await files.save(file).catch((error: unknown) => {
       notify({ tone: 'danger', text: t`Couldn't save the backup — try again`, detail: explainFailure(error) });
     });
-    if (!outcome || (!vehicle && !(await commit(noteBackup(today()), t`The backup itself was made.`)))) return;
+    if (!outcome || (!vehicle && !(await commit(noteBackup(today()), t`The backup itself was created.`)))) return;
     // A share sheet does not say whether it was cancelled, so the driver can.
     const actions =
       outcome === 'shared' && !vehicle
@@ -42,6 +42,6 @@ export function useSaveBackup() {
         text: t`The backup leaves out ${{ records: leftOutText(leftOut, locale) }} that can’t be read`,
         actions,
       });
-    else if (outcome === 'shared') notify({ tone: 'good', text: t`Backup made`, actions });
+    else if (outcome === 'shared') notify({ tone: 'good', text: t`Backup created`, actions });
   };
 }

@@ -62,7 +62,7 @@ describe('a fill-up', () => {
     [{ volume: '1000.5' }, { volume: 'Can’t be more than 1,000' }],
     [{ unit: '9,799' }, { unit: 'Choose which of these you mean' }],
     [{ date: '0026-03-01' }, { date: 'Check the year' }],
-    [{ date: '' }, { date: 'Enter a whole date' }],
+    [{ date: '' }, { date: 'Enter a complete date' }],
     [
       { odometer: '9000' },
       { odometer: 'Odometer must increase with date\nThe fill-up on Mar 1, 2026 is at 10,000 km.' },

@@ -22,7 +22,7 @@ export const MEANING_LABELS: Record<Meaning, string> = translated({
   missed: msg`Missed a fill-up`,
   vehicle: msg`Vehicle`,
   fuel: msg({ message: 'Fuel', context: 'which kind, such as diesel' }),
-  station: msg`Station`,
+  station: msg({ message: 'Station', comment: 'Where the fuel was bought.' }),
   note: msg`Note`,
 });
 

@@ -12,7 +12,8 @@ export const OUTCOME_COUNTS = {
       one: `${n} of your records gains a reading, a price, a name or a note`,
       other: `${n} of your records gain a reading, a price, a name or a note`,
     }),
-  repeats: (count: number, n: string) => plural(count, { one: `${n} repeat skipped`, other: `${n} repeats skipped` }),
+  repeats: (count: number, n: string) =>
+    plural(count, { one: `${n} duplicate skipped`, other: `${n} duplicates skipped` }),
   marked: (count: number, n: string) =>
     plural(count, {
       one: `${n} fill-up will be marked as following a missed one`,
@@ -23,7 +24,10 @@ export const OUTCOME_COUNTS = {
 };
 
 export function changedTitle(count: number, n: string): string {
-  return plural(count, { one: `${n} record is like one of yours`, other: `${n} records are like yours` });
+  return plural(count, {
+    one: `${n} record looks like one that you have`,
+    other: `${n} records look like ones that you have`,
+  });
 }
 
 export function leftOutTitle(count: number, n: string, amount: string | null): string {

@@ -18,33 +18,33 @@ const BLANK_CELLS: Record<CellName, string> = translated({
 
 function unusableText(what: CellName, cell: string): string {
   return {
-    date: t`“${cell}” is no usable date.`,
-    volume: t`“${cell}” is no usable volume.`,
-    price: t`“${cell}” is no usable price.`,
-    odometer: t`“${cell}” is no usable odometer.`,
-    trip: t`“${cell}” is no usable trip.`,
-    cost: t`“${cell}” is no usable cost.`,
+    date: t`“${cell}” isn’t a valid date.`,
+    volume: t`“${cell}” isn’t a valid volume.`,
+    price: t`“${cell}” isn’t a valid price.`,
+    odometer: t`“${cell}” isn’t a valid odometer.`,
+    trip: t`“${cell}” isn’t a valid trip.`,
+    cost: t`“${cell}” isn’t a valid cost.`,
   }[what];
 }
 
 const PLAIN_FINDINGS = translated({
-  expense: msg`It is no fuel, so it goes into the service history.`,
+  expense: msg`It isn’t fuel, so it goes into the service history.`,
   otherTank: msg`It went into another tank, so it goes into the service history as an expense.`,
   footer: msg`A line under the table, with no date or reading.`,
   totalDisagrees: msg`Its total is far from its volume times its price. The total is kept.`,
   cutOff: msg`The file stops in the middle of this row.`,
-  noteGarbled: msg`Its note is left out, being garbled. Save the file as “CSV UTF-8” to keep it.`,
-  clashesWithLog: msg`Its odometer contradicts a fill-up that the vehicle already has, so it has no reading.`,
-  clashesWithRows: msg`Its odometer contradicts the rows around it, so it has no reading.`,
+  noteGarbled: msg`Its note is unreadable, so it is left out. Save the file as “CSV UTF-8” to keep it.`,
+  clashesWithLog: msg`Its odometer doesn’t fit a fill-up that the vehicle already has, so it is left blank.`,
+  clashesWithRows: msg`Its odometer doesn’t fit the rows around it, so it is left blank.`,
   futureDate: msg`The date is in the future.`,
   earlyDate: msg`The date is too early.`,
   dateOutOfOrder: msg`The date is out of order.`,
   dateFromBefore: msg`It takes the date of the row before.`,
   dateFromAfter: msg`It takes the date of the row after.`,
-  volumeFromPrices: msg`Its volume is the total over the price.`,
+  volumeFromPrices: msg`Its volume is calculated from the total and the price.`,
   noReading: msg`It is imported with no reading.`,
   readingFromTrip: msg`Its reading comes from the trip.`,
-  tankDropped: msg`Its tank gives no figure.`,
+  tankDropped: msg`Its tank is left out of your economy.`,
 });
 
 export function findingText(finding: RowFinding, formats: Pick<Formats, 'integer'>): string {
@@ -54,9 +54,9 @@ export function findingText(finding: RowFinding, formats: Pick<Formats, 'integer
     case 'noYear':
       return t`“${{ cell: finding.cell }}” has no year. Show years in the sheet, and save it again.`;
     case 'farOdometer':
-      return t`Its odometer, ${{ cell: finding.cell }}, is far past the fill-ups’, so it has no reading.`;
+      return t`Its odometer, ${{ cell: finding.cell }}, is far higher than any fill-up’s, so it is left blank.`;
     case 'noteTooLong':
-      return t`Its note is left out, being over ${{ limit: formats.integer(finding.most) }} characters.`;
+      return t`Its note is left out because it is over ${{ limit: formats.integer(finding.most) }} characters.`;
     default:
       return PLAIN_FINDINGS[finding.code];
   }

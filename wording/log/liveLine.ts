@@ -19,8 +19,8 @@ const NO_TANK: Partial<Record<Role, string>> = translated({
 });
 
 const NO_READING: Partial<Record<Role, string>> = translated({
-  beforeBaseline: msg`With no reading, it counts in spend only`,
-  inDroppedTank: msg`Its tank has a missed fill-up, so it counts in spend only`,
+  beforeBaseline: msg`With no reading, only its cost is counted`,
+  inDroppedTank: msg`Its tank has a missed fill-up, so only its cost is counted`,
   inOpenTank: msg`With no reading, its fuel counts toward the next full tank`,
 });
 

@@ -10,7 +10,7 @@ import type { Formats } from '@/utils/formats';
 import { translated } from '@/utils/translated';
 
 const ROLE_TEXT: Partial<Record<Role, string>> = translated({
-  baseline: msg`Starting point`,
+  baseline: msg({ message: 'Starting point', comment: 'The first full fill-up, from which economy is measured.' }),
   baselineAfterMissed: msg`Starting point after a missed fill-up`,
   beforeBaseline: msg`Not counted: before the first full tank`,
   inDroppedTank: msg`Not counted: missed fill-up`,
@@ -32,7 +32,7 @@ function reasonFor(
   }
   if (stop.role === 'inClosedTank') return t`Counts in the tank of ${{ date: formats.date(dateOf(stop.tank!)) }}`;
   if (stop.odometer !== null) return ROLE_TEXT[stop.role];
-  return stop.role === 'beforeBaseline' ? t`Counts in spend only` : ROLE_TEXT[stop.role];
+  return stop.role === 'beforeBaseline' ? t`Only its cost is counted` : ROLE_TEXT[stop.role];
 }
 
 /** Why a row shows no economy, where that needs saying. What holds for several rows together is said on the top one. */

@@ -43,7 +43,7 @@ export function describeBackup({ records, savedOn }: Backup, locale: Locale): st
     .map(({ date }) => date)
     .sort()
     .pop();
-  return sentences(holds, newest && t`Its newest fill-up is of ${{ date: locale.date(newest) }}.`);
+  return sentences(holds, newest && t`Its newest fill-up is from ${{ date: locale.date(newest) }}.`);
 }
 
 /** Adding leads whenever replacing would lose something. */
@@ -74,13 +74,13 @@ export function restoreQuestion(
   const replace: Answer<'replace'> = { key: 'replace', label: t`Replace my data`, look: 'danger' };
   const effect =
     losses.length > 0
-      ? sentences(...losses, t`Adding keeps all that is here. Replacing does not.`)
+      ? sentences(...losses, t`Adding keeps everything on this device. Replacing does not.`)
       : t`It has everything that is on this device.`;
   return {
     title,
     paragraphs: [
       about,
-      { text: theirs ? t`Only the backup has ${{ records: theirs }}.` : t`It has nothing that is new here.` },
+      { text: theirs ? t`Only the backup has ${{ records: theirs }}.` : t`It has nothing new.` },
       { text: effect },
     ],
     answers: losses.length > 0 ? [add, replace] : [replace, add],

@@ -139,7 +139,7 @@ export function deleteQuestion(deletion: Removal, subject: Subject): Question<'d
   const { leavesGap, hasSuccessor, remaining, doubts, looksMissed } = deletion;
   const { fillUp, formats } = subject;
   const mark = hasSuccessor
-    ? t`Its missed mark passes to the next fill-up.`
+    ? t`“Missed a fill-up” moves to the next fill-up.`
     : t`Turn on “Missed a fill-up” again when you log the next one.`;
   const texts = [
     t`${{ dateAndReading: nameFillUp(fillUp, formats) }}.`,
@@ -148,7 +148,14 @@ export function deleteQuestion(deletion: Removal, subject: Subject): Question<'d
   ];
   const advice = t`Delete it if it never happened. If it did, mark it as missed, and that tank is left out of your economy.`;
   const plain: Answer<'delete'> = { key: 'delete', label: t`Delete`, look: 'danger' };
-  const marking: Answer<'leaveGap'> = { key: 'leaveGap', label: t`Delete and mark as missed`, look: 'danger' };
+  const marking: Answer<'leaveGap'> = {
+    key: 'leaveGap',
+    label: t({
+      message: 'Delete and mark as missed',
+      comment: 'A button. The deleted fill-up really happened, so the next one is marked as following a missed one.',
+    }),
+    look: 'danger',
+  };
   const answers = !leavesGap ? [plain] : looksMissed ? [marking, plain] : [plain, marking];
   return {
     title: t`Delete this fill-up?`,
@@ -176,7 +183,7 @@ export function leavingGapQuestion(
     ],
     answers: [
       { key: 'leaveGap', label: t`Move and mark as missed`, look: 'primary' },
-      { key: 'move', label: t`Move` },
+      { key: 'move', label: t({ message: 'Move', comment: 'A button that moves a fill-up to another vehicle.' }) },
     ],
   };
 }

@@ -15,10 +15,10 @@ export function moveLogQuestion(): Question<'save' | 'saved'> {
 
 export function homeScreenSteps(hasLog: boolean): Question<never> {
   const steps = [
-    t`Press the browser’s Share button. It may be in the ⋯ menu.`,
+    t`Tap the browser’s Share button. It may be in the ⋯ menu.`,
     t`Choose “Add to Home Screen”.`,
     hasLog
-      ? t`Open Fuel Log from there, press “Restore backup” and choose the file.`
+      ? t`Open Fuel Log from there, tap “Restore backup” and choose the file.`
       : t`Open Fuel Log from there, and add your vehicle.`,
   ];
   return {

@@ -84,7 +84,10 @@ export function newOrCorrectionQuestion(
     ],
     answers: [
       { key: 'add', label: t`New service`, look: 'primary' },
-      { key: 'correct', label: t`Correction` },
+      {
+        key: 'correct',
+        label: t({ message: 'Correction', comment: 'An answer: the last service was entered wrongly.' }),
+      },
     ],
     dismiss: t`Go back`,
   };

@@ -64,7 +64,10 @@ export function unitChangeQuestion(
     ],
     answers: [
       { key: 'convert', label: t`Convert`, look: 'primary' },
-      { key: 'reinterpret', label: t`Reinterpret` },
+      {
+        key: 'reinterpret',
+        label: t({ message: 'Reinterpret', comment: 'Keep the stored numbers, and change only their unit.' }),
+      },
     ],
   };
 }

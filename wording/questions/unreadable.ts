@@ -54,7 +54,7 @@ const FIELD_LABELS: Record<FieldName, string> = translated({
 });
 
 const CONSEQUENCES = translated({
-  vehicles: msg`The vehicle and all its records are hidden, and left out of backups, until this is settled.`,
+  vehicles: msg`The vehicle and all its records are hidden, and left out of backups, until this is fixed.`,
   fillUps: msg`It is left out of your figures and backups, and counts as a missed fill-up.`,
   reminders: msg`It is hidden, and left out of backups.`,
   services: msg`It is hidden, and left out of backups.`,
@@ -78,7 +78,7 @@ export function unreadableQuestion(row: Unreadable, locale: Locale): Question<'e
         heading: which,
         text: t`${{ field: FIELD_LABELS[field as FieldName] }} is stored as “${{ value: clip(String(value), 40) }}”.`,
       },
-      { text: isShown ? t`It is shown without that value, which enters no figure.` : CONSEQUENCES[table] },
+      { text: isShown ? t`It is shown without that value. No figure depends on it.` : CONSEQUENCES[table] },
     ],
     answers: isShown
       ? [{ key: 'settle', label: t`Keep it as shown`, look: 'primary' }]

@@ -22,7 +22,10 @@ export function spendStat({ history, figures, doubts, formats }: Logbook): Amoun
   const [n, fillUps] = [formats.integer(count), formats.count(count, 'fill-up')];
   const parts = [
     { cost: leftOut.baseline.cost, note: (amount: string) => t`${amount} up to and including the starting point.` },
-    { cost: figures.lifetime?.cost ?? 0, note: (amount: string) => t`${amount} in the tanks behind your economy.` },
+    {
+      cost: figures.lifetime?.cost ?? 0,
+      note: (amount: string) => t`${amount} in the tanks that your economy is based on.`,
+    },
     { cost: leftOut.missed.cost, note: (amount: string) => t`${amount} in tanks with a missed fill-up.` },
     { cost: leftOut.open.cost, note: (amount: string) => t`${amount} since the last full tank.` },
   ].filter(({ cost }) => cost > 0);
@@ -122,7 +125,7 @@ export function yearlyStat({ history, figures: { projection }, doubts, formats }
     return { needs: t`Two fill-ups at least ${{ dayCount: formats.integer(DAYS_TO_PROJECT) }} days apart` };
   const { yearly, days, spend, gaps, firstDay, lastDay } = projection;
   if (!yearly) {
-    if (days >= DAYS_TO_PROJECT) return { needs: t`One more fill-up, further on` };
+    if (days >= DAYS_TO_PROJECT) return { needs: t`One more fill-up, at a higher reading` };
     return { needs: daysNeeded(DAYS_TO_PROJECT - days, gaps.length > 0, formats) };
   }
   const first = history.stops[0]!;

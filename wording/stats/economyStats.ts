@@ -116,8 +116,9 @@ export function estimateStat({
 export function distanceStat({ history, figures: { tracked }, doubts, formats }: Logbook): AmountStat | MissingFigure {
   if (!tracked) {
     const hasOne = history.readings.length > 0;
-    if (history.noReadings.length === 0) return { needs: hasOne ? t`One more fill-up, further on` : t`Two fill-ups` };
-    return { needs: hasOne ? t`One more fill-up with a reading, further on` : t`Two fill-ups with a reading` };
+    if (history.noReadings.length === 0)
+      return { needs: hasOne ? t`One more fill-up, at a higher reading` : t`Two fill-ups` };
+    return { needs: hasOne ? t`One more fill-up with a higher reading` : t`Two fill-ups with a reading` };
   }
   const { distance, from, to } = tracked;
   const isAtAnEnd = (doubt: Doubt) => doubt.kind === 'jump' && (doubt.from === from || doubt.fillUp === to.newest);

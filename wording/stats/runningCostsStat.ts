@@ -23,8 +23,8 @@ export function perDistanceNotes({ perDistance, services: all }: RunningCosts, f
   const earlier = subtract(all, services);
   return [
     perDistance.isEstimate
-      ? t`Per ${unit}, it is the estimated cost of fuel, plus the services over the distance driven.`
-      : t`Per ${unit}, it is the fuel in your tanks over their distance, plus the services over the distance driven.`,
+      ? t`Per ${unit}, it is the estimated cost of fuel, plus the services divided by the distance driven.`
+      : t`Per ${unit}, it is the cost of your tanks divided by their distance, plus the services divided by the distance driven.`,
     `${over(fuel.cost, lengths[0])} + ${over(services, lengths[1])} = ${formats.costPerDistance(total)}`,
     ...(perDistance.upTo
       ? [t`That distance runs to the service at ${{ reading: formats.distance(perDistance.upTo) }}.`]

@@ -14,7 +14,7 @@ import type { Formats } from '@/utils/formats';
 import { translated } from '@/utils/translated';
 
 export const STAT_TITLES = translated({
-  latest: msg`Latest tank`,
+  latest: msg({ message: 'Latest tank', comment: 'A tank is the driving from one full fill-up to the next.' }),
   average: msg`Lifetime average`,
   best: msg`Best tank`,
   worst: msg`Worst tank`,
@@ -91,10 +91,13 @@ export function bringsEstimate(count: number, { history, formats }: Logbook): st
   const n = formats.integer(count);
   return history.noReadings.length > 0
     ? plural(count, {
-        one: `One more fill-up with a reading brings an estimate.`,
-        other: `${n} more fill-ups with a reading bring an estimate.`,
+        one: `One more fill-up with a reading will give an estimate.`,
+        other: `${n} more fill-ups with a reading will give an estimate.`,
       })
-    : plural(count, { one: `One more fill-up brings an estimate.`, other: `${n} more fill-ups bring an estimate.` });
+    : plural(count, {
+        one: `One more fill-up will give an estimate.`,
+        other: `${n} more fill-ups will give an estimate.`,
+      });
 }
 
 /** Of money or fuel. */

@@ -19,15 +19,15 @@ export function averageText(average: TankSum, formats: Formats): string {
     formats.fuelUse(average),
   ];
   return plural(count, {
-    one: `The average is of ${n} tank: ${distanceOnVolume}.`,
-    other: `The average is of ${n} tanks: ${distanceOnVolume}.`,
+    one: `The average covers ${n} tank: ${distanceOnVolume}.`,
+    other: `The average covers ${n} tanks: ${distanceOnVolume}.`,
   });
 }
 
 export function pricedText(count: number, formats: Formats): string {
   const [n, unit] = [formats.integer(count), formats.distanceUnit];
   return plural(count, {
-    one: `The cost per ${unit} is of ${n} tank with prices.`,
-    other: `The cost per ${unit} is of ${n} tanks with prices.`,
+    one: `The cost per ${unit} covers ${n} tank with prices.`,
+    other: `The cost per ${unit} covers ${n} tanks with prices.`,
   });
 }

@@ -1,3 +1,6 @@
+import { i18n } from '@lingui/core';
+
+import { messages as german } from '@/locales/de.po';
 import { FileRefusedError } from '@/services/transfer/refusal';
 import { previewOf, rowsOf } from '@/testing/imports';
 
@@ -154,6 +157,20 @@ test.each([
 ])('%s’s fuels and stations arrive', async (_name, file, names) => {
   const { fillUps } = (await previewOf(file)).additions;
   expect([...new Set(fillUps.map(({ fuel, station }) => `${fuel} at ${station}`))]).toEqual(names);
+});
+
+test('what an import writes itself is in the driver’s language, and a coded fuel still finds its tank', async () => {
+  const english = { locale: i18n.locale, messages: i18n.messages };
+  i18n.loadAndActivate({ locale: 'de', messages: german });
+  try {
+    const { fillUps, services } = (await previewOf(FUELIO)).additions;
+    const sheet =
+      'Date,Odometer,Litres\n2026-03-13,1000,30\n2026-03-14,90000,30\n2026-03-15,2000,30\n2026-03-16,2500,30';
+    expect([fillUps[0].fuel, services.map(({ title }) => title)]).toEqual(['95 Oktan', ['Wash', 'AdBlue', 'LPG']]);
+    expect((await previewOf(sheet)).additions.fillUps[1].note).toBe('In der Datei: Tachostand 90000');
+  } finally {
+    i18n.loadAndActivate(english);
+  }
 });
 
 test('fuel in kg or kWh is refused, naming it', async () => {

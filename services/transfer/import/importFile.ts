@@ -60,14 +60,10 @@ function identitiesFrom({ id, createdAt }: Identity, part: number): () => Identi
 export async function previewImport(
   file: readonly Part[],
   answers: readonly (Answers | undefined)[],
-  {
-    records: stored,
-    locale,
-    today,
-    identity,
-  }: Pick<ImportContext, 'records' | 'locale' | 'today'> & { identity: Identity },
+  { identity, ...given }: Pick<ImportContext, 'records' | 'locale' | 'words' | 'today'> & { identity: Identity },
   progress: Progress,
 ): Promise<Preview> {
+  const { records: stored, locale, today } = given;
   const isOnlyPart = file.length === 1;
   const columns = file.map((part, i) => readColumns(part, answers[i] ?? {}, { locale, today, isOnlyPart }));
   // Services come last, so that they can go to the vehicle that the fuel goes to.
@@ -82,9 +78,8 @@ export async function previewImport(
     const earlier = previewed().flatMap(({ vehicle }) => byId(records.vehicles, vehicle.id) ?? []);
     const ofPeriods = byId(records.vehicles, previewed(({ name }) => isPeriodName(name)).pop()?.vehicle.id);
     const context = {
+      ...given,
       records,
-      locale,
-      today,
       earlier,
       ofPeriods,
       isOnlyPart,

@@ -45,6 +45,8 @@ export interface LogFile {
   readonly volumeUnits?: readonly VolumeUnit[];
   readonly economyUnit?: EconomyUnit;
   readonly dateOrder?: DateOrder;
+  /** Its fuels are codes, which `entriesOf` names in English. */
+  readonly hasCodedFuels?: boolean;
   readonly hasOnlyTrips?: boolean;
   /** A step of the odometer that is far longer than the row's trip means a missed fill-up. */
   readonly checksTrips?: boolean;

@@ -45,7 +45,7 @@ describe('shapes that break other importers', () => {
   test('a first row with volume 0 is left out, and spoils nothing', async () => {
     const file = lines(HEADER, '2026-03-01,1000,0,0', '2026-03-08,1500,30,54', '2026-03-15,2000,31,55');
     expect([await leftOutOf(file), await rowsOf(file)]).toEqual([
-      ['2: “0” is no usable volume.'],
+      ['2: “0” isn’t a valid volume.'],
       ['2026-03-08 1500 30 54.00', '2026-03-15 2000 31 55.00'],
     ]);
   });
@@ -133,7 +133,7 @@ describe('a file as people save it', () => {
   test('in another code page keeps its fill-ups, and stores no garbled text', async () => {
     const file = Buffer.from(saved().replace('Café', '\xC7\xE0\xEF\xF0\xE0\xE2\xEA\xE0'), 'latin1');
     expect([await rowsOf(file), (await previewOf(file)).additions.fillUps[0].note]).toEqual([EXPECTED, null]);
-    expect(await mendedOf(file)).toEqual([expect.stringMatching(/^2: Its note is left out, being garbled/)]);
+    expect(await mendedOf(file)).toEqual([expect.stringMatching(/^2: Its note is unreadable/)]);
   });
 
   test('cut off in its last row leaves that row out', async () => {
@@ -234,12 +234,12 @@ describe('rows', () => {
       '2026-04-05,3500,30,NULL,',
     );
     expect(await mendedOf(file)).toEqual([
-      '4: “soon” is no usable date. It takes the date of the row before.',
+      '4: “soon” isn’t a valid date. It takes the date of the row before.',
       '5: No odometer. It is imported with no reading.',
       '6: The date is in the future. It takes the date of the row before.',
     ]);
     expect((await previewOf(file)).leftOut).toEqual([
-      { line: 7, values: '2026-03-29 · 3000 · 4O · 54', reason: '“4O” is no usable volume.' },
+      { line: 7, values: '2026-03-29 · 3000 · 4O · 54', reason: '“4O” isn’t a valid volume.' },
     ]);
     expect(await rowsOf(file)).toEqual([
       '2026-03-01 1000 30 54.00',
@@ -407,7 +407,7 @@ describe('a driver’s own ways of keeping a sheet', () => {
     const file = sheet('Type,Quantity', 'Fuel,38', 'Oil change,4.5', 'Fuel,41');
     expect([await endsOf(file), await mendedOf(file)]).toEqual([
       ['38', '41'],
-      [expect.stringMatching(/^3: It is no fuel/)],
+      [expect.stringMatching(/^3: It isn’t fuel/)],
     ]);
   });
 
@@ -445,7 +445,7 @@ describe('a driver’s own ways of keeping a sheet', () => {
     expect(await leftOutOf(lines(HEADER, '14-Jan,45210,38.5,66.60'))).toEqual([expect.stringContaining('has no year')]);
     expect(
       await mendedOf(lines(HEADER, '2025-01-14,45.2k,38.5,66.60', `${DAYS[1]},40,70`, `${DAYS[2]},41,72`)),
-    ).toEqual(['2: “45.2k” is no usable odometer. It is imported with no reading.']);
+    ).toEqual(['2: “45.2k” isn’t a valid odometer. It is imported with no reading.']);
   });
 
   test('a file that was converted on its way in is known again', async () => {

@@ -89,6 +89,7 @@ export const fuelio: AppFormat = {
     const hasOneUnit = !facts || [about.fuel(facts), ''].includes(about.secondFuel(facts));
     return {
       table: log,
+      hasCodedFuels: true,
       used: indexesOf(column),
       vehicle: about.name(facts),
       distanceUnit: DISTANCE_CODES[parseInt(about.distance(facts), 10)] ?? distanceUnitIn(column.odometer(log.header)),

@@ -52,6 +52,7 @@ export const spritmonitor: AppFormat = {
       dateOrder: 'dayFirst',
       likelyDistanceUnit: distanceUnitIn(column.odometer(table.header)),
       checksTrips: true,
+      hasCodedFuels: true,
       entriesOf: (cells) => [
         {
           date: column.date(cells),

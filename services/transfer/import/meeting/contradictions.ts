@@ -97,7 +97,7 @@ export function dropContradictions(arrivals: readonly Arrival[], held: readonly 
     const cell = arrival.row.entry.odometer;
     const mend: Mend = {
       findings: [{ code: clashing.has(reading) ? 'clashesWithLog' : 'clashesWithRows' }],
-      original: cell && `odometer ${cell}`,
+      original: cell ? { of: 'odometer', cell } : undefined,
       changesReading: true,
     };
     arrival.row = mended(arrival.row, { odometer: null }, mend);

@@ -8,12 +8,12 @@ import type { ImportContext } from '@/services/transfer/import/context';
 import type { ValueRow } from '@/services/transfer/import/rows/readValues';
 import { vehicleNames } from '@/utils/vehicleNames';
 
-import { toFillUp } from './toFillUp';
+import { toFillUp, type Source } from './toFillUp';
 
-/** What to call a vehicle that a file names so, or not at all. */
+/** What to call a vehicle that a file names so, or not at all. It can be empty. */
 export function proposedName(label: string, fileName: string): string {
   const name = label && !isGarbled(label) ? label : withoutExtension(fileName).replace(/_/g, ' ');
-  return Array.from(name.replace(/\s+/g, ' ')).slice(0, TEXT_LIMITS.name).join('').trim() || 'My vehicle';
+  return Array.from(name.replace(/\s+/g, ' ')).slice(0, TEXT_LIMITS.name).join('').trim();
 }
 
 /** Whether a table is named after a year or a month, such as "2026", "March" or "2026-03". */
@@ -26,12 +26,12 @@ export function isPeriodName(partName: string): boolean {
 }
 
 /** The usable rows as fill-ups, with their numbers as the file has them, for comparing with the log. */
-export function asWritten(rows: readonly ValueRow[], records: Records): FillUp[] {
+export function asWritten(rows: readonly ValueRow[], records: Records, source: Source): FillUp[] {
   const usable =
     records.fillUps.length > 0
       ? rows.filter(({ date, volume, entry }) => date && volume && entry.expense === undefined)
       : [];
-  return usable.map((row) => toFillUp(row, { id: '', createdAt: '' }, ''));
+  return usable.map((row) => toFillUp(row, { id: '', createdAt: '' }, '', source));
 }
 
 /** Where a table's rows start. `isNamed` says that the rows themselves name a vehicle. */

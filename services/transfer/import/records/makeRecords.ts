@@ -98,7 +98,7 @@ async function makeVehicle(
       currency: readText(currency, 'currency', errorOn('currency'), proposed.currency) ?? proposed.currency,
     };
   }
-  const target = { logFile, fileUnits, shownUnits, vehicle: existing ?? newVehicle() };
+  const target = { logFile, words: context.words, fileUnits, shownUnits, vehicle: existing ?? newVehicle() };
 
   const heldOn = groupBy(ofVehicle(records.fillUps, target.vehicle.id), ({ date }) => date);
   const isHeld = (row: ValueRow) =>
@@ -156,13 +156,13 @@ export async function makeRecords(
   progress: Progress,
 ): Promise<RecordsStep> {
   if (!file) return { units: null, vehicles: [] };
-  const { records, locale, earlier } = context;
+  const { records, locale, words, earlier } = context;
   const isFuel = file.vehicles.some(({ rows }) => rows.some(({ entry }) => entry.expense === undefined));
   const destinations = file.vehicles.map((group): Destination => {
     const said = answers.vehicles?.get(group.label) ?? {};
     const named = group.label || file.logFile.vehicle || '';
-    const name = proposedName(named, isPeriodName(part.name) ? part.fileName : part.name);
-    const written = asWritten(group.rows, records);
+    const name = proposedName(named, isPeriodName(part.name) ? part.fileName : part.name) || words.unnamedVehicle;
+    const written = asWritten(group.rows, records, { logFile: file.logFile, words });
     const distanceUnit = group.rows[0]?.entry.distanceUnit ?? file.logFile.distanceUnit ?? answers.distanceUnit;
     const clues = { name, fillUps: written, units: distanceUnit ? { distanceUnit } : {} };
     const existing =

@@ -12,7 +12,7 @@ import { joinNotes, type Entry } from '@/services/transfer/import/logFile';
 import type { ValueRow } from '@/services/transfer/import/rows/readValues';
 import { clip, dotted } from '@/utils/text';
 
-import type { Target } from './toFillUp';
+import { fuelName, type Target } from './toFillUp';
 
 /** A row's fuel: as it is named, or as a note of that one word names it. */
 export function fuelNamedBy({ fuel, note }: Entry): string | undefined {
@@ -52,12 +52,13 @@ export interface ServiceArrival extends ListedRow {
 export function makeService(
   row: ValueRow,
   isAmongFuel: boolean,
-  { vehicle, fileUnits }: Target,
+  target: Target,
   { today, nextIdentity }: ImportContext,
 ): ServiceArrival {
+  const { vehicle, fileUnits, words } = target;
   const { entry, date, volume, unitPrice } = row;
   const { expense, exported, distanceUnit = fileUnits.distanceUnit } = entry;
-  const title = expense ?? fuelNamedBy(entry);
+  const title = expense ?? fuelName(fuelNamedBy(entry), target);
   const listed = {
     line: row.line,
     values: dotted(...[entry.date, title, entry.total].map((cell) => cell && clip(cell, 24))),
@@ -76,7 +77,7 @@ export function makeService(
       .join(' ');
   const read = {
     ...blankService(nextIdentity(), vehicle.id, date),
-    title: (exported ? title : textIn(title, TEXT_LIMITS.name)) || 'Expense',
+    title: (exported ? title : textIn(title, TEXT_LIMITS.name)) || words.untitledExpense,
     odometer: odometer === null ? null : toDecimal(odometer),
     borrowsOdometer: !!exported?.borrowsOdometer,
     cost: cost === null ? null : toMoney(cost),

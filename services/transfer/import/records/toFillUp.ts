@@ -12,7 +12,14 @@ import { lacksYear } from '@/services/transfer/import/cells/dates';
 import { badDate, unusable, type RowFinding } from '@/services/transfer/import/findings';
 import { joinNotes, type Entry, type LogFile } from '@/services/transfer/import/logFile';
 import type { ValueRow } from '@/services/transfer/import/rows/readValues';
+import type { ImportWords } from '@/services/transfer/import/words';
 import { clip } from '@/utils/text';
+
+/** The file that rows come from, and the words for what is added to them. */
+export interface Source {
+  readonly logFile: LogFile;
+  readonly words: ImportWords;
+}
 
 /** Why a row cannot be a fill-up. */
 export function problemWith({ entry, date, volume, isCutOff }: ValueRow, today: Day): RowFinding | undefined {
@@ -49,10 +56,14 @@ function nameIn(cell: string | undefined, { exported }: Entry): string | null {
 
 const isTooLong = (name: string) => name.length > TEXT_LIMITS.name && Array.from(name).length > TEXT_LIMITS.name;
 
-/** It is stored, so its words are the same in every language. */
-function noteOf(row: ValueRow): string | null {
+/** A fuel that the file gives as a code is named in the driver's language. */
+export function fuelName(name: string | undefined, { logFile, words }: Source): string | undefined {
+  return name && logFile.hasCodedFuels ? words.codedFuel(name) : name;
+}
+
+function noteOf(row: ValueRow, words: ImportWords): string | null {
   const originals = row.mends.flatMap(({ original }) =>
-    original && !isGarbled(original) ? [original.slice(0, 80)] : [],
+    original && !isGarbled(original.cell) ? [{ ...original, cell: original.cell.slice(0, 80) }] : [],
   );
   return (
     joinNotes(
@@ -60,13 +71,13 @@ function noteOf(row: ValueRow): string | null {
       ...[row.entry.fuel, row.entry.station].map(
         (name = '') => !row.entry.exported && isTooLong(name) && !isGarbled(name) && clip(name, TEXT_LIMITS.note),
       ),
-      originals.length > 0 && `In the file: ${originals.join(', ')}`,
+      originals.length > 0 && words.noteOf(originals),
     ) || null
   );
 }
 
 /** For a row that has no problem. Its amounts are still in the file's units. */
-export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): FillUp {
+export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string, source: Source): FillUp {
   const { entry } = row;
   const { priceEntry, pricePerUnit, totalCost } = pricesOf(row, row.volume!);
   return {
@@ -81,8 +92,8 @@ export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): 
     isPartial: entry.isPartial ?? false,
     missedBefore: entry.missedBefore ?? false,
     isConfirmed: entry.exported?.isConfirmed ?? false,
-    note: noteOf(row),
-    fuel: nameIn(entry.fuel, entry),
+    note: noteOf(row, source.words),
+    fuel: nameIn(fuelName(entry.fuel, source), entry),
     station: nameIn(entry.station, entry),
     readingInFile:
       (row.mends.some(({ changesReading }) => changesReading) &&
@@ -94,8 +105,7 @@ export function toFillUp(row: ValueRow, identity: Identity, vehicleId: string): 
 }
 
 /** What it takes to make a file's rows into one vehicle's records. */
-export interface Target {
-  readonly logFile: LogFile;
+export interface Target extends Source {
   /** Of the rows that do not name their own. */
   readonly fileUnits: Units;
   /** Shown by shared fill-ups. They outrank an export's headers, since the vehicle's units may have been corrected since. */
@@ -104,16 +114,13 @@ export interface Target {
 }
 
 /** In the vehicle's units. */
-export function fillUpOf(
-  row: ValueRow,
-  identity: Identity,
-  { logFile, fileUnits, shownUnits, vehicle }: Target,
-): FillUp {
+export function fillUpOf(row: ValueRow, identity: Identity, target: Target): FillUp {
+  const { logFile, fileUnits, shownUnits, vehicle } = target;
   const { distanceUnit = fileUnits.distanceUnit, volumeUnit = fileUnits.volumeUnit } = row.entry;
   const units = { distanceUnit, volumeUnit, ...(row.entry.exported && shownUnits) };
   const priceUnit = logFile.priceUnits && !logFile.priceUnits.includes(volumeUnit) && logFile.priceUnits[0];
   const unitPrice =
     row.unitPrice && priceUnit && keepPositive(convertUnitPrice(ratioOf(row.unitPrice), priceUnit, volumeUnit));
-  const read = toFillUp(unitPrice ? { ...row, unitPrice } : row, identity, vehicle.id);
+  const read = toFillUp(unitPrice ? { ...row, unitPrice } : row, identity, vehicle.id, target);
   return haveSameUnits(units, vehicle) ? read : convertFillUp(read, units, vehicle);
 }

@@ -6,6 +6,7 @@ import { ascending } from '@/domain/numbers/order';
 import { isBlank, isSet } from '@/services/transfer/import/cells/cells';
 import { typical } from '@/services/transfer/import/cells/statistics';
 import { badDate, unusable, type RowFinding } from '@/services/transfer/import/findings';
+import type { Original } from '@/services/transfer/import/words';
 
 import type { Mend, ValueRow } from './readValues';
 
@@ -15,7 +16,7 @@ export function mended(row: ValueRow, change: Partial<ValueRow>, mend: Mend): Va
   return { ...row, ...change, mends: [...row.mends, mend] };
 }
 
-const originalOf = (what: string, cell: string | undefined) => (isBlank(cell) ? undefined : `${what} ${cell}`);
+const originalOf = (of: Original['of'], cell = '') => (isBlank(cell) ? undefined : { of, cell });
 
 /** A file's rows as it has them, turned round if it runs newest first. */
 function oldestRowFirst(entries: readonly ValueRow[]): ValueRow[] {
@@ -84,14 +85,14 @@ function withPurchase(row: ValueRow): ValueRow {
       total === null && !isBlank(entry.total)
         ? entry.total
         : !total && unitPrice === null && !isBlank(entry.unitPrice) && entry.unitPrice;
-    return cell ? mended(row, {}, { findings: [unusable('price', cell)], original: `price ${cell}` }) : row;
+    return cell ? mended(row, {}, { findings: [unusable('price', cell)], original: { of: 'price', cell } }) : row;
   }
   const derived = total && unitPrice && !entry.isFooter ? exact(purchaseByMoney(total, unitPrice).volume) : 0;
   if (amountProblem(derived, 'volume')) return { ...row, volume: null };
   const findings: RowFinding[] = [unusable('volume', entry.volume), { code: 'volumeFromPrices' }];
   return isBlank(entry.volume)
     ? { ...row, volume: derived }
-    : mended(row, { volume: derived }, { findings, original: `volume ${entry.volume}` });
+    : mended(row, { volume: derived }, { findings, original: { of: 'volume', cell: entry.volume } });
 }
 
 /** Lists a row whose total is over a tenth off its volume times its price, by the measure of the file's other rows. */
@@ -102,7 +103,7 @@ function withTotalsChecked(rows: readonly ValueRow[]): ValueRow[] {
   const usual = typical(shares);
   const mend = (row: ValueRow): Mend => ({
     findings: [{ code: 'totalDisagrees' }],
-    original: `price ${row.entry.unitPrice}`,
+    original: originalOf('price', row.entry.unitPrice),
   });
   return rows.map((row, i) => (Math.abs(shares[i]! / usual - 1) > 0.1 ? mended(row, {}, mend(row)) : row));
 }

@@ -14,6 +14,7 @@ import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from '@/
 import type { RowFinding } from '@/services/transfer/import/findings';
 import type { Entry, LogFile } from '@/services/transfer/import/logFile';
 import { eachWithProgress, sliceOf, type Progress } from '@/services/transfer/import/progress';
+import type { Original } from '@/services/transfer/import/words';
 import { asDecimal, asThousands, type Digits } from '@/utils/digits';
 
 import { totalsFinder } from './totalsRows';
@@ -31,7 +32,7 @@ interface Parsed extends Record<AmountName, Digits | null> {
 export interface Mend {
   readonly findings: readonly RowFinding[];
   /** The file's own value, for the fill-up's note. */
-  readonly original?: string;
+  readonly original?: Original;
   /** The file has a reading, and it is not the one that arrives. */
   readonly changesReading?: boolean;
 }
