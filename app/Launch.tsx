@@ -2,6 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { CrashBoundary } from '@/components/base/CrashBoundary';
+import { loadedLater } from '@/components/base/loadedLater';
 import { OpenFailure } from '@/components/damage/OpenFailure';
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { NoticeProvider } from '@/contexts/NoticeContext';
@@ -16,7 +17,9 @@ import { keepOffline } from '@/services/device/installing';
 import type { OpenRepository } from '@/services/storage/repository';
 import { removeSharedCopies } from '@/services/transfer/files';
 
-import { Navigator } from './Navigator';
+// Its code loads while the database is being opened.
+const navigator = loadedLater(() => import('./Navigator'));
+const Navigator = navigator.component('Navigator');
 
 export interface Dependencies {
   openRepository: OpenRepository;
@@ -28,6 +31,7 @@ export function Launch({ openRepository, adBanner }: Dependencies) {
   const opening = useOpenedStore(openRepository);
   useEarlierCopies(opening && 'store' in opening ? opening.store : undefined);
   const language = useLanguage();
+  useEffect(() => void navigator.loadAhead(), []);
   useEffect(() => {
     if (!opening || !language) return;
     hideSplash();

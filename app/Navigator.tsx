@@ -13,22 +13,8 @@ import type { AdBanner } from '@/services/ads/adBanner';
 import { setScreensBack } from '@/services/device/back';
 import type { Routes } from '@/utils/routes';
 
-import { AddBackupPreview } from './AddBackupPreview';
-import { AllYears } from './AllYears';
-import { DoubtsReview } from './DoubtsReview';
-import { EarlierCopies } from './EarlierCopies';
-import { FillUpEditor } from './FillUpEditor';
-import { LogSearch } from './LogSearch';
-import { ReminderEditor } from './ReminderEditor';
-import { RenameEditor } from './RenameEditor';
-import { ServiceEditor } from './ServiceEditor';
-import { ServiceHistory } from './ServiceHistory';
-import { ServiceReportChoices } from './ServiceReportChoices';
-import { SettingsMenu } from './SettingsMenu';
+import { laterScreen, useLoadAhead } from './laterScreens';
 import { Tabs } from './Tabs';
-import { VehicleComparison } from './VehicleComparison';
-import { VehicleEditor } from './VehicleEditor';
-import { VehicleList } from './VehicleList';
 
 // A browser would take a covered screen out of the layout, and the Log's list would then measure every row as
 // nothing and lose its place. So it stays laid out, and `ScreenFrame` hides it.
@@ -39,13 +25,30 @@ const SCREEN_OPTIONS = {
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const AddBackupPreview = laterScreen('AddBackupPreview');
+const AllYears = laterScreen('AllYears');
+const DoubtsReview = laterScreen('DoubtsReview');
+const EarlierCopies = laterScreen('EarlierCopies');
+const FillUpEditor = laterScreen('FillUpEditor');
+const LogSearch = laterScreen('LogSearch');
+const ReminderEditor = laterScreen('ReminderEditor');
+const RenameEditor = laterScreen('RenameEditor');
+const ServiceEditor = laterScreen('ServiceEditor');
+const ServiceHistory = laterScreen('ServiceHistory');
+const ServiceReportChoices = laterScreen('ServiceReportChoices');
+const SettingsMenu = laterScreen('SettingsMenu');
+const VehicleComparison = laterScreen('VehicleComparison');
+const VehicleEditor = laterScreen('VehicleEditor');
+const VehicleList = laterScreen('VehicleList');
+
 // These two, and their CSV libraries, load only when opened.
-const ImportPreview = loadedLater(async () => (await import('./ImportPreview')).ImportPreview);
-const ExportChoices = loadedLater(async () => (await import('./ExportChoices')).ExportChoices);
+const ImportPreview = loadedLater(() => import('./ImportPreview')).component('ImportPreview');
+const ExportChoices = loadedLater(() => import('./ExportChoices')).component('ExportChoices');
 
 export function Navigator({ adBanner }: { adBanner: AdBanner }) {
   const { color, scheme } = useTheme();
   const navigation = useNavigationContainerRef();
+  useLoadAhead();
   function tellBrowser() {
     const { index, routes } = navigation.getRootState()!;
     setScreensBack(index + (routes[0]!.state?.index ? 1 : 0), navigation.goBack);

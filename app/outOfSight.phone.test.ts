@@ -16,7 +16,7 @@ const TWO_VEHICLES = records({
 const hidden = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
 const tap = (name) => act(() => fireEvent.press(screen.getByRole(/^(button|tab|radio)$/, { name })));
 
-test('Stats and Trend are mounted while the driver looks at the Log, and not at launch', async () => {
+test('the other tabs are mounted while the driver looks at the Log, and not at launch', async () => {
   await launch(TWO_VEHICLES);
   expect([hidden('stat-latest'), hidden('trend-chart')]).toEqual([null, null]);
   await settle(2000);

@@ -132,7 +132,7 @@ test('what is due shows on the tab, on the Log and in the vehicle picker, until 
   const bike = vehicle({ id: 'bike', name: 'Bike', type: 'motorcycle' });
   await launch({ ...TWO_OVERDUE, vehicles: [...TWO_OVERDUE.vehicles, bike] });
   const tab = () => screen.getByRole(/^(tab|button)$/, { name: 'Reminders' });
-  expect(tab()).toHaveTextContent(/2Reminders$/);
+  expect(tab()).toHaveTextContent(/Reminders2$/);
   await press('Overdue: Oil change, and 1 more due');
   fireEvent.press(screen.getAllByRole('button', { name: 'Mark done' })[0]);
   await settle();

@@ -19,11 +19,16 @@ interface OverlayActions {
   tell(title: string, ...texts: string[]): Promise<unknown>;
   openSheet(title: string, content: ReactNode): void;
   closeSheet(): void;
+  /** After a choice that shows at once, behind the sheet. */
+  closeSheetSoon(): void;
 }
 
 /** Holds the one dialog or sheet that is open. */
 const [OverlayProvider, useShownOverlay, useSetShown] = createSharedState<Overlay>();
 export { OverlayProvider, useShownOverlay };
+
+/** Long enough to see a choice take hold, and it keeps the sheet's teardown out of the frame that shows it. */
+const LINGER_MS = 150;
 
 function createActions(setShown: Dispatch<SetStateAction<Overlay | null>>): OverlayActions {
   const ask = <Key>(question: Question<Key>) =>
@@ -35,13 +40,15 @@ function createActions(setShown: Dispatch<SetStateAction<Overlay | null>>): Over
       };
       setShown({ kind: 'dialog', question, settle });
     });
+  const closeSheet = () => setShown((current) => (current?.kind === 'sheet' ? null : current));
   return {
     ask,
     confirm: async (title, text, label) =>
       (await ask({ title, paragraphs: [{ text }], answers: [{ key: 'yes', label, look: 'danger' }] })) !== null,
     tell: (title, ...texts) => ask({ title, paragraphs: texts.map((text) => ({ text })), answers: [], dismiss: t`OK` }),
     openSheet: (title, content) => setShown({ kind: 'sheet', title, content }),
-    closeSheet: () => setShown((current) => (current?.kind === 'sheet' ? null : current)),
+    closeSheet,
+    closeSheetSoon: () => void setTimeout(closeSheet, LINGER_MS),
   };
 }
 

@@ -7,7 +7,7 @@ import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { radius, space, typeSize } from '@/theme';
 
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const PILL_PADDING = space.xs + 2;
 const CHOSEN_TONES = { bold: 'onAccent', quiet: 'accent' } as const;
@@ -25,6 +25,7 @@ export interface SegmentsProps<Option extends string> {
   look?: keyof typeof CHOSEN_TONES;
   /** Each is only as wide as its label. */
   isCompact?: boolean;
+  actsOnTouch?: TouchableProps['actsOnTouch'];
   size?: 'xs' | 'sm';
   maxScale?: number;
   style?: StyleProp<ViewStyle>;
@@ -42,7 +43,7 @@ function fewerThan(columns: number, count: number): number {
 
 type SegmentProps<Option extends string> = Pick<
   SegmentsProps<Option>,
-  'label' | 'onChange' | 'look' | 'size' | 'maxScale'
+  'label' | 'onChange' | 'look' | 'actsOnTouch' | 'size' | 'maxScale'
 > & {
   option: Option;
   hint: string | undefined;
@@ -77,6 +78,7 @@ function Segment<Option extends string>(props: SegmentProps<Option>) {
       label={label}
       accessibilityHint={hint}
       aria-checked={isChosen}
+      actsOnTouch={props.actsOnTouch}
       onPress={() => !isChosen && onChange(option)}
       style={[
         styles.segment,
@@ -115,6 +117,7 @@ export function Segments<Option extends string>(props: SegmentsProps<Option>) {
           label={labels[option]}
           hint={hints?.[option]}
           isChosen={option === value}
+          actsOnTouch={props.actsOnTouch}
           columns={isCompact ? null : columns}
           {...{ onChange, onWrap, look, size, maxScale }}
         />

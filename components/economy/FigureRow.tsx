@@ -36,12 +36,10 @@ export function FigureRow({ lead, title, icon, money, amounts, rate, children }:
       <View style={[styles.lead, { minWidth: useLeadWidth() }]}>{lead}</View>
       <View style={[!isStacked && layout.fill, styles.lines]}>
         <View style={layout.ends}>
-          <View style={styles.title}>
-            <AppText weight="semibold" style={layout.shrink}>
-              {title}
-            </AppText>
-            {icon}
-          </View>
+          <AppText weight="semibold" style={layout.shrink}>
+            {title}
+          </AppText>
+          {icon}
           <AppText weight="semibold" style={layout.end}>
             {money}
           </AppText>
@@ -86,5 +84,4 @@ const styles = StyleSheet.create({
   row: { padding: space.md },
   lead: { alignItems: 'center', maxWidth: '100%' },
   lines: { gap: 2 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

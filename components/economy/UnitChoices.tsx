@@ -15,9 +15,6 @@ import { useBodyWidth } from '@/hooks/shell/useBodyWidth';
 import { radius, space, typeSize } from '@/theme';
 import { UNIT_LABELS, UNIT_WORDS } from '@/utils/unitLabels';
 
-/** Long enough to see the choice take hold, and it keeps the sheet's teardown out of the switch's frame. */
-const LINGER_MS = 150;
-
 interface TileProps {
   unit: EconomyUnit;
   isChosen: boolean;
@@ -52,7 +49,7 @@ function Tile({ unit, isChosen, width, onPick }: TileProps) {
 export function UnitChoices() {
   const styles = useStyles();
   const { lifetime } = useLogbook().figures;
-  const { closeSheet } = useOverlay();
+  const { closeSheetSoon } = useOverlay();
   const current = useEconomyUnit();
   const { switchEconomyUnit } = useWrites();
   const columns = useTextScale() > 1.1 ? 2 : 4;
@@ -61,7 +58,7 @@ export function UnitChoices() {
 
   function pick(unit: EconomyUnit) {
     switchEconomyUnit(unit);
-    setTimeout(closeSheet, LINGER_MS);
+    closeSheetSoon();
   }
   return (
     <>

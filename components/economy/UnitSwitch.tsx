@@ -22,6 +22,7 @@ export function UnitSwitch() {
     <Segments
       label={t`Economy unit`}
       look="quiet"
+      actsOnTouch
       options={ECONOMY_UNITS}
       labels={UNIT_LABELS}
       hints={UNIT_WORDS}

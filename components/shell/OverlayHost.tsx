@@ -1,9 +1,9 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Dialog } from '@/components/base/Dialog';
 import { layout } from '@/components/base/layout';
-import { loadGestures, Sheet } from '@/components/gestures';
+import { Sheet } from '@/components/gestures';
 import { LogbookProvider } from '@/contexts/LogbookContext';
 import { useOverlay, useShownOverlay } from '@/contexts/OverlayContext';
 
@@ -11,10 +11,6 @@ import { useOverlay, useShownOverlay } from '@/contexts/OverlayContext';
 export function OverlayHost({ children }: PropsWithChildren) {
   const shown = useShownOverlay();
   const { closeSheet } = useOverlay();
-  useEffect(() => {
-    // Ahead of the first sheet, which tries again and reports a failure.
-    loadGestures().catch(() => undefined);
-  }, []);
   return (
     <>
       {/* Not collapsable, or Android would rebuild the screens' parent each time it is hidden. */}

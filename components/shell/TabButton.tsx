@@ -11,7 +11,7 @@ function tick(): void {
 }
 
 /** The stock tab bar's button, with a tick under the finger. */
-export function TabButton({ hint, ...stock }: BottomTabBarButtonProps & { hint: string | undefined }) {
+export function TabButton({ hint, ...stock }: BottomTabBarButtonProps & { hint?: string }) {
   function open() {
     tick();
     stock.onPress?.({} as GestureResponderEvent);

@@ -15,7 +15,7 @@ export function VehicleChoices() {
   const navigation = useNavigation();
   const activeId = useFromStore(({ records }) => records.activeVehicleId);
   const hasSeveral = useFromStore(({ records }) => records.vehicles.length > 1);
-  const { closeSheet } = useOverlay();
+  const { closeSheet, closeSheetSoon } = useOverlay();
   const { switchVehicle } = useWrites();
   const setSavedId = useSetSavedFillUpId();
 
@@ -23,7 +23,7 @@ export function VehicleChoices() {
     // Or a quick switch back would lead to the fill-up that was last saved, and not to the top.
     setSavedId(null);
     switchVehicle(id);
-    closeSheet();
+    closeSheetSoon();
   }
   function compare() {
     closeSheet();

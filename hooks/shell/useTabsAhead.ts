@@ -4,11 +4,11 @@ import { useEffect, useRef } from 'react';
 import type { TabRoutes } from '@/utils/routes';
 
 // eslint-disable-next-line lingui/no-unlocalized-strings -- route names
-const AHEAD: readonly (keyof TabRoutes)[] = ['Stats', 'Trend'];
+const AHEAD: readonly (keyof TabRoutes)[] = ['Stats', 'Trend', 'Reminders'];
 /** After the launch has settled, and then after each other. */
 const WAIT_MS = 700;
 
-/** For the first tab. While the driver only looks at it, the heavy tabs are mounted, so that opening one just shows it. */
+/** For the first tab. While the driver only looks at it, the other tabs are mounted, so that opening one just shows it. */
 export function useTabsAhead(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();

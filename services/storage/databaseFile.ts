@@ -12,6 +12,9 @@ export function connect(): Promise<Connection> {
   return openDatabaseAsync(NAME, { useNewConnection: true });
 }
 
+/** Only a browser's SQLite is slow to start. */
+export function connectEarly(): void {}
+
 export function readDatabaseFile(): Promise<Uint8Array> {
   return new File(databaseDirectory(), NAME).bytes();
 }

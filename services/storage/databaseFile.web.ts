@@ -36,7 +36,7 @@ function reload(): Promise<never> {
   return never();
 }
 
-export async function connect(): Promise<Connection> {
+async function open(): Promise<Connection> {
   if (isWorkerSpent) await reload();
   // Otherwise a browser that runs short of space may clear the log. The app works whatever it answers.
   void navigator.storage.persist();
@@ -54,6 +54,20 @@ export async function connect(): Promise<Connection> {
     if (reloads < MOST_RELOADS) await reload();
     throw new DatabaseInUseError('Another page has the database’s files', { cause });
   }
+}
+
+let early: Promise<Connection> | undefined;
+
+/** Starts SQLite's worker, which then gets ready while the screens' code loads. The next `connect` has the outcome. */
+export function connectEarly(): void {
+  early = open();
+  early.catch(() => undefined);
+}
+
+export function connect(): Promise<Connection> {
+  const connecting = early ?? open();
+  early = undefined;
+  return connecting;
 }
 
 /** expo-sqlite keeps a pool of files under random names. Each begins with a page that holds its real path. */

@@ -1,0 +1,19 @@
+// Every screen but the Log, as one download.
+export { AddBackupPreview } from './AddBackupPreview';
+export { AllYears } from './AllYears';
+export { DoubtsReview } from './DoubtsReview';
+export { EarlierCopies } from './EarlierCopies';
+export { FillUpEditor } from './FillUpEditor';
+export { LogSearch } from './LogSearch';
+export { ReminderEditor } from './ReminderEditor';
+export { RemindersTab } from './RemindersTab';
+export { RenameEditor } from './RenameEditor';
+export { ServiceEditor } from './ServiceEditor';
+export { ServiceHistory } from './ServiceHistory';
+export { ServiceReportChoices } from './ServiceReportChoices';
+export { SettingsMenu } from './SettingsMenu';
+export { StatsTab } from './StatsTab';
+export { TrendTab } from './TrendTab';
+export { VehicleComparison } from './VehicleComparison';
+export { VehicleEditor } from './VehicleEditor';
+export { VehicleList } from './VehicleList';
