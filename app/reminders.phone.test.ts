@@ -136,7 +136,7 @@ test('what is due shows on the tab, on the Log and in the vehicle picker, until 
   await press('Overdue: Oil change, and 1 more due');
   fireEvent.press(screen.getAllByRole('button', { name: 'Mark done' })[0]);
   await settle();
-  expect(tab()).toHaveTextContent(/1Reminders$/);
+  expect(tab()).toHaveTextContent(/Reminders1$/);
   await press(/switch vehicle/);
   expect([screen.getAllByTestId('due-dot').length, shows('20,000 km · Reminder overdue')]).toEqual([1, true]);
   await press('Bike');

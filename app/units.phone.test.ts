@@ -12,23 +12,7 @@ jest.mock('@/domain/log/history', () => {
 
 const TWO_TANKS = records({ fillUps: weekly(40, 30, 37.5) });
 
-test('the unit changes as the finger lands, and lifting it does not choose again', async () => {
-  const database = await launch(TWO_TANKS);
-  await press('Stats');
-  const finger = { nativeEvent: { pageX: 300, pageY: 100 } };
-  database.failNextWrite();
-  fireEvent(screen.getByRole('radio', { name: 'km/L' }), 'pressIn', finger);
-  expect(stat('latest')).toHaveTextContent('13.3');
-  await settle();
-  fireEvent.press(screen.getByRole('radio', { name: 'km/L' }), finger);
-  expect(stat('latest')).toHaveTextContent('7.5');
-  // A screen reader's press has no position.
-  await press('km/L');
-  expect(stat('latest')).toHaveTextContent('13.3');
-});
-
 test('a switch changes what is in sight before anything is written, and rereads and rebuilds nothing', async () => {
-  tanks.buildHistory.mockClear();
   const database = new MemoryDatabase(TWO_TANKS);
   const repository = await database.open();
   await launch(database, { openRepository: async () => repository });
@@ -122,4 +106,19 @@ test('a driver who never fills to the top gets an estimate, and an editor that s
   expect(shows('About $0.112 per km · An estimate from 5 fill-ups')).toBe(true);
   await press('Log', 'Add fill-up');
   expect(screen.getByRole('switch', { name: 'Partial' })).toBeChecked();
+});
+
+test('the unit changes as the finger lands, and lifting it does not choose again', async () => {
+  const database = await launch(TWO_TANKS);
+  await press('Stats');
+  const finger = { nativeEvent: { pageX: 300, pageY: 100 } };
+  database.failNextWrite = true;
+  fireEvent(screen.getByRole('radio', { name: 'km/L' }), 'pressIn', finger);
+  expect(stat('latest')).toHaveTextContent('13.3');
+  await settle();
+  fireEvent.press(screen.getByRole('radio', { name: 'km/L' }), finger);
+  expect(stat('latest')).toHaveTextContent('7.5');
+  // A screen reader's press has no position.
+  await press('km/L');
+  expect(stat('latest')).toHaveTextContent('13.3');
 });
