@@ -1,4 +1,4 @@
-import { exact, type Exact } from '@/domain/numbers/decimal';
+import { exact, exactOfStored, type Decimal, type Exact } from '@/domain/numbers/decimal';
 import { ratio, round } from '@/domain/numbers/ratio';
 
 /** A number as people write one, in an editor or in a spreadsheet. */
@@ -60,6 +60,6 @@ export function asThousands({ integer, fraction }: Digits): Exact {
 
 /** Rounded half up to `places` decimals. */
 export function asDecimal({ integer, fraction }: Digits, places: number): Exact {
-  if (fraction.length <= places) return exact(`${integer || '0'}.${fraction || '0'}`);
+  if (fraction.length <= places) return exactOfStored(`${integer || '0'}.${fraction || '0'}` as Decimal);
   return round(ratio(BigInt(integer + fraction), 10n ** BigInt(fraction.length)), places);
 }

@@ -6,3 +6,13 @@ export function memoize<Key extends object, Result>(compute: (key: Key) => Resul
     return results.get(key)!;
   };
 }
+
+/** As `memoize`, for texts that many rows repeat. The results live as long as the function that it gives. */
+export function memoizeText<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) results.set(text, (result = compute(text)));
+    return result;
+  };
+}

@@ -1,7 +1,7 @@
 import type { History } from '@/domain/log/history';
 import type { FillUp } from '@/domain/log/records';
 import { fillUpsOf } from '@/domain/log/stops';
-import { monthOf } from '@/domain/numbers/days';
+import { runsByMonth } from '@/domain/numbers/days';
 
 export interface MonthItem {
   readonly id: string;
@@ -12,16 +12,10 @@ export type LogItem = FillUp | MonthItem;
 
 /** Newest first, under their months. A month can come twice in a restored log whose dates are out of order. */
 export function logItemsOf({ stops }: History): LogItem[] {
-  const fillUps = fillUpsOf(stops);
   const items: LogItem[] = [];
-  let month = '';
-  for (let i = fillUps.length - 1; i >= 0; i--) {
-    const fillUp = fillUps[i]!;
-    if (monthOf(fillUp.date) !== month) {
-      month = monthOf(fillUp.date);
-      items.push({ id: `month of ${fillUp.id}`, month });
-    }
-    items.push(fillUp);
+  for (const run of runsByMonth(fillUpsOf(stops).reverse())) {
+    items.push({ id: `month of ${run.items[0]!.id}`, month: run.month });
+    for (const fillUp of run.items) items.push(fillUp);
   }
   return items;
 }

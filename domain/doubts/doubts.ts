@@ -79,7 +79,7 @@ function doubtsBesideEstimate(history: History, tanks: readonly Tank[]): Doubt[]
   });
 }
 
-function tankDoubts(history: History, units: Units): Doubt[] {
+function tankDoubts(history: History, units: Units, hasFuels: boolean): Doubt[] {
   const toL100km = approximate(economy({ distance: 1, volume: 1 }, units, 'l100km'));
   const doubts: Doubt[] = [];
   const possible: Tank[] = [];
@@ -95,7 +95,8 @@ function tankDoubts(history: History, units: Units): Doubt[] {
     }
   }
   if (possible.length <= TANK_RULE.fewestOthers) return [...doubts, ...doubtsBesideEstimate(history, possible)];
-  for (const { item: tank, side, middle } of findOutliersInGroups(possible, values, TANK_RULE, fuelFinder(history))) {
+  const fuelOf = hasFuels ? fuelFinder(history) : null;
+  for (const { item: tank, side, middle } of findOutliersInGroups(possible, values, TANK_RULE, fuelOf)) {
     const [low, high] = middle;
     const { numerator, denominator } = mean(ratio(low.distance, low.volume), ratio(high.distance, high.volume));
     const usual = { distance: numerator, volume: denominator };
@@ -104,8 +105,9 @@ function tankDoubts(history: History, units: Units): Doubt[] {
   return doubts;
 }
 
-function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext): Doubt[] {
+function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext, hasFuels: boolean): Doubt[] {
   const keyOf = nameKeys();
+  const fuelOf = hasFuels ? ({ fuel }: FillUp) => keyOf(fuel) : null;
   const most = priceCeiling(onlyCurrencyWith(currency), volumeUnit);
   const doubts: Doubt[] = [];
   const possible: FillUp[] = [];
@@ -120,9 +122,7 @@ function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext)
       values.push(price);
     }
   }
-  for (const { item: fillUp, middle, otherCount } of findOutliersInGroups(possible, values, PRICE_RULE, ({ fuel }) =>
-    keyOf(fuel),
-  )) {
+  for (const { item: fillUp, middle, otherCount } of findOutliersInGroups(possible, values, PRICE_RULE, fuelOf)) {
     const other = mean(unitPriceOf(middle[0])!, unitPriceOf(middle[1])!);
     const isUsual = otherCount >= PRICES_FOR_A_USUAL;
     doubts.push({ kind: 'unusualPrice', fillUp, price: unitPriceOf(fillUp)!, other, isUsual });
@@ -147,6 +147,7 @@ function dateDoubts(history: History, unit: DistanceUnit): Doubt[] {
 
 /** Every doubt in a log, confirmed or not, in the order of driving. */
 export function findDoubts(history: History, context: DoubtContext): Doubt[] {
+  const hasFuels = history.fillUps.some(({ fuel }) => fuel !== null);
   return [
     ...findDuplicates(history).map((pair): Doubt => ({ kind: 'duplicate', ...pair })),
     ...dateDoubts(history, context.distanceUnit),
@@ -154,8 +155,8 @@ export function findDoubts(history: History, context: DoubtContext): Doubt[] {
       .filter(({ readingInFile }) => readingInFile !== null)
       .map((fillUp): Doubt => ({ kind: 'mendedReading', fillUp })),
     ...jumpDoubts(history, context.distanceUnit),
-    ...tankDoubts(history, context),
-    ...priceDoubts(history, context),
+    ...tankDoubts(history, context, hasFuels),
+    ...priceDoubts(history, context, hasFuels),
   ]
     .map((doubt) => ({ doubt, position: stopOf(history, doubt.fillUp)!.position }))
     .sort((a, b) => a.position - b.position)

@@ -4,9 +4,8 @@ import type { FillUp } from '@/domain/log/records';
 import { stepsTo } from '@/domain/log/steps';
 import { fillUpsAt, hasReading, type Stop, type StopWithReading, type Tank } from '@/domain/log/stops';
 import { sumOfTanks, totalDistance, type TankSum } from '@/domain/log/tanks';
-import { monthOf, yearOf, type Day } from '@/domain/numbers/days';
+import { runsByMonth, yearOf, type Day } from '@/domain/numbers/days';
 import type { Exact } from '@/domain/numbers/decimal';
-import { groupBy } from '@/domain/numbers/order';
 
 import { estimateFrom, type Estimate } from './estimate';
 
@@ -43,7 +42,9 @@ export interface Period {
 export type Months = ReadonlyMap<string, readonly FillUp[]>;
 
 export function monthsOf({ fillUps }: History): Months {
-  return groupBy(fillUps, ({ date }) => monthOf(date));
+  const months = new Map<string, FillUp[]>();
+  for (const { month, items } of runsByMonth(fillUps)) months.set(month, months.get(month)?.concat(items) ?? items);
+  return months;
 }
 
 /** The years that have fill-ups, oldest first. */

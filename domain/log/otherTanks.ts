@@ -15,8 +15,10 @@ const NAMES: Record<Exclude<TankKind, 'liquid'>, RegExp> = {
   battery: /^([eé]l[eé][ck]?tr\p{L}{1,7}|strom|listrik|電気|充電)$/u,
 };
 
-const kindNamed = (name: string) =>
-  (['gas', 'adBlue', 'battery'] as const).find((kind) => NAMES[kind].test(nameKey(name)));
+function kindNamed(name: string): TankKind | undefined {
+  const key = name && nameKey(name);
+  return key ? (['gas', 'adBlue', 'battery'] as const).find((kind) => NAMES[kind].test(key)) : undefined;
+}
 
 /** For text that need not be about fuel, such as a note. It counts only if it is such a name and nothing more. */
 export const namesOtherTank = (text = '') => kindNamed(text) !== undefined;

@@ -142,12 +142,17 @@ export const NO_RECORDS: Records = {
   ...NO_SETTINGS,
 };
 
+// A save passes over the log with these several times. On the phone's engine, a loop is three times as quick as a callback.
+
 export function byId<Row extends Identity>(rows: readonly Row[], id: string | null | undefined): Row | undefined {
-  return rows.find((row) => row.id === id);
+  for (let i = 0; i < rows.length; i++) if (rows[i]!.id === id) return rows[i];
+  return undefined;
 }
 
 export function ofVehicle<Row extends { vehicleId: string }>(rows: readonly Row[], vehicleId: string): Row[] {
-  return rows.filter((row) => row.vehicleId === vehicleId);
+  const own: Row[] = [];
+  for (let i = 0; i < rows.length; i++) if (rows[i]!.vehicleId === vehicleId) own.push(rows[i]!);
+  return own;
 }
 
 export function servicesOf(services: readonly Service[], reminder: Identity): Service[] {

@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/numbers/days';
 import { add, subtract, type Exact } from '@/domain/numbers/decimal';
 import { ratio, type Ratio } from '@/domain/numbers/ratio';
-import { usesMoreFuel, type FuelUse } from '@/domain/numbers/units';
+import { approximateFuelPerDistance, TIE, type FuelUse } from '@/domain/numbers/units';
 
 import { totalFuel, type Fuel } from './fuel';
 import type { Role, Stop, StopWithReading, Tank } from './stops';
@@ -120,10 +120,13 @@ export function sumOfTanks(tanks: readonly Tank[]): TankSum | null {
 export function bestAndWorst(tanks: readonly Tank[]): { best: Tank; worst: Tank } {
   let best = tanks[0]!;
   let worst = best;
+  let least = approximateFuelPerDistance(best);
+  let most = least;
   for (let i = 1; i < tanks.length; i++) {
     const tank = tanks[i]!;
-    if (!usesMoreFuel(tank, best)) best = tank;
-    if (!usesMoreFuel(worst, tank)) worst = tank;
+    const used = approximateFuelPerDistance(tank);
+    if (used <= least * TIE) [best, least] = [tank, used];
+    if (most <= used * TIE) [worst, most] = [tank, used];
   }
   return { best, worst };
 }

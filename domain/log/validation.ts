@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/numbers/days';
-import { exact, ONE, whole, type Exact } from '@/domain/numbers/decimal';
+import { exactOfStored, ONE, whole, type Exact } from '@/domain/numbers/decimal';
 import { ascending, countLeading } from '@/domain/numbers/order';
 
 import type { FillUp } from './records';
@@ -65,5 +65,7 @@ export function wellFormed(text: string): string {
 }
 
 export function readingsIn(fillUps: readonly FillUp[]): Reading[] {
-  return fillUps.flatMap(({ date, odometer }) => (odometer === null ? [] : [{ date, odometer: exact(odometer) }]));
+  return fillUps.flatMap(({ date, odometer }) =>
+    odometer === null ? [] : [{ date, odometer: exactOfStored(odometer) }],
+  );
 }

@@ -75,3 +75,15 @@ export function yearOf(dayOrMonth: string): string {
 export function firstOf(month: string): Day {
   return `${month}-01` as Day;
 }
+
+/** Splits a list into runs whose days lie in one month. Comparing days is quicker than taking each one's month. */
+export function runsByMonth<Item extends { readonly date: Day }>(items: readonly Item[]) {
+  const runs: { month: string; items: Item[] }[] = [];
+  for (let from = 0, to = 1; from < items.length; from = to++) {
+    const month = monthOf(items[from]!.date);
+    const last = `${month}-31`;
+    while (to < items.length && items[to]!.date > month && items[to]!.date <= last) to++;
+    runs.push({ month, items: items.slice(from, to) });
+  }
+  return runs;
+}

@@ -75,10 +75,11 @@ export function findOutliersInGroups<Item>(
   items: readonly Item[],
   values: readonly number[],
   rule: OutlierRule,
-  groupOf: (item: Item) => string | null,
+  groupOf: ((item: Item) => string | null) | null,
 ): Outlier<Item>[] {
-  const keys = items.map(groupOf);
   const amongAll = findOutliers(items, values, rule);
+  if (!groupOf) return amongAll;
+  const keys = items.map(groupOf);
   if (keys.every((key) => key === keys[0])) return amongAll;
   const groups = [...groupBy([...keys.keys()], (i) => keys[i])].filter(
     ([key, group]) => key !== null && group.length >= FEWEST_IN_A_GROUP,

@@ -66,7 +66,7 @@ export function approximateFuelPerDistance({ volume, distance }: FuelUse): numbe
 }
 
 /** Converting a log's units rounds its amounts, which can move two equal tanks this many times apart. */
-const TIE = 1.000005;
+export const TIE = 1.000005;
 
 export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
   return approximateFuelPerDistance(a) > approximateFuelPerDistance(b) * TIE;

@@ -28,6 +28,7 @@ export function missedGapsIn(history: History, mine: Share, theirs: Share, leftO
   const ends: FillUp[] = [];
   for (const share of [mine, theirs]) {
     for (const end of stops) {
+      if (end.earlier.length === 0 && !share.isMarked(end.newest.id)) continue;
       const marks = fillUpsAt(end).filter(({ id }) => share.isMarked(id));
       if (marks.length === 0) continue;
       let start = end.position - 1;

@@ -59,21 +59,29 @@ export const MOMENT = matching(
 /** A longer list could use up the engine's room for backtracking. */
 const VALUES_AT_A_TIME = 500;
 
+/** A value that holds a line end would make one line too many. */
+const listOf = (pattern: string, count: number) => new RegExp(`^(?:(?:${pattern})\\n){${count}}$`);
+
 /** As `isValid` for each row's value. Hermes takes longer to start a regular expression than to run it, so one reads many. */
 export function isValidInAll(rows: readonly Readonly<Record<string, unknown>>[], name: string, field: Field): boolean {
-  const list = field.pattern && new RegExp(`^\\[(?:"(?:${field.pattern})"[,\\]])*$`);
-  let texts: string[] = [];
-  let previous: unknown = NaN;
+  const { pattern, isValid } = field;
+  const texts: string[] = [];
+  // Most fields have one value or two, which are judged once.
+  let last: unknown = NaN;
+  let other: unknown = NaN;
   for (let i = 0; i < rows.length; i++) {
     const value = rows[i]![name];
-    if (value === previous) continue;
-    previous = value;
-    if (!list || typeof value !== 'string') {
-      if (!field.isValid(value)) return false;
-    } else if (texts.push(value) === VALUES_AT_A_TIME) {
-      if (!list.test(JSON.stringify(texts))) return false;
-      texts = [];
-    }
+    if (value === last || value === other) continue;
+    other = last;
+    last = value;
+    if (pattern && typeof value === 'string') texts.push(value);
+    else if (!isValid(value)) return false;
   }
-  return !list || texts.length === 0 || list.test(JSON.stringify(texts));
+  const wholeList = texts.length >= VALUES_AT_A_TIME && listOf(pattern!, VALUES_AT_A_TIME);
+  for (let from = 0; from < texts.length; from += VALUES_AT_A_TIME) {
+    const some = texts.slice(from, from + VALUES_AT_A_TIME);
+    const list = (some.length === VALUES_AT_A_TIME && wholeList) || listOf(pattern!, some.length);
+    if (!list.test(`${some.join('\n')}\n`)) return false;
+  }
+  return true;
 }

@@ -7,14 +7,19 @@ import { odometerOf } from '@/domain/log/stops';
 import { applyChanges, put, remove } from '@/services/storage/changes';
 import { allDoubtsOf, historyOf } from '@/services/store/derive';
 import { followedBy, type Edit } from '@/services/store/edit';
+import { memoize } from '@/utils/memoize';
 
 import { saveService } from './reminders';
+
+const confirmedIn = memoize(
+  (fillUps: readonly FillUp[]) => new Map(fillUps.filter((row) => row.isConfirmed).map((row) => [row.id, row])),
+);
 
 /** Wraps an edit of fill-ups. One whose numbers it changes must be confirmed again, unless its doubts are the same ones. */
 export function recheckingConfirmed(edit: Edit): Edit {
   return (records) => {
     const changes = edit(records);
-    const confirmed = new Map(records.fillUps.filter((row) => row.isConfirmed).map((row) => [row.id, row]));
+    const confirmed = confirmedIn(records.fillUps);
     if (confirmed.size === 0) return changes;
     const after = applyChanges(records, changes);
     const lapsed = after.fillUps.filter((row) => {

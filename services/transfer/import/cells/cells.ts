@@ -2,7 +2,7 @@ import type { DistanceUnit, VolumeUnit } from '@/domain/numbers/units';
 import { simplify, splitDigits, type Digits } from '@/utils/digits';
 import { withoutAccents } from '@/utils/text';
 
-const PLAIN = /^[\d.,]+$/;
+const PLAIN = /^[\d., ]*$/;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]\d{1,2}$|^\d[.,]\d+e\d$/i;
 /** A currency or a unit may stand before or after the digits. */
 const LABELLED = /^(?:([^\d\s#.,(\u2212-]{1,4})[./]? ?)?([\d.,][\d., ]*?)(?:\/?[-–])?(?: ?([^\d\s.,][^\d]{0,11}))?$/;
@@ -23,7 +23,8 @@ export function plainNumber(value: number): string {
 /** Null for anything that is not wholly an amount, such as a blank, NULL, #N/A, a negative number or a rough "45.2k". */
 export function parseAmount(cell: string): Digits | null {
   if (cell === '' || cell.length > 60) return null;
-  if (PLAIN.test(cell)) return splitDigits(cell);
+  const bare = splitDigits(cell);
+  if (bare) return bare;
   if (EXPONENT.test(cell)) return splitDigits(plainNumber(Number(cell.replace(',', '.'))));
   const [, before, digits, after] = LABELLED.exec(simplify(cell).replace(SIGN_AS_SEPARATOR, '$1,$2')) ?? [];
   return digits && isLabel(before) && isLabel(after) ? splitDigits(digits) : null;
@@ -38,7 +39,7 @@ const CURRENCY =
   /(?:R|MX|HK|NT)?\$|[£¥฿\u20A0-\u20BF]|zł|Kč|\b(?:EUR|USD|GBP|CHF|CAD|AUD|NZD|SEK|NOK|DKK|PLN|CZK|HUF|RON|TRY|RUB|UAH|INR|IDR|THB|VND|MYR|PHP|JPY|KRW|CNY|BRL|MXN|ZAR|Rp|RM|Rs|kr|Ft)(?![a-zA-Z])/;
 
 export function currencyIn(text: string): string | undefined {
-  return CURRENCY.exec(text)?.[0];
+  return PLAIN.test(text) ? undefined : CURRENCY.exec(text)?.[0];
 }
 
 const MINUS = /^(\D{0,3})[-\u2212]/;
@@ -47,7 +48,7 @@ export const hasMinus = (cell: string) => MINUS.test(cell);
 
 /** A ledger writes what was spent with a minus. */
 export function parseMoney(cell: string): Digits | null {
-  return parseAmount(cell.replace(MINUS, '$1'));
+  return parseAmount(cell) ?? parseAmount(cell.replace(MINUS, '$1'));
 }
 
 /** The unit or currency beside an amount. */

@@ -1,5 +1,6 @@
 import { dayFromNumber, isDay, writeDay, type Day } from '@/domain/numbers/days';
 import { simplify } from '@/utils/digits';
+import { memoize, memoizeText } from '@/utils/memoize';
 import { withoutAccents } from '@/utils/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
@@ -36,9 +37,10 @@ const BUDDHIST_ERA = 543;
 export const EXCEL_EPOCH = -25_569;
 
 function dayFrom(year: string, month: number, date: string): Day | undefined {
-  if (date.length > 2 || (year.length !== 2 && year.length !== 4)) return undefined;
-  const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
-  const text = writeDay(century + Number(year) - (/^2[56]\d\d$/.test(year) ? BUDDHIST_ERA : 0), month, Number(date));
+  if (month > 12 || date.length > 2 || (year.length !== 2 && year.length !== 4)) return undefined;
+  const count = Number(year);
+  const shift = year.length === 2 ? (count < 70 ? 2000 : 1900) : count >= 2500 && count < 2700 ? -BUDDHIST_ERA : 0;
+  const text = writeDay(count + shift, month, Number(date));
   return isDay(text) ? text : undefined;
 }
 
@@ -61,14 +63,19 @@ function withMonthName(text: string): DateCell | null {
   return certain(first.length === 4 ? dayFrom(first, month, second) : dayFrom(second, month, first));
 }
 
+function withoutExtras(cell: string): string {
+  const simple = simplify(cell).replace(WITH_STRAY_LETTER, '$1');
+  return NUMBERS.test(simple) ? simple : simple.replace(TIME, '').replace(WEEKDAY, '');
+}
+
 /** Null if the cell is no date under any order. A time of day is ignored. */
 export function parseDate(cell: string): DateCell | null {
   if (cell.length < 6 || cell.length > 60) return null;
-  if (isDay(cell)) return certain(cell);
-  const simple = simplify(cell).replace(WITH_STRAY_LETTER, '$1');
-  const text = NUMBERS.test(simple) ? simple : simple.replace(TIME, '').replace(WEEKDAY, '');
-  const [, a = '', b, c = ''] = NUMBERS.exec(text) ?? [];
-  if (!b) return withMonthName(text);
+  const numbers = NUMBERS.exec(cell);
+  const text = numbers ? cell : withoutExtras(cell);
+  const found = numbers ?? NUMBERS.exec(text);
+  if (!found) return withMonthName(text);
+  const [a, b, c] = [found[1]!, found[2]!, found[3]!];
   if (a.length === 4) return certain(dayFrom(a, Number(b), c));
   const days = {
     dayFirst: dayFrom(c, Number(b), a),
@@ -81,11 +88,16 @@ export function parseDate(cell: string): DateCell | null {
 
 /** In a column that is known to hold dates, a bare number is one too: 20260304, 260304, or Excel's count of days. */
 export function parseKnownDate(cell: string): DateCell | null {
+  const written = parseDate(cell);
+  if (written) return written;
   if (/^\d{8}$/.test(cell)) return certain(dayFrom(cell.slice(0, 4), Number(cell.slice(4, 6)), cell.slice(6)));
   if (/^\d{6}$/.test(cell)) return parseDate(cell.replace(/(\d\d)(\d\d)/, '$1-$2-'));
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(cell)) return certain(dayFromNumber(parseInt(cell, 10) + EXCEL_EPOCH));
-  return parseDate(cell);
+  return null;
 }
+
+/** As `parseKnownDate`, for a table's cells. Both its columns and its rows need them, and again after each answer. */
+export const dateReaderFor = memoize((_table: object) => memoizeText(parseKnownDate));
 
 /** As a spreadsheet shows "14-Jan", and then saves it. */
 export function lacksYear(cell: string): boolean {

@@ -31,20 +31,20 @@ export interface Profile {
 }
 
 /** Runs of rows from the start, the middle and the end, and from wherever a column that they leave blank begins. */
-const sampledRows = memoize((rows: readonly Row[]): readonly Row[] => {
+const sampledRows = memoize(({ header, rows }: Table): readonly Row[] => {
   if (rows.length <= 3 * RUN) return rows;
   const chosen = new Set<number>();
   const take = (start: number) => rows.slice(start, start + RUN).forEach((_, i) => chosen.add(start + i));
   [0, (rows.length - RUN) >> 1, rows.length - RUN].forEach(take);
-  for (let index = 0; index < MOST_COLUMNS; index++) {
+  for (let index = 0; index < Math.min(header.length, MOST_COLUMNS); index++) {
     const start = [...chosen].some((row) => rows[row]!.cells[index]) ? -1 : rows.findIndex(({ cells }) => cells[index]);
     if (start >= 0) take(start);
   }
   return [...chosen].sort(ascending).map((row) => rows[row]!);
 });
 
-export function sampleOf({ rows }: Table, index: number): string[] {
-  return sampledRows(rows).map(({ cells }) => cells[index] ?? '');
+export function sampleOf(table: Table, index: number): string[] {
+  return sampledRows(table).map(({ cells }) => cells[index] ?? '');
 }
 
 /** A column's header with the units that its cells carry, since a driver may write them in either place. */
@@ -73,7 +73,7 @@ function profileOf(table: Table, index: number): Profile {
 }
 
 /** Of the columns that hold anything. */
-export function profilesOf(table: Table): Profile[] {
+export const profilesOf = memoize((table: Table): readonly Profile[] => {
   const all = table.header.slice(0, MOST_COLUMNS).map((_, index) => profileOf(table, index));
   const profiles = all.filter(({ filled }) => filled.length > 0);
   // A file has one decimal mark. Volumes such as 10.400 show what it is in 310.000.
@@ -83,7 +83,7 @@ export function profilesOf(table: Table): Profile[] {
   const mark = volumes && threeDecimalsMark(volumes.filled.map(parseAmount));
   const usesMark = ({ filled }: Profile) => !!mark && filled.some((cell) => parseAmount(cell)?.separator === mark);
   return profiles.map((column) => (usesMark(column) ? { ...column, asThousands: column.amounts } : column));
-}
+});
 
 export const isMostly = ({ filled }: Profile, test: (cell: string) => unknown) =>
   filled.filter(test).length >= 0.6 * filled.length;

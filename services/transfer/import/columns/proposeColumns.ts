@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/numbers/days';
 import type { Choices, Topic } from '@/services/transfer/import/answers';
 import { wordsOf } from '@/services/transfer/import/cells/cells';
-import { parseDate, parseKnownDate } from '@/services/transfer/import/cells/dates';
+import { dateReaderFor, parseDate, parseKnownDate } from '@/services/transfer/import/cells/dates';
 import { isFuelName, SUGGESTS } from '@/services/transfer/import/cells/headerWords';
 import { known, quotients, typical } from '@/services/transfer/import/cells/statistics';
 import { keyOf, type Alternatives, type Columns, type Layout } from '@/services/transfer/import/meanings';
@@ -89,10 +89,11 @@ const withoutGaps = (columns: Columns): Columns =>
 export function proposeColumns(whole: Table, { today, hasHundredths, choices, given }: Options): Proposal {
   const date = given ? given.date : dateColumn(whole);
   // Totals and remarks would only mislead.
-  const dated = whole.rows.filter(({ cells, isCutOff }) => !isCutOff && parseKnownDate(cells[date ?? -1] ?? ''));
-  const table = dated.length > 0 ? { ...whole, rows: dated } : whole;
+  const readDate = dateReaderFor(whole);
+  const dated = whole.rows.filter(({ cells, isCutOff }) => !isCutOff && readDate(cells[date ?? -1] ?? ''));
+  const table = dated.length > 0 && dated.length < whole.rows.length ? { ...whole, rows: dated } : whole;
   const profiles = profilesOf(table);
-  const dates = sampleOf(table, date ?? -1).map(parseKnownDate);
+  const dates = sampleOf(table, date ?? -1).map(readDate);
   const timelinesBy = (vehicle?: Profile) => timelinesOf(dates, vehicle, today);
 
   let columns: Columns = given ?? { date };

@@ -12,6 +12,7 @@ import { isFuelName, ROW_KINDS, SUGGESTS } from '@/services/transfer/import/cell
 import { requireVolume, type LogFile } from '@/services/transfer/import/logFile';
 import { MEANINGS, type Columns, type Layout, type Meaning } from '@/services/transfer/import/meanings';
 import { columnsOf, indexesOf, type Column, type Table } from '@/services/transfer/import/tables/table';
+import { memoizeText } from '@/utils/memoize';
 
 import { flagValueOf } from './flags';
 import { headingOf, holdsWords, profilesOf, sampleOf } from './profile';
@@ -42,8 +43,8 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     const label = labelIn(cell);
     return ((label && volumeUnitsIn(label)?.[0]) || headerUnit) === 'L' ? 'L' : undefined;
   }
-  const either = (first: Column, second: Column) => (cells: readonly string[]) =>
-    (!isSet(first(cells)) && second(cells)) || first(cells);
+  const either = (first: Column, second: Column) =>
+    second.index < 0 ? first : (cells: readonly string[]) => (!isSet(first(cells)) && second(cells)) || first(cells);
   const [volumeIn, totalIn] = [either(column.volume, column.secondVolume), either(column.total, column.secondTotal)];
   const headerCurrency = currencyIn(`${column.total(header)} ${column.unitPrice(header)}`);
   /** With two columns of volume, each header may name its fuel. */
@@ -52,9 +53,13 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
     return (isSet(column.volume(cells)) ? column.volume : column.secondVolume)(header).split(/[\s_()]+/);
   }
   function expenseIn(cells: readonly string[]): string | undefined {
-    const looksLikeFuel = Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0 || column.unitPrice(cells);
-    return (looksLikeFuel ? [kind(cells)] : cells).find((cell) => ROW_KINDS.other.test(plain(cell)));
+    const looksLikeFuel = column.unitPrice(cells) || Number(parseAmount(volumeIn(cells))?.integer ?? 0) > 0;
+    return (looksLikeFuel ? [kind(cells)] : cells).find(namesExpense);
   }
+  const namesExpense = memoizeText((cell) => ROW_KINDS.other.test(plain(cell)));
+  const namesFuel = memoizeText(isFuelName);
+  const isMissed = memoizeText(isSet);
+  const isPartial = memoizeText((cell) => partialValues.includes(flagValueOf(cell)));
   return {
     table,
     used: [...indexesOf(column), kind.index],
@@ -77,10 +82,10 @@ export function describeSpreadsheet(table: Table, { columns, partialValues }: Re
         isPartial:
           (columns.full ?? columns.partial) === undefined
             ? undefined
-            : partialValues.includes(flagValueOf(column.full(cells) + column.partial(cells))),
-        missedBefore: isSet(column.missed(cells)),
+            : isPartial(column.full(cells) + column.partial(cells)),
+        missedBefore: isMissed(column.missed(cells)),
         note: column.note(cells),
-        fuel: column.fuel(cells) || [kind(cells), ...wordsOverVolume(cells)].find(isFuelName),
+        fuel: column.fuel(cells) || [kind(cells), ...wordsOverVolume(cells)].find(namesFuel),
         station: column.station(cells),
         expense: expenseIn(cells),
       },

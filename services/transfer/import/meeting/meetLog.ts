@@ -58,6 +58,7 @@ function mendedAmong(
 ): ListedRow[] {
   const ids = new Set<string | undefined>([...added.fillUps, ...added.services].map(({ id }) => id));
   const fillUps = arrivals.flatMap(({ row, fillUp }) => {
+    if (row.mends.length === 0 && !row.entry.note) return [];
     const findings = row.mends.flatMap((mend) => mend.findings).concat(problemWithNote(row) ?? []);
     return findings.length > 0 && ids.has(fillUp?.id) ? [listedRow(row, findings)] : [];
   });

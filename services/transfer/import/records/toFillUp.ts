@@ -62,13 +62,15 @@ export function fuelName(name: string | undefined, { logFile, words }: Source): 
 }
 
 function noteOf(row: ValueRow, words: ImportWords): string | null {
+  const { note, fuel, station } = row.entry;
+  if (!note && !fuel && !station && row.mends.length === 0) return null;
   const originals = row.mends.flatMap(({ original }) =>
     original && !isGarbled(original.cell) ? [{ ...original, cell: original.cell.slice(0, 80) }] : [],
   );
   return (
     joinNotes(
-      !problemWithNote(row) && (row.entry.note ?? ''),
-      ...[row.entry.fuel, row.entry.station].map(
+      !problemWithNote(row) && (note ?? ''),
+      ...[fuel, station].map(
         (name = '') => !row.entry.exported && isTooLong(name) && !isGarbled(name) && clip(name, TEXT_LIMITS.note),
       ),
       originals.length > 0 && words.noteOf(originals),

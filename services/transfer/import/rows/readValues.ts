@@ -10,7 +10,7 @@ import {
   parseMoney,
   threeDecimalsMark,
 } from '@/services/transfer/import/cells/cells';
-import { fittingOrders, parseKnownDate, type DateCell, type DateOrder } from '@/services/transfer/import/cells/dates';
+import { dateReaderFor, fittingOrders, type DateCell, type DateOrder } from '@/services/transfer/import/cells/dates';
 import type { RowFinding } from '@/services/transfer/import/findings';
 import type { Entry, LogFile } from '@/services/transfer/import/logFile';
 import { eachWithProgress, sliceOf, type Progress } from '@/services/transfer/import/progress';
@@ -58,12 +58,12 @@ export interface Ambiguities {
   } | null;
 }
 
-function parseEntry(entry: Entry, line: number, isCutOff = false): Parsed {
+function parseEntry(entry: Entry, date: DateCell | null, line: number, isCutOff = false): Parsed {
   return {
     line,
     isCutOff,
     entry,
-    date: parseKnownDate(entry.date),
+    date,
     odometer: parseAmount(entry.odometer ?? ''),
     trip: parseAmount(entry.trip ?? ''),
     volume: parseAmount(entry.volume),
@@ -75,15 +75,16 @@ function parseEntry(entry: Entry, line: number, isCutOff = false): Parsed {
 async function parseEntries({ table, entriesOf, services = [] }: LogFile, progress: Progress): Promise<Parsed[]> {
   const parsed: Parsed[] = [];
   const isTotals = totalsFinder();
+  const readDate = dateReaderFor(table);
   await eachWithProgress(table.rows, progress, ({ line, cells, isCutOff }) => {
     for (const entry of entriesOf(cells)) {
-      const row = parseEntry(entry, line, isCutOff);
+      const row = parseEntry(entry, readDate(entry.date), line, isCutOff);
       // A repeated header, a remark or a row of empty formulas was never a fill-up.
       const isEmpty = !row.date && AMOUNTS.every((name) => !row[name] || !/[1-9]/.test(entry[name]!));
       if (!isEmpty && (entry.exported || !isTotals(row, cells))) parsed.push(row);
     }
   });
-  return parsed.concat(services.map(({ entry, line }) => parseEntry(entry, line)));
+  return parsed.concat(services.map(({ entry, line }) => parseEntry(entry, readDate(entry.date), line)));
 }
 
 /** The decimal separator that most of these amounts show. No volume reaches a thousand, so its separator always is one. */
@@ -173,8 +174,8 @@ export async function readValues(
 
   // A minus is a ledger's way of writing what was spent, or else a refund, which is no cost.
   const totals = rows.filter(({ total }) => total);
-  const isLedger = totals.filter(({ entry }) => hasMinus(entry.total!)).length >= totals.length / 2;
-  const isRefund = ({ total, entry }: Parsed) => !!total && !isLedger && hasMinus(entry.total!);
+  const negative = totals.filter(({ entry }) => hasMinus(entry.total!));
+  const refunds = new Set(negative.length >= totals.length / 2 ? [] : negative);
 
   const entries: ValueRow[] = [];
   await eachWithProgress(rows, sliceOf(progress, 0.7, 1), (row) => {
@@ -190,7 +191,7 @@ export async function readValues(
       odometer: amount(row, 'odometer'),
       trip: amount(row, 'trip'),
       volume: amount(row, 'volume'),
-      total: isRefund(row) ? null : amount(row, 'total', entry.exported ? PLACES : options.totalPlaces),
+      total: refunds.has(row) ? null : amount(row, 'total', entry.exported ? PLACES : options.totalPlaces),
       unitPrice:
         price && (logFile.pricesInHundredths || isInHundredths(entry.unitPrice!)) ? fromHundredths(price) : price,
     });

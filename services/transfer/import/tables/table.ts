@@ -44,7 +44,9 @@ export function columnsOf<Name extends string>(
 ): Record<Name, Column> {
   const readers = Object.entries<RegExp | number>(wanted).map(([name, where]) => {
     const index = typeof where === 'number' ? where : header.findIndex((cell) => where.test(cell));
-    return [name, Object.assign((cells?: readonly string[]) => cells?.[index] ?? '', { index })];
+    // Hermes is slow to look up an index of -1.
+    const read = index < 0 ? () => '' : (cells?: readonly string[]) => cells?.[index] ?? '';
+    return [name, Object.assign(read, { index })];
   });
   return Object.fromEntries(readers) as Record<Name, Column>;
 }
