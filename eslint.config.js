@@ -110,7 +110,16 @@ module.exports = defineConfig([
             'border',
             'padding',
           ],
-          ignoreFunctions: ['*.navigate', 'StackActions.*', 'Error', 'console.*', '*.querySelector'],
+          ignoreFunctions: [
+            'RegExp',
+            'laterScreen',
+            '*.component',
+            '*.navigate',
+            'StackActions.*',
+            'Error',
+            'console.*',
+            '*.querySelector',
+          ],
         },
       ],
       // The rule above would pass a lower-case word as a name in code.

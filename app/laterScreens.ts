@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { loadedLater } from '@/components/base/loadedLater';
 import { gestures } from '@/components/gestures';
 
-const screens = loadedLater(() => import('./bundle'));
+const screens = loadedLater(() => import('./otherScreens'));
 
 /** A screen that the launch does not wait for. */
 export const laterScreen = screens.component;

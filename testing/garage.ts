@@ -98,3 +98,30 @@ export const GARAGE_3 = {
   backedUpBeyond: 1,
   backupReminderFrom: 20,
 };
+
+/** With every field that version 4 adds. Its fixtures hold exactly these records. */
+export const GARAGE_4 = {
+  ...GARAGE_3,
+  fillUps: [
+    ...GARAGE_3.fillUps,
+    fillUp('2026-04-26', 13100, '27.778', {
+      ...at('f10', 20),
+      priceEntry: 'both',
+      pricePerUnit: '1.80',
+      totalCost: '50.00',
+      fuel: 'Super E10',
+      station: 'Tankhof Süd',
+    }),
+    fillUp('2026-04-28', null, 14, { ...at('f11', 21), readingInFile: '133O0' }),
+  ],
+  reminders: [
+    ...GARAGE_3.reminders,
+    reminder({ ...at('r5', 22), title: 'Air filter', startDate: '2026-04-26', startOdometer: '13100' }),
+  ],
+  services: [
+    ...GARAGE_3.services,
+    service({ ...at('s5', 23), title: 'Yearly service', date: '2026-04-27', odometer: '13150', cost: '240.00' }),
+    service({ ...at('s6', 24), visitId: 's5', reminderId: 'r1', date: '2026-04-27', odometer: '13150' }),
+  ],
+  deletedIds: ['f12'],
+};

@@ -1,8 +1,8 @@
 import { FittedText, type FittedTextProps } from '@/components/base/FittedText';
 import { useEconomyUnit, useFromStore } from '@/contexts/StoreContext';
 import type { EconomyUnit, FuelUse } from '@/domain/numbers/units';
-import type { Formats } from '@/utils/formats';
 import { withUnitsAttached } from '@/utils/attachedUnits';
+import type { Formats } from '@/utils/formats';
 import { UNIT_LABELS } from '@/utils/unitLabels';
 
 /** Text in the chosen unit, to go inside a text component. A switch then renders only this, and not what is around it. */

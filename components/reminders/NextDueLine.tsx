@@ -25,7 +25,7 @@ export function NextDueLine({ rules, context }: { rules: ReminderForm; context: 
       ? check
       : values.isFixedDate
         ? t`Enter the number of months between renewals`
-        : t`Enter a distance, months or both`;
+        : t`Enter a distance, a number of months, or both`;
     return <PreviewLine testID="next-due" text={text} />;
   }
   const { reminder, lastDone, keepsRenewals } = draft;

@@ -6,7 +6,7 @@ import { openSqliteRepository } from '@/services/storage/sqlite';
 import { preview } from '@/services/store/edit';
 import { storeAdditions } from '@/services/store/edits/everything';
 import { meetBackup } from '@/services/transfer/backup/meetBackup';
-import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3, GARAGE_4 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { inIdOrder, records } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
@@ -43,9 +43,10 @@ test.each([
   [1, GARAGE],
   [2, GARAGE_2],
   [3, GARAGE_3],
-])('a file of version %d is read whole', async (version, { vehicles, fillUps, reminders, services }) => {
+  [4, GARAGE_4],
+])('a file of version %d is read whole', async (version, { vehicles, fillUps, reminders, services, deletedIds }) => {
   const log = await recovered(readFileSync(`services/storage/fixtures/version-${version}.db`));
-  expect(inIdOrder(log)).toEqual(inIdOrder({ ...NO_RECORDS, vehicles, fillUps, reminders, services }));
+  expect(inIdOrder(log)).toEqual(inIdOrder({ ...NO_RECORDS, vehicles, fillUps, reminders, services, deletedIds }));
 });
 
 test('with no copy, the rows on both sides of two bad pages are read', async () => {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { NO_RECORDS } from '@/domain/log/records';
-import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3, GARAGE_4 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { fillUp } from '@/testing/records';
 import { sqlJsDatabase } from '@/testing/sqlJs';
@@ -93,6 +93,17 @@ test('a version 3 database opens whole', async () => {
   expect(await readRecords(await openSqliteRepository(connection))).toEqual(GARAGE_3);
 });
 
+test('a version 4 database opens whole', async () => {
+  const { connection } = await sqlJsDatabase(new Uint8Array(readFileSync(require.resolve('./fixtures/version-4.db'))));
+  expect(await readRecords(await openSqliteRepository(connection))).toEqual({
+    ...GARAGE_4,
+    lastBackupDate: '2026-05-02',
+    backedUpUntil: '2026-05-02T12:00:01.740Z',
+    backedUpBeyond: 0,
+    backupReminderFrom: 0,
+  });
+});
+
 describe('a later migration', () => {
   const upgrade = async (steps, database) =>
     openSqliteRepository((database ?? (await versionOne())).connection, [...SCHEMA_STEPS, steps]);
@@ -180,6 +191,7 @@ test.each([
   ['version1', '551432f439ced97b'],
   ['version2', '1d2e737fdb9a825b'],
   ['version3', '2d6e6ab5b59b9226'],
+  ['version4', '1ce80c4e4e8a583e'],
 ])('the released steps of %s are as they were, and import no code', (name, digest) => {
   const source = readFileSync(require.resolve(`./released/${name}`), 'utf8');
   expect(source).not.toMatch(/^import (?!type )/m);

@@ -1,6 +1,6 @@
 import { servicesOfVersion1 } from './released/version2';
+import { wasByMoney } from './released/version4';
 import type { LooseRow } from './tables';
-import { wasByMoney } from './version4';
 
 export type LooseTables = Readonly<Record<string, readonly LooseRow[] | undefined>>;
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { convertFillUp } from '@/domain/log/conversion';
 import { writeBackup } from '@/services/storage/backupFormat';
 import { FileRefusedError } from '@/services/transfer/refusal';
-import { GARAGE, GARAGE_2, GARAGE_3 } from '@/testing/garage';
+import { GARAGE, GARAGE_2, GARAGE_3, GARAGE_4 } from '@/testing/garage';
 import { madeUpLog } from '@/testing/madeUpLog';
 import { asBackup, AWKWARD_TEXTS, fillUp, records, reminder, vehicle } from '@/testing/records';
 import { worded } from '@/testing/refusals';
@@ -126,6 +126,11 @@ test('a version 2 backup restores whole', async () => {
 
 test('a version 3 backup restores whole', async () => {
   expect(asBackup(await read(readFileSync(require.resolve('./fixtures/version-3.json'))))).toEqual(asBackup(GARAGE_3));
+});
+
+test('a version 4 backup restores whole', async () => {
+  const restored = await read(readFileSync(require.resolve('./fixtures/version-4.json')));
+  expect([asBackup(restored), restored.deletedIds]).toEqual([asBackup(GARAGE_4), ['f12']]);
 });
 
 test('a backup comes back out no larger than a tenth over the most compact version 1 file', async () => {

@@ -1,7 +1,6 @@
-import type { Connection } from './connection';
-import type { LooseRow } from './tables';
-
-// Not released yet. On release this moves to released/.
+// Released, and so never edited. It imports no code, which a later edit could change.
+import type { Connection } from '../connection';
+import type { LooseRow } from '../tables';
 
 /** Null for anything but a decimal above zero, as in a damaged row. */
 function millionthsOf(value: unknown): bigint | null {
