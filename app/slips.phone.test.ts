@@ -26,7 +26,7 @@ test('a price in pence needs no extra tap, even the first', async () => {
   await type({ Odometer: '100', Volume: '40.12', Price: '142.9' });
   await press('Save', 'Add fill-up');
   await type({ Odometer: '700', Volume: '40', Price: '144.9' });
-  expect([shows('144.9p a litre'), workedOutPrice()]).toEqual([true, '57.96']);
+  expect([shows('144.9p a litre'), shows('p/L'), workedOutPrice()]).toEqual([true, true, '57.96']);
   await press('Save');
   expect(database.records.fillUps.map(({ totalCost }) => totalCost)).toEqual(['57.33', '57.96']);
 });

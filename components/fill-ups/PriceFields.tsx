@@ -86,6 +86,8 @@ export function PriceFields({ context }: { context: PurchaseContext }) {
     const outcome = isEntered ? readRow(row, values, context) : {};
     const [price, choices] = [!isEntered && workedOut(row), choicesFor(row, outcome)];
     const text = isEntered ? textIn(row, values, context) : price ? formats.typedPrice(price) : '';
+    const sign =
+      (!outcome.question && outcome.meaning?.isInHundredths && logbook.currency.hundredthsSign) || formats.currency;
     const offersLast = row === 'unit' && text === '' && lastPrice !== '';
     const takeLast = () => change({ ...afterTyping(row, '', values), unit: null, usesLastPrice: true });
     return (
@@ -95,7 +97,7 @@ export function PriceFields({ context }: { context: PurchaseContext }) {
           isChosen={row === chosen}
           hasInput={row === chosen || !hasVolume(values)}
           text={text}
-          unit={row === 'total' ? formats.currency : `${formats.currency}/${formats.volumeUnit}`}
+          unit={row === 'total' ? formats.currency : `${sign}/${formats.volumeUnit}`}
           isWorkedOut={!isEntered}
           helper={outcome.isReread ? meaningText(outcome.meaning!, unit, logbook) : undefined}
           error={errors[row]?.message}

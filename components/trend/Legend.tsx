@@ -51,17 +51,24 @@ interface Props {
   /** Null for prices. */
   landmarks: Landmarks | null;
   hasDoubts: boolean;
+  /** The line is a running average, and does not join the points. */
+  isSmoothed: boolean;
   /** Whether the chart has only the newest points, so that its figures are not those on Stats. */
   isPart: boolean;
 }
 
 /** What the chart's symbols mean. Each has a shape as well as a colour. */
-export function Legend({ landmarks, hasDoubts, isPart }: Props) {
+export function Legend({ landmarks, hasDoubts, isSmoothed, isPart }: Props) {
   const styles = useStyles();
   return (
     <View testID="trend-legend" style={styles.legend}>
       {landmarks && isPart && <Entry>{t`In this range:`}</Entry>}
       {landmarks && <TankEntries landmarks={landmarks} />}
+      {isSmoothed && (
+        <Entry symbol={styles.line}>
+          {t({ message: 'Trend line', comment: 'A running average through the chart’s points.' })}
+        </Entry>
+      )}
       {hasDoubts && <Entry symbol={styles.doubt}>{t`To check`}</Entry>}
     </View>
   );
@@ -71,6 +78,7 @@ const useStyles = themedStyles(({ color }) => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.md, rowGap: space.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   average: { width: 14, height: 1, backgroundColor: color.detail },
+  line: { width: 14, height: 2, backgroundColor: color.accent },
   best: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: color.good },
   worst: { width: 9, height: 9, backgroundColor: color.danger },
   doubt: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 3, borderColor: color.caution },

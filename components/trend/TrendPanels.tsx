@@ -22,6 +22,7 @@ import type { Measure } from '@/wording/stats/trendFindings';
 import { Findings } from './Findings';
 import { landmarksOf } from './landmarks';
 import { Legend } from './Legend';
+import { areCrowded } from './plot';
 import { Readout } from './Readout';
 import { daysOf, indexOfChosen, pointsOf, type Point } from './series';
 import { TrendChart } from './TrendChart';
@@ -79,7 +80,12 @@ function ScrubbedChart({ points, measure, isPart }: { points: readonly Point[]; 
         <Detail size="xs">{t`${{ price: formats.currency }} per ${{ unit: formats.volumeUnit }}`}</Detail>
       )}
       <TrendChart points={points} landmarks={landmarks} frame={frame} selected={points[index]!} onSelect={select} />
-      <Legend landmarks={landmarks} hasDoubts={points.some(({ isInDoubt }) => isInDoubt)} isPart={isPart} />
+      <Legend
+        landmarks={landmarks}
+        hasDoubts={points.some(({ isInDoubt }) => isInDoubt)}
+        isSmoothed={areCrowded(points)}
+        isPart={isPart}
+      />
     </>
   );
 }

@@ -29,6 +29,8 @@ export interface Plot {
 }
 
 const MOST_UNCROWDED = 40;
+
+export const areCrowded = (points: readonly Point[]) => points.length > MOST_UNCROWDED;
 /** The axis spans at least this share of its top, so that noise does not look like a trend. */
 const LEAST_SPAN = 0.08;
 const MARGIN = 0.1;
@@ -78,7 +80,7 @@ function draw(points: readonly Point[], frame: Frame, isInverse: boolean): Plot 
   const xOf = ({ time }: Point) => xAt(frame, span > 0 ? (time - start) / span : 0.5);
   const yOf = (value: number) => yAt(frame, Math.max(0, Math.min((shape(value) - low) / (high - low), 1)));
   const isOnScale = (value: number) => shape(value) >= low && shape(value) <= high;
-  const isCrowded = points.length > MOST_UNCROWDED;
+  const isCrowded = areCrowded(points);
   const along = isCrowded ? runningAverage(points) : points.map(({ value }) => value);
 
   const [dots, doubts, arrows]: [string[], string[], string[]] = [[], [], []];

@@ -130,8 +130,8 @@ test('the outliers are those that whole-number arithmetic finds, at the limits t
       const plainly = values.flatMap((value, i) => {
         const from = Math.max(0, Math.min(i - 5, values.length - 11));
         const others = values.filter((_, j) => j !== i && j >= from && j <= from + 10).sort((a, b) => a - b);
-        const twiceMedian = others[(others.length - 1) >> 1] + others[others.length >> 1];
-        return others.length >= 2 && (20 * value >= 16 * twiceMedian || 20 * value <= 6 * twiceMedian) ? [i] : [];
+        const [lower, upper] = [others[(others.length - 1) >> 1], others[others.length >> 1]];
+        return others.length >= 2 && (10 * value >= 16 * upper || 10 * value <= 6 * lower) ? [i] : [];
       });
       const rule = { low: 0.6, high: 1.6, fewestOthers: 2 };
       expect(findOutliers([...values.keys()], values, rule).map(({ item }) => item)).toEqual(plainly);
@@ -201,6 +201,13 @@ test('doubts come in the order of driving, whatever their kind', () => {
     next(20000, 30, PARTIAL),
   ];
   expect(doubtsIn(rows).map(({ kind }) => kind)).toEqual(['unusualPrice', 'unusualTank', 'jump']);
+});
+
+test('one slip among three tanks, or three prices, casts no doubt on the two that agree', () => {
+  // 16.7, 16.7 and 41.7 km/L.
+  expect(doubtsIn(weekly(30, 30, 30, 12)).map(({ fillUp }) => fillUp.volume)).toEqual(['12']);
+  const prices = [...weekly(30, 30), next(11000, 30, { pricePerUnit: '18.00' })];
+  expect(doubtsIn(prices).map(({ fillUp }) => fillUp.pricePerUnit)).toEqual(['18.00']);
 });
 
 test('an unusual tank comes with the median of the others', () => {

@@ -32,7 +32,7 @@ export interface Outlier<Item> {
 /** Five on each side, or more from one side at an end. */
 const NEIGHBOURS = 10;
 
-/** The items whose values lie out from the median of their neighbours'. */
+/** The items whose values lie out from both middle ones of their neighbours'. Among few, one of those two can be the slip. */
 export function findOutliers<Item>(
   items: readonly Item[],
   values: readonly number[],
@@ -62,8 +62,9 @@ export function findOutliers<Item>(
     for (let i = from; i < end; i++) if (i !== index) others.push(i);
     others.sort(byValue);
     const [low, high] = [others[(otherCount - 1) >> 1]!, others[otherCount >> 1]!];
-    const side = sideOf(values[index]!, (values[low]! + values[high]!) / 2, rule);
-    if (side) outliers.push({ item: items[index]!, side, middle: [items[low]!, items[high]!], otherCount });
+    const side = sideOf(values[index]!, values[low]!, rule);
+    if (side && side === sideOf(values[index]!, values[high]!, rule))
+      outliers.push({ item: items[index]!, side, middle: [items[low]!, items[high]!], otherCount });
   }
   return outliers;
 }

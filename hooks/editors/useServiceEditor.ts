@@ -50,7 +50,7 @@ export function useServiceEditor(id: string | undefined) {
       (one) =>
         one?.isFixedDate && renewalText(one, nextRenewal(one, context.services), nextRenewal(one, after), formats),
     );
-    return { edit, notice: dotted(stored ? t`Service changed` : t`Service added`, ...dates) };
+    return { edit, notice: dotted(stored ? t`Service changed` : t`Saved in the service history`, ...dates) };
   }
 
   async function planDelete(service: Service): Promise<Plan | null> {

@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 
 import type { Topic } from '@/services/transfer/import/answers';
+import { flagValueOf } from '@/services/transfer/import/columns/flags';
 import { sampleOf } from '@/services/transfer/import/columns/profile';
 import type { Layout, Meaning } from '@/services/transfer/import/meanings';
 import type { Table } from '@/services/transfer/import/tables/table';
@@ -54,7 +55,9 @@ export function describeLayout({ columns, partialValues }: Layout, topic: Topic,
     (entry): entry is [Meaning, number] => entry[1] !== undefined,
   );
   if (used.length === 0) return WITH_NO_COLUMN[topic];
-  const values = partialValues?.map((value) => (value ? t`“${{ text: clip(value, 20) }}”` : t`blank`));
+  const asWritten = (value: string) =>
+    sampleOf(table, used[0]![1]).find((cell) => flagValueOf(cell) === value) ?? value;
+  const values = partialValues?.map((value) => (value ? t`“${{ text: clip(asWritten(value), 20) }}”` : t`blank`));
   if (values?.length) {
     const value = values.reduce((first, second) => t`${first} or ${second}`);
     return t`Where “${{ column: columnName(table, used[0]![1]) }}” is ${value}`;
