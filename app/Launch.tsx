@@ -18,8 +18,8 @@ import type { OpenRepository } from '@/services/storage/repository';
 import { removeSharedCopies } from '@/services/transfer/files';
 
 // Its code loads while the database is being opened.
-const navigator = loadedLater(() => import('./Navigator'));
-const Navigator = navigator.component('Navigator');
+const firstScreen = loadedLater(() => import('./Navigator'));
+const Navigator = firstScreen.component('Navigator');
 
 export interface Dependencies {
   openRepository: OpenRepository;
@@ -31,7 +31,7 @@ export function Launch({ openRepository, adBanner }: Dependencies) {
   const opening = useOpenedStore(openRepository);
   useEarlierCopies(opening && 'store' in opening ? opening.store : undefined);
   const language = useLanguage();
-  useEffect(() => void navigator.loadAhead(), []);
+  useEffect(() => void firstScreen.loadAhead(), []);
   useEffect(() => {
     if (!opening || !language) return;
     hideSplash();

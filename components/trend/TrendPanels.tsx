@@ -30,7 +30,7 @@ import { TrendChart } from './TrendChart';
 const RANGE_LABELS: Record<Range, string> = translated({ sixMonths: msg`6 months`, year: msg`1 year`, all: msg`All` });
 const PADDING = space.md;
 const ROOM_FOR_THE_REST = { economy: 490, price: 380 };
-const LEAST_HEIGHT = 190;
+const LEAST_HEIGHT = 176;
 
 function economyAxisName(economyUnit: EconomyUnit): string {
   const unit = UNIT_LABELS[economyUnit];
