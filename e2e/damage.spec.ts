@@ -88,10 +88,10 @@ test('with no copy, the real SQLite reads around a bad page, and the result is s
   expect((await app.stored()).fillUps.at(-1)).toEqual(LOG.at(-1));
 });
 
-test('a file that is no database can be started afresh', async ({ app, url }) => {
+test('a file that is no database gives way to an empty log', async ({ app, url }) => {
   await changeFile(app, url, (bytes) => bytes.fill(7));
-  await app.press('Start afresh');
-  await app.dialog.getByRole('button', { name: 'Start afresh' }).click();
+  await app.press('Start over');
+  await app.dialog.getByRole('button', { name: 'Start over' }).click();
   await app.addVehicle('Fresh');
   await app.reload();
   await expect(app.button('Fresh, switch vehicle')).toBeVisible();
