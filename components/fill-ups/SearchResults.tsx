@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Detail } from '@/components/base/AppText';
@@ -8,12 +8,15 @@ import { LiveText } from '@/components/base/LiveText';
 import { TextBox } from '@/components/form/TextBox';
 import { useLogbook } from '@/contexts/LogbookContext';
 import type { FillUp } from '@/domain/log/records';
-import { search } from '@/services/store/search';
+import { prepareSearch, search } from '@/services/store/search';
 import { space } from '@/theme';
 import { dotted } from '@/utils/text';
 import { unpricedNote } from '@/wording/stats/periods';
 
 import { FillUpRow } from './FillUpRow';
+
+/** Once the screen has been drawn, and before the first key. */
+const PREPARE_MS = 100;
 
 /** By position, so that a keystroke gives each mounted row another fill-up and mounts none. */
 const keyOf = (_fillUp: FillUp, index: number) => String(index);
@@ -23,6 +26,10 @@ export function SearchResults() {
   const { history, formats } = logbook;
   const [query, setQuery] = useState('');
   const { fillUps, volume, cost, unpriced } = search(logbook, query);
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, PREPARE_MS, logbook);
+    return () => clearTimeout(timer);
+  }, [logbook]);
   const total = dotted(
     formats.count(fillUps.length, 'fill-up'),
     volume > 0 && formats.volumeSum(volume),

@@ -76,9 +76,17 @@ export interface Matches extends Fuel {
   readonly fillUps: readonly FillUp[];
 }
 
+/** Does ahead of time what the first search of a log would have to. */
+export function prepareSearch(logbook: Logbook): void {
+  indexOf(logbook);
+}
+
 export function search(logbook: Logbook, query: string): Matches {
+  const wanted = folded(query).split(/\s+/).filter(Boolean);
+  const { stops } = logbook.history;
+  if (wanted.length === 0) return { ...totalFuel(stops), fillUps: fillUpsOf(stops).reverse() };
   let found = indexOf(logbook);
-  for (const word of folded(query).split(/\s+/).filter(Boolean)) {
+  for (const word of wanted) {
     const forms = numberForms(word);
     const text = word.replace(/(.)[.,]$/, '$1');
     found = found.filter(({ words, numbers }) =>
