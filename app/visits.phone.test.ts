@@ -118,7 +118,7 @@ test('a distance says about when it will be reached, at the last year’s pace',
   ];
   await launch(records({ fillUps, reminders: [reminder({ lastDone: { date: '2026-02-01', odometer: '90000' } })] }));
   await press('Reminders');
-  expect(reminderRows()[0]).toHaveTextContent(/due at 100,000 km, probably in July 2026/);
+  expect(reminderRows()[0]).toHaveTextContent(/due at 100,000 km, about July 2026/);
 });
 
 test('changing the currency first says that nothing is converted', async () => {

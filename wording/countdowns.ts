@@ -48,7 +48,7 @@ function target({ distance, time }: Countdown, formats: Formats): string | null 
   if (!distance) return null;
   const reading = formats.distance(distance.dueAt!);
   return distance.likelyOn
-    ? t`due at ${reading}, probably in ${{ month: formats.month(monthOf(distance.likelyOn), 'long') }}`
+    ? t`due at ${reading}, about ${{ month: formats.month(monthOf(distance.likelyOn), 'long') }}`
     : t`due at ${reading}`;
 }
 
