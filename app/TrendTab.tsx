@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/base/EmptyState';
 import { Segments } from '@/components/base/Segments';
@@ -34,6 +35,7 @@ export function TrendTab() {
       labels={MEASURE_LABELS}
       value={measure}
       onChange={setMeasure}
+      style={!hasChart && styles.centred}
     />
   );
   if (!hasChart) {
@@ -54,3 +56,5 @@ export function TrendTab() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });
