@@ -95,8 +95,8 @@ function tankDoubts(history: History, units: Units, hasFuels: boolean): Doubt[] 
     }
   }
   if (possible.length <= TANK_RULE.fewestOthers) return [...doubts, ...doubtsBesideEstimate(history, possible)];
-  const fuelOf = hasFuels ? fuelFinder(history) : null;
-  for (const { item: tank, side, middle } of findOutliersInGroups(possible, values, TANK_RULE, fuelOf)) {
+  const fuelKeyOf = hasFuels ? fuelFinder(history) : null;
+  for (const { item: tank, side, middle } of findOutliersInGroups(possible, values, TANK_RULE, fuelKeyOf)) {
     const [low, high] = middle;
     const { numerator, denominator } = mean(ratio(low.distance, low.volume), ratio(high.distance, high.volume));
     const usual = { distance: numerator, volume: denominator };
@@ -107,7 +107,7 @@ function tankDoubts(history: History, units: Units, hasFuels: boolean): Doubt[] 
 
 function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext, hasFuels: boolean): Doubt[] {
   const keyOf = nameKeys();
-  const fuelOf = hasFuels ? ({ fuel }: FillUp) => keyOf(fuel) : null;
+  const fuelKeyOf = hasFuels ? ({ fuel }: FillUp) => keyOf(fuel) : null;
   const most = priceCeiling(onlyCurrencyWith(currency), volumeUnit);
   const doubts: Doubt[] = [];
   const possible: FillUp[] = [];
@@ -122,7 +122,7 @@ function priceDoubts({ stops }: History, { currency, volumeUnit }: DoubtContext,
       values.push(price);
     }
   }
-  for (const { item: fillUp, middle, otherCount } of findOutliersInGroups(possible, values, PRICE_RULE, fuelOf)) {
+  for (const { item: fillUp, middle, otherCount } of findOutliersInGroups(possible, values, PRICE_RULE, fuelKeyOf)) {
     const other = mean(unitPriceOf(middle[0])!, unitPriceOf(middle[1])!);
     const isUsual = otherCount >= PRICES_FOR_A_USUAL;
     doubts.push({ kind: 'unusualPrice', fillUp, price: unitPriceOf(fillUp)!, other, isUsual });

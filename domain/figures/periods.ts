@@ -43,7 +43,11 @@ export type Months = ReadonlyMap<string, readonly FillUp[]>;
 
 export function monthsOf({ fillUps }: History): Months {
   const months = new Map<string, FillUp[]>();
-  for (const { month, items } of runsByMonth(fillUps)) months.set(month, months.get(month)?.concat(items) ?? items);
+  for (const { month, items } of runsByMonth(fillUps)) {
+    const earlier = months.get(month);
+    if (earlier) for (const fillUp of items) earlier.push(fillUp);
+    else months.set(month, items);
+  }
   return months;
 }
 

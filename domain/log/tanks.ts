@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/numbers/days';
 import { add, subtract, type Exact } from '@/domain/numbers/decimal';
 import { ratio, type Ratio } from '@/domain/numbers/ratio';
-import { approximateFuelPerDistance, TIE, type FuelUse } from '@/domain/numbers/units';
+import { approximateFuelPerDistance, isMoreFuel, type FuelUse } from '@/domain/numbers/units';
 
 import { totalFuel, type Fuel } from './fuel';
 import type { Role, Stop, StopWithReading, Tank } from './stops';
@@ -125,8 +125,8 @@ export function bestAndWorst(tanks: readonly Tank[]): { best: Tank; worst: Tank 
   for (let i = 1; i < tanks.length; i++) {
     const tank = tanks[i]!;
     const used = approximateFuelPerDistance(tank);
-    if (used <= least * TIE) [best, least] = [tank, used];
-    if (most <= used * TIE) [worst, most] = [tank, used];
+    if (!isMoreFuel(used, least)) [best, least] = [tank, used];
+    if (!isMoreFuel(most, used)) [worst, most] = [tank, used];
   }
   return { best, worst };
 }

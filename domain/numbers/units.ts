@@ -66,8 +66,13 @@ export function approximateFuelPerDistance({ volume, distance }: FuelUse): numbe
 }
 
 /** Converting a log's units rounds its amounts, which can move two equal tanks this many times apart. */
-export const TIE = 1.000005;
+const TIE = 1.000005;
+
+/** Of two results of `approximateFuelPerDistance`. */
+export function isMoreFuel(a: number, b: number): boolean {
+  return a > b * TIE;
+}
 
 export function usesMoreFuel(a: FuelUse, b: FuelUse): boolean {
-  return approximateFuelPerDistance(a) > approximateFuelPerDistance(b) * TIE;
+  return isMoreFuel(approximateFuelPerDistance(a), approximateFuelPerDistance(b));
 }

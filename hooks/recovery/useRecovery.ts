@@ -59,7 +59,7 @@ export function useRecovery(reopen: () => void) {
       await startWith(backup.records);
   }
 
-  async function startAfresh(): Promise<void> {
+  async function startOver(): Promise<void> {
     if (await agrees(t`Start over?`, t`The app will open with an empty log.`, t`Start over`))
       await startWith(NO_RECORDS);
   }
@@ -78,7 +78,7 @@ export function useRecovery(reopen: () => void) {
     others: [
       { label: t`Restore backup`, onPress: guarded(restore) },
       { label: t`Save a copy of the file`, onPress: guarded(saveFile) },
-      { label: t`Start over`, onPress: guarded(startAfresh) },
+      { label: t`Start over`, onPress: guarded(startOver) },
     ],
   };
 }

@@ -77,10 +77,10 @@ export function isValidInAll(rows: readonly Readonly<Record<string, unknown>>[],
     if (pattern && typeof value === 'string') texts.push(value);
     else if (!isValid(value)) return false;
   }
-  const wholeList = texts.length >= VALUES_AT_A_TIME && listOf(pattern!, VALUES_AT_A_TIME);
+  let list: RegExp | undefined;
   for (let from = 0; from < texts.length; from += VALUES_AT_A_TIME) {
     const some = texts.slice(from, from + VALUES_AT_A_TIME);
-    const list = (some.length === VALUES_AT_A_TIME && wholeList) || listOf(pattern!, some.length);
+    if (!list || some.length < VALUES_AT_A_TIME) list = listOf(pattern!, some.length);
     if (!list.test(`${some.join('\n')}\n`)) return false;
   }
   return true;

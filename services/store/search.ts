@@ -2,7 +2,7 @@ import { fuelOf, totalFuel, type Fuel } from '@/domain/log/fuel';
 import type { FillUp } from '@/domain/log/records';
 import { fillUpsOf } from '@/domain/log/stops';
 import { monthOf } from '@/domain/numbers/days';
-import { memoize } from '@/utils/memoize';
+import { memoize, memoizeText } from '@/utils/memoize';
 import { withoutAccents } from '@/utils/text';
 
 import type { Logbook } from './derive';
@@ -26,10 +26,7 @@ const asShown = (amount: string | null, places: number) =>
   amount === null ? '' : String(Number(Number(amount).toFixed(places)));
 
 const indexOf = memoize(({ history, locale, formats }: Logbook): Entry[] => {
-  const monthNames = new Map<string, string>();
-  const wordsOfMonth = (month: string) =>
-    monthNames.get(month) ??
-    monthNames.set(month, folded(`${locale.month(month, 'long')} ${locale.month(month, 'short')}`)).get(month)!;
+  const wordsOfMonth = memoizeText((month) => folded(`${locale.month(month, 'long')} ${locale.month(month, 'short')}`));
   const units = folded(` ${formats.distanceUnit} ${formats.volumeUnit} ${formats.currency}`);
   return fillUpsOf(history.stops)
     .reverse()
